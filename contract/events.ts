@@ -1,0 +1,42 @@
+/** The kinds of data whose change makes open screens fetch again. */
+export type Topic =
+  | 'account'
+  | 'announcements'
+  | 'approvals'
+  | 'attachments'
+  | 'audit'
+  | 'holidays'
+  | 'leave'
+  | 'members'
+  | 'memberships'
+  | 'messages'
+  | 'notifications'
+  | 'organisation'
+  | 'overtime'
+  | 'payslips'
+  | 'performance'
+  | 'portal'
+  | 'preferences'
+  | 'projects'
+  | 'quality'
+  | 'quick_actions'
+  | 'services'
+  | 'sessions'
+  | 'tasks'
+  | 'vehicles';
+
+/** The socket event "changed". It carries no data, so it can leak none. */
+export interface Change {
+  topics: Topic[];
+  /** The record concerned, when there is just one. */
+  id?: string;
+}
+
+/** What a socket sends when it connects. */
+export interface SocketAuth {
+  token: string;
+  org_id: string;
+  language?: string;
+}
+
+export const socketPath = '/api/socket';

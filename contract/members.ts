@@ -1,0 +1,149 @@
+import * as z from 'zod';
+import {login} from './accounts.ts';
+import {endpoint} from './endpoint.ts';
+import {
+  byId,
+  date,
+  flag,
+  id,
+  nothing,
+  pageOf,
+  paging,
+  requiredText,
+  text,
+} from './fields.ts';
+import {workDays} from './organisations.ts';
+import {roles} from './roles.ts';
+import {fold} from './text.ts';
+
+const colleague = z.object({
+  id,
+  display_name: z.string(),
+  manager_id: id.nullable(),
+  active: z.boolean(),
+});
+
+/** The least that every member knows of every other: enough to show a name. */
+export type Colleague = z.output<typeof colleague>;
+
+const contact = colleague.omit({active: true}).extend({
+  position: z.string().nullable(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+});
+
+export type Contact = z.output<typeof contact>;
+
+const member = contact.extend({
+  login: z.string(),
+  roles: z.array(z.enum(roles)),
+  staff_no: z.string().nullable(),
+  hire_date: z.string().nullable(),
+  birth_date: z.string().nullable(),
+  /** Null follows the organisation's week. */
+  work_days: z.array(z.number()).nullable(),
+  active: z.boolean(),
+  /** Whether the invitation has been redeemed. */
+  joined: z.boolean(),
+});
+
+export type Member = z.output<typeof member>;
+
+export const memberChanges = z
+  .object({
+    login,
+    display_name: requiredText(120),
+    email: text(254).overwrite(fold).pipe(z.email()).nullable(),
+    phone: requiredText(40).nullable(),
+    position: requiredText(120).nullable(),
+    roles: z.array(z.enum(roles)).max(roles.length),
+    manager_id: id.nullable(),
+    staff_no: requiredText(40).nullable(),
+    hire_date: date.nullable(),
+    birth_date: date.nullable(),
+    work_days: workDays.nullable(),
+    active: z.boolean(),
+  })
+  .partial();
+
+export type MemberChanges = z.output<typeof memberChanges>;
+
+export const newMember = memberChanges.required({
+  login: true,
+  display_name: true,
+});
+
+export type NewMember = z.output<typeof newMember>;
+
+const labels = {
+  phone: {en: 'Phone', tr: 'Telefon'},
+  position: {en: 'Position', tr: 'Unvan'},
+  roles: {en: 'Roles', tr: 'Roller'},
+  manager_id: {en: 'Manager', tr: 'Yönetici'},
+  staff_no: {en: 'Staff no', tr: 'Sicil no'},
+  hire_date: {en: 'Hire date', tr: 'İşe giriş tarihi'},
+  birth_date: {en: 'Birth date', tr: 'Doğum tarihi'},
+};
+
+const search = paging.extend({q: text(200).optional()});
+
+export const memberApi = {
+  directory: endpoint({
+    method: 'GET',
+    path: '/directory',
+    summary: 'Every name in the organisation at once, for use offline',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(colleague),
+    topics: ['members'],
+  }),
+  addressBook: endpoint({
+    method: 'GET',
+    path: '/members',
+    summary: 'The address book',
+    access: 'member',
+    input: search,
+    reply: pageOf(contact),
+    topics: ['members'],
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/admin/members',
+    summary: 'The personnel records',
+    access: ['admin'],
+    input: search.extend({active: flag.optional(), joined: flag.optional()}),
+    reply: pageOf(member),
+    topics: ['members'],
+    confidential: true,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/admin/members/:id',
+    summary: 'One personnel record',
+    access: ['admin'],
+    input: byId,
+    reply: member,
+    topics: ['members'],
+    confidential: true,
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/admin/members',
+    summary: 'Add a person and get their invitation link',
+    access: ['admin'],
+    input: newMember,
+    reply: member.extend({invite_url: z.string()}),
+    topics: ['members'],
+    labels,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/admin/members/:id',
+    summary: 'Change or deactivate a person',
+    access: ['admin'],
+    input: memberChanges.extend({id}),
+    reply: member,
+    topics: ['members', 'memberships'],
+    labels,
+  }),
+};
