@@ -4,6 +4,8 @@ import {byId, id, nothing, pageOf, paging, requiredText} from './fields.ts';
 
 export const maxAttachmentBytes = 25 * 1024 * 1024;
 
+export const maxPhotoMegapixels = 110;
+
 export const ownerTypes = [
   'task',
   'activity',

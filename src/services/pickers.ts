@@ -1,0 +1,163 @@
+import {unlink} from '@dr.pogodin/react-native-fs';
+import {
+  type DocumentPickerResponse,
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types as pickerTypes,
+} from '@react-native-documents/picker';
+import moment from 'moment';
+import {Platform} from 'react-native';
+import {
+  type Asset,
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {adoptFile, type LocalFile, localFiles} from './local-file';
+import {type FileLabel, unknownMime} from './local-file.types';
+import {
+  type PickFiles,
+  type PickOptions,
+  type PickResult,
+  type RefusedFile,
+  sizeProblem,
+  sortPicked,
+} from './pickers.types';
+
+// Sharp enough to read a rating plate, small enough for a weak signal. These
+// also make the picker turn HEIC into JPEG.
+const photoOptions: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: 3072,
+  maxHeight: 3072,
+  quality: 0.8,
+  assetRepresentationMode: 'compatible',
+};
+
+function nameByTime(mime: string): string {
+  const stamp = moment().format('YYYY-MM-DD HH.mm.ss');
+  const subtype = /^\w+\/([a-z]{3,4})$/.exec(mime)?.[1];
+  return subtype ? `${stamp}.${subtype.replace('jpeg', 'jpg')}` : stamp;
+}
+
+/** Measures the copy, since a picker's own figure can be missing or stale. */
+async function take(
+  address: string | undefined,
+  label: FileLabel,
+  options: PickOptions,
+): Promise<LocalFile | RefusedFile> {
+  const file =
+    address && (await adoptFile(address, label).catch(() => undefined));
+  if (!file) {
+    return {name: label.name, reason: 'unreadable'};
+  }
+  const reason = sizeProblem(file.size, options);
+  if (reason) {
+    await localFiles.remove(file);
+    return {name: label.name, reason};
+  }
+  return file;
+}
+
+function photoLabel({type, fileName}: Asset): FileLabel {
+  const mime = type?.replace('image/jpg', 'image/jpeg') ?? 'image/jpeg';
+  // The picker names its own copies by UUID, which tells a reader nothing.
+  const isMeaningful = fileName && !/[\da-f]{8}-[\da-f]{4}-/i.test(fileName);
+  return {mime, name: isMeaningful ? fileName : nameByTime(mime)};
+}
+
+async function takePhotos(
+  {didCancel, errorCode, assets = []}: ImagePickerResponse,
+  options: PickOptions,
+): Promise<PickResult> {
+  if (errorCode) {
+    return {outcome: errorCode === 'permission' ? 'denied' : 'unavailable'};
+  }
+  if (didCancel) {
+    return {outcome: 'cancelled'};
+  }
+  return sortPicked(
+    await Promise.all(
+      assets.map(asset => take(asset.uri, photoLabel(asset), options)),
+    ),
+  );
+}
+
+async function fromCamera(options: PickOptions): Promise<PickResult> {
+  // The picker never reports a denial on iOS. On Android the camera app takes
+  // the photo, which needs no permission of ours.
+  if (Platform.OS === 'ios') {
+    const permission = await request(PERMISSIONS.IOS.CAMERA);
+    if (permission !== RESULTS.GRANTED) {
+      const isAbsent = permission === RESULTS.UNAVAILABLE;
+      return {outcome: isAbsent ? 'unavailable' : 'denied'};
+    }
+  }
+  return takePhotos(await launchCamera(photoOptions), options);
+}
+
+async function fromGallery(options: PickOptions): Promise<PickResult> {
+  const selectionLimit = options.multiple === false ? 1 : 0;
+  return takePhotos(
+    await launchImageLibrary({...photoOptions, selectionLimit}),
+    options,
+  );
+}
+
+async function takeDocument(
+  {uri, name, type, size}: DocumentPickerResponse,
+  options: PickOptions,
+): Promise<LocalFile | RefusedFile> {
+  const mime = type || unknownMime;
+  const label = {mime, name: name || nameByTime(mime)};
+  if (size && sizeProblem(size, options)) {
+    return {name: label.name, reason: 'too_large'};
+  }
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'picked'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    return {name: label.name, reason: 'unreadable'};
+  }
+  const result = await take(copy.localUri, label, options);
+  const copyFolder = copy.localUri.replace(/\/picked$/, '');
+  await unlink(decodeURIComponent(copyFolder)).catch(() => undefined);
+  return result;
+}
+
+/** iOS filters by its own identifiers, Android by media type. */
+function pickerType(mime: string): string {
+  if (mime === 'application/pdf') {
+    return pickerTypes.pdf;
+  }
+  return mime.startsWith('image/') ? pickerTypes.images : pickerTypes.allFiles;
+}
+
+async function fromFiles(options: PickOptions): Promise<PickResult> {
+  const documents = await pick({
+    allowMultiSelection: options.multiple !== false,
+    type: options.types?.map(pickerType),
+  });
+  return sortPicked(
+    await Promise.all(documents.map(each => takeDocument(each, options))),
+  );
+}
+
+const pickers = {camera: fromCamera, gallery: fromGallery, files: fromFiles};
+
+export const pickFiles: PickFiles = async (source, options = {}) => {
+  try {
+    return await pickers[source](options);
+  } catch (error) {
+    const wasClosed =
+      isErrorWithCode(error) &&
+      (error.code === errorCodes.OPERATION_CANCELED ||
+        error.code === errorCodes.IN_PROGRESS);
+    return {outcome: wasClosed ? 'cancelled' : 'unavailable'};
+  }
+};

@@ -1,0 +1,39 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  saveDocuments,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import {localFiles} from './local-file';
+import type {FileSharing} from './share-file.types';
+
+export const fileSharing: FileSharing = {
+  canShare: () => true,
+
+  async share(file) {
+    const {uri} = await localFiles.display(file);
+    await Share.open({url: uri, type: file.mime, failOnCancel: false});
+  },
+
+  async save(file) {
+    const {uri} = await localFiles.display(file);
+    try {
+      const [saved] = await saveDocuments({
+        sourceUris: [uri],
+        fileName: file.name,
+        mimeType: file.mime,
+        copy: true,
+      });
+      if (saved.error) {
+        throw new Error(saved.error);
+      }
+    } catch (error) {
+      if (
+        !isErrorWithCode(error) ||
+        error.code !== errorCodes.OPERATION_CANCELED
+      ) {
+        throw error;
+      }
+    }
+  },
+};
