@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#A6C8FF</color>
+    <color name="background">#14171E</color>
+</resources>

@@ -1,0 +1,7 @@
+// Hermes has no crypto, and ids are made while modules load.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name} from './app.json';
+import App from './src/App';
+
+AppRegistry.registerComponent(name, () => App);
