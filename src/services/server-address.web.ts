@@ -1,0 +1,7 @@
+import type {ServerAddress} from './server-address.types';
+
+export const serverAddress: ServerAddress = {
+  get: () => window.location.origin,
+  set: () => undefined,
+  fixed: true,
+};

@@ -1,0 +1,92 @@
+import type {Change, Topic} from '../../../contract/events.ts';
+import {createEmitter, type Unsubscribe} from '../../services/emitter';
+
+/** Something fetched from the server, and how to fetch it again. */
+export interface Source {
+  key: string;
+  topics: readonly Topic[];
+  /** Resolves to whether it succeeded, and never rejects. */
+  fetch(): Promise<boolean>;
+}
+
+/** A screen that returns after this long asks again, though told of nothing. */
+const freshForMs = 60_000;
+/** Changes that arrive within this time of each other cause one fetch. */
+const burstMs = 150;
+
+const fetched = new Map<string, {topics: readonly Topic[]; at: number}>();
+const running = new Map<string, Promise<void>>();
+const watched = new Set<Source>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** Every change heard of. None means that anything may have changed. */
+export const changes = createEmitter<Change | undefined>();
+
+function isFresh(key: string): boolean {
+  return Date.now() - (fetched.get(key)?.at ?? 0) < freshForMs;
+}
+
+function fetchOutdated(): void {
+  clearTimeout(timer);
+  timer = undefined;
+  for (const source of watched) {
+    if (!fetched.has(source.key) && !running.has(source.key)) {
+      void fetchNow(source);
+    }
+  }
+}
+
+function fetchOutdatedSoon(): void {
+  timer ??= setTimeout(fetchOutdated, burstMs);
+}
+
+/** Runs one job at a time for a key, so that replies cannot overtake. */
+export function inTurn(key: string, job: () => Promise<void>): Promise<void> {
+  const turn = (running.get(key)?.then(job) ?? job()).finally(() => {
+    if (running.get(key) === turn) {
+      running.delete(key);
+    }
+    if (!fetched.has(key)) {
+      fetchOutdatedSoon();
+    }
+  });
+  running.set(key, turn);
+  return turn;
+}
+
+export function fetchNow(source: Source): Promise<void> {
+  return inTurn(source.key, async () => {
+    // Noted first: a change during the request must outdate its reply.
+    const note = {topics: source.topics, at: Date.now()};
+    fetched.set(source.key, note);
+    if (!(await source.fetch())) {
+      note.at = 0;
+    }
+  });
+}
+
+/** Keeps a source current for as long as it is on screen. */
+export function watch(source: Source): Unsubscribe {
+  watched.add(source);
+  if (!isFresh(source.key) && !running.has(source.key)) {
+    void fetchNow(source);
+  }
+  return () => void watched.delete(source);
+}
+
+/** Outdates what depends on a change, or everything when given none. */
+export function announceChange(change?: Change): void {
+  for (const [key, {topics}] of fetched) {
+    if (!change || topics.some(topic => change.topics.includes(topic))) {
+      fetched.delete(key);
+    }
+  }
+  changes.emit(change);
+  fetchOutdatedSoon();
+}
+
+/** The user is looking at the result of their own write, so it does not wait. */
+export function announceOwnChange(topics: readonly Topic[]): void {
+  announceChange({topics: [...topics]});
+  fetchOutdated();
+}

@@ -1,0 +1,12 @@
+export {call} from '../../services/api';
+export {ApiError, toApiError} from '../../services/api-error';
+export {announceOwnChange, changes} from './freshness';
+export {
+  type PagesResult,
+  type ReadResult,
+  skip,
+  useRead,
+  useReadPages,
+} from './use-read';
+export {useSync} from './use-sync';
+export {type Send, useDownload, useWrite} from './use-write';

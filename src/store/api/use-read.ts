@@ -1,0 +1,160 @@
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  type Endpoint,
+  type InputOf,
+  type ReplyOf,
+  requestParts,
+} from '../../../contract/endpoint.ts';
+import type {Page} from '../../../contract/fields.ts';
+import type {ApiError} from '../../services/api-error';
+import {useAppDispatch, useAppSelector} from '../hooks';
+import {selectOrgIdFor, selectSignInId} from '../session/session.selectors';
+import type {AppThunk} from '../store';
+import {inTurn} from './freshness';
+import {type Read, readsApi} from './reads.api';
+import {readSnapshot} from './reads.cache';
+import {type Refreshable, useSource} from './use-source';
+
+/** In place of an input: there is nothing to ask for yet. */
+export const skip = Symbol('skip');
+
+export interface ReadResult<Data> extends Refreshable {
+  data: Data | undefined;
+  /** Why there is nothing to show. Data on hand outlasts a failed refetch. */
+  error: ApiError | undefined;
+  /** True only while there is nothing to show. */
+  loading: boolean;
+  /** When the data was asked for, in milliseconds since the epoch. */
+  fetchedAt: number | undefined;
+}
+
+export interface PagesResult<
+  Data extends Page<unknown>,
+> extends ReadResult<Data> {
+  items: Data['items'];
+  hasMore: boolean;
+  loadingMore: boolean;
+  loadMore(): void;
+}
+
+const {initiate, select} = readsApi.endpoints.read;
+
+/** The same object for as long as it means the same request. */
+function useStableRead(
+  endpoint: Endpoint,
+  input: unknown,
+  suffix: string,
+): Read | undefined {
+  const signInId = useAppSelector(selectSignInId);
+  const orgId = useAppSelector(state => selectOrgIdFor(state, endpoint));
+  const stable = useRef<Read>(undefined);
+  if (input === skip || orgId === null) {
+    return undefined;
+  }
+  const {url: address, body} = requestParts(endpoint, input);
+  const url = address + (body ? JSON.stringify(body) : '') + suffix;
+  const key = `${signInId} ${orgId} ${url}`;
+  if (stable.current?.key !== key) {
+    stable.current = {key, orgId, url, endpoint, input};
+  }
+  return stable.current;
+}
+
+function fetchRead(
+  read: Read,
+  pages?: 'again' | 'more',
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const shown =
+      pages && (select(read)(getState()).data?.data as Read['shown']);
+    const result = await dispatch(
+      initiate(
+        {...read, shown, extend: pages === 'more'},
+        {subscribe: false, forceRefetch: true},
+      ),
+    );
+    return result.isSuccess;
+  };
+}
+
+function useReadResult<Data>(
+  read: Read | undefined,
+  pages?: 'again',
+): ReadResult<Data> {
+  const dispatch = useAppDispatch();
+  const source = useMemo(
+    () =>
+      read && {
+        key: read.key,
+        topics: read.endpoint.topics,
+        fetch: () => dispatch(fetchRead(read, pages)),
+      },
+    [read, pages, dispatch],
+  );
+  const {refreshing, refresh} = useSource(source);
+  useEffect(
+    () => read && dispatch(initiate(read)).unsubscribe,
+    [read, dispatch],
+  );
+
+  const selectEntry = useMemo(() => read && select(read), [read]);
+  const fetched = useAppSelector(state => selectEntry?.(state).data);
+  const failure = useAppSelector(state => {
+    const entry = selectEntry?.(state);
+    return entry?.isError ? (entry.error as ApiError) : undefined;
+  });
+  const isFetched = fetched !== undefined;
+  const stored = useMemo(
+    () => (read && !isFetched ? readSnapshot(read.orgId, read.url) : undefined),
+    [read, isFetched],
+  );
+
+  const {data, fetchedAt} = fetched ?? stored ?? {};
+  const error =
+    data === undefined ? (fetched?.withdrawn ?? failure) : undefined;
+  return {
+    data: data as Data | undefined,
+    error,
+    loading: read !== undefined && data === undefined && !error,
+    fetchedAt,
+    refreshing,
+    refresh,
+  };
+}
+
+/** Shows the device's copy at once, and keeps it current from the server. */
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E> | typeof skip,
+): ReadResult<ReplyOf<E>> {
+  return useReadResult(useStableRead(endpoint, input, ''));
+}
+
+type PagedEndpoint = Endpoint & {reply: {_zod: {output: Page<unknown>}}};
+
+const noItems: never[] = [];
+
+/** `useRead` for a list that grows as the user scrolls. */
+export function useReadPages<E extends PagedEndpoint>(
+  endpoint: E,
+  input: InputOf<E> | typeof skip,
+): PagesResult<E['reply']['_zod']['output']> {
+  const dispatch = useAppDispatch();
+  const read = useStableRead(endpoint, input, '#pages');
+  const result = useReadResult<E['reply']['_zod']['output']>(read, 'again');
+  const [loadingMore, setLoadingMore] = useState(false);
+  const hasMore = Boolean(result.data?.next_cursor);
+
+  const loadMore = useCallback(() => {
+    if (read && hasMore && !loadingMore) {
+      setLoadingMore(true);
+      void inTurn(read.key, async () => {
+        await dispatch(fetchRead(read, 'more'));
+        setLoadingMore(false);
+      });
+    }
+  }, [read, hasMore, loadingMore, dispatch]);
+
+  const items = result.data?.items ?? noItems;
+  return {...result, items, hasMore, loadingMore, loadMore};
+}

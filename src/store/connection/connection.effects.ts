@@ -1,0 +1,92 @@
+import {AppState} from 'react-native';
+import {accountApi} from '../../../contract/accounts.ts';
+import type {Change} from '../../../contract/events.ts';
+import {backoffMs} from '../../services/backoff';
+import {watchNetwork} from '../../services/connectivity';
+import type {Unsubscribe} from '../../services/emitter';
+import {exchange} from '../../services/http';
+import {reachability} from '../../services/reachability';
+import {isSocketOpen, onSocket, openSocket} from '../../services/socket';
+import {announceChange, watch} from '../api/freshness';
+import {type AppStore, follow} from '../follow';
+import {profileSource} from '../session/profile.effects';
+import {selectOrgId, selectSignInId} from '../session/session.selectors';
+
+const longestProbeWaitMs = 15_000;
+
+/** Its outcome reaches `reachability`, like that of any request. */
+function probe(): void {
+  exchange(accountApi.health, {}).catch(() => undefined);
+}
+
+/** Asks after the server until it answers, starting gently if it just failed. */
+function probeWhileOffline(): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const schedule = (failures: number): void => {
+    timer = setTimeout(
+      () => {
+        probe();
+        schedule(failures + 1);
+      },
+      backoffMs(failures, longestProbeWaitMs),
+    );
+  };
+  const stop = reachability.on(reachable => {
+    clearTimeout(timer);
+    if (!reachable) {
+      schedule(0);
+    }
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
+}
+
+function watchServer(address: string): Unsubscribe {
+  const stops = [
+    probeWhileOffline(),
+    watchNetwork(`${address}/api/health`, connected => {
+      // A server on this machine or network may answer all the same.
+      if (!connected || !reachability.get()) {
+        probe();
+      }
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
+/** Holds the socket open, and skips its back-off when the server is back. */
+function holdSocket(orgId: string): Unsubscribe {
+  let close = openSocket(orgId);
+  const stop = reachability.on(reachable => {
+    if (reachable && !isSocketOpen(orgId)) {
+      close();
+      close = openSocket(orgId);
+    }
+  });
+  return () => {
+    stop();
+    close();
+  };
+}
+
+export function watchConnection(store: AppStore): void {
+  follow(store, state => state.session.serverAddress, watchServer);
+  follow(store, selectSignInId, id => watch(store.dispatch(profileSource(id))));
+  follow(store, selectOrgId, holdSocket);
+
+  onSocket<Change>('changed', change => announceChange(change));
+  onSocket('disconnect', probe);
+  // After any gap, nobody knows what was missed.
+  onSocket('connect', () => {
+    reachability.report(true);
+    announceChange();
+  });
+  reachability.on(reachable => reachable && announceChange());
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      announceChange();
+    }
+  });
+}

@@ -1,0 +1,3 @@
+export {useAppDispatch, useAppSelector} from './hooks';
+export {startStore} from './start';
+export {type AppDispatch, type AppThunk, type RootState, store} from './store';

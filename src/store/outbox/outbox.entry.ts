@@ -1,0 +1,102 @@
+import type {Endpoint} from '../../../contract/endpoint.ts';
+import type {Topic} from '../../../contract/events.ts';
+import type {LocalFile} from '../../services/local-file.types';
+
+export interface Refusal {
+  code: string;
+  message: string;
+}
+
+/**
+ * A write that waits to be sent. Entries outlive updates of the app: only add
+ * optional fields, or raise `version` and go on reading the older ones.
+ */
+export interface OutboxEntry<Input = unknown> {
+  version: 1;
+  /** Also the request's idempotency key. */
+  id: string;
+  /** Its place in the queue. */
+  order: number;
+  createdAt: string;
+  userId: string;
+  orgId: string;
+  method: Endpoint['method'];
+  path: string;
+  input: Input;
+  file?: LocalFile;
+  topics: Topic[];
+  /** The id of the record that it creates or changes. */
+  record: string;
+  /** The ids of other records that must exist first. */
+  needs: string[];
+  /** What it is, in the user's language, for the "not sent" list. */
+  label: string;
+  /** What the user wrote, so that a refusal loses none of it. */
+  text: string;
+  /** The table that takes the reply as a row. */
+  table?: string;
+  /** Set while it is in the "not sent" list. */
+  refusal?: Refusal;
+}
+
+/** A delivered entry, remembered until reads have caught up with it. */
+export interface Receipt {
+  id: string;
+  entry: OutboxEntry;
+  reply: unknown;
+  deliveredAt: number;
+}
+
+export const receiptsTable = 'receipts';
+
+export type Lane = 'writes' | 'uploads';
+
+export function laneOf(entry: OutboxEntry): Lane {
+  return entry.file ? 'uploads' : 'writes';
+}
+
+export function recordsOf(entry: OutboxEntry): string[] {
+  return [entry.record, ...entry.needs];
+}
+
+export function isFor(
+  entry: OutboxEntry,
+  {method, path}: Pick<Endpoint, 'method' | 'path'>,
+): boolean {
+  return entry.method === method && entry.path === path;
+}
+
+/** A POST makes its record, unless it is addressed to that record. */
+function createsRecord({method, path, input, record}: OutboxEntry): boolean {
+  const fields = input as Record<string, unknown>;
+  const addressed = path.match(/:\w+/g)?.map(name => fields[name.slice(1)]);
+  return method === 'POST' && !addressed?.includes(record);
+}
+
+/** Whether an entry can only succeed after the other has. */
+export function dependsOn(entry: OutboxEntry, other: OutboxEntry): boolean {
+  return (
+    other.order < entry.order &&
+    recordsOf(entry).includes(other.record) &&
+    createsRecord(other)
+  );
+}
+
+/**
+ * The entry that a lane sends next. Each lane goes in order, and an entry
+ * also waits for everything earlier, in either lane, that touches its records.
+ */
+export function nextInLane(
+  entries: OutboxEntry[],
+  lane: Lane,
+): OutboxEntry | undefined {
+  const busy = new Set<string>();
+  for (const entry of entries.filter(each => !each.refusal)) {
+    const records = recordsOf(entry);
+    if (laneOf(entry) === lane && !records.some(id => busy.has(id))) {
+      return entry;
+    }
+    records.forEach(id => busy.add(id));
+  }
+  return undefined;
+}

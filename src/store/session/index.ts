@@ -1,0 +1,17 @@
+export {chooseOrganisation} from './profile.effects';
+export {
+  askForServerAddress,
+  setServerAddress,
+  signIn,
+  signOut,
+} from './session.effects';
+export * from './session.hooks';
+export {
+  selectAccount,
+  selectHasAccess,
+  selectMembership,
+  selectMemberships,
+  selectOrgId,
+  selectStage,
+  type SessionStage,
+} from './session.selectors';

@@ -1,0 +1,31 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {readsApi} from './api/reads.api';
+import {outboxSlice} from './outbox/outbox.reducer';
+import {sessionSlice} from './session/session.reducer';
+import {tablesSlice} from './tables/tables.reducer';
+
+const reducer = combineSlices(sessionSlice, tablesSlice, outboxSlice, readsApi);
+
+export const store = configureStore({
+  reducer,
+  // Both checks walk thousands of records at every action.
+  middleware: defaults =>
+    defaults({immutableCheck: false, serializableCheck: false}).concat(
+      readsApi.middleware,
+    ),
+  devTools: __DEV__,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = typeof store.dispatch;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  unknown,
+  UnknownAction
+>;

@@ -1,0 +1,42 @@
+import {sessionVault} from '../../services/credentials';
+import {cachePrefix, readJson} from '../../services/storage.types';
+import {cacheRoot, writeCopy} from '../cache';
+import type {Row, RowChange, Tables} from './tables.reducer';
+
+// One key a row, so that one edit among thousands writes one row.
+const folderOf = (orgId: string): string => `${cacheRoot(orgId)}rows/`;
+
+const keyPattern = new RegExp(`^${cachePrefix}([^/]+)/rows/([^/]+)/(.+)$`);
+
+export function keyOf({orgId, table, id}: Omit<RowChange, 'row'>): string {
+  return `${folderOf(orgId)}${table}/${id}`;
+}
+
+/** What the device holds under a key now, if that is a row's key. */
+export function readRow(key: string): RowChange | undefined {
+  const [, orgId, table, id] = keyPattern.exec(key) ?? [];
+  return orgId && table && id
+    ? {orgId, table, id, row: readJson(sessionVault(), key)}
+    : undefined;
+}
+
+export function readTables(orgId: string): Tables {
+  const tables: Record<string, Record<string, Row>> = {};
+  for (const key of sessionVault()?.keys(folderOf(orgId)) ?? []) {
+    const {table, row} = readRow(key) ?? {};
+    if (table && row) {
+      (tables[table] ??= {})[row.id] = row;
+    }
+  }
+  return tables;
+}
+
+export function writeRow(change: RowChange): void {
+  const key = keyOf(change);
+  const text = change.row && JSON.stringify(change.row);
+  if (!text) {
+    sessionVault()?.remove(key);
+  } else if (text !== sessionVault()?.get(key)) {
+    writeCopy(key, text);
+  }
+}
