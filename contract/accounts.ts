@@ -32,6 +32,8 @@ export const login = requiredText(254)
 
 export const newPassword = z.string().min(8).max(200);
 
+export const givenPassword = z.string().min(1).max(200);
+
 const secret = requiredText(200);
 
 const tokens = z.object({
@@ -48,7 +50,6 @@ const account = z.object({
   id,
   login: z.string(),
   display_name: z.string(),
-  email: z.string().nullable(),
   language: z.enum(languages),
   is_operator: z.boolean(),
   /** Whether this server can send e-mail. */
@@ -144,7 +145,7 @@ export const accountApi = {
     summary: 'Change my password and end my other sessions',
     access: 'account',
     input: z.object({
-      current_password: z.string().min(1).max(200),
+      current_password: givenPassword,
       password: newPassword,
     }),
     reply: nothing,

@@ -1,7 +1,7 @@
 import type {Phrase} from './language.ts';
 
 /** What an error message calls the fields that many endpoints share. */
-export const fieldLabels: Record<string, Phrase> = {
+export const fieldLabels = {
   body: {en: 'Text', tr: 'Metin'},
   date: {en: 'Date', tr: 'Tarih'},
   days: {en: 'Days', tr: 'Gün'},
@@ -25,4 +25,4 @@ export const fieldLabels: Record<string, Phrase> = {
   title: {en: 'Title', tr: 'Başlık'},
   work_days: {en: 'Work days', tr: 'Çalışma günleri'},
   year: {en: 'Year', tr: 'Yıl'},
-};
+} satisfies Record<string, Phrase>;

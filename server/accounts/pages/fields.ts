@@ -1,0 +1,20 @@
+import {fieldLabels} from '../../../contract/field-labels.ts';
+import type {Field} from '../../pages/form-view.ts';
+
+export const loginField: Field = {
+  name: 'login',
+  label: fieldLabels.login,
+  autocomplete: 'username',
+};
+
+export const passwordField: Field = {
+  name: 'password',
+  label: fieldLabels.password,
+  autocomplete: 'current-password',
+};
+
+export const newPasswordField: Field = {
+  ...passwordField,
+  hint: {en: 'At least 8 characters.', tr: 'En az 8 karakter.'},
+  autocomplete: 'new-password',
+};

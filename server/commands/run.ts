@@ -1,0 +1,14 @@
+import {startJobs} from '../jobs.ts';
+import type {Server} from '../server.ts';
+
+/** Serves until the process is told to stop, then shuts down cleanly. */
+export async function run(server: Server): Promise<void> {
+  await server.listen();
+  const stopJobs = startJobs(server.services);
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      stopping ??= stopJobs().then(server.close);
+    });
+  }
+}

@@ -1,0 +1,23 @@
+import type {Kysely} from 'kysely';
+import type {Tables} from './tables.ts';
+
+export type Db = Kysely<Tables>;
+
+export type LockMode = 'exclusive' | 'shared';
+
+export interface Transaction {
+  db: Db;
+  /** Held until the end. SQLite has one writer, so there it costs nothing. */
+  lock(name: string, mode?: LockMode): Promise<void>;
+  /** Runs once the transaction is on disk, and never if it is rolled back. */
+  afterCommit(action: () => void): void;
+}
+
+export interface Database {
+  engine: 'sqlite' | 'postgres';
+  /** For reading only. It sees committed data. */
+  db: Db;
+  /** Resolves when the work is durable. The work may run more than once. */
+  transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,57 @@
+import {
+  DummyDriver,
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type QueryResult,
+} from 'kysely';
+import type {Db} from './database.ts';
+
+/** Writes the one SQL text that both engines are given. */
+class PortableCompiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder(): string {
+    return `$${this.numParameters}`;
+  }
+}
+
+export type RunQuery = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
+
+class DirectDriver extends DummyDriver {
+  readonly #connection: DatabaseConnection;
+
+  constructor(run: RunQuery) {
+    super();
+    this.#connection = {
+      executeQuery: run as DatabaseConnection['executeQuery'],
+      streamQuery: () => {
+        throw new Error('Read large results a page at a time');
+      },
+    };
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    return this.#connection;
+  }
+}
+
+/** A query builder that hands each query to an engine. */
+export function queryBuilder(run: RunQuery): Db {
+  return new Kysely({
+    dialect: {
+      createAdapter: () => new SqliteAdapter(),
+      createDriver: () => new DirectDriver(run),
+      createIntrospector: db => new SqliteIntrospector(db),
+      createQueryCompiler: () => new PortableCompiler(),
+    },
+  });
+}
+
+/** Arrays and objects are stored as JSON, in columns of type json. */
+export function storable(value: unknown): unknown {
+  return typeof value === 'object' && value !== null
+    ? JSON.stringify(value)
+    : value;
+}

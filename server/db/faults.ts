@@ -1,0 +1,28 @@
+export type StoreFault = 'duplicate' | 'reference' | 'full' | 'unreachable';
+
+const faultsByCode: [RegExp, StoreFault][] = [
+  [/^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/, 'duplicate'],
+  [/^(SQLITE_CONSTRAINT_FOREIGNKEY|23503)$/, 'reference'],
+  [/^(SQLITE_FULL|53100|ENOSPC|EDQUOT)$/, 'full'],
+  [
+    /^(SQLITE_(BUSY|IOERR)\w*|08\w{3}|57P0\d|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND)$/,
+    'unreachable',
+  ],
+];
+
+// pg gives these no code.
+const lostConnection =
+  /^Connection terminated|is not queryable|timeout exceeded/;
+
+export function faultCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+/** What went wrong in the database or on the disk, whichever the engine. */
+export function storeFault(error: unknown): StoreFault | undefined {
+  if (error instanceof Error && lostConnection.test(error.message)) {
+    return 'unreachable';
+  }
+  const code = faultCode(error);
+  return faultsByCode.find(([pattern]) => pattern.test(code))?.[1];
+}

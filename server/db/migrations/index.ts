@@ -1,0 +1,38 @@
+import accounts from './01-accounts.ts';
+import records from './02-records.ts';
+import notifications from './03-notifications.ts';
+import attachments from './04-attachments.ts';
+import approvals from './05-approvals.ts';
+import tasks from './06-tasks.ts';
+import leave from './07-leave.ts';
+import overtime from './08-overtime.ts';
+import vehicles from './09-vehicles.ts';
+import payslips from './10-payslips.ts';
+import announcements from './11-announcements.ts';
+import home from './12-home.ts';
+import messages from './13-messages.ts';
+import portal from './14-portal.ts';
+import services from './15-services.ts';
+import quality from './16-quality.ts';
+import performance from './17-performance.ts';
+
+/** In order, as SQL that both engines accept. A released one never changes. */
+export const migrations: Record<string, string> = {
+  '01-accounts': accounts,
+  '02-records': records,
+  '03-notifications': notifications,
+  '04-attachments': attachments,
+  '05-approvals': approvals,
+  '06-tasks': tasks,
+  '07-leave': leave,
+  '08-overtime': overtime,
+  '09-vehicles': vehicles,
+  '10-payslips': payslips,
+  '11-announcements': announcements,
+  '12-home': home,
+  '13-messages': messages,
+  '14-portal': portal,
+  '15-services': services,
+  '16-quality': quality,
+  '17-performance': performance,
+};

@@ -1,0 +1,92 @@
+import type Sqlite from 'better-sqlite3';
+import {runAfterCommit} from './after-commit.ts';
+import type {Database, Db, Transaction} from './database.ts';
+
+const maxWritesPerCommit = 128;
+
+interface Write {
+  /** Does the work, and gives the step that reports its result. */
+  run(tx: Transaction): Promise<() => void>;
+  fail(error: unknown): void;
+}
+
+/**
+ * Writes that arrive together share one commit, and so one disk sync. Each has
+ * its own savepoint, and none is answered before the commit.
+ */
+export function groupCommitter(
+  connection: Sqlite.Database,
+  db: Db,
+  onFault: (error: unknown) => void,
+): Database['transact'] {
+  const begin = connection.prepare('begin immediate');
+  const commit = connection.prepare('commit');
+  const savepoint = connection.prepare('savepoint write');
+  const release = connection.prepare('release write');
+  const undo = connection.prepare('rollback to write');
+  const waiting: Write[] = [];
+  let busy = false;
+
+  async function runIsolated(write: Write): Promise<(() => void)[]> {
+    const followUps: (() => void)[] = [];
+    savepoint.run();
+    try {
+      const report = await write.run({
+        db,
+        lock: async () => undefined,
+        afterCommit: action => followUps.push(action),
+      });
+      release.run();
+      return [...followUps, report];
+    } catch (error) {
+      // A full disk makes SQLite abandon the whole transaction by itself.
+      if (!connection.inTransaction) {
+        throw error;
+      }
+      undo.run();
+      release.run();
+      return [() => write.fail(error)];
+    }
+  }
+
+  async function commitGroup(group: Write[]): Promise<void> {
+    try {
+      begin.run();
+      const followUps: (() => void)[][] = [];
+      for (const write of group) {
+        followUps.push(await runIsolated(write));
+      }
+      commit.run();
+      runAfterCommit(followUps.flat(), onFault);
+    } catch (error) {
+      group.forEach(write => write.fail(error));
+      if (connection.inTransaction) {
+        connection.exec('rollback');
+      }
+    }
+  }
+
+  function schedule(): void {
+    if (busy || waiting.length === 0) {
+      return;
+    }
+    busy = true;
+    setImmediate(async () => {
+      await commitGroup(waiting.splice(0, maxWritesPerCommit)).catch(onFault);
+      busy = false;
+      schedule();
+    });
+  }
+
+  return work =>
+    new Promise((resolve, reject) => {
+      waiting.push({
+        run: async tx => {
+          const result = await work(tx);
+          return () => resolve(result);
+        },
+        fail: reject,
+      });
+      schedule();
+    });
+}

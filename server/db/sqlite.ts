@@ -1,0 +1,33 @@
+import Sqlite from 'better-sqlite3';
+import type {Database} from './database.ts';
+import {queryBuilder} from './dialect.ts';
+import {groupCommitter} from './sqlite-commits.ts';
+import {statementRunner} from './sqlite-statements.ts';
+
+export function openSqlite(
+  file: string,
+  onFault: (error: unknown) => void,
+): Database {
+  const writer = new Sqlite(file);
+  writer.pragma('journal_mode = WAL');
+  writer.pragma('synchronous = FULL');
+  writer.pragma('foreign_keys = ON');
+  writer.pragma('temp_store = MEMORY');
+  // A second connection keeps a long write's unfinished rows from readers.
+  const reader = writer.memory ? writer : new Sqlite(file, {readonly: true});
+  const transact = groupCommitter(
+    writer,
+    queryBuilder(statementRunner(writer)),
+    onFault,
+  );
+  return {
+    engine: 'sqlite',
+    db: queryBuilder(statementRunner(reader)),
+    transact,
+    async close() {
+      await transact(async () => undefined).catch(onFault);
+      reader.close();
+      writer.close();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import {memberApi} from '../../contract/members.ts';
+import {read, write} from '../http/routes.ts';
+import type {Module} from '../module.ts';
+import {presentMember} from './member-rows.ts';
+import {
+  listColleagues,
+  listContacts,
+  listMembers,
+  loadMemberRow,
+} from './members.queries.ts';
+import {addMember, changeMember} from './members.service.ts';
+
+export const membersModule: Module = {
+  routes: [
+    read(memberApi.directory, listColleagues),
+    read(memberApi.addressBook, listContacts),
+    read(memberApi.list, listMembers),
+    read(memberApi.get, async (context, {id}) =>
+      presentMember(await loadMemberRow(context, context.caller.org_id, id)),
+    ),
+    write(memberApi.create, addMember),
+    write(memberApi.update, changeMember),
+  ],
+};

@@ -1,0 +1,114 @@
+import {sql, type SqlBool} from 'kysely';
+import type {ParsedInputOf} from '../../contract/endpoint.ts';
+import type {Page} from '../../contract/fields.ts';
+import type {
+  Colleague,
+  Contact,
+  Member,
+  memberApi,
+} from '../../contract/members.ts';
+import type {Role} from '../../contract/roles.ts';
+import type {MemberReading, Reading} from '../context.ts';
+import {paged, wholeList} from '../db/paging.ts';
+import {prepared} from '../db/prepared.ts';
+import {holdsWords} from '../db/search.ts';
+import {found, invalidField} from '../http/refusal.ts';
+import {presentMember} from './member-rows.ts';
+import type {MemberRow} from './members.tables.ts';
+
+const findMember = prepared((db, key: {org_id: string; id: string}) =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id),
+);
+
+export async function loadMemberRow(
+  {db}: Reading,
+  org_id: string,
+  id: string,
+): Promise<MemberRow> {
+  return found((await findMember(db, {org_id, id}))[0]);
+}
+
+/** The active colleague that an input names, or a refusal on that field. */
+export async function chosenMember(
+  {db, caller}: MemberReading,
+  id: string,
+  field: string,
+): Promise<MemberRow> {
+  const [member] = await findMember(db, {org_id: caller.org_id, id});
+  if (!member?.active) {
+    throw invalidField(field, {
+      en: 'The chosen person is not an active member of this organisation.',
+      tr: 'Seçilen kişi bu kurumun aktif bir çalışanı değil.',
+    });
+  }
+  return member;
+}
+
+export function activeMembersWithRole(
+  {db}: Reading,
+  orgId: string,
+  role: Role,
+): Promise<MemberRow[]> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('org_id', '=', orgId)
+    .where('active', '=', true)
+    .where(sql<SqlBool>`cast(roles as text) like ${`%"${role}"%`}`)
+    .execute();
+}
+
+const findColleagues = prepared((db, {org_id}: {org_id: string}) =>
+  db
+    .selectFrom('memberships')
+    .select(['id', 'display_name', 'manager_id', 'active'])
+    .where('org_id', '=', org_id)
+    .orderBy('sort_name')
+    .orderBy('id'),
+);
+
+export async function listColleagues({
+  db,
+  caller,
+}: MemberReading): Promise<Page<Colleague>> {
+  return wholeList(await findColleagues(db, caller));
+}
+
+export function listContacts(
+  {db, caller}: MemberReading,
+  input: ParsedInputOf<typeof memberApi.addressBook>,
+): Promise<Page<Contact>> {
+  const query = db
+    .selectFrom('memberships')
+    .select(['id', 'display_name', 'manager_id', 'position', 'email', 'phone'])
+    .where('org_id', '=', caller.org_id)
+    .where('active', '=', true)
+    .where(holdsWords('search_text', input.q));
+  return paged(query, input, ['sort_name', 'id']);
+}
+
+export async function listMembers(
+  {db, caller}: MemberReading,
+  {q = '', active, joined, ...paging}: ParsedInputOf<typeof memberApi.list>,
+): Promise<Page<Member>> {
+  const query = db
+    .selectFrom('memberships')
+    .selectAll()
+    .where(eb => eb.and({org_id: caller.org_id, active}))
+    .where(eb =>
+      eb.or([
+        holdsWords('search_text', q),
+        holdsWords('login', q),
+        eb('staff_no', '=', q),
+      ]),
+    )
+    .$if(joined !== undefined, rows =>
+      rows.where('user_id', joined ? 'is not' : 'is', null),
+    );
+  const page = await paged(query, paging, ['sort_name', 'id']);
+  return {...page, items: page.items.map(presentMember)};
+}

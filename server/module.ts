@@ -1,0 +1,45 @@
+import type {FastifyInstance} from 'fastify';
+import type {OwnerType} from '../contract/attachments.ts';
+import type {MemberReading, Services, Writing} from './context.ts';
+import type {Route} from './http/routes.ts';
+import type {Job} from './jobs.ts';
+import type {MemberRow} from './members/members.tables.ts';
+import type {OrganisationRow} from './organisations/organisations.tables.ts';
+import type {MemberSocket} from './realtime/realtime.ts';
+
+/** How a kind of record lends its visibility to its attachments. */
+export interface AttachmentOwner {
+  /** What the caller may do with the record's files; "none" if it is unseen. */
+  access(
+    context: MemberReading,
+    ownerId: string,
+  ): Promise<'none' | 'read' | 'attach' | 'manage'>;
+  /** Tells those who see the record that its files changed. */
+  changed(tx: Writing, orgId: string, ownerId: string): Promise<void>;
+}
+
+/** `before` is missing for something new. */
+export interface Revision<Row> {
+  before?: Row;
+  after: Row;
+}
+
+/** One domain of the server. Hooks run inside the transaction of their cause. */
+export interface Module {
+  routes?: Route[];
+  /** Hosted HTML pages and anything else outside the JSON API. */
+  pages?(app: FastifyInstance, services: Services): void;
+  jobs?: Job[];
+  attachmentOwners?: Partial<Record<OwnerType, AttachmentOwner>>;
+  socketConnected?(socket: MemberSocket, services: Services): void;
+  organisationChanged?(
+    tx: Writing,
+    revision: Revision<OrganisationRow>,
+  ): Promise<void>;
+  /** An import passes thousands at once. */
+  membersChanged?(
+    tx: Writing,
+    orgId: string,
+    revisions: Revision<MemberRow>[],
+  ): Promise<void>;
+}

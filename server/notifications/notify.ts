@@ -1,0 +1,114 @@
+import type {Language, Phrase} from '../../contract/language.ts';
+import {
+  defaultChannels,
+  type Notification,
+} from '../../contract/notifications.ts';
+import type {Writing} from '../context.ts';
+import {batches} from '../db/batches.ts';
+import {newId} from '../db/ids.ts';
+import type {Mail} from '../mail/mail.tables.ts';
+import {queueMail} from '../mail/queue-mail.ts';
+import {emitTo, rooms, tellUser} from '../realtime/realtime.ts';
+import type {NotificationRow} from './notifications.tables.ts';
+
+export interface Notice extends Pick<
+  NotificationRow,
+  'org_id' | 'type' | 'subject_type' | 'title'
+> {
+  /** One id for all, or each recipient's own, such as their payslip. */
+  subject_id: string | ((memberId: string) => string);
+  body?: Phrase;
+}
+
+export function presentNotification(
+  row: NotificationRow,
+  language: Language,
+): Notification {
+  const {id, org_id, type, subject_type, subject_id, read, created_at} = row;
+  const [title, body] = [row.title[language], row.body[language]];
+  return {
+    id,
+    org_id,
+    type,
+    subject_type,
+    subject_id,
+    title,
+    body,
+    read,
+    created_at,
+  };
+}
+
+async function notifyBatch(
+  tx: Writing,
+  memberIds: string[],
+  notice: Notice,
+): Promise<void> {
+  const recipients = await tx.db
+    .selectFrom('memberships as m')
+    .innerJoin('organisations as o', 'o.id', 'm.org_id')
+    .leftJoin('users as u', 'u.id', 'm.user_id')
+    .leftJoin('notification_prefs as p', join =>
+      join.onRef('p.user_id', '=', 'm.user_id').on('p.type', '=', notice.type),
+    )
+    .select(['m.id', 'm.user_id', 'm.email as address', 'o.name', 'o.locale'])
+    .select(['u.language', 'p.in_app', 'p.push', 'p.email'])
+    .where('m.org_id', '=', notice.org_id)
+    .where('m.id', 'in', memberIds)
+    .where('m.active', '=', true)
+    .execute();
+  const {subject_id, body = {en: '', tr: ''}} = notice;
+  const rows: NotificationRow[] = [];
+  const mails: Mail[] = [];
+  for (const recipient of recipients) {
+    const language = recipient.language ?? recipient.locale;
+    const row: NotificationRow = {
+      ...notice,
+      id: newId(),
+      membership_id: recipient.id,
+      subject_id:
+        typeof subject_id === 'string' ? subject_id : subject_id(recipient.id),
+      body,
+      in_app: recipient.in_app ?? defaultChannels.in_app,
+      push: recipient.push ?? defaultChannels.push,
+      read: false,
+      created_at: tx.now.toISOString(),
+    };
+    if (row.in_app || row.push) {
+      rows.push(row);
+    }
+    if (recipient.user_id && row.in_app) {
+      tellUser(tx, recipient.user_id, {topics: ['notifications']});
+    }
+    if (recipient.user_id && row.push) {
+      emitTo(
+        tx,
+        [rooms.user(recipient.user_id)],
+        'push',
+        presentNotification(row, language),
+      );
+    }
+    if (recipient.address && (recipient.email ?? defaultChannels.email)) {
+      mails.push({
+        recipient: recipient.address,
+        subject: `${recipient.name}: ${notice.title[language]}`,
+        body: `${notice.title[language]}\n${body[language]}\n\n${tx.services.settings.publicUrl}`,
+      });
+    }
+  }
+  if (rows.length > 0) {
+    await tx.db.insertInto('notifications').values(rows).execute();
+  }
+  await queueMail(tx, mails);
+}
+
+/** Tells members by the channels that each chose for the notice's type. */
+export async function notify(
+  tx: Writing,
+  memberIds: string[],
+  notice: Notice,
+): Promise<void> {
+  for (const batch of batches([...new Set(memberIds)])) {
+    await notifyBatch(tx, batch, notice);
+  }
+}
