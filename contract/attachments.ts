@@ -33,6 +33,8 @@ export const attachment = z.object({
 
 export type Attachment = z.output<typeof attachment>;
 
+export type AttachmentOwner = Pick<Attachment, 'owner_type' | 'owner_id'>;
+
 const owner = {owner_type: z.enum(ownerTypes), owner_id: id};
 
 export const attachmentApi = {
