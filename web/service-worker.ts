@@ -8,7 +8,8 @@ const cacheName = `app-${appBuild.version}`;
 const appFiles = new Set(appBuild.files);
 const appPage = '/';
 /** The API and the pages that the server draws itself. */
-const serverPaths = /^\/(api|sign-in|invite|setup)(\/|$)/;
+const serverPaths =
+  /^\/(api|health|sign-in|invite|setup|reset|forgot-password|oidc)(\/|$)/;
 /** How long a poor signal may hold up the app's start. */
 const patienceMs = 3000;
 

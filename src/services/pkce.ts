@@ -3,6 +3,7 @@ import {utf8ToBytes} from '@noble/hashes/utils.js';
 import {requestParts} from '../../contract/endpoint.ts';
 import {localError} from './api-error';
 import {newSecret, toBase64Url} from './ids';
+import {currentLanguage} from './language';
 import {serverAddress} from './server-address';
 import type {Grant} from './sign-in.types';
 
@@ -20,6 +21,7 @@ export function beginAttempt(redirectUri: string): Attempt {
     {
       redirect_uri: redirectUri,
       state,
+      lang: currentLanguage(),
       code_challenge: toBase64Url(sha256(utf8ToBytes(verifier))),
     },
   );

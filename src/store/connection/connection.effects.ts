@@ -19,22 +19,28 @@ function probe(): void {
   exchange(accountApi.health, {}).catch(() => undefined);
 }
 
-/** Asks after the server until it answers, starting gently if it just failed. */
+/**
+ * Asks after the server until it answers. The back-off outlasts a short spell
+ * online, or one request that always fails would be repeated every second.
+ */
 function probeWhileOffline(): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const schedule = (failures: number): void => {
+  let failures = 0;
+  const schedule = (): void => {
     timer = setTimeout(
       () => {
         probe();
-        schedule(failures + 1);
+        schedule();
       },
-      backoffMs(failures, longestProbeWaitMs),
+      backoffMs(failures++, longestProbeWaitMs),
     );
   };
   const stop = reachability.on(reachable => {
     clearTimeout(timer);
-    if (!reachable) {
-      schedule(0);
+    if (reachable) {
+      timer = setTimeout(() => (failures = 0), longestProbeWaitMs);
+    } else {
+      schedule();
     }
   });
   return () => {

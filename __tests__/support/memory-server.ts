@@ -1,0 +1,8 @@
+import {setUpLink} from '../../server/accounts/set-up.ts';
+import {inMemory} from '../../server/db/open.ts';
+import {startTestServer} from './server.ts';
+
+// Run as a child process by Jest, whose sandbox is set up for React Native.
+const server = await startTestServer({settings: {databaseUrl: inMemory}});
+process.send?.({url: server.url, link: await setUpLink(server.services)});
+process.on('disconnect', () => server.stop().finally(() => process.exit()));
