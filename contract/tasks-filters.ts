@@ -1,0 +1,59 @@
+import {endOfDate, startOfDate} from './tasks-dates.ts';
+import {responsibleFor, type TaskViewer} from './tasks-rules.ts';
+import type {Task, TaskFilters} from './tasks.ts';
+import {compareText, fold, searchWords} from './text.ts';
+
+/** Sorts after every instant. */
+const undated = '~';
+
+export function dueKey({due_at}: Pick<Task, 'due_at'>): string {
+  return due_at ?? undated;
+}
+
+/** The order of every list of tasks. */
+export function compareTasks(a: Task, b: Task): number {
+  return compareText(dueKey(a), dueKey(b)) || compareText(a.id, b.id);
+}
+
+export function searchText({title, description}: Task): string {
+  return fold(`${title} ${description}`);
+}
+
+/** The due keys that pass, both ends included. Any bound leaves out the undated. */
+export function dueRange(
+  {due_from, due_to}: TaskFilters,
+  timeZone: string,
+): {from: string; to: string} {
+  const isDate = (bound: string): boolean => !bound.includes('T');
+  const from = due_from ?? '';
+  const to = due_to ?? (due_from ? '9999-12-31T23:59:59.999Z' : undated);
+  return {
+    from: due_from && isDate(from) ? startOfDate(from, timeZone) : from,
+    to: due_to && isDate(to) ? endOfDate(to, timeZone) : to,
+  };
+}
+
+/** Picks from the tasks on the device exactly those that the server would list. */
+export function taskMatcher(
+  filters: TaskFilters,
+  viewer: TaskViewer,
+  timeZone: string,
+): (task: Task) => boolean {
+  const {scope, assignee_id, project_id, parent_id, status, q = ''} = filters;
+  const assignee = assignee_id === 'me' ? viewer.id : assignee_id;
+  const {from, to} = dueRange(filters, timeZone);
+  const words = searchWords(q);
+  const inScope = (person: string): boolean =>
+    (scope === 'team' ? viewer.managerOf(person) : person) === viewer.id;
+  const holdsWords = (text: string): boolean =>
+    words.every(word => text.includes(word));
+  return task =>
+    (!status?.length || status.includes(task.status)) &&
+    (!project_id || task.project_id === project_id) &&
+    (!parent_id || task.parent_id === parent_id) &&
+    (!assignee || task.assignee_ids.includes(assignee)) &&
+    (!scope || responsibleFor(task).some(inScope)) &&
+    dueKey(task) >= from &&
+    dueKey(task) <= to &&
+    (words.length === 0 || holdsWords(searchText(task)));
+}

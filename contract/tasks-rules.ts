@@ -1,0 +1,168 @@
+import {addDays} from './dates.ts';
+import type {Phrase} from './language.ts';
+import {dueOn} from './tasks-dates.ts';
+import {
+  normalPriority,
+  type QuickTaskDefaults,
+  type Task,
+  type TaskChanges,
+  type TaskStatus,
+} from './tasks.ts';
+
+/** A member, and what they know of who reports to whom. */
+export interface TaskViewer {
+  id: string;
+  managerOf(memberId: string): string | null | undefined;
+}
+
+/** The people whose task it is. */
+export function responsibleFor(
+  task: Pick<Task, 'assignee_ids' | 'creator_id'>,
+): string[] {
+  return task.assignee_ids.length > 0 ? task.assignee_ids : [task.creator_id];
+}
+
+/** What asking for a status gives: "done" may have to wait for approval. */
+export function statusAfter(
+  task: Pick<Task, 'status' | 'needs_approval'>,
+  wanted: TaskStatus,
+): TaskStatus {
+  if (wanted !== 'done' && wanted !== 'awaiting_approval') {
+    return wanted;
+  }
+  return task.needs_approval && task.status !== 'done'
+    ? 'awaiting_approval'
+    : 'done';
+}
+
+/** What a new task is before its fields are applied with `changedTask`. */
+export function blankTask(id: string, creatorId: string, now: string): Task {
+  return {
+    id,
+    project_id: null,
+    parent_id: null,
+    title: '',
+    description: '',
+    assignee_ids: [],
+    creator_id: creatorId,
+    status: 'todo',
+    priority: normalPriority,
+    due_at: null,
+    needs_approval: false,
+    approval_required_by: null,
+    repeat: null,
+    total_minutes: 0,
+    subtask_count: 0,
+    subtasks_done: 0,
+    created_at: now,
+    updated_at: now,
+  };
+}
+
+/** A task after someone's edit, on the server and on a phone that is offline. */
+export function changedTask<Row extends Task>(
+  task: Row,
+  changes: TaskChanges,
+  editorId: string,
+): Row {
+  const next = {...task, ...changes};
+  const {needs_approval, status} = next;
+  return {
+    ...next,
+    status: statusAfter({needs_approval, status: task.status}, status),
+    approval_required_by: needs_approval
+      ? (task.approval_required_by ?? editorId)
+      : null,
+  };
+}
+
+/** Whoever required approval, or their manager, can lift it; an assignee never. */
+export function mayLiftApproval(task: Task, viewer: TaskViewer): boolean {
+  const requiredBy = task.approval_required_by;
+  return (
+    requiredBy === null ||
+    (!task.assignee_ids.includes(viewer.id) &&
+      [requiredBy, viewer.managerOf(requiredBy)].includes(viewer.id))
+  );
+}
+
+export function mayCancel(task: Task, viewer: TaskViewer): boolean {
+  return (
+    mayLiftApproval(task, viewer) ||
+    (task.creator_id === viewer.id && !task.assignee_ids.includes(viewer.id))
+  );
+}
+
+export interface EditProblem {
+  code: 'approval_required' | 'approval_not_needed' | 'repeat_needs_due';
+  field: keyof TaskChanges;
+  phrase: Phrase;
+}
+
+/** Why an edit would be refused, as far as the task alone can tell. */
+export function editProblem(
+  task: Task,
+  changes: TaskChanges,
+  viewer: TaskViewer,
+): EditProblem | undefined {
+  const next = {...task, ...changes};
+  if (!next.needs_approval && !mayLiftApproval(task, viewer)) {
+    return {
+      code: 'approval_required',
+      field: 'needs_approval',
+      phrase: {
+        en: 'Only the person who required approval, or their manager, can lift it, and not on a task assigned to them.',
+        tr: 'Onay şartını yalnızca bu şartı koyan kişi ya da yöneticisi kaldırabilir; görevin sorumlusu kaldıramaz.',
+      },
+    };
+  }
+  const moves = next.status !== task.status;
+  if (moves && next.status === 'cancelled' && !mayCancel(task, viewer)) {
+    return {
+      code: 'approval_required',
+      field: 'status',
+      phrase: {
+        en: 'This task needs approval, so you cannot cancel it. Ask the person who gave it, or your manager.',
+        tr: 'Onay gerektiren bu görevi iptal edemezsiniz. Görevi veren kişiye ya da yöneticinize başvurun.',
+      },
+    };
+  }
+  if (moves && next.status === 'awaiting_approval' && !next.needs_approval) {
+    return {
+      code: 'approval_not_needed',
+      field: 'status',
+      phrase: {
+        en: 'This task needs no approval. Mark it as done.',
+        tr: 'Bu görev onay gerektirmiyor. Tamamlandı olarak işaretleyin.',
+      },
+    };
+  }
+  if (next.repeat && !next.due_at) {
+    return {
+      code: 'repeat_needs_due',
+      field: 'due_at',
+      phrase: {
+        en: 'A repeating task needs a due date.',
+        tr: 'Tekrarlanan görev için son tarih seçin.',
+      },
+    };
+  }
+  return undefined;
+}
+
+/** Everything but the title of a quick task made today. */
+export function quickTaskFields(
+  {project_id, assignee_id, priority, due_offset_days}: QuickTaskDefaults,
+  me: {id: string; time_zone: string},
+  today: string,
+): Pick<Task, 'project_id' | 'assignee_ids' | 'priority' | 'due_at'> {
+  return {
+    project_id,
+    assignee_ids: [assignee_id ?? me.id],
+    priority,
+    due_at:
+      due_offset_days === null
+        ? null
+        : dueOn(addDays(today, due_offset_days), null, me.time_zone),
+  };
+}

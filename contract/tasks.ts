@@ -1,0 +1,255 @@
+import * as z from 'zod';
+import {endpoint, fileReply} from './endpoint.ts';
+import {
+  byId,
+  commaList,
+  date,
+  id,
+  instant,
+  nothing,
+  pageOf,
+  paging,
+  requiredText,
+  text,
+} from './fields.ts';
+
+export const taskStatuses = [
+  'todo',
+  'in_progress',
+  'awaiting_approval',
+  'done',
+  'cancelled',
+] as const;
+
+export type TaskStatus = (typeof taskStatuses)[number];
+
+export const openStatuses: TaskStatus[] = [
+  'todo',
+  'in_progress',
+  'awaiting_approval',
+];
+
+/** Work still to be done. Only such a task can be overdue. */
+export const workingStatuses: TaskStatus[] = ['todo', 'in_progress'];
+
+export const repeats = ['daily', 'weekly', 'monthly'] as const;
+
+export type Repeat = (typeof repeats)[number];
+
+/** 1 is the most urgent. */
+export const priorities = [1, 2, 3, 4] as const;
+
+export const normalPriority = 3;
+
+/**
+ * A task is "mine" when it is assigned to me, or when I created it and it is
+ * assigned to nobody. "team" is the same for my direct reports.
+ */
+export const taskScopes = ['mine', 'team'] as const;
+
+export type TaskScope = (typeof taskScopes)[number];
+
+export const task = z.object({
+  id,
+  project_id: id.nullable(),
+  parent_id: id.nullable(),
+  title: z.string(),
+  description: z.string(),
+  assignee_ids: z.array(id),
+  creator_id: id,
+  status: z.enum(taskStatuses),
+  priority: z.number(),
+  due_at: z.string().nullable(),
+  needs_approval: z.boolean(),
+  /** Who switched `needs_approval` on. */
+  approval_required_by: id.nullable(),
+  repeat: z.enum(repeats).nullable(),
+  total_minutes: z.number(),
+  /** Direct subtasks that are not cancelled, whether or not the caller sees them. */
+  subtask_count: z.number(),
+  subtasks_done: z.number(),
+  created_at: z.string(),
+  /** Moves forward with every change to the task, its log or its files. */
+  updated_at: z.string(),
+});
+
+export type Task = z.output<typeof task>;
+
+const taskDetail = task.extend({
+  /** Null also when the caller may not see the parent. */
+  parent: task.pick({id: true, title: true}).nullable(),
+  /** The first page of those that the caller sees. */
+  subtasks: z.array(task),
+});
+
+export type TaskDetail = z.output<typeof taskDetail>;
+
+const taskWarning = z.object({
+  code: z.literal('assignee_on_leave'),
+  message: z.string(),
+  membership_id: id,
+  /** The last date of the absence. */
+  until: z.string(),
+});
+
+export type TaskWarning = z.output<typeof taskWarning>;
+
+const warnings = {warnings: z.array(taskWarning)};
+
+const savedTask = task.extend(warnings);
+
+export type SavedTask = z.output<typeof savedTask>;
+
+const priority = z.number().int().min(1).max(4);
+
+export const taskChanges = z
+  .object({
+    title: requiredText(200),
+    description: text(10_000),
+    assignee_ids: z
+      .array(id)
+      .max(50)
+      .overwrite(ids => [...new Set(ids)]),
+    project_id: id.nullable(),
+    parent_id: id.nullable(),
+    status: z.enum(taskStatuses),
+    priority,
+    due_at: instant.nullable(),
+    needs_approval: z.boolean(),
+    repeat: z.enum(repeats).nullable(),
+  })
+  .partial();
+
+export type TaskChanges = z.output<typeof taskChanges>;
+
+export const newTask = taskChanges
+  .required({title: true})
+  .extend({id: id.optional()});
+
+export type NewTask = z.output<typeof newTask>;
+
+/** A date is a whole day in the organisation's zone. Both ends are included. */
+const dueBound = z.union([date, instant]);
+
+const taskFilters = z
+  .object({
+    scope: z.enum(taskScopes),
+    assignee_id: z.union([z.literal('me'), id]),
+    project_id: id,
+    parent_id: id,
+    status: commaList(z.enum(taskStatuses)),
+    due_from: dueBound,
+    due_to: dueBound,
+    q: text(200),
+  })
+  .partial();
+
+export type TaskFilters = z.output<typeof taskFilters>;
+
+const quickTaskDefaults = z.object({
+  project_id: id.nullable().default(null),
+  /** Null is the user themselves. */
+  assignee_id: id.nullable().default(null),
+  priority: priority.default(normalPriority),
+  /** Null gives no due date. */
+  due_offset_days: z.number().int().min(0).max(365).nullable().default(null),
+});
+
+export type QuickTaskDefaults = z.output<typeof quickTaskDefaults>;
+
+export const initialQuickTaskDefaults = quickTaskDefaults.parse({});
+
+export const taskLabels = {
+  assignee_ids: {en: 'Assignees', tr: 'Sorumlular'},
+  assignee_id: {en: 'Assignee', tr: 'Sorumlu'},
+  project_id: {en: 'Project', tr: 'Proje'},
+  parent_id: {en: 'Parent task', tr: 'Üst görev'},
+  priority: {en: 'Priority', tr: 'Öncelik'},
+  due_at: {en: 'Due', tr: 'Son tarih'},
+  due_from: {en: 'Due from', tr: 'En erken son tarih'},
+  due_to: {en: 'Due until', tr: 'En geç son tarih'},
+  due_offset_days: {en: 'Days until due', tr: 'Son tarihe kalan gün'},
+  needs_approval: {en: 'Needs approval', tr: 'Onay gerekli'},
+  repeat: {en: 'Repeat', tr: 'Tekrar'},
+};
+
+export const taskApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/tasks',
+    summary: 'The tasks that I see, by due time, with undated ones last',
+    access: 'member',
+    input: paging.extend(taskFilters.shape),
+    reply: pageOf(task),
+    topics: ['tasks'],
+    labels: taskLabels,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/tasks/:id',
+    summary: 'One task, with its parent and subtasks',
+    access: 'member',
+    input: byId,
+    reply: taskDetail,
+    topics: ['tasks'],
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/tasks',
+    summary: 'Create a task. Sending its id again creates no second one',
+    access: 'member',
+    input: newTask,
+    reply: savedTask,
+    topics: ['tasks'],
+    labels: taskLabels,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/tasks/:id',
+    summary: 'Change the given fields of a task',
+    access: 'member',
+    input: taskChanges.extend({id}),
+    reply: savedTask,
+    topics: ['tasks'],
+    labels: taskLabels,
+  }),
+  warnings: endpoint({
+    method: 'GET',
+    path: '/task-warnings',
+    summary: 'The warnings that these assignees and this due time would give',
+    access: 'member',
+    input: z.object({assignee_ids: commaList(id), due_at: instant}),
+    reply: z.object(warnings),
+    topics: ['leave'],
+    labels: taskLabels,
+  }),
+  export: endpoint({
+    method: 'GET',
+    path: '/task-export',
+    summary: 'The matching tasks and the time logged on them, as XLSX',
+    access: 'member',
+    input: taskFilters,
+    reply: fileReply,
+    topics: [],
+    labels: taskLabels,
+  }),
+  quickDefaults: endpoint({
+    method: 'GET',
+    path: '/quick-task-defaults',
+    summary: 'What a quick task of mine starts with',
+    access: 'member',
+    input: nothing,
+    reply: quickTaskDefaults,
+    topics: ['preferences', 'projects', 'members'],
+  }),
+  saveQuickDefaults: endpoint({
+    method: 'PUT',
+    path: '/quick-task-defaults',
+    summary: 'Set what a quick task of mine starts with',
+    access: 'member',
+    input: quickTaskDefaults,
+    reply: quickTaskDefaults,
+    topics: ['preferences'],
+    labels: taskLabels,
+  }),
+};
