@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Badge} from 'react-native-paper';
+
+interface Props {
+  count: number;
+  /** Sits on the top right corner of its parent. */
+  corner?: boolean;
+}
+
+export function CountBadge({count, corner}: Props): ReactNode {
+  return count > 0 ? (
+    <Badge
+      size={corner ? 18 : 22}
+      style={corner ? styles.corner : styles.inline}>
+      {count > 99 ? '99+' : count}
+    </Badge>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    top: -6,
+    left: 14,
+    fontSize: 11,
+    fontWeight: '700',
+    maxWidth: 40,
+    pointerEvents: 'none',
+  },
+  inline: {alignSelf: 'center', fontSize: 12, fontWeight: '700'},
+});

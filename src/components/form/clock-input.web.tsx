@@ -1,0 +1,56 @@
+import type {CSSProperties, ReactNode} from 'react';
+import {TextInput} from 'react-native-paper';
+import {useAppTheme} from '../../themes';
+import type {ClockInputProps} from './clock-input.types';
+
+const plain: CSSProperties = {
+  boxSizing: 'border-box',
+  position: 'relative',
+  width: '100%',
+  height: 50,
+  padding: '0 12px 0 16px',
+  border: 0,
+  outline: 0,
+  background: 'none',
+  font: '16px system-ui, sans-serif',
+};
+
+/** The browser's own date or time input, inside Paper's outline. */
+export function ClockInput({
+  mode,
+  label,
+  spokenLabel = label,
+  value,
+  onChange,
+  error,
+  disabled,
+}: ClockInputProps): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <TextInput
+      mode="outlined"
+      label={label}
+      // The input always shows its pattern, so the label has to stay afloat.
+      value=" "
+      error={Boolean(error)}
+      disabled={disabled}
+      render={({onFocus, onBlur}) => (
+        <input
+          type={mode}
+          aria-label={spokenLabel}
+          aria-invalid={Boolean(error)}
+          max={mode === 'date' ? '2199-12-31' : undefined}
+          value={value}
+          disabled={disabled}
+          onChange={event => onChange(event.target.value)}
+          onFocus={onFocus}
+          onBlur={onBlur}
+          style={{
+            ...plain,
+            color: value ? colors.onSurface : colors.onSurfaceVariant,
+          }}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import type {ReactNode} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {layout, space} from '../../styles';
+import {useAppTheme} from '../../themes';
+import {Muted} from '../text';
+
+/** What every input takes, inside a form or on its own. */
+export interface InputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  disabled?: boolean;
+}
+
+/** Ties an input to one value of a form. */
+export interface Bound<Values extends FieldValues> {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+interface Binding<Value> {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  error: string | undefined;
+}
+
+/** The props that make any controlled input a field of a form. */
+export function useBinding<Values extends FieldValues, Value = string | null>({
+  control,
+  name,
+}: Bound<Values>): Binding<Value> {
+  const {field, fieldState} = useController({control, name});
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
+}
+
+interface FieldFrameProps extends Pick<InputProps, 'hint' | 'error'> {
+  children: ReactNode;
+}
+
+/** An input with its error, or else its hint, underneath. */
+export function FieldFrame({
+  hint,
+  error,
+  children,
+}: FieldFrameProps): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <View>
+      {children}
+      {error ? (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="bodySmall"
+          style={[styles.note, {color: colors.error}]}>
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Muted style={styles.note}>{hint}</Muted> : null}
+    </View>
+  );
+}
+
+interface FieldButtonProps extends Omit<InputProps, 'hint'> {
+  spokenLabel?: string;
+  text: string;
+  icon: string;
+  onPress: () => void;
+}
+
+/** Looks like an outlined text input, and opens a picker. */
+export function FieldButton({
+  label,
+  spokenLabel = label,
+  text,
+  icon,
+  error,
+  disabled,
+  onPress,
+}: FieldButtonProps): ReactNode {
+  const {colors} = useAppTheme();
+  const labelColor = error ? colors.error : colors.onSurfaceVariant;
+  return (
+    <View style={[styles.box, disabled && styles.disabled]}>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={text ? `${spokenLabel}: ${text}` : spokenLabel}
+        disabled={disabled}
+        onPress={onPress}
+        style={[
+          styles.outline,
+          {borderColor: error ? colors.error : colors.outline},
+          {backgroundColor: colors.background},
+        ]}>
+        <View style={layout.row}>
+          <Text
+            variant="bodyLarge"
+            numberOfLines={3}
+            style={[styles.value, !text && {color: labelColor}]}>
+            {text || label}
+          </Text>
+          <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
+        </View>
+      </TouchableRipple>
+      {text ? (
+        <Text
+          aria-hidden
+          variant="bodySmall"
+          numberOfLines={1}
+          style={[
+            styles.floating,
+            {color: labelColor, backgroundColor: colors.background},
+          ]}>
+          {label}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {paddingHorizontal: space.lg, paddingTop: space.xs},
+  box: {paddingTop: 6},
+  disabled: {opacity: 0.5},
+  outline: {
+    minHeight: 50,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 4,
+    paddingLeft: 15,
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+  },
+  value: {flex: 1},
+  floating: {
+    position: 'absolute',
+    top: -2,
+    left: 10,
+    maxWidth: '90%',
+    paddingHorizontal: 6,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,10 @@
+export {Chip, Chips, ChipsField} from './chips-field';
+export {ClockBox, DateField, DateTimeField, TimeField} from './date-field';
+export {FieldFrame, useBinding} from './field';
+export {Form, FormDialog} from './form';
+export {MemberField, MemberSelect, useMemberOptions} from './member-field';
+export {Select, SelectDialog, SelectField} from './select-field';
+export {SwitchField, SwitchRow} from './switch-field';
+export {NumberField, TextBox, TextField} from './text-field';
+export {useEndpointForm, type EndpointForm} from './use-endpoint-form';
+export {useLeaveGuard} from './use-leave-guard';

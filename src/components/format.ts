@@ -1,0 +1,116 @@
+import type {TFunction} from 'i18next';
+import moment from 'moment';
+import {dateIn, daysBetween, wallClock} from '../../contract/dates.ts';
+import {formatNumber, type Language} from '../../contract/language.ts';
+
+/** A date is YYYY-MM-DD and never shifts. An instant is shown in `zone`. */
+export interface Format {
+  /** The organisation's time zone. */
+  zone: string;
+  today: () => string;
+  /** The date that an instant falls on. */
+  dateOf: (instant: string) => string;
+  /** 8 Mar 2027 */
+  date: (date: string) => string;
+  /** Monday, 8 March 2027 */
+  longDate: (date: string) => string;
+  /** Today, Tomorrow, Yesterday, Mon 8 Mar, or in another year 8 Mar 2028 */
+  day: (date: string) => string;
+  /** 8–12 Mar 2027 */
+  range: (start: string, end: string) => string;
+  /** March 2027, from YYYY-MM */
+  month: (month: string) => string;
+  /** Mon, from 1 to 7 */
+  weekday: (weekday: number) => string;
+  /** 14:30 */
+  time: (instant: string) => string;
+  /** Today 14:30 */
+  dateTime: (instant: string) => string;
+  /** Today 09:00–14:30 */
+  timeRange: (from: string, to: string) => string;
+  /** 2 hours ago */
+  ago: (instant: string) => string;
+  number: (value: number) => string;
+  /** 1.5 days */
+  days: (days: number) => string;
+  /** 1 h 30 min */
+  minutes: (minutes: number) => string;
+  /** 1.2 MB */
+  bytes: (bytes: number) => string;
+}
+
+const nearDays: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+export function createFormat(
+  language: Language,
+  zone: string,
+  t: TFunction,
+): Format {
+  const write = (date: string, en: string, tr = en): string =>
+    moment.utc(date).locale(language).format({en, tr}[language]);
+  const format: Format = {
+    zone,
+    today: () => dateIn(new Date(), zone),
+    dateOf: instant => dateIn(instant, zone),
+    date: date => write(date, 'D MMM YYYY'),
+    longDate: date => write(date, 'dddd, D MMMM YYYY', 'D MMMM YYYY dddd'),
+    day(date) {
+      const today = format.today();
+      const near = nearDays[daysBetween(today, date)];
+      if (near) {
+        return t(`common.${near}`);
+      }
+      return date.startsWith(today.slice(0, 4))
+        ? write(date, 'ddd D MMM', 'D MMM ddd')
+        : format.date(date);
+    },
+    range(start, end) {
+      if (start === end) {
+        return format.date(end);
+      }
+      if (start.slice(0, 7) === end.slice(0, 7)) {
+        return `${write(start, 'D')}–${format.date(end)}`;
+      }
+      const sameYear = start.slice(0, 4) === end.slice(0, 4);
+      return `${sameYear ? write(start, 'D MMM') : format.date(start)} – ${format.date(end)}`;
+    },
+    month: month => write(`${month}-01`, 'MMMM YYYY'),
+    weekday: weekday =>
+      moment().locale(language).isoWeekday(weekday).format('ddd'),
+    time: instant => wallClock(instant, zone).time,
+    dateTime(instant) {
+      const {date, time} = wallClock(instant, zone);
+      return `${format.day(date)} ${time}`;
+    },
+    timeRange: (from, to) =>
+      format.dateOf(from) === format.dateOf(to)
+        ? `${format.dateTime(from)}–${format.time(to)}`
+        : `${format.dateTime(from)} – ${format.dateTime(to)}`,
+    // The device's clock may run a little behind the server's.
+    ago: instant =>
+      Math.abs(Date.now() - Date.parse(instant)) < 60_000
+        ? t('common.justNow')
+        : moment(instant).locale(language).fromNow(),
+    number: value => formatNumber(value, language),
+    days: days =>
+      t('common.units.days', {count: days, amount: format.number(days)}),
+    minutes(total) {
+      const [hours, rest] = [Math.floor(total / 60), total % 60];
+      return [
+        hours > 0 && t('common.units.hours', {amount: hours}),
+        (rest > 0 || hours === 0) && t('common.units.minutes', {amount: rest}),
+      ]
+        .filter(Boolean)
+        .join(' ');
+    },
+    bytes: bytes =>
+      bytes < 2 ** 20
+        ? `${Math.ceil(bytes / 1024)} KB`
+        : `${format.number(Math.round((bytes / 2 ** 20) * 10) / 10)} MB`,
+  };
+  return format;
+}

@@ -1,0 +1,130 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import {layout, space} from '../styles';
+import {EmptyState, type EmptyStateProps} from './empty-state';
+import {NotLoaded, Spinner, type Progress} from './loaded';
+import {roomForFab, useRefreshControl} from './screen/scrolling';
+import {SectionTitle} from './text';
+
+interface Source extends Progress {
+  loading: boolean;
+  refreshing: boolean;
+  loadingMore?: boolean;
+  loadMore?: () => void;
+}
+
+interface Props<Item> {
+  items: readonly Item[];
+  /** A `useRead` or `useReadPages` result: loading, failure, refresh and paging. */
+  read?: Source;
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so keep no state of an item inside its row. */
+  renderItem: (item: Item) => ReactNode;
+  /** A heading is drawn wherever this changes, so sort the items by it. */
+  sectionOf?: (item: Item) => string;
+  /** Scrolls with the list, and is shown above an empty one too. */
+  header?: ReactNode;
+  empty: EmptyStateProps;
+  /** `Row`s from edge to edge with dividers, in place of spaced cards. */
+  rows?: boolean;
+}
+
+type Line<Item> = {key: string} & ({heading: string} | {item: Item});
+
+function linesOf<Item>(
+  items: readonly Item[],
+  keyOf: Props<Item>['keyOf'],
+  sectionOf: Props<Item>['sectionOf'],
+): Line<Item>[] {
+  let section: string | undefined;
+  return items.flatMap(item => {
+    const line = {key: keyOf(item), item};
+    const heading = sectionOf?.(item);
+    const starts = heading && heading !== section;
+    section = heading;
+    return starts ? [{key: `above ${line.key}`, heading}, line] : [line];
+  });
+}
+
+/** A list of any length. It scrolls by itself: use `<Screen scroll={false}>`. */
+export function List<Item>({
+  items,
+  read,
+  keyOf,
+  renderItem,
+  sectionOf,
+  header,
+  empty,
+  rows,
+}: Props<Item>): ReactNode {
+  const refreshControl = useRefreshControl(read);
+  const lines = useMemo(
+    () => linesOf(items, keyOf, sectionOf),
+    [items, keyOf, sectionOf],
+  );
+  if (lines.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.empty}>
+        {header}
+        {read?.loading || read?.error ? (
+          <NotLoaded error={read.error} refresh={read.refresh} />
+        ) : (
+          <EmptyState {...empty} />
+        )}
+      </ScrollView>
+    );
+  }
+  const drawLine = (line: Line<Item>): ReactNode =>
+    'heading' in line ? (
+      <SectionTitle title={line.heading} />
+    ) : (
+      renderItem(line.item)
+    );
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={line => line.key}
+      getItemType={line => ('heading' in line ? 'heading' : 'item')}
+      renderItem={({item: line}) =>
+        rows && 'item' in line ? (
+          <View>
+            {drawLine(line)}
+            <Divider />
+          </View>
+        ) : (
+          <View style={styles.spaced}>{drawLine(line)}</View>
+        )
+      }
+      // A new first row should come into view, not hide above the old one.
+      maintainVisibleContentPosition={{disabled: true}}
+      refreshControl={refreshControl}
+      onEndReached={read?.loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        header ? (
+          <View style={[styles.spaced, layout.stack]}>{header}</View>
+        ) : null
+      }
+      ListFooterComponent={read?.loadingMore ? <Spinner /> : null}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: roomForFab},
+  spaced: {paddingHorizontal: space.lg, paddingTop: space.md},
+  empty: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: roomForFab,
+  },
+});

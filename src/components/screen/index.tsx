@@ -1,0 +1,148 @@
+import {useNavigationState, useRoute} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {FAB} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {routeNamed, startScreen} from '../../navigation/routes';
+import {BottomBar} from '../../navigation/tab-bars';
+import {layout, space, useIsWide} from '../../styles';
+import {useAppTheme} from '../../themes';
+import type {Action} from '../action-menu';
+import {Banners} from './banners';
+import {Header, type HeaderProps} from './header';
+import {roomForFab, useRefreshControl, type Refreshable} from './scrolling';
+
+interface Props extends HeaderProps {
+  /** Off when the content scrolls by itself, as a `List` does. */
+  scroll?: boolean;
+  /** A read to refresh when the page is pulled down. */
+  read?: Refreshable;
+  /** Stays under the app bar: tabs or filters. */
+  top?: ReactNode;
+  /** Stays above the keyboard: a composer, or the buttons of a decision. */
+  footer?: ReactNode;
+  fab?: Action | false;
+  /** Room for a table or a board. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+/** A tab's screen is pushed like any other when a deeper screen links to it. */
+function useIsTopLevel(): boolean {
+  const {key, name} = useRoute();
+  const atBottom = useNavigationState(
+    ({routes: [first, second]}) =>
+      first?.key === key ||
+      (first?.name === startScreen && second?.key === key),
+  );
+  return atBottom && routeNamed(name)?.tab !== undefined;
+}
+
+function Fab({icon, label, disabled, onPress}: Action): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <FAB
+      icon={icon}
+      label={label}
+      disabled={disabled}
+      color={colors.onPrimary}
+      style={[styles.fab, !disabled && {backgroundColor: colors.primary}]}
+      onPress={() => onPress()}
+    />
+  );
+}
+
+/** The frame of every screen behind the sign-in. */
+export function Screen({
+  scroll = true,
+  read,
+  top,
+  footer,
+  fab,
+  wide,
+  children,
+  ...header
+}: Props): ReactNode {
+  const {name} = useRoute();
+  const {colors} = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const topLevel = useIsTopLevel();
+  const hasBottomBar = !useIsWide() && topLevel;
+  const refreshControl = useRefreshControl(read);
+  const column = [styles.column, wide && styles.wideColumn];
+  const safe = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasBottomBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={layout.fill}>
+      <Header {...header} screen={name} topLevel={topLevel} />
+      <Banners screen={name} />
+      <View style={[layout.fill, safe]}>
+        {top ? <View style={[column, styles.top]}>{top}</View> : null}
+        <View style={layout.fill}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              refreshControl={refreshControl}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                column,
+                styles.page,
+                fab && styles.aboveFab,
+              ]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, layout.fill]}>{children}</View>
+          )}
+          {fab ? (
+            <View style={[column, styles.fabLine]}>
+              <Fab {...fab} />
+            </View>
+          ) : null}
+        </View>
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.outlineVariant,
+              },
+            ]}>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+      {hasBottomBar ? <BottomBar current={name} /> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {width: '100%', maxWidth: 760, alignSelf: 'center'},
+  wideColumn: {maxWidth: 1280},
+  top: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  page: {flexGrow: 1, gap: space.md, padding: space.lg},
+  aboveFab: {paddingBottom: roomForFab},
+  fabLine: {
+    position: 'absolute',
+    bottom: 0,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  fab: {margin: space.lg},
+  footer: {borderTopWidth: StyleSheet.hairlineWidth},
+  footerContent: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+});

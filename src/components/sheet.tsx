@@ -1,0 +1,108 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layout, space} from '../styles';
+import {useAppTheme} from '../themes';
+import {IconButton} from './button';
+import {Overlay} from './overlay';
+
+const maxWidth = 640;
+
+// The library's own parts announce themselves in English, as sliders.
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessibilityRole="none"
+      />
+    </View>
+  );
+}
+
+function Background({style}: BottomSheetBackgroundProps): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <View
+      style={[style, styles.background, {backgroundColor: colors.surface}]}
+    />
+  );
+}
+
+function Handle(): ReactNode {
+  const {colors} = useAppTheme();
+  return <View style={[styles.handle, {backgroundColor: colors.outline}]} />;
+}
+
+interface Props {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, shown for as long as it is mounted. */
+export function Sheet({title, onDismiss, children}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {width} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <GestureHandlerRootView style={layout.fill}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={top + space.xl}
+          onClose={onDismiss}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          style={{marginHorizontal: Math.max(0, (width - maxWidth) / 2)}}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, {paddingBottom: bottom + space.xl}]}>
+              <View style={layout.row}>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="titleLarge"
+                  style={layout.fill}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onDismiss}
+                />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {borderTopLeftRadius: 28, borderTopRightRadius: 28},
+  handle: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    borderRadius: 2,
+    marginVertical: 10,
+  },
+  content: {paddingHorizontal: space.lg, gap: space.md},
+});

@@ -1,0 +1,77 @@
+import type {account as english} from '../en/account';
+
+export const account: typeof english = {
+  screens: {
+    SignIn: {
+      title: 'Giriş',
+      help: 'Giriş yap düğmesi kurumunuzun giriş sayfasını açar. Davetinizdeki e-posta adresini veya kullanıcı adını kullanın.\n\nDavetiniz yoksa ya da parolanızı unuttuysanız ve e-posta adresiniz yoksa İnsan Kaynaklarına başvurun.',
+    },
+    ServerAddress: {
+      title: 'Sunucu adresi',
+      help: 'Kurumunuz kendi sunucusunu kullanır; uygulama başka bir sunucuya bağlanmaz. Adres, davet bağlantınızın baş kısmıdır; bağlantının tamamını da yapıştırabilirsiniz.\n\nAdres yalnızca bir kez sorulur.',
+    },
+    OrganisationPicker: {
+      title: 'Kurum seçin',
+      help: 'Her kurumun görevleri, izinleri ve mesajları ayrıdır. Kurumun yanındaki sayı, orada okumadığınız kayıtları gösterir.\n\nDaha sonra geçiş yapmak için ana sayfanın üstündeki kurum adına dokunun.',
+    },
+    More: {
+      title: 'Diğer',
+      help: 'Alt çubukta yer almayan bölümler buradadır. Yalnızca yetkili olduğunuz bölümleri görürsünüz.\n\nBirden fazla kuruma üyeyseniz üstteki kurum adına dokunarak geçiş yapabilirsiniz.',
+    },
+    NotSent: {
+      title: 'Gönderilmeyenler',
+      help: 'Görevler, aktiviteler, ekler ve mesajlar sunucuya ulaşana kadar bu cihazda saklanır; bağlantı geldiğinde kendiliğinden gönderilir.\n\nSunucunun kabul etmediği değişiklikler, nedeni ve yazdığınız metinle birlikte burada kalır. Sorun giderildiğinde yeniden deneyebilir ya da metni kopyalayıp kaydı silebilirsiniz.',
+    },
+    NotFound: {
+      title: 'Sayfa bulunamadı',
+      help: 'Bağlantı eksik olabilir ya da yalnızca tarayıcıda açılan bir yönetim sayfasına ait olabilir.',
+    },
+  },
+  groups: {
+    work: 'İş',
+    me: 'Kişisel',
+    company: 'Kurumsal',
+    admin: 'Yönetim',
+    app: 'Uygulama',
+  },
+  signIn: {
+    hint: 'Görevleriniz, izinleriniz, onaylarınız ve bordrolarınız tek yerde.',
+    action: 'Giriş yap',
+  },
+  server: {
+    title: 'Kurumunuza bağlanın',
+    hint: 'İnsan Kaynaklarının size ilettiği adresi girin.',
+    example: 'ik.example.com',
+    connect: 'Bağlan',
+    change: 'Sunucuyu değiştir',
+  },
+  picker: {
+    title: 'Kurum seçin',
+    hint: 'Dilediğiniz zaman geçiş yapabilirsiniz.',
+  },
+  noMembership: {
+    title: 'Bir kuruma üye değilsiniz',
+    hint: 'İnsan Kaynaklarından davet bağlantısı isteyin.',
+  },
+  signOut: {
+    action: 'Çıkış yap',
+    title: 'Bu cihazdan çıkış yapılsın mı?',
+    message: 'Çevrimdışı kullanım için bu cihazda saklanan bilgiler silinir.',
+    unsent_one:
+      '{{count}} değişiklik henüz gönderilmedi. Çıkış yaparsanız kalıcı olarak silinir.',
+    unsent_other:
+      '{{count}} değişiklik henüz gönderilmedi. Çıkış yaparsanız kalıcı olarak silinir.',
+  },
+  notSent: {
+    refused: 'Sunucunun kabul etmedikleri',
+    empty: 'Tüm değişiklikler gönderildi',
+    discardTitle: 'Bu değişiklik silinsin mi?',
+    discardMessage:
+      'Yalnızca bu cihazda bulunuyor; silinirse geri getirilemez.',
+  },
+  notFound: {
+    title: 'Bu adreste bir sayfa yok',
+    hint: 'Bağlantıyı kontrol edin veya ana sayfadan devam edin.',
+    action: 'Ana sayfaya git',
+  },
+};

@@ -1,0 +1,5 @@
+import type {approvals as english} from '../en/approvals';
+
+export const approvals: typeof english = {
+  screens: {},
+};

@@ -1,0 +1,5 @@
+import type {assistant as english} from '../en/assistant';
+
+export const assistant: typeof english = {
+  screens: {},
+};

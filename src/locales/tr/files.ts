@@ -1,0 +1,5 @@
+import type {files as english} from '../en/files';
+
+export const files: typeof english = {
+  screens: {},
+};

@@ -1,0 +1,5 @@
+import type {leave as english} from '../en/leave';
+
+export const leave: typeof english = {
+  screens: {},
+};

@@ -1,0 +1,5 @@
+import type {overtime as english} from '../en/overtime';
+
+export const overtime: typeof english = {
+  screens: {},
+};

@@ -1,0 +1,5 @@
+import type {payslips as english} from '../en/payslips';
+
+export const payslips: typeof english = {
+  screens: {},
+};

@@ -1,0 +1,5 @@
+import type {peopleAdmin as english} from '../en/people-admin';
+
+export const peopleAdmin: typeof english = {
+  screens: {},
+};

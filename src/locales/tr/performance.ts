@@ -1,0 +1,5 @@
+import type {performance as english} from '../en/performance';
+
+export const performance: typeof english = {
+  screens: {},
+};

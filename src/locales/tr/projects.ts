@@ -1,0 +1,5 @@
+import type {projects as english} from '../en/projects';
+
+export const projects: typeof english = {
+  screens: {},
+};

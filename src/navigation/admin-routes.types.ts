@@ -1,0 +1,6 @@
+import type {leaveAdminRoutes} from '../screens/leave-admin/routes';
+import type {peopleAdminRoutes} from '../screens/people-admin/routes';
+
+export type AdminRoutes = Partial<
+  typeof peopleAdminRoutes & typeof leaveAdminRoutes
+>;

@@ -1,0 +1,8 @@
+import {leaveAdminRoutes} from '../screens/leave-admin/routes';
+import {peopleAdminRoutes} from '../screens/people-admin/routes';
+import type {AdminRoutes} from './admin-routes.types';
+
+export const adminRoutes: AdminRoutes = {
+  ...peopleAdminRoutes,
+  ...leaveAdminRoutes,
+};

@@ -1,0 +1,69 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from 'react-native-paper';
+import {Avatar} from '../../components/avatar';
+import {Card} from '../../components/card';
+import {Row, RowGroup} from '../../components/rows';
+import {Screen} from '../../components/screen';
+import {useScreenText} from '../../context/language';
+import {useGo, type Destination} from '../../navigation/go';
+import {RouteBadge} from '../../navigation/route-badge';
+import {routes, type NamedRoute} from '../../navigation/routes';
+import {menuGroups} from '../../navigation/screen-route';
+import {useOpenRoutes} from '../../navigation/use-open-routes';
+import {useMembership} from '../../store/session';
+import {layout} from '../../styles';
+import {useAppTheme} from '../../themes';
+
+const orderOf = (route: NamedRoute): number => route.menu?.order ?? 50;
+
+function MenuRow({route}: {route: NamedRoute}): ReactNode {
+  const {colors} = useAppTheme();
+  const go = useGo();
+  const textOf = useScreenText();
+  return (
+    <Row
+      icon={route.menu?.icon}
+      title={textOf(route.name).title}
+      right={
+        <View style={layout.row}>
+          <RouteBadge route={route} />
+          <Icon
+            source="chevron-right"
+            size={22}
+            color={colors.onSurfaceVariant}
+          />
+        </View>
+      }
+      onPress={() => go.to(...([route.name] as Destination))}
+    />
+  );
+}
+
+export default function More(): ReactNode {
+  const {t} = useTranslation();
+  const {display_name, roles} = useMembership();
+  const open = [...useOpenRoutes(routes)].sort(
+    (a, b) => orderOf(a) - orderOf(b),
+  );
+  return (
+    <Screen>
+      <Card
+        title={display_name}
+        subtitle={roles.map(role => t(`common.roles.${role}`)).join(', ')}
+        left={<Avatar name={display_name} size={48} />}
+      />
+      {menuGroups.map(group => {
+        const members = open.filter(route => route.menu?.group === group);
+        return members.length > 0 ? (
+          <RowGroup key={group} title={t(`account.groups.${group}`)}>
+            {members.map(route => (
+              <MenuRow key={route.name} route={route} />
+            ))}
+          </RowGroup>
+        ) : null;
+      })}
+    </Screen>
+  );
+}

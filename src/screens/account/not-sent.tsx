@@ -1,0 +1,88 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {Button} from '../../components/button';
+import {Card} from '../../components/card';
+import {List} from '../../components/list';
+import {Notice} from '../../components/notice';
+import {PendingMark} from '../../components/pending-mark';
+import {Screen} from '../../components/screen';
+import {useConfirm} from '../../context/feedback';
+import {useAppDispatch, useAppSelector} from '../../store';
+import {
+  discard,
+  retry,
+  selectRefused,
+  selectWaiting,
+  type OutboxEntry,
+} from '../../store/outbox';
+import {useMemberships} from '../../store/session';
+
+function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const memberships = useMemberships();
+  const organisation = memberships.find(each => each.org_id === entry.orgId);
+  const {id, text, refusal} = entry;
+  const confirmDiscard = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('account.notSent.discardTitle'),
+      message: t('account.notSent.discardMessage'),
+      confirmLabel: t('common.discard'),
+      danger: true,
+    });
+    if (sure) {
+      dispatch(discard(id));
+    }
+  };
+  return (
+    <Card
+      title={entry.label}
+      subtitle={memberships.length > 1 ? organisation?.org_name : undefined}
+      at={entry.createdAt}
+      right={<PendingMark state={refusal ? 'failed' : 'pending'} />}
+      actions={
+        refusal && (
+          <>
+            <Button danger onPress={confirmDiscard}>
+              {t('common.discard')}
+            </Button>
+            <Button mode="contained" onPress={() => dispatch(retry(id))}>
+              {t('common.retry')}
+            </Button>
+          </>
+        )
+      }>
+      {text || refusal ? (
+        <>
+          {text ? (
+            <Text selectable variant="bodyMedium">
+              {text}
+            </Text>
+          ) : null}
+          {refusal ? <Notice tone="danger" text={refusal.message} /> : null}
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+export default function NotSent(): ReactNode {
+  const {t} = useTranslation();
+  const refused = useAppSelector(selectRefused);
+  const waiting = useAppSelector(selectWaiting);
+  return (
+    <Screen scroll={false}>
+      <List
+        items={[...refused, ...waiting]}
+        keyOf={entry => entry.id}
+        sectionOf={entry =>
+          t(entry.refusal ? 'account.notSent.refused' : 'common.sync.pending')
+        }
+        renderItem={entry => <EntryCard entry={entry} />}
+        empty={{icon: 'cloud-check-outline', title: t('account.notSent.empty')}}
+      />
+    </Screen>
+  );
+}

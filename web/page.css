@@ -1,0 +1,19 @@
+:root {
+  color-scheme: light dark;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  font-family: system-ui, sans-serif;
+}
+
+#root {
+  display: flex;
+}

@@ -1,0 +1,46 @@
+// Stands in for the icon package, whose font and names weigh 1.5 MB.
+import type {ReactNode} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {fontUrl, glyphs} from 'virtual:icons';
+
+const fontFamily = 'MaterialDesignIcons';
+
+document.fonts.add(
+  new FontFace(fontFamily, `url(${fontUrl})`, {display: 'block'}),
+);
+
+interface Props extends Pick<TextProps, 'style' | 'testID'> {
+  name: string;
+  size: number;
+  color: string;
+}
+
+export default function Icon({
+  name,
+  size,
+  color,
+  style,
+  testID,
+}: Props): ReactNode {
+  const glyph = glyphs[name];
+  if (!glyph) {
+    console.error(`No icon "${name}": write its whole name in quotes in src/.`);
+  }
+  return (
+    <Text
+      aria-hidden
+      testID={testID}
+      style={[{color, fontSize: size}, style, styles.icon]}>
+      {glyph ? String.fromCodePoint(glyph) : '?'}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: {
+    fontFamily,
+    fontWeight: 'normal',
+    userSelect: 'none',
+    pointerEvents: 'none',
+  },
+});
