@@ -17,6 +17,11 @@ export interface DisplayedFile {
 
 export const unknownMime = 'application/octet-stream';
 
+/** The pictures that every platform draws, none of which can hold a script. */
+export function isPicture(mime: string): boolean {
+  return /^image\/(jpeg|a?png|webp|gif|avif)$/.test(mime);
+}
+
 /** The file's content is gone from the device, so trying again is no use. */
 export class MissingFileError extends Error {
   constructor(file: LocalFile) {

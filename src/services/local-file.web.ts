@@ -2,6 +2,7 @@ import {clear, createStore, del, get, set, type UseStore} from 'idb-keyval';
 import {v4 as uuid} from 'uuid';
 import {
   type FileLabel,
+  isPicture,
   type LocalFile,
   type LocalFiles,
   MissingFileError,
@@ -44,9 +45,9 @@ async function move(file: LocalFile, uri: string): Promise<LocalFile> {
 }
 
 // A blob: address has our origin, so HTML or SVG opened from one would run as
-// a page of ours. Only pictures that cannot hold a script keep their type.
+// a page of ours. Only pictures keep their type.
 function harmlessType(mime: string): string {
-  return /^image\/(jpeg|png|webp|gif|avif)$/.test(mime) ? mime : unknownMime;
+  return isPicture(mime) ? mime : unknownMime;
 }
 
 export const localFiles: LocalFiles = {

@@ -1,10 +1,22 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {type LocalFile, localFiles} from '../../services/local-file';
+
+/** The outbox makes new objects of the same files whenever it changes. */
+export function useSameFile<File extends LocalFile | undefined>(
+  file: File,
+): File {
+  const same = useRef(file);
+  if (same.current?.uri !== file?.uri) {
+    same.current = file;
+  }
+  return same.current;
+}
 
 /** An address that shows the file for as long as the component is mounted. */
 export function useDisplayedUri(
-  file: LocalFile | undefined,
+  source: LocalFile | undefined,
 ): string | undefined {
+  const file = useSameFile(source);
   const [shown, setShown] = useState<{file: LocalFile; uri: string}>();
 
   useEffect(() => {

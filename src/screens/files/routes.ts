@@ -1,1 +1,8 @@
-export const filesRoutes = {};
+import {screen} from '../../navigation/screen-route';
+
+export const filesRoutes = {
+  AttachmentViewer: screen({
+    path: 'files/:id',
+    load: () => import('./attachment-viewer'),
+  }),
+};

@@ -1,0 +1,60 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import type {AttachmentOwner} from '../../../contract/attachments.ts';
+import {type LocalFile, localFiles} from '../../services/local-file';
+import {useAppDispatch} from '../../store';
+import {enqueueAttachments} from '../../store/attachments';
+
+export interface AttachmentDraft {
+  files: LocalFile[];
+  add(files: LocalFile[]): void;
+  remove(file: LocalFile): void;
+  /** Queues the files and empties the draft. Resolves to the attachments' ids. */
+  attachTo(owner: AttachmentOwner, needs?: string[]): Promise<string[]>;
+}
+
+/** Files for a record that does not exist yet. Those never attached are deleted. */
+export function useAttachmentDraft(): AttachmentDraft {
+  const dispatch = useAppDispatch();
+  const [files, setFiles] = useState<LocalFile[]>([]);
+  // What closing the screen may delete: not a file that is being queued.
+  const unclaimed = useRef(new Set<LocalFile>()).current;
+  useEffect(
+    () => () => unclaimed.forEach(file => void localFiles.remove(file)),
+    [unclaimed],
+  );
+
+  const add = useCallback(
+    (added: LocalFile[]) => {
+      added.forEach(file => unclaimed.add(file));
+      setFiles([...unclaimed]);
+    },
+    [unclaimed],
+  );
+
+  return {
+    files,
+    add,
+    remove(file) {
+      unclaimed.delete(file);
+      setFiles([...unclaimed]);
+      void localFiles.remove(file);
+    },
+    async attachTo(owner, needs) {
+      const claimed = [...unclaimed];
+      unclaimed.clear();
+      const ids: string[] = [];
+      try {
+        for (const file of claimed) {
+          ids.push(
+            ...(await dispatch(
+              enqueueAttachments({owner, files: [file], needs}),
+            )),
+          );
+        }
+      } finally {
+        add(claimed.slice(ids.length));
+      }
+      return ids;
+    },
+  };
+}

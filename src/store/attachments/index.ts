@@ -1,0 +1,10 @@
+export {
+  enqueueAttachments,
+  loadThumbnail,
+  type NewAttachments,
+} from './attachments.effects';
+export {
+  type KnownAttachments,
+  type QueuedAttachment,
+  useAttachments,
+} from './attachments.hooks';
