@@ -65,6 +65,8 @@ async function main() {
   if (task === 'demo' || task === 'serve') {
     runScript('build', []);
     // In this process, so that signals and the exit code are the server's own.
+    // package.json uses `exec` for the same reason: Debian's shell would not
+    // pass a signal on. Windows has no `exec`, and takes the part after `||`.
     const cli = join(root, 'dist/server/cli.js');
     process.argv = [process.execPath, cli, task, ...args];
     await import(pathToFileURL(cli).href);
