@@ -1,0 +1,324 @@
+import * as z from 'zod';
+import {endpoint} from './endpoint.ts';
+import {
+  byId,
+  date,
+  id,
+  nothing,
+  pageOf,
+  paging,
+  saying,
+  text,
+} from './fields.ts';
+
+export const subjectTypes = ['leave', 'overtime', 'vehicle', 'task'] as const;
+
+export type SubjectType = (typeof subjectTypes)[number];
+
+export const requestStatus = z.enum([
+  'pending',
+  'approved',
+  'rejected',
+  'cancelled',
+]);
+
+export type RequestStatus = z.output<typeof requestStatus>;
+
+export const linkKinds = [
+  'manager',
+  'managers_manager',
+  'member',
+  'admin',
+] as const;
+
+export type LinkKind = (typeof linkKinds)[number];
+
+export const maxChainLength = 6;
+
+const chainLink = z
+  .object({kind: z.enum(linkKinds), member_id: id.nullable().default(null)})
+  .refine(
+    link => link.kind !== 'member' || link.member_id !== null,
+    saying({en: 'Choose a person.', tr: 'Bir kişi seçin.'}, 'member_id'),
+  );
+
+export type ChainLink = z.output<typeof chainLink>;
+
+const chain = z.object({
+  subject_type: z.enum(subjectTypes),
+  steps: z.array(chainLink).min(1).max(maxChainLength),
+});
+
+export type Chain = z.output<typeof chain>;
+
+export const approvalStep = z.object({
+  id,
+  subject_type: z.enum(subjectTypes),
+  subject_id: id,
+  /** A task that is sent back and finished again starts a new round. */
+  round: z.number(),
+  /** From 1 within its round. */
+  order: z.number(),
+  /** "automatic" is the step of a request that nobody else could decide. */
+  kind: z.enum([...linkKinds, 'automatic']),
+  /** Null while any of several administrators may decide. */
+  approver_id: id.nullable(),
+  asked_ids: z.array(id),
+  /** "skipped": the request was rejected or withdrawn before this step. */
+  state: z.enum(['waiting', 'upcoming', 'decided', 'skipped']),
+  decision: z.enum(['pending', 'approved', 'rejected']),
+  reason: z.string().nullable(),
+  decided_at: z.string().nullable(),
+  /** Differs from `approver_id` when a substitute decided. */
+  decided_by: id.nullable(),
+});
+
+export type ApprovalStep = z.output<typeof approvalStep>;
+
+const summary = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('leave'),
+    leave_type_name: z.string(),
+    start: z.string(),
+    end: z.string(),
+    days: z.number(),
+  }),
+  z.object({
+    type: z.literal('overtime'),
+    date: z.string(),
+    start: z.string(),
+    end: z.string(),
+    minutes: z.number(),
+  }),
+  z.object({
+    type: z.literal('vehicle'),
+    vehicle_name: z.string(),
+    from_at: z.string(),
+    to_at: z.string(),
+    destination: z.string(),
+  }),
+  z.object({type: z.literal('task'), title: z.string()}),
+]);
+
+/** What is asked for and when: enough to draw a row in any language. */
+export type Summary = z.output<typeof summary>;
+
+const request = z.object({
+  subject_type: z.enum(subjectTypes),
+  subject_id: id,
+  requester_id: id,
+  requester_name: z.string(),
+  summary,
+  requested_at: z.string(),
+});
+
+export const pendingApproval = request.extend({
+  /** The step to decide. */
+  id,
+  order: z.number(),
+  /** Someone else when the reader stands in for them. */
+  approver_id: id.nullable(),
+  decision: approvalStep.shape.decision,
+});
+
+export type PendingApproval = z.output<typeof pendingApproval>;
+
+export const waitingRequest = request
+  .pick({subject_type: true, subject_id: true, summary: true, requested_at: true})
+  .extend({asked_ids: z.array(id)});
+
+/** One of the reader's own requests, and whom it waits for. */
+export type WaitingRequest = z.output<typeof waitingRequest>;
+
+const pastDecision = pendingApproval.extend({
+  reason: z.string().nullable(),
+  decided_at: z.string().nullable(),
+  /** Where the whole request stands now. */
+  status: requestStatus,
+});
+
+export type PastDecision = z.output<typeof pastDecision>;
+
+const approval = request.extend({
+  status: requestStatus,
+  steps: z.array(approvalStep),
+  /** The step that the reader may decide now. */
+  my_step_id: id.nullable(),
+});
+
+export type Approval = z.output<typeof approval>;
+
+const verdict = z.object({
+  decision: z.enum(['approved', 'rejected']),
+  reason: text(1000).nullish(),
+});
+
+export type Verdict = z.output<typeof verdict>;
+
+export function isExplained({decision, reason}: Verdict): boolean {
+  return decision === 'approved' || Boolean(reason?.trim());
+}
+
+const needsReason = saying(
+  {en: 'Give a reason for rejecting.', tr: 'Ret gerekçesini yazın.'},
+  'reason',
+);
+
+export const maxDecisionsAtOnce = 100;
+
+const decisionResult = z.object({
+  id,
+  /** Null when the decision was recorded. */
+  refusal: z.object({code: z.string(), message: z.string()}).nullable(),
+});
+
+export type DecisionResult = z.output<typeof decisionResult>;
+
+const substitution = z.object({
+  id,
+  member_id: id,
+  substitute_id: id,
+  start: z.string(),
+  end: z.string(),
+});
+
+export type Substitution = z.output<typeof substitution>;
+
+const endsAfterStart = saying(
+  {
+    en: 'The end cannot be before the start.',
+    tr: 'Bitiş, başlangıçtan önce olamaz.',
+  },
+  'end',
+);
+
+const decisionTopics = [
+  'approvals',
+  'tasks',
+  'leave',
+  'overtime',
+  'vehicles',
+  'audit',
+] as const;
+
+const labels = {
+  decision: {en: 'Decision', tr: 'Karar'},
+  substitute_id: {en: 'Substitute', tr: 'Vekil'},
+  steps: {en: 'Steps', tr: 'Adımlar'},
+};
+
+export const approvalApi = {
+  pending: endpoint({
+    method: 'GET',
+    path: '/approvals',
+    summary: 'The steps that wait for me, oldest first',
+    access: 'member',
+    input: paging,
+    reply: pageOf(pendingApproval),
+    topics: ['approvals'],
+  }),
+  count: endpoint({
+    method: 'GET',
+    path: '/approvals/count',
+    summary: 'How many steps wait for me',
+    access: 'member',
+    input: nothing,
+    reply: z.object({count: z.number()}),
+    topics: ['approvals'],
+  }),
+  history: endpoint({
+    method: 'GET',
+    path: '/approvals/history',
+    summary: 'My decisions, latest first',
+    access: 'member',
+    input: paging,
+    reply: pageOf(pastDecision),
+    topics: ['approvals'],
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/approvals/:id',
+    summary: 'A request and its timeline, by the id of a step or of its subject',
+    access: 'member',
+    input: byId,
+    reply: approval,
+    topics: ['approvals'],
+  }),
+  decide: endpoint({
+    method: 'POST',
+    path: '/approvals/:id',
+    summary: 'Approve or reject a step',
+    access: 'member',
+    input: verdict.extend({id}).refine(isExplained, needsReason),
+    reply: approval,
+    topics: decisionTopics,
+    labels,
+  }),
+  decideMany: endpoint({
+    method: 'POST',
+    path: '/approvals',
+    summary: 'Decide several steps; one that is refused does not stop the rest',
+    access: 'member',
+    input: verdict
+      .extend({ids: z.array(id).min(1).max(maxDecisionsAtOnce)})
+      .refine(isExplained, needsReason),
+    reply: z.object({results: z.array(decisionResult)}),
+    topics: decisionTopics,
+    labels,
+  }),
+};
+
+export const substitutionApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/substitutions',
+    summary: 'Who stands in for me and for whom I stand in, now or later',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(substitution),
+    topics: ['approvals'],
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/substitutions',
+    summary: 'Name a substitute for a period',
+    access: 'member',
+    input: z
+      .object({substitute_id: id, start: date, end: date})
+      .refine(({start, end}) => start <= end, endsAfterStart),
+    reply: substitution,
+    topics: ['approvals', 'audit'],
+    labels,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/substitutions/:id',
+    summary: 'End a substitution that I gave',
+    access: 'member',
+    input: byId,
+    reply: nothing,
+    topics: ['approvals', 'audit'],
+  }),
+};
+
+export const chainApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/admin/approval-chains',
+    summary: 'The chain of each type of request',
+    access: ['admin'],
+    input: nothing,
+    reply: pageOf(chain),
+    topics: ['approvals'],
+  }),
+  set: endpoint({
+    method: 'PUT',
+    path: '/admin/approval-chains/:subject_type',
+    summary: 'Set the chain that new requests of a type follow',
+    access: ['admin'],
+    input: chain,
+    reply: chain,
+    topics: ['approvals', 'audit'],
+    labels,
+  }),
+};
