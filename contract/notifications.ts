@@ -19,6 +19,7 @@ export type NotificationType = (typeof notificationTypes)[number];
 export const notificationSubjects = [
   'task',
   'approval',
+  'substitution',
   'leave',
   'overtime',
   'vehicle',

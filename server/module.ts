@@ -1,6 +1,8 @@
 import type {FastifyInstance} from 'fastify';
+import type {SubjectType, Verdict} from '../contract/approvals.ts';
 import type {OwnerType} from '../contract/attachments.ts';
 import type {MemberReading, Services, Writing} from './context.ts';
+import type {Refusal} from './http/refusal.ts';
 import type {Route} from './http/routes.ts';
 import type {Job} from './jobs.ts';
 import type {MemberRow} from './members/members.tables.ts';
@@ -18,6 +20,26 @@ export interface AttachmentOwner {
   changed(tx: Writing, orgId: string, ownerId: string): Promise<void>;
 }
 
+export interface SubjectKey {
+  org_id: string;
+  subject_id: string;
+}
+
+export interface Outcome extends SubjectKey {
+  decision: Verdict['decision'];
+  reason: string | null;
+  /** Null when nobody else could decide. */
+  decided_by: string | null;
+}
+
+/** How a kind of record follows the decisions on it. */
+export interface ApprovalSubject {
+  /** What stands in the way of approving it now. Must not write. */
+  obstacle?(tx: Writing, subject: SubjectKey): Promise<Refusal | undefined>;
+  /** Runs once, after the last approval or a rejection. Must not refuse. */
+  settled(tx: Writing, outcome: Outcome): Promise<void>;
+}
+
 /** `before` is missing for something new. */
 export interface Revision<Row> {
   before?: Row;
@@ -31,6 +53,7 @@ export interface Module {
   pages?(app: FastifyInstance, services: Services): void;
   jobs?: Job[];
   attachmentOwners?: Partial<Record<OwnerType, AttachmentOwner>>;
+  approvalSubjects?: Partial<Record<SubjectType, ApprovalSubject>>;
   socketConnected?(socket: MemberSocket, services: Services): void;
   organisationChanged?(
     tx: Writing,

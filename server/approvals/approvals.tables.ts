@@ -1,1 +1,50 @@
-export interface ApprovalsTables {}
+import type {
+  ApprovalStep,
+  Chain,
+  ChainLink,
+  RequestStatus,
+  SubjectType,
+  Substitution,
+  Summary,
+} from '../../contract/approvals.ts';
+
+/** One round of asking. Leave, overtime and vehicles only ever have one. */
+export interface RequestRow {
+  id: string;
+  org_id: string;
+  subject_type: SubjectType;
+  subject_id: string;
+  round: number;
+  requester_id: string;
+  /** As it stood when the request was made. */
+  chain: ChainLink[];
+  summary: Summary;
+  status: RequestStatus;
+  requested_at: string;
+}
+
+export interface StepRow extends ApprovalStep {
+  org_id: string;
+  request_id: string;
+  /** Its index in the request's chain. */
+  link: number;
+  waiting_since: string | null;
+  reminded: boolean;
+}
+
+/** Who is or was asked: the index behind each inbox and behind visibility. */
+export interface ApproverRow {
+  org_id: string;
+  step_id: string;
+  member_id: string;
+  subject_id: string;
+  waiting: boolean;
+}
+
+export interface ApprovalsTables {
+  approval_chains: Chain & {org_id: string};
+  approval_requests: RequestRow;
+  approval_steps: StepRow;
+  approvers: ApproverRow;
+  substitutions: Substitution & {org_id: string};
+}

@@ -1,3 +1,35 @@
+import {
+  approvalApi,
+  chainApi,
+  substitutionApi,
+} from '../../contract/approvals.ts';
+import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {listChains, setChain} from './chains.ts';
+import {decide, decideMany, showApproval} from './decisions.ts';
+import {countPending, listDecisions, listPending} from './inbox.ts';
+import {followMembers} from './reroute.ts';
+import {
+  endSubstitution,
+  listSubstitutions,
+  nameSubstitute,
+} from './substitutions.ts';
 
-export const approvalsModule: Module = {};
+export const approvalsModule: Module = {
+  routes: [
+    read(approvalApi.pending, listPending),
+    read(approvalApi.count, async context => ({
+      count: await countPending(context),
+    })),
+    read(approvalApi.history, listDecisions),
+    read(approvalApi.get, showApproval),
+    write(approvalApi.decide, decide),
+    write(approvalApi.decideMany, decideMany),
+    read(substitutionApi.list, listSubstitutions),
+    write(substitutionApi.create, nameSubstitute),
+    write(substitutionApi.remove, endSubstitution),
+    read(chainApi.list, listChains),
+    write(chainApi.set, setChain),
+  ],
+  membersChanged: followMembers,
+};

@@ -1,0 +1,119 @@
+import type {ChainLink, Summary} from '../../contract/approvals.ts';
+import type {Writing} from '../context.ts';
+import {newId} from '../db/ids.ts';
+import {prepared} from '../db/prepared.ts';
+import {advance, close} from './advance.ts';
+import {tellRound} from './announce.ts';
+import type {RequestRow} from './approvals.tables.ts';
+import {chainOf} from './chains.ts';
+import {findLatestRequest, loadRound} from './rounds.ts';
+
+export {stepsOf, withSteps} from './rounds.ts';
+
+interface NewRequest {
+  org_id: string;
+  subject_id: string;
+  requester_id: string;
+  summary: Summary;
+  /** A task's creator takes the manager's place, unless they are the requester. */
+  creator_id?: string;
+}
+
+function withCreator(
+  chain: ChainLink[],
+  {creator_id, requester_id}: NewRequest,
+): ChainLink[] {
+  return chain.map(link =>
+    link.kind === 'manager' && creator_id && creator_id !== requester_id
+      ? {kind: 'member', member_id: creator_id}
+      : link,
+  );
+}
+
+const insertRequest = prepared((db, request: RequestRow) =>
+  db.insertInto('approval_requests').values({
+    id: request.id,
+    org_id: request.org_id,
+    subject_type: request.subject_type,
+    subject_id: request.subject_id,
+    round: request.round,
+    requester_id: request.requester_id,
+    chain: request.chain,
+    summary: request.summary,
+    status: request.status,
+    requested_at: request.requested_at,
+  }),
+);
+
+/**
+ * Starts a round for a subject that is already stored as pending. When nobody
+ * else could decide, the subject is settled before this returns.
+ */
+export async function requestApproval(
+  tx: Writing,
+  fields: NewRequest,
+): Promise<void> {
+  const {org_id, subject_id, requester_id, summary} = fields;
+  const [previous] = await findLatestRequest(tx.db, fields);
+  if (previous?.status === 'pending') {
+    await close(tx, await loadRound(tx, previous), 'cancelled');
+  }
+  const request: RequestRow = {
+    id: newId(),
+    org_id,
+    subject_type: summary.type,
+    subject_id,
+    round: (previous?.round ?? 0) + 1,
+    requester_id,
+    chain: withCreator(await chainOf(tx, org_id, summary.type), fields),
+    summary,
+    status: 'pending',
+    requested_at: tx.now.toISOString(),
+  };
+  await insertRequest(tx.db, request);
+  await advance(tx, await loadRound(tx, request));
+}
+
+/** Call when a subject is cancelled, whether or not it still waits. */
+export async function withdrawApproval(
+  tx: Writing,
+  org_id: string,
+  subject_id: string,
+): Promise<void> {
+  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
+  const standsUntilCancelled =
+    request?.status === 'approved' && request.subject_type !== 'task';
+  if (request?.status === 'pending' || standsUntilCancelled) {
+    await close(tx, await loadRound(tx, request), 'cancelled');
+  }
+}
+
+/** Keeps the approver's row true when the subject itself changes. */
+export async function updateSummary(
+  tx: Writing,
+  org_id: string,
+  subject_id: string,
+  summary: Summary,
+): Promise<void> {
+  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
+  if (request) {
+    await tx.db
+      .updateTable('approval_requests')
+      .set({summary})
+      .where('id', '=', request.id)
+      .execute();
+    tellRound(tx, await loadRound(tx, request));
+  }
+}
+
+/** Refreshes the open screens of everyone who sees a request. */
+export async function tellViewers(
+  tx: Writing,
+  org_id: string,
+  subject_id: string,
+): Promise<void> {
+  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
+  if (request) {
+    tellRound(tx, await loadRound(tx, request));
+  }
+}
