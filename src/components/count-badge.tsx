@@ -8,12 +8,16 @@ interface Props {
   corner?: boolean;
 }
 
+export function badgeText(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
 export function CountBadge({count, corner}: Props): ReactNode {
   return count > 0 ? (
     <Badge
       size={corner ? 18 : 22}
       style={corner ? styles.corner : styles.inline}>
-      {count > 99 ? '99+' : count}
+      {badgeText(count)}
     </Badge>
   ) : null;
 }

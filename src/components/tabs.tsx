@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   grow: {flexGrow: 1},
   button: {flexGrow: 1, flexShrink: 0, flexBasis: 'auto', minWidth: 56},
   // Paper pads a segment by 9 and 16 points; this makes it 44 tall and slimmer.
-  label: {marginVertical: 3, marginHorizontal: -4},
+  label: {marginVertical: 3, marginHorizontal: -4, maxWidth: 320},
 });

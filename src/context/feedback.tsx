@@ -93,6 +93,7 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
           action={toast.action}
           onDismiss={() => setToast(now => (now === toast ? undefined : now))}
           wrapperStyle={styles.aboveBottomBar}
+          contentStyle={styles.text}
           style={styles.toast}>
           {toast.text}
         </Snackbar>
@@ -119,5 +120,6 @@ export function useToast(): Pick<Feedback, 'show' | 'showError'> {
 
 const styles = StyleSheet.create({
   aboveBottomBar: {bottom: 76, alignItems: 'center', paddingHorizontal: 8},
+  text: {minWidth: 0},
   toast: {width: '100%', maxWidth: 560},
 });

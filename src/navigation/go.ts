@@ -48,6 +48,16 @@ function dispatchOrPark(action: NavigationAction): void {
   }
 }
 
+const recordOf = (params?: {id?: unknown}): string => String(params?.id);
+
+/** A subtask opens above its parent, but a double tap opens one screen. */
+function opening(name: string, params?: object): NavigationAction {
+  const top = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  return top && recordOf(top.params) !== recordOf(params)
+    ? StackActions.push(name, params)
+    : CommonActions.navigate(name, params);
+}
+
 function toTab(name: ScreenName): void {
   // The start screen stays underneath, for the system's back button.
   const open: {name: string}[] = navigationRef.getRootState()?.routes ?? [];
@@ -74,8 +84,7 @@ function goFrom(source?: string): Go {
           parentOf(navigationRef.getCurrentRoute()?.name ?? ''),
         );
   return {
-    to: (...[name, params]) =>
-      dispatchOrPark(CommonActions.navigate(name, params)),
+    to: (...[name, params]) => dispatchOrPark(opening(name, params)),
     replace: (...[name, params]) =>
       whileOnTop(() => StackActions.replace(name, params)),
     back: () => whileOnTop(backAction),

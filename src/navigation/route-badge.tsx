@@ -1,7 +1,13 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Icon} from 'react-native-paper';
-import {CountBadge} from '../components/count-badge';
+import {
+  Icon,
+  TouchableRipple,
+  type TouchableRippleProps,
+} from 'react-native-paper';
+import {badgeText, CountBadge} from '../components/count-badge';
+import {useScreenText} from '../context/language';
+import type {NamedRoute} from './routes';
 import type {ScreenRoute} from './screen-route';
 
 const useNoBadge = (): number => 0;
@@ -30,5 +36,21 @@ export function BadgedIcon({route, icon, color}: Props): ReactNode {
       <Icon source={icon} size={24} color={color} />
       <RouteBadge route={route} corner />
     </View>
+  );
+}
+
+/** A tab or shortcut that is announced with its count: "3 Approvals". */
+export function RouteButton({
+  route,
+  ...touchable
+}: Omit<TouchableRippleProps, 'ref'> & {route: NamedRoute}): ReactNode {
+  const {useBadge = useNoBadge} = route;
+  const count = useBadge();
+  const {title} = useScreenText()(route.name);
+  return (
+    <TouchableRipple
+      {...touchable}
+      aria-label={count > 0 ? `${badgeText(count)} ${title}` : title}
+    />
   );
 }

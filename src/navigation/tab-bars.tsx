@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BottomNavigation, Text, TouchableRipple} from 'react-native-paper';
+import {BottomNavigation, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useScreenText} from '../context/language';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {go} from './go';
-import {BadgedIcon} from './route-badge';
+import {BadgedIcon, RouteButton} from './route-badge';
 import {parentOf, startScreen, tabs} from './routes';
 import {useOpenRoutes} from './use-open-routes';
 
@@ -25,7 +25,18 @@ export function BottomBar({current}: {current: string}): ReactNode {
         compact={false}
         navigationState={{index, routes: shown}}
         onTabPress={({route}) => go.toTab(route.key)}
-        getAccessibilityLabel={({route}) => route.title}
+        renderTouchable={({route, children, onPress, style}) => (
+          <RouteButton
+            key={route.key}
+            route={route.tab}
+            role="tab"
+            aria-selected={route.key === current}
+            rippleColor="transparent"
+            style={style}
+            onPress={onPress}>
+            {children}
+          </RouteButton>
+        )}
         renderIcon={({route: {tab}, focused, color}) => (
           <BadgedIcon
             route={tab}
@@ -70,10 +81,11 @@ export function SideRail({stack}: {stack: string[]}): ReactNode {
           const active = tab.name === current;
           const {title} = textOf(tab.name);
           return (
-            <TouchableRipple
+            <RouteButton
+              route={tab}
               key={tab.name}
               role="tab"
-              aria-label={title}
+
               aria-selected={active}
               onPress={() => go.toTab(tab.name)}>
               <View style={[layout.centred, styles.item]}>
@@ -95,7 +107,7 @@ export function SideRail({stack}: {stack: string[]}): ReactNode {
                 </View>
                 <Text variant="labelMedium">{title}</Text>
               </View>
-            </TouchableRipple>
+            </RouteButton>
           );
         })}
       </View>

@@ -12,7 +12,7 @@ const plain: CSSProperties = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: '16px system-ui, sans-serif',
+  fontSize: 16,
 };
 
 /** The browser's own date or time input, inside Paper's outline. */
@@ -25,7 +25,7 @@ export function ClockInput({
   error,
   disabled,
 }: ClockInputProps): ReactNode {
-  const {colors} = useAppTheme();
+  const {colors, fonts} = useAppTheme();
   return (
     <TextInput
       mode="outlined"
@@ -47,6 +47,7 @@ export function ClockInput({
           onBlur={onBlur}
           style={{
             ...plain,
+            fontFamily: fonts.bodyLarge.fontFamily,
             color: value ? colors.onSurface : colors.onSurfaceVariant,
           }}
         />

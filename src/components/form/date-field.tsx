@@ -65,10 +65,19 @@ export function ClockBox(
   );
 }
 
+/** A browser orders day and month by its own language, which may not be the user's. */
+function useSpeltDate(date: string | null | undefined): string | undefined {
+  const format = useFormat();
+  const {data} = dateSchema.safeParse(date);
+  return data && format.longDate(data);
+}
+
 export function DateField<Values extends FieldValues>(
   props: Bound<Values> & ClockProps,
 ): ReactNode {
-  return <ClockBox {...props} {...useBinding(props)} mode="date" />;
+  const binding = useBinding(props);
+  const spelt = useSpeltDate(binding.value);
+  return <ClockBox hint={spelt} {...props} {...binding} mode="date" />;
 }
 
 export function TimeField<Values extends FieldValues>(
@@ -99,12 +108,13 @@ export function DateTimeField<Values extends FieldValues>(
   const stored =
     value && Date.parse(value) ? wallClock(value, zone) : {date: '', time: ''};
   const shown = instantOf(typed, zone) === value ? typed : stored;
+  const spelt = useSpeltDate(shown.date);
   const change = (next: WallClock): void => {
     setTyped(next);
     onChange(instantOf(next, zone));
   };
   return (
-    <Clearable {...props} {...binding}>
+    <Clearable hint={spelt} {...props} {...binding}>
       <View style={layout.wrap}>
         <View style={styles.date}>
           <ClockInput

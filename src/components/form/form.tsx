@@ -69,6 +69,7 @@ export function FormDialog<Values extends FieldValues>(
   const confirmDiscard = useConfirmDiscard();
   const dismiss = async (): Promise<void> => {
     if (!form.formState.isDirty || (await confirmDiscard())) {
+      form.reset();
       onDismiss();
     }
   };

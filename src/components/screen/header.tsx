@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Appbar, TouchableRipple} from 'react-native-paper';
+import {Appbar} from 'react-native-paper';
 import {useScreenText} from '../../context/language';
 import {useGo, type Destination} from '../../navigation/go';
-import {BadgedIcon} from '../../navigation/route-badge';
+import {BadgedIcon, RouteButton} from '../../navigation/route-badge';
 import {routes, type NamedRoute} from '../../navigation/routes';
 import {useOpenRoutes} from '../../navigation/use-open-routes';
 import {layout, space, touchTarget} from '../../styles';
@@ -30,15 +30,15 @@ const leastTitleWidth = 128;
 function Shortcut({route, icon}: {route: NamedRoute; icon: string}): ReactNode {
   const {colors} = useAppTheme();
   const go = useGo();
-  const textOf = useScreenText();
   return (
-    <TouchableRipple
+    <RouteButton
+      route={route}
       role="button"
-      aria-label={textOf(route.name).title}
+
       style={[layout.centred, styles.shortcut]}
       onPress={() => go.to(...([route.name] as Destination))}>
       <BadgedIcon route={route} icon={icon} color={colors.onSurfaceVariant} />
-    </TouchableRipple>
+    </RouteButton>
   );
 }
 
