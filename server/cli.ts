@@ -1,21 +1,66 @@
 #!/usr/bin/env node
-import {CommandError} from './command-error.ts';
-import {demo} from './commands/demo.ts';
-import {serve} from './commands/serve.ts';
+import {parseArgs} from 'node:util';
+import {CommandError, stopWith} from './command-error.ts';
+import {version} from './package-info.ts';
 import {readSettings, type Settings} from './settings.ts';
 
-const commands = new Map<string, (settings: Settings) => Promise<void>>([
-  ['demo', demo],
-  ['serve', serve],
+const help = `Usage: hr-task-approval COMMAND
+
+  demo           Serve a fictional company, on this machine only
+  serve          Serve your own data; the first start prints a set-up link
+  backup FILE    Save the database and files, also while the server runs
+  restore FILE   Load a backup into an empty store
+  recover        Print a link that sets a new password for the operator
+
+  --replace      Let backup overwrite FILE, or restore delete existing data
+  --version      Print the version
+  --help         Print this
+
+Settings are environment variables: PORT, HOST, PUBLIC_URL, DATA_DIR,
+DATABASE_URL, S3_URL, SMTP_URL, MAIL_FROM, ASSISTANT_URL and LOG_LEVEL.`;
+
+type Command = (
+  settings: Settings,
+  file: string,
+  replace: boolean,
+) => Promise<void>;
+
+// Keyed by usage. Each loads only what it needs.
+const commands = new Map<string, () => Promise<Command>>([
+  ['demo', async () => (await import('./commands/demo.ts')).demo],
+  ['serve', async () => (await import('./commands/serve.ts')).serve],
+  ['backup FILE', async () => (await import('./commands/backup.ts')).backup],
+  ['restore FILE', async () => (await import('./commands/restore.ts')).restore],
+  ['recover', async () => (await import('./commands/recover.ts')).recover],
 ]);
 
-try {
-  const command = commands.get(process.argv[2] ?? '');
-  if (!command) {
-    throw new CommandError('Usage: hr-task-approval demo | serve');
+const options = {
+  help: {type: 'boolean', short: 'h'},
+  version: {type: 'boolean', short: 'v'},
+  replace: {type: 'boolean', default: false},
+} as const;
+
+async function main(): Promise<void> {
+  const {values, positionals} = await Promise.resolve()
+    .then(() => parseArgs({options, allowPositionals: true}))
+    .catch(stopWith('Cannot read the command'));
+  const [name, ...files] = positionals;
+  if (values.version || values.help || !name) {
+    console.log(values.version ? version : help);
+    return;
   }
-  await command(readSettings(process.env));
-} catch (error) {
+  const load = commands.get([name, ...files.map(() => 'FILE')].join(' '));
+  if (!load) {
+    throw new CommandError(
+      `Usage: hr-task-approval ${[...commands.keys()].join(' | ')}`,
+    );
+  }
+  const settings = readSettings(process.env);
+  const command = await load();
+  await command(settings, files.join(), values.replace);
+}
+
+await main().catch((error: unknown) => {
   console.error(error instanceof CommandError ? error.message : error);
   process.exit(1);
-}
+});

@@ -6,6 +6,7 @@ import {attachmentsModule} from './attachments/index.ts';
 import {auditModule} from './audit/index.ts';
 import {deletionModule} from './deletion/index.ts';
 import {homeModule} from './home/index.ts';
+import {identityProvidersModule} from './identity-providers/index.ts';
 import {leaveModule} from './leave/index.ts';
 import {mailModule} from './mail/index.ts';
 import {membersModule} from './members/index.ts';
@@ -28,6 +29,7 @@ import type {Module} from './module.ts';
 /** Their hooks run in this order. */
 export const modules: Module[] = [
   accountsModule,
+  identityProvidersModule,
   organisationsModule,
   membersModule,
   peopleImportModule,

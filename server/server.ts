@@ -1,20 +1,15 @@
-import {mkdir} from 'node:fs/promises';
 import type {AddressInfo} from 'node:net';
-import path from 'node:path';
 import type {FastifyInstance} from 'fastify';
-import {CommandError} from './command-error.ts';
+import {CommandError, stopWith} from './command-error.ts';
 import type {Services} from './context.ts';
-import type {Database} from './db/database.ts';
 import {faultCode} from './db/faults.ts';
 import {migrate} from './db/migrate.ts';
-import {openDatabase} from './db/open.ts';
 import {addRoutes, createApp} from './http/app.ts';
 import {modules} from './modules.ts';
 import {createRealtime} from './realtime/realtime.ts';
 import {acceptSockets} from './realtime/sockets.ts';
 import {localUrl, type Settings} from './settings.ts';
-import {diskStore} from './storage/disk-store.ts';
-import {scratchFolder} from './storage/scratch.ts';
+import {openStore} from './store.ts';
 
 export interface Server {
   app: FastifyInstance;
@@ -24,43 +19,17 @@ export interface Server {
   close(): Promise<void>;
 }
 
-export interface ServerOptions {
-  clock?: () => Date;
-  logLevel?: string;
-}
-
-function reasonOf(error: unknown): string {
-  return (error instanceof Error && error.message) || faultCode(error);
-}
-
-async function openStore(
-  settings: Settings,
-  onFault: (error: unknown) => void,
-): Promise<Database> {
-  await mkdir(scratchFolder(settings), {recursive: true, mode: 0o700}).catch(
-    (error: unknown) => {
-      throw new CommandError(`Cannot use DATA_DIR: ${reasonOf(error)}`);
-    },
-  );
-  let database: Database | undefined;
-  try {
-    database = await openDatabase(settings, onFault);
-    await migrate(database);
-    return database;
-  } catch (error) {
-    await database?.close();
-    throw new CommandError(`Cannot open the database: ${reasonOf(error)}`);
-  }
-}
+const shutdownGraceMs = 10_000;
 
 async function listen(app: FastifyInstance, settings: Settings): Promise<void> {
   const {port, host} = settings;
   await app.listen({port, host}).catch((error: unknown) => {
-    throw new CommandError(
-      faultCode(error) === 'EADDRINUSE'
-        ? `Port ${port} is taken. Stop what uses it, or set PORT to another.`
-        : `Cannot listen on HOST ${host}, PORT ${port}: ${reasonOf(error)}`,
-    );
+    if (faultCode(error) === 'EADDRINUSE') {
+      throw new CommandError(
+        `Port ${port} is taken. Stop what uses it, or set PORT to another.`,
+      );
+    }
+    stopWith(`Cannot listen on HOST ${host}, PORT ${port}`)(error);
   });
   // PORT=0 leaves the choice to the system.
   if (settings.publicUrl === localUrl(0)) {
@@ -68,23 +37,38 @@ async function listen(app: FastifyInstance, settings: Settings): Promise<void> {
   }
 }
 
+async function joinOtherNodes(
+  services: Services,
+): Promise<(() => Promise<void>) | undefined> {
+  const {databaseUrl} = services.settings;
+  if (databaseUrl && services.database.engine === 'postgres') {
+    const {joinCluster} = await import('./realtime/cluster.ts');
+    return joinCluster(services, databaseUrl);
+  }
+}
+
 export async function createServer(
   settings: Settings,
-  {clock = (): Date => new Date(), logLevel = 'warn'}: ServerOptions = {},
+  {clock = (): Date => new Date()} = {},
 ): Promise<Server> {
-  const app = createApp(logLevel);
-  const database = await openStore(settings, err =>
+  const app = createApp(settings.logLevel);
+  const store = await openStore(settings, err =>
     app.log.error({err}, 'Database fault'),
   );
+  await migrate(store.database).catch(async (error: unknown) => {
+    await store.database.close();
+    stopWith('Cannot open the database')(error);
+  });
+  const realtime = createRealtime(app.server);
   const services: Services = {
+    ...store,
     settings,
-    database,
-    files: diskStore(path.join(settings.dataDir, 'files')),
-    realtime: createRealtime(app.server),
+    realtime,
     modules,
     log: app.log,
     clock,
   };
+  const leaveOtherNodes = await joinOtherNodes(services);
   await addRoutes(app, services);
   acceptSockets(services);
   return {
@@ -93,9 +77,15 @@ export async function createServer(
     listen: () => listen(app, settings),
     async close() {
       // Closing the transport, unlike a disconnect, lets clients come back.
-      services.realtime.engine.close();
+      realtime.engine.close();
+      const cutOff = setTimeout(
+        () => app.server.closeAllConnections(),
+        shutdownGraceMs,
+      );
       await app.close();
-      await database.close();
+      clearTimeout(cutOff);
+      await leaveOtherNodes?.();
+      await store.database.close();
     },
   };
 }

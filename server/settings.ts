@@ -9,8 +9,11 @@ export interface Settings {
   databaseUrl?: string;
   /** An origin, with no path and no closing slash. */
   publicUrl: string;
+  s3Url?: string;
   smtpUrl?: string;
+  mailFrom?: string;
   assistantUrl?: string;
+  logLevel: string;
 }
 
 const port = 'a port number up to 65535';
@@ -33,9 +36,20 @@ const environment = z.object({
     .url({protocol: /^https?$/, error: origin, abort: true})
     .refine(url => new URL(url).pathname === '/', origin)
     .optional(),
+  S3_URL: z
+    .string()
+    .regex(
+      /^https?:\/\/[^:/]+:[^@/]+@[^/]+/,
+      'like https://KEY:SECRET@host/bucket',
+    )
+    .optional(),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error'], 'info, warn or error')
+    .default('warn'),
   SMTP_URL: z
     .url({protocol: /^smtps?$/, error: 'an smtp:// or smtps:// address'})
     .optional(),
+  MAIL_FROM: z.string().includes('@', 'an e-mail address').optional(),
   ASSISTANT_URL: z
     .url({protocol: /^https?$/, error: 'an http:// or https:// address'})
     .optional(),
@@ -60,7 +74,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: new URL(data.PUBLIC_URL ?? localUrl(data.PORT)).origin,
+    s3Url: data.S3_URL,
+    logLevel: data.LOG_LEVEL,
     smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
     assistantUrl: data.ASSISTANT_URL,
   };
 }

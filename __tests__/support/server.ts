@@ -25,12 +25,13 @@ export async function startTestServer({now, settings}: Options = {}) {
     {
       ...readSettings({
         PORT: '0',
+        LOG_LEVEL: 'error',
         DATA_DIR: dataDir,
         DATABASE_URL: postgres?.url,
       }),
       ...settings,
     },
-    {clock: () => new Date(Date.now() + clockOffset), logLevel: 'error'},
+    {clock: () => new Date(Date.now() + clockOffset)},
   );
   await server.listen();
   const {services} = server;

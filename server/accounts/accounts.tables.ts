@@ -26,14 +26,22 @@ export interface AccountsTables {
     code_hash: string;
     user_id: string;
     code_challenge: string;
+    via_provider: boolean;
     expires_at: string;
   };
-  sign_in_failures: {key_hash: string; failures: number; expires_at: string};
+  sign_in_failures: {
+    login_hash: string;
+    source_hash: string;
+    failures: number;
+    expires_at: string;
+  };
   sessions: {
     id: string;
     user_id: string;
     device_name: string;
     storage_key: string;
+    /** Opened by an organisation's identity provider, not by a password. */
+    via_provider: boolean;
     last_seen: string;
   };
   session_tokens: {

@@ -2,7 +2,9 @@ import {transact, type Services} from '../context.ts';
 import {hourly} from '../jobs.ts';
 import type {Module} from '../module.ts';
 import {hostForm} from '../pages/hosted-form.ts';
+import {closeRevokedSockets} from '../realtime/sockets.ts';
 import {accountRoutes} from './accounts.routes.ts';
+import {forgotPasswordPage} from './pages/forgot-password.page.ts';
 import {invitePage} from './pages/invite.page.ts';
 import {resetPage} from './pages/reset.page.ts';
 import {setUpPage} from './pages/set-up.page.ts';
@@ -18,6 +20,7 @@ function forgetExpired(services: Services): Promise<void> {
       'account_links',
       'sign_in_codes',
       'sign_in_failures',
+      'provider_sign_ins',
     ] as const) {
       await db.deleteFrom(table).where('expires_at', '<', now).execute();
     }
@@ -32,9 +35,18 @@ function forgetExpired(services: Services): Promise<void> {
 export const accountsModule: Module = {
   routes: accountRoutes,
   pages(app, services) {
-    for (const page of [signInPage, invitePage, resetPage, setUpPage]) {
+    for (const page of [
+      signInPage,
+      forgotPasswordPage,
+      invitePage,
+      resetPage,
+      setUpPage,
+    ]) {
       hostForm(app, services, page);
     }
   },
-  jobs: [{name: 'forget expired secrets', everyMs: hourly, run: forgetExpired}],
+  jobs: [
+    {name: 'forget expired secrets', everyMs: hourly, run: forgetExpired},
+    closeRevokedSockets,
+  ],
 };

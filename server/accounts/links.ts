@@ -83,3 +83,16 @@ export async function spendLink({db}: Writing, link: LinkRow): Promise<void> {
     .returning('kind')
     .executeTakeFirstOrThrow(deadLink);
 }
+
+export async function liveLinkCount(
+  {db}: Reading,
+  userId: string,
+): Promise<number> {
+  const links = await db
+    .selectFrom('account_links')
+    .select('kind')
+    .where('user_id', '=', userId)
+    .where('expires_at', '>', new Date().toISOString())
+    .execute();
+  return links.length;
+}

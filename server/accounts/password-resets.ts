@@ -1,8 +1,23 @@
-import {reading, transact, type Reading, type Services} from '../context.ts';
+import {isEmail} from '../../contract/accounts.ts';
+import {
+  reading,
+  transact,
+  type Reading,
+  type Services,
+  type Writing,
+} from '../context.ts';
+import {queueMail} from '../mail/queue-mail.ts';
 import {belongsOnlyTo, replacePassword} from './accounts.service.ts';
 import type {LinkRow} from './accounts.tables.ts';
-import {deadLink, findLink, spendLink} from './links.ts';
+import {
+  deadLink,
+  findLink,
+  issueLink,
+  liveLinkCount,
+  spendLink,
+} from './links.ts';
 import {hashPassword} from './passwords.ts';
+import {forgiveFailures} from './throttle.ts';
 
 interface Reset {
   link: LinkRow;
@@ -38,8 +53,56 @@ export async function resetPassword(
   await findReset(reading(services), token);
   const passwordHash = await hashPassword(password);
   await transact(services, async tx => {
-    const {link, user_id} = await findReset(tx, token);
+    const {link, user_id, login} = await findReset(tx, token);
+    await forgiveFailures(tx, login);
     await spendLink(tx, link);
     await replacePassword(tx, user_id, passwordHash);
   });
+}
+
+const maxLiveResetLinks = 3;
+
+/** The login itself if it is an address, else the one that HR has on record. */
+async function recoveryAddress(
+  tx: Writing,
+  user: {id: string; login: string},
+): Promise<{recipient: string; membership_id?: string} | undefined> {
+  if (isEmail(user.login)) {
+    return {recipient: user.login};
+  }
+  const member = await tx.db
+    .selectFrom('memberships')
+    .select(['id', 'org_id', 'email'])
+    .where('user_id', '=', user.id)
+    .executeTakeFirst();
+  return member?.email && (await belongsOnlyTo(tx, user.id, member.org_id))
+    ? {recipient: member.email, membership_id: member.id}
+    : undefined;
+}
+
+/** Says nothing about whether the login exists. */
+export async function mailResetLink(tx: Writing, login: string): Promise<void> {
+  await tx.lock(`reset:${login}`);
+  const user = await tx.db
+    .selectFrom('users')
+    .select(['id', 'login', 'language'])
+    .where('login', '=', login)
+    .executeTakeFirst();
+  const address = user && (await recoveryAddress(tx, user));
+  if (!address || (await liveLinkCount(tx, user.id)) >= maxLiveResetLinks) {
+    return;
+  }
+  const url = await issueLink(tx, 'reset', {...address, user_id: user.id});
+  const subject = {en: 'Reset your password', tr: 'Parolanızı sıfırlayın'};
+  const body = {
+    en: `Choose a new password for ${login} within a day:\n${url}\n\nIf you did not ask for this, ignore it.`,
+    tr: `${login} için bir gün içinde yeni parola belirleyin:\n${url}\n\nBu isteği siz yapmadıysanız dikkate almayın.`,
+  };
+  await queueMail(tx, [
+    {
+      recipient: address.recipient,
+      subject: subject[user.language],
+      body: body[user.language],
+    },
+  ]);
 }

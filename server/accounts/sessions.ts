@@ -9,28 +9,9 @@ import {disconnect, rooms, tellUser} from '../realtime/realtime.ts';
 import type {AccountsTables} from './accounts.tables.ts';
 import {digest, minutesFromNow, newSecret} from './secrets.ts';
 
-const codeMinutes = 5;
 const accessTokenMinutes = 60;
 
 type SessionRow = AccountsTables['sessions'];
-
-export async function issueSignInCode(
-  {db}: Writing,
-  user_id: string,
-  code_challenge: string,
-): Promise<string> {
-  const code = newSecret();
-  await db
-    .insertInto('sign_in_codes')
-    .values({
-      code_hash: digest(code),
-      user_id,
-      code_challenge,
-      expires_at: minutesFromNow(codeMinutes),
-    })
-    .execute();
-  return code;
-}
 
 async function issueTokens(
   {db}: Writing,
@@ -55,11 +36,13 @@ export async function openSession(
   tx: Writing,
   user_id: string,
   device_name: string,
+  via_provider = false,
 ): Promise<Tokens> {
   const session = {
     id: newId(),
     user_id,
     device_name,
+    via_provider,
     storage_key: newSecret(),
     last_seen: new Date().toISOString(),
   };
@@ -77,12 +60,12 @@ export async function redeemSignInCode(
     .where('code_hash', '=', digest(input.code))
     .where('code_challenge', '=', digest(input.code_verifier))
     .where('expires_at', '>', new Date().toISOString())
-    .returning('user_id')
+    .returning(['user_id', 'via_provider'])
     .executeTakeFirst();
   if (!code) {
     throw unauthorised();
   }
-  return openSession(tx, code.user_id, input.device_name);
+  return openSession(tx, code.user_id, input.device_name, code.via_provider);
 }
 
 /**
@@ -117,15 +100,21 @@ export async function refreshSession(
   return issueTokens(tx, session, used);
 }
 
-/** Ends one session of an account, all but one, or all. Gives their ids. */
+interface SessionChoice {
+  id?: string;
+  via_provider?: true;
+  except?: string;
+}
+
+/** Ends the chosen sessions of an account, or all. Gives their ids. */
 export async function endSessions(
   tx: Writing,
   userId: string,
-  {only, except}: {only?: string; except?: string} = {},
+  {except, ...choice}: SessionChoice = {},
 ): Promise<string[]> {
   const ended = await tx.db
     .deleteFrom('sessions')
-    .where(eb => eb.and({user_id: userId, id: only}))
+    .where(eb => eb.and({user_id: userId, ...choice}))
     .where('id', '!=', except ?? '')
     .returning('id')
     .execute();
@@ -138,7 +127,7 @@ export async function revokeSession(
   tx: AccountWriting,
   {id}: {id: string},
 ): Promise<Record<string, never>> {
-  const [ended] = await endSessions(tx, tx.caller.user_id, {only: id});
+  const [ended] = await endSessions(tx, tx.caller.user_id, {id});
   found(ended);
   return {};
 }

@@ -1,5 +1,11 @@
 import type {NewOrganisation} from '../../contract/organisations.ts';
-import {reading, transact, type Reading, type Services} from '../context.ts';
+import {
+  reading,
+  transact,
+  type Reading,
+  type Services,
+  type Writing,
+} from '../context.ts';
 import {createOrganisation} from '../organisations/organisations.service.ts';
 import {createAccount} from './accounts.service.ts';
 import {deadLink, findLink, issueLink} from './links.ts';
@@ -55,4 +61,20 @@ export async function setUpServer(
       work_week_confirmed: true,
     });
   });
+}
+
+export async function operatorResetLink(
+  tx: Writing,
+): Promise<{login: string; url: string} | undefined> {
+  const operator = await tx.db
+    .selectFrom('users')
+    .select(['id', 'login'])
+    .where('is_operator', '=', true)
+    .executeTakeFirst();
+  return (
+    operator && {
+      login: operator.login,
+      url: await issueLink(tx, 'reset', {user_id: operator.id}),
+    }
+  );
 }

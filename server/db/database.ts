@@ -13,11 +13,24 @@ export interface Transaction {
   afterCommit(action: () => void): void;
 }
 
+export type Row = Record<string, unknown>;
+
+/** What backing up and restoring need, and no portable SQL can say. */
+export interface WholeStore {
+  tableNames(db: Db): Promise<string[]>;
+  /** Every row as of one moment, a few at a time, while writes go on. */
+  snapshot(): AsyncIterable<{table: string; rows: Row[]}>;
+  dropTables(db: Db): Promise<void>;
+  /** Lets `load` insert in any order. The keys are checked afterwards. */
+  loadUnordered(db: Db, load: () => Promise<void>): Promise<void>;
+}
+
 export interface Database {
   engine: 'sqlite' | 'postgres';
   /** For reading only. It sees committed data. */
   db: Db;
   /** Resolves when the work is durable. The work may run more than once. */
   transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  whole: WholeStore;
   close(): Promise<void>;
 }

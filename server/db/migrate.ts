@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {CommandError} from '../command-error.ts';
-import type {Database} from './database.ts';
+import type {Database, Db} from './database.ts';
 import {migrations} from './migrations/index.ts';
 
 /** Both engines then order text by code point, as `sortKey` expects. */
@@ -13,27 +13,40 @@ function statementsFor(engine: Database['engine'], script: string): string[] {
   return native.split(';').filter(statement => statement.trim());
 }
 
-/** Applies what is missing in one transaction: all of it or none. */
-export async function migrate(database: Database): Promise<void> {
-  await database.transact(async ({db, lock}) => {
-    await lock('migrations');
-    await sql`create table if not exists migrations (name text primary key)`.execute(
-      db,
+export function refuseUnknownMigrations(names: string[]): void {
+  if (names.some(name => !(name in migrations))) {
+    throw new CommandError(
+      'This data was written by a newer release. Upgrade to open it.',
     );
-    const rows = await db.selectFrom('migrations').select('name').execute();
-    const applied = new Set(rows.map(row => row.name));
-    if (rows.some(row => !(row.name in migrations))) {
-      throw new CommandError(
-        'This store was written by a newer release. Upgrade to open it.',
-      );
-    }
-    for (const [name, script] of Object.entries(migrations)) {
-      if (!applied.has(name)) {
-        for (const statement of statementsFor(database.engine, script)) {
-          await sql.raw(statement).execute(db);
-        }
-        await db.insertInto('migrations').values({name}).execute();
+  }
+}
+
+/** Applies those of the named migrations that are missing. */
+export async function applyMigrations(
+  db: Db,
+  engine: Database['engine'],
+  wanted = Object.keys(migrations),
+): Promise<void> {
+  await sql`create table if not exists migrations (name text primary key)`.execute(
+    db,
+  );
+  const rows = await db.selectFrom('migrations').select('name').execute();
+  const applied = rows.map(row => row.name);
+  refuseUnknownMigrations(applied);
+  for (const [name, script] of Object.entries(migrations)) {
+    if (wanted.includes(name) && !applied.includes(name)) {
+      for (const statement of statementsFor(engine, script)) {
+        await sql.raw(statement).execute(db);
       }
+      await db.insertInto('migrations').values({name}).execute();
     }
+  }
+}
+
+/** Brings the store up to date in one transaction: all of it or none. */
+export function migrate(database: Database): Promise<void> {
+  return database.transact(async ({db, lock}) => {
+    await lock('migrations');
+    await applyMigrations(db, database.engine);
   });
 }

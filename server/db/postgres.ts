@@ -1,42 +1,13 @@
-import pg from 'pg';
+import type pg from 'pg';
 import {runAfterCommit} from './after-commit.ts';
 import type {Database, Transaction} from './database.ts';
-import {queryBuilder, storable, type RunQuery} from './dialect.ts';
+import {queryBuilder} from './dialect.ts';
 import {faultCode} from './faults.ts';
-import {preparedName} from './prepared.ts';
+import {openPool, runner} from './postgres-pool.ts';
+import {wholePostgres} from './postgres-whole.ts';
 
 const deadlock = '40P01';
 const maxAttempts = 4;
-
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-export function openPool(
-  url: string,
-  onFault: (error: unknown) => void,
-): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 10_000,
-    types,
-  });
-  pool.on('error', onFault);
-  // A lost connection also rejects its query, which is where it is handled.
-  pool.on('connect', client => client.on('error', () => undefined));
-  return pool;
-}
-
-function runner(client: pg.Pool | pg.PoolClient): RunQuery {
-  return async ({sql, parameters}) => {
-    const {rows, rowCount} = await client.query({
-      name: preparedName(sql),
-      text: sql,
-      values: parameters.map(storable),
-    });
-    return {rows, numAffectedRows: BigInt(rowCount ?? 0)};
-  };
-}
 
 async function transactOnce<Result>(
   pool: pg.Pool,
@@ -95,6 +66,7 @@ export function openPostgres(
         }
       }
     },
+    whole: wholePostgres(readers),
     async close() {
       await Promise.all([readers.end(), writers.end()]);
     },

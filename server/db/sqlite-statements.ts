@@ -1,8 +1,7 @@
 import type Sqlite from 'better-sqlite3';
 import {LRUCache} from 'lru-cache';
+import type {Row} from './database.ts';
 import {storable, type RunQuery} from './dialect.ts';
-
-type Row = Record<string, unknown>;
 
 interface Prepared {
   statement: Sqlite.Statement<unknown[], Row>;

@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import type {Database} from './database.ts';
 import {queryBuilder} from './dialect.ts';
 import {groupCommitter} from './sqlite-commits.ts';
+import {wholeSqlite} from './sqlite-whole.ts';
 import {statementRunner} from './sqlite-statements.ts';
 
 export function openSqlite(
@@ -24,6 +25,7 @@ export function openSqlite(
     engine: 'sqlite',
     db: queryBuilder(statementRunner(reader)),
     transact,
+    whole: wholeSqlite(reader),
     async close() {
       await transact(async () => undefined).catch(onFault);
       reader.close();

@@ -4,6 +4,7 @@ import type {ApprovalsTables} from '../approvals/approvals.tables.ts';
 import type {AttachmentsTables} from '../attachments/attachments.tables.ts';
 import type {AuditTables} from '../audit/audit.tables.ts';
 import type {HomeTables} from '../home/home.tables.ts';
+import type {IdentityProvidersTables} from '../identity-providers/identity-providers.tables.ts';
 import type {LeaveTables} from '../leave/leave.tables.ts';
 import type {MailTables} from '../mail/mail.tables.ts';
 import type {MembersTables} from '../members/members.tables.ts';
@@ -40,6 +41,7 @@ export interface Tables
     AttachmentsTables,
     AuditTables,
     HomeTables,
+    IdentityProvidersTables,
     LeaveTables,
     MailTables,
     MembersTables,

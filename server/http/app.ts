@@ -4,17 +4,22 @@ import fastify, {LogController, type FastifyInstance} from 'fastify';
 import type {Services} from '../context.ts';
 import {allRoutes, serveApi} from './api.ts';
 import {sendError} from './errors.ts';
+import {describeError, logRequest} from './logging.ts';
 import {serveWebApp} from './web-app.ts';
 
 export function createApp(logLevel: string): FastifyInstance {
   const app = fastify({
-    logger: {level: logLevel},
+    logger: {level: logLevel, serializers: {err: describeError}},
+    requestTimeout: 30 * 60_000,
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: sendError,
     // Only a proxy on this machine or network may name the client's address.
     trustProxy: 'loopback, uniquelocal',
   });
   app.setErrorHandler(sendError);
+  if (logLevel === 'info') {
+    app.addHook('onResponse', logRequest);
+  }
   // Many clients label an empty body as JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(

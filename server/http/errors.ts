@@ -63,7 +63,6 @@ export function errorReply(refusal: Refusal, language: Language): ErrorReply {
   };
 }
 
-/** Logs the route's pattern, since an address can hold a token or a search. */
 export function refusalFor(request: FastifyRequest, error: unknown): Refusal {
   const refusal = asRefusal(error);
   if (refusal.status >= 500) {

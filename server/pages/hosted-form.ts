@@ -78,7 +78,7 @@ function sendNotice(
   return sendPage(reply, visit, title, content);
 }
 
-async function respond(
+async function respondWithForm(
   page: HostedForm,
   visit: Visit,
   reply: FastifyReply,
@@ -101,18 +101,22 @@ async function respond(
   return sendPage(reply, visit, form.title, content);
 }
 
-export function hostForm(
+type Respond = (visit: Visit, reply: FastifyReply) => Promise<FastifyReply>;
+
+/** A hosted address whose refusals are shown as a page. */
+export function hostPage(
   app: FastifyInstance,
   services: Services,
-  page: HostedForm,
+  url: string,
+  respond: Respond,
 ): void {
   app.route({
     method: ['GET', 'POST'],
-    url: page.path,
+    url,
     handler(request, reply) {
       reply.headers({...apiHeaders, ...pageHeaders});
       const visit = visitOf(services, request);
-      return respond(page, visit, reply).catch((error: unknown) => {
+      return respond(visit, reply).catch((error: unknown) => {
         const {status, phrase} = refusalFor(request, error);
         return sendNotice(reply.code(status), visit, {
           title: cannotContinue,
@@ -121,4 +125,14 @@ export function hostForm(
       });
     },
   });
+}
+
+export function hostForm(
+  app: FastifyInstance,
+  services: Services,
+  page: HostedForm,
+): void {
+  hostPage(app, services, page.path, (visit, reply) =>
+    respondWithForm(page, visit, reply),
+  );
 }

@@ -1,3 +1,4 @@
+import {statSync} from 'node:fs';
 import {mkdir, open, rename, rm} from 'node:fs/promises';
 import path from 'node:path';
 import type {FileStore} from './file-store.ts';
@@ -28,6 +29,8 @@ export function diskStore(root: string): FileStore {
     async open(storagePath) {
       return (await open(path.join(root, storagePath))).createReadStream();
     },
+    sizeOf: async storagePath =>
+      statSync(path.join(root, storagePath), {throwIfNoEntry: false})?.size,
     remove: storagePath => rm(path.join(root, storagePath), {force: true}),
   };
 }

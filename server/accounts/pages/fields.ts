@@ -1,5 +1,9 @@
 import {fieldLabels} from '../../../contract/field-labels.ts';
+import {requiredText} from '../../../contract/fields.ts';
+import {fold} from '../../../contract/text.ts';
 import type {Field} from '../../pages/form-view.ts';
+
+export const typedLogin = requiredText(254).overwrite(fold);
 
 export const loginField: Field = {
   name: 'login',

@@ -62,13 +62,16 @@ create table sign_in_codes (
   code_hash text primary key,
   user_id text not null references users (id) on delete cascade,
   code_challenge text not null,
+  via_provider boolean not null,
   expires_at text not null
 );
 
 create table sign_in_failures (
-  key_hash text primary key,
+  login_hash text not null,
+  source_hash text not null,
   failures integer not null,
-  expires_at text not null
+  expires_at text not null,
+  primary key (login_hash, source_hash)
 );
 
 create table sessions (
@@ -76,6 +79,7 @@ create table sessions (
   user_id text not null references users (id) on delete cascade,
   device_name text not null,
   storage_key text not null,
+  via_provider boolean not null,
   last_seen text not null
 );
 create index sessions_by_user on sessions (user_id, id);
@@ -88,4 +92,20 @@ create table session_tokens (
   expires_at text not null
 );
 create index session_tokens_by_session on session_tokens (session_id);
+
+create table identity_providers (
+  org_id text primary key references organisations (id),
+  label text not null,
+  issuer text not null,
+  client_id text not null,
+  client_secret text not null
+);
+
+create table provider_sign_ins (
+  state_hash text primary key,
+  org_id text not null references identity_providers (org_id) on delete cascade,
+  verifier text not null,
+  request json not null,
+  expires_at text not null
+);
 `;

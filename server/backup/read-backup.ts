@@ -1,0 +1,123 @@
+import {createWriteStream} from 'node:fs';
+import type {Readable} from 'node:stream';
+import {json} from 'node:stream/consumers';
+import {pipeline} from 'node:stream/promises';
+import {createGunzip} from 'node:zlib';
+import {sql} from 'kysely';
+import tar from 'tar-stream';
+import {batches} from '../db/batches.ts';
+import type {Db, Row} from '../db/database.ts';
+import {applyMigrations, refuseUnknownMigrations} from '../db/migrate.ts';
+import type {Store} from '../store.ts';
+import {
+  fileName,
+  manifest,
+  manifestName,
+  rowsName,
+  type OnProgress,
+  type Totals,
+} from './format.ts';
+
+type Entries = ReturnType<tar.Extract[typeof Symbol.asyncIterator]>;
+
+interface Restoring extends Store {
+  scratchFile: string;
+  onProgress: OnProgress;
+}
+
+async function insertRows(db: Db, table: string, rows: Row[]): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
+  for (const batch of batches(rows)) {
+    const values = batch.map(
+      row => sql`(${sql.join(columns.map(column => sql.val(row[column])))})`,
+    );
+    await sql`insert into ${sql.table(table)} (${sql.join(columns.map(sql.ref))})
+      values ${sql.join(values)}`.execute(db);
+  }
+}
+
+async function readMigrations(entries: Entries): Promise<string[]> {
+  const first = await entries.next();
+  const isManifest = !first.done && first.value.header.name === manifestName;
+  const {data} = manifest.safeParse(isManifest && (await json(first.value)));
+  if (!data) {
+    throw new Error('it is not a backup of this product');
+  }
+  refuseUnknownMigrations(data.migrations);
+  return data.migrations;
+}
+
+async function loadEntries(
+  db: Db,
+  entries: Entries,
+  target: Restoring,
+  totals: Totals,
+): Promise<void> {
+  for await (const entry of {[Symbol.asyncIterator]: () => entries}) {
+    const table = rowsName.exec(entry.header.name)?.[1];
+    const storagePath = fileName.exec(entry.header.name)?.[1];
+    if (table) {
+      const rows = (await json(entry)) as Row[];
+      await insertRows(db, table, rows);
+      totals.rows += rows.length;
+    } else if (storagePath) {
+      await pipeline(entry, createWriteStream(target.scratchFile));
+      await target.files.put(storagePath, target.scratchFile);
+      totals.files++;
+    } else {
+      throw new Error(`it holds something unknown: ${entry.header.name}`);
+    }
+    target.onProgress(totals);
+  }
+}
+
+/** Gives the step that has the sweeper remove the replaced data's files. */
+async function noteReplacedFiles(
+  db: Db,
+  tables: string[],
+): Promise<() => Promise<void>> {
+  const replaced = tables.includes('stored_files')
+    ? await db.selectFrom('stored_files').select('storage_path').execute()
+    : [];
+  return async () => {
+    const discard_at = new Date().toISOString();
+    for (const batch of batches(replaced)) {
+      await db
+        .insertInto('stored_files')
+        .values(batch.map(file => ({...file, discard_at})))
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+    }
+  };
+}
+
+/** Replaces the store's content in one transaction, so a bad backup changes nothing. */
+export async function readBackup(
+  input: Readable,
+  target: Restoring,
+): Promise<Totals> {
+  const {engine, whole, transact} = target.database;
+  const archive = tar.extract();
+  // gzip's checksum is only known at the very end.
+  const verified = pipeline(input, createGunzip(), archive);
+  verified.catch(() => undefined);
+  const entries = archive[Symbol.asyncIterator]();
+  const migrations = await readMigrations(entries);
+  const totals = {rows: 0, files: 0};
+  await transact(async ({db, lock}) => {
+    await lock('migrations');
+    const discardReplaced = await noteReplacedFiles(
+      db,
+      await whole.tableNames(db),
+    );
+    await whole.dropTables(db);
+    await applyMigrations(db, engine, migrations);
+    await whole.loadUnordered(db, () =>
+      loadEntries(db, entries, target, totals),
+    );
+    await verified;
+    await applyMigrations(db, engine);
+    await discardReplaced();
+  });
+  return totals;
+}

@@ -1,0 +1,20 @@
+import {operatorResetLink} from '../accounts/set-up.ts';
+import {CommandError} from '../command-error.ts';
+import {transact} from '../context.ts';
+import {createServer} from '../server.ts';
+import type {Settings} from '../settings.ts';
+
+export async function recover(settings: Settings): Promise<void> {
+  const server = await createServer(settings);
+  const reset = await transact(server.services, operatorResetLink).finally(
+    server.close,
+  );
+  if (!reset) {
+    throw new CommandError(
+      'This store has no operator. Check DATA_DIR and DATABASE_URL.',
+    );
+  }
+  console.log(
+    `Choose a new password for ${reset.login} (this link works once): ${reset.url}`,
+  );
+}

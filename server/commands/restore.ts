@@ -1,0 +1,27 @@
+import {createReadStream} from 'node:fs';
+import {readBackup} from '../backup/read-backup.ts';
+import {CommandError, stopWith} from '../command-error.ts';
+import type {Settings} from '../settings.ts';
+import {scratchPath} from '../storage/scratch.ts';
+import {describeTotals, progressPrinter} from './progress.ts';
+import {withStore} from './with-store.ts';
+
+export function restore(
+  settings: Settings,
+  file: string,
+  replace: boolean,
+): Promise<void> {
+  return withStore(settings, async (store, hasData) => {
+    if (hasData && !replace) {
+      throw new CommandError(
+        'This store already holds data. Add --replace to delete it and restore.',
+      );
+    }
+    const totals = await readBackup(createReadStream(file), {
+      ...store,
+      scratchFile: scratchPath(settings),
+      onProgress: progressPrinter(),
+    }).catch(stopWith(`Cannot restore ${file}, so nothing was changed`));
+    console.log(`Restored ${describeTotals(totals)} from ${file}`);
+  });
+}
