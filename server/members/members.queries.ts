@@ -32,6 +32,22 @@ export async function loadMemberRow(
   return found((await findMember(db, {org_id, id}))[0]);
 }
 
+/** As `chosenMember`, but someone who has left will do. */
+export async function namedMember(
+  {db, caller}: MemberReading,
+  id: string,
+  field: string,
+): Promise<MemberRow> {
+  const [member] = await findMember(db, {org_id: caller.org_id, id});
+  if (!member) {
+    throw invalidField(field, {
+      en: 'The chosen person is not a member of this organisation.',
+      tr: 'Seçilen kişi bu kurumun çalışanı değil.',
+    });
+  }
+  return member;
+}
+
 /** The active colleague that an input names, or a refusal on that field. */
 export async function chosenMember(
   {db, caller}: MemberReading,

@@ -1,3 +1,60 @@
+import {payslipApi, payslipBatchApi} from '../../contract/payslips.ts';
+import {read, staged, write} from '../http/routes.ts';
+import {hourly} from '../jobs.ts';
 import type {Module} from '../module.ts';
+import {resumeBatches} from './batch-reader.ts';
+import {describeBatch, listMissing, listParts} from './batches.queries.ts';
+import {
+  assignPart,
+  continuePages,
+  discardBatch,
+  discardOldBatches,
+  publishBatch,
+  startBatch,
+  viewPart,
+} from './batches.service.ts';
+import {
+  listMonths,
+  listOwnPayslips,
+  listReceipts,
+  loadOwnPayslip,
+  presentPayslip,
+} from './payslips.queries.ts';
+import {
+  openPayslip,
+  publishOne,
+  withdrawMonth,
+  withdrawPayslip,
+} from './payslips.service.ts';
 
-export const payslipsModule: Module = {};
+export const payslipsModule: Module = {
+  routes: [
+    read(payslipApi.list, listOwnPayslips),
+    read(payslipApi.get, async (context, {id}) =>
+      presentPayslip(await loadOwnPayslip(context, id)),
+    ),
+    read(payslipApi.pdf, openPayslip),
+    read(payslipApi.months, listMonths),
+    read(payslipApi.receipts, listReceipts),
+    staged(payslipApi.publish, publishOne),
+    write(payslipApi.withdraw, withdrawPayslip),
+    write(payslipApi.withdrawMonth, withdrawMonth),
+    staged(payslipBatchApi.upload, startBatch),
+    read(payslipBatchApi.get, describeBatch),
+    read(payslipBatchApi.parts, listParts),
+    read(payslipBatchApi.missing, listMissing),
+    read(payslipBatchApi.partPdf, viewPart),
+    write(payslipBatchApi.assign, assignPart),
+    write(payslipBatchApi.continuePages, continuePages),
+    staged(payslipBatchApi.publish, publishBatch),
+    write(payslipBatchApi.discard, discardBatch),
+  ],
+  jobs: [
+    {name: 'resume payslip uploads', everyMs: 15_000, run: resumeBatches},
+    {
+      name: 'discard old payslip uploads',
+      everyMs: hourly,
+      run: discardOldBatches,
+    },
+  ],
+};

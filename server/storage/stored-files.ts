@@ -12,24 +12,44 @@ function afterGracePeriod(now: Date): string {
   return new Date(now.getTime() + gracePeriodMs).toISOString();
 }
 
+const writesAtOnce = 16;
+
 /**
- * Stores a scratch file and gives its storage path. Call it before the
- * transaction that uses it: a file that nothing keeps is swept away.
+ * Stores scratch files and gives the storage path of each. Call it before the
+ * transaction that uses them: a file that nothing keeps is swept away.
  */
+export async function storeFiles(
+  services: Services,
+  scratchFiles: string[],
+  onProgress?: (fraction: number) => void,
+): Promise<Map<string, string>> {
+  const paths = new Map(
+    scratchFiles.map(file => {
+      const name = randomUUID();
+      return [file, `${name.slice(0, 2)}/${name}`];
+    }),
+  );
+  await transact(services, async ({db, now}) => {
+    const discard_at = afterGracePeriod(now);
+    for (const batch of batches([...paths.values()])) {
+      const rows = batch.map(storage_path => ({storage_path, discard_at}));
+      await db.insertInto('stored_files').values(rows).execute();
+    }
+  });
+  const rounds = batches([...paths], writesAtOnce);
+  for (const [index, round] of rounds.entries()) {
+    await Promise.all(round.map(([file, to]) => services.files.put(to, file)));
+    onProgress?.((index + 1) / rounds.length);
+  }
+  return paths;
+}
+
 export async function storeFile(
   services: Services,
   scratchFile: string,
 ): Promise<string> {
-  const name = randomUUID();
-  const storage_path = `${name.slice(0, 2)}/${name}`;
-  await transact(services, ({db, now}) =>
-    db
-      .insertInto('stored_files')
-      .values({storage_path, discard_at: afterGracePeriod(now)})
-      .execute(),
-  );
-  await services.files.put(storage_path, scratchFile);
-  return storage_path;
+  const paths = await storeFiles(services, [scratchFile]);
+  return [...paths.values()].join();
 }
 
 export async function storeBytes(

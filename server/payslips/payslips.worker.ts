@@ -1,0 +1,8 @@
+import {serveTasks} from '../workers/serve-tasks.ts';
+import {checkPayslip, joinParts, splitUpload} from './reading/split-upload.ts';
+
+const tasks = {splitUpload, checkPayslip, joinParts};
+
+export type PdfTasks = typeof tasks;
+
+serveTasks(tasks);

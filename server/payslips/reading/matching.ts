@@ -1,0 +1,158 @@
+import type {BatchPart, PartProblem} from '../../../contract/payslips.ts';
+import type {Evidence} from './page-evidence.ts';
+import {surnameOf, type Person, type Roster} from './roster.ts';
+
+export type Match = Omit<BatchPart, 'id' | 'file_name'>;
+
+/** More pages than this are a payroll run, not one person's payslip. */
+const longestPayslip = 6;
+const pagesToTellLetterhead = 3;
+
+type Verdict = {owner: Person} | {problem: PartProblem};
+
+function namesSomeoneElse(page: Evidence, owner: Person): boolean {
+  return page.named.some(person => person !== owner);
+}
+
+function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
+  if (page.numbers.length === 0) {
+    return {problem: page.hasText ? 'no_number' : 'scanned'};
+  }
+  const holders = page.numbers.map(roster.withNumber);
+  const certain = new Set(holders.filter(people => people.length === 1).flat());
+  const [owner] = certain;
+  if (certain.size > 1) {
+    return {problem: 'several_people'};
+  }
+  if (!owner) {
+    return {problem: holders.flat().length > 0 ? 'unclear' : 'unknown_number'};
+  }
+  const contradicted =
+    !page.words.has(surnameOf(owner)) &&
+    (namesSomeoneElse(page, owner) || (byFileName ?? owner) !== owner);
+  return contradicted || holders.some(people => !people.includes(owner))
+    ? {problem: 'unclear'}
+    : {owner};
+}
+
+/** Whether a page with no number itself says that it carries a payslip on. */
+function continues(page: Evidence, owner: Person, pagesSoFar: number): boolean {
+  const {position, named, saysContinued} = page;
+  const isNextPage =
+    position?.page === pagesSoFar + 1 && position.of <= longestPayslip;
+  const namesakesOnly = named.every(
+    person => person.display_name === owner.display_name,
+  );
+  return (
+    pagesSoFar < longestPayslip &&
+    namesakesOnly &&
+    (isNextPage || saysContinued || named.length > 0)
+  );
+}
+
+/** Drops a number that is nobody's and stands on every page: the employer's. */
+function withoutLetterhead(pages: Evidence[], roster: Roster): Evidence[] {
+  const numbered = pages.filter(page => page.numbers.length > 0);
+  const owners = new Set(
+    numbered.flatMap(page => page.numbers).flatMap(roster.withNumber),
+  );
+  const letterhead = (numbered[0]?.numbers ?? []).filter(
+    number =>
+      owners.size >= pagesToTellLetterhead &&
+      roster.withNumber(number).length === 0 &&
+      numbered.every(page => page.numbers.includes(number)),
+  );
+  return pages.map(page => ({
+    ...page,
+    numbers: page.numbers.filter(number => !letterhead.includes(number)),
+  }));
+}
+
+function matchOf(
+  verdict: Verdict,
+  first_page: number,
+  numbers: string[],
+): Match {
+  const place = {
+    first_page,
+    page_count: 1,
+    numbers: numbers.slice(0, 5).map(number => number.slice(0, 40)),
+  };
+  return 'owner' in verdict
+    ? {
+        ...place,
+        membership_id: verdict.owner.id,
+        matched_by: 'page',
+        problem: null,
+      }
+    : {
+        ...place,
+        membership_id: null,
+        matched_by: null,
+        problem: verdict.problem,
+      };
+}
+
+/** A short file named for a person is theirs, unless a page says otherwise. */
+function matchWholeFile(
+  pages: Evidence[],
+  roster: Roster,
+  owner: Person,
+): Match | undefined {
+  const agrees = (page: Evidence): boolean => {
+    const verdict = judge(page, roster, owner);
+    return page.numbers.length > 0
+      ? 'owner' in verdict && verdict.owner === owner
+      : page.named.includes(owner) || page.named.length === 0;
+  };
+  if (pages.length > longestPayslip || !pages.every(agrees)) {
+    return undefined;
+  }
+  const numbers = [...new Set(pages.flatMap(page => page.numbers))];
+  return {
+    ...matchOf({owner}, 1, numbers),
+    page_count: pages.length,
+    matched_by: numbers.length > 0 ? 'page' : 'file_name',
+  };
+}
+
+/** Divides one file's pages among people, and leaves any doubt to HR. */
+export function matchPages(
+  pages: Evidence[],
+  roster: Roster,
+  byFileName?: Person,
+): Match[] {
+  const whole = byFileName && matchWholeFile(pages, roster, byFileName);
+  if (whole) {
+    return [whole];
+  }
+  const matches: Match[] = [];
+  let owner: Person | undefined;
+  for (const [index, page] of withoutLetterhead(pages, roster).entries()) {
+    const verdict = judge(page, roster, byFileName);
+    const last = matches.at(-1);
+    const carriesOn =
+      last &&
+      owner &&
+      ('owner' in verdict
+        ? verdict.owner === owner
+        : verdict.problem === 'no_number' &&
+          continues(page, owner, last.page_count));
+    if (carriesOn) {
+      last.page_count += 1;
+    } else {
+      const listsPeople =
+        page.numbers.length === 0 &&
+        new Set(page.named.map(surnameOf)).size > 2;
+      matches.push(
+        matchOf(
+          listsPeople ? {problem: 'several_people'} : verdict,
+          index + 1,
+          page.numbers,
+        ),
+      );
+      owner = 'owner' in verdict ? verdict.owner : undefined;
+    }
+  }
+  return matches;
+}

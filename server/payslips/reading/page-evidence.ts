@@ -1,0 +1,83 @@
+import {wordsOf} from '../../words.ts';
+import {lineText, type PageText} from './page-text.ts';
+import type {Person, Roster} from './roster.ts';
+import {labelledNumbers, namesSignatory} from './staff-labels.ts';
+
+/** What one page says about whose it is. */
+export interface Evidence {
+  hasText: boolean;
+  /** Labelled as a staff number, or written on a line with its owner's name. */
+  numbers: string[];
+  /** Colleagues whose full name it carries, apart from those who signed it. */
+  named: Person[];
+  /** The words of each name that `numbers` points to which the page holds. */
+  words: Set<string>;
+  /** "Page 2 of 2". */
+  position?: {page: number; of: number};
+  saysContinued: boolean;
+}
+
+/** Social security and identity numbers are this long; staff numbers are not. */
+const registerDigits = 11;
+
+const pagePosition = /\b(?:sayfa|page)(?: no)?[ :]*(\d+) *(?:\/|of) *(\d+)\b/;
+const continued =
+  /\((?:devam[i]?|continued|cont\.?)\)|\bsayfadan devam|\bcontinued from/;
+const wholeNumbers = /(?<![\w.,/-])[a-z-]*\d[\w/-]*(?![\w/-]|[.,]\d)/g;
+
+/** "0042 Çağrı Yıldız": a number directly beside the name of its owner. */
+function numbersBesideNames(
+  line: string,
+  named: Person[],
+  roster: Roster,
+): string[] {
+  return [...line.matchAll(wholeNumbers)].flatMap(({0: number, index}) => {
+    const owners = roster
+      .withNumber(number)
+      .filter(person => named.includes(person));
+    const neighbours = [
+      wordsOf(line.slice(0, index)).at(-1),
+      wordsOf(line.slice(index + number.length))[0],
+    ];
+    const touches = owners.some(owner =>
+      wordsOf(owner.display_name).some(word => neighbours.includes(word)),
+    );
+    return touches ? [number] : [];
+  });
+}
+
+export function evidenceOn(page: PageText, roster: Roster): Evidence {
+  const lines = page.map(lineText);
+  const numbers = labelledNumbers(page).filter(
+    number =>
+      number.replace(/\D/g, '').length < registerDigits ||
+      roster.withNumber(number).length > 0,
+  );
+  const named = new Set<Person>();
+  for (const line of lines) {
+    const [unsigned = ''] = line.split(namesSignatory);
+    const people = roster.namedIn(wordsOf(unsigned));
+    if (people.length > 0) {
+      people.forEach(person => named.add(person));
+      numbers.push(...numbersBesideNames(unsigned, people, roster));
+    }
+  }
+  const text = lines.join('\n');
+  const position = pagePosition.exec(text);
+  const words = new Set(wordsOf(text));
+  const owners = [...numbers.flatMap(roster.withNumber), ...named];
+  return {
+    hasText: words.size > 0,
+    numbers: [...new Set(numbers)],
+    named: [...named],
+    words: new Set(
+      owners
+        .flatMap(owner => wordsOf(owner.display_name))
+        .filter(word => words.has(word)),
+    ),
+    position: position
+      ? {page: Number(position[1]), of: Number(position[2])}
+      : undefined,
+    saysContinued: continued.test(text),
+  };
+}
