@@ -1,5 +1,7 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {
   createContext,
+  useCallback,
   useContext,
   useMemo,
   useState,
@@ -11,6 +13,7 @@ import {Portal, Snackbar, Text} from 'react-native-paper';
 import {Button} from '../components/button';
 import {describeError} from '../components/describe-error';
 import {Dialog} from '../components/dialog';
+import {useAppTheme} from '../themes';
 
 interface Question {
   title: string;
@@ -29,6 +32,8 @@ interface Feedback {
   confirm: (question: Question) => Promise<boolean>;
   show: (text: string, action?: Toast['action']) => void;
   showError: (error: unknown) => void;
+  /** How much of the screen's lower edge a toast must leave uncovered. */
+  keepClear: (height: number) => void;
 }
 
 type Asked = Question & {answer: (yes: boolean) => void};
@@ -66,11 +71,14 @@ function QuestionDialog({
 export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   const [asked, setAsked] = useState<Asked>();
   const [toast, setToast] = useState<Toast & {key: number}>();
+  const [clearance, keepClear] = useState(0);
+  const {colors} = useAppTheme();
   const feedback = useMemo((): Feedback => {
     const show: Feedback['show'] = (text, action) =>
       setToast(last => ({text, action, key: (last?.key ?? 0) + 1}));
     return {
       show,
+      keepClear,
       showError: error => show(describeError(error)),
       confirm: question =>
         new Promise<boolean>(answer => setAsked({...question, answer})).finally(
@@ -92,10 +100,12 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
           duration={toast.action ? 8000 : 5000}
           action={toast.action}
           onDismiss={() => setToast(now => (now === toast ? undefined : now))}
-          wrapperStyle={styles.aboveBottomBar}
+          wrapperStyle={[styles.wrapper, {bottom: clearance}]}
           contentStyle={styles.text}
           style={styles.toast}>
-          {toast.text}
+          <Text variant="bodyMedium" style={{color: colors.inverseOnSurface}}>
+            {toast.text}
+          </Text>
         </Snackbar>
       ) : null}
     </FeedbackContext>
@@ -114,12 +124,18 @@ export function useConfirm(): Feedback['confirm'] {
   return useFeedback().confirm;
 }
 
+/** Keeps toasts above the buttons of the screen that is showing. */
+export function useToastClearance(height: number): void {
+  const {keepClear} = useFeedback();
+  useFocusEffect(useCallback(() => keepClear(height), [keepClear, height]));
+}
+
 export function useToast(): Pick<Feedback, 'show' | 'showError'> {
   return useFeedback();
 }
 
 const styles = StyleSheet.create({
-  aboveBottomBar: {bottom: 76, alignItems: 'center', paddingHorizontal: 8},
+  wrapper: {alignItems: 'center', paddingHorizontal: 8},
   text: {minWidth: 0},
   toast: {width: '100%', maxWidth: 560},
 });

@@ -59,14 +59,15 @@ function opening(name: string, params?: object): NavigationAction {
 }
 
 function toTab(name: ScreenName): void {
-  // The start screen stays underneath, for the system's back button.
-  const open: {name: string}[] = navigationRef.getRootState()?.routes ?? [];
-  const stack = [...new Set([startScreen, name])].map(
-    wanted => open.find(route => route.name === wanted) ?? {name: wanted},
-  );
-  navigationRef.dispatch(
-    CommonActions.reset({index: stack.length - 1, routes: stack}),
-  );
+  // The start screen stays underneath, for the system's or the browser's back
+  // button. The browser's history follows only if the state keeps its key.
+  navigationRef.dispatch(state => {
+    const routes = [...new Set([startScreen, name])].map(
+      wanted =>
+        state.routes.find(route => route.name === wanted) ?? {name: wanted},
+    );
+    return CommonActions.reset({...state, index: routes.length - 1, routes});
+  });
 }
 
 function goFrom(source?: string): Go {

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useToastClearance} from '../../context/feedback';
 import {routeNamed, startScreen} from '../../navigation/routes';
 import {BottomBar} from '../../navigation/tab-bars';
 import {layout, space, useIsWide} from '../../styles';
@@ -26,6 +27,9 @@ interface Props extends HeaderProps {
   wide?: boolean;
   children?: ReactNode;
 }
+
+/** About what the bottom bar, a footer and the floating button each take. */
+const barHeight = 78;
 
 /** A tab's screen is pushed like any other when a deeper screen links to it. */
 function useIsTopLevel(): boolean {
@@ -69,6 +73,9 @@ export function Screen({
   const topLevel = useIsTopLevel();
   const hasBottomBar = !useIsWide() && topLevel;
   const refreshControl = useRefreshControl(read);
+  useToastClearance(
+    [hasBottomBar, fab, footer].filter(Boolean).length * barHeight,
+  );
   const column = [styles.column, wide && styles.wideColumn];
   const safe = {
     paddingLeft: insets.left,
