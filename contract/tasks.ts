@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {approvalStep} from './approvals.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
@@ -80,6 +81,7 @@ const taskDetail = task.extend({
   parent: task.pick({id: true, title: true}).nullable(),
   /** The first page of those that the caller sees. */
   subtasks: z.array(task),
+  steps: z.array(approvalStep),
 });
 
 export type TaskDetail = z.output<typeof taskDetail>;

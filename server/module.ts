@@ -36,6 +36,8 @@ export interface Outcome extends SubjectKey {
 export interface ApprovalSubject {
   /** What stands in the way of approving it now. Must not write. */
   obstacle?(tx: Writing, subject: SubjectKey): Promise<Refusal | undefined>;
+  /** Runs when the people who are asked may have changed. Must not refuse. */
+  approversChanged?(tx: Writing, subject: SubjectKey): Promise<void>;
   /** Runs once, after the last approval or a rejection. Must not refuse. */
   settled(tx: Writing, outcome: Outcome): Promise<void>;
 }

@@ -186,6 +186,7 @@ export async function advance(
     return;
   }
   const next = await saveSteps(tx, round, steps);
+  await subjectOf(tx, round.request).approversChanged?.(tx, round.request);
   const alreadyAsked = approval ? [] : waitingOn(round);
   await ask(
     tx,

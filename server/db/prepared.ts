@@ -35,3 +35,26 @@ export function prepared<Values extends object, Row>(
     return (await db.executeQuery<Row>({...query, parameters})).rows;
   };
 }
+
+/**
+ * The same for a query with several forms, each built once. `build` may branch
+ * on the shape, which must have few possible values.
+ */
+export function preparedByShape<Shape, Values extends object, Row>(
+  build: (db: Db, shape: Shape, values: Values) => Compilable<Row>,
+): (db: Db, shape: Shape, values: Values) => Promise<Row[]> {
+  const forms = new Map<string, (db: Db, values: Values) => Promise<Row[]>>();
+  return (db, shape, values) => {
+    const key = JSON.stringify(shape);
+    const form =
+      forms.get(key) ??
+      prepared((builder, standIns: Values) => build(builder, shape, standIns));
+    forms.set(key, form);
+    return form(db, values);
+  };
+}
+
+/** The stand-ins for a list of values whose length is part of the shape. */
+export function slotsFor<Item>(list: Item[], length: number): Item[] {
+  return Array.from({length}, (_, index) => list[index] as Item);
+}

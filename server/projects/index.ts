@@ -1,3 +1,19 @@
+import {projectApi} from '../../contract/projects.ts';
+import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {
+  listProjectNames,
+  listProjects,
+  showProject,
+} from './projects.queries.ts';
+import {changeProject, createProject} from './projects.service.ts';
 
-export const projectsModule: Module = {};
+export const projectsModule: Module = {
+  routes: [
+    read(projectApi.names, listProjectNames),
+    read(projectApi.list, listProjects),
+    read(projectApi.get, showProject),
+    write(projectApi.create, createProject),
+    write(projectApi.update, changeProject),
+  ],
+};

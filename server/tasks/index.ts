@@ -1,3 +1,34 @@
+import {taskLogApi} from '../../contract/tasks-log.ts';
+import {taskApi} from '../../contract/tasks.ts';
+import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {addActivity, correctActivity} from './activities.service.ts';
+import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
+import {taskApproval} from './task-approval.ts';
+import {activityFiles, taskFiles} from './task-attachments.ts';
+import {listTasks} from './task-lists.ts';
+import {listActivities, listLog, listRecords} from './task-log.queries.ts';
+import {followManagers} from './task-reach.ts';
+import {changeTask, createTask, showTask} from './tasks.service.ts';
 
-export const tasksModule: Module = {};
+// Each of these writes locks the tasks that it reads.
+const concurrent = {concurrent: true};
+
+export const tasksModule: Module = {
+  routes: [
+    read(taskApi.list, listTasks),
+    read(taskApi.get, showTask),
+    write(taskApi.create, createTask, concurrent),
+    write(taskApi.update, changeTask, concurrent),
+    read(taskApi.quickDefaults, loadQuickDefaults),
+    write(taskApi.saveQuickDefaults, saveQuickDefaults),
+    read(taskLogApi.log, listLog),
+    read(taskLogApi.records, listRecords),
+    read(taskLogApi.activities, listActivities),
+    write(taskLogApi.addActivity, addActivity, concurrent),
+    write(taskLogApi.correctActivity, correctActivity, concurrent),
+  ],
+  attachmentOwners: {task: taskFiles, activity: activityFiles},
+  approvalSubjects: {task: taskApproval},
+  membersChanged: followManagers,
+};

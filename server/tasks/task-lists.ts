@@ -1,0 +1,188 @@
+import {sql, type Compilable, type RawBuilder, type SqlBool} from 'kysely';
+import type {Page, Paging} from '../../contract/fields.ts';
+import {dueKey, dueRange} from '../../contract/tasks-filters.ts';
+import {
+  taskStatuses,
+  workingStatuses,
+  type Task,
+  type TaskFilters,
+  type TaskScope,
+  type TaskStatus,
+} from '../../contract/tasks.ts';
+import type {Caller, MemberReading} from '../context.ts';
+import type {Db} from '../db/database.ts';
+import {readCursor, toPage} from '../db/paging.ts';
+import {preparedByShape} from '../db/prepared.ts';
+import {holdsWords} from '../db/search.ts';
+import {taskColumns} from './task-rows.ts';
+import {assignedTies, scopeTies, seenBy} from './task-viewers.ts';
+
+/** What decides the text of a list's query. */
+interface Shape {
+  ties: number[];
+  statuses: TaskStatus[];
+  /** When the index read is a colleague's: the ties that the caller must have. */
+  callerTies: number[] | undefined;
+  inProject: boolean;
+  underParent: boolean;
+}
+
+interface Values {
+  /** Whose part of the index is read. */
+  member_id: string;
+  caller_id: string;
+  project_id: string | undefined;
+  parent_id: string | undefined;
+  after_key: string;
+  after_id: string;
+  last_key: string;
+  limit: number;
+}
+
+function literals(values: (string | number)[]): RawBuilder<unknown> {
+  return sql.join(values.map(value => sql.lit(value)));
+}
+
+function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
+  const all = [
+    sql`v.member_id = ${values.member_id}`,
+    sql`(v.due_key, v.task_id) > (${values.after_key}, ${values.after_id})`,
+    sql`v.due_key <= ${values.last_key}`,
+    shape.inProject && sql`v.project_id = ${values.project_id}`,
+    shape.callerTies && seenBy(values.caller_id, 'v.task_id', shape.callerTies),
+  ];
+  return sql`${sql.join(all.filter(Boolean), sql` and `)}`;
+}
+
+/**
+ * Each tie and status is a run of the index that is already in due order.
+ * Merging the runs reads one page's worth of entries and sorts nothing.
+ */
+function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
+  const runs = shape.ties.flatMap(tie =>
+    shape.statuses.map(
+      status => sql`
+        select v.due_key, v.task_id from task_viewers v
+        where v.tie = ${sql.lit(tie)} and v.status = ${sql.lit(status)}
+          and ${conditions(shape, values)}`,
+    ),
+  );
+  return sql.join(runs, sql` union all `);
+}
+
+/** Subtasks are few and a search reads every text, so both sort what they find. */
+function sifted(shape: Shape, values: Values, q?: string): RawBuilder<unknown> {
+  const source = shape.underParent
+    ? sql`tasks t cross join task_viewers v where t.parent_id = ${values.parent_id} and`
+    : sql`task_viewers v cross join tasks t where`;
+  return sql`
+    select v.due_key, v.task_id from ${source} v.task_id = t.id
+      and v.tie in (${literals(shape.ties)})
+      and v.status in (${literals(shape.statuses)})
+      and ${conditions(shape, values)} and ${holdsWords('t.search_text', q)}`;
+}
+
+function pageQuery(
+  db: Db,
+  shape: Shape,
+  values: Values,
+  q?: string,
+): Compilable<Task> {
+  const keys =
+    q || shape.underParent
+      ? sifted(shape, values, q)
+      : mergedRuns(shape, values);
+  const query = sql<Task>`
+    select ${sql.join(taskColumns.map(column => sql.ref(column)))}
+    from (${keys} order by 1, 2 limit ${values.limit}) page cross join tasks
+    where tasks.id = page.task_id
+    order by page.due_key, page.task_id`;
+  return {compile: () => query.compile(db)};
+}
+
+const selectPage = preparedByShape<Shape, Values, Task>(pageQuery);
+
+function shapeOf(
+  filters: TaskFilters,
+  assignee: string | undefined,
+  caller: Caller,
+): Shape {
+  const inScope = scopeTies[filters.scope ?? 'all'];
+  const ofColleague = assignee !== undefined && assignee !== caller.id;
+  const ownTies = assignee
+    ? assignedTies.filter(tie => inScope.includes(tie))
+    : inScope;
+  return {
+    ties: ofColleague ? assignedTies : ownTies,
+    statuses: taskStatuses.filter(
+      status => !filters.status?.length || filters.status.includes(status),
+    ),
+    callerTies: ofColleague ? inScope : undefined,
+    inProject: filters.project_id !== undefined,
+    underParent: filters.parent_id !== undefined,
+  };
+}
+
+export async function listTasks(
+  {db, caller}: MemberReading,
+  input: TaskFilters & Paging,
+): Promise<Page<Task>> {
+  const {assignee_id, cursor, limit, q} = input;
+  const assignee = assignee_id === 'me' ? caller.id : assignee_id;
+  const {from, to} = dueRange(input, caller.time_zone);
+  const [key = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
+  const shape = shapeOf(input, assignee, caller);
+  const values: Values = {
+    member_id: assignee ?? caller.id,
+    caller_id: caller.id,
+    project_id: input.project_id,
+    parent_id: input.parent_id,
+    after_key: key < from ? from : key,
+    after_id: key < from ? '' : id,
+    last_key: to,
+    limit: limit + 1,
+  };
+  const rows = q
+    ? (await db.executeQuery(pageQuery(db, shape, values, q).compile())).rows
+    : await selectPage(db, shape, values);
+  return toPage(rows, limit, task => [dueKey(task), task.id]);
+}
+
+/** The first five of the scope's list of tasks to do or in progress. */
+export async function nextDue(
+  context: MemberReading,
+  scope: TaskScope,
+): Promise<Task[]> {
+  const page = await listTasks(context, {
+    scope,
+    status: workingStatuses,
+    limit: 5,
+  });
+  return page.items;
+}
+
+const selectCounts = preparedByShape((db, scope: TaskScope, {id}: Caller) =>
+  db
+    .selectFrom('task_viewers')
+    .select(eb => ['status', eb.fn.countAll<number>().as('count')])
+    .where('member_id', '=', id)
+    .where(sql<SqlBool>`tie in (${literals(scopeTies[scope])})`)
+    .groupBy(['tie', 'status']),
+);
+
+export async function countByStatus(
+  {db, caller}: MemberReading,
+  scope: TaskScope,
+): Promise<Record<TaskStatus, number>> {
+  const counts = {
+    todo: 0,
+    in_progress: 0,
+    awaiting_approval: 0,
+    done: 0,
+    cancelled: 0,
+  };
+  for (const {status, count} of await selectCounts(db, scope, caller)) {
+    counts[status] += count;
+  }
+  return counts;
+}
