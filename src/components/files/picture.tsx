@@ -64,7 +64,7 @@ function Picture({
       style={[
         layout.centred,
         styles.frame,
-        {backgroundColor: colors.surfaceVariant},
+        {backgroundColor: colors.outlineVariant},
         style,
       ]}>
       {uri ? (

@@ -19,6 +19,7 @@ import {LocalImage} from './picture';
 function Progress({entry: {id, file}}: {entry: QueuedAttachment}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const {colors} = useAppTheme();
   const online = useOnline();
   const progress = useAppSelector(state => selectProgress(state, id));
   const waiting = t(online ? 'files.queued' : 'files.waitingForSignal');
@@ -35,7 +36,11 @@ function Progress({entry: {id, file}}: {entry: QueuedAttachment}): ReactNode {
         </Muted>
       </View>
       <View style={styles.bar}>
-        <ProgressBar progress={progress ?? 0} aria-label={file.name} />
+        <ProgressBar
+          progress={progress ?? 0}
+          aria-label={file.name}
+          style={{backgroundColor: colors.outlineVariant}}
+        />
       </View>
     </>
   );
@@ -84,32 +89,35 @@ export function QueuedRow({entry, onOpen}: Props): ReactNode {
   };
 
   return (
-    <FileRow
-      name={name}
-      preview={<LocalImage file={file} style={previewSizes.row} />}
-      onPress={onOpen}
-      right={
-        <>
-          {refusal ? (
+    <>
+      <FileRow
+        name={name}
+        preview={<LocalImage file={file} style={previewSizes.row} />}
+        onPress={onOpen}
+        right={
+          <>
+            {refusal ? (
+              <IconButton
+                icon="refresh"
+                label={t('files.retry', {name})}
+                onPress={() => dispatch(retry(entry.id))}
+              />
+            ) : null}
             <IconButton
-              icon="refresh"
-              label={t('files.retry', {name})}
-              onPress={() => dispatch(retry(entry.id))}
+              icon="close"
+              label={t('files.cancel.label', {name})}
+              onPress={cancel}
             />
-          ) : null}
-          <IconButton
-            icon="close"
-            label={t('files.cancel.label', {name})}
-            onPress={cancel}
-          />
-        </>
-      }>
-      {refusal ? (
-        <Refusal message={refusal.message} />
-      ) : (
-        <Progress entry={entry} />
-      )}
-    </FileRow>
+          </>
+        }>
+        {refusal ? (
+          <Muted>{t('common.sync.failed')}</Muted>
+        ) : (
+          <Progress entry={entry} />
+        )}
+      </FileRow>
+      {refusal ? <Refusal message={refusal.message} /> : null}
+    </>
   );
 }
 

@@ -76,12 +76,18 @@ export function ViewerBar({files, pages, zoomable}: Props): ReactNode {
           />
         </View>
       ) : null}
-      {files && files.total > 1 ? <Stepper kind="file" steps={files} /> : null}
+      {files && files.total > 1 ? (
+        <View style={styles.files}>
+          <Stepper kind="file" steps={files} />
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {justifyContent: 'space-evenly', rowGap: 0, padding: space.xs},
+  bar: {justifyContent: 'space-between', rowGap: 0, padding: space.xs},
+  // Stays under the thumb whatever kind of file comes next.
+  files: {marginLeft: 'auto'},
   group: {flexDirection: 'row', alignItems: 'center'},
 });

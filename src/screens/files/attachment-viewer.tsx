@@ -53,7 +53,7 @@ export default function AttachmentViewer({
     <FileViewer
       title={name}
       download={unsent ? {...download, file: unsent} : download}
-      standIn={thumbnail}
+      standIn={thumbnail && {...thumbnail, name: name ?? thumbnail.name}}
       siblings={ids.includes(id) ? siblings : undefined}
       menu={[attachment?.uploaded_by === me && remove]}
     />
