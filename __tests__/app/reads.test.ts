@@ -84,7 +84,9 @@ test('a burst causes one fetch, and a covered screen waits until it is back', as
   const listeners = {};
   const navigation = {
     isFocused: () => true,
-    addListener: (event, listener) => ((listeners[event] = listener), () => {}),
+    addListener: (event, listener) => {
+      listeners[event] = listener;
+    },
   };
   const front = mountHook(app, useDirectory);
   const covered = mountHook(

@@ -10,17 +10,28 @@ function removeFrom(prefix: string): void {
 
 const evictable = `session/${cachePrefix}`;
 
-/** Everything shares one small quota, in which the cache has the last claim. */
-function write(key: string, value: string): void {
+function fits(key: string, value: string): boolean {
   try {
     localStorage.setItem(key, value);
-  } catch (error) {
-    if (key.startsWith(evictable)) {
-      throw error;
-    }
-    removeFrom(evictable);
-    localStorage.setItem(key, value);
+    return true;
+  } catch {
+    return false;
   }
+}
+
+/** Everything shares one small quota, in which the cache has the last claim. */
+function write(key: string, value: string): void {
+  if (fits(key, value)) {
+    return;
+  }
+  // No more than is needed: the user may be offline, and reading the rest.
+  for (const copy of key.startsWith(evictable) ? [] : keysFrom(evictable)) {
+    localStorage.removeItem(copy);
+    if (fits(key, value)) {
+      return;
+    }
+  }
+  throw new Error('The browser has no room left');
 }
 
 function storeNamed(name: string): KeyValueStore {

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import {accountApi} from '../../contract/accounts.ts';
+import {withBackend} from './support/backend';
+import {eventually, launch} from './support/phone';
+import {drained, queueOn, tasksOnServer, unsentTexts} from './support/queue';
+
+const backend = withBackend();
+const writes = /^(POST|PATCH) \/api\/(tasks|attachments)/;
+
+/** Uses the app, and notes what the server and the "not sent" list must end with. */
+async function startStory() {
+  const {person, app: first} = await backend.signedIn();
+  const {standIn} = backend;
+  let app = first;
+  let count = 0;
+  const expected = {[person.a.id]: {}, [person.b.id]: {}};
+  const created = {
+    [person.a.id]: [] as string[],
+    [person.b.id]: [] as string[],
+  };
+  const notSent: string[] = [];
+  const orgId = () => app.select(app.session.selectOrgId);
+  const text = (valid = true) => `${count++}`.padStart(valid ? 3 : 201, '0');
+
+  function create(valid: boolean) {
+    const title = text(valid);
+    const {record} = queueOn(app).create(title);
+    created[orgId()].push(record);
+    if (valid) {
+      expected[orgId()][record] = {title, log: [], files: []};
+    } else {
+      notSent.push(title);
+    }
+  }
+
+  /** A write to a task that was itself refused can only be refused. */
+  const onTask =
+    (kind: string, apply, valid = true) =>
+    (pick: number) => {
+      const id = created[orgId()][pick % created[orgId()].length];
+      if (id) {
+        const written = text(valid);
+        queueOn(app)[kind](id, written);
+        const task = valid && expected[orgId()][id];
+        task ? apply(task, written) : notSent.push(written);
+      }
+    };
+  const rename = (task, title) => (task.title = title);
+
+  const steps = {
+    create: () => create(true),
+    createInvalid: () => create(false),
+    rename: onTask('rename', rename),
+    renameInvalid: onTask('rename', rename, false),
+    log: onTask('log', (task, body) => task.log.push(body)),
+    attach: onTask('attach', (task, name) => task.files.push(name)),
+    loseReplies: n => standIn.set(writes, 'lost-reply', 1 + (n % 3)),
+    loseRefresh: () => standIn.set(/auth\/refresh/, 'lost-reply'),
+    expireToken: () => standIn.set(writes, 'unauthorised'),
+    fail: n => standIn.set(writes, n % 2 ? {error: 500} : 'unreachable', 2),
+    switchOrganisation() {
+      const next = orgId() === person.a.id ? person.b : person.a;
+      app.dispatch(app.session.chooseOrganisation(next.id));
+    },
+    /** Lets the next request get as far as the server. */
+    async letOneGo() {
+      const sent = standIn.seen(writes).length;
+      await eventually(() =>
+        expect(
+          standIn.seen(writes).length > sent ||
+            unsentTexts(app).length ===
+              app.select(app.outbox.selectRefused).length,
+        ).toBe(true),
+      );
+    },
+    async restart() {
+      app.kill();
+      app = await launch(app.phone);
+    },
+    async forceSignOut() {
+      const active = orgId();
+      const {items} = await person.inA.call(accountApi.sessions, {});
+      const session = items.find(each => each.device_name === 'iPhone');
+      await person.inA.call(accountApi.revokeSession, session);
+      await eventually(() => expect(app.stage()).toBe('signed-out'));
+      await app.signIn(standIn.url, person);
+      app.dispatch(app.session.chooseOrganisation(active));
+    },
+  };
+
+  async function check() {
+    await drained(app);
+    expect(unsentTexts(app)).toEqual(notSent);
+    expect(await tasksOnServer(person.inA)).toEqual(expected[person.a.id]);
+    expect(await tasksOnServer(person.inB)).toEqual(expected[person.b.id]);
+  }
+
+  function end() {
+    app.kill();
+    standIn.reset();
+  }
+
+  return {steps, check, end};
+}
+
+const weights = {
+  create: 4,
+  createInvalid: 1,
+  rename: 3,
+  renameInvalid: 1,
+  log: 4,
+  attach: 3,
+  loseReplies: 3,
+  loseRefresh: 1,
+  expireToken: 2,
+  fail: 2,
+  switchOrganisation: 2,
+  letOneGo: 5,
+  restart: 2,
+  forceSignOut: 1,
+};
+
+const step = fc.tuple(
+  fc.oneof(
+    ...Object.entries(weights).map(([name, weight]) => ({
+      arbitrary: fc.constant(name),
+      weight,
+    })),
+  ),
+  fc.nat(5),
+);
+
+test('every entry is applied exactly once, or is in the "not sent" list', async () => {
+  const story = fc.array(step, {minLength: 20, maxLength: 40, size: 'max'});
+  await fc.assert(
+    fc.asyncProperty(story, async chosen => {
+      const {steps, check, end} = await startStory();
+      try {
+        for (const [name, pick] of chosen) {
+          await steps[name](pick);
+        }
+        await check();
+      } finally {
+        end();
+      }
+    }),
+    {
+      seed: 4857,
+      numRuns: Number(process.env.OUTBOX_RUNS ?? 15),
+      endOnFailure: true,
+    },
+  );
+}, 600_000);
