@@ -1,5 +1,6 @@
 /** The kinds of data whose change makes open screens fetch again. */
 export type Topic =
+  | 'absences'
   | 'account'
   | 'announcements'
   | 'approvals'

@@ -3,10 +3,10 @@ import type {Phrase} from './language.ts';
 
 /** Options for `refine` that carry the message in both languages. */
 export function saying(
-  phrase: Phrase,
+  message: Phrase,
   field?: string,
 ): {params: {phrase: Phrase}; path?: string[]} {
-  return {params: {phrase}, ...(field ? {path: [field]} : {})};
+  return {params: {phrase: message}, ...(field ? {path: [field]} : {})};
 }
 
 /** Trimmed text that may be empty. PostgreSQL cannot store a NUL. */
@@ -73,6 +73,9 @@ export function commaList<Item extends z.ZodType>(
     z.array(item).max(100),
   ) as z.ZodType<z.output<Item>[], z.input<Item>[]>;
 }
+
+/** A text in a reply that the app shows in whichever language is chosen. */
+export const phrase = z.object({tr: z.string(), en: z.string()});
 
 export const byId = z.object({id});
 

@@ -5,6 +5,7 @@ import {assistantModule} from './assistant/index.ts';
 import {attachmentsModule} from './attachments/index.ts';
 import {auditModule} from './audit/index.ts';
 import {deletionModule} from './deletion/index.ts';
+import {holidaysModule} from './holidays/index.ts';
 import {homeModule} from './home/index.ts';
 import {identityProvidersModule} from './identity-providers/index.ts';
 import {leaveModule} from './leave/index.ts';
@@ -40,6 +41,7 @@ export const modules: Module[] = [
   attachmentsModule,
   projectsModule,
   tasksModule,
+  holidaysModule,
   leaveModule,
   overtimeModule,
   vehiclesModule,

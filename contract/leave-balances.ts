@@ -1,0 +1,137 @@
+import * as z from 'zod';
+import {endpoint} from './endpoint.ts';
+import {
+  id,
+  pageOf,
+  paging,
+  phrase,
+  requiredText,
+  saying,
+  text,
+  year,
+} from './fields.ts';
+import {halfDays} from './leave-types.ts';
+
+/** Only a yearly type has a balance. Remaining = entitled − used − pending. */
+export const leaveBalance = z.object({
+  leave_type_id: id,
+  type_names: phrase,
+  year: z.number(),
+  entitled: z.number(),
+  used: z.number(),
+  pending: z.number(),
+  remaining: z.number(),
+  /** This year's grant, while its anniversary is still to come. */
+  next_grant: z.object({date: z.string(), days: z.number()}).nullable(),
+});
+
+export type LeaveBalance = z.output<typeof leaveBalance>;
+
+/** Lines that record an event. */
+export const recordedKinds = [
+  'opening',
+  'adjustment',
+  'pending',
+  'taken',
+  'refund',
+  'recount',
+] as const;
+
+/** Lines that follow from the rules, worked out whenever they are read. */
+export const derivedKinds = [
+  'carry_over',
+  'lapsed',
+  'grant',
+  'advance',
+  'advance_repaid',
+] as const;
+
+const ledgerLine = z.object({
+  kind: z.enum([...derivedKinds, ...recordedKinds]),
+  date: z.string(),
+  /** Negative when it takes days away. */
+  days: z.number(),
+  reason: z.string().nullable(),
+  request_id: id.nullable(),
+  actor_id: id.nullable(),
+});
+
+export type LedgerLine = z.output<typeof ledgerLine>;
+
+const ledger = z.object({
+  balance: leaveBalance,
+  /** They add up to the balance's `remaining`. */
+  lines: z.array(ledgerLine),
+});
+
+export type Ledger = z.output<typeof ledger>;
+
+const memberBalances = z.object({
+  membership_id: id,
+  display_name: z.string(),
+  staff_no: z.string().nullable(),
+  hire_date: z.string().nullable(),
+  active: z.boolean(),
+  balances: z.array(leaveBalance),
+});
+
+export type MemberBalances = z.output<typeof memberBalances>;
+
+/** Another person's are open to their manager and to administrators. */
+const whoseAndWhen = z.object({
+  year: year.optional(),
+  membership_id: id.optional(),
+});
+
+export const leaveBalanceApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/leave/balances',
+    summary: "A year's balances, annual leave first",
+    access: 'member',
+    input: whoseAndWhen,
+    reply: pageOf(leaveBalance),
+    topics: ['leave'],
+  }),
+  ledger: endpoint({
+    method: 'GET',
+    path: '/leave/ledger',
+    summary: 'The lines that make up one balance',
+    access: 'member',
+    input: whoseAndWhen.extend({leave_type_id: id}),
+    reply: ledger,
+    topics: ['leave'],
+  }),
+  everyone: endpoint({
+    method: 'GET',
+    path: '/admin/leave-balances',
+    summary: "Everyone's balances for a year",
+    access: ['admin'],
+    input: paging.extend({year: year.optional(), q: text(200).optional()}),
+    reply: pageOf(memberBalances),
+    topics: ['leave', 'members'],
+    confidential: true,
+  }),
+  adjust: endpoint({
+    method: 'POST',
+    path: '/admin/leave-adjustments',
+    summary: 'Add days to a balance or take days from it, with a reason',
+    access: ['admin'],
+    input: z.object({
+      membership_id: id,
+      leave_type_id: id,
+      year,
+      days: halfDays.refine(
+        days => days !== 0,
+        saying({
+          en: 'Enter a number other than zero.',
+          tr: 'Sıfırdan farklı bir sayı girin.',
+        }),
+      ),
+      reason: requiredText(500),
+    }),
+    reply: leaveBalance,
+    topics: ['leave'],
+    labels: {leave_type_id: {en: 'Leave type', tr: 'İzin türü'}},
+  }),
+};

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import {endpoint} from './endpoint.ts';
+import {date, id, nothing, pageOf, period, phrase} from './fields.ts';
+import {holiday} from './holidays.ts';
+import {halves} from './leave-count.ts';
+
+/** All that a colleague learns of someone's leave: never its type or note. */
+const absence = z.object({
+  membership_id: id,
+  start: z.string(),
+  end: z.string(),
+  half: z.enum(halves).nullable(),
+});
+
+export type Absence = z.output<typeof absence>;
+
+export const calendarEntry = absence.extend({
+  /** Only for those who may open the request. */
+  request: z.object({id, type_names: phrase, pending: z.boolean()}).nullable(),
+});
+
+export type CalendarEntry = z.output<typeof calendarEntry>;
+
+export const calendarScopes = ['team', 'organisation'] as const;
+
+const feed = z.object({created_at: z.string().nullable()});
+
+export const leaveCalendarApi = {
+  away: endpoint({
+    method: 'GET',
+    path: '/leave/away',
+    summary: 'Approved absences in the year that begins at `from`, or today',
+    access: 'member',
+    input: z.object({from: date.optional()}),
+    reply: pageOf(absence),
+    topics: ['absences'],
+  }),
+  month: endpoint({
+    method: 'GET',
+    path: '/leave/calendar',
+    summary: 'Who is away in a month, in my team or the whole organisation',
+    access: 'member',
+    input: z.object({period, scope: z.enum(calendarScopes).default('team')}),
+    reply: z.object({
+      entries: z.array(calendarEntry),
+      holidays: z.array(holiday),
+      work_days: z.array(z.number()),
+    }),
+    topics: ['absences', 'leave', 'holidays', 'members'],
+  }),
+  feed: endpoint({
+    method: 'GET',
+    path: '/calendar-feed',
+    summary: 'When my iCalendar link was made, if I have one',
+    access: 'member',
+    input: nothing,
+    reply: feed,
+    topics: ['preferences'],
+  }),
+  createFeed: endpoint({
+    method: 'POST',
+    path: '/calendar-feed',
+    summary: 'Make my iCalendar link, ending any earlier one. Shown only once',
+    access: 'member',
+    input: nothing,
+    reply: feed.extend({url: z.string()}),
+    topics: ['preferences'],
+  }),
+  revokeFeed: endpoint({
+    method: 'DELETE',
+    path: '/calendar-feed',
+    summary: 'End my iCalendar link',
+    access: 'member',
+    input: nothing,
+    reply: nothing,
+    topics: ['preferences'],
+  }),
+};

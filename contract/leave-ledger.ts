@@ -1,0 +1,235 @@
+import {yearOf} from './dates.ts';
+import type {LeaveBalance} from './leave-balances.ts';
+import {sumDays} from './leave-count.ts';
+import {grantFor, type Grant, type PersonalDates} from './leave-entitlement.ts';
+import type {YearlyTerms} from './leave-types.ts';
+import type {Charge} from './leave.ts';
+
+// Grants and carry-over are never stored. They are worked out from the first
+// year onwards at each reading, so a new year needs no job, and a late change
+// to an old year reaches every later one.
+
+export type DatedTerms = YearlyTerms & {from_year: number};
+
+/** A time when the person was not a member. `until` is null while it lasts. */
+export interface ServiceBreak {
+  from: string;
+  until: string | null;
+}
+
+export interface Employment extends PersonalDates {
+  /** The year in which the person joined the system. */
+  first_year: number;
+  breaks: ServiceBreak[];
+}
+
+export interface YearTotals {
+  adjusted: number;
+  used: number;
+  pending: number;
+}
+
+export interface BookedDay {
+  date: string;
+  days: number;
+}
+
+/** One person's record for one yearly type. */
+export interface LeaveAccount {
+  employment: Employment;
+  /** Oldest first. */
+  terms: DatedTerms[];
+  totals: Map<number, YearTotals>;
+  /** The dates behind `used` and `pending`; needed for anniversaries only. */
+  booked: BookedDay[];
+}
+
+interface YearFigures extends YearTotals {
+  year: number;
+  grant: Grant;
+  /** Negative when the year before ended with an advance. */
+  carried: number;
+  /** Carried days above the cap, lost when the new grant arrives. */
+  lapsed: number;
+  /** What is left before the grant's date; negative if that is overspent. */
+  beforeGrant: number;
+  /** What is left at the end. Below zero, the next year advances the rest. */
+  closing: number;
+}
+
+export const noTotals: YearTotals = {adjusted: 0, used: 0, pending: 0};
+
+function termsIn(terms: DatedTerms[], year: number): DatedTerms | undefined {
+  return terms.filter(({from_year}) => from_year <= year).pop();
+}
+
+function grantIn({employment, terms}: LeaveAccount, year: number): Grant {
+  const none = {date: `${year}-01-01`, days: 0};
+  const current = termsIn(terms, year);
+  if (!current || year < employment.first_year) {
+    return none;
+  }
+  const grant = grantFor(current, employment, year);
+  const gone = employment.breaks.some(
+    ({from, until}) => from < grant.date && (!until || yearOf(until) > year),
+  );
+  return gone ? none : grant;
+}
+
+function figuresIn(
+  account: LeaveAccount,
+  year: number,
+  carried: number,
+): YearFigures {
+  const totals = account.totals.get(year) ?? noTotals;
+  const grant = grantIn(account, year);
+  const early = sumDays(
+    account.booked.filter(
+      ({date}) => date < grant.date && yearOf(date) === year,
+    ),
+  );
+  const cap = termsIn(account.terms, year - 1)?.carry_cap ?? Infinity;
+  const lapsed = Math.max(0, carried - early - cap);
+  const held = carried + totals.adjusted;
+  return {
+    ...totals,
+    year,
+    grant,
+    carried,
+    lapsed,
+    beforeGrant: early > 0 ? held - early : 0,
+    closing: held - lapsed + grant.days - totals.used - totals.pending,
+  };
+}
+
+/** Every year from the account's first to `lastYear`. */
+function yearsUpTo(account: LeaveAccount, lastYear: number): YearFigures[] {
+  const years: YearFigures[] = [];
+  const first = Math.min(
+    account.employment.first_year,
+    lastYear,
+    ...account.totals.keys(),
+  );
+  for (let year = first, carried = 0; year <= lastYear; year++) {
+    const figures = figuresIn(account, year, carried);
+    years.push(figures);
+    carried = figures.closing;
+  }
+  return years;
+}
+
+type Figures = Omit<LeaveBalance, 'leave_type_id' | 'type_names'>;
+
+export interface Statement {
+  figures: Figures;
+  /** The parts of `entitled` that the rules give, by date. */
+  grant: Grant;
+  carried: number;
+  lapsed: number;
+  /** Booked days that only a later grant covers. */
+  advance: number;
+}
+
+/** A year as it stands today. A later year is shown as it would begin. */
+export function statementOf(
+  account: LeaveAccount,
+  year: number,
+  today: string,
+): Statement {
+  const [last] = yearsUpTo(account, year).slice(-1) as [YearFigures];
+  const {carried, adjusted, used, pending} = last;
+  const awaited = year === yearOf(today) && last.grant.date > today;
+  const grant = awaited ? {...last.grant, days: 0} : last.grant;
+  const lapsed = awaited ? 0 : last.lapsed;
+  const earned = carried - lapsed + grant.days + adjusted;
+  const advance = Math.max(0, used + pending - earned);
+  const entitled = earned + advance;
+  const remaining = entitled - used - pending;
+  const next_grant = awaited ? last.grant : null;
+  return {
+    figures: {year, entitled, used, pending, remaining, next_grant},
+    grant,
+    carried,
+    lapsed,
+    advance,
+  };
+}
+
+function withChange(
+  account: LeaveAccount,
+  year: number,
+  field: keyof YearTotals,
+  days: number,
+): LeaveAccount {
+  const totals = account.totals.get(year) ?? noTotals;
+  return {
+    ...account,
+    totals: new Map(account.totals).set(year, {
+      ...totals,
+      [field]: totals[field] + days,
+    }),
+  };
+}
+
+function withBooking(account: LeaveAccount, day: BookedDay): LeaveAccount {
+  return {
+    ...withChange(account, yearOf(day.date), 'pending', day.days),
+    booked: [...account.booked, day],
+  };
+}
+
+/** The most that `take` can take without any year going further short. */
+function mostThatFits(
+  account: LeaveAccount,
+  year: number,
+  take: (days: number) => LeaveAccount,
+): number {
+  const lastYear = Math.max(year, ...account.totals.keys());
+  const before = yearsUpTo(take(0), lastYear);
+  const fits = (days: number): boolean =>
+    yearsUpTo(take(days), lastYear).every((after, index) =>
+      (['closing', 'beforeGrant'] as const).every(
+        key => after[key] >= Math.min(0, before[index]?.[key] ?? 0),
+      ),
+    );
+  const own = before.find(figures => figures.year === year);
+  let low = 0;
+  // Days that would lapse anyway can be taken without touching the closing.
+  let high = own ? 2 * Math.max(0, own.closing + own.lapsed) : 0;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    [low, high] = fits(middle / 2) ? [middle, high] : [low, middle - 1];
+  }
+  return low / 2;
+}
+
+/** The most that an adjustment can take from a year. */
+export function roomToDeduct(account: LeaveAccount, year: number): number {
+  return mostThatFits(account, year, days =>
+    withChange(account, year, 'adjusted', -days),
+  );
+}
+
+/** Splits a request by year and grant date. It fits if each part does. */
+export function chargesFor(
+  account: LeaveAccount,
+  breakdown: BookedDay[],
+): Charge[] {
+  const parts = new Map<string, BookedDay & {grant: string | null}>();
+  for (const {date, days} of breakdown.filter(day => day.days > 0)) {
+    const due = grantIn(account, yearOf(date)).date;
+    const grant = date < due ? due : null;
+    const key = `${yearOf(date)} ${grant}`;
+    const part = parts.get(key) ?? {date, days: 0, grant};
+    parts.set(key, {...part, days: part.days + days});
+  }
+  let charged = account;
+  return [...parts.values()].map(({date, days, grant}) => {
+    const year = yearOf(date);
+    const left = mostThatFits(charged, year, taken =>
+      withBooking(charged, {date, days: taken}),
+    );
+    charged = withBooking(charged, {date, days: Math.min(days, left)});
+    return {year, days, left, before_grant: grant};
+  });
+}

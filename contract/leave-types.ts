@@ -1,0 +1,109 @@
+import * as z from 'zod';
+import {endpoint} from './endpoint.ts';
+import {id, nothing, pageOf, phrase, saying, text} from './fields.ts';
+
+/** Leave is kept to the half day, which also keeps its sums exact. */
+export const halfDays = z
+  .number()
+  .min(-999)
+  .max(999)
+  .refine(
+    days => Number.isInteger(days * 2),
+    saying({
+      en: 'Enter whole or half days, such as 2 or 2.5.',
+      tr: 'Tam ya da yarım gün girin; örneğin 2 veya 2,5.',
+    }),
+  );
+
+export const leaveLimits = ['yearly', 'per_event', 'unlimited'] as const;
+
+export type LeaveLimit = (typeof leaveLimits)[number];
+
+export const grantDays = ['new_year', 'anniversary'] as const;
+
+/** How a yearly type grants days. A change holds from its year onwards. */
+export interface YearlyTerms {
+  annual_days: number;
+  grant_on: (typeof grantDays)[number];
+  /** The most that a year passes on to the next; null for everything. */
+  carry_cap: number | null;
+  /** Raises the grant to the minimum of Labour Law 4857, article 53. */
+  follows_law: boolean;
+}
+
+export const leaveType = z.object({
+  id,
+  names: phrase,
+  limit: z.enum(leaveLimits),
+  annual_days: z.number(),
+  grant_on: z.enum(grantDays),
+  carry_cap: z.number().nullable(),
+  follows_law: z.boolean(),
+  /** The most that one request of a per-event type may take. */
+  event_days: z.number().nullable(),
+  needs_document: z.boolean(),
+  active: z.boolean(),
+});
+
+export type LeaveType = z.output<typeof leaveType>;
+
+const settings = z
+  .object({
+    names: z
+      .object({tr: text(80), en: text(80)})
+      .overwrite(({tr, en}) => ({tr: tr || en, en: en || tr}))
+      .refine(
+        names => names.tr !== '',
+        saying({en: 'Enter a name.', tr: 'Bir ad girin.'}, 'tr'),
+      ),
+    annual_days: halfDays.min(0).max(366),
+    grant_on: z.enum(grantDays),
+    carry_cap: halfDays.min(0).nullable(),
+    follows_law: z.boolean(),
+    event_days: halfDays.min(0.5).max(366).nullable(),
+    needs_document: z.boolean(),
+    active: z.boolean(),
+  })
+  .partial();
+
+const labels = {
+  names: {en: 'Name', tr: 'Ad'},
+  limit: {en: 'Limit', tr: 'Sınır'},
+  annual_days: {en: 'Days a year', tr: 'Yıllık gün sayısı'},
+  carry_cap: {en: 'Carry-over cap', tr: 'Devir sınırı'},
+  event_days: {en: 'Days per event', tr: 'Olay başına gün'},
+};
+
+export const leaveTypeApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/leave/types',
+    summary: 'The leave types, annual leave first, retired ones included',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(leaveType),
+    topics: ['leave'],
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/admin/leave-types',
+    summary: 'Add a leave type. Its kind of limit is fixed from then on',
+    access: ['admin'],
+    input: settings
+      .required({names: true})
+      .extend({limit: z.enum(leaveLimits)}),
+    reply: leaveType,
+    topics: ['leave'],
+    labels,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/admin/leave-types/:id',
+    summary: 'Change or retire a leave type. Past years keep their terms',
+    access: ['admin'],
+    input: settings.extend({id}),
+    reply: leaveType,
+    topics: ['leave'],
+    labels,
+  }),
+};

@@ -1,0 +1,214 @@
+import * as z from 'zod';
+import {approvalStep, requestStatus} from './approvals.ts';
+import {daysBetween} from './dates.ts';
+import {endpoint, fileReply} from './endpoint.ts';
+import {
+  byId,
+  date,
+  id,
+  pageOf,
+  paging,
+  phrase,
+  requiredText,
+  saying,
+  text,
+} from './fields.ts';
+import {leaveBalance} from './leave-balances.ts';
+import {calendarEntry} from './leave-calendar.ts';
+import {countedDay, halves} from './leave-count.ts';
+
+export const maxLeaveLength = 366;
+
+/** Something that happened to a request outside its approval chain. */
+const leaveChange = z.object({
+  kind: z.enum(['cancelled', 'shortened', 'recounted']),
+  at: z.string(),
+  /** Null when a changed holiday or work week caused it. */
+  actor_id: id.nullable(),
+  reason: z.string().nullable(),
+  days_before: z.number(),
+  days_after: z.number(),
+});
+
+export type LeaveChange = z.output<typeof leaveChange>;
+
+const leaveRequest = z.object({
+  id,
+  membership_id: id,
+  leave_type_id: id,
+  type_names: phrase,
+  start: z.string(),
+  end: z.string(),
+  half_day: z.boolean(),
+  half: z.enum(halves).nullable(),
+  days: z.number(),
+  note: z.string(),
+  status: requestStatus,
+  /** Someone else when an administrator filed it. */
+  filed_by: id,
+  created_at: z.string(),
+  steps: z.array(approvalStep),
+});
+
+export type LeaveRequest = z.output<typeof leaveRequest>;
+
+const leaveDetail = leaveRequest.extend({
+  breakdown: z.array(countedDay),
+  changes: z.array(leaveChange),
+  /** The owner's balance in each year that the leave touches. */
+  balances: z.array(leaveBalance),
+  /** The others in the owner's team who are away during it. */
+  team_away: z.array(calendarEntry),
+  needs_document: z.boolean(),
+  may_attach: z.boolean(),
+  may_cancel: z.boolean(),
+  may_shorten: z.boolean(),
+});
+
+export type LeaveDetail = z.output<typeof leaveDetail>;
+
+const charge = z.object({
+  year: z.number(),
+  days: z.number(),
+  /** What these dates can draw on, given leave booked in later years too. */
+  left: z.number(),
+  /** The date of the year's grant, when these dates come before it. */
+  before_grant: z.string().nullable(),
+});
+
+/** The days of a request that draw on the same part of a balance. */
+export type Charge = z.output<typeof charge>;
+
+const leavePreview = z.object({
+  days: z.number(),
+  breakdown: z.array(countedDay),
+  charges: z.array(charge),
+  years_without_holidays: z.array(z.number()),
+  /** Why sending it now would be refused. */
+  problem: z.object({code: z.string(), message: phrase}).nullable(),
+});
+
+export type LeavePreview = z.output<typeof leavePreview>;
+
+const dates = {
+  start: date,
+  end: date,
+  half_day: z.boolean().optional(),
+  half: z.enum(halves).nullish(),
+};
+
+function withSoundDates<Schema extends z.ZodType<{start: string; end: string}>>(
+  schema: Schema,
+): Schema {
+  return schema
+    .refine(
+      ({start, end}) => start <= end,
+      saying(
+        {
+          en: 'The end cannot be before the start.',
+          tr: 'Bitiş, başlangıçtan önce olamaz.',
+        },
+        'end',
+      ),
+    )
+    .refine(
+      ({start, end}) => daysBetween(start, end) < maxLeaveLength,
+      saying(
+        {
+          en: `One request can cover at most ${maxLeaveLength} calendar days.`,
+          tr: `Bir talep en fazla ${maxLeaveLength} takvim gününü kapsayabilir.`,
+        },
+        'end',
+      ),
+    );
+}
+
+const newLeave = z.object({
+  leave_type_id: id,
+  ...dates,
+  note: text(1000).nullish(),
+  /** An administrator can file for someone else. */
+  membership_id: id.optional(),
+});
+
+const changedTopics = ['leave', 'approvals'] as const;
+
+const labels = {
+  leave_type_id: {en: 'Leave type', tr: 'İzin türü'},
+  half_day: {en: 'Half day', tr: 'Yarım gün'},
+  half: {en: 'Half day', tr: 'Yarım gün'},
+};
+
+export const leaveApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/leave',
+    summary: 'My requests, or all that I may see, latest start first',
+    access: 'member',
+    input: paging.extend({
+      scope: z.enum(['mine', 'all']).default('mine'),
+      membership_id: id.optional(),
+      status: requestStatus.optional(),
+    }),
+    reply: pageOf(leaveRequest),
+    topics: ['leave'],
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/leave/:id',
+    summary: 'A request with its count, timeline and surroundings',
+    access: 'member',
+    input: byId,
+    reply: leaveDetail,
+    topics: ['leave', 'absences'],
+  }),
+  preview: endpoint({
+    method: 'POST',
+    path: '/leave/preview',
+    summary: 'What a request would cost, whatever the balance. Saves nothing',
+    access: 'member',
+    input: withSoundDates(newLeave.partial({leave_type_id: true})),
+    reply: leavePreview,
+    topics: ['leave', 'holidays'],
+    labels,
+    confidential: true,
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/leave',
+    summary: 'Request leave',
+    access: 'member',
+    input: withSoundDates(newLeave),
+    reply: leaveRequest,
+    topics: changedTopics,
+    labels,
+  }),
+  cancel: endpoint({
+    method: 'POST',
+    path: '/leave/:id/cancel',
+    summary: "Withdraw my pending request, or with a reason cancel another's",
+    access: 'member',
+    input: z.object({id, reason: text(500).nullish()}),
+    reply: leaveRequest,
+    topics: changedTopics,
+  }),
+  shorten: endpoint({
+    method: 'POST',
+    path: '/leave/:id/shorten',
+    summary: 'Narrow approved leave to these dates; the other days come back',
+    access: 'member',
+    input: withSoundDates(z.object({id, ...dates, reason: requiredText(500)})),
+    reply: leaveRequest,
+    topics: changedTopics,
+    labels,
+  }),
+  form: endpoint({
+    method: 'GET',
+    path: '/leave/:id/pdf',
+    summary: 'The leave form, to print and sign',
+    access: 'member',
+    input: byId,
+    reply: fileReply,
+    topics: [],
+  }),
+};

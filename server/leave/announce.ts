@@ -1,0 +1,70 @@
+import type {Summary} from '../../contract/approvals.ts';
+import {inEachLanguage, type Phrase} from '../../contract/language.ts';
+import {daysPhrase, spanPhrase} from '../../contract/leave-count.ts';
+import {joinLines} from '../approvals/wording.ts';
+import {audit} from '../audit/audit.ts';
+import type {MemberWriting, Writing} from '../context.ts';
+import {found} from '../http/refusal.ts';
+import {loadMemberRow} from '../members/members.queries.ts';
+import {notify} from '../notifications/notify.ts';
+import {loadOrganisation} from '../organisations/organisations.queries.ts';
+import {tellOrganisation} from '../realtime/realtime.ts';
+import type {LeaveRow} from './leave.tables.ts';
+import {loadLeaveTypes} from './types.queries.ts';
+
+/** Gives the line that approvers see for each request of an organisation. */
+export async function summariser(
+  tx: Writing,
+  orgId: string,
+): Promise<(row: LeaveRow) => Summary> {
+  const {locale} = await loadOrganisation(tx, orgId);
+  const types = await loadLeaveTypes(tx, orgId);
+  return ({leave_type_id, start, end, days}) => ({
+    type: 'leave',
+    leave_type_name: found(types.find(({id}) => id === leave_type_id)).names[
+      locale
+    ],
+    start,
+    end,
+    days,
+  });
+}
+
+/** Everyone's calendar shows approved leave. */
+export function tellAbsences(tx: Writing, orgId: string): void {
+  tellOrganisation(tx, orgId, {topics: ['absences']});
+}
+
+/** Audits what the caller did to a request, and tells its owner if not them. */
+export async function announce(
+  tx: MemberWriting,
+  row: LeaveRow,
+  title: Phrase,
+  reason?: string | null,
+): Promise<void> {
+  const {id, org_id, membership_id} = row;
+  const {display_name} = await loadMemberRow(tx, org_id, membership_id);
+  const dates = inEachLanguage(
+    language =>
+      `${spanPhrase(row)[language]}, ${daysPhrase(row.days)[language]}`,
+  );
+  await audit(tx, {
+    area: 'leave',
+    subject_id: id,
+    summary: inEachLanguage(language =>
+      [`${display_name}: ${title[language]}`, dates[language], reason]
+        .filter(Boolean)
+        .join(' · '),
+    ),
+  });
+  if (membership_id !== tx.caller.id) {
+    await notify(tx, [membership_id], {
+      org_id,
+      type: 'leave',
+      subject_type: 'leave',
+      subject_id: id,
+      title,
+      body: joinLines(dates, reason),
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import type {Absence} from '../../contract/leave-calendar.ts';
+import type {Reading} from '../context.ts';
+import {prepared} from '../db/prepared.ts';
+
+const findAbsences = prepared(
+  (db, range: {org_id: string; from: string; to: string}) =>
+    db
+      .selectFrom('leave_requests')
+      .select(['membership_id', 'start', 'end', 'half'])
+      .where('org_id', '=', range.org_id)
+      .where('status', '=', 'approved')
+      .where('end', '>=', range.from)
+      .where('start', '<=', range.to)
+      .orderBy('end'),
+);
+
+/** Approved leave that touches the dates. Any colleague may be shown it. */
+export function absencesBetween(
+  {db}: Reading,
+  org_id: string,
+  from: string,
+  to: string = from,
+): Promise<Absence[]> {
+  return findAbsences(db, {org_id, from, to});
+}
+
+const findNextLeave = prepared(
+  (db, key: {org_id: string; id: string; today: string}) =>
+    db
+      .selectFrom('leave_requests')
+      .select(['id', 'start', 'end', 'half', 'days', 'status'])
+      .where('org_id', '=', key.org_id)
+      .where('membership_id', '=', key.id)
+      .where('status', 'in', ['pending', 'approved'])
+      .where('end', '>=', key.today)
+      .orderBy('start')
+      .limit(1),
+);
+
+/** A person's pending or approved leave that is under way or comes first. */
+export async function nextLeave(
+  {db}: Reading,
+  {org_id, id}: {org_id: string; id: string},
+  today: string,
+): Promise<Awaited<ReturnType<typeof findNextLeave>>[number] | null> {
+  return (await findNextLeave(db, {org_id, id, today}))[0] ?? null;
+}

@@ -1,0 +1,192 @@
+import {isDeepStrictEqual} from 'node:util';
+import {dateIn} from '../../contract/dates.ts';
+import {
+  calendarAsCounted,
+  countLeave,
+  daysPhrase,
+  spanPhrase,
+  type WorkCalendar,
+} from '../../contract/leave-count.ts';
+import {updateSummary} from '../approvals/engine.ts';
+import type {Writing} from '../context.ts';
+import {batches} from '../db/batches.ts';
+import {found} from '../http/refusal.ts';
+import {notify} from '../notifications/notify.ts';
+import {loadOrganisation} from '../organisations/organisations.queries.ts';
+import {tellOrganisation} from '../realtime/realtime.ts';
+import {summariser} from './announce.ts';
+import {
+  addEntries,
+  entriesFor,
+  pendingEntries,
+  releasePending,
+} from './entries.ts';
+import type {LeaveRow} from './leave.tables.ts';
+import {loadWorkCalendars} from './work-calendars.ts';
+
+/** With neither, the whole organisation's calendar changed. */
+interface Reach {
+  date?: string;
+  memberIds?: string[];
+}
+
+interface Recount {
+  before: LeaveRow;
+  after: LeaveRow;
+}
+
+function openRequests(
+  {db}: Writing,
+  orgId: string,
+  today: string,
+  {date, memberIds}: Reach,
+): Promise<(LeaveRow & {work_days: number[] | null})[]> {
+  return db
+    .selectFrom('leave_requests as r')
+    .innerJoin('memberships as m', 'm.id', 'r.membership_id')
+    .selectAll('r')
+    .select('m.work_days')
+    .where('r.org_id', '=', orgId)
+    .where(eb =>
+      eb.and([
+        eb('status', '=', 'pending').or(
+          eb('status', '=', 'approved').and('end', '>=', today),
+        ),
+        ...(date ? [eb('start', '<=', date), eb('end', '>=', date)] : []),
+        ...(memberIds ? [eb('membership_id', 'in', memberIds)] : []),
+      ]),
+    )
+    .execute();
+}
+
+/** Approved days that have passed stay as they were counted. */
+function recounted(
+  {now}: Writing,
+  row: LeaveRow,
+  calendar: WorkCalendar,
+  today: string,
+): LeaveRow {
+  const asCounted = calendarAsCounted(row.breakdown);
+  const count = countLeave(row, date =>
+    row.status === 'approved' && date < today
+      ? asCounted(date)
+      : calendar(date),
+  );
+  const moved = count.breakdown.some(
+    ({days}, index) => days !== row.breakdown[index]?.days,
+  );
+  const change = {
+    kind: 'recounted',
+    at: now.toISOString(),
+    actor_id: null,
+    reason: null,
+    days_before: row.days,
+    days_after: count.days,
+  } as const;
+  return {
+    ...row,
+    ...count,
+    changes: moved ? [...row.changes, change] : row.changes,
+  };
+}
+
+async function storeRecounts(tx: Writing, recounts: Recount[]): Promise<void> {
+  const rows = recounts.map(({after}) => after);
+  for (const batch of batches(rows)) {
+    await tx.db
+      .insertInto('leave_requests')
+      .values(batch)
+      .onConflict(conflict =>
+        conflict.column('id').doUpdateSet(eb => ({
+          days: eb.ref('excluded.days'),
+          breakdown: eb.ref('excluded.breakdown'),
+          changes: eb.ref('excluded.changes'),
+        })),
+      )
+      .execute();
+  }
+  await releasePending(
+    tx,
+    rows.map(({id}) => id),
+  );
+  await addEntries(
+    tx,
+    recounts.flatMap(({before, after}) =>
+      after.status === 'pending'
+        ? pendingEntries(after)
+        : entriesFor(after, before.breakdown, after.breakdown, {
+            kind: 'recount',
+          }),
+    ),
+  );
+}
+
+/** Owners whose leave has the same dates and figures share one batch. */
+async function tellOwners(
+  tx: Writing,
+  org_id: string,
+  recounts: Recount[],
+): Promise<void> {
+  const groups = new Map<string, Recount & {ids: Map<string, string>}>();
+  for (const {before, after} of recounts) {
+    const key = `${spanPhrase(after).en} ${before.days} ${after.days}`;
+    const group = groups.get(key) ?? {before, after, ids: new Map()};
+    group.ids.set(after.membership_id, after.id);
+    groups.set(key, group);
+  }
+  for (const {before, after, ids} of groups.values()) {
+    const dates = spanPhrase(after);
+    const [was, is] = [daysPhrase(before.days), daysPhrase(after.days)];
+    await notify(tx, [...ids.keys()], {
+      org_id,
+      type: 'leave',
+      subject_type: 'leave',
+      subject_id: memberId => found(ids.get(memberId)),
+      title: {
+        en: 'Your leave was counted again',
+        tr: 'İzniniz yeniden hesaplandı',
+      },
+      body: {
+        en: `A holiday or your work week changed. ${dates.en} was ${was.en} and is now ${is.en}.`,
+        tr: `Tatil günleri ya da çalışma haftanız değişti. ${dates.tr}: önce ${was.tr}, şimdi ${is.tr}.`,
+      },
+    });
+  }
+}
+
+/** Counts pending and coming leave again after a holiday or a week changed. */
+export async function recountLeave(
+  tx: Writing,
+  orgId: string,
+  reach: Reach = {},
+): Promise<void> {
+  const {time_zone} = await loadOrganisation(tx, orgId);
+  const today = dateIn(tx.now, time_zone);
+  const requests = await openRequests(tx, orgId, today, reach);
+  const dates = requests.flatMap(({start, end}) => [start, end]).sort();
+  const calendarOf = await loadWorkCalendars(
+    tx,
+    orgId,
+    dates[0] ?? today,
+    dates.at(-1) ?? today,
+  );
+  const recounts = requests
+    .map(({work_days, ...before}) => ({
+      before,
+      after: recounted(tx, before, calendarOf(work_days), today),
+    }))
+    .filter(({before, after}) => !isDeepStrictEqual(before, after));
+  await storeRecounts(tx, recounts);
+  const summarise = await summariser(tx, orgId);
+  for (const {before, after} of recounts) {
+    if (after.days !== before.days) {
+      await updateSummary(tx, orgId, after.id, summarise(after));
+    }
+  }
+  await tellOwners(
+    tx,
+    orgId,
+    recounts.filter(({before, after}) => after.changes !== before.changes),
+  );
+  tellOrganisation(tx, orgId, {topics: ['leave']});
+}

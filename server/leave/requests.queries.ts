@@ -1,0 +1,110 @@
+import type {ParsedInputOf} from '../../contract/endpoint.ts';
+import type {Page} from '../../contract/fields.ts';
+import type {leaveApi, LeaveRequest} from '../../contract/leave.ts';
+import {withSteps} from '../approvals/engine.ts';
+import {approves, seesRequest, viewerOf} from '../approvals/visibility.ts';
+import type {MemberReading, Reading} from '../context.ts';
+import {paged} from '../db/paging.ts';
+import {found} from '../http/refusal.ts';
+import type {LeaveRow} from './leave.tables.ts';
+
+const listedColumns = [
+  'r.id',
+  'r.membership_id',
+  'r.leave_type_id',
+  't.names as type_names',
+  'r.start',
+  'r.end',
+  'r.half',
+  'r.days',
+  'r.note',
+  'r.status',
+  'r.filed_by',
+  'r.created_at',
+] as const;
+
+/** Pending and approved leave holds its dates and its days. */
+export const liveStatuses = ['pending', 'approved'] as const;
+
+export async function listRequests(
+  context: MemberReading,
+  input: ParsedInputOf<typeof leaveApi.list> & {id?: string},
+): Promise<Page<LeaveRequest>> {
+  const {db, caller} = context;
+  const whose =
+    input.membership_id ?? (input.scope === 'mine' ? caller.id : undefined);
+  const query = db
+    .selectFrom('leave_requests as r')
+    .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
+    .select(listedColumns)
+    .where(eb =>
+      eb.and({
+        'r.org_id': caller.org_id,
+        'r.id': input.id,
+        'r.membership_id': whose,
+        'r.status': input.status,
+      }),
+    )
+    .where(seesRequest('r', viewerOf(context)));
+  const page = await paged(query, input, ['r.start', 'r.id'], 'desc');
+  const items = page.items.map(row => ({...row, half_day: row.half !== null}));
+  return {...page, items: await withSteps(context, items)};
+}
+
+export async function readRequest(
+  context: MemberReading,
+  id: string,
+): Promise<LeaveRequest> {
+  const {items} = await listRequests(context, {id, scope: 'all', limit: 1});
+  return found(items[0]);
+}
+
+export interface SeenRequest {
+  row: LeaveRow;
+  isOwner: boolean;
+  isAdmin: boolean;
+  /** An approver or administrator, who may cancel or shorten approved leave. */
+  oversees: boolean;
+}
+
+/** Undefined when the caller may not see it. */
+export async function findSeenRequest(
+  context: MemberReading,
+  id: string,
+): Promise<SeenRequest | undefined> {
+  const {db, caller} = context;
+  const viewer = viewerOf(context);
+  const seen = await db
+    .selectFrom('leave_requests as r')
+    .selectAll()
+    .select(approves('r.id', viewer).as('approves'))
+    .where('org_id', '=', caller.org_id)
+    .where('id', '=', id)
+    .where(seesRequest('r', viewer))
+    .executeTakeFirst();
+  if (!seen) {
+    return undefined;
+  }
+  const {approves: isApprover, ...row} = seen;
+  const isOwner = row.membership_id === caller.id;
+  const isAdmin = viewer.admin === 1;
+  const oversees = isAdmin || (Boolean(isApprover) && !isOwner);
+  return {row, isOwner, isAdmin, oversees};
+}
+
+export function liveRequestsOf(
+  {db}: Reading,
+  {org_id, id}: {org_id: string; id: string},
+  from: string,
+  to: string,
+): Promise<Pick<LeaveRow, 'id' | 'start' | 'end' | 'half' | 'status'>[]> {
+  return db
+    .selectFrom('leave_requests')
+    .select(['id', 'start', 'end', 'half', 'status'])
+    .where('org_id', '=', org_id)
+    .where('membership_id', '=', id)
+    .where('start', '<=', to)
+    .where('end', '>=', from)
+    .where('status', 'in', liveStatuses)
+    .execute();
+}

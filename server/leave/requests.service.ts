@@ -1,0 +1,80 @@
+import type {ParsedInputOf} from '../../contract/endpoint.ts';
+import type {leaveApi, LeaveRequest} from '../../contract/leave.ts';
+import {requestApproval} from '../approvals/engine.ts';
+import type {MemberWriting, Writing} from '../context.ts';
+import {newId} from '../db/ids.ts';
+import type {Outcome} from '../module.ts';
+import {announce, summariser, tellAbsences} from './announce.ts';
+import {assess} from './assess.ts';
+import {
+  addEntries,
+  markTaken,
+  pendingEntries,
+  releasePending,
+} from './entries.ts';
+import type {LeaveRow} from './leave.tables.ts';
+import {readRequest} from './requests.queries.ts';
+import {chosenType} from './types.queries.ts';
+
+export async function requestLeave(
+  tx: MemberWriting,
+  draft: ParsedInputOf<typeof leaveApi.create>,
+): Promise<LeaveRequest> {
+  const type = await chosenType(tx, draft.leave_type_id);
+  const {member, span, days, breakdown, refusal} = await assess(
+    tx,
+    draft,
+    type,
+  );
+  if (refusal) {
+    throw refusal;
+  }
+  const row: LeaveRow = {
+    ...span,
+    id: newId(),
+    org_id: member.org_id,
+    membership_id: member.id,
+    leave_type_id: type.id,
+    days,
+    breakdown,
+    note: draft.note ?? '',
+    status: 'pending',
+    filed_by: tx.caller.id,
+    changes: [],
+    created_at: tx.now.toISOString(),
+  };
+  await tx.db.insertInto('leave_requests').values(row).execute();
+  await addEntries(tx, pendingEntries(row));
+  if (member.id !== tx.caller.id) {
+    await announce(tx, row, {
+      en: `Leave filed by ${tx.caller.display_name}`,
+      tr: `${tx.caller.display_name} izin talebi girdi`,
+    });
+  }
+  await requestApproval(tx, {
+    org_id: row.org_id,
+    subject_id: row.id,
+    requester_id: member.id,
+    summary: (await summariser(tx, row.org_id))(row),
+  });
+  return readRequest(tx, row.id);
+}
+
+/** The days were held when it was sent, so approving needs no second check. */
+export async function settleLeave(
+  tx: Writing,
+  {org_id, subject_id, decision}: Outcome,
+): Promise<void> {
+  await tx.db
+    .updateTable('leave_requests')
+    .set({status: decision})
+    .where('org_id', '=', org_id)
+    .where('id', '=', subject_id)
+    .execute();
+  if (decision === 'approved') {
+    await markTaken(tx, subject_id);
+    tellAbsences(tx, org_id);
+  } else {
+    await releasePending(tx, [subject_id]);
+  }
+}

@@ -1,0 +1,46 @@
+import {dateIn} from '../../contract/dates.ts';
+import type {Writing} from '../context.ts';
+import {batches} from '../db/batches.ts';
+import type {MemberRow} from '../members/members.tables.ts';
+import {loadOrganisation} from '../organisations/organisations.queries.ts';
+
+/** Notes who left or came back today, so that no grant falls in between. */
+export async function recordServiceBreaks(
+  tx: Writing,
+  org_id: string,
+  members: MemberRow[],
+): Promise<void> {
+  for (const batch of batches(members)) {
+    const {time_zone} = await loadOrganisation(tx, org_id);
+    const today = dateIn(tx.now, time_zone);
+    const known = await tx.db
+      .selectFrom('service_breaks')
+      .selectAll()
+      .where(
+        'membership_id',
+        'in',
+        batch.map(({id}) => id),
+      )
+      .execute();
+    const earlier = new Map(known.map(row => [row.membership_id, row.breaks]));
+    const rows = batch.map(({id, active}) => {
+      const breaks = earlier.get(id) ?? [];
+      return {
+        membership_id: id,
+        org_id,
+        breaks: active
+          ? breaks.map(({from, until}) => ({from, until: until ?? today}))
+          : [...breaks, {from: today, until: null}],
+      };
+    });
+    await tx.db
+      .insertInto('service_breaks')
+      .values(rows)
+      .onConflict(conflict =>
+        conflict
+          .column('membership_id')
+          .doUpdateSet(eb => ({breaks: eb.ref('excluded.breaks')})),
+      )
+      .execute();
+  }
+}
