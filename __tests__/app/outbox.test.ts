@@ -116,6 +116,21 @@ test.each([{error: 500}, {error: 429}, {page: 200}, 'lost-reply'] as const)(
   },
 );
 
+test('an edit whose reply was lost does not overwrite a later one', async () => {
+  const {app, queue, inA, standIn} = await start();
+  const {id} = await app.outbox.whenDelivered(queue.create('Pump'));
+  const slow = gate();
+  standIn.set(/PATCH/, slow);
+  queue.rename(id, 'Earlier');
+  await slow.reached;
+  app.kill();
+  await inA.call(taskApi.update, {id, title: 'Later'});
+
+  await drained(await launch(app.phone));
+  expect(standIn.seen(/PATCH/)).toHaveLength(2);
+  expect((await tasksOnServer(inA))[id].title).toBe('Later');
+});
+
 test('a refusal takes along what depends on it, and a retry brings both back', async () => {
   const {app, queue, inA, standIn} = await start();
   standIn.set(/POST \/api\/tasks$/, {error: 422});
