@@ -75,6 +75,25 @@ export const approvalStep = z.object({
 
 export type ApprovalStep = z.output<typeof approvalStep>;
 
+/** What overtime entries and vehicle requests have in common. */
+export const requestRecord = z.object({
+  id,
+  membership_id: id,
+  status: requestStatus,
+  created_at: z.string(),
+  steps: z.array(approvalStep),
+});
+
+export type RequestRecord = z.output<typeof requestRecord>;
+
+/** Without a filter, a list holds every request that the caller may see. */
+export const requestFilters = paging.extend({
+  membership_id: id.optional(),
+  status: requestStatus.optional(),
+});
+
+export type RequestFilters = z.output<typeof requestFilters>;
+
 const summary = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('leave'),
@@ -124,7 +143,12 @@ export const pendingApproval = request.extend({
 export type PendingApproval = z.output<typeof pendingApproval>;
 
 export const waitingRequest = request
-  .pick({subject_type: true, subject_id: true, summary: true, requested_at: true})
+  .pick({
+    subject_type: true,
+    subject_id: true,
+    summary: true,
+    requested_at: true,
+  })
   .extend({asked_ids: z.array(id)});
 
 /** One of the reader's own requests, and whom it waits for. */
@@ -148,9 +172,11 @@ const approval = request.extend({
 
 export type Approval = z.output<typeof approval>;
 
+export const maxReasonLength = 1000;
+
 const verdict = z.object({
   decision: z.enum(['approved', 'rejected']),
-  reason: text(1000).nullish(),
+  reason: text(maxReasonLength).nullish(),
 });
 
 export type Verdict = z.output<typeof verdict>;
@@ -238,7 +264,8 @@ export const approvalApi = {
   get: endpoint({
     method: 'GET',
     path: '/approvals/:id',
-    summary: 'A request and its timeline, by the id of a step or of its subject',
+    summary:
+      'A request and its timeline, by the id of a step or of its subject',
     access: 'member',
     input: byId,
     reply: approval,

@@ -18,7 +18,7 @@ import {subjectNames} from './wording.ts';
 const linkNames: Record<Exclude<LinkKind, 'member'>, Phrase> = {
   manager: {en: 'manager', tr: 'yönetici'},
   managers_manager: {en: 'manager’s manager', tr: 'üst yönetici'},
-  admin: {en: 'any administrator', tr: 'sistem yöneticilerinden biri'},
+  admin: {en: 'any administrator', tr: 'kurum yöneticilerinden biri'},
 };
 
 const findChain = prepared(

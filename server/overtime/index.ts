@@ -1,3 +1,28 @@
+import {overtimeApi} from '../../contract/overtime.ts';
+import {setPlainStatus} from '../approvals/plain-requests.ts';
+import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {listOvertime, minutesInYear} from './overtime.queries.ts';
+import {
+  cancelOvertime,
+  recordOvertime,
+  showOvertime,
+} from './overtime.service.ts';
 
-export const overtimeModule: Module = {};
+export const overtimeModule: Module = {
+  routes: [
+    read(overtimeApi.list, listOvertime),
+    read(overtimeApi.total, async (context, {year}) => ({
+      minutes: await minutesInYear(context, context.caller.id, year),
+    })),
+    read(overtimeApi.get, showOvertime),
+    write(overtimeApi.create, recordOvertime),
+    write(overtimeApi.cancel, cancelOvertime),
+  ],
+  approvalSubjects: {
+    overtime: {
+      settled: (tx, {subject_id, decision}) =>
+        setPlainStatus(tx, 'overtime_entries', subject_id, decision),
+    },
+  },
+};

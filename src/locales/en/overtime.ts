@@ -1,3 +1,29 @@
 export const overtime = {
-  screens: {},
+  screens: {
+    Overtime: {
+      title: 'Overtime',
+      help: 'The overtime that you recorded, and where each entry stands. The yearly total counts approved and pending entries.\n\nManagers also see their team’s entries under “Everyone”, and administrators the whole organisation’s.',
+    },
+    OvertimeForm: {
+      title: 'Record overtime',
+      help: 'Enter the date on which the work began, its hours and why it was needed. If it passed midnight, switch on “Ends next day”.\n\nAn entry is at most 12 hours and cannot overlap another. Passing 270 hours in a year gives a warning, and the entry can still be sent.',
+    },
+    OvertimeDetail: {
+      title: 'Overtime entry',
+      help: 'The entry and its way along the approval chain. You can withdraw your own entry while it is pending; to correct one, withdraw it and record it again.',
+    },
+  },
+  add: 'Record overtime',
+  empty: 'No overtime recorded',
+  date: 'Date',
+  start: 'Start',
+  end: 'End',
+  endsNextDay: 'Ends next day',
+  hours: 'Hours',
+  intoNextDay: '{{start}}–{{end}} (next day)',
+  duration: 'Duration',
+  yearTotal: 'Total in {{year}}',
+  thisEntry: 'This entry is {{duration}}.',
+  withinLimit: 'Total in {{year}}: {{total}} of {{limit}}.',
+  overLimit: 'Total in {{year}}: {{total}}, above the limit of {{limit}}.',
 };

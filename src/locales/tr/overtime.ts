@@ -1,5 +1,31 @@
 import type {overtime as english} from '../en/overtime';
 
 export const overtime: typeof english = {
-  screens: {},
+  screens: {
+    Overtime: {
+      title: 'Fazla mesai',
+      help: 'Girdiğiniz fazla mesailer ve her birinin durumu. Yıllık toplama onaylanan ve onay bekleyen kayıtlar dahildir.\n\n“Herkes” sekmesinde yöneticiler ekiplerinin, kurum yöneticileri ise bütün kurumun kayıtlarını görür.',
+    },
+    OvertimeForm: {
+      title: 'Fazla mesai gir',
+      help: 'Çalışmanın başladığı tarihi, saatlerini ve gerekçesini girin. Çalışma gece yarısını geçtiyse “Ertesi gün bitiyor” seçeneğini açın.\n\nBir kayıt en fazla 12 saat olabilir ve başka bir kayıtla çakışamaz. Yılda 270 saat aşılırsa uyarı verilir; kayıt yine de gönderilebilir.',
+    },
+    OvertimeDetail: {
+      title: 'Fazla mesai kaydı',
+      help: 'Kaydın ayrıntıları ve onay zincirindeki yeri. Onay beklerken kendi kaydınızı geri çekebilirsiniz; düzeltmek için geri çekip yeniden girin.',
+    },
+  },
+  add: 'Fazla mesai gir',
+  empty: 'Fazla mesai kaydı yok',
+  date: 'Tarih',
+  start: 'Başlangıç',
+  end: 'Bitiş',
+  endsNextDay: 'Ertesi gün bitiyor',
+  hours: 'Saatler',
+  intoNextDay: '{{start}}–{{end}} (ertesi gün)',
+  duration: 'Süre',
+  yearTotal: '{{year}} toplamı',
+  thisEntry: 'Bu kayıt {{duration}}.',
+  withinLimit: '{{year}} toplamı: {{total}} (sınır {{limit}}).',
+  overLimit: '{{year}} toplamı: {{total}}. Yıllık {{limit}} sınırı aşılıyor.',
 };

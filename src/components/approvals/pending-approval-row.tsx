@@ -1,0 +1,104 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import type {PendingApproval} from '../../../contract/approvals.ts';
+import {useGo} from '../../navigation/go';
+import {useDirectory, useMembership} from '../../store/session';
+import {cornerRadius, layout, space} from '../../styles';
+import {useAppTheme} from '../../themes';
+import {Avatar} from '../avatar';
+import {IconButton} from '../button';
+import {Muted} from '../text';
+import {useFormat} from '../use-format';
+import {useDecide} from './use-decide';
+import {useSummaryText} from './use-summary-text';
+
+interface Props {
+  approval: PendingApproval;
+  /** While several are being chosen, the row is a check box. */
+  selection?: {checked: boolean; toggle: () => void};
+}
+
+function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
+  const {colors} = useAppTheme();
+  const [decide, busy] = useDecide();
+  return (
+    <IconButton
+      icon="check"
+      label={label}
+      iconColor={colors.onPrimary}
+      containerColor={colors.primary}
+      loading={busy}
+      style={styles.approve}
+      onPress={() => decide(id, {decision: 'approved'})}
+    />
+  );
+}
+
+/** Who asks for what and when. It opens the request, or approves in one tap. */
+export function PendingApprovalRow({approval, selection}: Props): ReactNode {
+  const {id, approver_id, requester_name: name} = approval;
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const format = useFormat();
+  const go = useGo();
+  const me = useMembership().id;
+  const {nameOf} = useDirectory();
+  const {what, when} = useSummaryText()(approval.summary);
+  const caption = [
+    format.ago(approval.requested_at),
+    approver_id &&
+      approver_id !== me &&
+      t('approvals.onBehalf', {name: nameOf(approver_id)}),
+  ];
+  const box = selection?.checked ? 'checkbox-marked' : 'checkbox-blank-outline';
+  return (
+    <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
+      <TouchableRipple
+        borderless
+        role={selection ? 'checkbox' : 'button'}
+        aria-checked={selection?.checked}
+        style={styles.pressable}
+        onPress={selection?.toggle ?? (() => go.to('ApprovalDetail', {id}))}>
+        <View style={styles.content}>
+          <Avatar name={name} />
+          <View style={layout.fill}>
+            <Text variant="titleMedium" style={{color: colors.primary}}>
+              {name}
+            </Text>
+            <Text variant="bodyMedium">{what}</Text>
+            {when ? <Text variant="bodyMedium">{when}</Text> : null}
+            <Muted>{caption.filter(Boolean).join(' · ')}</Muted>
+          </View>
+          {selection ? (
+            <Icon source={box} size={24} color={colors.primary} />
+          ) : null}
+        </View>
+      </TouchableRipple>
+      {selection ? null : (
+        <ApproveButton
+          key={id}
+          id={id}
+          label={t('approvals.approveOne', {name, what})}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: cornerRadius,
+  },
+  pressable: {flex: 1, borderRadius: cornerRadius},
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  approve: {marginRight: space.md},
+});

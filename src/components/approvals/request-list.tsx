@@ -1,0 +1,68 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {
+  RequestFilters,
+  RequestRecord,
+} from '../../../contract/approvals.ts';
+import {useDirectory, useMembership} from '../../store/session';
+import {Card} from '../card';
+import {Tabs} from '../tabs';
+import {Muted} from '../text';
+import {RequestStatusChip} from './request-status-chip';
+
+/** My own requests, and for managers and administrators all that they see. */
+export function useRequestScope(): {
+  filters: Pick<RequestFilters, 'membership_id'>;
+  tabs: ReactNode;
+} {
+  const {t} = useTranslation();
+  const {id, roles} = useMembership();
+  const {colleagues} = useDirectory();
+  const [scope, setScope] = useState<'mine' | 'all'>('mine');
+  const seesOthers =
+    roles.includes('admin') ||
+    colleagues.some(colleague => colleague.manager_id === id);
+  return {
+    filters: scope === 'mine' ? {membership_id: id} : {},
+    tabs: seesOthers && (
+      <Tabs
+        value={scope}
+        onChange={setScope}
+        options={[
+          {value: 'mine', label: t('approvals.scope.mine')},
+          {value: 'all', label: t('approvals.scope.all')},
+        ]}
+      />
+    ),
+  };
+}
+
+interface Props {
+  request: RequestRecord;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+export function RequestCard({request, children, ...card}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {nameOf} = useDirectory();
+  const isMine = useMembership().id === request.membership_id;
+  const waiting = request.steps.find(step => step.state === 'waiting');
+  const caption = [
+    !isMine && nameOf(request.membership_id),
+    waiting &&
+      t('approvals.waitingFor', {
+        name: nameOf(waiting.approver_id) || t('approvals.links.admin'),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Card {...card} right={<RequestStatusChip status={request.status} />}>
+      {children}
+      {caption ? <Muted>{caption}</Muted> : null}
+    </Card>
+  );
+}

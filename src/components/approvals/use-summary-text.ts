@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import type {Summary} from '../../../contract/approvals.ts';
+import {useFormat} from '../use-format';
+
+export interface SummaryText {
+  what: string;
+  /** Empty for a task. */
+  when: string;
+}
+
+export function useSummaryText(): (summary: Summary) => SummaryText {
+  const format = useFormat();
+  const {t} = useTranslation();
+  return summary => {
+    switch (summary.type) {
+      case 'leave':
+        return {
+          what: `${summary.leave_type_name} · ${format.days(summary.days)}`,
+          when: format.range(summary.start, summary.end),
+        };
+      case 'overtime':
+        return {
+          what: `${t('approvals.types.overtime')} · ${format.minutes(summary.minutes)}`,
+          when: `${format.day(summary.date)} ${summary.start}–${summary.end}`,
+        };
+      case 'vehicle':
+        return {
+          what: `${summary.vehicle_name} · ${summary.destination}`,
+          when: format.timeRange(summary.from_at, summary.to_at),
+        };
+      case 'task':
+        return {what: summary.title, when: ''};
+    }
+  };
+}

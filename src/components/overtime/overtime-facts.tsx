@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {yearOf} from '../../../contract/dates.ts';
+import type {OvertimeDetail} from '../../../contract/overtime.ts';
+import {Notice} from '../notice';
+import {Fact} from '../rows';
+import {useFormat} from '../use-format';
+
+export function OvertimeFacts({entry}: {entry: OvertimeDetail}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {date, start, end} = entry;
+  return (
+    <>
+      <Fact label={t('overtime.date')}>{format.longDate(date)}</Fact>
+      <Fact label={t('overtime.hours')}>
+        {entry.ends_next_day
+          ? t('overtime.intoNextDay', {start, end})
+          : `${start}–${end}`}
+      </Fact>
+      <Fact label={t('overtime.duration')}>
+        {format.minutes(entry.minutes)}
+      </Fact>
+      <Fact label={t('common.reason')}>{entry.reason}</Fact>
+      <Fact label={t('overtime.yearTotal', {year: yearOf(date)})}>
+        {format.minutes(entry.year_minutes)}
+      </Fact>
+      {entry.warnings.map(({code, message}) => (
+        <Notice key={code} tone="warning" text={message} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type {ReactNode} from 'react';
+import {overtimeApi} from '../../../contract/overtime.ts';
+import {RequestDetail} from '../../components/approvals/request-detail';
+import {Loaded} from '../../components/loaded';
+import {OvertimeFacts} from '../../components/overtime/overtime-facts';
+import {Screen} from '../../components/screen';
+import {useRead, useWrite} from '../../store/api';
+
+export default function OvertimeDetail({id}: {id: string}): ReactNode {
+  const read = useRead(overtimeApi.get, {id});
+  const [cancel] = useWrite(overtimeApi.cancel);
+  return (
+    <Screen read={read}>
+      <Loaded read={read}>
+        {entry => (
+          <RequestDetail
+            request={entry}
+            cancellable={entry.status === 'pending'}
+            cancel={cancel}>
+            <OvertimeFacts entry={entry} />
+          </RequestDetail>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {yearOf} from '../../../contract/dates.ts';
+import {overtimeApi} from '../../../contract/overtime.ts';
+import {
+  RequestCard,
+  useRequestScope,
+} from '../../components/approvals/request-list';
+import {List} from '../../components/list';
+import {YearTotal} from '../../components/overtime/year-total';
+import {Screen} from '../../components/screen';
+import {useFormat} from '../../components/use-format';
+import {useGo} from '../../navigation/go';
+import {useReadPages} from '../../store/api';
+
+export default function OvertimeList(): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {filters, tabs} = useRequestScope();
+  const read = useReadPages(overtimeApi.list, filters);
+  const add = {label: t('overtime.add'), onPress: () => go.to('OvertimeForm')};
+  const hasItems = read.items.length > 0;
+  return (
+    <Screen scroll={false} top={tabs} fab={hasItems && {icon: 'plus', ...add}}>
+      <List
+        read={read}
+        items={read.items}
+        keyOf={entry => entry.id}
+        header={
+          filters.membership_id && <YearTotal year={yearOf(format.today())} />
+        }
+        empty={{
+          icon: 'clock-plus-outline',
+          title: t('overtime.empty'),
+          action: add,
+        }}
+        renderItem={entry => (
+          <RequestCard
+            request={entry}
+            title={format.date(entry.date)}
+            subtitle={`${entry.start}–${entry.end} · ${format.minutes(entry.minutes)}`}
+            onPress={() => go.to('OvertimeDetail', {id: entry.id})}>
+            <Text variant="bodyMedium" numberOfLines={2}>
+              {entry.reason}
+            </Text>
+          </RequestCard>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type {ReactNode} from 'react';
+import {canBeCancelled, vehicleRequestApi} from '../../../contract/vehicles.ts';
+import {RequestDetail} from '../../components/approvals/request-detail';
+import {Loaded} from '../../components/loaded';
+import {Screen} from '../../components/screen';
+import {VehicleFacts} from '../../components/vehicles/vehicle-facts';
+import {useRead, useWrite} from '../../store/api';
+
+export default function VehicleRequestDetail({id}: {id: string}): ReactNode {
+  const read = useRead(vehicleRequestApi.get, {id});
+  const [cancel] = useWrite(vehicleRequestApi.cancel);
+  return (
+    <Screen read={read}>
+      <Loaded read={read}>
+        {request => (
+          <RequestDetail
+            request={request}
+            cancellable={canBeCancelled(request, new Date())}
+            cancel={cancel}>
+            <VehicleFacts request={request} />
+          </RequestDetail>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
