@@ -8,5 +8,5 @@ export {
   useRead,
   useReadPages,
 } from './use-read';
-export {useSync} from './use-sync';
+export {type SyncResult, useSync} from './use-sync';
 export {type Send, useDownload, useWrite} from './use-write';

@@ -1,0 +1,93 @@
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, TouchableRipple} from 'react-native-paper';
+import {workingStatuses} from '../../../contract/tasks.ts';
+import {useGo} from '../../navigation/go';
+import type {ShownTask} from '../../store/tasks';
+import {cornerRadius, layout, space, touchTarget} from '../../styles';
+import {taskStatusTones, useAppTheme} from '../../themes';
+import {statusIcons} from './task-looks';
+import {TaskSummary} from './task-summary';
+import {useSetStatus} from './use-set-status';
+
+/** Finishes a task in one tap. Reopening would void an approval, so it is not offered here. */
+function StatusMark({task}: {task: ShownTask}): ReactNode {
+  const {t} = useTranslation();
+  const {tones} = useAppTheme();
+  const setStatus = useSetStatus();
+  const {status, title} = task;
+  const icon = (
+    <Icon
+      source={statusIcons[status]}
+      size={24}
+      color={tones[taskStatusTones[status]].text}
+    />
+  );
+  return workingStatuses.includes(status) ? (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={t('tasks.finishNamed', {title})}
+      style={[layout.centred, styles.mark]}
+      onPress={() => setStatus(task, 'done')}>
+      {icon}
+    </TouchableRipple>
+  ) : (
+    <View style={[layout.centred, styles.mark]}>{icon}</View>
+  );
+}
+
+interface Props {
+  /** From `useTaskList`, or passed through `useWithPending`. */
+  task: ShownTask;
+  /** A button of the list's own. */
+  right?: ReactNode;
+  /** In place of the count of subtasks. */
+  progress?: ReactNode;
+}
+
+/** A task as a card that opens it. */
+export const TaskRow = memo(function TaskRow({
+  task,
+  right,
+  progress,
+}: Props): ReactNode {
+  const {colors} = useAppTheme();
+  const go = useGo();
+  return (
+    <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
+      <StatusMark task={task} />
+      <TouchableRipple
+        borderless
+        role="button"
+        style={styles.body}
+        onPress={() => go.to('TaskDetail', {id: task.id})}>
+        <View style={styles.lines}>
+          <TaskSummary task={task} omit={progress ? 'subtasks' : undefined} />
+          {progress}
+        </View>
+      </TouchableRipple>
+      {right}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderRadius: cornerRadius,
+    padding: 2,
+  },
+  mark: {width: touchTarget, height: touchTarget, borderRadius: touchTarget / 2},
+  body: {
+    flex: 1,
+    minHeight: touchTarget,
+    borderRadius: cornerRadius,
+    paddingVertical: 11,
+    paddingLeft: 2,
+    paddingRight: space.md,
+  },
+  lines: {gap: space.sm},
+});

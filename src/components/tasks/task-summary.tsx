@@ -1,0 +1,139 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+import {defaultDueTime} from '../../../contract/tasks-dates.ts';
+import {normalPriority, type Task} from '../../../contract/tasks.ts';
+import {useDirectory, useMembership} from '../../store/session';
+import type {ShownTask} from '../../store/tasks';
+import {layout, space} from '../../styles';
+import {taskStatusTones, type Tone, useAppTheme} from '../../themes';
+import {PendingMark} from '../pending-mark';
+import {useFormat} from '../use-format';
+import {priorityKey, useDueGrouper, useProjectNames} from './task-looks';
+
+interface TagProps {
+  icon?: string;
+  text: string;
+  tone?: Tone;
+}
+
+function Tag({icon, text, tone}: TagProps): ReactNode {
+  const {colors, tones} = useAppTheme();
+  const color = tone ? tones[tone].text : colors.onSurfaceVariant;
+  return (
+    <View style={styles.tag}>
+      {icon ? <Icon source={icon} size={14} color={color} /> : null}
+      <Text
+        variant={tone ? 'labelMedium' : 'bodySmall'}
+        numberOfLines={1}
+        style={[layout.shrink, {color}]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function useDueTag(task: Task): TagProps | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const overdue = useDueGrouper()(task) === 'overdue';
+  if (!task.due_at) {
+    return null;
+  }
+  const due = format.dateTime(task.due_at).replace(` ${defaultDueTime}`, '');
+  const icon = task.repeat ? 'repeat' : 'calendar-blank-outline';
+  return overdue
+    ? {icon, text: t('tasks.overdueSince', {due}), tone: 'danger'}
+    : {icon, text: due};
+}
+
+/** Says nothing of a task that is mine alone. */
+function usePeopleTag({assignee_ids}: Task): TagProps | null {
+  const {nameOf} = useDirectory();
+  const myId = useMembership().id;
+  const name = nameOf(assignee_ids.find(id => id !== myId));
+  const others = assignee_ids.length - 1;
+  if (!name) {
+    return null;
+  }
+  return others > 0
+    ? {icon: 'account-multiple-outline', text: `${name} +${others}`}
+    : {icon: 'account-outline', text: name};
+}
+
+interface Props {
+  task: ShownTask;
+  /** Where something else says it already: a board's column, a branch's bar. */
+  omit?: 'status' | 'subtasks';
+}
+
+/** A task's title over what is worth knowing of it at a glance. */
+export function TaskSummary({task, omit}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const project = useProjectNames()(task.project_id);
+  const {status, priority, subtask_count, subtasks_done} = task;
+  const closed = status === 'done' || status === 'cancelled';
+  const tags: (TagProps | false | null)[] = [
+    omit !== 'status' &&
+      status !== 'todo' && {
+        text: t(`tasks.statuses.${status}`),
+        tone: taskStatusTones[status],
+      },
+    useDueTag(task),
+    !closed &&
+      priority < normalPriority && {
+        icon: 'flag',
+        text: t(priorityKey(priority)),
+        tone: priority === 1 ? 'danger' : 'warning',
+      },
+    omit !== 'subtasks' &&
+      subtask_count > 0 && {
+        icon: 'file-tree-outline',
+        text: `${subtasks_done}/${subtask_count}`,
+      },
+    usePeopleTag(task),
+    !!project && {icon: 'folder-outline', text: project},
+  ];
+  return (
+    <View style={styles.summary}>
+      <View style={layout.row}>
+        <Text
+          variant="titleMedium"
+          numberOfLines={2}
+          style={[
+            styles.title,
+            {color: closed ? colors.onSurfaceVariant : colors.primary},
+            closed && styles.closed,
+          ]}>
+          {task.title}
+        </Text>
+        <PendingMark state={task.sync} />
+      </View>
+      {tags.some(Boolean) ? (
+        <View style={styles.tags}>
+          {tags.map((tag, place) => tag && <Tag key={place} {...tag} />)}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: space.xs},
+  title: {flex: 1, lineHeight: 22},
+  closed: {textDecorationLine: 'line-through'},
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {statusAfter} from '../../../contract/tasks-rules.ts';
+import {
+  type Task,
+  type TaskStatus,
+  workingStatuses,
+} from '../../../contract/tasks.ts';
+import {useToast} from '../../context/feedback';
+import {useAppDispatch} from '../../store';
+import {editTask, useTaskViewer} from '../../store/tasks';
+
+/** Changes a status in the next frame, offline too. Closing a task can be undone. */
+export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const viewer = useTaskViewer();
+  const toast = useToast();
+  const move = (task: Task, status: TaskStatus): boolean => {
+    try {
+      dispatch(editTask(task, {status}, viewer));
+      return true;
+    } catch (error) {
+      toast.showError(error);
+      return false;
+    }
+  };
+  return (task, wanted) => {
+    const status = statusAfter(task, wanted);
+    if (status === task.status || !move(task, wanted)) {
+      return;
+    }
+    if (status !== 'todo' && status !== 'in_progress') {
+      const undo = {
+        label: t('common.undo'),
+        onPress: () => move({...task, status}, task.status),
+      };
+      toast.show(
+        t(`tasks.moved.${status}`),
+        workingStatuses.includes(task.status) ? undo : undefined,
+      );
+    }
+  };
+}

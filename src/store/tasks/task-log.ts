@@ -1,0 +1,112 @@
+import {useMemo, useState} from 'react';
+import type {Attachment} from '../../../contract/attachments.ts';
+import {
+  type Activity,
+  type LogEntry,
+  taskLogApi,
+} from '../../../contract/tasks-log.ts';
+import type {Task} from '../../../contract/tasks.ts';
+import {compareText} from '../../../contract/text.ts';
+import {skip, useReadPages} from '../api';
+import {useAppSelector} from '../hooks';
+import {entriesFor, selectWaiting, useDeliveredSince} from '../outbox';
+import type {OutboxEntry} from '../outbox';
+import {useMembership} from '../session';
+import {records} from './tasks.tables';
+
+export type ShownEntry = LogEntry & {sync?: 'pending'};
+
+export interface TaskLog {
+  /** Newest first, with what is unsent. */
+  entries: ShownEntry[];
+  /** When the entries were asked for. */
+  fetchedAt: number;
+  files: {attachments: Attachment[]; fetchedAt: number};
+  totalMinutes: number;
+  /** False while the device has nothing of the server's log. */
+  known: boolean;
+  /** Absent when the log is shown to its beginning. */
+  loadEarlier?: () => void;
+  loadingEarlier: boolean;
+}
+
+const noEntries: LogEntry[] = [];
+
+function minutesOf(entries: LogEntry[]): number {
+  return entries.reduce(
+    (sum, entry) => sum + (entry.kind === 'activity' ? (entry.minutes ?? 0) : 0),
+    0,
+  );
+}
+
+/** Keyed by id, so an activity shows once however far its delivery has got. */
+function merge(
+  stored: LogEntry[],
+  delivered: Activity[],
+  waiting: OutboxEntry[],
+  myId: string,
+): ShownEntry[] {
+  const byId = new Map<string, ShownEntry>(stored.map(each => [each.id, each]));
+  delivered.forEach(activity => byId.set(activity.id, activity));
+  for (const entry of entriesFor(waiting, taskLogApi.addActivity)) {
+    const {body = '', minutes = null, task_id} = entry.input;
+    byId.set(entry.record, {
+      ...{id: entry.record, task_id, body, minutes},
+      kind: 'activity',
+      author_id: myId,
+      created_at: entry.createdAt,
+      edited_at: null,
+      attachments: [],
+      sync: 'pending',
+    });
+  }
+  for (const entry of entriesFor(waiting, taskLogApi.correctActivity)) {
+    const before = byId.get(entry.record);
+    if (before?.kind === 'activity') {
+      const mark = {edited_at: entry.createdAt, sync: 'pending'} as const;
+      byId.set(before.id, {...before, ...entry.input, ...mark});
+    }
+  }
+  return [...byId.values()].sort((a, b) =>
+    compareText(b.created_at, a.created_at),
+  );
+}
+
+export function useTaskLog({id, total_minutes}: Task): TaskLog {
+  const myId = useMembership().id;
+  const record = useAppSelector(state => records.select(state)[id]);
+  const [whole, setWhole] = useState(false);
+  const pages = useReadPages(
+    taskLogApi.log,
+    whole ? {task_id: id, limit: 150} : skip,
+  );
+  const page = pages.data ?? record?.log;
+  const stored = page?.items ?? noEntries;
+  const fetchedAt = pages.fetchedAt ?? record?.fetchedAt ?? 0;
+  const added = useDeliveredSince(taskLogApi.addActivity, fetchedAt);
+  const corrected = useDeliveredSince(taskLogApi.correctActivity, fetchedAt);
+  const waiting = useAppSelector(selectWaiting);
+  const entries = useMemo(
+    () =>
+      merge(stored, [...added, ...corrected], waiting, myId).filter(
+        entry => entry.task_id === id,
+      ),
+    [stored, added, corrected, waiting, myId, id],
+  );
+  const hasEarlier = Boolean(page?.next_cursor);
+  const unseenMinutes =
+    page && !hasEarlier ? 0 : total_minutes - minutesOf(stored);
+  const loadEarlier = whole ? pages.loadMore : () => setWhole(true);
+  return {
+    entries,
+    fetchedAt,
+    files: {
+      attachments: record?.attachments ?? [],
+      fetchedAt: record?.fetchedAt ?? 0,
+    },
+    totalMinutes: unseenMinutes + minutesOf(entries),
+    known: page !== undefined,
+    loadEarlier: hasEarlier ? loadEarlier : undefined,
+    loadingEarlier: pages.loading || pages.loadingMore,
+  };
+}

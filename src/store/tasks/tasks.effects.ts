@@ -1,0 +1,155 @@
+import i18next from 'i18next';
+import type {Endpoint} from '../../../contract/endpoint.ts';
+import {type Activity, taskLogApi} from '../../../contract/tasks-log.ts';
+import {
+  blankTask,
+  editProblem,
+  type TaskViewer,
+} from '../../../contract/tasks-rules.ts';
+import {
+  type NewTask,
+  type Task,
+  taskApi,
+  type TaskChanges,
+} from '../../../contract/tasks.ts';
+import {ApiError, localError} from '../../services/api-error';
+import {newId} from '../../services/ids';
+import {currentLanguage} from '../../services/language';
+import {enqueue, type QueuedWrite} from '../outbox';
+import {selectOrgId} from '../session';
+import type {AppThunk, RootState} from '../store';
+import {selectTasksById} from './tasks.selectors';
+import {tasks} from './tasks.tables';
+
+function activeOrgId(state: RootState): string {
+  const orgId = selectOrgId(state);
+  if (!orgId) {
+    throw localError('signed_out');
+  }
+  return orgId;
+}
+
+function queue<E extends Endpoint>(
+  write: Omit<QueuedWrite<E>, 'orgId'>,
+): AppThunk {
+  return (dispatch, getState) =>
+    void dispatch(enqueue({...write, orgId: activeOrgId(getState())}));
+}
+
+/** Says at once, offline too, what the server would say later. */
+function check(task: Task, changes: TaskChanges, viewer: TaskViewer): void {
+  const problem = editProblem(task, changes, viewer);
+  if (problem) {
+    const {code, field, phrase} = problem;
+    const message = phrase[currentLanguage()];
+    throw new ApiError('refused', {code, message, fields: {[field]: message}});
+  }
+}
+
+const lines = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join('\n');
+
+/** Queues a new task, and gives its id. */
+export function createTask(
+  fields: NewTask,
+  viewer: TaskViewer,
+): AppThunk<string> {
+  return dispatch => {
+    const id = newId();
+    check(blankTask(id, viewer.id, ''), fields, viewer);
+    dispatch(
+      queue({
+        endpoint: taskApi.create,
+        input: {...fields, id},
+        record: id,
+        needs: [fields.parent_id],
+        table: tasks,
+        label: i18next.t('tasks.unsent.task'),
+        text: lines(fields.title, fields.description),
+      }),
+    );
+    return id;
+  };
+}
+
+/** Queues an edit. Pass only the fields that the user changed. */
+export function editTask(
+  task: Task,
+  changes: TaskChanges,
+  viewer: TaskViewer,
+): AppThunk {
+  return (dispatch, getState) => {
+    const {id, title} = task;
+    const {status} = changes;
+    check(task, changes, viewer);
+    // A task from another screen's own read needs a row to lay the edit over.
+    if (!selectTasksById(getState())[id]) {
+      dispatch(tasks.put(activeOrgId(getState()), [task]));
+    }
+    dispatch(
+      queue({
+        endpoint: taskApi.update,
+        input: {...changes, id},
+        record: id,
+        needs: [changes.parent_id],
+        table: tasks,
+        label: i18next.t('tasks.unsent.edit', {title}),
+        text: lines(
+          changes.title,
+          changes.description,
+          status && i18next.t(`tasks.statuses.${status}`),
+        ),
+      }),
+    );
+  };
+}
+
+export type ActivityFields = Partial<Pick<Activity, 'body' | 'minutes'>>;
+
+function describeActivity(
+  {title}: Task,
+  {body, minutes}: ActivityFields,
+): {label: string; text: string} {
+  return {
+    label: i18next.t('tasks.unsent.activity', {title}),
+    text: lines(
+      body,
+      !!minutes && i18next.t('common.units.minutes', {amount: minutes}),
+    ),
+  };
+}
+
+/** Queues an activity with the time at which it was written, and gives its id. */
+export function logActivity(
+  task: Task,
+  fields: ActivityFields,
+): AppThunk<string> {
+  return dispatch => {
+    const id = newId();
+    const created_at = new Date().toISOString();
+    dispatch(
+      queue({
+        endpoint: taskLogApi.addActivity,
+        input: {...fields, id, task_id: task.id, created_at},
+        record: id,
+        needs: [task.id],
+        ...describeActivity(task, fields),
+      }),
+    );
+    return id;
+  };
+}
+
+export function correctActivity(
+  task: Task,
+  id: string,
+  changes: ActivityFields,
+): AppThunk {
+  return queue({
+    endpoint: taskLogApi.correctActivity,
+    input: {...changes, id, task_id: task.id},
+    record: id,
+    needs: [task.id],
+    ...describeActivity(task, changes),
+  });
+}

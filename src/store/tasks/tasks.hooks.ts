@@ -1,0 +1,173 @@
+import {useEffect, useMemo, useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {projectApi} from '../../../contract/projects.ts';
+import {compareTasks, taskMatcher} from '../../../contract/tasks-filters.ts';
+import type {TaskViewer} from '../../../contract/tasks-rules.ts';
+import {
+  openStatuses,
+  type Task,
+  taskApi,
+  type TaskFilters,
+} from '../../../contract/tasks.ts';
+import {type SyncResult, useRead} from '../api';
+import {useAppDispatch, useAppSelector} from '../hooks';
+import {entriesFor, selectWaiting} from '../outbox';
+import {useDirectory, useMembership} from '../session';
+import {followTaskChanges, useTaskSync} from './tasks.live';
+import {
+  loadTask,
+  loadTasks,
+  prefetchMyRecords,
+  type Query,
+} from './tasks.loading';
+import {claim, prune} from './tasks.retention';
+import {selectTasks, selectTasksById, type ShownTask} from './tasks.selectors';
+import {links, type TaskLinks} from './tasks.tables';
+
+/** Me, and who reports to whom, for the rules in the contract. */
+export function useTaskViewer(): TaskViewer {
+  const {id} = useMembership();
+  const {colleagues} = useDirectory();
+  return useMemo(() => {
+    let managers: Map<string, string | null> | undefined;
+    const managerOf: TaskViewer['managerOf'] = memberId => {
+      // Every row has a viewer, and few of them ever ask.
+      managers ??= new Map(colleagues.map(each => [each.id, each.manager_id]));
+      return managers.get(memberId);
+    };
+    return {id, managerOf};
+  }, [id, colleagues]);
+}
+
+function useQueries(filterSets: TaskFilters[]): Query[] {
+  const viewer = useTaskViewer();
+  const zone = useMembership().time_zone;
+  const text = JSON.stringify(filterSets);
+  return useMemo(
+    () =>
+      (JSON.parse(text) as TaskFilters[]).map(filters => ({
+        filters,
+        matches: taskMatcher(filters, viewer, zone),
+      })),
+    [text, viewer, zone],
+  );
+}
+
+const myOpenTasks: TaskFilters = {scope: 'mine', status: openStatuses};
+
+/** Keeps my open tasks, and what their screens need, on the device and current. */
+export function useTasksKeptCurrent(): void {
+  const dispatch = useAppDispatch();
+  const {org_id, time_zone} = useMembership();
+  const viewer = useTaskViewer();
+  useRead(projectApi.names, {});
+  useRead(taskApi.quickDefaults, {});
+  useEffect(() => dispatch(followTaskChanges(org_id)), [dispatch, org_id]);
+  useTaskSync('my open tasks', orgId => async () => {
+    const matches = taskMatcher(myOpenTasks, viewer, time_zone);
+    await dispatch(loadTasks(orgId, {filters: myOpenTasks, matches}));
+    await dispatch(prefetchMyRecords(orgId));
+    dispatch(prune(orgId));
+  });
+}
+
+export interface TaskList extends SyncResult {
+  /** In order of due time, with unsent changes applied. */
+  items: ShownTask[];
+  /** True only while there is nothing to show. */
+  loading: boolean;
+}
+
+/** Lists that have been loaded once, so that an empty one is known to be empty. */
+const answered = new Set<string>();
+
+/** The tasks that match any of the sets of filters: at once from the device, then from the server. */
+export function useTaskList(filterSets: TaskFilters[]): TaskList {
+  const queries = useQueries(filterSets);
+  const name = `${useMembership().id} ${JSON.stringify(filterSets)}`;
+  const [, setAnswered] = useState<string>();
+  const sync = useTaskSync(name, orgId => async dispatch => {
+    // In turn: a task that left one set must be able to turn up in the next.
+    for (const query of queries) {
+      await dispatch(loadTasks(orgId, query));
+    }
+    dispatch(prune(orgId));
+    answered.add(name);
+    setAnswered(name);
+  });
+  const matches = useMemo(
+    () => (task: Task) => queries.some(query => query.matches(task)),
+    [queries],
+  );
+  useEffect(() => claim({matches}), [matches]);
+  const all = useAppSelector(selectTasks);
+  const items = useMemo(
+    () => all.filter(matches).sort(compareTasks),
+    [all, matches],
+  );
+  const unknown = items.length === 0 && !answered.has(name);
+  const error = unknown ? sync.error : undefined;
+  return {...sync, items, error, loading: unknown && !error};
+}
+
+/** Tasks from another read, with unsent changes and anything newer applied. */
+export function useWithPending(fetched: readonly Task[]): ShownTask[] {
+  return useAppSelector(state => {
+    const shown = selectTasksById(state);
+    return fetched.map(task => {
+      const held = shown[task.id];
+      return held && (held.sync || held.updated_at >= task.updated_at)
+        ? held
+        : task;
+    });
+  }, shallowEqual);
+}
+
+/** Every task on the device, in no order. */
+export function useHeldTasks(): ShownTask[] {
+  return useAppSelector(selectTasks);
+}
+
+export function useSubtasks(id: string): ShownTask[] {
+  return useAppSelector(
+    state =>
+      selectTasks(state)
+        .filter(task => task.parent_id === id)
+        .sort(compareTasks),
+    shallowEqual,
+  );
+}
+
+/** The parent, if I may see it, and the steps of the approval. */
+export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
+  const {id, parent_id} = task;
+  const held = useAppSelector(state => links.select(state)[id]);
+  const parent = useAppSelector(
+    state => selectTasksById(state)[parent_id ?? ''],
+  );
+  const named = held?.parent?.id === parent_id ? held?.parent : null;
+  return {parent: parent ?? named ?? null, steps: held?.steps ?? []};
+}
+
+/** One task. Its subtasks and its log are kept current with it. */
+export function useTask(id: string): SyncResult & {data?: ShownTask} {
+  useEffect(() => claim({id}), [id]);
+  const data = useAppSelector(state => selectTasksById(state)[id]);
+  const isUnsent = useAppSelector(state =>
+    entriesFor(selectWaiting(state), taskApi.create).some(
+      entry => entry.record === id,
+    ),
+  );
+  // Named for this visit: its log was not kept current while it was closed.
+  const [visit] = useState(Date.now);
+  // A task that vanishes is asked for again, which tells why.
+  const [wasHeld, setWasHeld] = useState(false);
+  if (data && !wasHeld) {
+    setWasHeld(true);
+  }
+  const name = `${id} ${visit} ${wasHeld && !data}`;
+  const sync = useTaskSync(isUnsent ? undefined : name, orgId =>
+    loadTask(orgId, id),
+  );
+  return {...sync, data};
+}

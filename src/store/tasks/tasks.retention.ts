@@ -1,0 +1,74 @@
+import {responsibleFor} from '../../../contract/tasks-rules.ts';
+import {openStatuses, type Task} from '../../../contract/tasks.ts';
+import {compareText} from '../../../contract/text.ts';
+import type {Unsubscribe} from '../../services/emitter';
+import {selectOrgId} from '../session';
+import type {AppThunk} from '../store';
+import {selectMyId, selectTasksById} from './tasks.selectors';
+import {links, records, tasks} from './tasks.tables';
+
+/** How many tasks stay that are not mine to do, on screen or unsent. */
+export const mostSpareTasks = 500;
+/** How many tasks keep their log and their list of files. */
+export const mostRecords = 300;
+
+/** What a mounted screen shows: one task, or those of a list. */
+type Claim = {id: string} | {matches: (task: Task) => boolean};
+
+const claims = new Set<Claim>();
+
+export function claim(shown: Claim): Unsubscribe {
+  claims.add(shown);
+  return () => void claims.delete(shown);
+}
+
+export function isOpened(id: string): boolean {
+  return [...claims].some(each => 'id' in each && each.id === id);
+}
+
+function claimed(task: Task, by: Claim): boolean {
+  return 'id' in by
+    ? by.id === task.id || by.id === task.parent_id
+    : by.matches(task);
+}
+
+export function isMineToDo(task: Task, myId: string): boolean {
+  return (
+    openStatuses.includes(task.status) && responsibleFor(task).includes(myId)
+  );
+}
+
+/** Drops what nobody needs, beginning with what changed longest ago. */
+export function prune(orgId: string): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    if (selectOrgId(state) !== orgId) {
+      return;
+    }
+    const myId = selectMyId(state);
+    const shown = selectTasksById(state);
+    const onScreen = [...claims];
+    const spare = Object.values(shown)
+      .filter(task => !task.sync && !isMineToDo(task, myId))
+      .filter(task => !onScreen.some(each => claimed(task, each)))
+      .sort((a, b) => compareText(b.updated_at, a.updated_at));
+    const dropped = new Set(spare.slice(mostSpareTasks).map(task => task.id));
+    const isKept = (id: string): boolean => id in shown && !dropped.has(id);
+    const rank = (id: string): number => {
+      const task = shown[id];
+      return 2 * Number(isOpened(id)) + Number(!!task && isMineToDo(task, myId));
+    };
+    const kept = new Set(
+      Object.values(records.select(state))
+        .filter(({id}) => isKept(id))
+        .sort((a, b) => rank(b.id) - rank(a.id) || b.fetchedAt - a.fetchedAt)
+        .slice(0, mostRecords)
+        .map(({id}) => id),
+    );
+    const notKept = (rows: object): string[] =>
+      Object.keys(rows).filter(id => !kept.has(id) && !isOpened(id));
+    dispatch(tasks.remove(orgId, [...dropped]));
+    dispatch(records.remove(orgId, notKept(records.select(state))));
+    dispatch(links.remove(orgId, notKept(links.select(state))));
+  };
+}
