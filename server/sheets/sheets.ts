@@ -23,7 +23,7 @@ export interface Sheet {
 export function sheet<Row>(
   name: Phrase,
   rows: Row[],
-  columns: Column<Row>[],
+  columns: Column<NoInfer<Row>>[],
 ): Sheet {
   const cells = rows.map(row => columns.map(column => column.value(row)));
   return {name, columns, cells};

@@ -6,9 +6,11 @@ import {addActivity, correctActivity} from './activities.service.ts';
 import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
 import {taskApproval} from './task-approval.ts';
 import {activityFiles, taskFiles} from './task-attachments.ts';
+import {exportTasks} from './task-export.ts';
 import {listTasks} from './task-lists.ts';
 import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers} from './task-reach.ts';
+import {warningsFor} from './task-warnings.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 
 // Each of these writes locks the tasks that it reads.
@@ -20,6 +22,10 @@ export const tasksModule: Module = {
     read(taskApi.get, showTask),
     write(taskApi.create, createTask, concurrent),
     write(taskApi.update, changeTask, concurrent),
+    read(taskApi.warnings, async (context, plan) => ({
+      warnings: await warningsFor(context, plan),
+    })),
+    read(taskApi.export, exportTasks),
     read(taskApi.quickDefaults, loadQuickDefaults),
     write(taskApi.saveQuickDefaults, saveQuickDefaults),
     read(taskLogApi.log, listLog),

@@ -36,6 +36,7 @@ import {
   taskRow,
 } from './task-rows.ts';
 import {managersOf} from './task-viewers.ts';
+import {warningsFor} from './task-warnings.ts';
 import type {TaskRow} from './tasks.tables.ts';
 
 function addedAssignees(before: Task | undefined, after: Task): string[] {
@@ -102,7 +103,9 @@ async function saved(
   row: TaskRow,
   changes: TaskChanges,
 ): Promise<SavedTask> {
-  return {...presentTask(row), warnings: tx && changes ? [] : []};
+  const plans = changes.assignee_ids ?? changes.due_at;
+  const warnings = plans ? await warningsFor(tx, row) : [];
+  return {...presentTask(row), warnings};
 }
 
 export async function createTask(

@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import fc from 'fast-check';
+import {projectApi} from '../../contract/projects.ts';
+import {compareTasks, taskMatcher} from '../../contract/tasks-filters.ts';
+import {
+  taskApi,
+  taskScopes,
+  taskStatuses,
+  workingStatuses,
+} from '../../contract/tasks.ts';
+import {reading} from '../../server/context.ts';
+import {loadMemberRow} from '../../server/members/members.queries.ts';
+import {countByStatus, nextDue} from '../../server/tasks/task-lists.ts';
+import {startTestServer} from '../support/server.ts';
+import {tasksOf} from '../support/tasks.ts';
+
+const server = await startTestServer();
+after(() => server.stop());
+
+const time_zone = 'Europe/Istanbul';
+const org = await server.organisation({time_zone});
+const {manager, employee, colleague} = await org.team();
+const teammate = await org.join({manager_id: manager.id});
+const people = [manager, employee, teammate, colleague];
+const ids = people.map(person => person.id);
+const managerOf = (id: string) =>
+  [employee.id, teammate.id].includes(id) ? manager.id : null;
+const project = await manager.call(projectApi.create, {
+  name: 'Line',
+  owner_id: colleague.id,
+});
+const parent = await manager.call(taskApi.create, {
+  title: 'Parent',
+  assignee_ids: ids,
+});
+
+const instants = [
+  '2027-03-01T20:59:59.999Z',
+  '2027-03-01T21:00:00.000Z',
+  '2027-03-02T09:00:00.000Z',
+  '2027-03-02T21:00:00.000Z',
+];
+
+const someFields = fc.record(
+  {
+    description: fc.constantFrom('', 'IŞIK', 'yağ 5%', 'a_b'),
+    assignee_ids: fc.subarray(ids, {maxLength: 2}),
+    project_id: fc.constantFrom(null, project.id),
+    parent_id: fc.constantFrom(null, parent.id),
+    due_at: fc.constantFrom(null, ...instants),
+    status: fc.constantFrom(
+      ...taskStatuses.filter(status => status !== 'awaiting_approval'),
+    ),
+  },
+  {requiredKeys: [], noNullPrototype: true},
+);
+
+const histories = fc.tuple(
+  fc.constantFrom(...people),
+  fc.constantFrom('Çağrı paneli', 'Yağ değişimi', 'Pump'),
+  someFields,
+  someFields,
+  fc.boolean(),
+);
+
+for (const [creator, title, first, second, guarded] of fc.sample(histories, {
+  seed: 3,
+  numRuns: 80,
+})) {
+  const {id} = await creator.call(taskApi.create, {title, ...first});
+  const needs_approval = guarded || undefined;
+  await creator.call(taskApi.update, {id, ...second, needs_approval});
+}
+
+const bound = fc.constantFrom('2027-03-01', '2027-03-02', ...instants);
+const sometimes = <Value>(value: fc.Arbitrary<Value>) =>
+  fc.oneof(
+    {arbitrary: fc.constant(undefined), weight: 2},
+    {arbitrary: value, weight: 1},
+  );
+
+const someFilters = fc.record({
+  scope: sometimes(fc.constantFrom(...taskScopes)),
+  assignee_id: sometimes(fc.constantFrom('me', ...ids)),
+  project_id: sometimes(fc.constant(project.id)),
+  parent_id: sometimes(fc.constant(parent.id)),
+  status: sometimes(fc.shuffledSubarray([...taskStatuses])),
+  due_from: sometimes(bound),
+  due_to: sometimes(bound),
+  q: sometimes(fc.constantFrom('cagri', 'YAĞ', 'ışık pump', '%', '_', ' ')),
+});
+
+test('the phone’s filter picks what the server lists, in the same order', async () => {
+  const seen = new Map(
+    await Promise.all(
+      people.map(async person => [person, await tasksOf(person)] as const),
+    ),
+  );
+  let filled = 0;
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...people),
+      someFilters,
+      fc.constantFrom(3, 50),
+      async (person, filters, limit) => {
+        const matches = taskMatcher(
+          filters,
+          {id: person.id, managerOf},
+          time_zone,
+        );
+        const expected = (seen.get(person) ?? [])
+          .filter(matches)
+          .sort(compareTasks);
+        assert.deepEqual(await tasksOf(person, {...filters, limit}), expected);
+        filled += Number(expected.length > 0);
+      },
+    ),
+    {seed: 7, numRuns: 300},
+  );
+  assert.ok(filled > 100, `only ${filled} lists had tasks`);
+});
+
+test('the counts and the next five equal the lists that they open', async () => {
+  const base = reading(server.services);
+  for (const person of people) {
+    const row = await loadMemberRow(base, org.id, person.id);
+    const context = {
+      ...base,
+      language: 'en' as const,
+      caller: {...row, user_id: row.user_id ?? '', time_zone},
+    };
+    for (const scope of taskScopes) {
+      const counts = await countByStatus(context, scope);
+      for (const status of taskStatuses) {
+        assert.equal(
+          counts[status],
+          (await tasksOf(person, {scope, status: [status]})).length,
+        );
+      }
+      const working = await tasksOf(person, {scope, status: workingStatuses});
+      assert.deepEqual(await nextDue(context, scope), working.slice(0, 5));
+    }
+  }
+});
