@@ -31,6 +31,8 @@ interface Props extends KnownAttachments {
   access?: 'read' | 'attach' | 'manage';
   /** For a log entry or a message: photos as tiles, and nothing when empty. */
   strip?: boolean;
+  /** The id of a file that the page shows elsewhere. */
+  except?: string;
 }
 
 function AttachTo({owner}: Pick<Props, 'owner'>): ReactNode {
@@ -46,6 +48,7 @@ export function AttachmentList({
   owner,
   access = 'read',
   strip = false,
+  except,
   ...known
 }: Props): ReactNode {
   const {t} = useTranslation();
@@ -53,7 +56,9 @@ export function AttachmentList({
   const me = useMembership().id;
   const list = useAttachments(owner, known);
   const [deleted, setDeleted] = useState<string[]>([]);
-  const stored = list.stored.filter(({id}) => !deleted.includes(id));
+  const stored = list.stored.filter(
+    ({id}) => id !== except && !deleted.includes(id),
+  );
   const isEmpty = stored.length + list.queued.length === 0;
   if (strip && isEmpty) {
     return null;

@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {useGo} from '../../navigation/go';
+import {useAttachments} from '../../store/attachments';
+import {space} from '../../styles';
+import {AttachmentList} from '../files/attachment-list';
+import {AttachmentImage} from '../files/picture';
+
+/** The first picture at the page's width, then the other files. */
+export function AnnouncementFiles({id}: {id: string}): ReactNode {
+  const go = useGo();
+  const owner = {owner_type: 'announcement', owner_id: id} as const;
+  const {stored} = useAttachments(owner);
+  const cover = stored.find(file => file.has_thumbnail);
+  return (
+    <>
+      {cover ? (
+        <TouchableRipple
+          borderless
+          role="button"
+          aria-label={cover.name}
+          style={styles.frame}
+          onPress={() => go.to('AttachmentViewer', {id: cover.id, ...owner})}>
+          <AttachmentImage attachment={cover} style={styles.cover} />
+        </TouchableRipple>
+      ) : null}
+      <AttachmentList strip owner={owner} except={cover?.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {borderRadius: space.sm, maxWidth: 640},
+  cover: {width: '100%', aspectRatio: 5 / 3},
+});

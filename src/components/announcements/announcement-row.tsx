@@ -1,0 +1,71 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import type {AnnouncementSummary} from '../../../contract/announcements.ts';
+import {useGo} from '../../navigation/go';
+import {layout, space} from '../../styles';
+import {useAppTheme} from '../../themes';
+import {Muted} from '../text';
+import {useFormat} from '../use-format';
+import {AnnouncementMark} from './announcement-mark';
+
+interface Props {
+  item: AnnouncementSummary;
+  /** The short form above a page, with an icon and no excerpt. */
+  onTop?: boolean;
+}
+
+export function AnnouncementRow({item, onTop}: Props): ReactNode {
+  const {colors} = useAppTheme();
+  const format = useFormat();
+  const go = useGo();
+  return (
+    <TouchableRipple
+      role="button"
+      onPress={() => go.to('AnnouncementDetail', {id: item.id})}>
+      <View style={styles.row}>
+        {onTop ? (
+          <Icon
+            source={item.pinned ? 'pin' : 'bullhorn-outline'}
+            size={22}
+            color={colors.primary}
+          />
+        ) : null}
+        <View style={styles.texts}>
+          <Text
+            variant="bodyLarge"
+            numberOfLines={2}
+            style={!item.read_at && styles.unread}>
+            {item.title}
+          </Text>
+          {onTop ? null : (
+            <Muted variant="bodyMedium" numberOfLines={1}>
+              {item.excerpt}
+            </Muted>
+          )}
+          <View style={layout.wrap}>
+            <Muted>{format.ago(item.published_at)}</Muted>
+            <AnnouncementMark item={item} />
+          </View>
+        </View>
+        <Icon
+          source="chevron-right"
+          size={22}
+          color={colors.onSurfaceVariant}
+        />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  texts: {flex: 1, gap: 2},
+  unread: {fontWeight: '700'},
+});
