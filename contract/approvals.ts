@@ -7,6 +7,7 @@ import {
   nothing,
   pageOf,
   paging,
+  phrase,
   saying,
   text,
 } from './fields.ts';
@@ -97,7 +98,7 @@ export type RequestFilters = z.output<typeof requestFilters>;
 const summary = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('leave'),
-    leave_type_name: z.string(),
+    leave_type_name: phrase,
     start: z.string(),
     end: z.string(),
     days: z.number(),

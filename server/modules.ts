@@ -12,6 +12,7 @@ import {leaveModule} from './leave/index.ts';
 import {mailModule} from './mail/index.ts';
 import {membersModule} from './members/index.ts';
 import {messagesModule} from './messages/index.ts';
+import {monthEndModule} from './month-end/index.ts';
 import {notificationsModule} from './notifications/index.ts';
 import {organisationsModule} from './organisations/index.ts';
 import {overtimeModule} from './overtime/index.ts';
@@ -46,6 +47,7 @@ export const modules: Module[] = [
   overtimeModule,
   vehiclesModule,
   approvalsModule,
+  monthEndModule,
   payslipsModule,
   announcementsModule,
   homeModule,

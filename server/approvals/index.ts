@@ -8,6 +8,7 @@ import type {Module} from '../module.ts';
 import {listChains, setChain} from './chains.ts';
 import {decide, decideMany, showApproval} from './decisions.ts';
 import {countPending, listDecisions, listPending} from './inbox.ts';
+import {reminders} from './reminders.ts';
 import {followMembers} from './reroute.ts';
 import {
   endSubstitution,
@@ -31,5 +32,6 @@ export const approvalsModule: Module = {
     read(chainApi.list, listChains),
     write(chainApi.set, setChain),
   ],
+  jobs: [reminders],
   membersChanged: followMembers,
 };

@@ -1,10 +1,7 @@
 import type {SubjectType, Summary, Verdict} from '../../contract/approvals.ts';
 import {dayFirst, wallClock} from '../../contract/dates.ts';
-import {
-  formatNumber,
-  inEachLanguage,
-  type Phrase,
-} from '../../contract/language.ts';
+import {inEachLanguage, type Phrase} from '../../contract/language.ts';
+import {daysPhrase} from '../../contract/leave-count.ts';
 
 export const subjectNames: Record<SubjectType, Phrase> = {
   leave: {en: 'Leave request', tr: 'İzin talebi'},
@@ -36,9 +33,8 @@ export function describe(summary: Summary, timeZone: string): Phrase {
     switch (summary.type) {
       case 'leave': {
         const dates = [...new Set([summary.start, summary.end])].map(dayFirst);
-        const unit = {en: summary.days === 1 ? 'day' : 'days', tr: 'gün'};
-        const days = `${formatNumber(summary.days, language)} ${unit[language]}`;
-        return `${summary.leave_type_name}, ${dates.join(' – ')} (${days})`;
+        const days = daysPhrase(summary.days)[language];
+        return `${summary.leave_type_name[language]}, ${dates.join(' – ')} (${days})`;
       }
       case 'overtime':
         return `${dayFirst(summary.date)} ${summary.start} – ${summary.end}`;

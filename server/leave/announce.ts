@@ -7,7 +7,6 @@ import type {MemberWriting, Writing} from '../context.ts';
 import {found} from '../http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
-import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {tellOrganisation} from '../realtime/realtime.ts';
 import type {LeaveRow} from './leave.tables.ts';
 import {loadLeaveTypes} from './types.queries.ts';
@@ -17,13 +16,10 @@ export async function summariser(
   tx: Writing,
   orgId: string,
 ): Promise<(row: LeaveRow) => Summary> {
-  const {locale} = await loadOrganisation(tx, orgId);
   const types = await loadLeaveTypes(tx, orgId);
   return ({leave_type_id, start, end, days}) => ({
     type: 'leave',
-    leave_type_name: found(types.find(({id}) => id === leave_type_id)).names[
-      locale
-    ],
+    leave_type_name: found(types.find(({id}) => id === leave_type_id)).names,
     start,
     end,
     days,

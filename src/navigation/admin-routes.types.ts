@@ -1,6 +1,9 @@
+import type {approvalsAdminRoutes} from '../screens/approvals-admin/routes';
 import type {leaveAdminRoutes} from '../screens/leave-admin/routes';
 import type {peopleAdminRoutes} from '../screens/people-admin/routes';
 
 export type AdminRoutes = Partial<
-  typeof peopleAdminRoutes & typeof leaveAdminRoutes
+  typeof peopleAdminRoutes &
+    typeof leaveAdminRoutes &
+    typeof approvalsAdminRoutes
 >;

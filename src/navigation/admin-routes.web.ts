@@ -1,3 +1,4 @@
+import {approvalsAdminRoutes} from '../screens/approvals-admin/routes';
 import {leaveAdminRoutes} from '../screens/leave-admin/routes';
 import {peopleAdminRoutes} from '../screens/people-admin/routes';
 import type {AdminRoutes} from './admin-routes.types';
@@ -5,4 +6,5 @@ import type {AdminRoutes} from './admin-routes.types';
 export const adminRoutes: AdminRoutes = {
   ...peopleAdminRoutes,
   ...leaveAdminRoutes,
+  ...approvalsAdminRoutes,
 };

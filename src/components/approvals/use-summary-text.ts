@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../contract/approvals.ts';
+import {useLanguage} from '../../context/language';
 import {useFormat} from '../use-format';
 
 export interface SummaryText {
@@ -10,12 +11,13 @@ export interface SummaryText {
 
 export function useSummaryText(): (summary: Summary) => SummaryText {
   const format = useFormat();
+  const language = useLanguage();
   const {t} = useTranslation();
   return summary => {
     switch (summary.type) {
       case 'leave':
         return {
-          what: `${summary.leave_type_name} · ${format.days(summary.days)}`,
+          what: `${summary.leave_type_name[language]} · ${format.days(summary.days)}`,
           when: format.range(summary.start, summary.end),
         };
       case 'overtime':

@@ -1,6 +1,7 @@
 export {account} from './account';
 export {announcements} from './announcements';
 export {approvals} from './approvals';
+export {approvalsAdmin} from './approvals-admin';
 export {assistant} from './assistant';
 export {common} from './common';
 export {files} from './files';

@@ -1,0 +1,66 @@
+export const approvalsAdmin = {
+  screens: {
+    AdminChains: {
+      title: 'Approval chains',
+      help: 'Each type of request passes through its steps in order. Nobody decides their own request, and nobody is asked twice.\n\nA step with nobody to fill it goes to the administrators: for instance when the person has no manager, or the approver has left or has not accepted their invitation yet. A request is approved at once only when nobody else could decide it.',
+    },
+    AdminVehicles: {
+      title: 'Vehicles',
+      help: 'The vehicles that staff can request. Select a row to change it.\n\nA vehicle that is out of service can no longer be requested or approved. Its history and its approved bookings stay.',
+    },
+    AdminAudit: {
+      title: 'Audit log',
+      help: 'Who decided or changed what, latest first. Narrow it by area, person or dates. Entries cannot be edited or deleted.\n\nDecisions on tasks are listed without the task’s title, because administrators do not see other people’s tasks.',
+    },
+    AdminMonthEnd: {
+      title: 'Month-end export',
+      help: 'A month’s approved leave and overtime, for payroll. The Excel file has three sheets: totals for each person, each leave, and each overtime entry. A CSV file holds one of them.\n\nLeave that spans two months is split by day. Overtime that passes midnight belongs to the date on which it began.',
+    },
+  },
+  person: 'Person',
+  edit: 'Edit: {{name}}',
+  chains: {
+    note: 'A change applies to new requests. Those already waiting keep the chain that they started with.',
+    creator: 'The task’s creator (their manager, if they finished it)',
+    step: 'Step {{order}}',
+    add: 'Add a step',
+    remove: 'Remove step {{order}}',
+    left: '{{name}} (has left, so the administrators decide)',
+  },
+  fleet: {
+    add: 'Add a vehicle',
+    empty: 'No vehicles yet',
+    state: 'Status',
+    inService: 'In service',
+    outOfService: 'Out of service',
+  },
+  audit: {
+    area: 'Area',
+    actor: 'Done by',
+    action: 'What happened',
+    from: 'From',
+    to: 'To',
+    older: 'Show older entries',
+    empty: 'No entries match',
+    areas: {
+      people: 'People',
+      organisation: 'Organisation',
+      leave: 'Leave',
+      approvals: 'Approvals',
+      payslips: 'Payslips',
+    },
+  },
+  monthEnd: {
+    approved: 'Approved for this month',
+    pending_one:
+      '{{count}} request in this month is still pending, and is left out of the export.',
+    pending_other:
+      '{{count}} requests in this month are still pending, and are left out of the export.',
+    xlsx: 'Download for Excel',
+    csv: {
+      totals: 'Totals (CSV)',
+      leave: 'Leave (CSV)',
+      overtime: 'Overtime (CSV)',
+    },
+  },
+};

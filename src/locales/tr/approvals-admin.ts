@@ -1,0 +1,68 @@
+import type {approvalsAdmin as english} from '../en/approvals-admin';
+
+export const approvalsAdmin: typeof english = {
+  screens: {
+    AdminChains: {
+      title: 'Onay zincirleri',
+      help: 'Her talep türü kendi adımlarından sırayla geçer. Kimse kendi talebini onaylayamaz ve aynı kişiye iki kez sorulmaz.\n\nOnaylayacak kimsesi olmayan adım kurum yöneticilerine gider: örneğin kişinin yöneticisi yoksa, onaylayan işten ayrıldıysa ya da davetini henüz kabul etmediyse. Talep, yalnızca karar verebilecek başka kimse yoksa otomatik onaylanır.',
+    },
+    AdminVehicles: {
+      title: 'Araçlar',
+      help: 'Çalışanların talep edebileceği araçlar. Değiştirmek için satırı seçin.\n\nKullanım dışı bir araç talep edilemez ve bekleyen talepleri onaylanamaz. Geçmişi ve onaylanmış kullanımları korunur.',
+    },
+    AdminAudit: {
+      title: 'İşlem geçmişi',
+      help: 'Kimin neye karar verdiği ya da neyi değiştirdiği, yeniden eskiye sıralanır. Alana, kişiye ya da tarihe göre süzebilirsiniz. Kayıtlar değiştirilemez ve silinemez.\n\nKurum yöneticileri başkalarının görevlerini görmediği için görev kararlarında görevin başlığı yer almaz.',
+    },
+    AdminMonthEnd: {
+      title: 'Ay sonu dökümü',
+      help: 'Bordro için bir ayın onaylanmış izinleri ve fazla mesaileri. Excel dosyasında üç sayfa bulunur: kişi bazında toplamlar, izinler ve fazla mesai kayıtları. Her CSV dosyası bunlardan birini içerir.\n\nİki aya yayılan izin günlere göre bölünür. Gece yarısını geçen fazla mesai, başladığı güne yazılır.',
+    },
+  },
+  person: 'Kişi',
+  edit: 'Düzenle: {{name}}',
+  chains: {
+    note: 'Değişiklik yeni taleplere uygulanır. Onay bekleyen talepler başladıkları zincirle devam eder.',
+    creator: 'Görevi oluşturan (kendisi bitirdiyse yöneticisi)',
+    step: '{{order}}. adım',
+    add: 'Adım ekle',
+    remove: '{{order}}. adımı kaldır',
+    left: '{{name}} (ayrıldı; kurum yöneticileri karar verir)',
+  },
+  fleet: {
+    add: 'Araç ekle',
+    empty: 'Henüz araç yok',
+    state: 'Durum',
+    inService: 'Kullanımda',
+    outOfService: 'Kullanım dışı',
+  },
+  audit: {
+    area: 'Alan',
+    actor: 'İşlemi yapan',
+    action: 'İşlem',
+    from: 'Başlangıç',
+    to: 'Bitiş',
+    older: 'Daha eski kayıtları göster',
+    empty: 'Eşleşen kayıt yok',
+    areas: {
+      people: 'Çalışanlar',
+      organisation: 'Kurum',
+      leave: 'İzin',
+      approvals: 'Onaylar',
+      payslips: 'Bordro',
+    },
+  },
+  monthEnd: {
+    approved: 'Bu ay için onaylananlar',
+    pending_one:
+      'Bu aya ait {{count}} talep onay beklediği için dökümde yer almıyor.',
+    pending_other:
+      'Bu aya ait {{count}} talep onay beklediği için dökümde yer almıyor.',
+    xlsx: 'Excel olarak indir',
+    csv: {
+      totals: 'Toplamlar (CSV)',
+      leave: 'İzinler (CSV)',
+      overtime: 'Fazla mesailer (CSV)',
+    },
+  },
+};
