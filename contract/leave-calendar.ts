@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import {endpoint} from './endpoint.ts';
-import {date, id, nothing, pageOf, period, phrase} from './fields.ts';
+import {endpoint, fileReply} from './endpoint.ts';
+import {date, id, nothing, pageOf, period, phrase, text} from './fields.ts';
 import {holiday} from './holidays.ts';
 import {halves} from './leave-count.ts';
 
@@ -65,6 +65,16 @@ export const leaveCalendarApi = {
     input: nothing,
     reply: feed.extend({url: z.string()}),
     topics: ['preferences'],
+  }),
+  readFeed: endpoint({
+    method: 'GET',
+    path: '/calendar-feed/:token/calendar.ics',
+    summary:
+      "Someone's leave and due tasks, for a calendar app that has the link",
+    access: 'public',
+    input: z.object({token: text(100)}),
+    reply: fileReply,
+    topics: [],
   }),
   revokeFeed: endpoint({
     method: 'DELETE',

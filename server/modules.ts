@@ -4,6 +4,7 @@ import {approvalsModule} from './approvals/index.ts';
 import {assistantModule} from './assistant/index.ts';
 import {attachmentsModule} from './attachments/index.ts';
 import {auditModule} from './audit/index.ts';
+import {calendarFeedModule} from './calendar-feed/index.ts';
 import {deletionModule} from './deletion/index.ts';
 import {holidaysModule} from './holidays/index.ts';
 import {homeModule} from './home/index.ts';
@@ -44,6 +45,7 @@ export const modules: Module[] = [
   tasksModule,
   holidaysModule,
   leaveModule,
+  calendarFeedModule,
   overtimeModule,
   vehiclesModule,
   approvalsModule,

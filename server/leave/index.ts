@@ -18,6 +18,7 @@ import {
 import {leaveAttachments, readDetail} from './detail.ts';
 import {followMembers, followOrganisation} from './follow-changes.ts';
 import {cancelLeave, shortenLeave} from './give-back.ts';
+import {printLeaveForm} from './printed-form.ts';
 import {listRequests} from './requests.queries.ts';
 import {requestLeave, settleLeave} from './requests.service.ts';
 import {readMonth} from './team-calendar.ts';
@@ -29,6 +30,7 @@ export const leaveModule: Module = {
   routes: [
     read(leaveApi.list, listRequests),
     read(leaveApi.get, readDetail),
+    read(leaveApi.form, printLeaveForm),
     read(leaveApi.preview, previewLeave),
     write(leaveApi.create, requestLeave),
     write(leaveApi.cancel, cancelLeave),
