@@ -8,9 +8,11 @@ import {request} from 'react-native-permissions';
 import {maxAttachmentBytes} from '../../contract/attachments.ts';
 import {localFiles, MissingFileError} from '../../src/services/local-file';
 import {pickFiles} from '../../src/services/pickers';
+import {disk, filesOnDisk, fsModule, wipeDisk} from './support/phone-disk';
 
-jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('./support/disk').createDisk(),
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('./support/phone-disk').fsModule,
 );
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
@@ -20,30 +22,23 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('@react-native-documents/picker', () => ({
-  ...jest.requireActual('../../node_modules/@react-native-documents/picker/src/errors'),
+  ...jest.requireActual(
+    '../../node_modules/@react-native-documents/picker/src/errors',
+  ),
   types: {},
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
 }));
 
-const disk = jest.requireMock('@dr.pogodin/react-native-fs');
 let copies = 0;
 
 /** A file as a picker leaves it in the cache. */
 function copyOf(size: number) {
-  const path = join(disk.CachesDirectoryPath, `copy-${copies++}`, 'picked');
+  const path = join(fsModule.CachesDirectoryPath, `copy-${copies++}`, 'picked');
   fs.mkdirSync(dirname(path), {recursive: true});
   fs.writeFileSync(path, '');
   fs.truncateSync(path, size);
   return pathToFileURL(path).href;
-}
-
-function filesOnDisk() {
-  return fs
-    .readdirSync(disk.root, {recursive: true, withFileTypes: true})
-    .filter(entry => entry.isFile())
-    .map(entry => entry.name)
-    .sort();
 }
 
 /** `actualSize` is what a copy turns out to hold; without it copying fails. */
@@ -77,12 +72,12 @@ async function pickDocuments(...documents) {
 beforeEach(() => {
   jest.clearAllMocks();
   Platform.OS = 'ios';
-  for (const name of fs.readdirSync(disk.root)) {
-    fs.rmSync(join(disk.root, name), {recursive: true});
+  for (const name of fs.readdirSync(disk)) {
+    fs.rmSync(join(disk, name), {recursive: true});
   }
 });
 
-afterAll(() => fs.rmSync(disk.root, {recursive: true}));
+afterAll(wipeDisk);
 
 describe('the camera and the gallery', () => {
   test.each([
@@ -188,7 +183,7 @@ describe('the file picker', () => {
       const path = fileURLToPath((await localFiles.display(kept)).uri);
       expect(kept.name).toBe(name);
       expect(dirname(dirname(path))).toBe(
-        join(disk.DocumentDirectoryPath, 'files/kept'),
+        join(fsModule.DocumentDirectoryPath, 'files/kept'),
       );
       expect(fs.statSync(path).size).toBe(3);
     },
@@ -215,7 +210,7 @@ describe('files on the phone', () => {
 
   test('a launch deletes the temporary files of the run before', async () => {
     await oneOfEachLifetime();
-    jest.doMock('@dr.pogodin/react-native-fs', () => disk);
+    jest.doMock('@dr.pogodin/react-native-fs', () => fsModule);
     await jest.isolateModulesAsync(() =>
       require('../../src/services/local-file').localFiles.removeLeftovers(),
     );
@@ -224,8 +219,8 @@ describe('files on the phone', () => {
 
   test('a kept file is found after iOS has moved the app', async () => {
     const kept = await oneOfEachLifetime();
-    fs.renameSync(join(disk.root, 'first'), join(disk.root, 'second'));
-    disk.DocumentDirectoryPath = join(disk.root, 'second/documents');
+    fs.renameSync(join(disk, 'documents'), join(disk, 'moved'));
+    fsModule.DocumentDirectoryPath = join(disk, 'moved');
     const form = {append: jest.fn()};
     await localFiles.appendTo(form as never, kept);
     const [, part] = form.append.mock.calls[0];

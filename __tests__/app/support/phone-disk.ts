@@ -1,11 +1,12 @@
-import {mkdirSync, mkdtempSync, writeFileSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, readdirSync, writeFileSync} from 'node:fs';
 import * as fs from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {Platform} from 'react-native';
 import appSettings from '../../../app.json';
 
-const disk = mkdtempSync(join(tmpdir(), 'phone-'));
+// The space and the Turkish letter must survive being put in an address.
+export const disk = mkdtempSync(join(tmpdir(), 'phone ş-'));
 const plain = path => path.replace(/^file:\/\//, '');
 
 /** Stands in for react-native-fs, on a real folder. */
@@ -25,6 +26,12 @@ export const fsModule = {
 };
 
 export const wipeDisk = () => fs.rm(disk, {recursive: true, force: true});
+
+export const filesOnDisk = () =>
+  readdirSync(disk, {recursive: true, withFileTypes: true})
+    .filter(entry => entry.isFile())
+    .map(entry => entry.name)
+    .sort();
 
 let shareCount = 0;
 

@@ -59,15 +59,20 @@ export function useAttachments(
   );
   const unsent = useUnsent(attachmentApi.upload);
 
-  const stored = new Map(
-    [
-      ...(known.attachments ?? list.items),
-      ...delivered.filter(each => each.owner_id === ownerId),
-    ].map(each => [each.id, each]),
-  );
+  // Once the server has listed a file, its absence means that it was deleted.
+  const [everListed] = useState(() => new Set<string>());
+  const listed = known.attachments ?? list.items;
+  listed.forEach(each => everListed.add(each.id));
+  const stored = [
+    ...listed,
+    ...delivered.filter(
+      each => each.owner_id === ownerId && !everListed.has(each.id),
+    ),
+  ];
   const queued = unsent.filter(
     (entry): entry is QueuedAttachment =>
-      entry.input.owner_id === ownerId && !stored.has(entry.record),
+      entry.input.owner_id === ownerId &&
+      !stored.some(each => each.id === entry.record),
   );
-  return {...list, stored: [...stored.values()], queued};
+  return {...list, stored, queued};
 }
