@@ -53,6 +53,7 @@ export function taskMatcher(
     (!parent_id || task.parent_id === parent_id) &&
     (!assignee || task.assignee_ids.includes(assignee)) &&
     (!scope || responsibleFor(task).some(inScope)) &&
+    task.updated_at >= (filters.updated_from ?? '') &&
     dueKey(task) >= from &&
     dueKey(task) <= to &&
     (words.length === 0 || holdsWords(searchText(task)));

@@ -142,6 +142,7 @@ const taskFilters = z
     status: commaList(z.enum(taskStatuses)),
     due_from: dueBound,
     due_to: dueBound,
+    updated_from: instant,
     q: text(200),
   })
   .partial();

@@ -73,6 +73,7 @@ for (const [creator, title, first, second, guarded] of fc.sample(histories, {
   await creator.call(taskApi.update, {id, ...second, needs_approval});
 }
 
+const changeTimes = (await tasksOf(manager)).map(task => task.updated_at);
 const bound = fc.constantFrom('2027-03-01', '2027-03-02', ...instants);
 const sometimes = <Value>(value: fc.Arbitrary<Value>) =>
   fc.oneof(
@@ -88,6 +89,7 @@ const someFilters = fc.record({
   status: sometimes(fc.shuffledSubarray([...taskStatuses])),
   due_from: sometimes(bound),
   due_to: sometimes(bound),
+  updated_from: sometimes(fc.constantFrom(...changeTimes)),
   q: sometimes(fc.constantFrom('cagri', 'YAĞ', 'ışık pump', '%', '_', ' ')),
 });
 

@@ -14,6 +14,7 @@ import {parseInput} from './input.ts';
 import {languageOf} from './language.ts';
 import type {Route} from './routes.ts';
 import {withUploads, type UploadedFile} from './uploads.ts';
+import {WrittenJson} from './written-json.ts';
 
 function bodyFields(request: FastifyRequest): object {
   const body = request.body ?? {};
@@ -75,6 +76,11 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       async handler(request: FastifyRequest, reply: FastifyReply) {
         reply.headers(apiHeaders);
         const result = await answer(services, route, request);
+        if (result instanceof WrittenJson) {
+          return reply
+            .type('application/json; charset=utf-8')
+            .send(result.text);
+        }
         return result instanceof Download
           ? sendDownload(reply, result)
           : result;

@@ -15,6 +15,7 @@ import type {
 import type {LockMode} from '../db/database.ts';
 import type {Download} from './download.ts';
 import type {UploadedFile} from './uploads.ts';
+import type {WrittenJson} from './written-json.ts';
 
 type CallerWith<Who extends Access> = Who extends 'public'
   ? undefined
@@ -24,7 +25,7 @@ type CallerWith<Who extends Access> = Who extends 'public'
 
 type Result<E extends Endpoint> = E['reply'] extends typeof fileReply
   ? Download
-  : ReplyOf<E>;
+  : ReplyOf<E> | WrittenJson<ReplyOf<E>>;
 
 type Handler<E extends Endpoint, Context> = (
   context: Context & CalledBy<CallerWith<E['access']>>,

@@ -46,7 +46,7 @@ async function saveProject(
   if (handedOver) {
     await followProjectOwner(tx, id, {former: before.owner_id, next: owner_id});
   }
-  tellOrganisation(tx, org_id, {topics: ['projects'], id});
+  tellOrganisation(tx, org_id, {topics: ['projects']});
   return showProject(tx, after);
 }
 

@@ -7,7 +7,7 @@ import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
 import {taskApproval} from './task-approval.ts';
 import {activityFiles, taskFiles} from './task-attachments.ts';
 import {exportTasks} from './task-export.ts';
-import {listTasks} from './task-lists.ts';
+import {taskPage} from './task-lists.ts';
 import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers} from './task-reach.ts';
 import {warningsFor} from './task-warnings.ts';
@@ -18,7 +18,7 @@ const concurrent = {concurrent: true};
 
 export const tasksModule: Module = {
   routes: [
-    read(taskApi.list, listTasks),
+    read(taskApi.list, taskPage),
     read(taskApi.get, showTask),
     write(taskApi.create, createTask, concurrent),
     write(taskApi.update, changeTask, concurrent),

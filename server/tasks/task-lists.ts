@@ -14,17 +14,19 @@ import type {Db} from '../db/database.ts';
 import {readCursor, toPage} from '../db/paging.ts';
 import {preparedByShape} from '../db/prepared.ts';
 import {holdsWords} from '../db/search.ts';
-import {taskColumns} from './task-rows.ts';
-import {assignedTies, scopeTies, seenBy} from './task-viewers.ts';
+import {WrittenJson} from '../http/written-json.ts';
+import {assignedTies, literals, scopeTies, seenBy} from './task-viewers.ts';
+import type {TaskRow} from './tasks.tables.ts';
 
 /** What decides the text of a list's query. */
 interface Shape {
   ties: number[];
   statuses: TaskStatus[];
-  /** When the index read is a colleague's: the ties that the caller must have. */
-  callerTies: number[] | undefined;
+  /** When the index read is a colleague's: how the caller must see a task. */
+  callerScope: TaskScope | 'all' | undefined;
   inProject: boolean;
   underParent: boolean;
+  recent: boolean;
 }
 
 interface Values {
@@ -33,14 +35,11 @@ interface Values {
   caller_id: string;
   project_id: string | undefined;
   parent_id: string | undefined;
+  updated_from: string;
   after_key: string;
   after_id: string;
   last_key: string;
   limit: number;
-}
-
-function literals(values: (string | number)[]): RawBuilder<unknown> {
-  return sql.join(values.map(value => sql.lit(value)));
 }
 
 function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
@@ -49,28 +48,34 @@ function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
     sql`(v.due_key, v.task_id) > (${values.after_key}, ${values.after_id})`,
     sql`v.due_key <= ${values.last_key}`,
     shape.inProject && sql`v.project_id = ${values.project_id}`,
-    shape.callerTies && seenBy(values.caller_id, 'v.task_id', shape.callerTies),
+    shape.callerScope &&
+      seenBy(values.caller_id, 'v.task_id', shape.callerScope),
   ];
   return sql`${sql.join(all.filter(Boolean), sql` and `)}`;
 }
 
 /**
- * Each tie and status is a run of the index that is already in due order.
- * Merging the runs reads one page's worth of entries and sorts nothing.
+ * Each tie and status, or within a project each status, is a run of an index
+ * that is already in due order. Merging the runs reads about a page of entries
+ * and sorts nothing.
  */
 function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
-  const runs = shape.ties.flatMap(tie =>
+  // Adding zero keeps the planner off the index that starts with the tie.
+  const ties = shape.inProject
+    ? [sql`v.tie + 0 in (${literals(shape.ties)})`]
+    : shape.ties.map(tie => sql`v.tie = ${sql.lit(tie)}`);
+  const runs = ties.flatMap(hasTie =>
     shape.statuses.map(
       status => sql`
         select v.due_key, v.task_id from task_viewers v
-        where v.tie = ${sql.lit(tie)} and v.status = ${sql.lit(status)}
+        where ${hasTie} and v.status = ${sql.lit(status)}
           and ${conditions(shape, values)}`,
     ),
   );
   return sql.join(runs, sql` union all `);
 }
 
-/** Subtasks are few and a search reads every text, so both sort what they find. */
+/** For filters on the task itself: reads the candidates and sorts what passes. */
 function sifted(shape: Shape, values: Values, q?: string): RawBuilder<unknown> {
   const source = shape.underParent
     ? sql`tasks t cross join task_viewers v where t.parent_id = ${values.parent_id} and`
@@ -79,35 +84,39 @@ function sifted(shape: Shape, values: Values, q?: string): RawBuilder<unknown> {
     select v.due_key, v.task_id from ${source} v.task_id = t.id
       and v.tie in (${literals(shape.ties)})
       and v.status in (${literals(shape.statuses)})
+      and t.updated_at >= ${values.updated_from}
       and ${conditions(shape, values)} and ${holdsWords('t.search_text', q)}`;
 }
+
+type Found = Pick<TaskRow, 'reply_json'>;
 
 function pageQuery(
   db: Db,
   shape: Shape,
   values: Values,
   q?: string,
-): Compilable<Task> {
+): Compilable<Found> {
   const keys =
-    q || shape.underParent
+    q || shape.underParent || shape.recent
       ? sifted(shape, values, q)
       : mergedRuns(shape, values);
-  const query = sql<Task>`
-    select ${sql.join(taskColumns.map(column => sql.ref(column)))}
+  const query = sql<Found>`
+    select reply_json
     from (${keys} order by 1, 2 limit ${values.limit}) page cross join tasks
     where tasks.id = page.task_id
     order by page.due_key, page.task_id`;
   return {compile: () => query.compile(db)};
 }
 
-const selectPage = preparedByShape<Shape, Values, Task>(pageQuery);
+const selectPage = preparedByShape<Shape, Values, Found>(pageQuery);
 
 function shapeOf(
   filters: TaskFilters,
   assignee: string | undefined,
   caller: Caller,
 ): Shape {
-  const inScope = scopeTies[filters.scope ?? 'all'];
+  const scope = filters.scope ?? 'all';
+  const inScope = scopeTies[scope];
   const ofColleague = assignee !== undefined && assignee !== caller.id;
   const ownTies = assignee
     ? assignedTies.filter(tie => inScope.includes(tie))
@@ -117,16 +126,17 @@ function shapeOf(
     statuses: taskStatuses.filter(
       status => !filters.status?.length || filters.status.includes(status),
     ),
-    callerTies: ofColleague ? inScope : undefined,
+    callerScope: ofColleague ? scope : undefined,
     inProject: filters.project_id !== undefined,
     underParent: filters.parent_id !== undefined,
+    recent: filters.updated_from !== undefined,
   };
 }
 
-export async function listTasks(
+export async function taskPage(
   {db, caller}: MemberReading,
   input: TaskFilters & Paging,
-): Promise<Page<Task>> {
+): Promise<WrittenJson<Page<Task>>> {
   const {assignee_id, cursor, limit, q} = input;
   const assignee = assignee_id === 'me' ? caller.id : assignee_id;
   const {from, to} = dueRange(input, caller.time_zone);
@@ -137,6 +147,7 @@ export async function listTasks(
     caller_id: caller.id,
     project_id: input.project_id,
     parent_id: input.parent_id,
+    updated_from: input.updated_from ?? '',
     after_key: key < from ? from : key,
     after_id: key < from ? '' : id,
     last_key: to,
@@ -145,7 +156,21 @@ export async function listTasks(
   const rows = q
     ? (await db.executeQuery(pageQuery(db, shape, values, q).compile())).rows
     : await selectPage(db, shape, values);
-  return toPage(rows, limit, task => [dueKey(task), task.id]);
+  const page = toPage(rows, limit, row => {
+    const last: Task = JSON.parse(row.reply_json);
+    return [dueKey(last), last.id];
+  });
+  const items = page.items.map(row => row.reply_json).join();
+  return new WrittenJson(
+    `{"items":[${items}],"next_cursor":${JSON.stringify(page.next_cursor)}}`,
+  );
+}
+
+export async function listTasks(
+  context: MemberReading,
+  input: TaskFilters & Paging,
+): Promise<Page<Task>> {
+  return (await taskPage(context, input)).parse();
 }
 
 /** The first five of the scope's list of tasks to do or in progress. */

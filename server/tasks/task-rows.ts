@@ -5,11 +5,12 @@ import {approves, viewerOf, type Viewer} from '../approvals/visibility.ts';
 import type {MemberReading, MemberWriting, Writing} from '../context.ts';
 import {prepared, preparedByShape} from '../db/prepared.ts';
 import {found} from '../http/refusal.ts';
+import {asciiJson} from '../http/written-json.ts';
 import {tellMembers} from '../realtime/realtime.ts';
 import {addViewers, followChange, seenBy} from './task-viewers.ts';
 import type {TaskRow} from './tasks.tables.ts';
 
-export const taskColumns = task.keyof().options;
+const taskColumns = task.keyof().options;
 
 const rowColumns = [
   ...taskColumns,
@@ -18,6 +19,7 @@ const rowColumns = [
   'repeat_from',
   'has_successor',
   'search_text',
+  'reply_json',
 ] as const;
 
 type Column = (typeof rowColumns)[number];
@@ -43,7 +45,7 @@ export function differingKeys<Row, Key extends keyof Row>(
   );
 }
 
-export function presentTask(row: TaskRow): Task {
+export function presentTask(row: Task): Task {
   return pick(row, taskColumns);
 }
 
@@ -55,6 +57,7 @@ export function taskRow(orgId: string, fields: Task): TaskRow {
     repeat_from: fields.repeat && fields.due_at,
     has_successor: false,
     search_text: searchText(fields),
+    reply_json: asciiJson(presentTask(fields)),
   };
 }
 
@@ -148,6 +151,7 @@ export async function saveTask(
   // Phones compare this, so two changes never share a value.
   const time = Math.max(tx.now.getTime(), Date.parse(before.updated_at) + 1);
   const after = {...changed, updated_at: new Date(time).toISOString()};
+  after.reply_json = asciiJson(presentTask(after));
   await updateColumns(tx.db, differingKeys(before, after, rowColumns), after);
   const viewers = await followChange(tx, before, after);
   tellMembers(tx, viewers, {topics, id: after.id});

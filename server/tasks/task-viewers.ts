@@ -1,4 +1,4 @@
-import {sql, type Expression, type SqlBool} from 'kysely';
+import {sql, type Expression, type RawBuilder, type SqlBool} from 'kysely';
 import {dueKey} from '../../contract/tasks-filters.ts';
 import {responsibleFor} from '../../contract/tasks-rules.ts';
 import type {TaskScope} from '../../contract/tasks.ts';
@@ -70,16 +70,24 @@ export function viewersOf(
     }));
 }
 
+export function literals(values: (string | number)[]): RawBuilder<unknown> {
+  return sql.join(values.map(value => sql.lit(value)));
+}
+
 /** Whether the member sees the task whose id is in that column. */
 export function seenBy(
   memberId: string,
   taskColumn: string,
-  byTies = scopeTies.all,
+  scope: TaskScope | 'all' = 'all',
 ): Expression<SqlBool> {
+  const inScope =
+    scope === 'all'
+      ? sql`true`
+      : sql`seen.tie in (${literals(scopeTies[scope])})`;
   return sql`exists (
     select 1 from task_viewers seen
     where seen.task_id = ${sql.ref(taskColumn)} and seen.member_id = ${memberId}
-      and seen.tie in (${sql.join(byTies.map(tie => sql.lit(tie)))})
+      and ${inScope}
   )`;
 }
 

@@ -18,6 +18,8 @@ export interface TaskRow extends Task {
   approver_ids: string[];
   repeat_from: string | null;
   has_successor: boolean;
+  /** The task as a list shows it. A page is these, joined. */
+  reply_json: string;
   search_text: string;
 }
 

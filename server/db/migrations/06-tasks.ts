@@ -17,6 +17,7 @@ create index projects_by_name on projects (org_id, sort_name, id);
 
 create table tasks (
   id text primary key,
+  reply_json text not null,
   org_id text not null,
   project_id text,
   parent_id text,
@@ -46,7 +47,7 @@ create table tasks (
 );
 create index tasks_by_parent on tasks (parent_id) where parent_id is not null;
 
--- One row for each person who sees a task. The index holds each person's
+-- One row for each person who sees a task. The indexes hold each person's
 -- tasks in due order, so a page costs the same however many tasks there are.
 create table task_viewers (
   task_id text not null,
@@ -61,7 +62,10 @@ create table task_viewers (
   foreign key (org_id, member_id) references memberships (org_id, id)
 );
 create index task_viewers_by_due
-  on task_viewers (member_id, tie, status, due_key, task_id, project_id);
+  on task_viewers (member_id, tie, status, due_key, task_id);
+create index task_viewers_by_project
+  on task_viewers (member_id, project_id, status, due_key, task_id, tie)
+  where project_id is not null;
 
 create table task_entries (
   id text primary key,
