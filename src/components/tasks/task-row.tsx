@@ -11,7 +11,7 @@ import {statusIcons} from './task-looks';
 import {TaskSummary} from './task-summary';
 import {useSetStatus} from './use-set-status';
 
-/** Finishes a task in one tap. Reopening would void an approval, so it is not offered here. */
+/** Finishes a task in one tap. */
 function StatusMark({task}: {task: ShownTask}): ReactNode {
   const {t} = useTranslation();
   const {tones} = useAppTheme();
@@ -47,12 +47,7 @@ interface Props {
   progress?: ReactNode;
 }
 
-/** A task as a card that opens it. */
-export const TaskRow = memo(function TaskRow({
-  task,
-  right,
-  progress,
-}: Props): ReactNode {
+function RowCard({task, right, progress}: Props): ReactNode {
   const {colors} = useAppTheme();
   const go = useGo();
   return (
@@ -71,7 +66,10 @@ export const TaskRow = memo(function TaskRow({
       {right}
     </View>
   );
-});
+}
+
+/** A task as a card that opens it. It is drawn again only when its task changes. */
+export const TaskRow = memo(RowCard);
 
 const styles = StyleSheet.create({
   card: {
@@ -80,7 +78,11 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius,
     padding: 2,
   },
-  mark: {width: touchTarget, height: touchTarget, borderRadius: touchTarget / 2},
+  mark: {
+    width: touchTarget,
+    height: touchTarget,
+    borderRadius: touchTarget / 2,
+  },
   body: {
     flex: 1,
     minHeight: touchTarget,

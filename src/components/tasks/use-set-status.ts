@@ -5,7 +5,7 @@ import {
   type TaskStatus,
   workingStatuses,
 } from '../../../contract/tasks.ts';
-import {useToast} from '../../context/feedback';
+import {useConfirm, useToast} from '../../context/feedback';
 import {useAppDispatch} from '../../store';
 import {editTask, useTaskViewer} from '../../store/tasks';
 
@@ -14,6 +14,7 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const viewer = useTaskViewer();
+  const confirm = useConfirm();
   const toast = useToast();
   const move = (task: Task, status: TaskStatus): boolean => {
     try {
@@ -24,12 +25,9 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
       return false;
     }
   };
-  return (task, wanted) => {
+  const apply = (task: Task, wanted: TaskStatus): void => {
     const status = statusAfter(task, wanted);
-    if (status === task.status || !move(task, wanted)) {
-      return;
-    }
-    if (status !== 'todo' && status !== 'in_progress') {
+    if (move(task, wanted) && status !== 'todo' && status !== 'in_progress') {
       const undo = {
         label: t('common.undo'),
         onPress: () => move({...task, status}, task.status),
@@ -38,6 +36,20 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
         t(`tasks.moved.${status}`),
         workingStatuses.includes(task.status) ? undo : undefined,
       );
+    }
+  };
+  return (task, wanted) => {
+    if (statusAfter(task, wanted) === task.status) {
+      return;
+    }
+    if (task.needs_approval && task.status === 'done') {
+      void confirm({
+        title: t('tasks.detail.reopenTitle'),
+        message: t('tasks.detail.reopenMessage'),
+        confirmLabel: t('tasks.detail.reopen'),
+      }).then(isSure => isSure && apply(task, wanted));
+    } else {
+      apply(task, wanted);
     }
   };
 }

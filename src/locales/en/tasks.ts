@@ -77,7 +77,8 @@ export const tasks = {
   },
   search: 'Search tasks',
   export: 'Export to Excel',
-  tooMany: 'Only the first {{amount}} tasks are shown. Narrow the filters to see the rest.',
+  tooMany:
+    'Only the first {{amount}} tasks are shown. Narrow the filters to see the rest.',
   empty: {
     title: 'No tasks',
     hint: 'Tasks that you add or are given appear here.',
@@ -123,7 +124,6 @@ export const tasks = {
     creator: 'Created by',
     unassigned: 'Nobody yet',
     timeLogged: 'Time logged',
-    approval: 'Approval',
     subtasks: 'Subtasks',
     addSubtask: 'Add subtask',
     finish: 'Finish',
@@ -134,7 +134,6 @@ export const tasks = {
     reopenTitle: 'Reopen this task?',
     reopenMessage: 'It will need a new approval when it is finished again.',
     reopen: 'Reopen',
-    awaiting: 'The work is finished and is waiting for approval.',
     cancelled: 'This task was cancelled. Choose a status to reopen it.',
     takePhoto: 'Take a photo',
   },

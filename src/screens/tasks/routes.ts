@@ -1,1 +1,32 @@
-export const tasksRoutes = {};
+import {screen} from '../../navigation/screen-route';
+import {useTasksInBackground} from './use-tasks-in-background';
+
+export const tasksRoutes = {
+  Tasks: screen({
+    path: 'tasks',
+    load: () => import('./task-list'),
+    tab: {
+      order: 2,
+      icon: 'checkbox-marked-circle-outline',
+      activeIcon: 'checkbox-marked-circle',
+    },
+    useInBackground: useTasksInBackground,
+  }),
+  TaskForm: screen({
+    path: 'tasks/form',
+    load: () => import('./task-form'),
+    parse: {priority: Number},
+  }),
+  QuickTask: screen({
+    path: 'tasks/quick',
+    load: () => import('./quick-task'),
+  }),
+  QuickTaskDefaults: screen({
+    path: 'tasks/quick-defaults',
+    load: () => import('./quick-task-defaults'),
+  }),
+  TaskDetail: screen({
+    path: 'tasks/:id',
+    load: () => import('./task-detail'),
+  }),
+};

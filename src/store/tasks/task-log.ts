@@ -34,7 +34,8 @@ const noEntries: LogEntry[] = [];
 
 function minutesOf(entries: LogEntry[]): number {
   return entries.reduce(
-    (sum, entry) => sum + (entry.kind === 'activity' ? (entry.minutes ?? 0) : 0),
+    (sum, entry) =>
+      sum + (entry.kind === 'activity' ? (entry.minutes ?? 0) : 0),
     0,
   );
 }

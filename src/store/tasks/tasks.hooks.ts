@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useReducer, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {projectApi} from '../../../contract/projects.ts';
 import {compareTasks, taskMatcher} from '../../../contract/tasks-filters.ts';
@@ -76,24 +76,27 @@ export interface TaskList extends SyncResult {
   items: ShownTask[];
   /** True only while there is nothing to show. */
   loading: boolean;
+  /** More than `mostListed` tasks match. */
+  cut: boolean;
 }
 
-/** Lists that have been loaded once, so that an empty one is known to be empty. */
-const answered = new Set<string>();
+/** How each list's last load ended, so that an empty one is known to be empty. */
+const answered = new Map<string, 'whole' | 'cut'>();
 
 /** The tasks that match any of the sets of filters: at once from the device, then from the server. */
 export function useTaskList(filterSets: TaskFilters[]): TaskList {
   const queries = useQueries(filterSets);
   const name = `${useMembership().id} ${JSON.stringify(filterSets)}`;
-  const [, setAnswered] = useState<string>();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
   const sync = useTaskSync(name, orgId => async dispatch => {
     // In turn: a task that left one set must be able to turn up in the next.
+    const ends: boolean[] = [];
     for (const query of queries) {
-      await dispatch(loadTasks(orgId, query));
+      ends.push(await dispatch(loadTasks(orgId, query)));
     }
     dispatch(prune(orgId));
-    answered.add(name);
-    setAnswered(name);
+    answered.set(name, ends.every(Boolean) ? 'whole' : 'cut');
+    redraw();
   });
   const matches = useMemo(
     () => (task: Task) => queries.some(query => query.matches(task)),
@@ -107,7 +110,8 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
   );
   const unknown = items.length === 0 && !answered.has(name);
   const error = unknown ? sync.error : undefined;
-  return {...sync, items, error, loading: unknown && !error};
+  const cut = answered.get(name) === 'cut';
+  return {...sync, items, cut, error, loading: unknown && !error};
 }
 
 /** Tasks from another read, with unsent changes and anything newer applied. */

@@ -20,16 +20,22 @@ export interface Query {
   matches: (task: Task) => boolean;
 }
 
-/** Page by page. A held task that its page should have listed, and did not, goes. */
+/**
+ * Page by page. A held task that its page should have listed, and did not,
+ * goes. Resolves to whether it reached the end.
+ */
 export function loadTasks(
   orgId: string,
   {filters, matches}: Query,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<boolean>> {
   return async dispatch => {
     let cursor: string | undefined;
     let previous: Task | undefined;
     for (let count = 0; count < mostListed; count += maxPageSize) {
-      const [input, after] = [{...filters, cursor, limit: maxPageSize}, previous];
+      const [input, after] = [
+        {...filters, cursor, limit: maxPageSize},
+        previous,
+      ];
       const page = await dispatch(
         tasks.load(orgId, async () => {
           const {items, next_cursor} = await call(taskApi.list, input, {orgId});
@@ -44,10 +50,11 @@ export function loadTasks(
         }),
       );
       if (!page.next_cursor) {
-        return;
+        return true;
       }
       [cursor, previous] = [page.next_cursor, page.last];
     }
+    return false;
   };
 }
 

@@ -56,7 +56,9 @@ export function prune(orgId: string): AppThunk {
     const isKept = (id: string): boolean => id in shown && !dropped.has(id);
     const rank = (id: string): number => {
       const task = shown[id];
-      return 2 * Number(isOpened(id)) + Number(!!task && isMineToDo(task, myId));
+      return (
+        2 * Number(isOpened(id)) + Number(!!task && isMineToDo(task, myId))
+      );
     };
     const kept = new Set(
       Object.values(records.select(state))

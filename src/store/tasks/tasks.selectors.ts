@@ -41,10 +41,7 @@ function applyEdits(
 }
 
 /** The tasks that have something unsent, each with its mark. */
-function withMarks(
-  rows: Rows<ShownTask>,
-  unsent: OutboxEntry[],
-): ShownTask[] {
+function withMarks(rows: Rows<ShownTask>, unsent: OutboxEntry[]): ShownTask[] {
   const marked = new Map<string, ShownTask>();
   for (const {table, record, needs, refusal} of unsent) {
     for (const id of table === tasks.name ? [record] : needs) {

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {type Destination, useGo} from '../../navigation/go';
+import {layout} from '../../styles';
+import {Row} from '../rows';
+import {Sheet} from '../sheet';
+
+interface Props {
+  /** What the full form starts with. */
+  prefill: {project_id?: string; due_at?: string};
+  onDismiss: () => void;
+}
+
+/** The ways to add a task. */
+export function AddSheet({prefill, onDismiss}: Props): ReactNode {
+  const {t} = useTranslation();
+  const go = useGo();
+  const open = (...destination: Destination): void => {
+    onDismiss();
+    go.to(...destination);
+  };
+  return (
+    <Sheet title={t('tasks.add.title')} onDismiss={onDismiss}>
+      <View style={layout.bleed}>
+        <Row
+          icon="lightning-bolt-outline"
+          title={t('tasks.add.quick')}
+          description={t('tasks.add.quickHint')}
+          onPress={() => open('QuickTask')}
+        />
+        <Row
+          icon="form-select"
+          title={t('tasks.add.full')}
+          description={t('tasks.add.fullHint')}
+          onPress={() => open('TaskForm', prefill)}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,186 @@
+import {type ReactNode, useRef, useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type * as z from 'zod';
+import {
+  type Activity,
+  hasContent,
+  taskLogApi,
+} from '../../../../contract/tasks-log.ts';
+import type {Task} from '../../../../contract/tasks.ts';
+import {useToast} from '../../../context/feedback';
+import {useAppDispatch} from '../../../store';
+import {correctActivity, logActivity} from '../../../store/tasks';
+import {layout, space} from '../../../styles';
+import {Button} from '../../button';
+import {AttachIcon} from '../../files/attach-buttons';
+import {DraftFiles} from '../../files/draft-attachments';
+import type {AttachmentDraft} from '../../files/use-attachment-draft';
+import {
+  Chip,
+  type EndpointForm,
+  NumberField,
+  TextField,
+  useEndpointForm,
+  useLeaveGuard,
+} from '../../form';
+import {useConfirmDiscard} from '../../form/use-leave-guard';
+import {Notice} from '../../notice';
+import {useAction} from '../../use-action';
+import {useFormat} from '../../use-format';
+import {changedFields} from '../changed-fields';
+import {CameraButton} from './camera-button';
+
+const schema = taskLogApi.addActivity.input;
+
+type Values = z.input<typeof schema>;
+
+const quickMinutes = [15, 30, 45, 60, 120];
+
+function TimeSpent({form}: {form: EndpointForm<Values>}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {control} = form;
+  const minutes = useWatch({control, name: 'minutes'});
+  const [typing, setTyping] = useState(
+    !!minutes && !quickMinutes.includes(minutes),
+  );
+  const choose = (value: number | null, other: boolean): void => {
+    setTyping(other);
+    form.setValue('minutes', value, {shouldDirty: true});
+  };
+  return (
+    <>
+      <View
+        role="radiogroup"
+        aria-label={t('tasks.log.timeSpent')}
+        style={layout.wrap}>
+        {quickMinutes.map(value => (
+          <Chip
+            key={value}
+            role="radio"
+            icon=""
+            label={format.minutes(value)}
+            checked={!typing && value === minutes}
+            onPress={() =>
+              choose(!typing && value === minutes ? null : value, false)
+            }
+          />
+        ))}
+        <Chip
+          role="radio"
+          icon=""
+          label={t('tasks.log.otherTime')}
+          checked={typing}
+          onPress={() => choose(null, !typing)}
+        />
+      </View>
+      {typing ? (
+        <NumberField
+          control={control}
+          name="minutes"
+          keyboardType="number-pad"
+          autoFocus={!minutes}
+          label={t('tasks.log.minutes')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+interface Props {
+  task: Task;
+  /** The entry to correct. Without one, a new entry is written. */
+  activity?: Activity;
+  draft: AttachmentDraft;
+  onClose: () => void;
+}
+
+/** Text, time and photos, all within a thumb's reach above the keyboard. */
+export function ActivityEditor(props: Props): ReactNode {
+  const {task, activity, draft, onClose} = props;
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const {height} = useWindowDimensions();
+  const initial = {
+    body: activity?.body ?? '',
+    minutes: activity?.minutes ?? null,
+  };
+  const form = useEndpointForm(schema, {task_id: task.id, ...initial});
+  const {isDirty, isSubmitting} = form.formState;
+  const hasFiles = draft.files.length > 0;
+  useLeaveGuard(hasFiles && !isDirty);
+  // If a photo could not be kept, saving again must not log the time twice.
+  const saved = useRef({id: activity?.id, fields: initial});
+
+  const store = async (values: Values): Promise<void> => {
+    const {body = '', minutes = null} = schema.parse(values);
+    const fields = {body, minutes};
+    const changes = changedFields(saved.current.fields, fields);
+    let {id} = saved.current;
+    if (!id) {
+      id = dispatch(logActivity(task, fields));
+    } else if (Object.keys(changes).length > 0) {
+      dispatch(correctActivity(task, id, changes));
+    }
+    saved.current = {id, fields};
+    await draft.attachTo({owner_type: 'activity', owner_id: id}, [task.id]);
+    toast.show(t('tasks.log.saved'));
+    onClose();
+  };
+  const [save] = useAction(async () => {
+    const {body, minutes} = form.getValues();
+    if (hasFiles && !activity && !hasContent({body: body?.trim(), minutes})) {
+      // A photo on its own belongs with the task's files.
+      await draft.attachTo({owner_type: 'task', owner_id: task.id});
+      onClose();
+    } else {
+      await form.submit(store);
+    }
+  });
+  const cancel = async (): Promise<void> => {
+    if ((!isDirty && !hasFiles) || (await confirmDiscard())) {
+      draft.files.forEach(draft.remove);
+      onClose();
+    }
+  };
+
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{maxHeight: height * 0.35}}
+        contentContainerStyle={styles.fields}>
+        <DraftFiles draft={draft} />
+        <TextField
+          multiline
+          control={form.control}
+          name="body"
+          label={t('tasks.log.body')}
+          contentStyle={styles.body}
+        />
+        <TimeSpent form={form} />
+        {form.refusal && !form.formState.errors.body ? (
+          <Notice tone="danger" text={form.refusal} />
+        ) : null}
+      </ScrollView>
+      <View style={layout.row}>
+        <CameraButton onFiles={draft.add} />
+        <AttachIcon onFiles={draft.add} />
+        <View style={layout.fill} />
+        <Button onPress={cancel}>{t('common.cancel')}</Button>
+        <Button mode="contained" busy={isSubmitting} onPress={() => save()}>
+          {t('common.save')}
+        </Button>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: space.sm},
+  body: {minHeight: 72},
+});

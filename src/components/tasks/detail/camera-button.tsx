@@ -1,0 +1,20 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../button';
+import type {AttachProps} from '../../files/attach-buttons';
+import {useFilePicker} from '../../files/use-file-picker';
+
+export function CameraButton({
+  onFiles,
+}: Pick<AttachProps, 'onFiles'>): ReactNode {
+  const {t} = useTranslation();
+  const {pick} = useFilePicker(onFiles);
+  return (
+    <IconButton
+      icon="camera-outline"
+      mode="contained-tonal"
+      label={t('tasks.detail.takePhoto')}
+      onPress={() => pick('camera')}
+    />
+  );
+}

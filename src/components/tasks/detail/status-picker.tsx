@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import type {Task, TaskStatus} from '../../../../contract/tasks.ts';
+import {cornerRadius, layout, space} from '../../../styles';
+import {taskStatusTones, useAppTheme} from '../../../themes';
+import {statusIcons} from '../task-looks';
+import {useSetStatus} from '../use-set-status';
+
+/** The three stages of a task, each one tap away. */
+export function StatusPicker({task}: {task: Task}): ReactNode {
+  const {t} = useTranslation();
+  const {colors, tones} = useAppTheme();
+  const setStatus = useSetStatus();
+  const last = task.status === 'awaiting_approval' ? task.status : 'done';
+  const stages: TaskStatus[] = ['todo', 'in_progress', last];
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('tasks.fields.status')}
+      style={styles.stages}>
+      {stages.map((status, place) => {
+        const checked = status === task.status;
+        const {text, fill} = tones[taskStatusTones[status]];
+        const color = checked ? text : colors.onSurfaceVariant;
+        const label = t(`tasks.statuses.${status}`);
+        return (
+          <TouchableRipple
+            key={place}
+            borderless
+            role="radio"
+            aria-label={label}
+            aria-checked={checked}
+            style={[
+              styles.stage,
+              {borderColor: checked ? text : colors.outlineVariant},
+              checked && {backgroundColor: fill},
+            ]}
+            onPress={() => setStatus(task, status)}>
+            <View style={styles.content}>
+              <Icon source={statusIcons[status]} size={20} color={color} />
+              <Text variant="labelMedium" style={[layout.centredText, {color}]}>
+                {label}
+              </Text>
+            </View>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stages: {flexDirection: 'row', gap: space.sm},
+  stage: {
+    flex: 1,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderRadius: cornerRadius,
+  },
+  content: {alignItems: 'center', gap: 2},
+});

@@ -1,0 +1,48 @@
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {taskTree} from '../../../../contract/tasks-tree.ts';
+import type {Task} from '../../../../contract/tasks.ts';
+import {useGo} from '../../../navigation/go';
+import {useSubtasks} from '../../../store/tasks';
+import {Button, IconButton} from '../../button';
+import {SectionTitle} from '../../text';
+import {BranchProgress} from '../branch-progress';
+import {TaskRow} from '../task-row';
+
+const shownAtOnce = 20;
+
+export function Subtasks({task}: {task: Task}): ReactNode {
+  const {t} = useTranslation();
+  const go = useGo();
+  const subtasks = useSubtasks(task.id);
+  const [shown, setShown] = useState(shownAtOnce);
+  const progress = taskTree([task, ...subtasks])[0]?.progress;
+  const add = (): void =>
+    go.to('TaskForm', {
+      parent_id: task.id,
+      project_id: task.project_id ?? undefined,
+    });
+  return (
+    <>
+      <SectionTitle
+        title={t('tasks.detail.subtasks')}
+        right={
+          <IconButton
+            icon="plus"
+            label={t('tasks.detail.addSubtask')}
+            onPress={add}
+          />
+        }
+      />
+      {progress?.total ? <BranchProgress {...progress} /> : null}
+      {subtasks.slice(0, shown).map(subtask => (
+        <TaskRow key={subtask.id} task={subtask} />
+      ))}
+      {subtasks.length > shown ? (
+        <Button onPress={() => setShown(shown + shownAtOnce)}>
+          {t('files.showMore')}
+        </Button>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
+import {useDirectory} from '../../../store/session';
+import {useHeldTasks} from '../../../store/tasks';
+import {useFormat} from '../../use-format';
+import {priorityKey, useProjectNames} from '../task-looks';
+
+type FieldText = (field: keyof TaskChanges, values: Partial<Task>) => string;
+
+/** A field's value in words. Empty when it has none. */
+export function useFieldText(): FieldText {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {nameOf} = useDirectory();
+  const projectName = useProjectNames();
+  const held = useHeldTasks();
+  const writers: Record<
+    keyof TaskChanges,
+    (values: Partial<Task>) => string | null | undefined
+  > = {
+    title: ({title}) => title,
+    description: ({description}) => description,
+    assignee_ids: ({assignee_ids}) => assignee_ids?.map(nameOf).join(', '),
+    project_id: ({project_id}) => projectName(project_id),
+    parent_id: ({parent_id}) =>
+      parent_id &&
+      (held.find(task => task.id === parent_id)?.title ??
+        t('tasks.form.hiddenParent')),
+    status: ({status}) => status && t(`tasks.statuses.${status}`),
+    priority: ({priority}) => (priority ? t(priorityKey(priority)) : ''),
+    due_at: ({due_at}) => due_at && format.dateTime(due_at),
+    needs_approval: ({needs_approval}) =>
+      t(needs_approval ? 'common.yes' : 'common.no'),
+    repeat: ({repeat}) => repeat && t(`tasks.repeats.${repeat}`),
+  };
+  return (field, values) => writers[field](values) ?? '';
+}

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Activity} from '../../../../contract/tasks-log.ts';
+import {type Task, workingStatuses} from '../../../../contract/tasks.ts';
+import {layout} from '../../../styles';
+import {Button} from '../../button';
+import {useAttachmentDraft} from '../../files/use-attachment-draft';
+import {useSetStatus} from '../use-set-status';
+import {ActivityEditor} from './activity-editor';
+import {CameraButton} from './camera-button';
+
+/** A new entry of the log, or one that is being corrected. */
+export type Writing = {activity?: Activity} | undefined;
+
+interface Props {
+  task: Task;
+  writing: Writing;
+  onWrite: (writing: Writing) => void;
+}
+
+/** What is done on site, under one thumb: photograph, log and finish. */
+export function WorkBar({task, writing, onWrite}: Props): ReactNode {
+  const {t} = useTranslation();
+  const setStatus = useSetStatus();
+  const draft = useAttachmentDraft();
+  if (writing) {
+    return (
+      <ActivityEditor
+        {...{task, draft}}
+        activity={writing.activity}
+        onClose={() => onWrite(undefined)}
+      />
+    );
+  }
+  return (
+    <View style={layout.wrap}>
+      <CameraButton
+        onFiles={files => {
+          draft.add(files);
+          onWrite({});
+        }}
+      />
+      {workingStatuses.includes(task.status) ? (
+        <Button
+          compact
+          mode="outlined"
+          style={styles.button}
+          onPress={() => setStatus(task, 'done')}>
+          {t('tasks.detail.finish')}
+        </Button>
+      ) : null}
+      <Button
+        compact
+        mode="contained"
+        style={styles.button}
+        onPress={() => onWrite({})}>
+        {t('tasks.log.add')}
+      </Button>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});

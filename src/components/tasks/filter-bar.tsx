@@ -1,0 +1,183 @@
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
+import {useDirectory, useMembership} from '../../store/session';
+import {layout, space, touchTarget} from '../../styles';
+import {useAppTheme} from '../../themes';
+import {SelectDialog, useMemberOptions} from '../form';
+import {DueDialog, useDueText} from './due-dialog';
+import {statusIcons, useProjectNames} from './task-looks';
+import {useProjectOptions} from './task-options';
+import type {TasksParams} from './task-selection';
+
+interface FilterProps {
+  label: string;
+  /** What is chosen, if anything. */
+  text: string | undefined;
+  dialog: (shared: {label: string; onDismiss: () => void}) => ReactNode;
+}
+
+function Filter({label, text, dialog}: FilterProps): ReactNode {
+  const {colors} = useAppTheme();
+  const [open, setOpen] = useState(false);
+  const color = text ? colors.onSecondaryContainer : colors.onSurfaceVariant;
+  const look = text
+    ? {backgroundColor: colors.secondaryContainer}
+    : {borderColor: colors.outlineVariant};
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={text ? `${label}: ${text}` : label}
+        style={({pressed}) => [styles.target, pressed && styles.pressed]}
+        onPress={() => setOpen(true)}>
+        <View style={[styles.chip, look]}>
+          <Text
+            variant="labelLarge"
+            numberOfLines={1}
+            style={[layout.shrink, {color}]}>
+            {text || label}
+          </Text>
+          <Icon source="menu-down" size={18} color={color} />
+        </View>
+      </Pressable>
+      {open ? dialog({label, onDismiss: () => setOpen(false)}) : null}
+    </>
+  );
+}
+
+interface Props {
+  params: TasksParams;
+  filters: TaskFilters;
+  onChange: (params: TasksParams) => void;
+}
+
+function ScopeFilter({filters, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {id} = useMembership();
+  const {colleagues} = useDirectory();
+  const scope = filters.scope ?? 'all';
+  const hasTeam =
+    scope === 'team' || colleagues.some(each => each.manager_id === id);
+  const options = (['mine', 'team', 'all'] as const)
+    .filter(value => value !== 'team' || hasTeam)
+    .map(value => ({value, label: t(`tasks.filters.scopes.${value}`)}));
+  return (
+    <Filter
+      label={t('tasks.filters.scope')}
+      text={t(`tasks.filters.scopes.${scope}`)}
+      dialog={shared => (
+        <SelectDialog
+          {...shared}
+          options={options}
+          value={scope}
+          onChange={value => onChange({scope: value ?? undefined})}
+        />
+      )}
+    />
+  );
+}
+
+function StatusFilter({filters: {status}, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  const options = taskStatuses.map(value => ({
+    value,
+    label: t(`tasks.statuses.${value}`),
+    icon: statusIcons[value],
+  }));
+  return (
+    <Filter
+      label={t('tasks.fields.status')}
+      text={status?.map(each => t(`tasks.statuses.${each}`)).join(', ')}
+      dialog={shared => (
+        <SelectDialog
+          {...shared}
+          multiple
+          options={options}
+          value={status}
+          onChange={chosen => onChange({status: chosen.join(',') || undefined})}
+        />
+      )}
+    />
+  );
+}
+
+/** One row of filters, each of which shows what it is set to. */
+export function FilterBar(props: Props): ReactNode {
+  const {params, filters, onChange} = props;
+  const {assignee_id, project_id, scope} = filters;
+  const {t} = useTranslation();
+  const {nameOf} = useDirectory();
+  const people = useMemberOptions();
+  const projects = useProjectOptions(project_id);
+  const projectName = useProjectNames();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[layout.bleed, styles.bar]}
+      contentContainerStyle={styles.content}>
+      <ScopeFilter {...props} />
+      <StatusFilter {...props} />
+      <Filter
+        label={t('tasks.fields.due_at')}
+        text={useDueText(filters)}
+        dialog={shared => (
+          <DueDialog {...shared} range={params} onChange={onChange} />
+        )}
+      />
+      <Filter
+        label={t('tasks.fields.project_id')}
+        text={projectName(project_id)}
+        dialog={shared => (
+          <SelectDialog
+            {...shared}
+            optional
+            options={projects}
+            value={project_id}
+            onChange={id =>
+              onChange({project_id: id ?? undefined, scope: scope ?? 'all'})
+            }
+          />
+        )}
+      />
+      <Filter
+        label={t('tasks.assignee')}
+        text={nameOf(assignee_id)}
+        dialog={shared => (
+          <SelectDialog
+            {...shared}
+            optional
+            options={people}
+            value={assignee_id}
+            onChange={id =>
+              onChange({assignee_id: id ?? undefined, scope: 'all'})
+            }
+          />
+        )}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexGrow: 0, flexShrink: 0, marginVertical: -space.xs},
+  content: {gap: space.sm, paddingHorizontal: space.lg},
+  target: {minHeight: touchTarget, justifyContent: 'center'},
+  pressed: {opacity: 0.6},
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: 34,
+    maxWidth: 220,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: space.sm,
+  },
+});

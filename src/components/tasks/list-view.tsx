@@ -1,0 +1,38 @@
+import {type ReactNode, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {dueGroups} from '../../../contract/tasks-dates.ts';
+import type {ShownTask} from '../../store/tasks';
+import {List} from '../list';
+import {useDueGrouper} from './task-looks';
+import {TaskRow} from './task-row';
+import {idOf, type ViewProps} from './view-props';
+
+const drawRow = (task: ShownTask): ReactNode => <TaskRow task={task} />;
+
+export function ListView({list, empty}: ViewProps): ReactNode {
+  const {t} = useTranslation();
+  const groupOf = useDueGrouper();
+  const grouped = useMemo(() => {
+    const groups = dueGroups.map(group => {
+      const tasks = list.items.filter(task => groupOf(task) === group);
+      const heading = `${t(`tasks.groups.${group}`)} · ${tasks.length}`;
+      // What was due last is what was finished last, more often than not.
+      const ordered = group === 'finished' ? tasks.reverse() : tasks;
+      return {group, heading, tasks: ordered};
+    });
+    const headings = new Map(groups.map(each => [each.group, each.heading]));
+    return {
+      items: groups.flatMap(each => each.tasks),
+      sectionOf: (task: ShownTask) => headings.get(groupOf(task)) ?? '',
+    };
+  }, [list.items, groupOf, t]);
+  return (
+    <List
+      {...grouped}
+      read={list}
+      keyOf={idOf}
+      renderItem={drawRow}
+      empty={empty}
+    />
+  );
+}

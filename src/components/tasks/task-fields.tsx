@@ -1,0 +1,150 @@
+import {type ReactNode, useMemo} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type * as z from 'zod';
+import {addDays} from '../../../contract/dates.ts';
+import {instant} from '../../../contract/fields.ts';
+import {defaultDueTime, dueOn} from '../../../contract/tasks-dates.ts';
+import {compareTasks} from '../../../contract/tasks-filters.ts';
+import {mayLiftApproval} from '../../../contract/tasks-rules.ts';
+import {taskTree, treeRows} from '../../../contract/tasks-tree.ts';
+import {
+  type newTask,
+  openStatuses,
+  repeats,
+  type Task,
+} from '../../../contract/tasks.ts';
+import {useHeldTasks, useTaskViewer} from '../../store/tasks';
+import {layout} from '../../styles';
+import {
+  Chip,
+  ChipsField,
+  DateTimeField,
+  type EndpointForm,
+  MemberField,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../form';
+import type {Option} from '../tabs';
+import {useFormat} from '../use-format';
+import {LeaveWarnings} from './leave-warnings';
+import {usePriorityOptions, useProjectOptions} from './task-options';
+
+export type TaskValues = z.input<typeof newTask>;
+
+interface Props {
+  form: EndpointForm<TaskValues>;
+  /** The task that is being edited. */
+  task?: Task;
+}
+
+/** Open tasks on the device, without the task's own branch, which would make a circle. */
+function useParentOptions(
+  taskId: string | undefined,
+  chosen: string | null | undefined,
+): Option<string>[] {
+  const {t} = useTranslation();
+  const held = useHeldTasks();
+  return useMemo(() => {
+    const branch = treeRows(taskTree(held)).filter(
+      node => node.task.id === taskId,
+    );
+    const barred = new Set(treeRows(branch).map(node => node.task.id));
+    const options = held
+      .filter(({id}) => !barred.has(id))
+      .filter(({id, status}) => id === chosen || openStatuses.includes(status))
+      .sort(compareTasks)
+      .map(({id, title}) => ({value: id, label: title}));
+    return chosen && !options.some(option => option.value === chosen)
+      ? [{value: chosen, label: t('tasks.form.hiddenParent')}, ...options]
+      : options;
+  }, [held, taskId, chosen, t]);
+}
+
+function DueField({form}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {control} = form;
+  const typed = useWatch({control, name: 'due_at'});
+  const due = instant.safeParse(typed).data ?? null;
+  const choose = (date: string): void =>
+    form.setValue('due_at', dueOn(date, due, format.zone), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  return (
+    <View style={layout.stack}>
+      <DateTimeField
+        optional
+        control={control}
+        name="due_at"
+        label={t('tasks.fields.due_at')}
+        defaultTime={defaultDueTime}
+      />
+      <View style={layout.wrap}>
+        {[0, 1, 7]
+          .map(days => addDays(format.today(), days))
+          .map(date => (
+            <Chip
+              key={date}
+              label={format.day(date)}
+              checked={due !== null && format.dateOf(due) === date}
+              onPress={() => choose(date)}
+            />
+          ))}
+      </View>
+    </View>
+  );
+}
+
+export function TaskFields({form, task}: Props): ReactNode {
+  const {t} = useTranslation();
+  const viewer = useTaskViewer();
+  const {control} = form;
+  const [assignee_ids, due_at, parent_id, repeat] = useWatch({
+    control,
+    name: ['assignee_ids', 'due_at', 'parent_id', 'repeat'],
+  });
+  const field = <Name extends Exclude<keyof TaskValues, 'id'>>(
+    name: Name,
+  ): {control: typeof control; name: Name; label: string} => {
+    const key: Exclude<keyof TaskValues, 'id'> = name;
+    return {control, name, label: t(`tasks.fields.${key}`)};
+  };
+  return (
+    <>
+      <TextField {...field('title')} autoFocus={!task} />
+      <TextField {...field('description')} multiline />
+      <MemberField {...field('assignee_ids')} multiple />
+      <DueField form={form} />
+      <LeaveWarnings {...{assignee_ids, due_at}} />
+      <ChipsField {...field('priority')} options={usePriorityOptions()} />
+      <SelectField
+        {...field('project_id')}
+        optional
+        options={useProjectOptions(task?.project_id)}
+      />
+      <SelectField
+        {...field('parent_id')}
+        optional
+        options={useParentOptions(task?.id, parent_id)}
+      />
+      <ChipsField
+        {...field('repeat')}
+        optional
+        hint={repeat ? t('tasks.form.repeatHint') : undefined}
+        options={repeats.map(value => ({
+          value,
+          label: t(`tasks.repeats.${value}`),
+        }))}
+      />
+      <SwitchField
+        {...field('needs_approval')}
+        hint={t('tasks.form.approvalHint')}
+        disabled={task && !mayLiftApproval(task, viewer)}
+      />
+    </>
+  );
+}

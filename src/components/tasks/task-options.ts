@@ -1,0 +1,24 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {projectApi} from '../../../contract/projects.ts';
+import {priorities} from '../../../contract/tasks.ts';
+import {useRead} from '../../store/api';
+import type {Option} from '../tabs';
+import {priorityKey} from './task-looks';
+
+export function usePriorityOptions(): Option<number>[] {
+  const {t} = useTranslation();
+  return priorities.map(value => ({value, label: t(priorityKey(value))}));
+}
+
+/** The active projects, and `chosen` even if it has closed. */
+export function useProjectOptions(chosen?: string | null): Option<string>[] {
+  const projects = useRead(projectApi.names, {}).data?.items;
+  return useMemo(
+    () =>
+      (projects ?? [])
+        .filter(({id, status}) => status === 'active' || id === chosen)
+        .map(({id, name}) => ({value: id, label: name})),
+    [projects, chosen],
+  );
+}

@@ -1,0 +1,33 @@
+import {useRef} from 'react';
+import {type NewTask, taskChanges} from '../../../contract/tasks.ts';
+import {useAppDispatch} from '../../store';
+import {
+  createTask,
+  editTask,
+  useHeldTasks,
+  useTaskViewer,
+} from '../../store/tasks';
+import type {AttachmentDraft} from '../files/use-attachment-draft';
+import {changedFields} from './changed-fields';
+
+/** Queues a task and then its files, and gives its id. */
+export function useCreateTask(
+  draft: AttachmentDraft,
+): (fields: NewTask) => Promise<string> {
+  const dispatch = useAppDispatch();
+  const viewer = useTaskViewer();
+  const held = useHeldTasks();
+  // If a file could not be kept, saving again must not make a second task.
+  const created = useRef<string>(undefined);
+  return async fields => {
+    const earlier = held.find(task => task.id === created.current);
+    if (earlier) {
+      const changes = changedFields(earlier, taskChanges.parse(fields));
+      dispatch(editTask(earlier, changes, viewer));
+    }
+    const id = earlier?.id ?? dispatch(createTask(fields, viewer));
+    created.current = id;
+    await draft.attachTo({owner_type: 'task', owner_id: id});
+    return id;
+  };
+}

@@ -1,0 +1,131 @@
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {dueOn} from '../../../contract/tasks-dates.ts';
+import type {EmptyStateProps} from '../../components/empty-state';
+import {monthBounds} from '../../components/month-grid';
+import {Notice} from '../../components/notice';
+import {Screen} from '../../components/screen';
+import {useSettled} from '../../components/search-box';
+import {Tabs} from '../../components/tabs';
+import {AddSheet} from '../../components/tasks/add-sheet';
+import {BoardView} from '../../components/tasks/board/board-view';
+import {CalendarView} from '../../components/tasks/calendar-view';
+import {FilterBar} from '../../components/tasks/filter-bar';
+import {ListView} from '../../components/tasks/list-view';
+import {
+  currentWork,
+  dueWithin,
+  filtersFrom,
+  isNarrowed,
+  type TasksParams,
+  taskViews,
+} from '../../components/tasks/task-selection';
+import {TreeView} from '../../components/tasks/tree-view';
+import {useExport} from '../../components/tasks/use-export';
+import {useFormat} from '../../components/use-format';
+import {useGo} from '../../navigation/go';
+import {mostListed, useTaskList} from '../../store/tasks';
+
+const noFilters: TasksParams = {
+  status: undefined,
+  assignee_id: undefined,
+  project_id: undefined,
+  due_from: undefined,
+  due_to: undefined,
+};
+
+export default function Tasks(params: TasksParams): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const [search, setSearch] = useState('');
+  const [date, setDate] = useState(format.today);
+  const [adding, setAdding] = useState(false);
+  const view = taskViews.find(each => each === params.view) ?? 'list';
+  const filters = filtersFrom(params, useSettled(search));
+  const list = useTaskList(
+    view === 'calendar'
+      ? dueWithin(filters, monthBounds(date.slice(0, 7)))
+      : currentWork(filters, format.today(), format.zone),
+  );
+
+  const change = (next: TasksParams): void => go.setParams({...next});
+  const clear = {
+    icon: 'filter-off-outline',
+    label: t('tasks.filters.clear'),
+    onPress: (): void => {
+      setSearch('');
+      change({...noFilters, scope: filters.scope ?? 'all'});
+    },
+  };
+  const empty: EmptyStateProps = isNarrowed(filters)
+    ? {
+        icon: 'magnify',
+        title: t('tasks.empty.filtered'),
+        hint: t('tasks.empty.filteredHint'),
+        action: clear,
+      }
+    : {
+        icon: 'checkbox-marked-circle-outline',
+        title: t('tasks.empty.title'),
+        hint: t('tasks.empty.hint'),
+      };
+  const views = {
+    list: <ListView {...{list, empty}} />,
+    kanban: <BoardView {...{list, empty}} />,
+    calendar: <CalendarView {...{list, date}} onSelect={setDate} />,
+    tree: <TreeView {...{list, empty}} />,
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      wide={view === 'kanban' || view === 'calendar'}
+      search={{value: search, onChange: setSearch, label: t('tasks.search')}}
+      menu={[
+        isNarrowed(filters) && clear,
+        useExport(filters),
+        {
+          icon: 'tune-variant',
+          label: t('tasks.screens.QuickTaskDefaults.title'),
+          onPress: () => go.to('QuickTaskDefaults'),
+        },
+      ]}
+      fab={{
+        icon: 'plus',
+        label: t('tasks.add.title'),
+        onPress: () => setAdding(true),
+      }}
+      top={
+        <>
+          <Tabs
+            value={view}
+            options={taskViews.map(value => ({
+              value,
+              label: t(`tasks.views.${value}`),
+            }))}
+            onChange={value => change({view: value})}
+          />
+          <FilterBar {...{params, filters}} onChange={change} />
+          {list.cut ? (
+            <Notice
+              tone="info"
+              text={t('tasks.tooMany', {amount: format.number(mostListed)})}
+            />
+          ) : null}
+        </>
+      }>
+      {views[view]}
+      {adding ? (
+        <AddSheet
+          prefill={{
+            project_id: filters.project_id,
+            due_at:
+              view === 'calendar' ? dueOn(date, null, format.zone) : undefined,
+          }}
+          onDismiss={() => setAdding(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
