@@ -5,7 +5,7 @@ import {holiday} from './holidays.ts';
 import {halves} from './leave-count.ts';
 
 /** All that a colleague learns of someone's leave: never its type or note. */
-const absence = z.object({
+export const absence = z.object({
   membership_id: id,
   start: z.string(),
   end: z.string(),

@@ -1,1 +1,9 @@
-export default ``;
+export default `
+-- One row for the whole grid, so that an emptied grid differs from one never set.
+create table quick_actions (
+  membership_id text primary key,
+  org_id text not null,
+  action_keys json not null,
+  foreign key (org_id, membership_id) references memberships (org_id, id)
+);
+`;

@@ -1,0 +1,37 @@
+import {sql} from 'kysely';
+import type {Absence} from '../../contract/leave-calendar.ts';
+import type {Caller, MemberReading} from '../context.ts';
+import {prepared} from '../db/prepared.ts';
+
+const selectReport = prepared((db, {id}: Caller) =>
+  db.selectFrom('memberships').select('id').where('manager_id', '=', id).limit(sql.lit(1)),
+);
+
+export async function hasReports({db, caller}: MemberReading): Promise<boolean> {
+  return (await selectReport(db, caller)).length > 0;
+}
+
+// The cross join makes SQLite start from the team, not from everyone's leave.
+const selectAway = prepared(
+  (db, key: {org_id: string; id: string; head_id: string; today: string}) =>
+    db
+      .selectFrom('memberships as m')
+      .crossJoin('leave_requests as r')
+      .select(['r.membership_id', 'r.start', 'r.end', 'r.half'])
+      .where(eb => eb('m.id', '=', key.head_id).or('m.manager_id', 'in', [key.id, key.head_id]))
+      .where('m.id', '<>', key.id)
+      .where('m.active', '=', true)
+      .whereRef('r.membership_id', '=', 'm.id')
+      .where('r.org_id', '=', key.org_id)
+      .where('r.status', '=', 'approved')
+      .where('r.end', '>=', key.today)
+      .where('r.start', '<=', key.today)
+      .orderBy('m.sort_name')
+      .orderBy('r.half', 'desc'),
+);
+
+/** The team is the calendar's: my manager, their reports and my own. */
+export function teammatesAway({db, caller}: MemberReading, today: string): Promise<Absence[]> {
+  const {org_id, id, manager_id} = caller;
+  return selectAway(db, {org_id, id, head_id: manager_id ?? id, today});
+}
