@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {login} from './accounts.ts';
-import {endpoint} from './endpoint.ts';
+import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
   date,
@@ -13,7 +13,8 @@ import {
   text,
 } from './fields.ts';
 import {workDays} from './organisations.ts';
-import {roles} from './roles.ts';
+import {roles, type Role} from './roles.ts';
+import type {Phrase} from './language.ts';
 import {fold} from './text.ts';
 
 const colleague = z.object({
@@ -75,7 +76,7 @@ export const newMember = memberChanges.required({
 
 export type NewMember = z.output<typeof newMember>;
 
-const labels = {
+export const memberLabels = {
   phone: {en: 'Phone', tr: 'Telefon'},
   position: {en: 'Position', tr: 'Unvan'},
   roles: {en: 'Roles', tr: 'Roller'},
@@ -84,6 +85,36 @@ const labels = {
   hire_date: {en: 'Hire date', tr: 'İşe giriş tarihi'},
   birth_date: {en: 'Birth date', tr: 'Doğum tarihi'},
 };
+
+export const roleNames: Record<Role, Phrase> = {
+  employee: {en: 'Employee', tr: 'Çalışan'},
+  manager: {en: 'Manager', tr: 'Yönetici'},
+  quality: {en: 'Quality', tr: 'Kalite'},
+  admin: {en: 'Administrator', tr: 'Sistem yöneticisi'},
+};
+
+export const setUpSteps = [
+  'work_week',
+  'people',
+  'invitations',
+  'chain',
+  'payslips',
+] as const;
+
+export type SetUpStep = (typeof setUpSteps)[number];
+
+const setUp = z.object({
+  done: z.array(z.enum(setUpSteps)),
+  /** Active people, and those of them who have not yet joined. */
+  people: z.number(),
+  not_joined: z.number(),
+  not_joined_without_email: z.number(),
+});
+
+export type SetUp = z.output<typeof setUp>;
+
+/** With no `id`, everyone who has not yet joined. */
+const invitees = z.object({id: id.optional()});
 
 const search = paging.extend({q: text(200).optional()});
 
@@ -134,7 +165,7 @@ export const memberApi = {
     input: newMember,
     reply: member.extend({invite_url: z.string()}),
     topics: ['members'],
-    labels,
+    labels: memberLabels,
   }),
   update: endpoint({
     method: 'PATCH',
@@ -144,6 +175,45 @@ export const memberApi = {
     input: memberChanges.extend({id}),
     reply: member,
     topics: ['members', 'memberships'],
-    labels,
+    labels: memberLabels,
+  }),
+  resetAccess: endpoint({
+    method: 'POST',
+    path: '/admin/members/:id/reset-access',
+    summary: "End a person's sessions and links, and issue a new link",
+    access: ['admin'],
+    input: byId,
+    /** Null when the link went by e-mail, where only its owner sees it. */
+    reply: z.object({url: z.string().nullable()}),
+    topics: ['members'],
+    confidential: true,
+  }),
+  mailInvitations: endpoint({
+    method: 'POST',
+    path: '/admin/invitations/mail',
+    summary: 'E-mail invitations to people who have not yet joined',
+    access: ['admin'],
+    input: invitees,
+    reply: z.object({sent: z.number()}),
+    topics: ['members'],
+  }),
+  invitationSheet: endpoint({
+    method: 'POST',
+    path: '/admin/invitations/sheet',
+    summary: 'Invitations as a PDF of QR codes, to print and cut up',
+    access: ['admin'],
+    input: invitees.extend({without_email: z.boolean().default(false)}),
+    reply: fileReply,
+    topics: ['members'],
+    confidential: true,
+  }),
+  setUp: endpoint({
+    method: 'GET',
+    path: '/admin/set-up',
+    summary: 'How far a new organisation has come',
+    access: ['admin'],
+    input: nothing,
+    reply: setUp,
+    topics: ['organisation', 'members', 'approvals', 'payslips'],
   }),
 };

@@ -8,7 +8,11 @@ type Kind = LinkRow['kind'];
 
 type Target = Partial<Pick<LinkRow, 'membership_id' | 'user_id'>>;
 
-const lifetimeInDays: Record<Kind, number> = {setup: 7, invite: 14, reset: 1};
+export const lifetimeInDays: Record<Kind, number> = {
+  setup: 7,
+  invite: 14,
+  reset: 1,
+};
 
 export async function revokeLinks(
   {db}: Writing,

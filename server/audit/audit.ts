@@ -1,20 +1,23 @@
 import type {MemberWriting} from '../context.ts';
+import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
 import type {AuditRow} from './audit.tables.ts';
+
+type Entry = Pick<AuditRow, 'area' | 'subject_id' | 'summary'>;
 
 /** Records what the caller decided or changed, for administrators to read. */
 export async function audit(
   {db, caller, now}: MemberWriting,
-  entry: Pick<AuditRow, 'area' | 'subject_id' | 'summary'>,
+  entries: Entry | Entry[],
 ): Promise<void> {
-  await db
-    .insertInto('audit_entries')
-    .values({
-      ...entry,
-      id: newId(),
-      org_id: caller.org_id,
-      actor_id: caller.id,
-      created_at: now.toISOString(),
-    })
-    .execute();
+  const rows = [entries].flat().map(entry => ({
+    ...entry,
+    id: newId(),
+    org_id: caller.org_id,
+    actor_id: caller.id,
+    created_at: now.toISOString(),
+  }));
+  for (const batch of batches(rows)) {
+    await db.insertInto('audit_entries').values(batch).execute();
+  }
 }

@@ -1,6 +1,11 @@
 import {memberApi} from '../../contract/members.ts';
-import {read, write} from '../http/routes.ts';
+import {read, staged, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {
+  invitationSheet,
+  mailInvitations,
+  resetAccess,
+} from './access.service.ts';
 import {presentMember} from './member-rows.ts';
 import {
   listColleagues,
@@ -9,6 +14,7 @@ import {
   loadMemberRow,
 } from './members.queries.ts';
 import {addMember, changeMember} from './members.service.ts';
+import {describeSetUp} from './set-up.queries.ts';
 
 export const membersModule: Module = {
   routes: [
@@ -20,5 +26,9 @@ export const membersModule: Module = {
     ),
     write(memberApi.create, addMember),
     write(memberApi.update, changeMember),
+    staged(memberApi.resetAccess, resetAccess),
+    write(memberApi.mailInvitations, mailInvitations),
+    staged(memberApi.invitationSheet, invitationSheet),
+    read(memberApi.setUp, describeSetUp),
   ],
 };

@@ -14,6 +14,7 @@ import {prepared} from '../db/prepared.ts';
 import {holdsWords} from '../db/search.ts';
 import {found, invalidField} from '../http/refusal.ts';
 import {presentMember} from './member-rows.ts';
+import {notAnActiveMember} from './member-rules.ts';
 import type {MemberRow} from './members.tables.ts';
 
 const findMember = prepared((db, key: {org_id: string; id: string}) =>
@@ -56,12 +57,23 @@ export async function chosenMember(
 ): Promise<MemberRow> {
   const [member] = await findMember(db, {org_id: caller.org_id, id});
   if (!member?.active) {
-    throw invalidField(field, {
-      en: 'The chosen person is not an active member of this organisation.',
-      tr: 'Seçilen kişi bu kurumun aktif bir çalışanı değil.',
-    });
+    throw notAnActiveMember(field);
   }
   return member;
+}
+
+/** Leavers included, in name order. */
+export function allMemberRows(
+  {db}: Reading,
+  orgId: string,
+): Promise<MemberRow[]> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('org_id', '=', orgId)
+    .orderBy('sort_name')
+    .orderBy('id')
+    .execute();
 }
 
 export function activeMembersWithRole(

@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+import {sql} from 'kysely';
 import {revokeLinks} from '../accounts/links.ts';
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
@@ -10,26 +12,39 @@ import {
 } from '../realtime/realtime.ts';
 import type {MemberRow} from './members.tables.ts';
 
+const rowsPerStatement = 200;
+
+async function writeRows({db}: Writing, rows: MemberRow[]): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).filter(
+    name => name !== 'id' && name !== 'org_id',
+  );
+  const incoming = Object.fromEntries(
+    columns.map(name => [name, sql.ref(`excluded.${name}`)]),
+  );
+  await db
+    .insertInto('memberships')
+    .values(rows)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(incoming))
+    .execute();
+}
+
 /** Writes checked rows, and lets every module follow the change. */
 export async function saveMembers(
   tx: Writing,
   orgId: string,
   revisions: Revision<MemberRow>[],
 ): Promise<void> {
-  const added = revisions.filter(({before}) => !before).map(({after}) => after);
-  for (const batch of batches(added)) {
-    await tx.db.insertInto('memberships').values(batch).execute();
+  for (const batch of batches(revisions, rowsPerStatement)) {
+    await writeRows(
+      tx,
+      batch.map(({after}) => after),
+    );
+    if (revisions.length > rowsPerStatement) {
+      // SQLite works on this thread: let reads be answered during an import.
+      await setImmediate();
+    }
   }
   for (const {before, after} of revisions) {
-    if (before) {
-      const {id, org_id, ...columns} = after;
-      await tx.db
-        .updateTable('memberships')
-        .set(columns)
-        .where('org_id', '=', org_id)
-        .where('id', '=', id)
-        .execute();
-    }
     if (after.user_id) {
       tellUser(tx, after.user_id, {topics: ['memberships']});
     }

@@ -31,11 +31,8 @@ import {
   loadPart,
   loadParts,
 } from './batches.queries.ts';
-import {
-  monthName,
-  publishPayslips,
-  type PayslipFile,
-} from './payslips.service.ts';
+import {monthName} from './month-name.ts';
+import {publishPayslips, type PayslipFile} from './payslips.service.ts';
 import type {BatchRow, PartRow} from './payslips.tables.ts';
 import {fetchSources, runPdfTask, withScratchFolder} from './pdf-work.ts';
 import type {Source} from './reading/uploaded-files.ts';

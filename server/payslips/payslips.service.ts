@@ -1,5 +1,3 @@
-import type {Phrase} from '../../contract/language.ts';
-import {inEachLanguage} from '../../contract/language.ts';
 import type {Payslip} from '../../contract/payslips.ts';
 import {audit} from '../audit/audit.ts';
 import {
@@ -18,6 +16,7 @@ import {loadMemberRow, namedMember} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../realtime/realtime.ts';
 import {discardFiles, keepFiles, storeFile} from '../storage/stored-files.ts';
+import {monthName} from './month-name.ts';
 import {
   loadOwnPayslip,
   loadPeople,
@@ -31,16 +30,6 @@ export type PayslipFile = Pick<
   PayslipRow,
   'membership_id' | 'pdf_path' | 'size_bytes'
 >;
-
-export function monthName(period: string): Phrase {
-  return inEachLanguage(language =>
-    new Date(`${period}-01`).toLocaleDateString(language, {
-      month: 'long',
-      year: 'numeric',
-      timeZone: 'UTC',
-    }),
-  );
-}
 
 /** Removes the payslips that match, with their files and notifications. */
 async function removePayslips(

@@ -1,0 +1,136 @@
+import type {Phrase} from '../../contract/language.ts';
+import type {ImportColumn} from '../../contract/people-import.ts';
+import {fold} from '../../contract/text.ts';
+import {indexBy} from '../index-by.ts';
+import type {MemberRow} from '../members/members.tables.ts';
+import {staffNumberFinder} from '../members/staff-numbers.ts';
+import {wordsOf} from '../words.ts';
+import type {SheetRow} from './reading/people-sheet.ts';
+
+export interface Doubt {
+  column: ImportColumn;
+  phrase: Phrase;
+}
+
+export type Finder = Record<
+  'staff_no' | 'login' | 'email' | 'display_name',
+  (value: string) => MemberRow[]
+>;
+
+export function finderOf(people: MemberRow[]): Finder {
+  const by = (field: 'login' | 'email' | 'display_name'): Finder['login'] => {
+    const index = indexBy(people, person => fold(person[field] ?? ''));
+    return value => index.get(fold(value)) ?? [];
+  };
+  return {
+    staff_no: staffNumberFinder(people),
+    login: by('login'),
+    email: by('email'),
+    display_name: by('display_name'),
+  };
+}
+
+/** A marriage changes a surname. A namesake in one word only is someone else. */
+function couldBeRenamed(before: string, after: string): boolean {
+  const [old, now] = [wordsOf(before), wordsOf(after)];
+  return old[0] === now[0] || old.toSorted().join() === now.toSorted().join();
+}
+
+function holderOfLogin(
+  {login, email}: SheetRow['fields'],
+  find: Finder,
+): MemberRow | undefined {
+  if (login || !email) {
+    return find.login(login ?? '')[0];
+  }
+  const sharing = find.email(email);
+  return (
+    find.login(email)[0] ?? (sharing.length === 1 ? sharing[0] : undefined)
+  );
+}
+
+/**
+ * The saved person that a row is about, if any. Mistaking one person for
+ * another would hand over their payslips, so a doubt stops the import.
+ */
+export function identify(
+  fields: SheetRow['fields'],
+  find: Finder,
+): MemberRow | Doubt | undefined {
+  const {staff_no, display_name, email, login} = fields;
+  if (!staff_no && !email && !login) {
+    const [namesake, ...others] = find.display_name(display_name);
+    const phrase = {
+      en: `Several people are called ${display_name}. Add a staff number or an e-mail address.`,
+      tr: `${display_name} adında birden fazla kişi var. Sicil numarası ya da e-posta ekleyin.`,
+    };
+    return others.length > 0 ? {column: 'display_name', phrase} : namesake;
+  }
+  const byLogin = holderOfLogin(fields, find);
+  const byNumber = find
+    .staff_no(staff_no ?? '')
+    .find(
+      holder =>
+        holder.staff_no === staff_no ||
+        fold(holder.display_name) === fold(display_name),
+    );
+  if (!byNumber || byNumber === byLogin) {
+    return byLogin;
+  }
+  const sharesAddress = !login && byNumber.email === email;
+  if (
+    (byLogin && !sharesAddress) ||
+    !couldBeRenamed(byNumber.display_name, display_name)
+  ) {
+    const phrase = {
+      en: `${staff_no} belongs to ${byNumber.display_name}, and this row seems to be someone else. Correct the row, or change the person on their own page.`,
+      tr: `${staff_no} sicil numarası ${byNumber.display_name} adına kayıtlı; bu satır başka birine ait görünüyor. Satırı düzeltin ya da kişiyi kendi sayfasından değiştirin.`,
+    };
+    return {column: 'staff_no', phrase};
+  }
+  return byNumber;
+}
+
+/** Whom a manager cell names: by address, user name, staff number or full name. */
+export function findManager(written: string, find: Finder): MemberRow | Doubt {
+  const [manager, ...others] =
+    [
+      [...find.login(written), ...find.staff_no(written)],
+      find.email(written),
+      find.display_name(written),
+    ]
+      .map(people => [...new Set(people)])
+      .find(people => people.length > 0) ?? [];
+  if (manager && others.length === 0) {
+    return manager;
+  }
+  const phrase = manager
+    ? {
+        en: `“${written}” could be more than one person. Use the manager’s e-mail address or exact staff number.`,
+        tr: `“${written}” birden fazla kişiye uyuyor. Yöneticinin e-postasını ya da tam sicil numarasını yazın.`,
+      }
+    : {
+        en: `“${written}” is neither in the file nor among the saved people. Use the manager’s e-mail address or staff number.`,
+        tr: `“${written}” dosyada da kayıtlı kişiler arasında da yok. Yöneticinin e-postasını ya da sicil numarasını yazın.`,
+      };
+  return {column: 'manager_id', phrase};
+}
+
+/** Makes "cagri.yildiz", then "cagri.yildiz2", avoiding the names that are taken. */
+export function userNamer(taken: Set<string>): (name: string) => string {
+  const lastSuffix = new Map<string, number>();
+  return name => {
+    const stem =
+      fold(name)
+        .match(/[a-z\d]+/g)
+        ?.join('.') ?? 'user';
+    let suffix = lastSuffix.get(stem) ?? 1;
+    let login = stem;
+    while (taken.has(login)) {
+      login = `${stem}${++suffix}`;
+    }
+    lastSuffix.set(stem, suffix);
+    taken.add(login);
+    return login;
+  };
+}
