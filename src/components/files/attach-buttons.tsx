@@ -8,6 +8,7 @@ import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {IconButton} from '../button';
 import {Sheet} from '../sheet';
+import {useDroppedFiles} from './use-dropped-files';
 import {useFilePicker} from './use-file-picker';
 
 const icons: Record<FileSource, string> = {
@@ -64,7 +65,8 @@ export function AttachButtons({
 }: AttachProps): ReactNode {
   const {t} = useTranslation();
   const {text, fill} = useAppTheme().tones.info;
-  const {pick, isDropTarget} = useFilePicker(onFiles, options);
+  const {pick, take} = useFilePicker(onFiles, options);
+  const isDropTarget = useDroppedFiles(take, options);
   return (
     <View>
       <Sources sources={sources} onChoose={pick} />
@@ -93,7 +95,8 @@ export function AttachIcon({
 }: AttachProps): ReactNode {
   const {t} = useTranslation();
   const [open, setOpen] = useState(false);
-  const {pick, isDropTarget} = useFilePicker(onFiles, options);
+  const {pick, take} = useFilePicker(onFiles, options);
+  const isDropTarget = useDroppedFiles(take, options);
   const choose = (source: FileSource): void => {
     setOpen(false);
     void pick(source);

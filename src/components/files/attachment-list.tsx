@@ -21,6 +21,7 @@ import {Notice} from '../notice';
 import {Muted} from '../text';
 import {AttachButtons} from './attach-buttons';
 import {FileTile, previewSizes} from './file-row';
+import {openedFrom} from './opened-from';
 import {AttachmentImage} from './picture';
 import {QueuedRow} from './queued-row';
 import {StoredRow} from './stored-row';
@@ -64,7 +65,10 @@ export function AttachmentList({
     return null;
   }
 
-  const open = (id: string): void => go.to('AttachmentViewer', {id, ...owner});
+  const open = (id: string): void => {
+    openedFrom.set(me, list.stored);
+    go.to('AttachmentViewer', {id, ...owner});
+  };
   const isTile = (each: Attachment): boolean => strip && each.has_thumbnail;
   return (
     <View style={styles.list}>

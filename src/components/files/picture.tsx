@@ -56,6 +56,7 @@ function Picture({
 }: Props & {file?: LocalFile; mime: string}): ReactNode {
   const {colors} = useAppTheme();
   const uri = useDisplayedUri(file);
+  const [brokenUri, setBrokenUri] = useState<string>();
   return (
     <View
       {...(label
@@ -67,10 +68,11 @@ function Picture({
         {backgroundColor: colors.outlineVariant},
         style,
       ]}>
-      {uri ? (
+      {uri && uri !== brokenUri ? (
         <Image
           source={{uri}}
           resizeMethod="resize"
+          onError={() => setBrokenUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

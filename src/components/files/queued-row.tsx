@@ -122,4 +122,6 @@ export function QueuedRow({entry, onOpen}: Props): ReactNode {
 }
 
 // In the browser Paper's bar takes the whole height of its parent.
-const styles = StyleSheet.create({bar: {height: 4, marginTop: 2}});
+const styles = StyleSheet.create({
+  bar: {height: 4, marginTop: 2, marginRight: 8},
+});

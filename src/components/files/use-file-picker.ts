@@ -10,15 +10,14 @@ import type {
   PickOptions,
 } from '../../services/pickers.types';
 import {useFormat} from '../use-format';
-import {useDroppedFiles} from './use-dropped-files';
 
 interface FilePicker {
   pick(source: FileSource): Promise<void>;
-  /** Files are being dragged over the window, and would land here. */
-  isDropTarget: boolean;
+  /** For `useDroppedFiles`. */
+  take(picked: Picked): void;
 }
 
-/** Picking, dropping and pasting, with every failure explained to the user. */
+/** Picking, with every failure explained to the user. */
 export function useFilePicker(
   onFiles: (files: LocalFile[]) => void,
   options: PickOptions = {},
@@ -57,7 +56,7 @@ export function useFilePicker(
   };
 
   return {
-    isDropTarget: useDroppedFiles(take, options),
+    take,
     async pick(source) {
       const result = await pickFiles(source, options);
       if (result.outcome === 'picked') {

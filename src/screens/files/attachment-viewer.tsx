@@ -4,6 +4,7 @@ import {
   type AttachmentOwner,
 } from '../../../contract/attachments.ts';
 import {FileViewer} from '../../components/files/file-viewer';
+import {openedFrom} from '../../components/files/opened-from';
 import {useThumbnail} from '../../components/files/picture';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
 import {useDeleteAction} from '../../components/files/use-file-actions';
@@ -25,9 +26,12 @@ export default function AttachmentViewer({
   const go = useGo();
   const me = useMembership().id;
   const online = useOnline();
-  const {stored, queued} = useAttachments(
+  const list = useAttachments(
     owner_type && owner_id ? {owner_type, owner_id} : undefined,
   );
+  const {queued} = list;
+  const isUnknown = list.loading || list.error?.kind === 'offline';
+  const stored = isUnknown ? openedFrom.get(me, owner_id) : list.stored;
   const attachment = stored.find(each => each.id === id);
   const unsent = queued.find(entry => entry.record === id)?.file;
   const download = useDownloadedFile(
