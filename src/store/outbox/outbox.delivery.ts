@@ -20,6 +20,7 @@ import {receipts} from './outbox.selectors';
 import {isStored, readEntries, removeEntry, writeEntry} from './outbox.storage';
 
 const mostReceipts = 100;
+const mostCrashes = 4;
 
 type Transport<Input = unknown, Reply = unknown> = (
   entry: OutboxEntry<Input>,
@@ -137,6 +138,18 @@ export function refuseDependants(): void {
   }
 }
 
+const crashes = new Map<string, number>();
+
+/** An outage passes. An entry that itself keeps breaking the server will not. */
+function isWorthRepeating({id}: OutboxEntry, error: ApiError): boolean {
+  if (error.status !== 500) {
+    return ['offline', 'failed', 'signed-out'].includes(error.kind);
+  }
+  const count = (crashes.get(id) ?? 0) + 1;
+  crashes.set(id, count % mostCrashes);
+  return count < mostCrashes;
+}
+
 export type Outcome = 'idle' | 'moved-on' | 'try-later';
 
 /** Sends a lane's next entry, if it has one. */
@@ -150,7 +163,7 @@ export function deliverNext(lane: Lane): AppThunk<Promise<Outcome>> {
       dispatch(settle(entry, await dispatch(send(entry))));
     } catch (failure) {
       const error = toApiError(failure);
-      if (['offline', 'failed', 'signed-out'].includes(error.kind)) {
+      if (isWorthRepeating(entry, error)) {
         return 'try-later';
       }
       refuse(entry, error);
