@@ -3,7 +3,12 @@ import {once} from 'node:events';
 import path from 'node:path';
 import {root} from './project.ts';
 
-export const builtCli = path.join(root, 'dist/server/cli.js');
+type Launcher = [program: string, ...args: string[]];
+
+export const builtCli: Launcher = [
+  process.execPath,
+  path.join(root, 'dist/server/cli.js'),
+];
 
 export type Environment = Record<string, string | undefined>;
 
@@ -22,9 +27,9 @@ export interface Command {
 export function runCommand(
   args: string[],
   settings: Environment,
-  cli = builtCli,
+  [program, ...cli] = builtCli,
 ): Command {
-  const child = spawn(process.execPath, [cli, ...args], {
+  const child = spawn(program, [...cli, ...args], {
     env: settings,
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -3,6 +3,7 @@ import {checkPhoneBundles} from './checks/phone-bundles.ts';
 import {requireProgram} from './checks/programs.ts';
 import {runSteps} from './checks/run-steps.ts';
 import {runEach, type Step, type StepLog} from './checks/step.ts';
+import {installSeaweedIfAble} from './checks/seaweed.ts';
 import {startPostgres} from './postgres.ts';
 import {filesUnder, runMain} from './project.ts';
 
@@ -71,6 +72,7 @@ const steps: Record<string, Step> = {
   bundles: checkPhoneBundles,
   async operations(log) {
     await requireProgram('postgresql', log);
+    await installSeaweedIfAble(log);
     await buildOnce(log);
     await nodeTests('__tests__/operations', log);
   },

@@ -39,7 +39,7 @@ export async function serve(...args: Parameters<typeof startServerProcess>) {
 export async function finish(
   args: string[],
   settings: Environment = {},
-  cli?: string,
+  cli?: Parameters<typeof runCommand>[2],
 ) {
   const command = runCommand(args, settings, cli);
   return {code: await command.exited, output: command.output()};
