@@ -8,7 +8,7 @@ import type {ShownTask} from '../../store/tasks';
 import {cornerRadius, layout, space, touchTarget} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';
 import {statusIcons} from './task-looks';
-import {TaskSummary} from './task-summary';
+import {type SummaryProps, TaskSummary} from './task-summary';
 import {useSetStatus} from './use-set-status';
 
 /** Finishes a task in one tap. */
@@ -38,31 +38,31 @@ function StatusMark({task}: {task: ShownTask}): ReactNode {
   );
 }
 
-interface Props {
+interface Props extends Pick<SummaryProps, 'omit'> {
   /** From `useTaskList`, or passed through `useWithPending`. */
   task: ShownTask;
   /** A button of the list's own. */
   right?: ReactNode;
-  /** In place of the count of subtasks. */
+  /** Shown under the summary. */
   progress?: ReactNode;
 }
 
-function RowCard({task, right, progress}: Props): ReactNode {
+function RowCard({task, right, progress, omit}: Props): ReactNode {
   const {colors} = useAppTheme();
   const go = useGo();
   return (
     <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
-      <StatusMark task={task} />
       <TouchableRipple
         borderless
         role="button"
         style={styles.body}
         onPress={() => go.to('TaskDetail', {id: task.id})}>
         <View style={styles.lines}>
-          <TaskSummary task={task} omit={progress ? 'subtasks' : undefined} />
+          <TaskSummary task={task} omit={omit} />
           {progress}
         </View>
       </TouchableRipple>
+      <StatusMark task={task} />
       {right}
     </View>
   );
@@ -76,9 +76,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     borderRadius: cornerRadius,
-    padding: 2,
   },
+  // Over the body, so that a press lights up the whole card.
   mark: {
+    position: 'absolute',
+    top: 2,
+    left: 2,
     width: touchTarget,
     height: touchTarget,
     borderRadius: touchTarget / 2,
@@ -87,8 +90,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: touchTarget,
     borderRadius: cornerRadius,
-    paddingVertical: 11,
-    paddingLeft: 2,
+    paddingVertical: 13,
+    paddingLeft: touchTarget + space.xs,
     paddingRight: space.md,
   },
   lines: {gap: space.sm},

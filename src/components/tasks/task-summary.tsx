@@ -62,14 +62,14 @@ function usePeopleTag({assignee_ids}: Task): TagProps | null {
     : {icon: 'account-outline', text: name};
 }
 
-interface Props {
+export interface SummaryProps {
   task: ShownTask;
-  /** Where something else says it already: a board's column, a branch's bar. */
-  omit?: 'status' | 'subtasks';
+  /** Where something else says it already: a board's column, a branch's bar, a parent. */
+  omit?: 'status' | 'subtasks' | 'project';
 }
 
 /** A task's title over what is worth knowing of it at a glance. */
-export function TaskSummary({task, omit}: Props): ReactNode {
+export function TaskSummary({task, omit}: SummaryProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const project = useProjectNames()(task.project_id);
@@ -94,14 +94,14 @@ export function TaskSummary({task, omit}: Props): ReactNode {
         text: `${subtasks_done}/${subtask_count}`,
       },
     usePeopleTag(task),
-    !!project && {icon: 'folder-outline', text: project},
+    omit !== 'project' && !!project && {icon: 'folder-outline', text: project},
   ];
   return (
     <View style={styles.summary}>
       <View style={layout.row}>
         <Text
           variant="titleMedium"
-          numberOfLines={2}
+          numberOfLines={3}
           style={[
             styles.title,
             {color: closed ? colors.onSurfaceVariant : colors.primary},

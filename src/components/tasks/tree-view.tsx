@@ -6,6 +6,7 @@ import {
   taskTree,
   treeRows,
 } from '../../../contract/tasks-tree.ts';
+import {openStatuses} from '../../../contract/tasks.ts';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
@@ -37,6 +38,7 @@ function Branch({node, folded, onToggle}: BranchProps): ReactNode {
       <View style={layout.fill}>
         <TaskRow
           task={task}
+          omit={progress.total > 0 ? 'subtasks' : undefined}
           progress={progress.total > 0 && <BranchProgress {...progress} />}
           right={
             children.length > 0 && (
@@ -57,9 +59,17 @@ function Branch({node, folded, onToggle}: BranchProps): ReactNode {
 
 const keyOf = (node: TaskNode): string => node.task.id;
 
+/** Branches are what this view is for, so they come first, and closed work last. */
+function rankOf({task, progress}: TaskNode): number {
+  return openStatuses.includes(task.status) ? Number(progress.total === 0) : 2;
+}
+
 export function TreeView({list, empty}: ViewProps): ReactNode {
   const [folded, setFolded] = useState<Record<string, boolean>>({});
-  const tree = useMemo(() => taskTree(list.items), [list.items]);
+  const tree = useMemo(
+    () => taskTree(list.items).sort((a, b) => rankOf(a) - rankOf(b)),
+    [list.items],
+  );
   const rows = useMemo(
     () => treeRows(tree, id => folded[id] ?? false),
     [tree, folded],

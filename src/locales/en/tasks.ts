@@ -107,6 +107,7 @@ export const tasks = {
     create: 'Create task',
     created: 'Task created',
     open: 'Open task',
+    onLeave: '{{name}} is on leave on the due date ({{dates}}).',
     approvalHint: 'When it is finished, it waits for approval.',
     repeatHint: 'The next one is created when this one is done.',
     hiddenParent: 'A task that is not on this device',

@@ -109,6 +109,7 @@ export const tasks: typeof english = {
     create: 'Görevi oluştur',
     created: 'Görev oluşturuldu',
     open: 'Görevi aç',
+    onLeave: '{{name}} görevin son tarihinde izinli ({{dates}}).',
     approvalHint: 'Görev bitirildiğinde onaya gönderilir.',
     repeatHint: 'Bu görev tamamlanınca sıradaki oluşturulur.',
     hiddenParent: 'Bu cihazda bulunmayan bir görev',

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
@@ -63,14 +63,20 @@ function useCancelAction(task: Task): Actions[number] {
   );
 }
 
-function Detail({task, read}: {task: ShownTask; read: Refreshable}): ReactNode {
+interface DetailProps {
+  task: ShownTask;
+  read: Refreshable;
+  writing: Writing;
+  setWriting: (writing: Writing) => void;
+}
+
+function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const {id, status} = task;
   const myId = useMembership().id;
   const log = useTaskLog(task);
   const {parent, steps} = useTaskLinks(task);
-  const [writing, setWriting] = useState<Writing>();
   const isAwaited = status === 'awaiting_approval' && steps.length > 0;
   const approval = useRead(approvalApi.get, isAwaited ? {id} : skip);
   const myStep = approval.data?.my_step_id;
@@ -132,7 +138,7 @@ function Detail({task, read}: {task: ShownTask; read: Refreshable}): ReactNode {
       />
       <TaskLogSection
         log={log}
-        onCorrect={activity => setWriting(current => current ?? {activity})}
+        onCorrect={activity => setWriting(writing ?? {activity})}
       />
     </Screen>
   );
@@ -140,8 +146,12 @@ function Detail({task, read}: {task: ShownTask; read: Refreshable}): ReactNode {
 
 export default function TaskDetail({id}: {id: string}): ReactNode {
   const read = useTask(id);
-  return read.data ? (
-    <Detail task={read.data} read={read} />
+  const [writing, setWriting] = useState<Writing>();
+  // An entry that is being written outlasts the task being taken away.
+  const last = useRef(read.data);
+  last.current = read.data ?? (writing && last.current);
+  return last.current ? (
+    <Detail task={last.current} {...{read, writing, setWriting}} />
   ) : (
     <Screen>
       <NotLoaded error={read.error} refresh={read.refresh} />

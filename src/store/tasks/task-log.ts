@@ -12,7 +12,7 @@ import {useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting, useDeliveredSince} from '../outbox';
 import type {OutboxEntry} from '../outbox';
 import {useMembership} from '../session';
-import {records} from './tasks.tables';
+import {records, tasks} from './tasks.tables';
 
 export type ShownEntry = LogEntry & {sync?: 'pending'};
 
@@ -21,7 +21,7 @@ export interface TaskLog {
   entries: ShownEntry[];
   /** When the entries were asked for. */
   fetchedAt: number;
-  files: {attachments: Attachment[]; fetchedAt: number};
+  files: {attachments?: Attachment[]; fetchedAt?: number};
   totalMinutes: number;
   /** False while the device has nothing of the server's log. */
   known: boolean;
@@ -76,6 +76,7 @@ function merge(
 export function useTaskLog({id, total_minutes}: Task): TaskLog {
   const myId = useMembership().id;
   const record = useAppSelector(state => records.select(state)[id]);
+  const isUnsent = useAppSelector(state => !tasks.select(state)[id]);
   const [whole, setWhole] = useState(false);
   const pages = useReadPages(
     taskLogApi.log,
@@ -102,11 +103,11 @@ export function useTaskLog({id, total_minutes}: Task): TaskLog {
     entries,
     fetchedAt,
     files: {
-      attachments: record?.attachments ?? [],
-      fetchedAt: record?.fetchedAt ?? 0,
+      attachments: record?.attachments,
+      fetchedAt: record?.fetchedAt,
     },
     totalMinutes: unseenMinutes + minutesOf(entries),
-    known: page !== undefined,
+    known: page !== undefined || isUnsent,
     loadEarlier: hasEarlier ? loadEarlier : undefined,
     loadingEarlier: pages.loading || pages.loadingMore,
   };

@@ -36,7 +36,7 @@ const schema = taskLogApi.addActivity.input;
 
 type Values = z.input<typeof schema>;
 
-const quickMinutes = [15, 30, 45, 60, 120];
+const quickMinutes = [15, 30, 45, 60];
 
 function TimeSpent({form}: {form: EndpointForm<Values>}): ReactNode {
   const {t} = useTranslation();

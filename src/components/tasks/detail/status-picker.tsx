@@ -39,7 +39,15 @@ export function StatusPicker({task}: {task: Task}): ReactNode {
             ]}
             onPress={() => setStatus(task, status)}>
             <View style={styles.content}>
-              <Icon source={statusIcons[status]} size={20} color={color} />
+              <Icon
+                source={
+                  status === 'done' && !checked
+                    ? 'check-circle-outline'
+                    : statusIcons[status]
+                }
+                size={20}
+                color={color}
+              />
               <Text variant="labelMedium" style={[layout.centredText, {color}]}>
                 {label}
               </Text>
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
   stages: {flexDirection: 'row', gap: space.sm},
   stage: {
     flex: 1,
+    justifyContent: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,
     borderWidth: 1,

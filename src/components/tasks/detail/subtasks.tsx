@@ -36,7 +36,11 @@ export function Subtasks({task}: {task: Task}): ReactNode {
       />
       {progress?.total ? <BranchProgress {...progress} /> : null}
       {subtasks.slice(0, shown).map(subtask => (
-        <TaskRow key={subtask.id} task={subtask} />
+        <TaskRow
+          key={subtask.id}
+          task={subtask}
+          omit={subtask.project_id === task.project_id ? 'project' : undefined}
+        />
       ))}
       {subtasks.length > shown ? (
         <Button onPress={() => setShown(shown + shownAtOnce)}>

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import {setTimeout as pause} from 'node:timers/promises';
+import type {Locator, Page} from 'playwright-core';
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', {name, exact: true});
+
+export const text = (page: Page, shown: string | RegExp) =>
+  page.getByText(shown, {exact: true}).filter({visible: true});
+
+/** A task's card in any view. Its name goes on with the task's details. */
+export const card = (within: Page | Locator, title: string) =>
+  within.getByRole('button', {name: new RegExp(`^${title}`)});
+
+export const column = (page: Page, name: string) =>
+  page.getByRole('group', {name, exact: true});
+
+export const pendingMarks = (within: Page | Locator) =>
+  within.getByRole('img', {name: 'Waiting to be sent'});
+
+/** Polls the server until it gives what is expected. */
+export async function untilEqual(
+  read: () => Promise<unknown>,
+  expected: unknown,
+) {
+  for (let tries = 0; ; tries++) {
+    try {
+      return assert.deepEqual(await read(), expected);
+    } catch (error) {
+      if (tries > 400) {
+        throw error;
+      }
+      await pause(50);
+    }
+  }
+}
+
+export async function centreOf(target: Locator) {
+  const box = await target.boundingBox();
+  assert.ok(box);
+  return {x: box.x + box.width / 2, y: box.y + box.height / 2};
+}
