@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {approvalStep, requestStatus} from './approvals.ts';
+import {requestFilters, requestRecord} from './approvals.ts';
 import {daysBetween} from './dates.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
@@ -7,7 +7,6 @@ import {
   date,
   id,
   pageOf,
-  paging,
   phrase,
   requiredText,
   saying,
@@ -32,9 +31,7 @@ const leaveChange = z.object({
 
 export type LeaveChange = z.output<typeof leaveChange>;
 
-const leaveRequest = z.object({
-  id,
-  membership_id: id,
+const leaveRequest = requestRecord.extend({
   leave_type_id: id,
   type_names: phrase,
   start: z.string(),
@@ -43,11 +40,8 @@ const leaveRequest = z.object({
   half: z.enum(halves).nullable(),
   days: z.number(),
   note: z.string(),
-  status: requestStatus,
   /** Someone else when an administrator filed it. */
   filed_by: id,
-  created_at: z.string(),
-  steps: z.array(approvalStep),
 });
 
 export type LeaveRequest = z.output<typeof leaveRequest>;
@@ -131,6 +125,10 @@ const newLeave = z.object({
   membership_id: id.optional(),
 });
 
+export const leaveForSomeone = withSoundDates(
+  newLeave.required({membership_id: true}),
+);
+
 const changedTopics = ['leave', 'approvals'] as const;
 
 const labels = {
@@ -143,13 +141,9 @@ export const leaveApi = {
   list: endpoint({
     method: 'GET',
     path: '/leave',
-    summary: 'My requests, or all that I may see, latest start first',
+    summary: 'The requests that I may see, latest start first',
     access: 'member',
-    input: paging.extend({
-      scope: z.enum(['mine', 'all']).default('mine'),
-      membership_id: id.optional(),
-      status: requestStatus.optional(),
-    }),
+    input: requestFilters,
     reply: pageOf(leaveRequest),
     topics: ['leave'],
   }),

@@ -1,0 +1,38 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text} from 'react-native-paper';
+import type {LeaveChange} from '../../../contract/leave.ts';
+import {useDirectory} from '../../store/session';
+import {Card} from '../card';
+import {Muted} from '../text';
+import {useFormat} from '../use-format';
+
+export function LeaveChanges({changes}: {changes: LeaveChange[]}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {nameOf} = useDirectory();
+  if (changes.length === 0) {
+    return null;
+  }
+  return (
+    <Card title={t('leave.changes.title')}>
+      {changes.map((change, index) => (
+        <View key={index}>
+          <Text variant="titleSmall">
+            {t(`leave.changes.${change.kind}`, {
+              before: format.days(change.days_before),
+              after: format.days(change.days_after),
+            })}
+          </Text>
+          <Muted>
+            {`${nameOf(change.actor_id) || t('leave.changes.calendar')} · ${format.dateTime(change.at)}`}
+          </Muted>
+          {change.reason ? (
+            <Text variant="bodyMedium">{change.reason}</Text>
+          ) : null}
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {LeaveDetail} from '../../../contract/leave.ts';
+import {useLanguage} from '../../context/language';
+import {useDirectory} from '../../store/session';
+import {Fact} from '../rows';
+import {useFormat} from '../use-format';
+import {useSpanText} from './use-span-text';
+
+/** What is asked for, with the balance and the team's absences around it. */
+export function LeaveFacts({leave}: {leave: LeaveDetail}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const spanText = useSpanText();
+  const {nameOf} = useDirectory();
+  const isLive = leave.status === 'pending' || leave.status === 'approved';
+  const teamAway = leave.team_away.map(entry => {
+    const line = `${nameOf(entry.membership_id)}: ${spanText(entry)}`;
+    return entry.request?.pending ? t('leave.notYetApproved', {line}) : line;
+  });
+  return (
+    <>
+      <Fact label={t('leave.type')}>{leave.type_names[language]}</Fact>
+      <Fact label={t('leave.dates')}>{spanText(leave)}</Fact>
+      <Fact label={t('leave.length')}>{format.days(leave.days)}</Fact>
+      <Fact label={t('leave.note')}>{leave.note}</Fact>
+      <Fact label={t('leave.filedBy')}>
+        {leave.filed_by !== leave.membership_id && nameOf(leave.filed_by)}
+      </Fact>
+      {leave.balances.map(({year, remaining}) => (
+        <Fact key={year} label={t('leave.balance.inYear', {year})}>
+          {t(isLive ? 'leave.balance.leftAfterThis' : 'leave.balance.left', {
+            days: format.days(remaining),
+          })}
+        </Fact>
+      ))}
+      <Fact label={t('leave.teamAway')}>
+        {isLive && (teamAway.join('\n') || t('leave.nobodyElse'))}
+      </Fact>
+    </>
+  );
+}

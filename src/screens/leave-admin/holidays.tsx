@@ -1,0 +1,125 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {yearOf} from '../../../contract/dates.ts';
+import {holidayApi, type Holiday} from '../../../contract/holidays.ts';
+import {IconButton} from '../../components/button';
+import {HolidayDialog} from '../../components/leave-admin/holiday-dialog';
+import {PagedTable} from '../../components/leave-admin/paged-table';
+import {YearStepper} from '../../components/leave/year-stepper';
+import {Notice} from '../../components/notice';
+import {Screen} from '../../components/screen';
+import type {Column} from '../../components/table';
+import {useAction} from '../../components/use-action';
+import {useFormat} from '../../components/use-format';
+import {useConfirm} from '../../context/feedback';
+import {useLanguage} from '../../context/language';
+import {useRead, useWrite} from '../../store/api';
+import {layout} from '../../styles';
+
+function useColumns(onEdit: (holiday: Holiday) => void): Column<Holiday>[] {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const confirm = useConfirm();
+  const [send] = useWrite(holidayApi.remove);
+  const [remove] = useAction(async ({id, date}: Holiday) => {
+    const sure = await confirm({
+      title: t('leaveAdmin.holidays.removeTitle'),
+      message: t('leaveAdmin.holidays.removeMessage', {
+        date: format.date(date),
+      }),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (sure) {
+      await send({id});
+    }
+  });
+  const buttons = (holiday: Holiday): ReactNode => {
+    const date = format.date(holiday.date);
+    return (
+      <View style={layout.row}>
+        <IconButton
+          icon="pencil-outline"
+          label={t('leaveAdmin.holidays.editOne', {date})}
+          onPress={() => onEdit(holiday)}
+        />
+        <IconButton
+          icon="delete-outline"
+          label={t('leaveAdmin.holidays.removeOne', {date})}
+          onPress={() => remove(holiday)}
+        />
+      </View>
+    );
+  };
+  return [
+    {
+      title: t('leaveAdmin.holidays.date'),
+      width: 220,
+      cell: ({date}) => format.longDate(date),
+    },
+    {
+      title: t('leaveAdmin.holidays.name'),
+      width: 340,
+      cell: ({names}) => names[language],
+    },
+    {
+      title: t('leave.length'),
+      width: 200,
+      cell: ({half_day}) =>
+        t(half_day ? 'leaveAdmin.holidays.half' : 'leaveAdmin.holidays.whole'),
+    },
+    {
+      title: t('leaveAdmin.balances.actions'),
+      width: 120,
+      numeric: true,
+      cell: buttons,
+    },
+  ];
+}
+
+export default function AdminHolidays(): ReactNode {
+  const {t} = useTranslation();
+  const [year, setYear] = useState(yearOf(useFormat().today()));
+  const [editing, setEditing] = useState<{holiday?: Holiday}>();
+  const read = useRead(holidayApi.list, {year});
+  const missingYears = useRead(holidayApi.missingYears, {}).data?.years;
+  return (
+    <Screen
+      wide
+      read={read}
+      top={<YearStepper year={year} onChange={setYear} />}
+      fab={{
+        icon: 'plus',
+        label: t('leaveAdmin.holidays.add'),
+        onPress: () => setEditing({}),
+      }}>
+      {missingYears?.map(missing => (
+        <Notice
+          key={missing}
+          tone="warning"
+          text={t('leaveAdmin.holidays.missing', {year: missing})}
+        />
+      ))}
+      <PagedTable
+        label={t('leaveAdmin.screens.AdminHolidays.title')}
+        read={read}
+        items={read.data?.items ?? []}
+        columns={useColumns(holiday => setEditing({holiday}))}
+        keyOf={holiday => holiday.id}
+        empty={{
+          icon: 'flag-off-outline',
+          title: t('leaveAdmin.holidays.none', {year}),
+        }}
+      />
+      {editing && (
+        <HolidayDialog
+          {...editing}
+          onSaved={({date}) => setYear(yearOf(date))}
+          onDismiss={() => setEditing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import {useState, type ReactNode} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  mondayToFriday,
+  organisationApi,
+  type Organisation,
+} from '../../../contract/organisations.ts';
+import {Button} from '../../components/button';
+import {
+  Form,
+  FormDialog,
+  TextField,
+  useEndpointForm,
+} from '../../components/form';
+import {OrganisationFields} from '../../components/leave-admin/organisation-fields';
+import {Loaded} from '../../components/loaded';
+import {Notice} from '../../components/notice';
+import {Fact} from '../../components/rows';
+import {Screen} from '../../components/screen';
+import {useToast} from '../../context/feedback';
+import {useRead, useWrite} from '../../store/api';
+import {useMayCall} from '../../store/session';
+
+function Settings({organisation}: {organisation: Organisation}): ReactNode {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [update] = useWrite(organisationApi.update);
+  const {name, locale, time_zone, work_days, country} = organisation;
+  const form = useEndpointForm(organisationApi.update, {
+    name,
+    locale,
+    time_zone,
+    work_days,
+  });
+  return (
+    <Form
+      form={form}
+      onSubmit={async values => {
+        await update(values);
+        toast.show(t('common.saved'));
+      }}>
+      {country === 'TR' && !organisation.work_week_confirmed ? (
+        <Notice tone="warning" text={t('leaveAdmin.organisation.saturday')} />
+      ) : null}
+      <FormProvider {...form}>
+        <OrganisationFields />
+      </FormProvider>
+      <Fact label={t('leaveAdmin.organisation.country')}>{country}</Fact>
+    </Form>
+  );
+}
+
+function CreateDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [create] = useWrite(organisationApi.create);
+  const form = useEndpointForm(organisationApi.create, {
+    name: '',
+    locale: 'tr',
+    time_zone: 'Europe/Istanbul',
+    country: 'TR',
+    work_days: mondayToFriday,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={t('leaveAdmin.organisation.create')}
+      onSubmit={async values => {
+        const {name} = await create(values);
+        toast.show(t('leaveAdmin.organisation.created', {name}));
+      }}
+      onDismiss={onDismiss}>
+      <FormProvider {...form}>
+        <OrganisationFields />
+      </FormProvider>
+      <TextField
+        autoCapitalize="characters"
+        control={form.control}
+        name="country"
+        label={t('leaveAdmin.organisation.country')}
+        hint={t('leaveAdmin.organisation.countryHint')}
+      />
+    </FormDialog>
+  );
+}
+
+export default function AdminOrganisation(): ReactNode {
+  const {t} = useTranslation();
+  const read = useRead(organisationApi.get, {});
+  const isOperator = useMayCall(organisationApi.create);
+  const [creating, setCreating] = useState(false);
+  return (
+    <Screen read={read}>
+      <Loaded read={read}>
+        {organisation => (
+          // The cached copy shows first; a newer one must replace the form's values.
+          <Settings
+            key={JSON.stringify(organisation)}
+            organisation={organisation}
+          />
+        )}
+      </Loaded>
+      {isOperator ? (
+        <Button icon="plus" mode="outlined" onPress={() => setCreating(true)}>
+          {t('leaveAdmin.organisation.create')}
+        </Button>
+      ) : null}
+      {creating && <CreateDialog onDismiss={() => setCreating(false)} />}
+    </Screen>
+  );
+}

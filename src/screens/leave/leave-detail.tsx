@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {approvalApi} from '../../../contract/approvals.ts';
+import {leaveApi} from '../../../contract/leave.ts';
+import {DecisionBar} from '../../components/approvals/decision-bar';
+import {RequestDetail} from '../../components/approvals/request-detail';
+import {Card} from '../../components/card';
+import {DayByDay} from '../../components/leave/day-by-day';
+import {LeaveActions} from '../../components/leave/leave-actions';
+import {LeaveChanges} from '../../components/leave/leave-changes';
+import {LeaveDocuments} from '../../components/leave/leave-documents';
+import {LeaveFacts} from '../../components/leave/leave-facts';
+import {Loaded} from '../../components/loaded';
+import {Screen} from '../../components/screen';
+import {useGo} from '../../navigation/go';
+import {skip, useRead, useWrite} from '../../store/api';
+import {useMembership} from '../../store/session';
+
+export default function LeaveDetail({id}: {id: string}): ReactNode {
+  const {t} = useTranslation();
+  const go = useGo();
+  const me = useMembership().id;
+  const read = useRead(leaveApi.get, {id});
+  const [cancel] = useWrite(leaveApi.cancel);
+  const mayWaitForMe =
+    read.data?.status === 'pending' && read.data.membership_id !== me;
+  const stepId = useRead(approvalApi.get, mayWaitForMe ? {id} : skip).data
+    ?.my_step_id;
+  return (
+    <Screen
+      read={read}
+      footer={stepId && <DecisionBar stepId={stepId} />}
+      actions={[
+        read.data && {
+          icon: 'printer-outline',
+          label: t('leave.print'),
+          onPress: () => go.to('LeavePrint', {id}),
+        },
+      ]}>
+      <Loaded read={read}>
+        {leave => (
+          <>
+            <RequestDetail
+              request={leave}
+              cancellable={leave.status === 'pending'}
+              cancel={cancel}>
+              <LeaveFacts leave={leave} />
+            </RequestDetail>
+            <LeaveActions leave={leave} />
+            <LeaveChanges changes={leave.changes} />
+            <Card title={t('leave.count.title')}>
+              <DayByDay breakdown={leave.breakdown} />
+            </Card>
+            <Card title={t('leave.document.title')}>
+              <LeaveDocuments leave={leave} />
+            </Card>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
