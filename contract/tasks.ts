@@ -96,9 +96,7 @@ const taskWarning = z.object({
 
 export type TaskWarning = z.output<typeof taskWarning>;
 
-const warnings = {warnings: z.array(taskWarning)};
-
-const savedTask = task.extend(warnings);
+const savedTask = task.extend({warnings: z.array(taskWarning)});
 
 export type SavedTask = z.output<typeof savedTask>;
 
@@ -214,16 +212,6 @@ export const taskApi = {
     input: taskChanges.extend({id}),
     reply: savedTask,
     topics: ['tasks'],
-    labels: taskLabels,
-  }),
-  warnings: endpoint({
-    method: 'GET',
-    path: '/task-warnings',
-    summary: 'The warnings that these assignees and this due time would give',
-    access: 'member',
-    input: z.object({assignee_ids: commaList(id), due_at: instant}),
-    reply: z.object(warnings),
-    topics: ['leave'],
     labels: taskLabels,
   }),
   export: endpoint({

@@ -118,9 +118,8 @@ test('acceptance 6: a task due during approved leave warns, without saying why, 
   ).team();
   const plan = {assignee_ids: [employee.id, manager.id], due_at: earlyToday};
   await askForLeave(employee);
-  assert.deepEqual(await colleague.call(taskApi.warnings, plan), {
-    warnings: [],
-  });
+  const early = await manager.call(taskApi.create, {title: 'Early', ...plan});
+  assert.deepEqual(early.warnings, []);
   await approve(manager);
   const english = {headers: {'accept-language': 'en'}};
   const {id, warnings} = await colleague.call(
@@ -136,10 +135,7 @@ test('acceptance 6: a task due during approved leave warns, without saying why, 
       until: '2027-02-12',
     },
   ]);
-  assert.deepEqual(await colleague.call(taskApi.warnings, plan, english), {
-    warnings,
-  });
-  assert.deepEqual(await titlesOf(employee), ['Pump']);
+  assert.deepEqual(await titlesOf(employee), ['Early', 'Pump']);
   assert.deepEqual(
     (await colleague.call(taskApi.update, {id, due_at: yesterday})).warnings,
     [],

@@ -10,7 +10,6 @@ import {exportTasks} from './task-export.ts';
 import {taskPage} from './task-lists.ts';
 import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers} from './task-reach.ts';
-import {warningsFor} from './task-warnings.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 
 // Each of these writes locks the tasks that it reads.
@@ -22,9 +21,6 @@ export const tasksModule: Module = {
     read(taskApi.get, showTask),
     write(taskApi.create, createTask, concurrent),
     write(taskApi.update, changeTask, concurrent),
-    read(taskApi.warnings, async (context, plan) => ({
-      warnings: await warningsFor(context, plan),
-    })),
     read(taskApi.export, exportTasks),
     read(taskApi.quickDefaults, loadQuickDefaults),
     write(taskApi.saveQuickDefaults, saveQuickDefaults),

@@ -9,7 +9,11 @@ import {idOf, type ViewProps} from './view-props';
 
 const drawRow = (task: ShownTask): ReactNode => <TaskRow task={task} />;
 
-export function ListView({list, empty}: ViewProps): ReactNode {
+export function ListView({
+  list,
+  empty,
+  header,
+}: ViewProps & {header?: ReactNode}): ReactNode {
   const {t} = useTranslation();
   const groupOf = useDueGrouper();
   const grouped = useMemo(() => {
@@ -32,6 +36,7 @@ export function ListView({list, empty}: ViewProps): ReactNode {
       read={list}
       keyOf={idOf}
       renderItem={drawRow}
+      header={header}
       empty={empty}
     />
   );

@@ -1,0 +1,82 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {projectApi} from '../../../contract/projects.ts';
+import {List} from '../../components/list';
+import {
+  periodNames,
+  periodOf,
+  type PeriodName,
+} from '../../components/projects/periods';
+import {WorkloadCard} from '../../components/projects/workload-card';
+import {Screen} from '../../components/screen';
+import {Tabs} from '../../components/tabs';
+import {Muted} from '../../components/text';
+import {useAction} from '../../components/use-action';
+import {useFormat} from '../../components/use-format';
+import {useGo} from '../../navigation/go';
+import {fileSharing} from '../../services/share-file';
+import {useDownload, useRead} from '../../store/api';
+
+export default function Workload(): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const download = useDownload();
+  const [periodName, setPeriodName] = useState<PeriodName>('thisWeek');
+  const period = periodOf(periodName, format.today());
+  const read = useRead(projectApi.workload, period);
+  const people = read.data?.items ?? [];
+  const most = Math.max(1, ...people.map(person => person.open));
+  const [save, saving] = useAction(async () =>
+    fileSharing.save(await download(projectApi.exportWorkload, period)),
+  );
+  return (
+    <Screen
+      scroll={false}
+      actions={[
+        people.length > 0 && {
+          icon: 'file-excel-outline',
+          label: t('tasks.export'),
+          disabled: saving,
+          onPress: save,
+        },
+      ]}
+      top={
+        <Tabs
+          value={periodName}
+          onChange={setPeriodName}
+          options={periodNames.map(value => ({
+            value,
+            label: t(`projects.periods.${value}`),
+          }))}
+        />
+      }>
+      <List
+        read={read}
+        items={people}
+        keyOf={person => person.membership_id}
+        header={
+          people.length > 0 && (
+            <Muted>
+              {t('projects.periodNote', {
+                range: format.range(period.from, period.to),
+              })}
+            </Muted>
+          )
+        }
+        empty={{
+          icon: 'account-group-outline',
+          title: t('projects.noTeam'),
+          hint: t('projects.noTeamHint'),
+        }}
+        renderItem={person => (
+          <WorkloadCard
+            person={person}
+            most={most}
+            onPress={() => go.to('WorkloadPerson', {id: person.membership_id})}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
