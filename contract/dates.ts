@@ -17,6 +17,12 @@ export function addMonths(date: string, months: number): string {
     .slice(0, 10);
 }
 
+/** The first and last date of a YYYY-MM month. */
+export function monthBounds(month: string): {start: string; end: string} {
+  const start = `${month}-01`;
+  return {start, end: addDays(addMonths(start, 1), -1)};
+}
+
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / dayMs;
 }

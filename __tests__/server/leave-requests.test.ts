@@ -102,7 +102,17 @@ test('days are held while pending, used when approved and freed otherwise', asyn
   assert.deepEqual(await figures(2027), [14, 0, 4, 10]);
   await decide(manager, past);
   await decide(manager, rejected, 'rejected');
-  await employee.call(leaveApi.cancel, {id: withdrawn.id});
+  const bodiless = await fetch(
+    `${server.url}/api/leave/${withdrawn.id}/cancel`,
+    {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${employee.tokens?.access_token}`,
+        'x-org-id': employee.org_id,
+      },
+    },
+  );
+  assert.equal(bodiless.status, 200);
   assert.deepEqual(await figures(2027), [14, 2, 0, 12]);
   const {items} = await employee.call(leaveApi.list);
   assert.deepEqual(

@@ -66,8 +66,7 @@ export async function readDetail(
   const owner = await loadMemberRow(context, row.org_id, row.membership_id);
   const account = await loadAccount(context, owner.id, row.leave_type_id);
   const types = await loadLeaveTypes(context, row.org_id);
-  const range = {from: row.start, to: row.end};
-  const team = await calendarEntries(context, range, owner);
+  const team = await calendarEntries(context, row, owner);
   return {
     ...(await readRequest(context, id)),
     breakdown: row.breakdown,

@@ -114,7 +114,7 @@ export async function printLeaveForm(
       await describeSteps(context, leave.steps),
     ],
   ];
-  const {drawSignedForm} = await import('../pdf/signed-form.ts');
+  const {drawSignedForm} = await import('./draw-form.ts');
   const content = await drawSignedForm({
     organisation: (await loadOrganisation(context, caller.org_id)).name,
     title: title[language],

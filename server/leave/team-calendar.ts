@@ -1,3 +1,4 @@
+import {monthBounds} from '../../contract/dates.ts';
 import type {ParsedInputOf, ReplyOf} from '../../contract/endpoint.ts';
 import type {
   CalendarEntry,
@@ -7,7 +8,6 @@ import {seesRequest, viewerOf} from '../approvals/visibility.ts';
 import type {Caller, MemberReading} from '../context.ts';
 import {holidaysBetween} from '../holidays/holidays.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
-import {monthRange} from './month-totals.ts';
 import {liveStatuses} from './requests.queries.ts';
 
 /**
@@ -16,7 +16,7 @@ import {liveStatuses} from './requests.queries.ts';
  */
 export async function calendarEntries(
   context: MemberReading,
-  {from, to}: {from: string; to: string},
+  {start, end}: {start: string; end: string},
   teamOf?: Pick<Caller, 'id' | 'manager_id'>,
 ): Promise<CalendarEntry[]> {
   const heads = teamOf && [teamOf.id, teamOf.manager_id ?? teamOf.id];
@@ -29,8 +29,8 @@ export async function calendarEntries(
     .select(seesRequest('r', viewerOf(context)).as('seen'))
     .where('r.org_id', '=', context.caller.org_id)
     .where('r.status', 'in', liveStatuses)
-    .where('r.end', '>=', from)
-    .where('r.start', '<=', to)
+    .where('r.end', '>=', start)
+    .where('r.start', '<=', end)
     .where('m.active', '=', true)
     .where(eb =>
       heads
@@ -55,15 +55,15 @@ export async function readMonth(
   {period, scope}: ParsedInputOf<typeof leaveCalendarApi.month>,
 ): Promise<ReplyOf<typeof leaveCalendarApi.month>> {
   const {caller} = context;
-  const range = monthRange(period);
+  const range = monthBounds(period);
   const team = scope === 'team' ? caller : undefined;
   return {
     entries: await calendarEntries(context, range, team),
     holidays: await holidaysBetween(
       context,
       caller.org_id,
-      range.from,
-      range.to,
+      range.start,
+      range.end,
     ),
     work_days: (await loadOrganisation(context, caller.org_id)).work_days,
   };

@@ -1,9 +1,9 @@
+import {monthBounds} from '../../contract/dates.ts';
 import {sumDays} from '../../contract/leave-count.ts';
 import type {MonthOverview} from '../../contract/month-end.ts';
 import type {OvertimeEntry} from '../../contract/overtime.ts';
 import type {MemberReading} from '../context.ts';
 import type {LeaveRow} from '../leave/leave.tables.ts';
-import {monthRange} from '../leave/month-totals.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 
 export type Whose = Pick<MemberRow, 'staff_no' | 'display_name'> & {
@@ -35,7 +35,7 @@ async function leaveIn(
   {db, caller}: MemberReading,
   period: string,
 ): Promise<LeaveLine[]> {
-  const {from, to} = monthRange(period);
+  const {start, end} = monthBounds(period);
   const rows = await db
     .selectFrom('leave_requests as r')
     .innerJoin('memberships as m', 'm.id', 'r.membership_id')
@@ -43,8 +43,8 @@ async function leaveIn(
     .select(['r.days', 'r.breakdown'])
     .where('r.org_id', '=', caller.org_id)
     .where('r.status', 'in', standing)
-    .where('r.end', '>=', from)
-    .where('r.start', '<=', to)
+    .where('r.end', '>=', start)
+    .where('r.start', '<=', end)
     .orderBy('m.sort_name')
     .orderBy('r.start')
     .execute();
@@ -60,7 +60,7 @@ function overtimeIn(
   {db, caller}: MemberReading,
   period: string,
 ): Promise<OvertimeLine[]> {
-  const {from, to} = monthRange(period);
+  const {start, end} = monthBounds(period);
   return db
     .selectFrom('overtime_entries as r')
     .innerJoin('memberships as m', 'm.id', 'r.membership_id')
@@ -68,7 +68,7 @@ function overtimeIn(
     .select('r.status')
     .where('r.org_id', '=', caller.org_id)
     .where('r.status', 'in', standing)
-    .where(eb => eb.between('r.date', from, to))
+    .where(eb => eb.between('r.date', start, end))
     .orderBy('m.sort_name')
     .orderBy('r.date')
     .orderBy('r.start')

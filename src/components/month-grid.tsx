@@ -2,7 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
-import {addDays, addMonths, eachDate, weekdayOf} from '../../contract/dates.ts';
+import {
+  addDays,
+  addMonths,
+  eachDate,
+  monthBounds,
+  weekdayOf,
+} from '../../contract/dates.ts';
 import {cornerRadius, layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
@@ -25,12 +31,6 @@ interface Props {
   selected?: string;
   onSelect: (date: string) => void;
   marksOf: (date: string) => DayMarks | undefined;
-}
-
-/** The first and last date of a YYYY-MM month. */
-export function monthBounds(month: string): {start: string; end: string} {
-  const start = `${month}-01`;
-  return {start, end: addDays(addMonths(start, 1), -1)};
 }
 
 function weeksOf(month: string): string[][] {

@@ -24,7 +24,7 @@ export function BalanceCard({balance, onPress}: Props): ReactNode {
   const parts = [
     {name: 'remaining', backgroundColor: colors.primary},
     {name: 'pending', backgroundColor: tones.warning.text},
-    {name: 'used', backgroundColor: colors.outlineVariant},
+    {name: 'used', backgroundColor: colors.outline},
   ] as const;
   return (
     <Card

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 import type {LeavePreview} from '../../../contract/leave.ts';
+import {layout} from '../../styles';
 import {Card} from '../card';
 import {Notice} from '../notice';
-import {Fact} from '../rows';
 import {useFormat} from '../use-format';
 import {DayByDay} from './day-by-day';
 
@@ -29,11 +30,14 @@ export function CostCard({preview}: {preview: LeavePreview}): ReactNode {
       {problem
         ? null
         : yearEnds.map(charge => (
-            <Fact
-              key={charge.year}
-              label={t('leave.count.leftAfter', {year: charge.year})}>
-              {format.days(charge.left - charge.days)}
-            </Fact>
+            <View key={charge.year} style={layout.row}>
+              <Text variant="titleSmall" style={layout.fill}>
+                {t('leave.count.leftAfter', {year: charge.year})}
+              </Text>
+              <Text variant="titleMedium">
+                {format.days(charge.left - charge.days)}
+              </Text>
+            </View>
           ))}
       {years_without_holidays.map(year => (
         <Notice

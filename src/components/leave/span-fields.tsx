@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,9 +17,12 @@ export function SpanFields(): ReactNode {
   const choose = (part: LeaveSpan['half']): void =>
     setValue('half', part, {shouldDirty: true});
 
-  // One day is the commonest request, so the end follows the start.
+  // One day is the commonest request, so the end follows the start until chosen.
+  const followed = useRef<string>(undefined);
   useEffect(() => {
-    if (start && (getValues('end') ?? '') < start) {
+    const last = getValues('end') ?? '';
+    if (start && (last < start || last === followed.current)) {
+      followed.current = start;
       setValue('end', start);
     }
   }, [start, getValues, setValue]);

@@ -1,14 +1,14 @@
 import {type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {eachDate} from '../../../contract/dates.ts';
+import {eachDate, monthBounds} from '../../../contract/dates.ts';
 import {startOfDate} from '../../../contract/tasks-dates.ts';
 import {dueKey} from '../../../contract/tasks-filters.ts';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space, useIsWide} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';
 import {List} from '../list';
-import {type DayMarks, monthBounds, MonthGrid} from '../month-grid';
+import {type DayMarks, MonthGrid} from '../month-grid';
 import {SectionTitle} from '../text';
 import {useFormat} from '../use-format';
 import {useDueGrouper} from './task-looks';

@@ -145,10 +145,10 @@ export const leave: typeof english = {
     made: 'Bağlantının oluşturulma zamanı: {{when}}',
     create: 'Bağlantı oluştur',
     renew: 'Yeni bağlantı oluştur',
-    revoke: 'Bağlantıyı kapat',
+    revoke: 'Bağlantıyı sil',
     copy: 'Bağlantıyı kopyala',
     copied: 'Bağlantı kopyalandı.',
-    endTitle: 'Mevcut bağlantı kapatılsın mı?',
+    endTitle: 'Mevcut bağlantı silinsin mi?',
     endMessage: 'Bu bağlantıyı kullanan takvimler artık güncellenmez.',
   },
 };

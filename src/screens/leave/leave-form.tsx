@@ -58,7 +58,10 @@ function Fields({by, types}: Props & {types: LeaveType[]}): ReactNode {
   const [sent, setSent] = useState<typeof draft>();
   const isOutdated = sent && JSON.stringify(sent) !== JSON.stringify(draft);
   const refusal = isOutdated ? undefined : form.refusal;
-  const problem = refusal ? undefined : preview?.problem?.message[language];
+  const problem =
+    refusal || form.formState.isSubmitting
+      ? undefined
+      : preview?.problem?.message[language];
 
   const send = async (values: Draft): Promise<void> => {
     setSent(draft);

@@ -43,6 +43,8 @@ export default function LeaveList(): ReactNode {
   const {filters, tabs} = useRequestScope();
   const balances = useRead(leaveBalanceApi.list, {});
   const requests = useReadPages(leaveApi.list, filters);
+  const whenIs = ({end}: LeaveRequest): string =>
+    t(end >= today ? 'leave.coming' : 'leave.earlier');
   const refresh = async (): Promise<void> => {
     await Promise.all([balances.refresh(), requests.refresh()]);
   };
@@ -67,9 +69,7 @@ export default function LeaveList(): ReactNode {
         read={{...requests, refresh}}
         keyOf={leave => leave.id}
         renderItem={leave => <LeaveCard leave={leave} />}
-        sectionOf={({start}) =>
-          start >= today ? t('leave.coming') : t('leave.earlier')
-        }
+        sectionOf={filters.membership_id ? whenIs : undefined}
         header={
           filters.membership_id &&
           balances.data?.items.map(balance => (

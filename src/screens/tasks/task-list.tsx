@@ -1,8 +1,8 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {monthBounds} from '../../../contract/dates.ts';
 import {dueOn} from '../../../contract/tasks-dates.ts';
 import type {EmptyStateProps} from '../../components/empty-state';
-import {monthBounds} from '../../components/month-grid';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';

@@ -1,7 +1,7 @@
 import {grayscale, PageSizes, type PDFFont, type PDFPage} from 'pdf-lib';
-import {newPdf} from './new-pdf.ts';
+import {newPdf} from '../pdf-document.ts';
 
-export interface SignedForm {
+interface SignedForm {
   organisation: string;
   title: string;
   /** Labels and their values. */
@@ -46,7 +46,7 @@ function rule(page: PDFPage, x: number, y: number, length: number): void {
 
 /** An A4 form: a heading, a table of facts, and places to sign. */
 export async function drawSignedForm(form: SignedForm): Promise<Buffer> {
-  const {document, regular, bold} = await newPdf();
+  const {document, font} = await newPdf();
   document.setTitle(form.title);
   const inner = width - 2 * margin;
   let page = document.addPage(PageSizes.A4);
@@ -59,21 +59,27 @@ export async function drawSignedForm(form: SignedForm): Promise<Buffer> {
     y -= by;
   };
 
-  for (const line of wrap(form.organisation, regular, inner)) {
+  for (const line of wrap(form.organisation, font, inner)) {
     advance(leading);
-    page.drawText(line, {x: margin, y, size, font: regular});
+    page.drawText(line, {x: margin, y, size, font});
   }
   advance(2 * leading);
-  page.drawText(form.title, {x: margin, y, size: 18, font: bold});
+  page.drawText(form.title, {x: margin, y, size: 18, font});
   advance(leading);
 
   for (const [label, value] of form.rows) {
     rule(page, margin, y, inner);
     advance(padding);
-    wrap(value, regular, inner - labelWidth).forEach((line, index) => {
+    wrap(value, font, inner - labelWidth).forEach((line, index) => {
       advance(leading);
-      page.drawText(index === 0 ? label : '', {x: margin, y, size, font: bold});
-      page.drawText(line, {x: margin + labelWidth, y, size, font: regular});
+      page.drawText(index === 0 ? label : '', {
+        x: margin,
+        y,
+        size,
+        font,
+        color: grayscale(0.35),
+      });
+      page.drawText(line, {x: margin + labelWidth, y, size, font});
     });
     advance(2 * padding);
   }
@@ -84,7 +90,7 @@ export async function drawSignedForm(form: SignedForm): Promise<Buffer> {
   form.signatures.forEach((caption, index) => {
     const x = margin + index * column;
     rule(page, x, y + leading, column - 2 * leading);
-    page.drawText(caption, {x, y, size, font: regular});
+    page.drawText(caption, {x, y, size, font});
   });
   return Buffer.from(await document.save());
 }
