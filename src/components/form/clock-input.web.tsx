@@ -1,4 +1,5 @@
 import type {CSSProperties, ReactNode} from 'react';
+import {View} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {useAppTheme} from '../../themes';
 import type {ClockInputProps} from './clock-input.types';
@@ -34,23 +35,26 @@ export function ClockInput({
       value=" "
       error={Boolean(error)}
       disabled={disabled}
-      render={({onFocus, onBlur}) => (
-        <input
-          type={mode}
-          aria-label={spokenLabel}
-          aria-invalid={Boolean(error)}
-          max={mode === 'date' ? '2199-12-31' : undefined}
-          value={value}
-          disabled={disabled}
-          onChange={event => onChange(event.target.value)}
-          onFocus={onFocus}
-          onBlur={onBlur}
-          style={{
-            ...plain,
-            fontFamily: fonts.bodyLarge.fontFamily,
-            color: value ? colors.onSurface : colors.onSurfaceVariant,
-          }}
-        />
+      render={({onFocus, onBlur, onLayout}) => (
+        // Paper cuts the label short until it learns the input's width.
+        <View onLayout={onLayout}>
+          <input
+            type={mode}
+            aria-label={spokenLabel}
+            aria-invalid={Boolean(error)}
+            max={mode === 'date' ? '2199-12-31' : undefined}
+            value={value}
+            disabled={disabled}
+            onChange={event => onChange(event.target.value)}
+            onFocus={onFocus}
+            onBlur={onBlur}
+            style={{
+              ...plain,
+              fontFamily: fonts.bodyLarge.fontFamily,
+              color: value ? colors.onSurface : colors.onSurfaceVariant,
+            }}
+          />
+        </View>
       )}
     />
   );
