@@ -57,7 +57,7 @@ function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
 /**
  * Each tie and status, or within a project each status, is a run of an index
  * that is already in due order. Merging the runs reads about a page of entries
- * and sorts nothing.
+ * and sorts nothing. PostgreSQL merges only runs that state their order.
  */
 function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
   // Adding zero keeps the planner off the index that starts with the tie.
@@ -67,9 +67,12 @@ function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
   const runs = ties.flatMap(hasTie =>
     shape.statuses.map(
       status => sql`
-        select v.due_key, v.task_id from task_viewers v
-        where ${hasTie} and v.status = ${sql.lit(status)}
-          and ${conditions(shape, values)}`,
+        select * from (
+          select v.due_key, v.task_id from task_viewers v
+          where ${hasTie} and v.status = ${sql.lit(status)}
+            and ${conditions(shape, values)}
+          order by 1, 2
+        ) run`,
     ),
   );
   return sql.join(runs, sql` union all `);
