@@ -153,7 +153,7 @@ export const projectApi = {
     access: 'member',
     input: projectChanges.extend({id}),
     reply: projectOverview,
-    topics: ['projects'],
+    topics: ['projects', 'audit'],
     labels,
   }),
   workload: endpoint({

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import readWorkbook from 'read-excel-file/node';
 import {approvalApi} from '../../contract/approvals.ts';
+import {auditApi} from '../../contract/audit.ts';
 import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {memberApi} from '../../contract/members.ts';
@@ -54,6 +55,18 @@ test('a manager starts a project, and its owner, their manager or an administrat
   assert.equal((await colleague.call(projectApi.get, {id})).can_edit, false);
   await colleague.refused(403, projectApi.update, {id, owner_id: colleague.id});
   await employee.refused(422, projectApi.update, {id, start: '2027-03-02'});
+});
+
+test('an administrator who takes a project over leaves a record', async () => {
+  const org = await server.organisation();
+  const manager = await org.join({roles: ['manager']});
+  const {id} = await manager.call(projectApi.create, {name: 'Line'});
+  await org.admin.call(projectApi.update, {id, owner_id: org.admin.id});
+  const {items} = await org.admin.call(auditApi.list);
+  assert.deepEqual(
+    items.filter(item => item.subject_id === id).map(item => item.actor_id),
+    [org.admin.id],
+  );
 });
 
 test('projects sort in Turkish order and are found without its marks', async () => {

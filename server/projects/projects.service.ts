@@ -8,10 +8,11 @@ import {
   type ProjectOverview,
 } from '../../contract/projects.ts';
 import {fold, sortKey} from '../../contract/text.ts';
+import {audit} from '../audit/audit.ts';
 import type {MemberWriting} from '../context.ts';
 import {newId} from '../db/ids.ts';
 import {forbidden, found, invalidField} from '../http/refusal.ts';
-import {chosenMember} from '../members/members.queries.ts';
+import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {tellOrganisation} from '../realtime/realtime.ts';
 import {followProjectOwner} from '../tasks/task-reach.ts';
 import {managersOf} from '../tasks/task-viewers.ts';
@@ -26,15 +27,14 @@ async function saveProject(
   tx: MemberWriting,
   before: Project,
   changes: ProjectChanges,
-): Promise<ProjectOverview> {
+): Promise<Project> {
   const after = {...before, ...changes};
-  const {id, name, description, owner_id} = after;
+  const {name, description, owner_id} = after;
   const {org_id} = tx.caller;
   if (!datesInOrder(after)) {
     throw invalidField('end', endsBeforeStart);
   }
-  const handedOver = owner_id !== before.owner_id;
-  if (handedOver) {
+  if (owner_id !== before.owner_id) {
     await chosenMember(tx, owner_id, 'owner_id');
   }
   await writeProject(tx, {
@@ -43,14 +43,29 @@ async function saveProject(
     search_text: fold(`${name} ${description}`),
     sort_name: sortKey(name),
   });
-  if (handedOver) {
-    await followProjectOwner(tx, id, {former: before.owner_id, next: owner_id});
-  }
   tellOrganisation(tx, org_id, {topics: ['projects']});
-  return showProject(tx, after);
+  return after;
 }
 
-export function createProject(
+/** The owner sees every task of the project, so a hand-over is on record. */
+async function handOver(
+  tx: MemberWriting,
+  {id, name, owner_id}: Project,
+  former: string,
+): Promise<void> {
+  await followProjectOwner(tx, id, {former, next: owner_id});
+  const {display_name} = await loadMemberRow(tx, tx.caller.org_id, owner_id);
+  await audit(tx, {
+    area: 'organisation',
+    subject_id: id,
+    summary: {
+      en: `Project “${name}” handed over to ${display_name}`,
+      tr: `“${name}” projesi devredildi: ${display_name}`,
+    },
+  });
+}
+
+export async function createProject(
   tx: MemberWriting,
   fields: NewProject,
 ): Promise<ProjectOverview> {
@@ -63,7 +78,7 @@ export function createProject(
     start: dateIn(tx.now, tx.caller.time_zone),
     end: null,
   };
-  return saveProject(tx, blank, fields);
+  return showProject(tx, await saveProject(tx, blank, fields));
 }
 
 export async function changeProject(
@@ -78,5 +93,9 @@ export async function changeProject(
       tr: 'Projeyi yalnızca sahibi, onun yöneticisi ya da bir sistem yöneticisi değiştirebilir.',
     });
   }
-  return saveProject(tx, before, changes);
+  const after = await saveProject(tx, before, changes);
+  if (after.owner_id !== before.owner_id) {
+    await handOver(tx, after, before.owner_id);
+  }
+  return showProject(tx, after);
 }
