@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import {id} from './fields.ts';
+import {endpoint} from './endpoint.ts';
+import {id, nothing, pageOf, paging} from './fields.ts';
 
 /** The rows of the notification matrix. */
 export const notificationTypes = [
@@ -36,11 +37,13 @@ export const notificationSubjects = [
 
 export type NotificationSubject = (typeof notificationSubjects)[number];
 
-export interface Channels {
-  in_app: boolean;
-  push: boolean;
-  email: boolean;
-}
+const channels = z.object({
+  in_app: z.boolean(),
+  push: z.boolean(),
+  email: z.boolean(),
+});
+
+export type Channels = z.output<typeof channels>;
 
 export const defaultChannels: Channels = {
   in_app: true,
@@ -62,3 +65,70 @@ export const notification = z.object({
 
 /** An inbox row, and the payload of the socket event "push". */
 export type Notification = z.output<typeof notification>;
+
+const subject = notification.pick({subject_type: true, subject_id: true});
+
+export type Subject = z.output<typeof subject>;
+
+const preference = channels.extend({type: z.enum(notificationTypes)});
+
+export type Preference = z.output<typeof preference>;
+
+export const notificationApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/notifications',
+    summary: 'My inbox in this organisation, latest first',
+    access: 'member',
+    input: paging,
+    reply: pageOf(notification),
+    topics: ['notifications', 'account'],
+  }),
+  unreadSubjects: endpoint({
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: 'The latest records that I have unread notifications of',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(subject),
+    topics: ['notifications'],
+  }),
+  markRead: endpoint({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: "Mark one record's notifications as read, or all of mine",
+    access: 'member',
+    input: z.object({subject_id: id.optional()}),
+    reply: nothing,
+    topics: ['notifications'],
+  }),
+  missed: endpoint({
+    method: 'GET',
+    path: '/me/pushes',
+    summary: 'The latest unread pushes after a cursor, in all my organisations',
+    access: 'account',
+    // The cursor is the id of the last push heard, or an earlier reply's.
+    input: z.object({after: id.optional()}),
+    reply: z.object({items: z.array(notification), cursor: id}),
+    topics: [],
+  }),
+  preferences: endpoint({
+    method: 'GET',
+    path: '/notification-prefs',
+    summary: 'How each type of notification reaches me',
+    access: 'account',
+    input: nothing,
+    reply: pageOf(preference),
+    topics: ['preferences'],
+  }),
+  setPreferences: endpoint({
+    method: 'PUT',
+    path: '/notification-prefs',
+    summary: 'Choose the channels of some types; the others stay as they are',
+    access: 'account',
+    input: z.object({items: z.array(preference).max(100)}),
+    reply: pageOf(preference),
+    topics: ['preferences'],
+    labels: {items: {en: 'Preferences', tr: 'Tercihler'}},
+  }),
+};

@@ -3,6 +3,7 @@ import type {AnnouncementsTables} from '../announcements/announcements.tables.ts
 import type {ApprovalsTables} from '../approvals/approvals.tables.ts';
 import type {AttachmentsTables} from '../attachments/attachments.tables.ts';
 import type {AuditTables} from '../audit/audit.tables.ts';
+import type {DeletionTables} from '../deletion/deletion.tables.ts';
 import type {HomeTables} from '../home/home.tables.ts';
 import type {IdentityProvidersTables} from '../identity-providers/identity-providers.tables.ts';
 import type {LeaveTables} from '../leave/leave.tables.ts';
@@ -40,6 +41,7 @@ export interface Tables
     ApprovalsTables,
     AttachmentsTables,
     AuditTables,
+    DeletionTables,
     HomeTables,
     IdentityProvidersTables,
     LeaveTables,

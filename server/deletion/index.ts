@@ -1,3 +1,20 @@
+import {deletionApi} from '../../contract/deletion.ts';
+import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {
+  askForDeletion,
+  completeRequest,
+  listRequests,
+  myRequest,
+  withdrawRequest,
+} from './deletion.service.ts';
 
-export const deletionModule: Module = {};
+export const deletionModule: Module = {
+  routes: [
+    read(deletionApi.mine, myRequest),
+    write(deletionApi.ask, askForDeletion),
+    write(deletionApi.withdraw, withdrawRequest),
+    read(deletionApi.list, listRequests),
+    write(deletionApi.complete, completeRequest),
+  ],
+};

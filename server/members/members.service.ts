@@ -41,7 +41,7 @@ async function peopleAround(
   return people;
 }
 
-async function checkMember(
+export async function checkMember(
   tx: MemberWriting,
   revision: Revision<MemberRow>,
 ): Promise<void> {

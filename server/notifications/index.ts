@@ -1,3 +1,23 @@
+import {notificationApi} from '../../contract/notifications.ts';
+import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
+import {
+  listMissedPushes,
+  listNotifications,
+  listUnreadSubjects,
+  markNotificationsRead,
+  pruneNotifications,
+} from './inbox.ts';
+import {listPreferences, setPreferences} from './preferences.ts';
 
-export const notificationsModule: Module = {};
+export const notificationsModule: Module = {
+  routes: [
+    read(notificationApi.list, listNotifications),
+    read(notificationApi.unreadSubjects, listUnreadSubjects),
+    write(notificationApi.markRead, markNotificationsRead, {concurrent: true}),
+    read(notificationApi.missed, listMissedPushes),
+    read(notificationApi.preferences, listPreferences),
+    write(notificationApi.setPreferences, setPreferences),
+  ],
+  jobs: [pruneNotifications],
+};

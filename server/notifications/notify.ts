@@ -9,6 +9,7 @@ import {newId} from '../db/ids.ts';
 import type {Mail} from '../mail/mail.tables.ts';
 import {queueMail} from '../mail/queue-mail.ts';
 import {emitTo, rooms, tellUser} from '../realtime/realtime.ts';
+import {findRecipients, insertNotifications} from './notify.queries.ts';
 import type {NotificationRow} from './notifications.tables.ts';
 
 export interface Notice extends Pick<
@@ -44,19 +45,7 @@ async function notifyBatch(
   memberIds: string[],
   notice: Notice,
 ): Promise<void> {
-  const recipients = await tx.db
-    .selectFrom('memberships as m')
-    .innerJoin('organisations as o', 'o.id', 'm.org_id')
-    .leftJoin('users as u', 'u.id', 'm.user_id')
-    .leftJoin('notification_prefs as p', join =>
-      join.onRef('p.user_id', '=', 'm.user_id').on('p.type', '=', notice.type),
-    )
-    .select(['m.id', 'm.user_id', 'm.email as address', 'o.name', 'o.locale'])
-    .select(['u.language', 'p.in_app', 'p.push', 'p.email'])
-    .where('m.org_id', '=', notice.org_id)
-    .where('m.id', 'in', memberIds)
-    .where('m.active', '=', true)
-    .execute();
+  const recipients = await findRecipients(tx.db, memberIds, notice);
   const {subject_id, body = {en: '', tr: ''}} = notice;
   const rows: NotificationRow[] = [];
   const mails: Mail[] = [];
@@ -96,9 +85,7 @@ async function notifyBatch(
       });
     }
   }
-  if (rows.length > 0) {
-    await tx.db.insertInto('notifications').values(rows).execute();
-  }
+  await insertNotifications(tx.db, rows);
   await queueMail(tx, mails);
 }
 

@@ -24,8 +24,9 @@ create table notifications (
   foreign key (org_id, membership_id) references memberships (org_id, id)
 );
 create index notifications_by_member on notifications (membership_id, id);
-create index notifications_unread on notifications (membership_id, subject_id)
-  where in_app and not read;
+create index notifications_unread
+  on notifications (membership_id, subject_id, in_app) where not read;
+create index notifications_by_age on notifications (created_at);
 
 create table outgoing_mail (
   id text primary key,
