@@ -19,7 +19,8 @@ import {sheet, xlsxDownload, type Sheet} from '../sheets/sheets.ts';
 import {listTasks} from './task-lists.ts';
 import {timeOnTasks, type LoggedTime} from './logged-time.ts';
 
-export const maxSheetRows = 50_000;
+/** Writing a workbook holds up other requests, about a second for this many. */
+export const maxSheetRows = 20_000;
 
 const statusNames: Record<TaskStatus, Phrase> = {
   todo: {en: 'To do', tr: 'Yapılacak'},
