@@ -16,26 +16,29 @@ export function textOf(cell: Cell | undefined): string {
   const text = cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell;
   return String(text ?? '')
     .normalize('NFC')
-    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(?=[=+\-@\d])/, '$1');
 }
 
-const blank = /^(?:[-–—]*|yok|n\/?a|null|none)$/i;
+const blank = /^(?:[-–—]*|yok|n\/a|null)$/i;
 
 export function isBlank(text: string): boolean {
   return blank.test(text);
 }
 
+export function formulaError(cell: Cell): BadCell | undefined {
+  return /^#[A-ZĞİ/0]+[!?]?$|^#{3,}$/.test(textOf(cell))
+    ? new BadCell({
+        en: 'The cell holds a formula error.',
+        tr: 'Hücrede formül hatası var.',
+      })
+    : undefined;
+}
+
 export function readText(cell: Cell): string | BadCell {
   const text = textOf(cell);
-  if (/^#[A-ZĞİ/0]+[!?]?$|^#{3,}$/.test(text)) {
-    return new BadCell({
-      en: 'The cell holds a formula error.',
-      tr: 'Hücrede formül hatası var.',
-    });
-  }
   return text.includes('\ufffd')
     ? new BadCell({
         en: 'Some letters were lost. Save the file as XLSX or as CSV UTF-8.',
@@ -136,7 +139,7 @@ export function readDays(cell: Cell): number | BadCell {
       tr: 'Ondalık mı binlik mi olduğu belli değil. Günü en fazla bir ondalıkla, 12,5 gibi yazın.',
     });
   }
-  return /^[-+]?(\d+([.,]\d*)?|[.,]\d+)$/.test(text)
+  return /^[-+]?(\d+([.,]\d*)?|[.,]\d+)(e[-+]?\d+)?$/.test(text)
     ? Number(text.replace(',', '.'))
     : new BadCell({
         en: 'Write a number of days, such as 12.5.',

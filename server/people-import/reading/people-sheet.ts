@@ -14,6 +14,7 @@ import {checkInput} from '../../../contract/validation.ts';
 import {brokenRule, tooLarge} from '../../http/refusal.ts';
 import {
   BadCell,
+  formulaError,
   isBlank,
   readActive,
   readCode,
@@ -170,7 +171,8 @@ function readRow(
   );
   for (const [column, cell] of filled) {
     const heading = headings[column];
-    const value = heading && readers[heading](cell, today);
+    const value =
+      heading && (formulaError(cell) ?? readers[heading](cell, today));
     if (column >= headings.length) {
       return {problems: {'': strayCells[language]}};
     } else if (heading && value instanceof BadCell) {

@@ -4,7 +4,7 @@ import yauzl from 'yauzl';
 import {importLimits} from '../../../contract/people-import.ts';
 import {brokenRule, Refusal, tooLarge} from '../../http/refusal.ts';
 import {findHeader, type Cell} from './headers.ts';
-import {restoreZeros, type ReadPart} from './zero-formats.ts';
+import {restoreDetails, type ReadPart} from './cell-details.ts';
 
 export const notASheet = brokenRule(
   'unreadable_file',
@@ -61,7 +61,7 @@ async function read(bytes: Buffer): Promise<Workbook> {
         ? [column]
         : [],
     );
-    await restoreZeros(best.rows, columns, best.index, readPart);
+    await restoreDetails(best.rows, columns, best.index, readPart);
   }
   return {
     rows: best?.rows ?? [],

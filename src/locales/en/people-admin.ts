@@ -1,3 +1,274 @@
 export const peopleAdmin = {
-  screens: {},
+  screens: {
+    AdminSetup: {
+      title: 'Set-up',
+      help: 'Five steps bring a new organisation in. Each is ticked when it has really been done, here or on its own page.\n\nThe approval step counts as done once people have managers, since by default the manager decides.',
+    },
+    AdminPeople: {
+      title: 'People',
+      help: 'Everyone in the organisation. Search by name, position, login or staff number, and open a person to change their record or their access.\n\nTo add many people, import a spreadsheet. The export can be edited and imported again.',
+    },
+    AdminPeopleImport: {
+      title: 'Import people',
+      help: 'Choose an XLSX or CSV file with a header row in Turkish or English. Only the name is required. Dates are read day first.\n\nYou see a preview before anything is saved, and a file with problems saves nothing.\n\nPeople are recognised by staff number or e-mail address, so importing again only applies what changed. An empty cell or a missing column never erases anything.',
+    },
+    AdminInvitations: {
+      title: 'Invitations',
+      help: 'A person joins by opening their own invitation and choosing a password. It works once, for 14 days.\n\nWhoever opens it becomes that person and can read their payslips, so hand a printed code to its owner only. To cancel a lost one, open the person and get a new link.',
+    },
+    AdminNewPerson: {
+      title: 'Add a person',
+      help: 'Only the name and the login are required. Someone with no e-mail address signs in with a user name, such as ayse.kaya.\n\nAfter saving, you can e-mail or print their invitation.',
+    },
+    AdminPerson: {
+      title: 'Person',
+      help: 'The hire and birth dates decide the annual leave entitlement, and the manager decides this person’s requests.\n\nDeactivating ends access at once and keeps the records. Resetting access signs the person out everywhere and gives them a link to choose a new password. Both are logged.',
+    },
+    AdminPayslips: {
+      title: 'Payslip publishing',
+      help: 'Choose the month, then upload what your payroll program gives you: one PDF for everyone, a PDF per person, or a ZIP of them.\n\nPages are matched to people by staff number. Nobody sees anything until you have checked the matches and published.\n\nAfter publishing, only the owner can open a payslip. You see who has opened theirs.',
+    },
+    AdminPayslipUpload: {
+      title: 'Check and publish',
+      help: 'Matched pages go to the person shown. Unmatched pages go to nobody, unless you look at them and choose the person. Missing people have no page in this upload.\n\nPublishing delivers every matched payslip at once, or none if something fails.\n\nAn upload that is not published is deleted after 14 days.',
+    },
+    AdminPayslipPart: {
+      title: 'Unpublished pages',
+      help: 'These pages are exactly what their owner would receive. You can open them only until the upload is published.',
+    },
+    AdminPayslipMonth: {
+      title: 'Payslips of a month',
+      help: 'Shows who has a payslip for this month and when they first opened it. You cannot open it yourself.\n\nUse a person’s menu to upload a missing payslip, replace a wrong one or withdraw it.',
+    },
+  },
+  setUp: {
+    cardTitle: 'Finish setting up',
+    next: 'Next: {{step}}',
+    progress: '{{done}} of {{total}} steps done',
+    done: 'Done',
+    withoutSaturday: 'Monday to Friday',
+    withSaturday: 'Monday to Saturday',
+    work_week: {
+      title: 'Work week',
+      why: 'Does Saturday count as a day of leave? In Turkey it does, unless the contract says otherwise.',
+      action: 'Another week',
+    },
+    people: {
+      title: 'People',
+      why: 'Bring in the list that you already keep in Excel.',
+      action: 'Import people',
+    },
+    invitations: {
+      title: 'Invitations',
+      why: 'By e-mail, or on paper as QR codes. Done when the first person joins.',
+      action: 'Invite people',
+    },
+    chain: {
+      title: 'Approval chain',
+      why: 'Each person’s manager decides, unless you set a longer chain.',
+      action: 'Set the chain',
+    },
+    payslips: {
+      title: 'First payslips',
+      why: 'Upload the PDF from your payroll program, and it is split per person.',
+      action: 'Upload payslips',
+    },
+  },
+  people: {
+    filters: {
+      active: 'Active',
+      not_joined: 'Not joined',
+      inactive: 'Deactivated',
+    },
+    empty: {
+      active: 'Nobody is here yet',
+      not_joined: 'Everyone has joined',
+      inactive: 'Nobody is deactivated',
+    },
+    export: 'Export as {{format}}',
+  },
+  person: {
+    name: 'Full name',
+    login: 'E-mail or user name',
+    loginHint: 'What they sign in with.',
+    staffNo: 'Staff no',
+    staffNoHint: 'As on their payslip.',
+    position: 'Position',
+    manager: 'Manager',
+    roles: 'Roles',
+    rolesHint: 'Everyone is an employee. An administrator does the HR work.',
+    hireDate: 'Hire date',
+    birthDate: 'Birth date',
+    workDays: 'Own work days',
+    workDaysHint: 'Choose none to follow the organisation’s week.',
+    phone: 'Phone',
+    email: 'Contact e-mail',
+    emailHint: 'Only if it differs from the login.',
+  },
+  access: {
+    joined: {title: 'Has joined', text: 'Signs in as {{login}}'},
+    not_joined: {
+      title: 'Has not joined yet',
+      text: 'Give them an invitation to choose a password.',
+    },
+    inactive: {
+      title: 'Deactivated',
+      text: 'Cannot sign in. The records are kept.',
+    },
+    deactivate: 'Deactivate',
+    deactivateText:
+      '{{name}} loses access at once, and approvals that wait for them are passed on. Leave and payroll records stay.',
+    reactivate: 'Reactivate',
+    reset: 'Reset access',
+    resetText:
+      '{{name}} is signed out everywhere and gets a link to choose a new password. This is logged.',
+    resetMailed: 'The link was e-mailed to them.',
+    newLink: 'Get a new link',
+    newLinkText:
+      'Earlier invitations for {{name}}, printed or e-mailed, stop working.',
+    handOver:
+      'Copy this link and give it to this person only. It works once, and is not shown again.',
+    link: 'Link',
+    print: 'Print a QR code',
+    mail: 'E-mail the invitation',
+  },
+  invite: {
+    waiting_one: '{{count}} of {{total}} people has not joined yet.',
+    waiting_other: '{{count}} of {{total}} people have not joined yet.',
+    byMail: 'By e-mail',
+    mailText:
+      'Everyone who has an address and has not joined gets their own link.',
+    noMail:
+      'This server cannot send e-mail. Whoever runs it can set SMTP_URL; until then, print the invitations.',
+    mailAll_one: 'E-mail {{count}} person',
+    mailAll_other: 'E-mail {{count}} people',
+    mailed_one: '{{count}} invitation is on its way',
+    mailed_other: '{{count}} invitations are on their way',
+    onPaper: 'On paper',
+    paperText:
+      'A PDF with a card for each person: their name, login and QR code. Print it, cut it up, and hand each card to its owner.',
+    printAll: 'For everyone ({{count}})',
+    printWithoutEmail: 'For those without e-mail ({{count}})',
+  },
+  import: {
+    dropTitle: 'Drop your personnel list here',
+    dropHint:
+      'XLSX or CSV, with columns such as Name, E-mail, Staff no, Hire date, Manager and Opening balance. You see a preview first.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    nothingSavedYet: 'Nothing has been saved yet.',
+    template: 'Download the template',
+    row: 'Row',
+    column: 'Column',
+    problem: 'Problem',
+    change: 'Change',
+    new: 'New',
+    signsInAs: 'Signs in as',
+    problems_one:
+      '{{count}} problem. Correct it in the file, then choose the file again.',
+    problems_other:
+      '{{count}} problems. Correct them in the file, then choose the file again.',
+    added: 'New: {{count}}',
+    changed: 'Changed: {{count}}',
+    unchanged: 'Unchanged: {{count}}',
+    ignored: 'These columns are not imported: {{columns}}',
+    upToDate: 'Everything in this file is already saved.',
+    firstOf: 'The first {{shown}} of {{total}} are shown.',
+    confirm_one: 'Import {{count}} person',
+    confirm_other: 'Import {{count}} people',
+    imported: '{{added}} added, {{changed}} changed',
+    inviteNext: 'The new people can sign in once they have an invitation.',
+  },
+  months: {
+    period: 'Month',
+    dropTitle: 'Drop the payslips for {{month}} here',
+    dropHint:
+      'One PDF for everyone, a PDF per person, or a ZIP. You check the matches before anything is published.',
+    choose: 'Choose files',
+    sending: 'Uploading: {{percent}}%',
+    title: 'Months',
+    empty: 'No payslips have been published yet.',
+    unpublished: 'Not published',
+    checkIt: 'Check the upload and publish it',
+    opened: '{{opened}} of {{published}} opened',
+  },
+  month: {
+    tabs: {
+      all: 'All',
+      unopened: 'Unopened',
+      opened: 'Opened',
+      missing: 'Missing',
+    },
+    states: {
+      opened: 'Opened {{when}}',
+      unopened: 'Not opened yet',
+      missing: 'No payslip',
+    },
+    nobody: 'Nobody is in this group',
+    upload: 'Upload a payslip',
+    uploadText:
+      '{{file}} becomes the {{month}} payslip of {{name}}, who is notified.',
+    replace: 'Replace',
+    replaceText:
+      '{{file}} replaces the {{month}} payslip of {{name}}, who is notified. The earlier one is deleted.',
+    withdraw: 'Withdraw',
+    withdrawText:
+      'The {{month}} payslip of {{name}} is deleted. This cannot be undone.',
+    withdrawAll: 'Withdraw the whole month',
+    withdrawAllText:
+      'Every payslip for {{month}} is deleted, with the record of who opened theirs. This cannot be undone.',
+  },
+  upload: {
+    reading: 'Reading the pages: {{percent}}%',
+    readingHint:
+      'You can leave this page. The upload will wait for you under its month.',
+    failed: 'The upload could not be read',
+    tabs: {matched: 'Matched', unmatched: 'Unmatched', missing: 'Missing'},
+    empty: {
+      matched: 'No page was matched',
+      unmatched: 'Every page has an owner',
+      missing: 'Everyone gets a payslip',
+    },
+    checkNumbers:
+      'Check that people’s staff numbers are the ones on the payslips.',
+    pages_one: '{{file}}, page {{from}}',
+    pages_other: '{{file}}, pages {{from}}–{{to}}',
+    numbers: 'Staff no {{numbers}}',
+    noStaffNo: 'Has no staff number, so nothing can match',
+    by: {file_name: 'By file name', hand: 'Chosen by hand'},
+    look: 'Look',
+    assign: 'Choose the person',
+    leaveOut: 'Leave out',
+    leftOut: 'You left this out.',
+    whose: 'Whose payslip is this?',
+    findPerson: 'Name or staff number',
+    continuable_one:
+      '{{count}} page with no staff number follows someone’s payslip. Is it their second page?',
+    continuable_other:
+      '{{count}} pages with no staff number follow someone’s payslip. Are they second pages?',
+    join: 'Join pages',
+    joinText:
+      'Each of these pages goes to the owner of the page before it. Look at the last one first: it may hold the company’s totals.',
+    publish_one: 'Publish {{count}} payslip',
+    publish_other: 'Publish {{count}} payslips',
+    publishTitle: 'Publish {{month}}?',
+    publishNow: 'Publish',
+    outcome: {
+      matched_one:
+        '{{count}} person gets their payslip and is notified. You cannot open it afterwards.',
+      matched_other:
+        '{{count}} people get their payslips and are notified. You cannot open them afterwards.',
+      replacing_one: '{{count}} published payslip is replaced.',
+      replacing_other: '{{count}} published payslips are replaced.',
+      unmatched_one: '{{count}} unmatched page or file is deleted.',
+      unmatched_other: '{{count}} unmatched pages or files are deleted.',
+      missing_one: '{{count}} person still has no payslip.',
+      missing_other: '{{count}} people still have no payslip.',
+    },
+    published_one: '{{count}} payslip published',
+    published_other: '{{count}} payslips published',
+    discard: 'Delete the upload',
+    discardText:
+      'The files and your corrections are deleted. Published payslips stay.',
+  },
 };

@@ -1,5 +1,265 @@
 import type {peopleAdmin as english} from '../en/people-admin';
 
 export const peopleAdmin: typeof english = {
-  screens: {},
+  screens: {
+    AdminSetup: {
+      title: 'Kurulum',
+      help: 'Yeni bir kurum beş adımda hazır olur. Her adım, burada ya da kendi sayfasında tamamlandığında işaretlenir.\n\nVarsayılan onaycı kişinin yöneticisi olduğundan, çalışanların yöneticileri tanımlanınca onay adımı tamamlanmış sayılır.',
+    },
+    AdminPeople: {
+      title: 'Personel',
+      help: 'Kurumdaki herkes burada listelenir. Ad, unvan, giriş adı ya da sicil numarasıyla arayın; kaydını veya erişimini değiştirmek için kişiyi açın.\n\nÇok sayıda kişiyi Excel dosyasından aktarabilirsiniz. Dışa aktardığınız dosyayı düzenleyip yeniden yükleyebilirsiniz.',
+    },
+    AdminPeopleImport: {
+      title: 'Personel aktar',
+      help: 'Başlıkları Türkçe ya da İngilizce olan bir XLSX veya CSV dosyası seçin. Yalnızca ad soyad zorunludur. Tarihler gün.ay.yıl sırasıyla okunur.\n\nKaydetmeden önce önizleme gösterilir; hatalı bir dosyadan hiçbir şey kaydedilmez.\n\nKişiler sicil numarası ya da e-postayla tanınır; yeniden aktarımda yalnızca değişenler işlenir. Boş hücre ya da eksik sütun hiçbir bilgiyi silmez.',
+    },
+    AdminInvitations: {
+      title: 'Davetler',
+      help: 'Çalışan, kendi davetini açıp parolasını belirleyerek katılır. Davet 14 gün geçerlidir ve bir kez kullanılır.\n\nDaveti açan kişi o çalışanın bordrolarını görebilir; bu yüzden basılı kodu yalnızca sahibine verin. Kaybolan daveti iptal etmek için kişiyi açıp yeni bağlantı alın.',
+    },
+    AdminNewPerson: {
+      title: 'Kişi ekle',
+      help: 'Yalnızca ad soyad ve giriş adı zorunludur. E-postası olmayan çalışan, ayse.kaya gibi bir kullanıcı adıyla giriş yapar.\n\nKaydettikten sonra davetini e-postayla gönderebilir ya da yazdırabilirsiniz.',
+    },
+    AdminPerson: {
+      title: 'Personel kaydı',
+      help: 'Yıllık izin hakkı işe giriş ve doğum tarihine göre hesaplanır. Kişinin taleplerini yöneticisi onaylar.\n\nPasife almak erişimi hemen kapatır; kayıtlar saklanır. Erişimi sıfırlamak tüm oturumları kapatır ve yeni parola bağlantısı oluşturur. İki işlem de kayda geçer.',
+    },
+    AdminPayslips: {
+      title: 'Bordro dağıtımı',
+      help: 'Dönemi seçin ve bordro programınızın çıktısını yükleyin: herkesi içeren tek PDF, kişi başına birer PDF ya da bunların ZIP dosyası.\n\nSayfalar sicil numarasıyla eşleştirilir. Siz kontrol edip yayımlayana kadar kimse bir şey görmez.\n\nYayımlanan bordroyu yalnızca sahibi açabilir. Siz kimlerin açtığını görürsünüz.',
+    },
+    AdminPayslipUpload: {
+      title: 'Kontrol ve yayım',
+      help: 'Eşleşen sayfalar adı yazan kişiye gider. Eşleşmeyenler, siz inceleyip kişiyi seçmedikçe kimseye gitmez. Eksikler, bu yüklemede sayfası olmayan çalışanlardır.\n\nEşleşen bordroların tamamı aynı anda yayımlanır; bir sorun çıkarsa hiçbiri yayımlanmaz.\n\nYayımlanmayan yükleme 14 gün sonra silinir.',
+    },
+    AdminPayslipPart: {
+      title: 'Yayımlanmamış sayfalar',
+      help: 'Sahibine tam olarak bu sayfalar gider. Yalnızca yükleme yayımlanana kadar açabilirsiniz.',
+    },
+    AdminPayslipMonth: {
+      title: 'Dönem bordroları',
+      help: 'Bu dönemde kimin bordrosu olduğunu ve ilk ne zaman açtığını gösterir. Bordroyu siz açamazsınız.\n\nEksik bordroyu yüklemek, hatalı olanı değiştirmek ya da geri çekmek için kişinin menüsünü kullanın.',
+    },
+  },
+  setUp: {
+    cardTitle: 'Kurulumu tamamlayın',
+    next: 'Sıradaki: {{step}}',
+    progress: 'Tamamlanan adım: {{done}} / {{total}}',
+    done: 'Tamamlandı',
+    withoutSaturday: 'Pazartesi–Cuma',
+    withSaturday: 'Pazartesi–Cumartesi',
+    work_week: {
+      title: 'Çalışma haftası',
+      why: 'Cumartesi izinden düşülsün mü? Sözleşmede aksi yazmıyorsa iş günü sayılır.',
+      action: 'Başka bir düzen',
+    },
+    people: {
+      title: 'Personel',
+      why: 'Excel’de tuttuğunuz listeyi olduğu gibi aktarın.',
+      action: 'Personel aktar',
+    },
+    invitations: {
+      title: 'Davetler',
+      why: 'E-postayla ya da basılı QR koduyla. İlk çalışan katılınca tamamlanır.',
+      action: 'Davet et',
+    },
+    chain: {
+      title: 'Onay akışı',
+      why: 'Daha uzun bir akış tanımlamazsanız herkesin talebini kendi yöneticisi onaylar.',
+      action: 'Akışı belirle',
+    },
+    payslips: {
+      title: 'İlk bordrolar',
+      why: 'Bordro programınızın PDF çıktısını yükleyin; kişilere ayrılır.',
+      action: 'Bordro yükle',
+    },
+  },
+  people: {
+    filters: {active: 'Aktif', not_joined: 'Katılmadı', inactive: 'Pasif'},
+    empty: {
+      active: 'Henüz kimse yok',
+      not_joined: 'Herkes katıldı',
+      inactive: 'Pasife alınmış kimse yok',
+    },
+    export: '{{format}} olarak dışa aktar',
+  },
+  person: {
+    name: 'Ad soyad',
+    login: 'E-posta veya kullanıcı adı',
+    loginHint: 'Giriş yaparken kullanılır.',
+    staffNo: 'Sicil no',
+    staffNoHint: 'Bordroda yazdığı gibi.',
+    position: 'Unvan',
+    manager: 'Yöneticisi',
+    roles: 'Roller',
+    rolesHint:
+      'Herkes çalışan rolündedir. İK işlerini sistem yöneticisi yapar.',
+    hireDate: 'İşe giriş tarihi',
+    birthDate: 'Doğum tarihi',
+    workDays: 'Kişiye özel çalışma günleri',
+    workDaysHint: 'Boş bırakırsanız kurumun çalışma haftası geçerlidir.',
+    phone: 'Telefon',
+    email: 'İletişim e-postası',
+    emailHint: 'Yalnızca giriş adından farklıysa.',
+  },
+  access: {
+    joined: {title: 'Katıldı', text: 'Giriş adı: {{login}}'},
+    not_joined: {
+      title: 'Henüz katılmadı',
+      text: 'Parolasını belirlemesi için davetini iletin.',
+    },
+    inactive: {title: 'Pasif', text: 'Giriş yapamaz. Kayıtları saklanır.'},
+    deactivate: 'Pasife al',
+    deactivateText:
+      '{{name}} için erişim hemen kapanır ve kendisinde bekleyen onaylar devredilir. İzin ve bordro kayıtları saklanır.',
+    reactivate: 'Yeniden etkinleştir',
+    reset: 'Erişimi sıfırla',
+    resetText:
+      '{{name}} için tüm oturumlar kapatılır ve yeni parola bağlantısı oluşturulur. Bu işlem kayda geçer.',
+    resetMailed: 'Bağlantı kişiye e-postayla gönderildi.',
+    newLink: 'Yeni bağlantı al',
+    newLinkText:
+      '{{name}} için daha önce yazdırılan ya da gönderilen davetler geçersiz olur.',
+    handOver:
+      'Bu bağlantıyı kopyalayıp yalnızca sahibine iletin. Bir kez kullanılabilir ve tekrar gösterilmez.',
+    link: 'Bağlantı',
+    print: 'QR kodu yazdır',
+    mail: 'Daveti e-postayla gönder',
+  },
+  invite: {
+    waiting_one: '{{total}} çalışandan {{count}} kişi henüz katılmadı.',
+    waiting_other: '{{total}} çalışandan {{count}} kişi henüz katılmadı.',
+    byMail: 'E-postayla',
+    mailText:
+      'E-posta adresi olup henüz katılmamış herkese kendi bağlantısı gönderilir.',
+    noMail:
+      'Bu sunucu e-posta gönderemiyor. Sunucu sorumlusu SMTP_URL ayarını yapana kadar davetleri yazdırabilirsiniz.',
+    mailAll_one: '{{count}} kişiye gönder',
+    mailAll_other: '{{count}} kişiye gönder',
+    mailed_one: '{{count}} davet gönderiliyor',
+    mailed_other: '{{count}} davet gönderiliyor',
+    onPaper: 'Basılı olarak',
+    paperText:
+      'Her çalışan için adını, giriş adını ve QR kodunu taşıyan bir kart içeren PDF. Yazdırıp kesin ve her kartı sahibine elden verin.',
+    printAll: 'Herkes için ({{count}})',
+    printWithoutEmail: 'E-postası olmayanlar ({{count}})',
+  },
+  import: {
+    dropTitle: 'Personel listenizi buraya bırakın',
+    dropHint:
+      'Ad Soyad, E-posta, Sicil No, İşe Giriş Tarihi, Yönetici ve Devreden İzin gibi sütunları olan bir XLSX ya da CSV dosyası. Önce önizleme gösterilir.',
+    choose: 'Dosya seç',
+    chooseAnother: 'Başka dosya seç',
+    nothingSavedYet: 'Henüz hiçbir şey kaydedilmedi.',
+    template: 'Şablonu indir',
+    row: 'Satır',
+    column: 'Sütun',
+    problem: 'Sorun',
+    change: 'Değişiklik',
+    new: 'Yeni',
+    signsInAs: 'Giriş adı',
+    problems_one:
+      '{{count}} sorun var. Dosyada düzeltip dosyayı yeniden seçin.',
+    problems_other:
+      '{{count}} sorun var. Dosyada düzeltip dosyayı yeniden seçin.',
+    added: 'Yeni: {{count}}',
+    changed: 'Değişen: {{count}}',
+    unchanged: 'Aynı kalan: {{count}}',
+    ignored: 'Şu sütunlar aktarılmaz: {{columns}}',
+    upToDate: 'Bu dosyadaki her şey zaten kayıtlı.',
+    firstOf: '{{total}} kayıttan ilk {{shown}} tanesi gösteriliyor.',
+    confirm_one: '{{count}} kişiyi aktar',
+    confirm_other: '{{count}} kişiyi aktar',
+    imported: '{{added}} kişi eklendi, {{changed}} kişi güncellendi',
+    inviteNext: 'Yeni eklenenler davetlerini aldıktan sonra giriş yapabilir.',
+  },
+  months: {
+    period: 'Dönem',
+    dropTitle: '{{month}} bordrolarını buraya bırakın',
+    dropHint:
+      'Herkesi içeren tek PDF, kişi başına birer PDF ya da ZIP. Yayımlamadan önce eşleşmeleri kontrol edersiniz.',
+    choose: 'Dosya seç',
+    sending: 'Yükleniyor: %{{percent}}',
+    title: 'Dönemler',
+    empty: 'Henüz bordro yayımlanmadı.',
+    unpublished: 'Yayımlanmadı',
+    checkIt: 'Yüklemeyi kontrol edip yayımlayın',
+    opened: '{{published}} bordrodan {{opened}} tanesi açıldı',
+  },
+  month: {
+    tabs: {all: 'Tümü', unopened: 'Açmayan', opened: 'Açan', missing: 'Eksik'},
+    states: {
+      opened: 'Açtı: {{when}}',
+      unopened: 'Henüz açmadı',
+      missing: 'Bordrosu yok',
+    },
+    nobody: 'Bu grupta kimse yok',
+    upload: 'Bordro yükle',
+    uploadText:
+      '{{file}}, {{name}} için {{month}} bordrosu olarak yayımlanır ve kendisine bildirilir.',
+    replace: 'Değiştir',
+    replaceText:
+      '{{file}}, {{name}} için {{month}} bordrosunun yerine geçer ve kendisine bildirilir. Önceki bordro silinir.',
+    withdraw: 'Geri çek',
+    withdrawText:
+      '{{name}} için {{month}} bordrosu silinir. Bu işlem geri alınamaz.',
+    withdrawAll: 'Tüm dönemi geri çek',
+    withdrawAllText:
+      '{{month}} bordrolarının tamamı, açılma kayıtlarıyla birlikte silinir. Bu işlem geri alınamaz.',
+  },
+  upload: {
+    reading: 'Sayfalar okunuyor: %{{percent}}',
+    readingHint:
+      'Bu sayfadan ayrılabilirsiniz. Yükleme, ilgili dönemin altında sizi bekler.',
+    failed: 'Yükleme okunamadı',
+    tabs: {matched: 'Eşleşen', unmatched: 'Eşleşmeyen', missing: 'Eksik'},
+    empty: {
+      matched: 'Hiçbir sayfa eşleşmedi',
+      unmatched: 'Her sayfanın sahibi belli',
+      missing: 'Herkesin bordrosu var',
+    },
+    checkNumbers:
+      'Personel kayıtlarındaki sicil numaralarının bordrodakilerle aynı olduğunu kontrol edin.',
+    pages_one: '{{file}}, sayfa {{from}}',
+    pages_other: '{{file}}, sayfa {{from}}–{{to}}',
+    numbers: 'Sicil no {{numbers}}',
+    noStaffNo: 'Sicil numarası olmadığı için eşleşemez',
+    by: {file_name: 'Dosya adından', hand: 'Elle seçildi'},
+    look: 'İncele',
+    assign: 'Kişiyi seç',
+    leaveOut: 'Hariç tut',
+    leftOut: 'Bunu hariç tuttunuz.',
+    whose: 'Bu bordro kimin?',
+    findPerson: 'Ad ya da sicil no',
+    continuable_one:
+      'Sicil numarası olmayan {{count}} sayfa bir bordronun hemen ardından geliyor. Devam sayfası mı?',
+    continuable_other:
+      'Sicil numarası olmayan {{count}} sayfa birer bordronun hemen ardından geliyor. Devam sayfaları mı?',
+    join: 'Birleştir',
+    joinText:
+      'Bu sayfaların her biri, kendinden önceki sayfanın sahibine gider. Önce sonuncusunu inceleyin; şirket icmali olabilir.',
+    publish_one: '{{count}} bordroyu yayımla',
+    publish_other: '{{count}} bordroyu yayımla',
+    publishTitle: '{{month}} yayımlansın mı?',
+    publishNow: 'Yayımla',
+    outcome: {
+      matched_one:
+        '{{count}} kişiye bordrosu iletilir ve bildirim gider. Sonrasında siz açamazsınız.',
+      matched_other:
+        '{{count}} kişiye bordrosu iletilir ve bildirim gider. Sonrasında siz açamazsınız.',
+      replacing_one: 'Yayımlanmış {{count}} bordro yenisiyle değişir.',
+      replacing_other: 'Yayımlanmış {{count}} bordro yenisiyle değişir.',
+      unmatched_one: 'Eşleşmeyen {{count}} sayfa ya da dosya silinir.',
+      unmatched_other: 'Eşleşmeyen {{count}} sayfa ya da dosya silinir.',
+      missing_one: '{{count}} kişinin bordrosu eksik kalır.',
+      missing_other: '{{count}} kişinin bordrosu eksik kalır.',
+    },
+    published_one: '{{count}} bordro yayımlandı',
+    published_other: '{{count}} bordro yayımlandı',
+    discard: 'Yüklemeyi sil',
+    discardText:
+      'Dosyalar ve yaptığınız düzeltmeler silinir. Yayımlanmış bordrolar etkilenmez.',
+  },
 };

@@ -1,1 +1,60 @@
-export const peopleAdminRoutes = {};
+import {memberApi} from '../../../contract/members.ts';
+import {screen} from '../../navigation/screen-route';
+
+const {access} = memberApi.list;
+
+export const peopleAdminRoutes = {
+  AdminSetup: screen({
+    path: 'admin/set-up',
+    load: () => import('./set-up'),
+    access,
+    menu: {group: 'admin', icon: 'rocket-launch-outline', order: 5},
+  }),
+  AdminPeople: screen({
+    path: 'admin/people',
+    load: () => import('./people-list'),
+    access,
+    menu: {group: 'admin', icon: 'account-group-outline', order: 10},
+  }),
+  AdminPeopleImport: screen({
+    path: 'admin/people/import',
+    load: () => import('./people-import'),
+    access,
+  }),
+  AdminInvitations: screen({
+    path: 'admin/people/invitations',
+    load: () => import('./invitations'),
+    access,
+  }),
+  AdminNewPerson: screen({
+    path: 'admin/people/new',
+    load: () => import('./new-person'),
+    access,
+  }),
+  AdminPerson: screen({
+    path: 'admin/people/:id',
+    load: () => import('./person'),
+    access,
+  }),
+  AdminPayslips: screen({
+    path: 'admin/payslips',
+    load: () => import('./payslip-months'),
+    access,
+    menu: {group: 'admin', icon: 'file-document-multiple-outline', order: 15},
+  }),
+  AdminPayslipUpload: screen({
+    path: 'admin/payslips/uploads/:id',
+    load: () => import('./payslip-upload'),
+    access,
+  }),
+  AdminPayslipPart: screen({
+    path: 'admin/payslips/pages/:id',
+    load: () => import('./payslip-part'),
+    access,
+  }),
+  AdminPayslipMonth: screen({
+    path: 'admin/payslips/:period',
+    load: () => import('./payslip-month'),
+    access,
+  }),
+};

@@ -1,7 +1,7 @@
 import type {Cell} from './headers.ts';
 
-// Excel shows the number 42 as 00042 under the format "00000". The reader gives
-// only the 42, so the formats are looked up in the workbook's own parts.
+// The reader gives 42 for a cell that Excel shows as 00042, and nothing for one
+// that shows #N/A. Both are looked up in the workbook's own parts.
 
 export type ReadPart = (name: string) => Promise<string>;
 
@@ -40,26 +40,30 @@ async function sheetXml(index: number, readPart: ReadPart): Promise<string> {
   return readPart(`xl/${attribute(link, 'Target').replace(/^\/?xl\//, '')}`);
 }
 
-export async function restoreZeros(
+/** Puts formula errors back, and the leading zeros of numbers in `padded` columns. */
+export async function restoreDetails(
   rows: Cell[][],
-  columns: number[],
+  padded: number[],
   sheetIndex: number,
   readPart: ReadPart,
 ): Promise<void> {
   const digits = paddings(await readPart('xl/styles.xml'));
-  if (!digits.some(Boolean)) {
+  const xml = await sheetXml(sheetIndex, readPart);
+  if (!digits.some(Boolean) && !xml.includes(' t="e"')) {
     return;
   }
-  for (const tag of tags(await sheetXml(sheetIndex, readPart), 'c')) {
+  for (const tag of tags(xml, 'c')) {
     const [, letters = '', number] =
-      /^([A-Z]+)(\d+)$/.exec(attribute(tag, 'r')) ?? [];
+      /^([A-Z]{1,3})(\d+)$/.exec(attribute(tag, 'r')) ?? [];
     const column =
       [...letters].reduce(
         (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
         0,
       ) - 1;
-    const row = rows[Number(number) - 1];
-    if (row && columns.includes(column) && Number.isInteger(row[column])) {
+    const row = rows[Number(number) - 1] ?? [];
+    if (attribute(tag, 't') === 'e' && column < row.length) {
+      row[column] = '#ERROR!';
+    } else if (padded.includes(column) && Number.isInteger(row[column])) {
       row[column] = String(row[column]).padStart(
         digits[Number(attribute(tag, 's'))] ?? 0,
         '0',

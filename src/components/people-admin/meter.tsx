@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {space} from '../../styles';
+import {useAppTheme} from '../../themes';
+
+/** A bar under the words that say how full it is. */
+export function Meter({
+  label,
+  fraction,
+}: {
+  label: string;
+  fraction: number;
+}): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <View style={styles.meter}>
+      <Text variant="bodyMedium">{label}</Text>
+      <View style={[styles.bar, {backgroundColor: colors.outlineVariant}]}>
+        <View
+          style={[
+            styles.bar,
+            {width: `${fraction * 100}%`, backgroundColor: colors.primary},
+          ]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: {gap: space.sm},
+  bar: {height: 6, borderRadius: 3},
+});

@@ -1,0 +1,161 @@
+import {useCallback, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isEmail} from '../../../contract/accounts.ts';
+import {
+  newMember,
+  type Colleague,
+  type Member,
+  type NewMember,
+} from '../../../contract/members.ts';
+import {roles} from '../../../contract/roles.ts';
+import {
+  ChipsField,
+  DateField,
+  Form,
+  MemberField,
+  TextField,
+  useEndpointForm,
+} from '../form';
+import {useFormat} from '../use-format';
+
+interface Props {
+  person?: Member;
+  /** `edited` names the fields that differ from when the form opened. */
+  onSubmit: (values: NewMember, edited: (keyof NewMember)[]) => Promise<void>;
+}
+
+const extraRoles = roles.filter(role => role !== 'employee');
+
+function startingValues(person?: Member): NewMember {
+  return {
+    display_name: person?.display_name ?? '',
+    login: person?.login ?? '',
+    // An address that is the login follows it.
+    email: person?.email === person?.login ? null : (person?.email ?? null),
+    staff_no: person?.staff_no ?? null,
+    position: person?.position ?? null,
+    phone: person?.phone ?? null,
+    manager_id: person?.manager_id ?? null,
+    roles: extraRoles.filter(role => person?.roles.includes(role)),
+    hire_date: person?.hire_date ?? null,
+    birth_date: person?.birth_date ?? null,
+    work_days: person?.work_days ?? [],
+  };
+}
+
+/** In the form, no day chosen stands for the organisation's week. */
+const schema = newMember.extend({
+  work_days: newMember.shape.work_days.catch(null),
+});
+
+export function PersonForm({person, onSubmit}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [atFirst] = useState(() => startingValues(person));
+  const form = useEndpointForm(schema, atFirst);
+  const {control} = form;
+  const others = useCallback(
+    ({id}: Colleague) => id !== person?.id,
+    [person?.id],
+  );
+  const submit = (typed: NewMember): Promise<void> => {
+    const {login, email, work_days} = typed;
+    const edited = newMember
+      .keyof()
+      .options.filter(
+        field => String(typed[field] ?? '') !== String(atFirst[field] ?? ''),
+      );
+    return onSubmit(
+      {
+        ...typed,
+        email: email || (isEmail(login) ? login : null),
+        work_days: work_days?.length ? work_days : null,
+      },
+      edited,
+    );
+  };
+  return (
+    <Form form={form} onSubmit={submit}>
+      <TextField
+        control={control}
+        name="display_name"
+        label={t('peopleAdmin.person.name')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="login"
+        label={t('peopleAdmin.person.login')}
+        hint={t('peopleAdmin.person.loginHint')}
+        autoCapitalize="none"
+        inputMode="email"
+      />
+      <TextField
+        control={control}
+        name="staff_no"
+        label={t('peopleAdmin.person.staffNo')}
+        hint={t('peopleAdmin.person.staffNoHint')}
+      />
+      <TextField
+        control={control}
+        name="position"
+        label={t('peopleAdmin.person.position')}
+      />
+      <MemberField
+        control={control}
+        name="manager_id"
+        label={t('peopleAdmin.person.manager')}
+        optional
+        only={others}
+      />
+      <ChipsField
+        control={control}
+        name="roles"
+        multiple
+        label={t('peopleAdmin.person.roles')}
+        hint={t('peopleAdmin.person.rolesHint')}
+        options={extraRoles.map(value => ({
+          value,
+          label: t(`common.roles.${value}`),
+        }))}
+      />
+      <DateField
+        control={control}
+        name="hire_date"
+        optional
+        label={t('peopleAdmin.person.hireDate')}
+      />
+      <DateField
+        control={control}
+        name="birth_date"
+        optional
+        label={t('peopleAdmin.person.birthDate')}
+      />
+      <ChipsField
+        control={control}
+        name="work_days"
+        multiple
+        label={t('peopleAdmin.person.workDays')}
+        hint={t('peopleAdmin.person.workDaysHint')}
+        options={[1, 2, 3, 4, 5, 6, 7].map(value => ({
+          value,
+          label: format.weekday(value),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('peopleAdmin.person.phone')}
+        inputMode="tel"
+      />
+      <TextField
+        control={control}
+        name="email"
+        label={t('peopleAdmin.person.email')}
+        hint={t('peopleAdmin.person.emailHint')}
+        autoCapitalize="none"
+        inputMode="email"
+      />
+    </Form>
+  );
+}

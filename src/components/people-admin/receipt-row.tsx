@@ -1,0 +1,129 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Icon} from 'react-native-paper';
+import {payslipApi, type Receipt} from '../../../contract/payslips.ts';
+import {useConfirm, useToast} from '../../context/feedback';
+import {localFiles} from '../../services/local-file';
+import {pickFiles} from '../../services/pickers';
+import {useWrite} from '../../store/api';
+import {useAppTheme} from '../../themes';
+import {ActionMenu, type Actions} from '../action-menu';
+import {Row} from '../rows';
+import {useAction} from '../use-action';
+import {useFormat} from '../use-format';
+
+/** Size and content are left to the server, which says what is wrong. */
+const onePdf = {multiple: false, types: ['.pdf'], maxBytes: Infinity};
+
+export function useReceiptActions(
+  period: string,
+): (receipt: Receipt) => Actions {
+  const {t} = useTranslation();
+  const month = useFormat().month(period);
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [publish] = useWrite(payslipApi.publish);
+  const [remove] = useWrite(payslipApi.withdraw);
+
+  const [upload] = useAction(
+    async ({membership_id, display_name: name, payslip_id}: Receipt) => {
+      const picked = await pickFiles('files', onePdf);
+      if (picked.outcome !== 'picked') {
+        return;
+      }
+      const [file] = picked.files;
+      if (!file) {
+        return toast.show(
+          t('files.refused.empty', {name: picked.refused[0]?.name ?? ''}),
+        );
+      }
+      try {
+        const message = t(
+          `peopleAdmin.month.${payslip_id ? 'replaceText' : 'uploadText'}`,
+          {file: file.name, name, month},
+        );
+        if (
+          await confirm({
+            title: name,
+            message,
+            confirmLabel: t('peopleAdmin.upload.publishNow'),
+          })
+        ) {
+          await publish({membership_id, period}, {files: [file]});
+          toast.show(t('peopleAdmin.upload.published', {count: 1}));
+        }
+      } finally {
+        await localFiles.remove(file);
+      }
+    },
+  );
+
+  const label = t('peopleAdmin.month.withdraw');
+  const [withdraw] = useAction(async (id: string, name: string) => {
+    const message = t('peopleAdmin.month.withdrawText', {name, month});
+    if (
+      await confirm({title: name, message, confirmLabel: label, danger: true})
+    ) {
+      await remove({id});
+    }
+  });
+
+  return receipt => {
+    const {payslip_id: id, display_name} = receipt;
+    return [
+      {
+        icon: 'file-upload-outline',
+        label: t(`peopleAdmin.month.${id ? 'replace' : 'upload'}`),
+        onPress: () => upload(receipt),
+      },
+      id !== null && {
+        icon: 'undo-variant',
+        label,
+        danger: true,
+        onPress: () => withdraw(id, display_name),
+      },
+    ];
+  };
+}
+
+const looks = {
+  opened: {icon: 'check-circle', tone: 'success'},
+  unopened: {icon: 'email-outline', tone: 'info'},
+  missing: {icon: 'file-hidden', tone: 'warning'},
+} as const;
+
+export function ReceiptRow({
+  receipt,
+  actions,
+}: {
+  receipt: Receipt;
+  actions: Actions;
+}): ReactNode {
+  const {display_name, staff_no, payslip_id, opened_at} = receipt;
+  const {t} = useTranslation();
+  const {tones} = useAppTheme();
+  const format = useFormat();
+  const state = opened_at ? 'opened' : payslip_id ? 'unopened' : 'missing';
+  const status = t(`peopleAdmin.month.states.${state}`, {
+    when: opened_at && format.dateTime(opened_at),
+  });
+  return (
+    <Row
+      left={
+        <Icon
+          source={looks[state].icon}
+          size={24}
+          color={tones[looks[state].tone].text}
+        />
+      }
+      title={display_name}
+      description={[staff_no, status].filter(Boolean).join(' · ')}
+      right={
+        <ActionMenu
+          actions={actions}
+          label={`${t('common.moreActions')}: ${display_name}`}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  payslipBatchApi,
+  type BatchPart,
+  type PayslipBatch,
+} from '../../../contract/payslips.ts';
+import {useConfirm} from '../../context/feedback';
+import {useReadPages, useWrite} from '../../store/api';
+import {space} from '../../styles';
+import {List} from '../list';
+import {Notice} from '../notice';
+import {Row} from '../rows';
+import {Tabs} from '../tabs';
+import {useAction} from '../use-action';
+import {OwnerDialog} from './owner-dialog';
+import {MatchedRow, UnmatchedCard} from './part-card';
+
+interface Props {
+  batch: PayslipBatch;
+}
+
+const tabs = ['matched', 'unmatched', 'missing'] as const;
+
+const idOf = ({id}: BatchPart): string => id;
+
+function ContinueOffer({batch: {id, continuable: count}}: Props): ReactNode {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const [send] = useWrite(payslipBatchApi.continuePages);
+  const label = t('peopleAdmin.upload.join');
+  const [onPress] = useAction(async () => {
+    if (
+      await confirm({
+        title: label,
+        message: t('peopleAdmin.upload.joinText'),
+        confirmLabel: label,
+      })
+    ) {
+      await send({id});
+    }
+  });
+  return (
+    <Notice
+      tone="info"
+      text={t('peopleAdmin.upload.continuable', {count})}
+      action={{label, onPress}}
+    />
+  );
+}
+
+function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
+  const {t} = useTranslation();
+  const read = useReadPages(payslipBatchApi.parts, {id: batch.id, matched});
+  const [choosingFor, setChoosingFor] = useState<string>();
+  const [send] = useWrite(payslipBatchApi.assign);
+  const [assign] = useAction(
+    async (id: string, membership_id: string | null) => {
+      await send({id, membership_id});
+      setChoosingFor(undefined);
+    },
+  );
+  return (
+    <>
+      <List
+        rows={matched}
+        read={read}
+        items={read.items}
+        keyOf={idOf}
+        header={
+          !matched && batch.continuable > 0 && <ContinueOffer batch={batch} />
+        }
+        empty={
+          matched
+            ? {
+                icon: 'file-question-outline',
+                title: t('peopleAdmin.upload.empty.matched'),
+                hint: t('peopleAdmin.upload.checkNumbers'),
+              }
+            : {
+                icon: 'check-all',
+                title: t('peopleAdmin.upload.empty.unmatched'),
+              }
+        }
+        renderItem={part => {
+          const props = {part, onAssign: () => setChoosingFor(part.id)};
+          return matched ? (
+            <MatchedRow {...props} onLeaveOut={() => assign(part.id, null)} />
+          ) : (
+            <UnmatchedCard {...props} />
+          );
+        }}
+      />
+      {choosingFor ? (
+        <OwnerDialog
+          onChoose={owner => assign(choosingFor, owner)}
+          onDismiss={() => setChoosingFor(undefined)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function Missing({batch: {id}}: Props): ReactNode {
+  const {t} = useTranslation();
+  const read = useReadPages(payslipBatchApi.missing, {id});
+  return (
+    <List
+      rows
+      read={read}
+      items={read.items}
+      keyOf={person => person.membership_id}
+      empty={{icon: 'check-all', title: t('peopleAdmin.upload.empty.missing')}}
+      renderItem={({display_name, staff_no}) => (
+        <Row
+          title={display_name}
+          description={
+            staff_no
+              ? t('peopleAdmin.upload.numbers', {numbers: staff_no})
+              : t('peopleAdmin.upload.noStaffNo')
+          }
+        />
+      )}
+    />
+  );
+}
+
+/** Who would get what. It opens on whatever needs a decision. */
+export function UploadPreview({batch}: Props): ReactNode {
+  const {t} = useTranslation();
+  const [tab, setTab] = useState<(typeof tabs)[number]>(
+    batch.unmatched > 0 ? 'unmatched' : 'matched',
+  );
+  const options = tabs.map(value => ({
+    value,
+    label: `${t(`peopleAdmin.upload.tabs.${value}`)} ${batch[value]}`,
+  }));
+  return (
+    <>
+      <View style={styles.tabs}>
+        <Tabs options={options} value={tab} onChange={setTab} />
+      </View>
+      {tab === 'missing' ? (
+        <Missing batch={batch} />
+      ) : (
+        <Parts key={tab} batch={batch} matched={tab === 'matched'} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+});

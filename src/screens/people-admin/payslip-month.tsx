@@ -1,0 +1,82 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  payslipApi,
+  receiptStates,
+  type Receipt,
+} from '../../../contract/payslips.ts';
+import {List} from '../../components/list';
+import {
+  ReceiptRow,
+  useReceiptActions,
+} from '../../components/people-admin/receipt-row';
+import {Screen} from '../../components/screen';
+import {useSettled} from '../../components/search-box';
+import {Tabs} from '../../components/tabs';
+import {useAction} from '../../components/use-action';
+import {useFormat} from '../../components/use-format';
+import {useConfirm} from '../../context/feedback';
+import {useGo} from '../../navigation/go';
+import {useReadPages, useWrite} from '../../store/api';
+
+const tabs = ['all', ...receiptStates] as const;
+
+const idOf = ({membership_id}: Receipt): string => membership_id;
+
+export default function PayslipMonth({period}: {period: string}): ReactNode {
+  const {t} = useTranslation();
+  const month = useFormat().month(period);
+  const confirm = useConfirm();
+  const go = useGo();
+  const [query, setQuery] = useState('');
+  const [tab, setTab] = useState<(typeof tabs)[number]>('all');
+  const q = useSettled(query);
+  const read = useReadPages(payslipApi.receipts, {
+    period,
+    q,
+    state: tab === 'all' ? undefined : tab,
+  });
+  const actionsFor = useReceiptActions(period);
+  const [withdrawMonth] = useWrite(payslipApi.withdrawMonth);
+  const label = t('peopleAdmin.month.withdrawAll');
+  const [withdrawAll] = useAction(async () => {
+    const message = t('peopleAdmin.month.withdrawAllText', {month});
+    if (
+      await confirm({
+        title: label,
+        message,
+        confirmLabel: t('peopleAdmin.month.withdraw'),
+        danger: true,
+      })
+    ) {
+      await withdrawMonth({period});
+      go.back();
+    }
+  });
+  const options = tabs.map(value => ({
+    value,
+    label: t(`peopleAdmin.month.tabs.${value}`),
+  }));
+  return (
+    <Screen
+      scroll={false}
+      title={month}
+      search={{value: query, onChange: setQuery}}
+      menu={[{icon: 'undo-variant', label, danger: true, onPress: withdrawAll}]}
+      top={<Tabs options={options} value={tab} onChange={setTab} />}>
+      <List
+        rows
+        read={read}
+        items={read.items}
+        keyOf={idOf}
+        renderItem={receipt => (
+          <ReceiptRow receipt={receipt} actions={actionsFor(receipt)} />
+        )}
+        empty={{
+          icon: 'account-search-outline',
+          title: t(q ? 'common.noMatches' : 'peopleAdmin.month.nobody'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  payslipBatchApi,
+  type PayslipBatch,
+} from '../../../contract/payslips.ts';
+import {Button} from '../../components/button';
+import {EmptyState} from '../../components/empty-state';
+import {NotLoaded} from '../../components/loaded';
+import {Meter} from '../../components/people-admin/meter';
+import {UploadPreview} from '../../components/people-admin/upload-preview';
+import {Screen} from '../../components/screen';
+import {Muted} from '../../components/text';
+import {useAction} from '../../components/use-action';
+import {useFormat} from '../../components/use-format';
+import {useConfirm, useToast} from '../../context/feedback';
+import {useGo} from '../../navigation/go';
+import {useRead, useWrite} from '../../store/api';
+
+function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
+  const {id, revision, period, matched} = batch;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const go = useGo();
+  const [send] = useWrite(payslipBatchApi.publish);
+  const [publish, busy] = useAction(async () => {
+    const consequences = (
+      ['matched', 'replacing', 'unmatched', 'missing'] as const
+    )
+      .filter(total => batch[total] > 0)
+      .map(total =>
+        t(`peopleAdmin.upload.outcome.${total}`, {count: batch[total]}),
+      );
+    const isSure = await confirm({
+      title: t('peopleAdmin.upload.publishTitle', {
+        month: format.month(period),
+      }),
+      message: consequences.join('\n'),
+      confirmLabel: t('peopleAdmin.upload.publishNow'),
+    });
+    if (isSure) {
+      const {published} = await send({id, revision}, {timeoutMs: 600_000});
+      toast.show(t('peopleAdmin.upload.published', {count: published}));
+      go.replace('AdminPayslipMonth', {period});
+    }
+  });
+  return (
+    <Button
+      mode="contained"
+      busy={busy}
+      disabled={matched === 0}
+      onPress={() => publish()}>
+      {t('peopleAdmin.upload.publish', {count: matched})}
+    </Button>
+  );
+}
+
+export default function PayslipUpload({id}: {id: string}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const go = useGo();
+  const read = useRead(payslipBatchApi.get, {id});
+  const batch = read.error?.kind === 'missing' ? undefined : read.data;
+  const [remove] = useWrite(payslipBatchApi.discard);
+  const label = t('peopleAdmin.upload.discard');
+  const [discard] = useAction(async () => {
+    const question = {
+      title: label,
+      message: t('peopleAdmin.upload.discardText'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    };
+    if (batch?.status === 'failed' || (await confirm(question))) {
+      await remove({id});
+      go.back();
+    }
+  });
+  const isReady = batch?.status === 'ready';
+  return (
+    <Screen
+      scroll={!isReady}
+      subtitle={batch && format.month(batch.period)}
+      menu={[
+        batch && {
+          icon: 'delete-outline',
+          label,
+          danger: true,
+          onPress: discard,
+        },
+      ]}
+      footer={isReady ? <PublishButton batch={batch} /> : undefined}>
+      {!batch && <NotLoaded error={read.error} refresh={read.refresh} />}
+      {batch?.status === 'reading' && (
+        <>
+          <Meter
+            label={t('peopleAdmin.upload.reading', {
+              percent: Math.round(batch.progress * 100),
+            })}
+            fraction={batch.progress}
+          />
+          <Muted variant="bodyMedium">
+            {t('peopleAdmin.upload.readingHint')}
+          </Muted>
+        </>
+      )}
+      {batch?.failure ? (
+        <EmptyState
+          icon="file-alert-outline"
+          title={t('peopleAdmin.upload.failed')}
+          hint={batch.failure}
+          action={{
+            label: t('peopleAdmin.import.chooseAnother'),
+            onPress: discard,
+          }}
+        />
+      ) : null}
+      {isReady && <UploadPreview batch={batch} />}
+    </Screen>
+  );
+}
