@@ -1,1 +1,8 @@
-export const assistantRoutes = {};
+import {screen} from '../../navigation/screen-route';
+
+export const assistantRoutes = {
+  Assistant: screen({
+    path: 'tasks/assistant',
+    load: () => import('./assistant'),
+  }),
+};
