@@ -34,7 +34,7 @@ export function SuggestionForm({suggestion, onBack}: Props): ReactNode {
   const {control} = form;
   return (
     <>
-      <SectionTitle>{t('assistant.suggestion')}</SectionTitle>
+      <SectionTitle title={t('assistant.suggestion')} />
       <Form
         form={form}
         submitLabel={t('assistant.accept')}
