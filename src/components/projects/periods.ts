@@ -1,6 +1,10 @@
-import {addDays, addMonths, weekdayOf} from '../../../contract/dates.ts';
+import {
+  addDays,
+  addMonths,
+  monthBounds,
+  weekdayOf,
+} from '../../../contract/dates.ts';
 import type {LoggedPeriod} from '../../../contract/projects.ts';
-import {monthBounds} from '../month-grid';
 
 export const periodNames = ['thisWeek', 'thisMonth', 'lastMonth'] as const;
 
