@@ -87,14 +87,16 @@ export function createPhone() {
 }
 
 /** Starts the app's data layer afresh on a phone's storage. */
-export async function launch(phone = createPhone()) {
+export async function launch(phone = createPhone(), {realFiles = false} = {}) {
   let running = true;
   const isRunning = () => running;
   jest.resetModules();
   jest.doMock('react-native-mmkv', () => mmkvOn(phone, isRunning));
   jest.doMock('react-native-keychain', () => keychainOn(phone, isRunning));
   jest.doMock('../../../src/services/local-file', () =>
-    filesOn(phone.keptFiles, isRunning),
+    realFiles
+      ? jest.requireActual('../../../src/services/local-file')
+      : filesOn(phone.keptFiles, isRunning),
   );
   jest.doMock('../../../src/services/backoff', () => ({
     backoffMs: () => (running ? 15 : 2 ** 30),

@@ -1,0 +1,123 @@
+import {maxPageSize} from '../../contract/fields.ts';
+import {taskLogApi} from '../../contract/tasks-log.ts';
+import {blankTask} from '../../contract/tasks-rules.ts';
+import {taskApi} from '../../contract/tasks.ts';
+import {withBackend} from './support/backend';
+import {mountHook} from './support/hooks';
+import {eventually, gate} from './support/phone';
+
+const backend = withBackend();
+
+/** A signed-in phone that keeps its tasks current, as the workspace makes it. */
+async function withTasks(titles: string[]) {
+  const {app, inA: client, a} = await backend.signedIn();
+  const made = await Promise.all(
+    titles.map(title => client.call(taskApi.create, {title})),
+  );
+  require('../../src/locales');
+  const store = require('../../src/store/tasks');
+  const list = mountHook(app, () => {
+    store.useTasksKeptCurrent();
+    return store.useHeldTasks();
+  });
+  await eventually(() => expect(list.now()).toHaveLength(titles.length));
+  const shown = id => list.now().find(task => task.id === id);
+  const viewer = {id: client.id, managerOf: () => null};
+  const edit = (task, changes) =>
+    app.dispatch(store.editTask(task, changes, viewer));
+  return {app, client, orgId: a.id, store, made, list, shown, edit};
+}
+
+test('an edit shows before it is sent, changes no other row, and outlasts a refetch', async () => {
+  const {app, client, made, shown, edit} = await withTasks(['A', 'B', 'C']);
+  const {selectTasksById} = require('../../src/store/tasks/tasks.selectors');
+  const [a, b, c] = made;
+  backend.standIn.set(/^PATCH/, {error: 503}, Infinity);
+  edit(b, {priority: 1});
+  const before = app.select(selectTasksById);
+
+  edit(a, {status: 'in_progress'});
+  const after = app.select(selectTasksById);
+  expect(after[a.id]).toMatchObject({status: 'in_progress', sync: 'pending'});
+  expect(after[b.id]).toBe(before[b.id]);
+  expect(after[c.id]).toBe(before[c.id]);
+
+  await client.call(taskApi.update, {id: a.id, title: 'Renamed'});
+  await eventually(() => expect(shown(a.id).title).toBe('Renamed'));
+  expect(shown(a.id).status).toBe('in_progress');
+});
+
+test('a refused edit is rolled back and marked', async () => {
+  const {made, shown, edit} = await withTasks(['A']);
+  edit(made[0], {parent_id: made[0].id, title: 'Its own parent'});
+  await eventually(() =>
+    expect(shown(made[0].id)).toMatchObject({title: 'A', sync: 'failed'}),
+  );
+});
+
+test('an entry and its minutes count once at every moment, though the reply is late', async () => {
+  const {app, client, store, made} = await withTasks(['A']);
+  const [task] = made;
+  await client.call(taskLogApi.addActivity, {task_id: task.id, minutes: 15});
+  const log = mountHook(app, () =>
+    store.useTaskLog(store.useTask(task.id).data ?? task),
+  );
+  await eventually(() => expect(log.now().totalMinutes).toBe(15));
+  const reply = gate();
+  backend.standIn.set(/^POST .*activities/, reply);
+  const asked = log.now().fetchedAt;
+
+  app.dispatch(store.logActivity(task, {minutes: 45}));
+  await eventually(() => expect(log.now().totalMinutes).toBe(60));
+  const from = log.frames.length - 1;
+  const {records} = require('../../src/store/tasks/tasks.tables');
+  await eventually(() =>
+    expect(app.select(records.select)[task.id].log.items).toHaveLength(2),
+  );
+  reply.open();
+  await eventually(() => expect(log.now().entries[0].sync).toBeUndefined());
+
+  expect(log.now().fetchedAt).toBeGreaterThan(asked);
+  const seen = log.frames
+    .slice(from)
+    .map(each => `${each.entries.length} ${each.totalMinutes}`);
+  expect([...new Set(seen)]).toEqual(['2 60']);
+});
+
+test('what changed during a gap is caught up, over more than one page', async () => {
+  const titles = Array.from({length: maxPageSize + 2}, (_, n) => `Task ${n}`);
+  const {client, made, list, shown} = await withTasks(titles);
+  const [first, , last] = [...made]
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .filter((_, place) => place < 2 || place === titles.length - 1);
+  backend.standIn.goOffline();
+  await client.call(taskApi.update, {id: first.id, status: 'done'});
+  await client.call(taskApi.update, {id: last.id, status: 'cancelled'});
+  backend.standIn.reset();
+
+  await eventually(() =>
+    expect([shown(first.id), shown(last.id)]).toEqual([undefined, undefined]),
+  );
+  expect(list.now()).toHaveLength(maxPageSize);
+});
+
+test("others' tasks are dropped past a limit, oldest first, and mine and those on screen never", async () => {
+  const {app, orgId, made} = await withTasks(['Mine']);
+  const {tasks} = require('../../src/store/tasks/tasks.tables');
+  const {
+    claim,
+    mostSpareTasks,
+    prune,
+  } = require('../../src/store/tasks/tasks.retention');
+  const others = Array.from({length: mostSpareTasks + 3}, (_, n) =>
+    blankTask(`other ${n}`, 'someone', new Date(n).toISOString()),
+  );
+  app.dispatch(tasks.put(orgId, [{...made[0], updated_at: '1900'}, ...others]));
+  claim({id: 'other 0'});
+
+  app.dispatch(prune(orgId));
+  const held = app.select(tasks.select);
+  expect(
+    [made[0], ...others].filter(({id}) => !held[id]).map(({id}) => id),
+  ).toEqual(['other 1', 'other 2']);
+});
