@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro loads a screen's `import()` itself, and Jest cannot.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -25,6 +25,13 @@ FormData.prototype.append = function (field, part) {
   return append.call(this, field, new Blob([content], part), part.name);
 };
 
+// With a cold cache, compiling the app takes longer than a test may.
+beforeAll(async () => {
+  require('../../../src/App');
+  const {tabs} = require('../../../src/navigation/routes');
+  await Promise.all(tabs.map(tab => tab.load()));
+}, 600_000);
+
 const shown = new Set<() => void>();
 afterEach(() => {
   shown.forEach(unmount => unmount());
