@@ -6,6 +6,7 @@ import {
   SqliteQueryCompiler,
   type CompiledQuery,
   type DatabaseConnection,
+  type LimitNode,
   type QueryResult,
 } from 'kysely';
 import type {Db} from './database.ts';
@@ -14,6 +15,12 @@ import type {Db} from './database.ts';
 class PortableCompiler extends SqliteQueryCompiler {
   protected override getCurrentParameterPlaceholder(): string {
     return `$${this.numParameters}`;
+  }
+
+  /** SQLite plans a statement afresh on each run if its limit is a bare value. */
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    this.append(' + 0');
   }
 }
 
