@@ -4,7 +4,7 @@ import type {Page} from '../../contract/fields.ts';
 import type {OvertimeEntry, Shift} from '../../contract/overtime.ts';
 import {stepsOf, withSteps} from '../approvals/engine.ts';
 import {seesRequest, viewerOf} from '../approvals/visibility.ts';
-import type {MemberReading, Reading} from '../context.ts';
+import type {MemberReading} from '../context.ts';
 import {paged} from '../db/paging.ts';
 import {found} from '../http/refusal.ts';
 
@@ -52,13 +52,14 @@ export async function loadOvertime(
 
 /** The member's standing entries that could touch one on that date. */
 export function shiftsAround(
-  {db}: Reading,
+  {db, caller}: MemberReading,
   memberId: string,
   date: string,
 ): Promise<Shift[]> {
   return db
     .selectFrom('overtime_entries')
     .select(['date', 'start', 'end', 'ends_next_day'])
+    .where('org_id', '=', caller.org_id)
     .where('membership_id', '=', memberId)
     .where(eb => eb.between('date', addDays(date, -1), addDays(date, 1)))
     .where('status', 'in', standing)
@@ -66,13 +67,14 @@ export function shiftsAround(
 }
 
 export async function minutesInYear(
-  {db}: Reading,
+  {db, caller}: MemberReading,
   memberId: string,
   year: number,
 ): Promise<number> {
   const row = await db
     .selectFrom('overtime_entries')
     .select(eb => eb.fn.sum<number | null>('minutes').as('minutes'))
+    .where('org_id', '=', caller.org_id)
     .where('membership_id', '=', memberId)
     .where(eb => eb.between('date', `${year}-01-01`, `${year}-12-31`))
     .where('status', 'in', standing)

@@ -13,6 +13,7 @@ create table overtime_entries (
   created_at text not null,
   foreign key (org_id, membership_id) references memberships (org_id, id)
 );
-create index overtime_by_member on overtime_entries (membership_id, date, id);
+create index overtime_by_member
+  on overtime_entries (org_id, membership_id, date, id);
 create index overtime_by_date on overtime_entries (org_id, date, id);
 `;

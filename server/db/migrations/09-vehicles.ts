@@ -23,7 +23,7 @@ create table vehicle_requests (
   foreign key (org_id, vehicle_id) references vehicles (org_id, id)
 );
 create index vehicle_requests_by_member
-  on vehicle_requests (membership_id, from_at, id);
+  on vehicle_requests (org_id, membership_id, from_at, id);
 create index vehicle_requests_by_time on vehicle_requests (org_id, from_at, id);
 create index vehicle_requests_by_vehicle
   on vehicle_requests (vehicle_id, status, to_at);

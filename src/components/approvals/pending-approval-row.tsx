@@ -13,6 +13,7 @@ import {Muted} from '../text';
 import {useFormat} from '../use-format';
 import {useDecide} from './use-decide';
 import {useSummaryText} from './use-summary-text';
+import {useTapPause} from './use-tap-pause';
 
 interface Props {
   approval: PendingApproval;
@@ -23,6 +24,7 @@ interface Props {
 function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
   const {colors} = useAppTheme();
   const [decide, busy] = useDecide();
+  const [paused, pause] = useTapPause();
   return (
     <IconButton
       icon="check"
@@ -31,7 +33,11 @@ function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
       containerColor={colors.primary}
       loading={busy}
       style={styles.approve}
-      onPress={() => decide(id, {decision: 'approved'})}
+      disabled={paused}
+      onPress={() => {
+        pause();
+        decide(id, {decision: 'approved'});
+      }}
     />
   );
 }

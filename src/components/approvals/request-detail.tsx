@@ -16,14 +16,17 @@ interface Props {
   cancel: (key: {id: string}) => Promise<unknown>;
   /** The facts. */
   children: ReactNode;
+  /** Further cards, below the timeline. */
+  more?: ReactNode;
 }
 
-/** The page of an overtime entry or a vehicle request. */
+/** The page of a leave, overtime or vehicle request. */
 export function RequestDetail({
   request,
   cancellable,
   cancel,
   children,
+  more,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const confirm = useConfirm();
@@ -54,6 +57,7 @@ export function RequestDetail({
           requestedAt={request.created_at}
         />
       </Card>
+      {more}
       {isMine && cancellable ? (
         <Button danger mode="outlined" busy={busy} onPress={() => withdraw()}>
           {t('approvals.withdraw.action')}

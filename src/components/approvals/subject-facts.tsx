@@ -2,11 +2,16 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 import type {Approval, SubjectType} from '../../../contract/approvals.ts';
+import {leaveApi} from '../../../contract/leave.ts';
 import {overtimeApi} from '../../../contract/overtime.ts';
 import {taskApi} from '../../../contract/tasks.ts';
 import {vehicleRequestApi} from '../../../contract/vehicles.ts';
+import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
+import {Button} from '../button';
 import {AttachmentList} from '../files/attachment-list';
+import {LeaveDocuments} from '../leave/leave-documents';
+import {LeaveFacts} from '../leave/leave-facts';
 import {Notice} from '../notice';
 import {OvertimeFacts} from '../overtime/overtime-facts';
 import {Fact} from '../rows';
@@ -26,6 +31,18 @@ function InBrief({approval, error}: Props & {error?: Error}): ReactNode {
       <Text variant="bodyMedium">{when ? `${what}\n${when}` : what}</Text>
       {error ? <Notice tone="warning" text={error.message} /> : null}
     </>
+  );
+}
+
+function Leave({approval}: Props): ReactNode {
+  const {data, error} = useRead(leaveApi.get, {id: approval.subject_id});
+  return data ? (
+    <>
+      <LeaveFacts leave={data} />
+      <LeaveDocuments strip leave={data} />
+    </>
+  ) : (
+    <InBrief approval={approval} error={error} />
   );
 }
 
@@ -51,6 +68,7 @@ function Vehicle({approval}: Props): ReactNode {
 function Task({approval}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const go = useGo();
   const id = approval.subject_id;
   const {data: task, error} = useRead(taskApi.get, {id});
   if (!task) {
@@ -72,17 +90,16 @@ function Task({approval}: Props): ReactNode {
         {task.subtask_count > 0 &&
           `${task.subtasks_done} / ${task.subtask_count}`}
       </Fact>
-      <AttachmentList
-        strip
-        access="read"
-        owner={{owner_type: 'task', owner_id: id}}
-      />
+      <AttachmentList strip owner={{owner_type: 'task', owner_id: id}} />
+      <Button icon="open-in-app" onPress={() => go.to('TaskDetail', {id})}>
+        {t('approvals.facts.openTask')}
+      </Button>
     </>
   );
 }
 
 const factsOf: Record<SubjectType, (props: Props) => ReactNode> = {
-  leave: InBrief,
+  leave: Leave,
   overtime: Overtime,
   vehicle: Vehicle,
   task: Task,

@@ -35,6 +35,7 @@ export const approvalsAdmin = {
     outOfService: 'Out of service',
   },
   audit: {
+    when: 'When',
     area: 'Area',
     actor: 'Done by',
     action: 'What happened',

@@ -37,6 +37,7 @@ export const approvalsAdmin: typeof english = {
     outOfService: 'Kullanım dışı',
   },
   audit: {
+    when: 'Tarih',
     area: 'Alan',
     actor: 'İşlemi yapan',
     action: 'İşlem',

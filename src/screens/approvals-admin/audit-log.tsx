@@ -80,7 +80,7 @@ export default function AuditLog(): ReactNode {
   });
   const columns: Column<AuditEntry>[] = [
     {
-      title: t('common.time'),
+      title: t('approvalsAdmin.audit.when'),
       width: 160,
       cell: ({created_at: at}) =>
         `${format.date(format.dateOf(at))} ${format.time(at)}`,

@@ -55,7 +55,6 @@ export default function ApprovalDetail({id}: {id: string}): ReactNode {
               left={<Avatar name={approval.requester_name} />}
               title={approval.requester_name}
               subtitle={t(`approvals.types.${approval.subject_type}`)}
-              at={approval.requested_at}
               right={<RequestStatusChip status={approval.status} />}>
               <SubjectFacts approval={approval} />
             </Card>
