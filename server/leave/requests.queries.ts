@@ -56,7 +56,8 @@ export async function listRequests(
     .select(listedColumns)
     .where(eb =>
       eb.and({
-        'r.org_id': caller.org_id,
+        // Naming the type's organisation keeps SQLite off the index of all requests.
+        [isOpenEnded ? 't.org_id' : 'r.org_id']: caller.org_id,
         'r.id': input.id,
         'r.membership_id': input.membership_id,
         'r.status': input.status,

@@ -47,7 +47,7 @@ create table leave_requests (
   foreign key (org_id, leave_type_id) references leave_types (org_id, id)
 );
 create index leave_requests_by_member
-  on leave_requests (org_id, membership_id, start, id);
+  on leave_requests (membership_id, org_id, start, id);
 create index leave_requests_by_start on leave_requests (org_id, start, id);
 create index leave_requests_by_end on leave_requests (org_id, status, "end");
 
