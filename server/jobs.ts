@@ -1,3 +1,4 @@
+import {setMaxListeners} from 'node:events';
 import {setTimeout as pause} from 'node:timers/promises';
 import type {Services} from './context.ts';
 
@@ -21,7 +22,9 @@ export function allJobs(services: Services): Job[] {
 export function startJobs(services: Services): () => Promise<void> {
   const stopping = new AbortController();
   const {signal} = stopping;
-  const loops = allJobs(services).map(async job => {
+  const jobs = allJobs(services);
+  setMaxListeners(jobs.length, signal);
+  const loops = jobs.map(async job => {
     while (!signal.aborted) {
       await job
         .run(services)
