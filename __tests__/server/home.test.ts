@@ -6,7 +6,12 @@ import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveCalendarApi} from '../../contract/leave-calendar.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {memberApi} from '../../contract/members.ts';
-import {taskApi, taskScopes, taskStatuses, workingStatuses} from '../../contract/tasks.ts';
+import {
+  taskApi,
+  taskScopes,
+  taskStatuses,
+  workingStatuses,
+} from '../../contract/tasks.ts';
 import type {Client} from '../support/client.ts';
 import {decide, leaveOffice} from '../support/leave.ts';
 import {startTestServer} from '../support/server.ts';
@@ -25,7 +30,13 @@ async function actionsOf(person: Client) {
 test('a new employee has no tasks, 14 days and no approvals', async () => {
   const employee = await (await server.organisation()).join();
   const home = await employee.call(homeApi.get);
-  assert.deepEqual(home.task_counts, {todo: 0, in_progress: 0, awaiting_approval: 0, done: 0, cancelled: 0});
+  assert.deepEqual(home.task_counts, {
+    todo: 0,
+    in_progress: 0,
+    awaiting_approval: 0,
+    done: 0,
+    cancelled: 0,
+  });
   assert.deepEqual(home.next_tasks, []);
   assert.equal(home.pending_approvals, 0);
   assert.equal(home.leave_balances[0]?.remaining, 14);
@@ -46,14 +57,26 @@ async function assertMatchesLists(person: Client) {
   const {items: pending} = await person.call(approvalApi.list, {});
   assert.equal(home.pending_approvals, pending.length);
   assert.deepEqual(home.oldest_approvals, pending.slice(0, 3));
-  assert.deepEqual(home.leave_balances, (await person.call(leaveBalanceApi.list, {})).items);
-  const {entries} = await person.call(leaveCalendarApi.month, {period: '2027-03'});
+  assert.deepEqual(
+    home.leave_balances,
+    (await person.call(leaveBalanceApi.list, {})).items,
+  );
+  const {entries} = await person.call(leaveCalendarApi.month, {
+    period: '2027-03',
+  });
   assert.deepEqual(
     home.away_today,
     entries
       .filter(each => each.start <= today && today <= each.end)
-      .filter(each => !each.request?.pending && each.membership_id !== person.id)
-      .map(({membership_id, start, end, half}) => ({membership_id, start, end, half})),
+      .filter(
+        each => !each.request?.pending && each.membership_id !== person.id,
+      )
+      .map(({membership_id, start, end, half}) => ({
+        membership_id,
+        start,
+        end,
+        half,
+      })),
   );
   return home;
 }
@@ -61,18 +84,26 @@ async function assertMatchesLists(person: Client) {
 test('each figure equals the list that it opens, for every role', async () => {
   const office = await leaveOffice(server);
   const {admin, manager, employee, colleague} = office;
-  const quality = await office.join({roles: ['quality'], manager_id: manager.id});
+  const quality = await office.join({
+    roles: ['quality'],
+    manager_id: manager.id,
+  });
   const people = [admin, manager, employee, quality, colleague];
   for (let index = 0; index < 60; index++) {
     const [creator, assignee] = [people[index % 5], people[index % 4]];
     assert.ok(creator && assignee);
     const {id} = await creator.call(taskApi.create, {
       title: `Task ${index}`,
-      assignee_ids: index % 11 === 0 ? [] : [assignee.id, ...(index % 7 ? [] : [employee.id])],
+      assignee_ids:
+        index % 11 === 0
+          ? []
+          : [assignee.id, ...(index % 7 ? [] : [employee.id])],
       due_at: index % 6 ? `2027-03-${10 + ((index * 7) % 19)}T09:00:00Z` : null,
-      needs_approval: index % 2 === 0,
+      needs_approval: index % 2 === 0 && index % 9 !== 2,
     });
-    const status = (['done', 'in_progress', 'cancelled', 'done'] as const)[index % 9];
+    const status = (['done', 'in_progress', 'cancelled', 'done'] as const)[
+      index % 9
+    ];
     if (status) {
       await creator.call(taskApi.update, {id, status});
     }
@@ -82,14 +113,22 @@ test('each figure equals the list that it opens, for every role', async () => {
     await office.ask(date);
   }
   await quality.call(leaveApi.create, office.draft(today));
-  await decide(admin, await colleague.call(leaveApi.create, office.draft(today)));
+  await decide(
+    admin,
+    await colleague.call(leaveApi.create, office.draft(today)),
+  );
 
-  const [ofAdmin, ofManager, ofEmployee, ofQuality] = await Promise.all(people.map(assertMatchesLists));
+  const [ofAdmin, ofManager, ofEmployee, ofQuality] = await Promise.all(
+    people.map(assertMatchesLists),
+  );
   assert.ok(ofAdmin && ofManager?.team_tasks && ofEmployee && ofQuality);
   assert.ok(Object.values(ofManager.team_tasks.task_counts).every(Boolean));
   assert.ok(ofManager.pending_approvals > 3);
   assert.deepEqual([ofAdmin.team_tasks, ofAdmin.away_today], [null, []]);
-  assert.deepEqual(ofQuality.away_today.map(each => each.membership_id), [employee.id]);
+  assert.deepEqual(
+    ofQuality.away_today.map(each => each.membership_id),
+    [employee.id],
+  );
   assert.equal(ofEmployee.next_leave?.id, taken.id);
   assert.equal(ofEmployee.leave_balances[0]?.pending, 3);
   assert.deepEqual(ofQuality.waiting_requests.at(-1)?.asked_ids, [manager.id]);
@@ -97,11 +136,16 @@ test('each figure equals the list that it opens, for every role', async () => {
 });
 
 test('quick actions are kept in order, for one person in one organisation', async () => {
-  const [org, other] = [await server.organisation(), await server.organisation()];
+  const [org, other] = [
+    await server.organisation(),
+    await server.organisation(),
+  ];
   const person = await org.join();
   const elsewhere = await other.join({login: person.login});
   const defaults = await actionsOf(person);
-  await person.call(homeApi.saveQuickActions, {action_keys: ['payslips', 'projects', 'payslips']});
+  await person.call(homeApi.saveQuickActions, {
+    action_keys: ['payslips', 'projects', 'payslips'],
+  });
   assert.deepEqual(await actionsOf(person), ['payslips', 'projects']);
   assert.deepEqual(await actionsOf(elsewhere), defaults);
   await person.call(homeApi.saveQuickActions, {action_keys: []});
@@ -111,9 +155,13 @@ test('quick actions are kept in order, for one person in one organisation', asyn
 test('quick actions follow the role, also once it is taken away', async () => {
   const org = await server.organisation();
   const person = await org.join({roles: ['manager']});
-  await person.refused(403, homeApi.saveQuickActions, {action_keys: ['new_announcement']});
+  await person.refused(403, homeApi.saveQuickActions, {
+    action_keys: ['new_announcement'],
+  });
   await person.refused(422, homeApi.saveQuickActions, {action_keys: ['fly']});
-  await person.call(homeApi.saveQuickActions, {action_keys: ['workload', 'payslips']});
+  await person.call(homeApi.saveQuickActions, {
+    action_keys: ['workload', 'payslips'],
+  });
   await org.admin.call(memberApi.update, {id: person.id, roles: ['employee']});
   assert.deepEqual(await actionsOf(person), ['payslips']);
 });

@@ -11,26 +11,12 @@ import {useGo} from '../../navigation/go';
 import {skip, useRead, useReadPages} from '../../store/api';
 import {useDirectory, useMayCall} from '../../store/session';
 import {layout} from '../../styles';
-import type {Action} from '../action-menu';
 import {Card} from '../card';
 import {List} from '../list';
 import {Row} from '../rows';
 import {useFormat} from '../use-format';
 import {AnnouncementMark} from './announcement-mark';
 import {AnnouncementRow} from './announcement-row';
-
-/** The floating button of a screen that shows the list. */
-export function useWriteAnnouncement(): Action | false {
-  const {t} = useTranslation();
-  const go = useGo();
-  return (
-    useMayCall(announcementApi.create) && {
-      icon: 'pencil-outline',
-      label: t('announcements.write'),
-      onPress: () => go.to('AnnouncementForm'),
-    }
-  );
-}
 
 function AnnouncementCard({item}: {item: AnnouncementSummary}): ReactNode {
   const go = useGo();

@@ -1,8 +1,6 @@
 import {useState, type ReactNode} from 'react';
-import {
-  AnnouncementList,
-  useWriteAnnouncement,
-} from '../../components/announcements/announcement-list';
+import {AnnouncementList} from '../../components/announcements/announcement-list';
+import {useWriteAnnouncement} from '../../components/announcements/use-write-announcement';
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 

@@ -1,0 +1,79 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SubjectType} from '../../../contract/approvals.ts';
+import type {Home} from '../../../contract/home.ts';
+import {useGo} from '../../navigation/go';
+import {useDirectory} from '../../store/session';
+import {PendingApprovalRow} from '../approvals/pending-approval-row';
+import {useSummaryText} from '../approvals/use-summary-text';
+import {Row} from '../rows';
+import {Panel, Section} from './section';
+
+export function ApprovalsSection({home}: {home: Home}): ReactNode {
+  const {t} = useTranslation();
+  const go = useGo();
+  const count = home.pending_approvals;
+  return count > 0 ? (
+    <Section
+      title={t('home.approvals.waiting', {amount: count})}
+      link={{onPress: () => go.toTab('Approvals')}}>
+      <Panel>
+        {home.oldest_approvals.map(approval => (
+          <PendingApprovalRow key={approval.id} approval={approval} />
+        ))}
+      </Panel>
+    </Section>
+  ) : (
+    <Section title={t('home.approvals.title')}>
+      <Panel>
+        <Row
+          icon="check-decagram-outline"
+          title={t('approvals.empty')}
+          description={t('approvals.emptyHint')}
+        />
+      </Panel>
+    </Section>
+  );
+}
+
+const kinds = {
+  leave: {icon: 'calendar-clock-outline', screen: 'LeaveDetail'},
+  overtime: {icon: 'clock-plus-outline', screen: 'OvertimeDetail'},
+  vehicle: {icon: 'car-outline', screen: 'VehicleRequestDetail'},
+  task: {icon: 'clipboard-clock-outline', screen: 'TaskDetail'},
+} as const satisfies Record<SubjectType, object>;
+
+/** The user's own requests, and whom each waits for. */
+export function OwnRequestsSection({home}: {home: Home}): ReactNode {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {nameOf} = useDirectory();
+  const textOf = useSummaryText();
+  if (home.waiting_requests.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('home.approvals.mine')}>
+      <Panel>
+        {home.waiting_requests.map(
+          ({subject_type, subject_id, summary, asked_ids}) => {
+            const {what, when} = textOf(summary);
+            const {icon, screen} = kinds[subject_type];
+            const whom = t('approvals.waitingFor', {
+              name: asked_ids.map(nameOf).join(', '),
+            });
+            return (
+              <Row
+                key={subject_id}
+                icon={icon}
+                title={what}
+                description={when ? `${when}\n${whom}` : whom}
+                onPress={() => go.to(screen, {id: subject_id})}
+              />
+            );
+          },
+        )}
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import type {Home} from '../../../contract/home.ts';
+import type {ReadResult} from '../../store/api';
+import {layout, space} from '../../styles';
+import {IconButton} from '../button';
+import {Muted} from '../text';
+import {useFormat} from '../use-format';
+import {Needs} from './needs';
+
+/** Draws again twice a minute while the screen is in front. */
+function useClock(): void {
+  const focused = useIsFocused();
+  const [, setNow] = useState(0);
+  useEffect(() => {
+    const timer = focused
+      ? setInterval(() => setNow(Date.now()), 30_000)
+      : undefined;
+    return () => clearInterval(timer);
+  }, [focused]);
+}
+
+interface Props {
+  home: Home;
+  read: ReadResult<Home>;
+}
+
+/** Today's date, how old the page is, and in a few words what needs the user. */
+export function DaySummary({home, read}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  useClock();
+  const {refresh, refreshing, fetchedAt = 0} = read;
+  const fetched = new Date(fetchedAt).toISOString();
+  const today = format.today();
+  const [firstDay] = useState(today);
+  useEffect(() => {
+    if (today !== firstDay) {
+      void refresh();
+    }
+  }, [today, firstDay, refresh]);
+  return (
+    <View style={styles.summary}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="titleLarge">{format.longDate(today)}</Text>
+          <Muted>{t('home.updated', {ago: format.ago(fetched)})}</Muted>
+        </View>
+        <IconButton
+          icon="refresh"
+          size={20}
+          label={t('home.refresh')}
+          loading={refreshing}
+          style={styles.refresh}
+          onPress={() => refresh()}
+        />
+      </View>
+      <Needs home={home} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {marginTop: -space.xs},
+  refresh: {marginRight: -space.md},
+});

@@ -1,0 +1,78 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import type {Home} from '../../../contract/home.ts';
+import {useGo} from '../../navigation/go';
+import {cornerRadius, layout, space} from '../../styles';
+import {useAppTheme} from '../../themes';
+import {Row} from '../rows';
+import {Panel, Section} from './section';
+import {useQuickActions} from './use-quick-actions';
+
+export function QuickActionsSection({home}: {home: Home}): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const {fontScale} = useWindowDimensions();
+  const go = useGo();
+  const actions = useQuickActions(
+    home.quick_actions.map(action => action.action_key),
+  );
+  const edit = (): void => go.to('QuickActions');
+  return (
+    <Section
+      title={t('home.actions.title')}
+      link={{label: t('common.edit'), onPress: edit}}>
+      <Panel>
+        {actions.length > 0 ? (
+          <View style={styles.grid}>
+            {actions.map(({key, icon, label, open}) => (
+              <TouchableRipple
+                key={key}
+                borderless
+                role="button"
+                style={[styles.tile, fontScale > 1.2 && styles.wideTile]}
+                onPress={open}
+                onLongPress={edit}>
+                <View style={styles.content}>
+                  <View
+                    style={[
+                      layout.centred,
+                      styles.disc,
+                      {backgroundColor: colors.surface},
+                    ]}>
+                    <Icon source={icon} size={24} color={colors.primary} />
+                  </View>
+                  <Text variant="bodySmall" style={styles.label}>
+                    {label}
+                  </Text>
+                </View>
+              </TouchableRipple>
+            ))}
+          </View>
+        ) : (
+          <Row
+            icon="plus-circle-outline"
+            title={t('home.actions.none')}
+            description={t('home.actions.noneHint')}
+            onPress={edit}
+          />
+        )}
+      </Panel>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', padding: space.xs},
+  tile: {width: '25%', borderRadius: cornerRadius},
+  wideTile: {width: '50%'},
+  content: {
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: space.sm,
+    paddingHorizontal: 2,
+  },
+  disc: {width: 44, height: 44, borderRadius: 22},
+  label: {textAlign: 'center', maxWidth: '100%'},
+});

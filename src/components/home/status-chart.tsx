@@ -1,0 +1,159 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import type {TaskOverview} from '../../../contract/home.ts';
+import {taskStatuses, type TaskStatus} from '../../../contract/tasks.ts';
+import {layout, space, touchTarget} from '../../styles';
+import {taskStatusTones, useAppTheme} from '../../themes';
+import {statusIcons} from '../tasks/task-looks';
+import {Muted} from '../text';
+import {useFormat} from '../use-format';
+import type DonutRing from './donut-ring';
+import type {Slice} from './donut-ring';
+
+const size = 128;
+/** The chart library leaves this much free around its ring. */
+const ringMargin = 7;
+const holeRatio = 0.68;
+
+let loadedRing: typeof DonutRing | undefined;
+
+/** The chart library loads after the first paint. Without it, the figures still show. */
+function useRing(): typeof DonutRing | undefined {
+  const [Ring, setRing] = useState(() => loadedRing);
+  useEffect(() => {
+    import('./donut-ring').then(
+      module => setRing(() => (loadedRing = module.default)),
+      () => undefined,
+    );
+  }, []);
+  return Ring;
+}
+
+interface Props {
+  counts: TaskOverview['task_counts'];
+  onPress: (status: TaskStatus) => void;
+}
+
+function Donut({
+  slices,
+  onPress,
+}: Pick<Props, 'onPress'> & {slices: Slice[]}): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const format = useFormat();
+  const Ring = useRing();
+  const total = slices.reduce((sum, slice) => sum + slice.count, 0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('tasks.count', {count: total})}
+      style={[layout.centred, styles.donut]}>
+      {Ring ? (
+        <View aria-hidden>
+          <Ring
+            {...{size, holeRatio, onPress}}
+            slices={slices.filter(slice => slice.count > 0)}
+          />
+        </View>
+      ) : (
+        <View style={[styles.track, {borderColor: colors.outlineVariant}]} />
+      )}
+      <View style={[StyleSheet.absoluteFill, layout.centred, styles.centre]}>
+        <Text
+          variant="titleLarge"
+          maxFontSizeMultiplier={1.2}
+          style={styles.figure}>
+          {format.number(total)}
+        </Text>
+        <Muted maxFontSizeMultiplier={1.2}>{t('home.tasks.total')}</Muted>
+      </View>
+    </View>
+  );
+}
+
+function LegendEntry({
+  slice: {status, count, color},
+  onPress,
+}: Pick<Props, 'onPress'> & {slice: Slice}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {fontScale} = useWindowDimensions();
+  const [name, amount] = [t(`tasks.statuses.${status}`), format.number(count)];
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${amount} ${name}`}
+      style={[styles.entry, {minWidth: 76 * fontScale}]}
+      onPress={() => onPress(status)}>
+      <View>
+        <View style={styles.count}>
+          <Icon source={statusIcons[status]} size={16} color={color} />
+          <Text variant="titleMedium" style={styles.figure}>
+            {amount}
+          </Text>
+        </View>
+        <Muted>{name}</Muted>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+/** The donut, and a legend that gives each status an icon, a count and a name. */
+export function StatusChart({counts, onPress}: Props): ReactNode {
+  const {tones} = useAppTheme();
+  const {fontScale} = useWindowDimensions();
+  const slices = taskStatuses.map(status => ({
+    status,
+    count: counts[status],
+    color: tones[taskStatusTones[status]].text,
+  }));
+  return (
+    <View style={styles.chart}>
+      <Donut slices={slices} onPress={onPress} />
+      <View style={[styles.legend, {flexBasis: 152 * fontScale}]}>
+        {slices.map(slice => (
+          <LegendEntry key={slice.status} slice={slice} onPress={onPress} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const ring = size - 2 * ringMargin;
+
+const styles = StyleSheet.create({
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.sm,
+  },
+  donut: {
+    width: size,
+    height: size,
+    marginLeft: -space.xs,
+    marginRight: -space.xs / 2,
+  },
+  track: {
+    width: ring,
+    height: ring,
+    borderRadius: ring / 2,
+    borderWidth: (ring / 2) * (1 - holeRatio),
+  },
+  centre: {pointerEvents: 'none'},
+  figure: {fontWeight: '700'},
+  legend: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap'},
+  entry: {
+    width: '50%',
+    minHeight: touchTarget,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    borderRadius: space.sm,
+  },
+  count: {flexDirection: 'row', alignItems: 'center', gap: 6},
+});

@@ -1,0 +1,83 @@
+import {useMemo} from 'react';
+import {homeApi, type Home, type TaskOverview} from '../../../contract/home.ts';
+import {compareTasks, taskMatcher} from '../../../contract/tasks-filters.ts';
+import {
+  workingStatuses,
+  type Task,
+  type TaskScope,
+} from '../../../contract/tasks.ts';
+import {useRead, type ReadResult} from '../api';
+import {useAppSelector} from '../hooks';
+import {useMembership} from '../session';
+import {
+  useHeldTasks,
+  useTaskViewer,
+  useWithPending,
+  type ShownTask,
+} from '../tasks';
+import {tasks} from '../tasks/tasks.tables';
+
+/** With the team's tasks, so that switching to them needs no connection. */
+export function useHome(): ReadResult<Home> {
+  return useRead(homeApi.get, {team: true});
+}
+
+export interface ShownOverview extends TaskOverview {
+  next_tasks: ShownTask[];
+}
+
+function recount(
+  counts: TaskOverview['task_counts'],
+  before: Task[],
+  after: Task[],
+): TaskOverview['task_counts'] {
+  const result = {...counts};
+  for (const {status} of after) {
+    result[status] += 1;
+  }
+  for (const {status} of before) {
+    result[status] = Math.max(0, result[status] - 1);
+  }
+  return result;
+}
+
+/** The server's figures and next tasks, as they will be once the outbox is sent. */
+export function useTaskOverview(
+  {task_counts, next_tasks}: TaskOverview,
+  scope: TaskScope,
+): ShownOverview {
+  const viewer = useTaskViewer();
+  const zone = useMembership().time_zone;
+  const listed = useWithPending(next_tasks);
+  const held = useHeldTasks();
+  const stored = useAppSelector(tasks.select);
+  return useMemo(() => {
+    const matches = taskMatcher({scope}, viewer, zone);
+    // The server's word holds while the directory, which says who reports to whom, loads.
+    const inScope = (task: ShownTask): boolean =>
+      matches(task) || (!task.sync && listed.includes(task));
+    const others = held.filter(task => !listed.some(({id}) => id === task.id));
+    const unsent = others.filter(task => task.sync);
+    const asCounted = unsent.flatMap(task => stored[task.id] ?? []);
+    // All my open tasks are on the device, so the sixth moves up offline too.
+    const last = scope === 'mine' ? next_tasks[4] : undefined;
+    const next = [
+      ...listed,
+      ...others.filter(
+        task => task.sync || (last && compareTasks(task, last) > 0),
+      ),
+    ];
+    return {
+      task_counts: recount(
+        task_counts,
+        [...next_tasks, ...asCounted.filter(inScope)],
+        [...listed, ...unsent].filter(inScope),
+      ),
+      next_tasks: next
+        .filter(task => workingStatuses.includes(task.status))
+        .filter(inScope)
+        .sort(compareTasks)
+        .slice(0, 5),
+    };
+  }, [task_counts, next_tasks, scope, viewer, zone, listed, held, stored]);
+}

@@ -1,0 +1,1 @@
+export {useHome, useTaskOverview, type ShownOverview} from './home.hooks';
