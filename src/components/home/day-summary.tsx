@@ -46,7 +46,7 @@ export function DaySummary({home, read}: Props): ReactNode {
     <View style={styles.summary}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Text variant="titleLarge">{format.longDate(today)}</Text>
+          <Text variant="titleMedium">{format.longDate(today)}</Text>
           <Muted>{t('home.updated', {ago: format.ago(fetched)})}</Muted>
         </View>
         <IconButton

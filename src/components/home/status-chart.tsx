@@ -80,14 +80,13 @@ function LegendEntry({
 }: Pick<Props, 'onPress'> & {slice: Slice}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {fontScale} = useWindowDimensions();
   const [name, amount] = [t(`tasks.statuses.${status}`), format.number(count)];
   return (
     <TouchableRipple
       borderless
       role="button"
       aria-label={`${amount} ${name}`}
-      style={[styles.entry, {minWidth: 76 * fontScale}]}
+      style={styles.entry}
       onPress={() => onPress(status)}>
       <View>
         <View style={styles.count}>
@@ -104,17 +103,18 @@ function LegendEntry({
 
 /** The donut, and a legend that gives each status an icon, a count and a name. */
 export function StatusChart({counts, onPress}: Props): ReactNode {
-  const {tones} = useAppTheme();
+  const {colors, tones} = useAppTheme();
   const {fontScale} = useWindowDimensions();
   const slices = taskStatuses.map(status => ({
     status,
     count: counts[status],
-    color: tones[taskStatusTones[status]].text,
+    // A plainer grey than its text's, which is too close to the blue beside it.
+    color: status === 'todo' ? colors.outline : tones[taskStatusTones[status]].text,
   }));
   return (
     <View style={styles.chart}>
       <Donut slices={slices} onPress={onPress} />
-      <View style={[styles.legend, {flexBasis: 152 * fontScale}]}>
+      <View style={[styles.legend, {flexBasis: 148 * fontScale}]}>
         {slices.map(slice => (
           <LegendEntry key={slice.status} slice={slice} onPress={onPress} />
         ))}
@@ -149,10 +149,11 @@ const styles = StyleSheet.create({
   figure: {fontWeight: '700'},
   legend: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap'},
   entry: {
-    width: '50%',
+    flexGrow: 1,
+    flexBasis: '50%',
     minHeight: touchTarget,
     justifyContent: 'center',
-    paddingLeft: space.sm,
+    paddingHorizontal: 6,
     borderRadius: space.sm,
   },
   count: {flexDirection: 'row', alignItems: 'center', gap: 6},

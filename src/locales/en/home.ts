@@ -46,7 +46,7 @@ export const home = {
     away: {
       title: 'Away today',
       nobody: 'Nobody in your team is away today',
-      until: '{{name}} · until {{date}}',
+      until: '{{name}} · last day: {{date}}',
       lastDay: '{{name}}',
       morning: '{{name}} · morning',
       afternoon: '{{name}} · afternoon',
