@@ -54,7 +54,7 @@ async function assertMatchesLists(person: Client) {
     const working = await tasksOf(person, {scope, status: workingStatuses});
     assert.deepEqual(overview?.next_tasks ?? [], working.slice(0, 5));
   }
-  const {items: pending} = await person.call(approvalApi.list, {});
+  const {items: pending} = await person.call(approvalApi.pending, {});
   assert.equal(home.pending_approvals, pending.length);
   assert.deepEqual(home.oldest_approvals, pending.slice(0, 3));
   assert.deepEqual(

@@ -13,7 +13,7 @@ export async function hasReports({db, caller}: MemberReading): Promise<boolean> 
 
 // The cross join makes SQLite start from the team, not from everyone's leave.
 const selectAway = prepared(
-  (db, key: {org_id: string; id: string; head_id: string; today: string}) =>
+  (db, key: {id: string; head_id: string; today: string}) =>
     db
       .selectFrom('memberships as m')
       .crossJoin('leave_requests as r')
@@ -22,8 +22,7 @@ const selectAway = prepared(
       .where('m.id', '<>', key.id)
       .where('m.active', '=', true)
       .whereRef('r.membership_id', '=', 'm.id')
-      .where('r.org_id', '=', key.org_id)
-      .where('r.status', '=', 'approved')
+      .where('r.status', '=', sql.lit('approved'))
       .where('r.end', '>=', key.today)
       .where('r.start', '<=', key.today)
       .orderBy('m.sort_name')
@@ -32,6 +31,6 @@ const selectAway = prepared(
 
 /** The team is the calendar's: my manager, their reports and my own. */
 export function teammatesAway({db, caller}: MemberReading, today: string): Promise<Absence[]> {
-  const {org_id, id, manager_id} = caller;
-  return selectAway(db, {org_id, id, head_id: manager_id ?? id, today});
+  const {id, manager_id} = caller;
+  return selectAway(db, {id, head_id: manager_id ?? id, today});
 }

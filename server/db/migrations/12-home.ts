@@ -6,4 +6,8 @@ create table quick_actions (
   action_keys json not null,
   foreign key (org_id, membership_id) references memberships (org_id, id)
 );
+
+-- Finds who in a team is away without reading anyone's earlier leave.
+create index leave_requests_approved
+  on leave_requests (membership_id, "end", start, half) where status = 'approved';
 `;
