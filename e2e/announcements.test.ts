@@ -7,8 +7,10 @@ import {assertAccessible, startApp} from './support/index.ts';
 
 const app = await startApp();
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
-const shown = (page: Page, text: string) => page.getByText(text).filter({visible: true}).first();
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
+const shown = (page: Page, text: string) =>
+  page.getByText(text).filter({visible: true}).first();
 
 async function write(page: Page, title: string) {
   await button(page, 'New announcement').click();
@@ -20,7 +22,10 @@ test('an announcement is published with a picture, confirmed, and withdrawn', as
   const org = await app.server.organisation();
   const employee = await org.join({display_name: 'Çağrı Işık'});
   await org.join({display_name: 'Slow Reader'});
-  const editor = await app.open(await org.join({roles: ['admin']}), '/announcements');
+  const editor = await app.open(
+    await org.join({roles: ['admin']}),
+    '/announcements',
+  );
   const reader = await app.open(employee);
   await shown(reader, 'No announcements yet').waitFor();
 
@@ -28,13 +33,21 @@ test('an announcement is published with a picture, confirmed, and withdrawn', as
   await editor.getByRole('switch', {name: /I have read this/}).click();
   const choosing = editor.waitForEvent('filechooser');
   await button(editor, /^Files?$/).click();
-  await (await choosing).setFiles({name: 'plan.jpg', mimeType: 'image/jpeg', buffer: await sidewaysPhoto()});
+  await (
+    await choosing
+  ).setFiles({
+    name: 'plan.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await sidewaysPhoto(),
+  });
   await shown(editor, 'plan.jpg').waitFor();
   await assertAccessible(editor);
   await button(editor, 'Publish').click();
   await shown(editor, '1 of 4 confirmed').waitFor();
 
-  await button(reader, /Fire drill.*Read and confirm/).first().click();
+  await button(reader, /Fire drill.*Read and confirm/)
+    .first()
+    .click();
   await shown(reader, '<b>Use</b> exit B.').waitFor();
   await button(reader, 'plan.jpg').waitFor();
   await assertAccessible(reader);
@@ -62,7 +75,10 @@ test('an announcement is published with a picture, confirmed, and withdrawn', as
 test('a scheduled one keeps its time through an edit, and can be sent early', async () => {
   const org = await app.server.organisation();
   const admin = await org.join({roles: ['admin']});
-  const page = await app.open(admin, '/announcements', {timeZone: 'America/New_York', theme: 'dark'});
+  const page = await app.open(admin, '/announcements', {
+    timeZone: 'America/New_York',
+    theme: 'dark',
+  });
   await write(page, 'Summer leave');
   await page.getByLabel('Publish at', {exact: true}).fill('2150-06-01');
   await button(page, 'Schedule').click();

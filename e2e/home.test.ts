@@ -12,12 +12,18 @@ import {assertAccessible, signIn, startApp} from './support/index.ts';
 
 const app = await startApp();
 
-const region = (page: Page, name: string | RegExp) => page.getByRole('region', {name});
-const button = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
+const region = (page: Page, name: string | RegExp) =>
+  page.getByRole('region', {name});
+const button = (page: Page, name: string) =>
+  page.getByRole('button', {name, exact: true});
 
 function give(from: Client, to: Client, title: string, dueInDays: number) {
   const date = addDays(dateIn(new Date(), 'Europe/Istanbul'), dueInDays);
-  return from.call(taskApi.create, {title, assignee_ids: [to.id], due_at: `${date}T09:00:00Z`});
+  return from.call(taskApi.create, {
+    title,
+    assignee_ids: [to.id],
+    due_at: `${date}T09:00:00Z`,
+  });
 }
 
 /** Holds back the replies to Home until `release` is called. */
@@ -82,7 +88,10 @@ test('after a switch no frame has the other organisation, even from a late reply
     }).observe(document.body, {subtree: true, childList: true, characterData: true, attributes: true});
   `);
   await button(page, 'Switch organisation: Org A').click();
-  await page.getByRole('dialog').getByRole('button', {name: /Org B.*2 unread/}).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /Org B.*2 unread/})
+    .click();
   await page.getByText('Task of B').waitFor();
   release();
   await (await late.response())?.finished();
@@ -139,7 +148,10 @@ test('offline, Home says how old it is, and a finished task moves the figures', 
 test('a manager approves in one tap, and each figure opens its own tasks', async () => {
   const office = await leaveOffice(app.server, {country: null});
   const {manager, employee} = office;
-  const monday = addDays('2001-01-01', 7 * Math.ceil((Date.now() - Date.parse('2001-01-01')) / 604_800_000));
+  const monday = addDays(
+    '2001-01-01',
+    7 * Math.ceil((Date.now() - Date.parse('2001-01-01')) / 604_800_000),
+  );
   await office.ask(monday);
   await give(manager, manager, 'Own late', -2);
   await give(manager, manager, 'Own later', 5);
@@ -171,15 +183,22 @@ test('a long press edits the quick actions, within what the role allows', async 
   await button(page, 'Quick task').click({delay: 900});
   await button(page, 'Remove: Quick task').click();
   await button(page, 'Add: New task').click();
-  assert.equal(await page.getByRole('button', {name: /Announce|workload/}).count(), 0);
+  assert.equal(
+    await page.getByRole('button', {name: /Announce|workload/}).count(),
+    0,
+  );
   const moveUp = button(page, 'Move up: New task');
   while (await moveUp.isEnabled()) {
     await moveUp.click();
   }
   await assertAccessible(page);
   await button(page, 'Save').click();
-  await region(page, 'Quick actions').getByRole('button', {name: 'New task'}).click();
+  await region(page, 'Quick actions')
+    .getByRole('button', {name: 'New task'})
+    .click();
   await page.getByRole('heading', {name: 'New task'}).waitFor();
-  const keys = (await employee.call(homeApi.get)).quick_actions.map(each => each.action_key);
+  const keys = (await employee.call(homeApi.get)).quick_actions.map(
+    each => each.action_key,
+  );
   assert.deepEqual([keys[0], keys.includes('quick_task')], ['new_task', false]);
 });

@@ -95,7 +95,7 @@ const findOwnWaiting = prepared(
       .where('r.org_id', '=', values.org_id)
       .where('r.requester_id', '=', values.id)
       .where('r.status', '=', sql.lit('pending'))
-      .where('s.state', '=', 'waiting')
+      .where('s.state', '=', sql.lit('waiting'))
       .orderBy('r.requested_at')
       .limit(values.limit),
 );

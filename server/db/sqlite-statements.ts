@@ -11,7 +11,10 @@ interface Prepared {
 
 function prepare(connection: Sqlite.Database, sql: string): Prepared {
   const statement = connection.prepare<unknown[], Row>(
-    sql.replace(/\$\d+/g, '?'),
+    // SQLite plans a statement again on every run if its limit is a bare parameter.
+    sql
+      .replace(/\$\d+/g, '?')
+      .replace(/\blimit \?/g, 'limit cast(? as integer)'),
   );
   const columns = statement.reader ? statement.columns() : [];
   const namesOf = (type: string): string[] =>

@@ -4,10 +4,17 @@ import type {Caller, MemberReading} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
 
 const selectReport = prepared((db, {id}: Caller) =>
-  db.selectFrom('memberships').select('id').where('manager_id', '=', id).limit(sql.lit(1)),
+  db
+    .selectFrom('memberships')
+    .select('id')
+    .where('manager_id', '=', id)
+    .limit(sql.lit(1)),
 );
 
-export async function hasReports({db, caller}: MemberReading): Promise<boolean> {
+export async function hasReports({
+  db,
+  caller,
+}: MemberReading): Promise<boolean> {
   return (await selectReport(db, caller)).length > 0;
 }
 
@@ -18,7 +25,12 @@ const selectAway = prepared(
       .selectFrom('memberships as m')
       .crossJoin('leave_requests as r')
       .select(['r.membership_id', 'r.start', 'r.end', 'r.half'])
-      .where(eb => eb('m.id', '=', key.head_id).or('m.manager_id', 'in', [key.id, key.head_id]))
+      .where(eb =>
+        eb('m.id', '=', key.head_id).or('m.manager_id', 'in', [
+          key.id,
+          key.head_id,
+        ]),
+      )
       .where('m.id', '<>', key.id)
       .where('m.active', '=', true)
       .whereRef('r.membership_id', '=', 'm.id')
@@ -30,7 +42,10 @@ const selectAway = prepared(
 );
 
 /** The team is the calendar's: my manager, their reports and my own. */
-export function teammatesAway({db, caller}: MemberReading, today: string): Promise<Absence[]> {
+export function teammatesAway(
+  {db, caller}: MemberReading,
+  today: string,
+): Promise<Absence[]> {
   const {id, manager_id} = caller;
   return selectAway(db, {id, head_id: manager_id ?? id, today});
 }

@@ -8,6 +8,6 @@ create table quick_actions (
 );
 
 -- Finds who in a team is away without reading anyone's earlier leave.
-create index leave_requests_approved
-  on leave_requests (membership_id, "end", start, half) where status = 'approved';
+create index leave_requests_by_member_end
+  on leave_requests (membership_id, "end", start, status, half);
 `;

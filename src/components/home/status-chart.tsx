@@ -109,7 +109,8 @@ export function StatusChart({counts, onPress}: Props): ReactNode {
     status,
     count: counts[status],
     // A plainer grey than its text's, which is too close to the blue beside it.
-    color: status === 'todo' ? colors.outline : tones[taskStatusTones[status]].text,
+    color:
+      status === 'todo' ? colors.outline : tones[taskStatusTones[status]].text,
   }));
   return (
     <View style={styles.chart}>

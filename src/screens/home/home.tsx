@@ -12,6 +12,7 @@ import {LeaveSection} from '../../components/home/leave-section';
 import {QuickActionsSection} from '../../components/home/quick-actions-section';
 import {TasksSection} from '../../components/home/tasks-section';
 import {Loaded} from '../../components/loaded';
+import {SetUpCard} from '../../components/people-admin/set-up-card';
 import {Screen} from '../../components/screen';
 import {useHome} from '../../store/home';
 import {layout, space} from '../../styles';
@@ -91,6 +92,7 @@ export default function Home(): ReactNode {
                 <AnnouncementRow key={item.id} item={item} onTop />
               ))}
             </View>
+            <SetUpCard />
             <Sections home={home} />
           </View>
         )}
