@@ -15,7 +15,7 @@ import {
   startApp,
 } from './support/index.ts';
 
-const app = await startApp();
+const [empty, app] = [await startApp(), await startApp()];
 
 const desk = {width: 1280, height: 800};
 const button = (page: Page, name: string | RegExp) =>
@@ -59,7 +59,7 @@ const personnelList = (hired: string) =>
   );
 
 test('from an empty server to an invited employee opening their own payslip', async () => {
-  const hr = await app.visit(await setUpLink(app.server.services), desk);
+  const hr = await empty.visit(await setUpLink(empty.server.services), desk);
   const founder = {
     name: 'Kurgu Tekstil',
     display_name: 'Selin Aydın',
@@ -121,7 +121,7 @@ test('from an empty server to an invited employee opening their own payslip', as
   await shown(hr, 'bordro.pdf, page 4');
   await look(hr, 'unmatched');
   await button(hr, 'Look').click();
-  await hr.locator('canvas').first().waitFor();
+  await hr.locator('canvas:visible').waitFor();
   await button(hr, 'Back').click();
   await button(hr, 'Choose the person').click();
   await hr.getByRole('searchbox').fill('omer');
@@ -138,7 +138,7 @@ test('from an empty server to an invited employee opening their own payslip', as
   await agree(hr, 'Publish');
   await shown(hr, '0042 · Not opened yet');
 
-  const phone = await app.visit(invitation, {language: 'tr'});
+  const phone = await empty.visit(invitation, {language: 'tr'});
   await phone.locator('[name=password]').fill(testPassword);
   await button(phone, 'Katıl').click();
   await phone.getByRole('heading', {name: 'Katıldınız'}).waitFor();
@@ -232,11 +232,11 @@ test('a scan gets its reason, and a withdrawn payslip leaves the open viewer', a
   await shown(hr, 'Not opened yet');
   const [{id}] = (await owner.call(payslipApi.list)).items;
   const phone = await app.open(owner, `/payslips/${id}`);
-  await phone.locator('canvas').waitFor();
+  await phone.locator('canvas:visible').waitFor();
 
   await button(hr, 'More actions: Elif Özkan').click();
   await hr.getByRole('menuitem', {name: 'Withdraw'}).click();
   await agree(hr, 'Withdraw');
   await shown(phone, 'Not found');
-  assert.equal(await phone.locator('canvas').count(), 0);
+  assert.equal(await phone.locator('canvas:visible').count(), 0);
 });

@@ -75,6 +75,8 @@ const onePage: [string[], string][] = [
   [['Sicil No: 42A'], 'unknown_number'],
   [['Sicil No: 9'], 'unclear'],
   [['Sicil No: 42', 'Ad Soyad: Işıl Koç'], 'unclear'],
+  [['Sicil No: 42', 'Adı Soyadı: Kerem Aksoy'], 'unclear'],
+  [['Sicil No: 42', 'Adı Soyadı: Çağrı Aksoy'], '42'],
   [['Sicil No: 42', 'Sicil No: 555'], 'unclear'],
   [['Sicil No: 42', 'Net 1,00', 'Sicil No: 1042'], 'several_people'],
   [
@@ -121,6 +123,7 @@ test('a second page joins the first only when it says that it belongs there', as
   for (const second of [
     ['Genel toplam 9.000,00'],
     ['Sayfa 2/300'],
+    ['Sayfa 2/2', 'Ad Soyad: Kerem Aksoy'],
     ['Sayfa 3/3'],
     ['Sayfa 2/2', 'Işıl Koç'],
   ]) {

@@ -1,4 +1,5 @@
 import type {BatchPart, PartProblem} from '../../../contract/payslips.ts';
+import {wordsOf} from '../../words.ts';
 import type {Evidence} from './page-evidence.ts';
 import {surnameOf, type Person, type Roster} from './roster.ts';
 
@@ -10,8 +11,23 @@ const pagesToTellLetterhead = 3;
 
 type Verdict = {owner: Person} | {problem: PartProblem};
 
-function namesSomeoneElse(page: Evidence, owner: Person): boolean {
-  return page.named.some(person => person !== owner);
+/** Catches a payroll whose numbers are not the ones in the personnel records. */
+function contradicts(
+  page: Evidence,
+  owner: Person,
+  byFileName = owner,
+): boolean {
+  const shown = wordsOf(owner.display_name).map(word =>
+    page.words.includes(` ${word} `),
+  );
+  if (shown[0] && shown.at(-1)) {
+    return false;
+  }
+  return (
+    byFileName !== owner ||
+    page.named.some(person => person !== owner) ||
+    (page.hasNameLabel && !shown.includes(true))
+  );
 }
 
 function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
@@ -27,10 +43,8 @@ function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
   if (!owner) {
     return {problem: holders.flat().length > 0 ? 'unclear' : 'unknown_number'};
   }
-  const contradicted =
-    !page.words.has(surnameOf(owner)) &&
-    (namesSomeoneElse(page, owner) || (byFileName ?? owner) !== owner);
-  return contradicted || holders.some(people => !people.includes(owner))
+  return contradicts(page, owner, byFileName) ||
+    holders.some(people => !people.includes(owner))
     ? {problem: 'unclear'}
     : {owner};
 }
@@ -46,6 +60,7 @@ function continues(page: Evidence, owner: Person, pagesSoFar: number): boolean {
   return (
     pagesSoFar < longestPayslip &&
     namesakesOnly &&
+    !contradicts(page, owner) &&
     (isNextPage || saysContinued || named.length > 0)
   );
 }
@@ -103,7 +118,7 @@ function matchWholeFile(
     const verdict = judge(page, roster, owner);
     return page.numbers.length > 0
       ? 'owner' in verdict && verdict.owner === owner
-      : page.named.includes(owner) || page.named.length === 0;
+      : !contradicts(page, owner);
   };
   if (pages.length > longestPayslip || !pages.every(agrees)) {
     return undefined;

@@ -10,11 +10,12 @@ export interface Evidence {
   numbers: string[];
   /** Colleagues whose full name it carries, apart from those who signed it. */
   named: Person[];
-  /** The words of each name that `numbers` points to which the page holds. */
-  words: Set<string>;
+  /** Each of its words between spaces: one string weighs less than a set. */
+  words: string;
   /** "Page 2 of 2". */
   position?: {page: number; of: number};
   saysContinued: boolean;
+  hasNameLabel: boolean;
 }
 
 /** Social security and identity numbers are this long; staff numbers are not. */
@@ -23,6 +24,8 @@ const registerDigits = 11;
 const pagePosition = /\b(?:sayfa|page)(?: no)?[ :]*(\d+) *(?:\/|of) *(\d+)\b/;
 const continued =
   /\((?:devam[i]?|continued|cont\.?)\)|\bsayfadan devam|\bcontinued from/;
+const nameLabel =
+  /\badi?[ ,/-]+(?:ve )?soyadi?\b|\b(?:employee|staff|full) name\b|^name\b/m;
 const wholeNumbers = /(?<![\w.,/-])[a-z-]*\d[\w/-]*(?![\w/-]|[.,]\d)/g;
 
 /** "0042 Çağrı Yıldız": a number directly beside the name of its owner. */
@@ -64,20 +67,16 @@ export function evidenceOn(page: PageText, roster: Roster): Evidence {
   }
   const text = lines.join('\n');
   const position = pagePosition.exec(text);
-  const words = new Set(wordsOf(text));
-  const owners = [...numbers.flatMap(roster.withNumber), ...named];
+  const words = [...new Set(wordsOf(text))].join(' ');
   return {
-    hasText: words.size > 0,
+    hasText: words !== '',
     numbers: [...new Set(numbers)],
     named: [...named],
-    words: new Set(
-      owners
-        .flatMap(owner => wordsOf(owner.display_name))
-        .filter(word => words.has(word)),
-    ),
+    words: ` ${words} `,
     position: position
       ? {page: Number(position[1]), of: Number(position[2])}
       : undefined,
     saysContinued: continued.test(text),
+    hasNameLabel: nameLabel.test(text),
   };
 }

@@ -21,9 +21,9 @@ function ActiveSwitch({
 }: Props): ReactNode {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const [update] = useWrite(memberApi.update);
+  const [update, {busy}] = useWrite(memberApi.update);
   const label = t(`peopleAdmin.access.${active ? 'deactivate' : 'reactivate'}`);
-  const [flip, busy] = useAction(async () => {
+  const [flip] = useAction(async () => {
     const message = t('peopleAdmin.access.deactivateText', {name});
     if (
       !active ||
@@ -50,9 +50,9 @@ function NewLink({person: {id, joined, display_name: name}}: Props): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const [url, setUrl] = useState<string | null>(null);
-  const [reset] = useWrite(memberApi.resetAccess);
+  const [reset, {busy}] = useWrite(memberApi.resetAccess);
   const label = t(`peopleAdmin.access.${joined ? 'reset' : 'newLink'}`);
-  const [issue, busy] = useAction(async () => {
+  const [issue] = useAction(async () => {
     const message = t(
       `peopleAdmin.access.${joined ? 'resetText' : 'newLinkText'}`,
       {name},

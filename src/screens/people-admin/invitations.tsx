@@ -20,9 +20,9 @@ function ByMail({count}: {count: number}): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const available = useAccount()?.mail_available;
-  const [mail] = useWrite(memberApi.mailInvitations);
+  const [mail, {busy}] = useWrite(memberApi.mailInvitations);
   const label = t('peopleAdmin.invite.mailAll', {count});
-  const [send, busy] = useAction(async () => {
+  const [send] = useAction(async () => {
     if (
       await confirm({
         title: label,

@@ -24,8 +24,8 @@ function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const go = useGo();
-  const [send] = useWrite(payslipBatchApi.publish);
-  const [publish, busy] = useAction(async () => {
+  const [send, {busy}] = useWrite(payslipBatchApi.publish);
+  const [publish] = useAction(async () => {
     const consequences = (
       ['matched', 'replacing', 'unmatched', 'missing'] as const
     )
