@@ -105,15 +105,3 @@ export async function updateSummary(
     tellRound(tx, await loadRound(tx, request));
   }
 }
-
-/** Refreshes the open screens of everyone who sees a request. */
-export async function tellViewers(
-  tx: Writing,
-  org_id: string,
-  subject_id: string,
-): Promise<void> {
-  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
-  if (request) {
-    tellRound(tx, await loadRound(tx, request));
-  }
-}

@@ -10,12 +10,12 @@ export type Whose = Pick<MemberRow, 'staff_no' | 'display_name'> & {
   membership_id: string;
 };
 
-export type LeaveLine = Whose &
+type LeaveLine = Whose &
   Pick<LeaveRow, 'leave_type_id' | 'start' | 'end' | 'days' | 'status'> & {
     days_in_month: number;
   };
 
-export type OvertimeLine = Whose &
+type OvertimeLine = Whose &
   Pick<
     OvertimeEntry,
     'date' | 'start' | 'end' | 'minutes' | 'reason' | 'status'

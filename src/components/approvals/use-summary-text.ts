@@ -3,7 +3,7 @@ import type {Summary} from '../../../contract/approvals.ts';
 import {useLanguage} from '../../context/language';
 import {useFormat} from '../use-format';
 
-export interface SummaryText {
+interface SummaryText {
   what: string;
   /** Empty for a task. */
   when: string;
