@@ -3,5 +3,10 @@ import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
 import App from './src/App';
+import {pushChannel} from './src/services/push';
+import {followPush} from './src/store/notifications';
+
+// Here, because a reply from a notification runs this file and no screen.
+followPush(pushChannel);
 
 AppRegistry.registerComponent(name, () => App);

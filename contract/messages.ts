@@ -35,8 +35,12 @@ const conversation = z.object({
 
 export type Conversation = z.output<typeof conversation>;
 
-/** How far each of the two has read. */
-const readMarks = z.object({mine: z.number(), theirs: z.number()});
+/** How far each of the two has read, and how far there is to read. */
+const readMarks = z.object({
+  mine: z.number(),
+  theirs: z.number(),
+  last: z.number(),
+});
 
 export type ReadMarks = z.output<typeof readMarks>;
 

@@ -134,7 +134,7 @@ test('a read mark leaves later messages unread, and never moves back or ahead', 
   await mark(99);
   assert.deepEqual(
     await manager.call(messageApi.readMarks, {id: employee.id}),
-    {mine: 0, theirs: 3},
+    {mine: 0, theirs: 3, last: 3},
   );
 });
 

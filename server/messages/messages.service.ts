@@ -168,7 +168,11 @@ export async function loadReadMarks(
   await loadMemberRow(context, caller.org_id, id);
   const [mine] = await findSide(db, {membership_id: caller.id, peer_id: id});
   const [theirs] = await findSide(db, {membership_id: id, peer_id: caller.id});
-  return {mine: mine?.read_position ?? 0, theirs: theirs?.read_position ?? 0};
+  return {
+    mine: mine?.read_position ?? 0,
+    theirs: theirs?.read_position ?? 0,
+    last: mine?.last_position ?? 0,
+  };
 }
 
 export async function markThreadRead(

@@ -7,7 +7,7 @@ import {
   type MemberWriting,
 } from '../context.ts';
 import {newId} from '../db/ids.ts';
-import {readCursor, toPage, wholeList} from '../db/paging.ts';
+import {paged, wholeList} from '../db/paging.ts';
 import {prepared} from '../db/prepared.ts';
 import {hourly, type Job} from '../jobs.ts';
 import {tellUser} from '../realtime/realtime.ts';
@@ -18,32 +18,19 @@ const keptForMs = 90 * 24 * hourly;
 const prunedAtOnce = 2000;
 /** After a long gap the latest few are alerts; the rest wait in the inbox. */
 const mostMissed = 20;
-const afterEveryId = 'g';
-
-const findInbox = prepared(
-  (db, page: {member: string; before: string; limit: number}) =>
-    db
-      .selectFrom('notifications')
-      .selectAll()
-      .where('membership_id', '=', page.member)
-      .where('id', '<', page.before)
-      .where('in_app', '=', true)
-      .orderBy('id', 'desc')
-      .limit(page.limit),
-);
 
 export async function listNotifications(
   {db, caller, language}: MemberReading,
-  {limit, cursor}: Paging,
+  paging: Paging,
 ): Promise<Page<Notification>> {
-  const [before = afterEveryId] = cursor ? readCursor(cursor, 1) : [];
-  const rows = await findInbox(db, {
-    member: caller.id,
-    before,
-    limit: limit + 1,
-  });
-  const items = rows.map(row => presentNotification(row, language));
-  return toPage(items, limit, item => [item.id]);
+  const query = db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('membership_id', '=', caller.id)
+    .where('in_app', '=', true);
+  const page = await paged(query, paging, ['created_at', 'id'], 'desc');
+  const items = page.items.map(row => presentNotification(row, language));
+  return {...page, items};
 }
 
 const findUnreadSubjects = prepared((db, {member}: {member: string}) =>

@@ -87,6 +87,7 @@ export function List<Item>({
     );
   return (
     <FlashList
+      tabIndex={0}
       data={lines}
       keyExtractor={line => line.key}
       getItemType={line => ('heading' in line ? 'heading' : 'item')}

@@ -8,6 +8,8 @@ import {Muted} from './text';
 interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   title: string;
   description?: string;
+  /** Cuts a longer description short. */
+  descriptionLines?: number;
   icon?: string;
   left?: ReactNode;
   /** Takes the place of the chevron that a pressable row has. */
@@ -20,6 +22,7 @@ interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
 export function Row({
   title,
   description,
+  descriptionLines,
   icon,
   left,
   right,
@@ -35,7 +38,9 @@ export function Row({
       {icon ? <Icon source={icon} size={24} color={colors.primary} /> : left}
       <View style={layout.fill}>
         <Text variant="bodyLarge">{title}</Text>
-        {description ? <Muted>{description}</Muted> : null}
+        {description ? (
+          <Muted numberOfLines={descriptionLines}>{description}</Muted>
+        ) : null}
       </View>
       {right ?? chevron}
     </View>

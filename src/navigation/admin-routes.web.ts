@@ -1,10 +1,12 @@
 import {approvalsAdminRoutes} from '../screens/approvals-admin/routes';
 import {leaveAdminRoutes} from '../screens/leave-admin/routes';
 import {peopleAdminRoutes} from '../screens/people-admin/routes';
+import {settingsAdminRoutes} from '../screens/settings/admin-routes';
 import type {AdminRoutes} from './admin-routes.types';
 
 export const adminRoutes: AdminRoutes = {
   ...peopleAdminRoutes,
   ...leaveAdminRoutes,
+  ...settingsAdminRoutes,
   ...approvalsAdminRoutes,
 };

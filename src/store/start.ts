@@ -1,5 +1,7 @@
+import {chatChannel} from '../services/chat';
 import {localFiles} from '../services/local-file';
 import {watchConnection} from './connection/connection.effects';
+import {followChat} from './messages/messages.effects';
 import {startOutbox} from './outbox/outbox.effects';
 import {openOutbox} from './outbox/outbox.storage';
 import {startSession} from './session/session.effects';
@@ -9,6 +11,7 @@ import {followOtherTabs} from './tables/tables.effects';
 async function start(): Promise<void> {
   void localFiles.removeLeftovers();
   await openOutbox();
+  followChat(store, chatChannel);
   startOutbox(store);
   watchConnection(store);
   await store.dispatch(startSession());

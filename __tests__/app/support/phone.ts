@@ -86,8 +86,11 @@ export function createPhone() {
   return {...createDevice(), keptFiles: new Map<string, string>()};
 }
 
-/** Starts the app's data layer afresh on a phone's storage. */
-export async function launch(phone = createPhone(), {realFiles = false} = {}) {
+/** Starts the app's data layer afresh on a phone's storage, after `prepare`. */
+export async function launch(
+  phone = createPhone(),
+  {realFiles = false, prepare = () => {}} = {},
+) {
   let running = true;
   const isRunning = () => running;
   jest.resetModules();
@@ -102,6 +105,7 @@ export async function launch(phone = createPhone(), {realFiles = false} = {}) {
     backoffMs: () => (running ? 15 : 2 ** 30),
   }));
   cutNetworkUnless(isRunning);
+  prepare();
 
   const {store, startStore} = require('../../../src/store');
   const session = require('../../../src/store/session');

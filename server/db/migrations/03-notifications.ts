@@ -26,6 +26,7 @@ create table notifications (
 create index notifications_by_member on notifications (membership_id, id);
 create index notifications_unread
   on notifications (membership_id, subject_id, in_app) where not read;
+create index notifications_inbox on notifications (membership_id, created_at, id);
 create index notifications_by_age on notifications (created_at);
 
 create table outgoing_mail (

@@ -1,18 +1,34 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {languages} from '../../../contract/language.ts';
 import {version} from '../../../package.json';
 import {useSignOut} from '../../components/account/use-sign-out';
 import {ChoiceRow, Row, RowGroup} from '../../components/rows';
 import {Screen} from '../../components/screen';
+import {PasswordDialog} from '../../components/settings/password-dialog';
 import {Muted} from '../../components/text';
 import {
   chooseLanguage,
   languageNames,
   useLanguage,
+  useScreenText,
 } from '../../context/language';
 import {themeModes, useThemeChoice} from '../../context/theme';
+import {type Destination, useGo} from '../../navigation/go';
+import type {ScreenName} from '../../navigation/routes';
 import {useAccount} from '../../store/session';
+
+function ScreenRow({name, icon}: {name: ScreenName; icon: string}): ReactNode {
+  const go = useGo();
+  const {title} = useScreenText()(name);
+  return (
+    <Row
+      icon={icon}
+      title={title}
+      onPress={() => go.to(...([name] as Destination))}
+    />
+  );
+}
 
 export default function Settings(): ReactNode {
   const {t} = useTranslation();
@@ -20,6 +36,7 @@ export default function Settings(): ReactNode {
   const theme = useThemeChoice();
   const {login} = useAccount();
   const signOut = useSignOut();
+  const [changingPassword, setChangingPassword] = useState(false);
   return (
     <Screen>
       <RowGroup title={t('settings.language')} role="radiogroup">
@@ -42,7 +59,18 @@ export default function Settings(): ReactNode {
           />
         ))}
       </RowGroup>
+      <RowGroup title={t('settings.preferences')}>
+        <ScreenRow name="NotificationSettings" icon="bell-outline" />
+        <ScreenRow name="QuickTaskDefaults" icon="lightning-bolt-outline" />
+      </RowGroup>
       <RowGroup title={t('settings.account')}>
+        <Row
+          icon="key-outline"
+          title={t('settings.password.change')}
+          onPress={() => setChangingPassword(true)}
+        />
+        <ScreenRow name="Sessions" icon="devices" />
+        <ScreenRow name="DeleteAccount" icon="account-remove-outline" />
         <Row
           icon="logout"
           title={t('account.signOut.action')}
@@ -51,11 +79,16 @@ export default function Settings(): ReactNode {
         />
       </RowGroup>
       <RowGroup title={t('settings.about')}>
+        <ScreenRow name="HelpTopics" icon="help-circle-outline" />
         <Row
+          icon="information-outline"
           title={t('settings.version')}
           right={<Muted variant="bodyMedium">{version}</Muted>}
         />
       </RowGroup>
+      {changingPassword ? (
+        <PasswordDialog onDismiss={() => setChangingPassword(false)} />
+      ) : null}
     </Screen>
   );
 }

@@ -1,0 +1,92 @@
+import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type Notification,
+  notificationApi,
+  type Subject,
+} from '../../../contract/notifications.ts';
+import {useToast} from '../../context/feedback';
+import {navigationRef} from '../../navigation/go';
+import {alerts} from '../../services/push-alerts';
+import {call, useRead} from '../../store/api';
+import {useOnline} from '../../store/connection';
+import {onPushOpened, pushArrivals} from '../../store/notifications';
+import {useMembership, useMemberships} from '../../store/session';
+import {useAppInFront} from '../use-app-in-front';
+import {subjectScreens} from './subjects';
+import {useOpenNotification} from './use-open-notification';
+
+const idIn = (params?: object): unknown =>
+  params && 'id' in params ? params.id : undefined;
+
+function isOnScreen({subject_type, subject_id}: Subject): boolean {
+  const shown = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  if (!shown) {
+    return false;
+  }
+  const [name, params] = subjectScreens[subject_type]?.(subject_id) ?? [];
+  // A request can also be read, and decided, on its own kind's screen.
+  const isItsScreen = shown.name === name || subject_type === 'approval';
+  return isItsScreen && idIn(shown.params) === idIn(params);
+}
+
+const onNavigation = (listener: () => void): (() => void) =>
+  navigationRef.addListener('state', listener);
+
+/** However a record was reached, looking at it reads its notifications. */
+function useReadOnSight(): void {
+  const orgId = useMembership().org_id;
+  const [inFront, online] = [useAppInFront(), useOnline()];
+  const {data, fetchedAt} = useRead(notificationApi.unreadSubjects, {});
+  const subject_id = useSyncExternalStore(
+    onNavigation,
+    () => data?.items.find(isOnScreen)?.subject_id,
+  );
+  useEffect(() => {
+    if (subject_id && inFront && online) {
+      void alerts.dismiss(subject_id);
+      call(notificationApi.markRead, {subject_id}, {orgId}).catch(
+        () => undefined,
+      );
+    }
+  }, [subject_id, fetchedAt, inFront, online, orgId]);
+}
+
+/** While the app is in front, a push is a toast and not the system's alert. */
+function useAlerts(): void {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const open = useOpenNotification();
+  const inFront = useAppInFront();
+  const here = useMembership().org_id;
+  const memberships = useMemberships();
+  const pressed = useEffectEvent(open);
+  const arrived = useEffectEvent((notification: Notification) => {
+    const {org_id, title, subject_type} = notification;
+    if (!inFront || (org_id === here && isOnScreen(notification))) {
+      return;
+    }
+    const elsewhere = memberships.find(
+      each => each.org_id === org_id && org_id !== here,
+    );
+    const text =
+      subject_type === 'thread' ? t('messages.from', {name: title}) : title;
+    toast.show(elsewhere ? `${elsewhere.org_name} · ${text}` : text, {
+      label: t('notifications.open'),
+      onPress: () => void open(notification),
+    });
+  });
+  useEffect(() => {
+    alerts.start().catch(() => undefined);
+    const stops = [
+      pushArrivals.on(notification => arrived(notification)),
+      onPushOpened(notification => void pressed(notification)),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, []);
+}
+
+export function useNotificationWork(): void {
+  useReadOnSight();
+  useAlerts();
+}

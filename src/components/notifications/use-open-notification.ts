@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {
+  type Notification,
+  notificationApi,
+} from '../../../contract/notifications.ts';
+import {useConfirm, useToast} from '../../context/feedback';
+import {go} from '../../navigation/go';
+import {routeNamed} from '../../navigation/routes';
+import {useAppDispatch} from '../../store';
+import {call} from '../../store/api';
+import {
+  chooseOrganisation,
+  useMembership,
+  useMemberships,
+} from '../../store/session';
+import {subjectScreens} from './subjects';
+
+function markRead({org_id: orgId, subject_id}: Notification): void {
+  // Offline it stays unread, which is no reason not to open it.
+  call(notificationApi.markRead, {subject_id}, {orgId}).catch(() => undefined);
+}
+
+/** Opens a notification's record. For another organisation's, it asks first. */
+export function useOpenNotification(): (of: Notification) => Promise<void> {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const here = useMembership().org_id;
+  const memberships = useMemberships();
+
+  return async notification => {
+    const {org_id, subject_type, subject_id} = notification;
+    const name = memberships.find(each => each.org_id === org_id)?.org_name;
+    const destination = subjectScreens[subject_type]?.(subject_id);
+    if (!name) {
+      toast.show(t('notifications.notAMember'));
+    } else if (!destination || !routeNamed(destination[0])) {
+      markRead(notification);
+      toast.show(t('notifications.browserOnly'));
+    } else if (org_id === here) {
+      markRead(notification);
+      go.to(...destination);
+    } else if (
+      await confirm({
+        title: t('common.switchOrganisation'),
+        message: t('notifications.switch.message', {name}),
+        confirmLabel: t('notifications.switch.confirm'),
+      })
+    ) {
+      markRead(notification);
+      go.afterSwitch(...destination);
+      dispatch(chooseOrganisation(org_id));
+    }
+  };
+}

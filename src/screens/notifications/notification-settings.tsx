@@ -1,0 +1,128 @@
+import {type ReactNode, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Divider, Icon, Text, TouchableRipple} from 'react-native-paper';
+import {
+  notificationApi,
+  type Preference,
+} from '../../../contract/notifications.ts';
+import {Loaded} from '../../components/loaded';
+import {Notice} from '../../components/notice';
+import {DeviceAlerts} from '../../components/notifications/device-alerts';
+import {Screen} from '../../components/screen';
+import {Muted} from '../../components/text';
+import {useToast} from '../../context/feedback';
+import {useRead, useWrite} from '../../store/api';
+import {useAccount} from '../../store/session';
+import {layout, touchTarget} from '../../styles';
+import {useAppTheme} from '../../themes';
+
+const channels = ['in_app', 'push', 'email'] as const;
+
+/** Shows a change at once, saves changes in order, and takes back one that fails. */
+function useChoice(stored: Preference): [Preference, (to: Preference) => void] {
+  const {showError} = useToast();
+  const [save] = useWrite(notificationApi.setPreferences);
+  const [chosen, setChosen] = useState<Preference>();
+  const turn = useRef<Promise<unknown>>(Promise.resolve());
+  const choose = (to: Preference): void => {
+    setChosen(to);
+    turn.current = turn.current
+      .then(() => save({items: [to]}))
+      .catch((error: unknown) => {
+        setChosen(now => (now === to ? undefined : now));
+        showError(error);
+      });
+  };
+  return [chosen ?? stored, choose];
+}
+
+function TypeRow({stored}: {stored: Preference}): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const {mail_available} = useAccount();
+  const [preference, choose] = useChoice(stored);
+  const name = t(`notifications.types.${stored.type}`);
+  return (
+    <>
+      <Divider />
+      <View style={styles.line}>
+        <Text variant="bodyLarge" style={layout.fill}>
+          {name}
+        </Text>
+        {channels.map(channel => {
+          const disabled = channel === 'email' && !mail_available;
+          const checked = preference[channel] && !disabled;
+          const unchecked = disabled ? 'minus' : 'checkbox-blank-outline';
+          return (
+            <TouchableRipple
+              key={channel}
+              role="checkbox"
+              aria-label={`${name}: ${t(`notifications.channels.${channel}`)}`}
+              aria-checked={checked}
+              disabled={disabled}
+              style={[styles.column, styles.box]}
+              onPress={() => choose({...preference, [channel]: !checked})}>
+              <Icon
+                source={checked ? 'checkbox-marked' : unchecked}
+                size={24}
+                color={checked ? colors.primary : colors.outline}
+              />
+            </TouchableRipple>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+export default function NotificationSettings(): ReactNode {
+  const {t} = useTranslation();
+  const {mail_available} = useAccount();
+  const read = useRead(notificationApi.preferences, {});
+  return (
+    <Screen read={read}>
+      <Loaded read={read}>
+        {({items}) => (
+          <View>
+            <View aria-hidden style={styles.line}>
+              {channels.map(channel => (
+                <Muted
+                  key={channel}
+                  style={[styles.column, layout.centredText]}>
+                  {t(`notifications.channels.${channel}`)}
+                </Muted>
+              ))}
+            </View>
+            {items.map(item => (
+              <TypeRow key={item.type} stored={item} />
+            ))}
+          </View>
+        )}
+      </Loaded>
+      {mail_available ? null : (
+        <Notice
+          tone="neutral"
+          icon="email-off-outline"
+          text={t('notifications.noMail')}
+        />
+      )}
+      <DeviceAlerts />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: touchTarget,
+  },
+  column: {width: 62},
+  box: {
+    height: touchTarget + 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

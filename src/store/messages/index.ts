@@ -1,0 +1,7 @@
+export {enqueueMessage} from './messages.effects';
+export {
+  type ConversationLine,
+  type UnsentMessage,
+  useConversations,
+  useThread,
+} from './messages.hooks';

@@ -1,0 +1,1 @@
+export {followPush, onPushOpened, pushArrivals} from './push.effects';
