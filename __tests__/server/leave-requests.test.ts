@@ -242,6 +242,13 @@ test('colleagues learn only who is away and until when', async () => {
   assert.equal((await seenBy(manager)).length, 2);
 });
 
+test('someone who has left is no longer shown as away', async () => {
+  const {take, admin, employee} = await leaveOffice(server);
+  await take('2027-06-14');
+  await admin.call(memberApi.update, {id: employee.id, active: false});
+  assert.deepEqual((await admin.call(leaveCalendarApi.away)).items, []);
+});
+
 test('a document is as visible as its request', async () => {
   const {take, employee, manager, colleague} = await leaveOffice(server);
   const owner = {

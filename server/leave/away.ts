@@ -5,9 +5,11 @@ import {prepared} from '../db/prepared.ts';
 const findAbsences = prepared(
   (db, range: {org_id: string; from: string; to: string}) =>
     db
-      .selectFrom('leave_requests')
+      .selectFrom('leave_requests as r')
+      .innerJoin('memberships as m', 'm.id', 'r.membership_id')
       .select(['membership_id', 'start', 'end', 'half'])
-      .where('org_id', '=', range.org_id)
+      .where('r.org_id', '=', range.org_id)
+      .where('m.active', '=', true)
       .where('status', '=', 'approved')
       .where('end', '>=', range.from)
       .where('start', '<=', range.to)

@@ -39,22 +39,24 @@ export default function LeaveDetail({id}: {id: string}): ReactNode {
       ]}>
       <Loaded read={read}>
         {leave => (
-          <>
-            <RequestDetail
-              request={leave}
-              cancellable={leave.status === 'pending'}
-              cancel={cancel}>
-              <LeaveFacts leave={leave} />
-            </RequestDetail>
-            <LeaveActions leave={leave} />
-            <LeaveChanges changes={leave.changes} />
-            <Card title={t('leave.count.title')}>
-              <DayByDay breakdown={leave.breakdown} />
-            </Card>
-            <Card title={t('leave.document.title')}>
-              <LeaveDocuments leave={leave} />
-            </Card>
-          </>
+          <RequestDetail
+            request={leave}
+            cancellable={leave.status === 'pending'}
+            cancel={cancel}
+            more={
+              <>
+                <LeaveChanges changes={leave.changes} />
+                <Card title={t('leave.count.title')}>
+                  <DayByDay breakdown={leave.breakdown} />
+                </Card>
+                <Card title={t('leave.document.title')}>
+                  <LeaveDocuments leave={leave} />
+                </Card>
+                <LeaveActions leave={leave} />
+              </>
+            }>
+            <LeaveFacts leave={leave} />
+          </RequestDetail>
         )}
       </Loaded>
     </Screen>
