@@ -27,7 +27,7 @@ export function AnnouncementRow({item, onTop}: Props): ReactNode {
         {onTop ? (
           <Icon
             source={item.pinned ? 'pin' : 'bullhorn-outline'}
-            size={22}
+            size={24}
             color={colors.primary}
           />
         ) : null}
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

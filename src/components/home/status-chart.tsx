@@ -1,9 +1,13 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {TaskOverview} from '../../../contract/home.ts';
-import {taskStatuses, type TaskStatus} from '../../../contract/tasks.ts';
+import {
+  openStatuses,
+  taskStatuses,
+  type TaskStatus,
+} from '../../../contract/tasks.ts';
 import {layout, space, touchTarget} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';
 import {statusIcons} from '../tasks/task-looks';
@@ -104,7 +108,6 @@ function LegendEntry({
 /** The donut, and a legend that gives each status an icon, a count and a name. */
 export function StatusChart({counts, onPress}: Props): ReactNode {
   const {colors, tones} = useAppTheme();
-  const {fontScale} = useWindowDimensions();
   const slices = taskStatuses.map(status => ({
     status,
     count: counts[status],
@@ -112,12 +115,18 @@ export function StatusChart({counts, onPress}: Props): ReactNode {
     color:
       status === 'todo' ? colors.outline : tones[taskStatusTones[status]].text,
   }));
+  const open = slices.filter(({status}) => openStatuses.includes(status));
+  const closed = slices.filter(slice => !open.includes(slice));
   return (
     <View style={styles.chart}>
       <Donut slices={slices} onPress={onPress} />
-      <View style={[styles.legend, {flexBasis: 148 * fontScale}]}>
-        {slices.map(slice => (
-          <LegendEntry key={slice.status} slice={slice} onPress={onPress} />
+      <View style={styles.legend}>
+        {[open, closed].map((column, place) => (
+          <View key={place} style={styles.column}>
+            {column.map(slice => (
+              <LegendEntry key={slice.status} slice={slice} onPress={onPress} />
+            ))}
+          </View>
         ))}
       </View>
     </View>
@@ -132,6 +141,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
+    columnGap: space.xs,
     padding: space.sm,
   },
   donut: {
@@ -149,12 +159,11 @@ const styles = StyleSheet.create({
   centre: {pointerEvents: 'none'},
   figure: {fontWeight: '700'},
   legend: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap'},
+  column: {flexGrow: 1, maxWidth: '100%'},
   entry: {
-    flexGrow: 1,
-    flexBasis: '50%',
     minHeight: touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     borderRadius: space.sm,
   },
   count: {flexDirection: 'row', alignItems: 'center', gap: 6},

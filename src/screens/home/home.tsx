@@ -85,7 +85,7 @@ export default function Home(): ReactNode {
     <Screen wide read={read}>
       <Loaded read={read}>
         {home => (
-          <View>
+          <View style={styles.page}>
             <DaySummary home={home} read={read} />
             <View style={layout.bleed}>
               {home.prominent_announcements.map(item => (
@@ -102,6 +102,7 @@ export default function Home(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  page: {gap: space.xs},
   columns: {flexDirection: 'row', gap: space.xl},
   column: {flex: 1, gap: space.sm},
 });
