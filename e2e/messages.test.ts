@@ -30,7 +30,7 @@ async function write(page, words) {
 async function openListening(person, path) {
   const page = await app.open(person, path);
   await page.waitForFunction(
-    `Object.keys(localStorage).some(key => key.endsWith('push-cursor'))`,
+    () => Object.keys(window.localStorage).some(key => key.endsWith('push-cursor')),
   );
   return page;
 }
@@ -80,7 +80,7 @@ test('a photo goes with its message, and a refused message offers retry', async 
   const page = await app.open(employee, `/messages/${manager.id}`);
   await page.getByRole('button', {name: /^Attach/}).click();
   const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: 'Files'}).click();
+  await button(page, 'File').click();
   const buffer = await sidewaysPhoto();
   await (
     await choosing
@@ -161,7 +161,7 @@ test("in a hidden tab a push is the browser's notification, which opens the reco
     document.dispatchEvent(new Event('visibilitychange'));
   `);
   await say(manager, employee, 'Call me');
-  await page.waitForFunction(`window.shown?.body === 'Call me'`);
+  await page.waitForFunction(() => window.shown?.body === 'Call me');
   await page.evaluate('window.shown.onclick()');
   await text(page, 'Call me').waitFor();
   assert.deepEqual(await employee.call(messageApi.unread), {count: 1});
