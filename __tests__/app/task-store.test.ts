@@ -47,6 +47,21 @@ test('an edit shows before it is sent, changes no other row, and outlasts a refe
   expect(shown(a.id).status).toBe('in_progress');
 });
 
+test('a task untouched for years and finished offline is among the recently finished', async () => {
+  const {app, orgId, store, made, edit} = await withTasks(['A']);
+  const {tasks} = require('../../src/store/tasks/tasks.tables');
+  const updated_from = '2001-01-01T00:00:00.000Z';
+  backend.standIn.goOffline();
+  app.dispatch(
+    tasks.put(orgId, [{...made[0], updated_at: '2000-01-01T00:00:00.000Z'}]),
+  );
+  const recent = mountHook(app, () =>
+    store.useTaskList([{status: ['done'], updated_from}]),
+  );
+  edit(made[0], {status: 'done'});
+  await eventually(() => expect(recent.now().items).toHaveLength(1));
+});
+
 test('a refused edit is rolled back and marked', async () => {
   const {made, shown, edit} = await withTasks(['A']);
   edit(made[0], {parent_id: made[0].id, title: 'Its own parent'});

@@ -61,6 +61,8 @@ export function Sheet({title, onDismiss, children}: Props): ReactNode {
       <GestureHandlerRootView style={layout.fill}>
         <BottomSheet
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

@@ -1,11 +1,23 @@
 import {cachePrefix, type KeyValueStore, type Vaults} from './storage.types';
 
+/** Listing thousands of keys is slow, so one run of code lists them once. */
+let listed: Set<string> | undefined;
+
 function keysFrom(prefix: string): string[] {
-  return Object.keys(localStorage).filter(key => key.startsWith(prefix));
+  if (!listed) {
+    listed = new Set(Object.keys(localStorage));
+    void Promise.resolve().then(() => (listed = undefined));
+  }
+  return [...listed].filter(key => key.startsWith(prefix));
+}
+
+function erase(key: string): void {
+  localStorage.removeItem(key);
+  listed?.delete(key);
 }
 
 function removeFrom(prefix: string): void {
-  keysFrom(prefix).forEach(key => localStorage.removeItem(key));
+  keysFrom(prefix).forEach(erase);
 }
 
 const evictable = `session/${cachePrefix}`;
@@ -13,6 +25,7 @@ const evictable = `session/${cachePrefix}`;
 function fits(key: string, value: string): boolean {
   try {
     localStorage.setItem(key, value);
+    listed?.add(key);
     return true;
   } catch {
     return false;
@@ -26,7 +39,7 @@ function write(key: string, value: string): void {
   }
   // No more than is needed: the user may be offline, and reading the rest.
   for (const copy of key.startsWith(evictable) ? [] : keysFrom(evictable)) {
-    localStorage.removeItem(copy);
+    erase(copy);
     if (fits(key, value)) {
       return;
     }
@@ -39,7 +52,7 @@ function storeNamed(name: string): KeyValueStore {
   return {
     get: key => localStorage.getItem(root + key) ?? undefined,
     set: (key, value) => write(root + key, value),
-    remove: key => localStorage.removeItem(root + key),
+    remove: key => erase(root + key),
     keys: (prefix = '') =>
       keysFrom(root + prefix).map(key => key.slice(root.length)),
     onOutsideChange(listener) {

@@ -12,6 +12,10 @@ jest.mock('@react-native-documents/picker', () => ({types: {}}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');
 
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: require('react-native').FlatList,
+}));
+
 /** Loaded once, so that the disk outlasts a restart. */
 const mockDisk = require('./phone-disk');
 
@@ -55,7 +59,8 @@ export async function launchWithScreens(phone = createPhone()) {
   return {
     ...app,
     screen,
-    press: async (name: string) =>
+    fireEvent: testing.fireEvent,
+    press: async (name: string | RegExp) =>
       testing.fireEvent.press(await screen.findByRole('button', {name})),
     /** As the system does when it brings the app to the front. */
     comeToFront() {

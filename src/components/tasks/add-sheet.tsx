@@ -35,6 +35,12 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
           description={t('tasks.add.fullHint')}
           onPress={() => open('TaskForm', prefill)}
         />
+        <Row
+          icon="auto-fix"
+          title={t('assistant.screens.Assistant.title')}
+          description={t('assistant.hint')}
+          onPress={() => open('Assistant')}
+        />
       </View>
     </Sheet>
   );

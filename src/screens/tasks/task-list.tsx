@@ -80,7 +80,7 @@ export default function Tasks(params: TasksParams): ReactNode {
   return (
     <Screen
       scroll={false}
-      wide={view === 'kanban' || view === 'calendar'}
+      wide
       search={{value: search, onChange: setSearch, label: t('tasks.search')}}
       menu={[
         isNarrowed(filters) && clear,

@@ -32,10 +32,14 @@ function applyEdits(
     // The server's row is here already if only the reply was lost.
     rows[entry.record] ??= changedTask(blank, entry.input, myId);
   }
-  for (const {record, input} of entriesFor(waiting, taskApi.update)) {
+  for (const {record, input, createdAt} of entriesFor(
+    waiting,
+    taskApi.update,
+  )) {
     const task = rows[record];
     if (task) {
-      rows[record] = changedTask(task, input, myId);
+      // Dated anew, or an old task would not count as recently finished.
+      rows[record] = {...changedTask(task, input, myId), updated_at: createdAt};
     }
   }
 }

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Icon, Text} from 'react-native-paper';
 import {type TaskStatus, taskStatuses} from '../../../../contract/tasks.ts';
 import type {ShownTask} from '../../../store/tasks';
@@ -141,7 +142,9 @@ export function BoardView({list, empty}: ViewProps): ReactNode {
     return <NotLoaded error={list.error} refresh={list.refresh} />;
   }
   return list.items.length > 0 ? (
-    <Board tasks={list.items} />
+    <GestureHandlerRootView style={layout.fill}>
+      <Board tasks={list.items} />
+    </GestureHandlerRootView>
   ) : (
     <EmptyState {...empty} />
   );
