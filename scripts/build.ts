@@ -84,7 +84,10 @@ async function buildIfChanged(target: Target): Promise<void> {
 }
 
 await runMain(async () => {
+  const named = process.argv.slice(2);
   for (const target of targets) {
-    await buildIfChanged(target);
+    if (named.length === 0 || named.includes(target.name)) {
+      await buildIfChanged(target);
+    }
   }
 });

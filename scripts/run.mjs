@@ -74,6 +74,9 @@ async function main() {
     const cli = join(root, 'dist/server/cli.js');
     process.argv = [process.execPath, cli, task, ...args];
     await import(pathToFileURL(cli).href);
+  } else if (task === 'bench') {
+    runScript('build', ['server']);
+    runScript('bench/index', args);
   } else {
     runScript(task === 'prepare' ? 'build' : task, args);
   }
