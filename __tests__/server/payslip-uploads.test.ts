@@ -137,6 +137,20 @@ test('HR can join unmarked second pages at once, but not a page it left out', as
   assert.deepEqual(await pagesOf(await received(isil)), ['Sicil No: 1042']);
 });
 
+test("a page that names a colleague is never offered as someone's second page", async () => {
+  const {admin} = await company();
+  const batch = await uploadMonth(
+    admin,
+    period,
+    named(await pdfOf(['Sicil No: 42'], ['Işıl Koç'], ['Kesintiler'])),
+  );
+  assert.equal(batch.continuable, 0);
+  assert.equal(
+    (await admin.call(payslipBatchApi.continuePages, {id: batch.id})).unmatched,
+    2,
+  );
+});
+
 test('publishing is all or nothing, and happens once', async () => {
   const {admin, cagri, isil} = await company();
   const old = await pdfOf(['Old']);

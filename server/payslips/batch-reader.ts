@@ -88,8 +88,7 @@ function partRows(
   stored: Map<string, string>,
 ): PartRow[] {
   const rows: PartRow[] = [];
-  for (const {pdf, ...part} of parts) {
-    const mayContinue = part.problem === 'no_number' && part.first_page > 1;
+  for (const {pdf, mayContinue, ...part} of parts) {
     rows.push({
       ...part,
       id: newId(),

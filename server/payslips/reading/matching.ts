@@ -1,9 +1,12 @@
 import type {BatchPart, PartProblem} from '../../../contract/payslips.ts';
 import {wordsOf} from '../../words.ts';
 import type {Evidence} from './page-evidence.ts';
-import {surnameOf, type Person, type Roster} from './roster.ts';
+import {type Person, type Roster} from './roster.ts';
 
-export type Match = Omit<BatchPart, 'id' | 'file_name'>;
+export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
+  /** It could carry on the payslip before it, but does not say so. */
+  mayContinue?: boolean;
+}
 
 /** More pages than this are a payroll run, not one person's payslip. */
 const longestPayslip = 6;
@@ -30,7 +33,15 @@ function contradicts(
   );
 }
 
+/** Two names may be a person and their manager. More are a summary of the payroll. */
+function listsPeople({named}: Evidence): boolean {
+  return new Set(named.map(person => person.display_name)).size > 2;
+}
+
 function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
+  if (page.numbers.length === 0 && listsPeople(page)) {
+    return {problem: 'several_people'};
+  }
   if (page.numbers.length === 0) {
     return {problem: page.hasText ? 'no_number' : 'scanned'};
   }
@@ -49,18 +60,22 @@ function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
     : {owner};
 }
 
+function couldBelongTo(page: Evidence, owner: Person): boolean {
+  return (
+    page.hasText &&
+    page.numbers.length === 0 &&
+    page.named.every(person => person.display_name === owner.display_name) &&
+    !contradicts(page, owner)
+  );
+}
+
 /** Whether a page with no number itself says that it carries a payslip on. */
-function continues(page: Evidence, owner: Person, pagesSoFar: number): boolean {
+function saysItContinues(page: Evidence, pagesSoFar: number): boolean {
   const {position, named, saysContinued} = page;
   const isNextPage =
     position?.page === pagesSoFar + 1 && position.of <= longestPayslip;
-  const namesakesOnly = named.every(
-    person => person.display_name === owner.display_name,
-  );
   return (
     pagesSoFar < longestPayslip &&
-    namesakesOnly &&
-    !contradicts(page, owner) &&
     (isNextPage || saysContinued || named.length > 0)
   );
 }
@@ -118,7 +133,7 @@ function matchWholeFile(
     const verdict = judge(page, roster, owner);
     return page.numbers.length > 0
       ? 'owner' in verdict && verdict.owner === owner
-      : !contradicts(page, owner);
+      : !contradicts(page, owner) && !listsPeople(page);
   };
   if (pages.length > longestPayslip || !pages.every(agrees)) {
     return undefined;
@@ -146,27 +161,18 @@ export function matchPages(
   for (const [index, page] of withoutLetterhead(pages, roster).entries()) {
     const verdict = judge(page, roster, byFileName);
     const last = matches.at(-1);
+    const mayContinue = owner !== undefined && couldBelongTo(page, owner);
     const carriesOn =
-      last &&
-      owner &&
+      last?.membership_id &&
       ('owner' in verdict
         ? verdict.owner === owner
-        : verdict.problem === 'no_number' &&
-          continues(page, owner, last.page_count));
+        : mayContinue && saysItContinues(page, last.page_count));
     if (carriesOn) {
       last.page_count += 1;
     } else {
-      const listsPeople =
-        page.numbers.length === 0 &&
-        new Set(page.named.map(surnameOf)).size > 2;
-      matches.push(
-        matchOf(
-          listsPeople ? {problem: 'several_people'} : verdict,
-          index + 1,
-          page.numbers,
-        ),
-      );
-      owner = 'owner' in verdict ? verdict.owner : undefined;
+      matches.push({...matchOf(verdict, index + 1, page.numbers), mayContinue});
+      owner =
+        'owner' in verdict ? verdict.owner : mayContinue ? owner : undefined;
     }
   }
   return matches;

@@ -20,10 +20,6 @@ function nameKey(words: string[]): string {
   return words.toSorted().join(' ');
 }
 
-export function surnameOf(person: Person): string {
-  return wordsOf(person.display_name).at(-1) ?? '';
-}
-
 export function rosterOf(people: Person[]): Roster {
   const byName = indexBy(people, person =>
     nameKey(wordsOf(person.display_name)),

@@ -25,7 +25,11 @@ const separators = /^[\s:=.#|–-]+/;
 const leadingValue = /^[a-z_/-]*\d[\w/.,-]*(?: \d+(?![\d.,/:-]))*/;
 const amountOrDate =
   /^\d+[.,]\d{1,2}$|^\d{1,3}([.,]\d{3})+([.,]\d+)?$|^\d{1,4}([./-])\d{1,2}\3\d{2,4}$/;
-const linesBelowLabel = 2;
+/** "Sicil No (Staff No): 42". */
+const translatedLabel = /^\s*\((?:staff|employee|sicil)[a-z .]*\)/;
+/** The second line of a label that is wrapped in its cell. */
+const restOfLabel = new RegExp(`^(?:${numberWord})\\.?$`);
+const linesBelowLabel = 3;
 
 function valueAtStart(text: string): string | undefined {
   const value = leadingValue
@@ -44,39 +48,71 @@ function spanOf(cell: Cell, start: number, length: number): Cell {
   };
 }
 
-function valueBelow(label: Cell, below: PageText): string | undefined {
-  for (const line of below) {
-    const under = line.filter(
-      cell => cell.from < label.to && cell.to > label.from,
-    );
-    if (under.length > 0) {
-      return under.length === 1
-        ? valueAtStart(under[0]?.text ?? '')
-        : undefined;
-    }
+/** The cell under a label, or in its column when a table aligns them apart. */
+function cellUnder(
+  label: Cell,
+  header: Cell[],
+  place: number,
+  line: Cell[],
+): Cell | undefined {
+  const under = line.filter(
+    cell => cell.from < label.to && cell.to > label.from,
+  );
+  if (under.length > 0 || line.length !== header.length || line.length < 2) {
+    return under.length === 1 ? under[0] : undefined;
   }
-  return undefined;
+  const [left = -Infinity, right = Infinity] = [
+    header[place - 1]?.to,
+    header[place + 1]?.from,
+  ];
+  const cell = line[place];
+  return cell && cell.from > left && cell.to < right ? cell : undefined;
+}
+
+function valueBelow(
+  label: Cell,
+  header: Cell[],
+  place: number,
+  below: PageText,
+): string | undefined {
+  const cell = below
+    .map(line => cellUnder(label, header, place, line))
+    .find(under => under && !restOfLabel.test(under.text));
+  return cell && valueAtStart(cell.text);
 }
 
 function numbersOnLine(line: Cell[], below: PageText): string[] {
   return line.flatMap((cell, place) =>
     [...cell.text.matchAll(staffLabel)].flatMap(({0: label, index}) => {
+      const before = cell.text.slice(0, index);
       const after = [
         cell.text.slice(index + label.length),
         ...line.slice(place + 1).map(next => next.text),
-      ].join('  ');
-      if (otherRegister.test(cell.text.slice(0, index))) {
+      ]
+        .join('  ')
+        .replace(translatedLabel, '');
+      const beside = valueAtStart(after);
+      // "SGK | Sicil No | 5" in three cells. A header row has no value beside it.
+      const qualifier = before || (beside && line[place - 1]?.text) || '';
+      if (
+        otherRegister.exec(qualifier)?.index === 0 ||
+        otherRegister.test(before)
+      ) {
         return [];
       }
-      // A bilingual label: "Sicil No / Staff No: 42" is read at its second half.
-      const value =
-        valueAtStart(
-          after.replace(/^\s*\((?:staff|employee|sicil)[a-z .]*\)/, ''),
-        ) ??
-        (/^\s*:/.test(after) && /\d/.test(after)
+      const isLeftEmpty = /^\s*:/.test(after) && /\d/.test(after);
+      return (
+        beside ??
+        (isLeftEmpty
           ? undefined
-          : valueBelow(spanOf(cell, index, label.length), below));
-      return value ?? [];
+          : valueBelow(
+              spanOf(cell, index, label.length),
+              line,
+              place,
+              below,
+            )) ??
+        []
+      );
     }),
   );
 }
