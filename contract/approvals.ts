@@ -3,6 +3,7 @@ import {endpoint} from './endpoint.ts';
 import {
   byId,
   date,
+  endsAfterStart,
   id,
   nothing,
   pageOf,
@@ -210,14 +211,6 @@ const substitution = z.object({
 });
 
 export type Substitution = z.output<typeof substitution>;
-
-const endsAfterStart = saying(
-  {
-    en: 'The end cannot be before the start.',
-    tr: 'Bitiş, başlangıçtan önce olamaz.',
-  },
-  'end',
-);
 
 const decisionTopics = [
   'approvals',

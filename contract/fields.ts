@@ -42,6 +42,14 @@ export const date = z.iso
   .date({abort: true})
   .refine(startsWithKnownYear, inKnownYears);
 
+export const endsAfterStart = saying(
+  {
+    en: 'The end cannot be before the start.',
+    tr: 'Bitiş, başlangıçtan önce olamaz.',
+  },
+  'end',
+);
+
 export const time = z.iso.time({precision: -1, abort: true});
 
 /** A month, as YYYY-MM. */

@@ -38,7 +38,7 @@ export const recordedKinds = [
 ] as const;
 
 /** Lines that follow from the rules, worked out whenever they are read. */
-export const derivedKinds = [
+const derivedKinds = [
   'carry_over',
   'lapsed',
   'grant',

@@ -17,7 +17,7 @@ export interface ServiceBreak {
   until: string | null;
 }
 
-export interface Employment extends PersonalDates {
+interface Employment extends PersonalDates {
   /** The year in which the person joined the system. */
   first_year: number;
   breaks: ServiceBreak[];
@@ -29,7 +29,7 @@ export interface YearTotals {
   pending: number;
 }
 
-export interface BookedDay {
+interface BookedDay {
   date: string;
   days: number;
 }

@@ -17,8 +17,6 @@ export const halfDays = z
 
 export const leaveLimits = ['yearly', 'per_event', 'unlimited'] as const;
 
-export type LeaveLimit = (typeof leaveLimits)[number];
-
 export const grantDays = ['new_year', 'anniversary'] as const;
 
 /** How a yearly type grants days. A change holds from its year onwards. */
@@ -31,7 +29,7 @@ export interface YearlyTerms {
   follows_law: boolean;
 }
 
-export const leaveType = z.object({
+const leaveType = z.object({
   id,
   names: phrase,
   limit: z.enum(leaveLimits),

@@ -5,6 +5,7 @@ import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
   date,
+  endsAfterStart,
   id,
   pageOf,
   phrase,
@@ -95,16 +96,7 @@ function withSoundDates<Schema extends z.ZodType<{start: string; end: string}>>(
   schema: Schema,
 ): Schema {
   return schema
-    .refine(
-      ({start, end}) => start <= end,
-      saying(
-        {
-          en: 'The end cannot be before the start.',
-          tr: 'Bitiş, başlangıçtan önce olamaz.',
-        },
-        'end',
-      ),
-    )
+    .refine(({start, end}) => start <= end, endsAfterStart)
     .refine(
       ({start, end}) => daysBetween(start, end) < maxLeaveLength,
       saying(

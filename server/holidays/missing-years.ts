@@ -8,7 +8,7 @@ import {yearsWithoutHolidays} from './holidays.queries.ts';
 const monthsOfNotice = 3;
 
 /** Tells the administrators, once for each year. */
-export async function warnOfMissingYears(
+async function warnOfMissingYears(
   tx: Writing,
   org_id: string,
   years: number[],

@@ -5,7 +5,7 @@ import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
 import type {EntryRow, LeaveRow} from './leave.tables.ts';
 
-export type NewEntry = Omit<EntryRow, 'id'>;
+type NewEntry = Omit<EntryRow, 'id'>;
 
 export async function addEntries(
   {db}: Writing,
