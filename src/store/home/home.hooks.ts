@@ -22,7 +22,7 @@ export function useHome(): ReadResult<Home> {
   return useRead(homeApi.get, {team: true});
 }
 
-export interface ShownOverview extends TaskOverview {
+interface ShownOverview extends TaskOverview {
   next_tasks: ShownTask[];
 }
 

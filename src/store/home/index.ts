@@ -1,1 +1,1 @@
-export {useHome, useTaskOverview, type ShownOverview} from './home.hooks';
+export {useHome, useTaskOverview} from './home.hooks';
