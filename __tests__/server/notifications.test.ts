@@ -11,6 +11,7 @@ import {
   notificationApi,
   notificationTypes,
 } from '../../contract/notifications.ts';
+import {decide} from '../support/leave.ts';
 import {mailServer} from '../support/mail-server.ts';
 import {startTestServer} from '../support/server.ts';
 
@@ -121,6 +122,15 @@ test('reading one record leaves the others unread, and the inbox pages', async (
   );
   await manager.call(notificationApi.markRead);
   assert.deepEqual(await unreadOf(manager), [0]);
+});
+
+test('deciding a request without opening it reads its notification, and tells the requester', async () => {
+  const {employee, manager} = await org.team();
+  await decide(manager, await requestLeave(employee));
+  assert.deepEqual(
+    [await unreadOf(manager), await unreadOf(employee)],
+    [[0], [1]],
+  );
 });
 
 test('catching up covers every organisation that I am still in, and only what is new and unread', async () => {

@@ -7,6 +7,7 @@ import type {
 import type {MemberReading, MemberWriting} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
 import {clash, forbidden, found, Refusal} from '../http/refusal.ts';
+import {markNotificationsRead} from '../notifications/inbox.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {advance, obstacleTo, settle} from './advance.ts';
 import {auditOutcome} from './announce.ts';
@@ -149,6 +150,7 @@ async function recordDecision(
     decided_by: me,
     approver_id: step.asked_ids.includes(me) ? me : (principal ?? null),
   };
+  await markNotificationsRead(tx, {subject_id: round.request.subject_id});
   if (decision === 'approved') {
     await advance(tx, round, decided);
   } else {

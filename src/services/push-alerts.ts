@@ -139,7 +139,7 @@ const whileClosed = {
 export const alerts: Alerts = {
   listen,
   show,
-  dismiss: subjectId => notifee.cancelDisplayedNotification(subjectId),
+  dismiss: async subjectId => notifee.cancelDisplayedNotification(subjectId),
   async start() {
     if (!deviceStorage.get(keys.asked)) {
       deviceStorage.set(keys.asked, 'yes');

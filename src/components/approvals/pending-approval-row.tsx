@@ -66,7 +66,10 @@ export function PendingApprovalRow({approval, selection}: Props): ReactNode {
         role={selection ? 'checkbox' : 'button'}
         aria-checked={selection?.checked}
         style={styles.pressable}
-        onPress={selection?.toggle ?? (() => go.to('ApprovalDetail', {id}))}>
+        onPress={
+          selection?.toggle ??
+          (() => go.to('ApprovalDetail', {id: approval.subject_id}))
+        }>
         <View style={styles.content}>
           <Avatar name={name} />
           <View style={layout.fill}>

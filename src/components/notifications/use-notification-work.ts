@@ -1,3 +1,4 @@
+import type {Route} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -16,11 +17,14 @@ import {useAppInFront} from '../use-app-in-front';
 import {subjectScreens} from './subjects';
 import {useOpenNotification} from './use-open-notification';
 
-const idIn = (params?: object): unknown =>
-  params && 'id' in params ? params.id : undefined;
+const idIn = (params?: object): string | undefined =>
+  params && 'id' in params ? String(params.id) : undefined;
+
+const shownRoute = (): Route<string> | undefined =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
 
 function isOnScreen({subject_type, subject_id}: Subject): boolean {
-  const shown = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  const shown = shownRoute();
   if (!shown) {
     return false;
   }
@@ -44,12 +48,24 @@ function useReadOnSight(): void {
   );
   useEffect(() => {
     if (subject_id && inFront && online) {
-      void alerts.dismiss(subject_id);
       call(notificationApi.markRead, {subject_id}, {orgId}).catch(
         () => undefined,
       );
     }
   }, [subject_id, fetchedAt, inFront, online, orgId]);
+}
+
+/** The system's alert about a record goes once that record is in view. */
+function useDismissOnSight(): void {
+  const inFront = useAppInFront();
+  const id = useSyncExternalStore(onNavigation, () =>
+    idIn(shownRoute()?.params),
+  );
+  useEffect(() => {
+    if (id && inFront) {
+      alerts.dismiss(id).catch(() => undefined);
+    }
+  }, [id, inFront]);
 }
 
 /** While the app is in front, a push is a toast and not the system's alert. */
@@ -88,5 +104,6 @@ function useAlerts(): void {
 
 export function useNotificationWork(): void {
   useReadOnSight();
+  useDismissOnSight();
   useAlerts();
 }

@@ -47,7 +47,7 @@ function TypeRow({stored}: {stored: Preference}): ReactNode {
     <>
       <Divider />
       <View style={styles.line}>
-        <Text variant="bodyLarge" style={layout.fill}>
+        <Text variant="bodyMedium" style={styles.name}>
           {name}
         </Text>
         {channels.map(channel => {
@@ -119,7 +119,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     minHeight: touchTarget,
   },
-  column: {width: 62},
+  name: {flex: 1, minWidth: 0},
+  column: {width: 60},
   box: {
     height: touchTarget + 4,
     alignItems: 'center',
