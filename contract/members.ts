@@ -90,7 +90,7 @@ export const roleNames: Record<Role, Phrase> = {
   employee: {en: 'Employee', tr: 'Çalışan'},
   manager: {en: 'Manager', tr: 'Yönetici'},
   quality: {en: 'Quality', tr: 'Kalite'},
-  admin: {en: 'Administrator', tr: 'Sistem yöneticisi'},
+  admin: {en: 'Administrator', tr: 'Kurum yöneticisi'},
 };
 
 export const setUpSteps = [

@@ -35,7 +35,7 @@ export function resetMail(
     },
     tr: {
       subject: `${name}: yeni parolanızı belirleyin`,
-      body: `Sayın ${display_name},\n\nSistem yöneticiniz erişiminizi sıfırladı ve oturumlarınızı kapattı. Yeni parolanızı buradan belirleyin:\n\n${url}\n\nBağlantı ${hours} saat geçerlidir ve bir kez kullanılabilir.`,
+      body: `Sayın ${display_name},\n\nKurum yöneticiniz erişiminizi sıfırladı ve oturumlarınızı kapattı. Yeni parolanızı buradan belirleyin:\n\n${url}\n\nBağlantı ${hours} saat geçerlidir ve bir kez kullanılabilir.`,
     },
   };
   return {recipient: email ?? '', ...wording[locale]};

@@ -161,7 +161,7 @@ export function resetAccess(
       subject_id: id,
       summary: {
         en: `Reset the access of ${member.display_name}; the link was ${mailed ? 'e-mailed' : 'shown to the administrator'}`,
-        tr: `${member.display_name} için erişim sıfırlandı; bağlantı ${mailed ? 'e-postayla gönderildi' : 'sistem yöneticisine gösterildi'}`,
+        tr: `${member.display_name} için erişim sıfırlandı; bağlantı ${mailed ? 'e-postayla gönderildi' : 'kurum yöneticisine gösterildi'}`,
       },
     });
     return {url: mailed ? null : url};

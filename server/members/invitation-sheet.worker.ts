@@ -1,3 +1,4 @@
+import {deflateSync} from 'node:zlib';
 import {
   drawObject,
   concatTransformationMatrix,
@@ -51,21 +52,27 @@ const wording = {
   },
 };
 
-/** As a picture with one pixel a module, which viewers enlarge without blur. */
+/** Some viewers smooth an enlarged picture, which would blur single pixels. */
+const pixelsPerModule = 8;
+
+/** As a one-bit picture, in which a module is one byte wide. */
 function drawCode(page: PDFPage, url: string, x: number, y: number): void {
   const {size, data} = qrcode.create(url, {errorCorrectionLevel: 'M'}).modules;
   const {context} = page.doc;
-  const picture = context.flateStream(
-    data.map(dark => (dark ? 0 : 255)),
-    {
-      Type: 'XObject',
-      Subtype: 'Image',
-      Width: size,
-      Height: size,
-      ColorSpace: 'DeviceGray',
-      BitsPerComponent: 8,
-    },
+  const rows = batches([...data], size).flatMap(row =>
+    Array<Uint8Array>(pixelsPerModule).fill(
+      Uint8Array.from(row, dark => (dark ? 0 : 255)),
+    ),
   );
+  const picture = context.stream(deflateSync(Buffer.concat(rows)), {
+    Type: 'XObject',
+    Subtype: 'Image',
+    Filter: 'FlateDecode',
+    Width: size * pixelsPerModule,
+    Height: size * pixelsPerModule,
+    ColorSpace: 'DeviceGray',
+    BitsPerComponent: 1,
+  });
   page.pushOperators(
     pushGraphicsState(),
     concatTransformationMatrix(codeSize, 0, 0, codeSize, x, y),

@@ -99,7 +99,7 @@ const administratorRemains: Rule = (people, revisions) => {
   }
   const refusal = clash('last_administrator', {
     en: 'The last administrator cannot be removed. Appoint another first.',
-    tr: 'Son sistem yöneticisi kaldırılamaz. Önce başka birini atayın.',
+    tr: 'Son kurum yöneticisi kaldırılamaz. Önce başka birini atayın.',
   });
   return [{member, field: member.active ? 'roles' : 'active', refusal}];
 };

@@ -2,6 +2,7 @@ import {payslipApi, payslipBatchApi} from '../../contract/payslips.ts';
 import {read, staged, write} from '../http/routes.ts';
 import {hourly} from '../jobs.ts';
 import type {Module} from '../module.ts';
+import {publishBatch} from './batch-publishing.ts';
 import {resumeBatches} from './batch-reader.ts';
 import {describeBatch, listMissing, listParts} from './batches.queries.ts';
 import {
@@ -9,7 +10,6 @@ import {
   continuePages,
   discardBatch,
   discardOldBatches,
-  publishBatch,
   startBatch,
   viewPart,
 } from './batches.service.ts';

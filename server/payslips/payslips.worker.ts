@@ -1,5 +1,6 @@
 import {serveTasks} from '../workers/serve-tasks.ts';
-import {checkPayslip, joinParts, splitUpload} from './reading/split-upload.ts';
+import {checkPayslip, joinParts} from './reading/one-payslip.ts';
+import {splitUpload} from './reading/split-upload.ts';
 
 const tasks = {splitUpload, checkPayslip, joinParts};
 

@@ -51,7 +51,7 @@ const guide: Record<ImportColumn, Phrase> = {
   phone: {en: 'Shown in the address book.', tr: 'Adres defterinde görünür.'},
   roles: {
     en: 'Manager, Quality or Administrator, separated by commas.',
-    tr: 'Yönetici, Kalite ya da Sistem yöneticisi; virgülle ayırın.',
+    tr: 'Yönetici, Kalite ya da Kurum yöneticisi; virgülle ayırın.',
   },
   work_days: {
     en: 'Only where they differ from the organisation’s: Mon-Sat.',

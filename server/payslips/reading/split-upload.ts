@@ -1,32 +1,23 @@
-import {randomUUID} from 'node:crypto';
-import {writeFileSync} from 'node:fs';
-import {readFile} from 'node:fs/promises';
-import path from 'node:path';
-import type {PDFPage} from 'pdf-lib';
-import {
-  partProblems,
-  payslipLimits,
-  type PartProblem,
-} from '../../../contract/payslips.ts';
-import {inEachLanguage} from '../../../contract/language.ts';
+import {payslipLimits} from '../../../contract/payslips.ts';
 import {brokenRule, Refusal, tooLarge} from '../../http/refusal.ts';
 import type {ReportProgress} from '../../workers/messages.ts';
 import {personInFileName} from './file-names.ts';
 import {matchPages, type Match} from './matching.ts';
-import {openPdf, problemBehind, Unreadable, type OpenPdf} from './open-pdf.ts';
+import {openPdf, problemBehind, Unreadable} from './open-pdf.ts';
 import {isolatePages, saved} from './page-copier.ts';
-import {evidenceOn, type Evidence} from './page-evidence.ts';
 import {rosterOf, type Person, type Roster} from './roster.ts';
 import {
   withUploadedFiles,
   type Source,
   type UploadedPdf,
 } from './uploaded-files.ts';
-
-export interface WrittenPdf {
-  path: string;
-  size_bytes: number;
-}
+import {
+  checkPages,
+  evidenceIn,
+  refusalOf,
+  write,
+  type WrittenPdf,
+} from './pdf-steps.ts';
 
 export interface ReadPart extends Match {
   file_name: string;
@@ -52,40 +43,6 @@ interface Run extends Upload {
 const maxWrittenBytes = 4 * payslipLimits.unpackedBytes;
 /** Reading a page's text takes about this share of the time spent on it. */
 const readingShare = 0.7;
-
-function write(folder: string, bytes: Uint8Array): WrittenPdf {
-  const file = path.join(folder, randomUUID());
-  writeFileSync(file, bytes);
-  return {path: file, size_bytes: bytes.length};
-}
-
-function refusalOf(fileName: string, problem: PartProblem): Refusal {
-  const phrase = inEachLanguage(
-    language => `${fileName}: ${partProblems[problem][language]}`,
-  );
-  return brokenRule(problem, phrase, 'file');
-}
-
-function checkPages(pagesLeft: number): void {
-  if (pagesLeft < 0) {
-    throw tooLarge({
-      en: `The upload has more than ${payslipLimits.pages} pages.`,
-      tr: `Yüklemede ${payslipLimits.pages} sayfadan fazlası var.`,
-    });
-  }
-}
-
-async function evidenceIn(
-  pdf: OpenPdf,
-  roster: Roster,
-  report: ReportProgress,
-): Promise<Evidence[]> {
-  const pages: Evidence[] = [];
-  for await (const text of pdf.texts()) {
-    report(pages.push(evidenceOn(text, roster)) / pdf.pageCount);
-  }
-  return pages;
-}
 
 interface Divided {
   matches: Match[];
@@ -221,63 +178,4 @@ export function splitUpload(
     refuseIfNothingRead(found.flat());
     return markRepeats(found.flat());
   });
-}
-
-/** Refuses a file that cannot be opened, or that is plainly a colleague's too. */
-export async function checkPayslip(
-  {
-    source,
-    people,
-    ownerId,
-  }: {source: Source; people: Person[]; ownerId: string},
-  report: ReportProgress,
-): Promise<void> {
-  const roster = rosterOf(people);
-  const bytes = await readFile(source.path);
-  const pages = await openPdf(bytes)
-    .then(pdf => {
-      checkPages(payslipLimits.pages - pdf.pageCount);
-      return evidenceIn(pdf, roster, report);
-    })
-    .catch((error: unknown) => {
-      throw error instanceof Refusal
-        ? error
-        : refusalOf(source.name, problemBehind(error));
-    });
-  const other = pages
-    .flatMap(page => page.numbers.map(roster.withNumber))
-    .find(
-      holders => holders.length > 0 && holders.every(({id}) => id !== ownerId),
-    )?.[0];
-  if (other) {
-    const phrase = {
-      en: `${source.name} carries the staff number of ${other.display_name} (${other.staff_no}). Choose the right file, or upload it as the month’s payroll to have it split.`,
-      tr: `${source.name} dosyasında ${other.display_name} (${other.staff_no}) sicil numarası var. Doğru dosyayı seçin ya da kişilere ayrılması için toplu bordro olarak yükleyin.`,
-    };
-    throw brokenRule('someone_elses_payslip', phrase, 'file');
-  }
-}
-
-async function pagesOf({name, path: file}: Source): Promise<PDFPage[]> {
-  const {pages} = await openPdf(await readFile(file));
-  if (!pages) {
-    throw refusalOf(name, 'locked');
-  }
-  return pages;
-}
-
-/** Makes one PDF of each group of parts. */
-export async function joinParts(
-  {groups, folder}: {groups: Source[][]; folder: string},
-  report: ReportProgress,
-): Promise<WrittenPdf[]> {
-  const joined: WrittenPdf[] = [];
-  for (const group of groups) {
-    const pages = (await Promise.all(group.map(pagesOf))).flat();
-    report(
-      joined.push(write(folder, await saved(await isolatePages(pages)))) /
-        groups.length,
-    );
-  }
-  return joined;
 }

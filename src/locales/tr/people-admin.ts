@@ -94,8 +94,7 @@ export const peopleAdmin: typeof english = {
     position: 'Unvan',
     manager: 'Yöneticisi',
     roles: 'Roller',
-    rolesHint:
-      'Herkes çalışan rolündedir. İK işlerini sistem yöneticisi yapar.',
+    rolesHint: 'Herkes çalışan rolündedir. İK işlerini kurum yöneticisi yapar.',
     hireDate: 'İşe giriş tarihi',
     birthDate: 'Doğum tarihi',
     workDays: 'Kişiye özel çalışma günleri',
