@@ -13,7 +13,6 @@ export const ownerTypes = [
   'announcement',
   'message',
   'portal_item',
-  'quality_document',
   'service_request',
 ] as const;
 

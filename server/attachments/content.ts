@@ -43,7 +43,7 @@ const photoRefusals = {
   ),
 };
 
-async function typeOf(path: string, name: string): Promise<string> {
+export async function typeOf(path: string, name: string): Promise<string> {
   const {fileTypeFromFile} = await import('file-type');
   // It throws on some files that are cut short.
   const found = await fileTypeFromFile(path).catch(() => undefined);

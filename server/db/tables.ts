@@ -17,6 +17,7 @@ import type {PayslipsTables} from '../payslips/payslips.tables.ts';
 import type {PerformanceTables} from '../performance/performance.tables.ts';
 import type {PortalTables} from '../portal/portal.tables.ts';
 import type {QualityTables} from '../quality/quality.tables.ts';
+import type {ResourcesTables} from '../resources/resources.tables.ts';
 import type {ServicesTables} from '../services/services.tables.ts';
 import type {StorageTables} from '../storage/storage.tables.ts';
 import type {TasksTables} from '../tasks/tasks.tables.ts';
@@ -55,6 +56,7 @@ export interface Tables
     PerformanceTables,
     PortalTables,
     QualityTables,
+    ResourcesTables,
     ServicesTables,
     StorageTables,
     TasksTables,

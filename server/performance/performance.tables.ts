@@ -1,1 +1,12 @@
-export interface PerformanceTables {}
+import type {
+  evaluationApi,
+  goalApi,
+  jobAnalysisApi,
+} from '../../contract/performance.ts';
+import type {RowOf} from '../resources/resources.tables.ts';
+
+export interface PerformanceTables {
+  evaluations: RowOf<typeof evaluationApi> & {evaluator_id: string};
+  goals: RowOf<typeof goalApi> & {membership_id: string};
+  job_analyses: RowOf<typeof jobAnalysisApi>;
+}

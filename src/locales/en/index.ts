@@ -17,6 +17,7 @@ export {performance} from './performance';
 export {portal} from './portal';
 export {projects} from './projects';
 export {quality} from './quality';
+export {resources} from './resources';
 export {services} from './services';
 export {settings} from './settings';
 export {tasks} from './tasks';

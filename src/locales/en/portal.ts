@@ -1,3 +1,82 @@
 export const portal = {
-  screens: {},
+  screens: {
+    Portal: {
+      title: 'Portal',
+      help: "Announcements, events, surveys, photos, campaigns and the day's menu. Slide the tabs sideways to see them all. Administrators publish with the button at the bottom.\n\nAnyone can put an idea in the idea box. Only you and the administrators see yours.",
+    },
+    PortalEntry: {
+      title: 'Portal',
+      help: 'Tap a photo or file to open it. If you may change this record, the pencil edits it and the menu deletes it.\n\nA survey is answered once. Nobody else is shown your answers: everyone sees totals, after the survey closes and only if enough people answered.\n\nYou can edit or delete your idea until an administrator takes it up.',
+    },
+    PortalForm: {
+      title: 'Portal',
+      help: "Everything but an idea is visible to the whole organisation as soon as you save it. A survey's questions cannot change once someone has answered.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.",
+    },
+  },
+  announcements: 'Announcements',
+  events: {
+    tab: 'Events',
+    singular: 'Event',
+    add: 'Add event',
+    empty: 'No events yet',
+    emptyHint: 'Events appear here once an administrator adds them.',
+  },
+  surveys: {
+    tab: 'Surveys',
+    singular: 'Survey',
+    add: 'Add survey',
+    empty: 'No surveys yet',
+    emptyHint: 'When a survey opens, you answer it here.',
+  },
+  ideas: {
+    tab: 'Idea box',
+    singular: 'Idea',
+    add: 'Share an idea',
+    empty: 'No ideas yet',
+    emptyHint: 'Tell the administrators what would make work better.',
+  },
+  gallery: {
+    tab: 'Gallery',
+    singular: 'Album',
+    add: 'Add album',
+    empty: 'No photos yet',
+    emptyHint: 'Albums appear here once an administrator adds them.',
+  },
+  campaigns: {
+    tab: 'Campaigns',
+    singular: 'Campaign',
+    add: 'Add campaign',
+    empty: 'No campaigns yet',
+    emptyHint: 'Offers and drives for staff appear here.',
+  },
+  menu: {
+    tab: 'Menu',
+    singular: 'Menu',
+    add: 'Add menu',
+    empty: 'No menu for this day',
+    emptyHint: 'Use the arrows to see another day.',
+  },
+  lunch: 'Lunch',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  survey: {
+    question: 'Question',
+    questionNumber: 'Question {{position}}',
+    addQuestion: 'Add question',
+    options: 'Options',
+    optionsHint: 'One on each line.',
+    closes: 'Closing: {{time}}',
+    answers_one: '{{count}} answer',
+    answers_other: '{{count}} answers',
+    answered: 'Answered',
+    once: 'Answer every question. You can send your answers once, and only totals are shown.',
+    send: 'Send answers',
+    thanks: 'Thank you. The totals appear when the survey closes.',
+    tooFew:
+      'Fewer than {{least}} people answered, so the totals stay hidden to protect their answers.',
+    close: 'Close survey',
+    closeTitle: 'Close this survey now?',
+    closeMessage:
+      'Nobody can answer after that, and it cannot be opened again.',
+  },
 };

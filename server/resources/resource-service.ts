@@ -1,0 +1,235 @@
+import {isDeepStrictEqual} from 'node:util';
+import type {Page, Paging} from '../../contract/fields.ts';
+import {
+  fileAccess,
+  type Resource,
+  type ResourceTypes,
+} from '../../contract/resources.ts';
+import {rolesAllow} from '../../contract/roles.ts';
+import {removeAttachmentsOf} from '../attachments/attachments.queries.ts';
+import type {
+  Caller,
+  MemberReading,
+  MemberWriting,
+  Writing,
+} from '../context.ts';
+import {newId} from '../db/ids.ts';
+import type {Tables} from '../db/tables.ts';
+import {clash, forbidden, found} from '../http/refusal.ts';
+import {read, write, type Route} from '../http/routes.ts';
+import {notAnActiveMember} from '../members/member-rules.ts';
+import type {AttachmentOwner, Revision} from '../module.ts';
+import {tellMembers, tellOrganisation} from '../realtime/realtime.ts';
+import {
+  activeAmong,
+  audienceOf,
+  deleteRow,
+  findSeenRow,
+  loadRow,
+  pageOfSeenRows,
+  storeRow,
+} from './resources.queries.ts';
+import type {Stored} from './resources.tables.ts';
+import type {Rules} from './rules.ts';
+
+function valueOf(row: object | undefined, name: string): unknown {
+  return row && Reflect.get(row, name);
+}
+
+/** The ids in a field that holds one, none or a list of them. */
+function idsIn(row: object | undefined, field: string): string[] {
+  return [valueOf(row, field)].flat().filter(id => typeof id === 'string');
+}
+
+/** Lists, shows, creates, changes and removes one resource by its rules. */
+class ResourceService<T extends ResourceTypes, Row extends Stored> {
+  constructor(
+    private readonly api: Resource<T>,
+    private readonly rules: Rules<T, Row>,
+  ) {}
+
+  get routes(): Route[] {
+    const {api} = this;
+    return [
+      read(api.list, (context, input) => this.list(context, input)),
+      read(api.get, async (context, {id}) =>
+        this.show(context, await this.load(context, id)),
+      ),
+      write(api.create, (tx, draft) => this.create(tx, draft)),
+      write(api.update, (tx, changes) => this.update(tx, changes)),
+      write(api.remove, (tx, {id}) => this.remove(tx, id)),
+    ];
+  }
+
+  get attachments(): AttachmentOwner {
+    const {files, list} = this.api;
+    return {
+      access: async (context, id) => {
+        const row = await findSeenRow(context, this.rules, id);
+        return row && files
+          ? fileAccess(files, this.rightsOf(context.caller, row))
+          : 'none';
+      },
+      changed: async (tx, orgId, id) => {
+        const row = await loadRow<Row>(tx, this.rules.table, id);
+        await this.tell(tx, orgId, [row], [...list.topics, 'attachments']);
+      },
+    };
+  }
+
+  /** The row, if the caller may see it. */
+  async load(context: MemberReading, id: string): Promise<Row> {
+    return found(await findSeenRow(context, this.rules, id));
+  }
+
+  async create(tx: MemberWriting, draft: T['draft']): Promise<T['item']> {
+    const columns: Stored = {
+      ...this.api.values.parse(draft),
+      ...this.rules.initial?.(tx),
+      id: newId(),
+      org_id: tx.caller.org_id,
+      created_at: tx.now.toISOString(),
+      sort_key: '',
+    };
+    return this.save(tx, {after: columns as Row});
+  }
+
+  async update(
+    tx: MemberWriting,
+    changes: Partial<T['values']> & {id: string},
+  ): Promise<T['item']> {
+    const before = await this.load(tx, changes.id);
+    const changed = Object.keys(changes).filter(
+      name => !isDeepStrictEqual(valueOf(changes, name), valueOf(before, name)),
+    );
+    const {editable} = this.rightsOf(tx.caller, before);
+    if (!editable.length || changed.some(name => !editable.includes(name))) {
+      throw forbidden();
+    }
+    const fixed = this.rules.fixed?.(tx, before);
+    if (fixed && changed.some(name => isAmong(fixed.fields, name))) {
+      throw clash('fixed', fixed.reason);
+    }
+    return changed.length > 0
+      ? this.save(tx, {before, after: {...before, ...changes}})
+      : this.show(tx, before);
+  }
+
+  /** Writes a row without checking it, for a resource's own further routes. */
+  async store(
+    tx: MemberWriting,
+    {before, after}: Revision<Row>,
+  ): Promise<void> {
+    await storeRow(tx, this.rules, after);
+    await this.tell(tx, after.org_id, [before ?? after, after]);
+  }
+
+  private async list(
+    context: MemberReading,
+    input: Paging & T['filters'],
+  ): Promise<Page<T['item']>> {
+    const filter = this.rules.where?.(context, input);
+    const page = await pageOfSeenRows(context, this.rules, input, filter);
+    return {...page, items: await this.present(context, page.items)};
+  }
+
+  private async remove(tx: MemberWriting, id: string): Promise<object> {
+    const row = await this.load(tx, id);
+    if (!this.rightsOf(tx.caller, row).may_remove) {
+      throw forbidden();
+    }
+    await this.rules.removing?.(tx, row);
+    const {files} = this.api;
+    if (files) {
+      await removeAttachmentsOf(tx, row.org_id, files.owner_type, [id]);
+    }
+    await deleteRow(tx, this.rules.table, id);
+    await this.tell(tx, row.org_id, [row]);
+    return {};
+  }
+
+  private async save(
+    tx: MemberWriting,
+    revision: Revision<Row>,
+  ): Promise<T['item']> {
+    for (const field of this.rules.members ?? []) {
+      // Someone who has left since may stay on a record that names them.
+      const chosen = new Set(idsIn(revision.after, field));
+      idsIn(revision.before, field).forEach(id => chosen.delete(id));
+      if (
+        (await activeAmong(tx, tx.caller.org_id, [...chosen])).length <
+        chosen.size
+      ) {
+        throw notAnActiveMember(field);
+      }
+    }
+    await this.rules.check?.(tx, revision);
+    await this.store(tx, revision);
+    await this.rules.saved?.(tx, revision);
+    return this.show(tx, revision.after);
+  }
+
+  private rightsOf(
+    caller: Caller,
+    row: Row,
+  ): {editable: string[]; may_remove: boolean} {
+    const {create, fields, later} = this.api;
+    const isWriter = rolesAllow(create.access, caller.roles);
+    const {edit = isWriter, remove = isWriter} =
+      this.rules.rights?.(caller, row) ?? {};
+    const editable = edit === true ? Object.keys({...fields, ...later}) : edit;
+    return {editable: editable || [], may_remove: remove};
+  }
+
+  private async present(
+    context: MemberReading,
+    rows: Row[],
+  ): Promise<T['item'][]> {
+    const derived = rows[0] && (await this.rules.derive?.(context, rows));
+    return rows.map(row => {
+      const {editable, may_remove} = this.rightsOf(context.caller, row);
+      const fixed = this.rules.fixed?.(context, row);
+      const may_edit = editable.filter(
+        name => !fixed || !isAmong(fixed.fields, name),
+      );
+      const whole = {...row, ...derived?.(row), may_edit, may_remove};
+      // Columns that the contract does not name stay on the server.
+      const shown = this.api.itemKeys.map(key => [key, valueOf(whole, key)]);
+      return Object.fromEntries(shown);
+    });
+  }
+
+  private async show(context: MemberReading, row: Row): Promise<T['item']> {
+    return found((await this.present(context, [row]))[0]);
+  }
+
+  private async tell(
+    tx: Writing,
+    orgId: string,
+    rows: Row[],
+    topics = this.api.list.topics,
+  ): Promise<void> {
+    const audience = await audienceOf(tx, orgId, this.rules, rows);
+    if (audience === 'everyone') {
+      tellOrganisation(tx, orgId, {topics: [...topics]});
+    } else {
+      tellMembers(tx, audience, {topics: [...topics]});
+    }
+  }
+}
+
+/** No list stands for every field. */
+function isAmong(fields: string[] | undefined, name: string): boolean {
+  return fields?.includes(name) ?? true;
+}
+
+export function serveResource<
+  T extends ResourceTypes,
+  Table extends keyof Tables,
+>(
+  api: Resource<T>,
+  table: Table,
+  rules: NoInfer<Omit<Rules<T, Tables[Table] & Stored>, 'table'>>,
+): ResourceService<T, Tables[Table] & Stored> {
+  return new ResourceService(api, {...rules, table});
+}

@@ -1,0 +1,156 @@
+import {
+  sql,
+  type Expression,
+  type Kysely,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type {Page, Paging} from '../../contract/fields.ts';
+import {roles} from '../../contract/roles.ts';
+import type {MemberReading, Reading, Writing} from '../context.ts';
+import {paged} from '../db/paging.ts';
+import {activeMembersWithRole} from '../members/members.queries.ts';
+import type {Stored} from './resources.tables.ts';
+import type {Placement} from './rules.ts';
+
+type AnyTables = Record<string, Stored>;
+
+/** Kysely cannot type a query whose table is a parameter. */
+function anyTables({db}: Reading): Kysely<AnyTables> {
+  return db as unknown as Kysely<AnyTables>;
+}
+
+/** The one condition of who sees a row, for lists, details and files. */
+function seenRows<Row>(
+  context: MemberReading,
+  {table, viewers, andTheirManagers}: Placement<Row>,
+  id?: string,
+): SelectQueryBuilder<AnyTables, string, Row> {
+  const {db, caller} = context;
+  const own = [caller.id, 'everyone', ...caller.roles];
+  const team = db
+    .selectFrom('memberships')
+    .select('id')
+    .where('org_id', '=', caller.org_id)
+    .where(eb => eb.or({id: caller.id, manager_id: caller.id}));
+  const seen = db
+    .selectFrom('resource_viewers')
+    .select('record_id')
+    .where(eb =>
+      eb.and({org_id: caller.org_id, resource: table, record_id: id}),
+    )
+    .where('viewer', 'in', andTheirManagers ? team : own);
+  return anyTables(context)
+    .selectFrom<string>(table)
+    .selectAll()
+    .where(eb => eb.and({org_id: caller.org_id, id}))
+    .where(viewers ? sql<SqlBool>`id in ${seen}` : sql<SqlBool>`true`)
+    .$castTo<Row>();
+}
+
+export async function findSeenRow<Row>(
+  context: MemberReading,
+  placement: Placement<Row>,
+  id: string,
+): Promise<Row | undefined> {
+  return (await seenRows(context, placement, id).execute())[0] as
+    Row | undefined;
+}
+
+/** For a row whose visibility has been checked already. */
+export async function loadRow<Row>(
+  context: Reading,
+  table: string,
+  id: string,
+): Promise<Row> {
+  const query = anyTables(context).selectFrom(table).selectAll();
+  return (await query.where('id', '=', id).executeTakeFirstOrThrow()) as Row;
+}
+
+export function pageOfSeenRows<Row>(
+  context: MemberReading,
+  placement: Placement<Row>,
+  paging: Paging,
+  filter: Expression<SqlBool> = sql`true`,
+): Promise<Page<Row>> {
+  const query = seenRows(context, placement).where(filter);
+  const direction = placement.ascending ? 'asc' : 'desc';
+  return paged(query, paging, ['sort_key', 'id'], direction);
+}
+
+function viewersOf<Row>({viewers}: Placement<Row>, rows: Row[]): string[] {
+  const all = rows.flatMap(row => viewers?.(row) ?? ['everyone']);
+  return [...new Set(all)].filter(viewer => viewer !== null);
+}
+
+async function forgetViewers({db}: Writing, id: string): Promise<void> {
+  await db.deleteFrom('resource_viewers').where('record_id', '=', id).execute();
+}
+
+export async function storeRow<Row extends Stored>(
+  tx: Writing,
+  placement: Placement<Row>,
+  row: Row,
+): Promise<void> {
+  const {table, sortKey} = placement;
+  const stored: Stored = {...row, sort_key: sortKey?.(row) ?? row.created_at};
+  await anyTables(tx)
+    .insertInto<string>(table)
+    .values(stored)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(stored))
+    .execute();
+  if (placement.viewers) {
+    const key = {record_id: row.id, org_id: row.org_id, resource: table};
+    const viewers = viewersOf(placement, [row]);
+    await forgetViewers(tx, row.id);
+    await tx.db
+      .insertInto('resource_viewers')
+      .values(viewers.map(viewer => ({...key, viewer})))
+      .execute();
+  }
+}
+
+export async function deleteRow(
+  tx: Writing,
+  table: string,
+  id: string,
+): Promise<void> {
+  await forgetViewers(tx, id);
+  await anyTables(tx).deleteFrom(table).where('id', '=', id).execute();
+}
+
+export async function activeAmong(
+  {db}: Reading,
+  orgId: string,
+  ids: string[],
+): Promise<{id: string; manager_id: string | null}[]> {
+  return ids.length === 0
+    ? []
+    : db
+        .selectFrom('memberships')
+        .select(['id', 'manager_id'])
+        .where('org_id', '=', orgId)
+        .where('active', '=', true)
+        .where('id', 'in', ids)
+        .execute();
+}
+
+/** The members who see any of the rows. */
+export async function audienceOf<Row>(
+  context: Reading,
+  orgId: string,
+  placement: Placement<Row>,
+  rows: Row[],
+): Promise<(string | null)[] | 'everyone'> {
+  const viewers = viewersOf(placement, rows);
+  if (viewers.includes('everyone')) {
+    return 'everyone';
+  }
+  const people = await activeAmong(context, orgId, viewers);
+  for (const role of roles.filter(each => viewers.includes(each))) {
+    people.push(...(await activeMembersWithRole(context, orgId, role)));
+  }
+  return people.flatMap(({id, manager_id}) =>
+    placement.andTheirManagers ? [id, manager_id] : [id],
+  );
+}

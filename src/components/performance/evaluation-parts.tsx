@@ -1,0 +1,121 @@
+import {useCallback, useEffect, type ReactNode} from 'react';
+import {useWatch, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Colleague} from '../../../contract/members.ts';
+import {
+  criteria,
+  evaluationApi,
+  mayEvaluate,
+  type Evaluation,
+  type EvaluationKind,
+  type Scores,
+} from '../../../contract/performance.ts';
+import {useConfirm} from '../../context/feedback';
+import {useWrite} from '../../store/api';
+import {useMembership} from '../../store/session';
+import {layout} from '../../styles';
+import {Button} from '../button';
+import {Card} from '../card';
+import {Chips, FieldFrame, MemberField, useBinding} from '../form';
+import {Meter} from '../resources/meter';
+import type {FieldKind, InputProps} from '../resources/view';
+import {Muted} from '../text';
+import {useAction} from '../use-action';
+import {TaskTotals} from './task-totals';
+
+const scale = [1, 2, 3, 4, 5].map(value => ({value, label: String(value)}));
+
+function SubjectInput(props: InputProps): ReactNode {
+  const me = useMembership();
+  const id: string | null = useWatch({
+    control: props.control,
+    name: props.name,
+  });
+  const only = useCallback(
+    (person: Colleague) => mayEvaluate(me, person),
+    [me],
+  );
+  return (
+    <>
+      <MemberField {...props} only={only} />
+      {id ? <TaskTotals id={id} /> : null}
+    </>
+  );
+}
+
+export const subject: FieldKind<string> = {Input: SubjectInput};
+
+function ScoresInput(props: InputProps): ReactNode {
+  const {t} = useTranslation();
+  const kind: EvaluationKind = useWatch({control: props.control, name: 'kind'});
+  const {value, onChange, error} = useBinding<FieldValues, Scores>(props);
+  const asked: readonly string[] = criteria[kind];
+  const isOfOtherKind = Object.keys(value ?? {}).some(
+    criterion => !asked.includes(criterion),
+  );
+  useEffect(() => {
+    if (isOfOtherKind) {
+      onChange({});
+    }
+  }, [isOfOtherKind, onChange]);
+  return (
+    <FieldFrame error={error} hint={t('performance.scale')}>
+      <View style={layout.stack}>
+        {criteria[kind].map(criterion => (
+          <Chips
+            key={criterion}
+            label={t(`performance.criteria.${criterion}`)}
+            options={scale}
+            value={value?.[criterion]}
+            onChange={score => onChange({...value, [criterion]: score})}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export const scores: FieldKind<Scores> = {Input: ScoresInput};
+
+function SubmitButton({id}: {id: string}): ReactNode {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const [update] = useWrite(evaluationApi.update);
+  const [submit, busy] = useAction(async () => {
+    const agreed = await confirm({
+      title: t('performance.submitTitle'),
+      message: t('performance.submitMessage'),
+      confirmLabel: t('common.send'),
+    });
+    return agreed && update({id, status: 'submitted'});
+  });
+  return (
+    <>
+      <Muted>{t('performance.draftHint')}</Muted>
+      <Button mode="contained" busy={busy} onPress={() => submit()}>
+        {t('performance.submit')}
+      </Button>
+    </>
+  );
+}
+
+export function EvaluationPage({item}: {item: Evaluation}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Card title={t('performance.scores')}>
+        {criteria[item.kind].map(criterion => (
+          <Meter
+            key={criterion}
+            label={t(`performance.criteria.${criterion}`)}
+            reading={`${item.scores[criterion] ?? '–'} / ${scale.length}`}
+            fraction={(item.scores[criterion] ?? 0) / scale.length}
+          />
+        ))}
+      </Card>
+      <TaskTotals id={item.subject_id} />
+      {item.may_edit.includes('status') ? <SubmitButton id={item.id} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type {ResourceTypes} from '../../../contract/resources.ts';
+import type {FieldKind, ViewDeclaration, Words} from './view';
+
+interface NamedField extends FieldKind<unknown> {
+  name: string;
+  label: string;
+}
+
+/** A declaration's fields in order. Its type has matched each kind to its value. */
+export function fieldsOf<T extends ResourceTypes>(
+  {api, fields}: ViewDeclaration<T>,
+  {language}: Words,
+): NamedField[] {
+  return Object.entries(fields as Record<string, FieldKind<unknown>>).map(
+    ([name, kind]) => ({
+      ...kind,
+      name,
+      label: api.labels[name]?.[language] ?? name,
+    }),
+  );
+}

@@ -1,0 +1,178 @@
+import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Divider, Text} from 'react-native-paper';
+import {
+  fileAccess,
+  type ResourceTypes,
+  type Status,
+} from '../../../contract/resources.ts';
+import {useConfirm} from '../../context/feedback';
+import {useGo} from '../../navigation/go';
+import {useRead, useWrite} from '../../store/api';
+import {layout} from '../../styles';
+import {useAppTheme} from '../../themes';
+import type {Action} from '../action-menu';
+import {AttachmentList} from '../files/attachment-list';
+import {Chips} from '../form';
+import {Loaded} from '../loaded';
+import {Fact} from '../rows';
+import {Screen} from '../screen';
+import {StatusChip} from '../status-chip';
+import {Muted, SectionTitle} from '../text';
+import {useAction} from '../use-action';
+import {fieldsOf} from './field-list';
+import {captionOf} from './resource-list';
+import {statusMark} from './status';
+import {useWords, type Summary, type ViewDeclaration} from './view';
+
+interface Shown<T extends ResourceTypes> {
+  view: ViewDeclaration<T>;
+  item: T['item'];
+}
+
+function Heading({summary}: {summary: Summary}): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <>
+      <Text
+        selectable
+        role="heading"
+        aria-level={2}
+        variant="titleLarge"
+        style={{color: colors.primary}}>
+        {summary.title}
+      </Text>
+      <View style={layout.wrap}>
+        {summary.mark ? <StatusChip {...summary.mark} /> : null}
+        <Muted variant="bodyMedium" style={layout.shrink}>
+          {captionOf(summary)}
+        </Muted>
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+function StatusChooser<T extends ResourceTypes>({
+  view: {api, statuses},
+  item,
+}: Shown<T>): ReactNode {
+  const words = useWords();
+  const [update] = useWrite(api.update);
+  const [move, busy] = useAction((status: Status | null) => {
+    const change: Partial<T['values']> = {status};
+    return update({...change, id: item.id});
+  });
+  if (!statuses || !item.may_edit.includes('status')) {
+    return null;
+  }
+  return (
+    <Chips
+      label={words.t('resources.status')}
+      options={statuses.map(value => ({value, ...statusMark(value, words)}))}
+      value={statuses.find(status => status === Reflect.get(item, 'status'))}
+      disabled={busy}
+      onChange={move}
+    />
+  );
+}
+
+function Files<T extends ResourceTypes>({view, item}: Shown<T>): ReactNode {
+  const {t} = useTranslation();
+  const {files} = view.api;
+  if (!files) {
+    return null;
+  }
+  const owner = {owner_type: files.owner_type, owner_id: item.id};
+  const access = fileAccess(files, item);
+  return access === 'read' ? (
+    <AttachmentList strip owner={owner} />
+  ) : (
+    <>
+      <SectionTitle title={t('resources.files')} />
+      <AttachmentList owner={owner} access={access} />
+    </>
+  );
+}
+
+function Page<T extends ResourceTypes>({view, item}: Shown<T>): ReactNode {
+  const words = useWords();
+  const fields = fieldsOf(view, words);
+  return (
+    <>
+      <Heading summary={view.summary(item, words)} />
+      {fields.map(({name, label, fact}) => (
+        <Fact key={name} label={label}>
+          {fact?.(Reflect.get(item, name), words)}
+        </Fact>
+      ))}
+      {fields.map(({name, label, section}) => {
+        const content = section?.(Reflect.get(item, name));
+        return content ? (
+          <Fragment key={name}>
+            <SectionTitle title={label} />
+            {content}
+          </Fragment>
+        ) : null;
+      })}
+      <StatusChooser view={view} item={item} />
+      {view.Extra ? <view.Extra item={item} /> : null}
+      <Files view={view} item={item} />
+    </>
+  );
+}
+
+function useDelete<T extends ResourceTypes>(
+  {api}: ViewDeclaration<T>,
+  id: string,
+): Action {
+  const {t} = useTranslation();
+  const go = useGo();
+  const confirm = useConfirm();
+  const [remove] = useWrite(api.remove);
+  const label = t('common.delete');
+  const [onPress] = useAction(async () => {
+    const agreed = await confirm({
+      title: t('resources.deleteTitle'),
+      message: t('resources.deleteMessage'),
+      confirmLabel: label,
+      danger: true,
+    });
+    if (agreed) {
+      await remove({id});
+      go.back();
+    }
+  });
+  return {icon: 'delete-outline', label, danger: true, onPress};
+}
+
+interface Props<T extends ResourceTypes> {
+  view: ViewDeclaration<T>;
+  id: string;
+  onEdit: () => void;
+}
+
+export function ResourceDetail<T extends ResourceTypes>({
+  view,
+  id,
+  onEdit,
+}: Props<T>): ReactNode {
+  const {t} = useTranslation();
+  const read = useRead(view.api.get, {id});
+  const remove = useDelete(view, id);
+  const edit = {
+    icon: 'pencil-outline',
+    label: t('common.edit'),
+    onPress: onEdit,
+  };
+  return (
+    <Screen
+      read={read}
+      title={t(`${view.texts}.singular`)}
+      actions={[read.data?.may_edit.some(name => name in view.fields) && edit]}
+      menu={[read.data?.may_remove && remove]}>
+      <Loaded read={read}>{item => <Page view={view} item={item} />}</Loaded>
+    </Screen>
+  );
+}

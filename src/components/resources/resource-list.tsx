@@ -1,0 +1,63 @@
+import type {ReactNode} from 'react';
+import {Text} from 'react-native-paper';
+import type {ResourceTypes} from '../../../contract/resources.ts';
+import {useReadPages} from '../../store/api';
+import {Card} from '../card';
+import {List} from '../list';
+import {StatusChip} from '../status-chip';
+import {useWords, type Summary, type ViewDeclaration} from './view';
+
+export function captionOf({caption = []}: Summary): string {
+  return caption.filter(Boolean).join(' · ');
+}
+
+function Preview({preview}: Summary): ReactNode {
+  return typeof preview === 'string' ? (
+    <Text variant="bodyMedium" numberOfLines={5}>
+      {preview}
+    </Text>
+  ) : (
+    preview
+  );
+}
+
+interface Props<T extends ResourceTypes> {
+  view: ViewDeclaration<T>;
+  onOpen: (id: string) => void;
+}
+
+export function ResourceList<T extends ResourceTypes>({
+  view,
+  onOpen,
+}: Props<T>): ReactNode {
+  const words = useWords();
+  const {filters = {}, header} = view.useListing?.() ?? {};
+  const read = useReadPages(view.api.list, filters);
+  const cards = read.items.map(item => ({
+    id: item.id,
+    ...view.summary(item, words),
+  }));
+  return (
+    <List
+      items={cards}
+      read={read}
+      header={header}
+      keyOf={card => card.id}
+      sectionOf={card => card.group ?? ''}
+      renderItem={card => (
+        <Card
+          title={card.title}
+          subtitle={captionOf(card)}
+          right={card.mark && <StatusChip {...card.mark} />}
+          onPress={() => onOpen(card.id)}>
+          {card.preview ? <Preview {...card} /> : null}
+        </Card>
+      )}
+      empty={{
+        icon: view.icon,
+        title: words.t(`${view.texts}.empty`),
+        hint: words.t(`${view.texts}.emptyHint`),
+      }}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type {ParseKeys, TFunction} from 'i18next';
+import type {ComponentType, ReactNode} from 'react';
+import type {Control, FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {Membership} from '../../../contract/accounts.ts';
+import type {Language} from '../../../contract/language.ts';
+import type {
+  Resource,
+  ResourceTypes,
+  Status,
+} from '../../../contract/resources.ts';
+import {useLanguage} from '../../context/language';
+import {useDirectory, useMembership} from '../../store/session';
+import type {Directory} from '../../store/session/session.hooks';
+import type {Tone} from '../../themes';
+import type {Format} from '../format';
+import {useFormat} from '../use-format';
+
+/** What a declaration needs to put a record into words. */
+export interface Words extends Directory {
+  t: TFunction;
+  format: Format;
+  language: Language;
+  me: Membership;
+}
+
+export function useWords(): Words {
+  const {t} = useTranslation();
+  const [format, language, me] = [useFormat(), useLanguage(), useMembership()];
+  return {...useDirectory(), t, format, language, me};
+}
+
+export interface InputProps {
+  control: Control<FieldValues>;
+  name: string;
+  label: string;
+  optional: boolean;
+}
+
+/** How one sort of value is entered, and how a record's page shows it. */
+export interface FieldKind<Value> {
+  Input: (props: InputProps) => ReactNode;
+  /** A line of the page's facts. */
+  fact?: (value: Value, words: Words) => string | null;
+  /** A section of its own, under the field's name. */
+  section?: (value: Value) => ReactNode;
+}
+
+export interface Mark {
+  label: string;
+  tone: Tone;
+}
+
+export interface Summary {
+  title: string;
+  /** Joined into one line, without the empty ones. */
+  caption?: (string | null | false)[];
+  mark?: Mark | false;
+  /** The card's body. Text is cut to a few lines. */
+  preview?: ReactNode;
+  /** The heading that it is listed under. */
+  group?: string;
+}
+
+type TextsIn<Key> = Key extends `${infer Prefix}.singular` ? Prefix : never;
+
+/** The key of a resource's texts: tab, singular, add, empty and emptyHint. */
+export type TextsKey = TextsIn<ParseKeys>;
+
+export interface ViewDeclaration<T extends ResourceTypes> {
+  api: Resource<T>;
+  texts: TextsKey;
+  icon: string;
+  /** In the order of the form and the page. */
+  fields: {[Name in keyof T['values']]?: FieldKind<T['values'][Name]>};
+  summary(item: T['item'], words: Words): Summary;
+  /** What a new record starts with, besides the contract's defaults. */
+  preset?(words: Words): Partial<T['values']>;
+  /** Narrows who is offered the add button. */
+  mayAdd?(words: Words): boolean;
+  /** The list's filters, and what stands above it. */
+  useListing?(): {filters?: T['filters']; header?: ReactNode};
+  /** The choices of a status that is changed on the record's page. */
+  statuses?: readonly Status[];
+  /** More of the record's page. */
+  Extra?: ComponentType<{item: T['item']}>;
+}

@@ -1,0 +1,72 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, StyleSheet, View} from 'react-native';
+import {memberApi, type Contact} from '../../../contract/members.ts';
+import {useToast} from '../../context/feedback';
+import {useReadPages} from '../../store/api';
+import {layout, space} from '../../styles';
+import {Avatar} from '../avatar';
+import {IconButton} from '../button';
+import {List} from '../list';
+import {Row} from '../rows';
+import {SearchBox, useSettled} from '../search-box';
+
+function ContactRow({contact}: {contact: Contact}): ReactNode {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {display_name: name, position, phone, email} = contact;
+  const open = (url: string): void =>
+    void Linking.openURL(url).catch(() => toast.show(t('services.noApp')));
+  return (
+    <Row
+      title={name}
+      description={[position, phone, email].filter(Boolean).join('\n')}
+      left={<Avatar name={name} />}
+      right={
+        <View style={styles.buttons}>
+          {phone ? (
+            <IconButton
+              icon="phone-outline"
+              label={t('services.call', {name})}
+              onPress={() => open(`tel:${phone.replace(/[^\d+,]/g, '')}`)}
+            />
+          ) : null}
+          {email ? (
+            <IconButton
+              icon="email-outline"
+              label={t('services.mail', {name})}
+              onPress={() => open(`mailto:${email}`)}
+            />
+          ) : null}
+        </View>
+      }
+    />
+  );
+}
+
+/** The address book with its search box. It scrolls by itself. */
+export function Contacts(): ReactNode {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const read = useReadPages(memberApi.addressBook, {q: useSettled(query)});
+  return (
+    <View style={layout.fill}>
+      <View style={styles.search}>
+        <SearchBox value={query} onChange={setQuery} />
+      </View>
+      <List
+        rows
+        items={read.items}
+        read={read}
+        keyOf={contact => contact.id}
+        renderItem={contact => <ContactRow contact={contact} />}
+        empty={{icon: 'magnify', title: t('common.noMatches')}}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+  buttons: {flexDirection: 'row'},
+});

@@ -1,0 +1,11 @@
+import type {ReactNode} from 'react';
+import {Screen} from '../../components/screen';
+import {Contacts} from '../../components/services/contacts';
+
+export default function AddressBook(): ReactNode {
+  return (
+    <Screen scroll={false}>
+      <Contacts />
+    </Screen>
+  );
+}
