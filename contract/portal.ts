@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {endpoint} from './endpoint.ts';
+import {fieldLabels} from './field-labels.ts';
 import {byId, date, id, nothing, requiredText, saying, text} from './fields.ts';
 import {resource, storedInstant, type ItemOf} from './resources.ts';
 
@@ -24,6 +25,7 @@ export const portalItemApi = resource({
   filters: {kind: kind.optional(), day: date.optional()},
   labels: {
     kind: {en: 'Kind', tr: 'Tür'},
+    body: fieldLabels.description,
     starts_at: {en: 'Date', tr: 'Tarih'},
   },
   files: {owner_type: 'portal_item', others: 'read'},
@@ -48,7 +50,7 @@ export const ideaApi = resource({
   },
   shown: {author_id: id},
   labels: {
-    body: {en: 'Description', tr: 'Açıklama'},
+    body: fieldLabels.description,
     response: {en: 'Reply', tr: 'Yanıt'},
   },
 });
@@ -74,6 +76,8 @@ const question = z.object({
 
 export type Question = z.output<typeof question>;
 
+const questions = z.array(question).min(1).max(maxQuestions);
+
 /** For each question, the position of the chosen option, from 0. */
 const answers = z.array(z.number().int().min(0)).max(maxQuestions);
 
@@ -85,7 +89,7 @@ export const surveyApi = resource({
   fields: {
     title: requiredText(200),
     closes_at: storedInstant,
-    questions: z.array(question).min(1).max(maxQuestions),
+    questions,
   },
   shown: {
     closed: z.boolean(),
@@ -108,7 +112,12 @@ export const surveyActions = {
     path: '/portal/surveys/:id/answers',
     summary: 'Answer an open survey, once',
     access: 'member',
-    input: z.object({id, answers}),
+    input: z.object({
+      id,
+      answers,
+      /** The questions as they were shown, in case they have changed since. */
+      questions: questions.optional(),
+    }),
     reply: nothing,
     topics: ['portal'],
     labels: {answers: {en: 'Answers', tr: 'Yanıtlar'}},

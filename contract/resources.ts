@@ -78,7 +78,8 @@ interface Declaration<Fields, Later, Shown, Filters> {
   shown?: Shown;
   filters?: Filters;
   labels: NoInfer<
-    Record<Exclude<keyof (Fields & Later), keyof typeof fieldLabels>, Phrase>
+    Record<Exclude<keyof (Fields & Later), keyof typeof fieldLabels>, Phrase> &
+      Partial<typeof fieldLabels>
   >;
   files?: Files;
 }

@@ -1,10 +1,18 @@
-import {leastAnswersForTotals, surveyApi} from '../../contract/portal.ts';
+import {isDeepStrictEqual} from 'node:util';
+import type {ParsedInputOf} from '../../contract/endpoint.ts';
+import {
+  leastAnswersForTotals,
+  type Question,
+  type surveyActions,
+  surveyApi,
+} from '../../contract/portal.ts';
 import type {MemberReading, MemberWriting, Reading} from '../context.ts';
 import type {Tables} from '../db/tables.ts';
 import {clash, invalidField} from '../http/refusal.ts';
 import {serveResource} from '../resources/resource-service.ts';
 
 type SurveyRow = Tables['surveys'];
+type Ballot = ParsedInputOf<typeof surveyActions.answer>;
 
 const hasClosed = {en: 'This survey has closed.', tr: 'Bu anket kapandı.'};
 
@@ -71,18 +79,16 @@ async function loadOpen(tx: MemberWriting, id: string): Promise<SurveyRow> {
   return survey;
 }
 
-export async function answerSurvey(
-  tx: MemberWriting,
-  {id, answers}: {id: string; answers: number[]},
-): Promise<Record<string, never>> {
-  const before = await loadOpen(tx, id);
-  if ((await ownAnswers(tx, [before])).size > 0) {
-    throw clash('already_answered', {
-      en: 'You have answered this survey already.',
-      tr: 'Bu anketi daha önce yanıtladınız.',
+function checkAnswers(
+  questions: Question[],
+  {answers, questions: shown}: Ballot,
+): void {
+  if (shown && !isDeepStrictEqual(shown, questions)) {
+    throw clash('questions_changed', {
+      en: 'The questions have just changed. Please answer the new ones.',
+      tr: 'Anketin soruları az önce değişti. Lütfen yeni soruları yanıtlayın.',
     });
   }
-  const {questions, org_id} = before;
   if (
     answers.length !== questions.length ||
     answers.some((choice, index) => !questions[index]?.options[choice])
@@ -92,6 +98,22 @@ export async function answerSurvey(
       tr: 'Her soru için bir seçenek işaretleyin.',
     });
   }
+}
+
+export async function answerSurvey(
+  tx: MemberWriting,
+  input: Ballot,
+): Promise<Record<string, never>> {
+  const {id, answers} = input;
+  const before = await loadOpen(tx, id);
+  if ((await ownAnswers(tx, [before])).size > 0) {
+    throw clash('already_answered', {
+      en: 'You have answered this survey already.',
+      tr: 'Bu anketi daha önce yanıtladınız.',
+    });
+  }
+  const {questions, org_id} = before;
+  checkAnswers(questions, input);
   await tx.db
     .insertInto('survey_responses')
     .values({survey_id: id, org_id, membership_id: tx.caller.id, answers})

@@ -1,8 +1,7 @@
 import {useEffect, useState, type ComponentType, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../components/empty-state';
 import {ErrorBoundary} from '../components/error-boundary';
 import {Spinner} from '../components/loaded';
+import {NotAuthorised} from '../components/not-authorised';
 import {Screen} from '../components/screen';
 import {useMayCall} from '../store/session';
 import type {NamedRoute} from './routes';
@@ -46,15 +45,10 @@ function LazyScreen({route, params}: Props): ReactNode {
 
 /** Checks access, loads the screen's code, and contains its crashes. */
 export function ScreenHost({route, params}: Props): ReactNode {
-  const {t} = useTranslation();
   if (!useMayCall({access: route.access ?? 'member'})) {
     return (
       <Screen>
-        <EmptyState
-          icon="lock-outline"
-          title={t('common.errors.notAuthorised')}
-          hint={t('common.errors.notAuthorisedHint')}
-        />
+        <NotAuthorised />
       </Screen>
     );
   }

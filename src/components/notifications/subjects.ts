@@ -2,8 +2,9 @@ import type {NotificationSubject} from '../../../contract/notifications.ts';
 import type {Destination} from '../../navigation/go';
 
 /** The screen that shows each kind of record that a notification is about. */
-export const subjectScreens: Partial<
-  Record<NotificationSubject, (id: string) => Destination>
+export const subjectScreens: Record<
+  NotificationSubject,
+  (id: string) => Destination
 > = {
   task: id => ['TaskDetail', {id}],
   approval: id => ['ApprovalDetail', {id}],
@@ -14,6 +15,13 @@ export const subjectScreens: Partial<
   payslip: id => ['PayslipViewer', {id}],
   announcement: id => ['AnnouncementDetail', {id}],
   thread: id => ['Thread', {id}],
+  idea: id => ['PortalEntry', {tab: 'ideas', id}],
+  service_request: id => ['ServiceEntry', {tab: 'requests', id}],
+  training: id => ['ServiceEntry', {tab: 'trainings', id}],
+  meeting: id => ['ServiceEntry', {tab: 'meetings', id}],
+  inventory_item: id => ['ServiceEntry', {tab: 'inventory', id}],
+  corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
+  evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
   holidays: () => ['AdminHolidays'],
   deletion_request: () => ['DeletionRequests'],
 };

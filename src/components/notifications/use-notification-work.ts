@@ -28,7 +28,7 @@ function isOnScreen({subject_type, subject_id}: Subject): boolean {
   if (!shown) {
     return false;
   }
-  const [name, params] = subjectScreens[subject_type]?.(subject_id) ?? [];
+  const [name, params] = subjectScreens[subject_type](subject_id);
   // A request can also be read, and decided, on its own kind's screen.
   const isItsScreen = shown.name === name || subject_type === 'approval';
   return isItsScreen && idIn(shown.params) === idIn(params);

@@ -32,10 +32,10 @@ export function useOpenNotification(): (of: Notification) => Promise<void> {
   return async notification => {
     const {org_id, subject_type, subject_id} = notification;
     const name = memberships.find(each => each.org_id === org_id)?.org_name;
-    const destination = subjectScreens[subject_type]?.(subject_id);
+    const destination = subjectScreens[subject_type](subject_id);
     if (!name) {
       toast.show(t('notifications.notAMember'));
-    } else if (!destination || !routeNamed(destination[0])) {
+    } else if (!routeNamed(destination[0])) {
       markRead(notification);
       toast.show(t('notifications.browserOnly'));
     } else if (org_id === here) {

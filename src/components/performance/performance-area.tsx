@@ -11,11 +11,11 @@ import {
 import type {ItemOf} from '../../../contract/resources.ts';
 import {useMembership} from '../../store/session';
 import {NumberField} from '../form';
-import {resourceView, type Area} from '../resources/area';
+import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
 import {Meter} from '../resources/meter';
 import {statusMark} from '../resources/status';
-import type {FieldKind} from '../resources/view';
+import {resourceView, type FieldKind} from '../resources/view';
 import {EvaluationPage, scores, subject} from './evaluation-parts';
 import {TaskTotals} from './task-totals';
 

@@ -9,10 +9,15 @@ import {
 } from '../../../contract/portal.ts';
 import type {ItemOf} from '../../../contract/resources.ts';
 import {AttachmentImage} from '../files/picture';
-import {resourceView, type Area} from '../resources/area';
+import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
 import {statusMark, timeGroup} from '../resources/status';
-import type {Mark, Summary, Words} from '../resources/view';
+import {
+  resourceView,
+  type Mark,
+  type Summary,
+  type Words,
+} from '../resources/view';
 import {menuDate, noonOf, useMenuDay} from './menu-day';
 import {SurveyPage} from './survey-page';
 import {blankQuestion, questions} from './survey-questions';
@@ -117,7 +122,7 @@ const surveys = resourceView({
       words.t('portal.survey.closes', {
         time: words.format.dateTime(survey.closes_at),
       }),
-      survey.closed &&
+      (survey.closed || survey.may_remove) &&
         words.t('portal.survey.answers', {count: survey.response_count}),
     ],
   }),

@@ -44,7 +44,9 @@ function Ballot({item}: Props): ReactNode {
   const [chosen, setChosen] = useState<Record<number, number>>({});
   const [send] = useWrite(surveyActions.answer);
   const answers = item.questions.flatMap((_, index) => chosen[index] ?? []);
-  const [submit, busy] = useAction(() => send({id: item.id, answers}));
+  const [submit, busy] = useAction(() =>
+    send({id: item.id, answers, questions: item.questions}),
+  );
   const isDone = item.closed || item.my_answers !== null;
   const shown = isDone ? item.my_answers : chosen;
   useLeaveGuard(!isDone && answers.length > 0);

@@ -5,9 +5,10 @@ import {
   qualityAuditApi,
   qualityDocumentApi,
 } from '../../../contract/quality.ts';
-import {resourceView, type Area} from '../resources/area';
+import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
 import {statusMark} from '../resources/status';
+import {resourceView} from '../resources/view';
 import {findings} from './findings';
 import {Revisions} from './revisions';
 

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ResourceTypes} from '../../../contract/resources.ts';
 import {rolesAllow} from '../../../contract/roles.ts';
 import {useGo} from '../../navigation/go';
 import type {Action, Actions} from '../action-menu';
@@ -10,21 +9,12 @@ import {Tabs} from '../tabs';
 import {ResourceDetail} from './resource-detail';
 import {ResourceForm} from './resource-form';
 import {ResourceList} from './resource-list';
-import {useWords, type ViewDeclaration} from './view';
-
-type AnyView = ViewDeclaration<ResourceTypes>;
-
-/** Checks a declaration against its resource, then lets it stand among others. */
-export function resourceView<T extends ResourceTypes>(
-  declaration: ViewDeclaration<T>,
-): AnyView {
-  return declaration as unknown as AnyView;
-}
+import {useWords, type ResourceView} from './view';
 
 /** A screen of tabs, one per resource, and the two screens that they open. */
 export interface Area {
   screens: 'Portal' | 'Service' | 'Quality' | 'Performance';
-  views: Record<string, AnyView>;
+  views: Record<string, ResourceView>;
 }
 
 interface TabsProps {
@@ -90,7 +80,7 @@ export interface FormParams {
   id?: string;
 }
 
-function viewOf({views}: Area, tab: string): AnyView | undefined {
+function viewOf({views}: Area, tab: string): ResourceView | undefined {
   return Object.keys(views).includes(tab) ? views[tab] : undefined;
 }
 

@@ -1,5 +1,4 @@
-import type {ResourceTypes} from '../../../contract/resources.ts';
-import type {FieldKind, ViewDeclaration, Words} from './view';
+import type {FieldKind, ResourceView, Words} from './view';
 
 interface NamedField extends FieldKind<unknown> {
   name: string;
@@ -7,8 +6,8 @@ interface NamedField extends FieldKind<unknown> {
 }
 
 /** A declaration's fields in order. Its type has matched each kind to its value. */
-export function fieldsOf<T extends ResourceTypes>(
-  {api, fields}: ViewDeclaration<T>,
+export function fieldsOf(
+  {api, fields}: ResourceView,
   {language}: Words,
 ): NamedField[] {
   return Object.entries(fields as Record<string, FieldKind<unknown>>).map(

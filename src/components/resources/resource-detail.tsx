@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Divider, Text} from 'react-native-paper';
 import {
   fileAccess,
-  type ResourceTypes,
+  type Entry,
   type Status,
 } from '../../../contract/resources.ts';
 import {useConfirm} from '../../context/feedback';
@@ -24,11 +24,11 @@ import {useAction} from '../use-action';
 import {fieldsOf} from './field-list';
 import {captionOf} from './resource-list';
 import {statusMark} from './status';
-import {useWords, type Summary, type ViewDeclaration} from './view';
+import {useWords, type Summary, type ResourceView} from './view';
 
-interface Shown<T extends ResourceTypes> {
-  view: ViewDeclaration<T>;
-  item: T['item'];
+interface Shown {
+  view: ResourceView;
+  item: Entry;
 }
 
 function Heading({summary}: {summary: Summary}): ReactNode {
@@ -54,16 +54,12 @@ function Heading({summary}: {summary: Summary}): ReactNode {
   );
 }
 
-function StatusChooser<T extends ResourceTypes>({
-  view: {api, statuses},
-  item,
-}: Shown<T>): ReactNode {
+function StatusChooser({view: {api, statuses}, item}: Shown): ReactNode {
   const words = useWords();
   const [update] = useWrite(api.update);
-  const [move, busy] = useAction((status: Status | null) => {
-    const change: Partial<T['values']> = {status};
-    return update({...change, id: item.id});
-  });
+  const [move, busy] = useAction((status: Status | null) =>
+    update({status, id: item.id}),
+  );
   if (!statuses || !item.may_edit.includes('status')) {
     return null;
   }
@@ -78,7 +74,7 @@ function StatusChooser<T extends ResourceTypes>({
   );
 }
 
-function Files<T extends ResourceTypes>({view, item}: Shown<T>): ReactNode {
+function Files({view, item}: Shown): ReactNode {
   const {t} = useTranslation();
   const {files} = view.api;
   if (!files) {
@@ -96,7 +92,7 @@ function Files<T extends ResourceTypes>({view, item}: Shown<T>): ReactNode {
   );
 }
 
-function Page<T extends ResourceTypes>({view, item}: Shown<T>): ReactNode {
+function Page({view, item}: Shown): ReactNode {
   const words = useWords();
   const fields = fieldsOf(view, words);
   return (
@@ -123,10 +119,7 @@ function Page<T extends ResourceTypes>({view, item}: Shown<T>): ReactNode {
   );
 }
 
-function useDelete<T extends ResourceTypes>(
-  {api}: ViewDeclaration<T>,
-  id: string,
-): Action {
+function useDelete({api}: ResourceView, id: string): Action {
   const {t} = useTranslation();
   const go = useGo();
   const confirm = useConfirm();
@@ -147,17 +140,13 @@ function useDelete<T extends ResourceTypes>(
   return {icon: 'delete-outline', label, danger: true, onPress};
 }
 
-interface Props<T extends ResourceTypes> {
-  view: ViewDeclaration<T>;
+interface Props {
+  view: ResourceView;
   id: string;
   onEdit: () => void;
 }
 
-export function ResourceDetail<T extends ResourceTypes>({
-  view,
-  id,
-  onEdit,
-}: Props<T>): ReactNode {
+export function ResourceDetail({view, id, onEdit}: Props): ReactNode {
   const {t} = useTranslation();
   const read = useRead(view.api.get, {id});
   const remove = useDelete(view, id);

@@ -1,22 +1,22 @@
 import {useRef, useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {ResourceTypes} from '../../../contract/resources.ts';
+import type {Entry} from '../../../contract/resources.ts';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useWrite} from '../../store/api';
 import {useMayCall} from '../../store/session';
-import {EmptyState} from '../empty-state';
 import {DraftAttachments} from '../files/draft-attachments';
 import {useAttachmentDraft} from '../files/use-attachment-draft';
 import {Form, useEndpointForm} from '../form';
 import {Loaded} from '../loaded';
+import {NotAuthorised} from '../not-authorised';
 import {Screen} from '../screen';
 import {SectionTitle} from '../text';
 import {fieldsOf} from './field-list';
-import {useWords, type ViewDeclaration} from './view';
+import {useWords, type ResourceView} from './view';
 
-interface EditorProps<T extends ResourceTypes> {
-  view: ViewDeclaration<T>;
+interface EditorProps {
+  view: ResourceView;
   initial: FieldValues;
   /** The names of the fields to offer. */
   offered: string[];
@@ -24,13 +24,13 @@ interface EditorProps<T extends ResourceTypes> {
   children?: ReactNode;
 }
 
-function Editor<T extends ResourceTypes>({
+function Editor({
   view,
   initial,
   offered,
   onSubmit,
   children,
-}: EditorProps<T>): ReactNode {
+}: EditorProps): ReactNode {
   const words = useWords();
   const form = useEndpointForm<FieldValues>(view.api.values, initial);
   const fields = fieldsOf(view, words).filter(({name}) =>
@@ -52,16 +52,13 @@ function Editor<T extends ResourceTypes>({
   );
 }
 
-interface Props<T extends ResourceTypes> {
-  view: ViewDeclaration<T>;
+interface Props {
+  view: ResourceView;
   id?: string;
   onCreated: (id: string) => void;
 }
 
-function NewRecord<T extends ResourceTypes>({
-  view,
-  onCreated,
-}: Props<T>): ReactNode {
+function NewRecord({view, onCreated}: Props): ReactNode {
   const {api} = view;
   const words = useWords();
   const draft = useAttachmentDraft();
@@ -80,13 +77,7 @@ function NewRecord<T extends ResourceTypes>({
     onCreated(id);
   };
   if (!useMayCall(api.create)) {
-    return (
-      <EmptyState
-        icon="lock-outline"
-        title={words.t('common.errors.notAuthorised')}
-        hint={words.t('common.errors.notAuthorisedHint')}
-      />
-    );
+    return <NotAuthorised />;
   }
   return (
     <Editor
@@ -104,23 +95,26 @@ function NewRecord<T extends ResourceTypes>({
   );
 }
 
-function ExistingRecord<T extends ResourceTypes>({
+function ExistingRecord({
   view,
   item,
-}: Pick<Props<T>, 'view'> & {item: T['item']}): ReactNode {
+}: Pick<Props, 'view'> & {item: Entry}): ReactNode {
   const go = useGo();
   const [update] = useWrite(view.api.update);
-  const [initial] = useState<FieldValues>(item);
+  const [initial] = useState<Entry & FieldValues>(item);
   // Only what was changed is sent, so that someone else's change survives.
   const save = async (values: FieldValues): Promise<void> => {
     const changed = Object.entries(values).filter(
       ([name, value]) =>
         JSON.stringify(value) !== JSON.stringify(initial[name]),
     );
-    const changes = Object.fromEntries(changed) as Partial<T['values']>;
+    const changes = Object.fromEntries(changed);
     await update({...changes, id: item.id});
     go.back();
   };
+  if (initial.may_edit.length === 0) {
+    return <NotAuthorised />;
+  }
   return (
     <Editor
       view={view}
@@ -131,9 +125,7 @@ function ExistingRecord<T extends ResourceTypes>({
   );
 }
 
-export function ResourceForm<T extends ResourceTypes>(
-  props: Props<T>,
-): ReactNode {
+export function ResourceForm(props: Props): ReactNode {
   const {view, id} = props;
   const {t} = useTranslation();
   const read = useRead(view.api.get, id ? {id} : skip);

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {Text} from 'react-native-paper';
-import type {ResourceTypes} from '../../../contract/resources.ts';
 import {useReadPages} from '../../store/api';
 import {Card} from '../card';
 import {List} from '../list';
 import {StatusChip} from '../status-chip';
-import {useWords, type Summary, type ViewDeclaration} from './view';
+import {useWords, type Summary, type ResourceView} from './view';
 
 export function captionOf({caption = []}: Summary): string {
   return caption.filter(Boolean).join(' · ');
@@ -21,15 +20,12 @@ function Preview({preview}: Summary): ReactNode {
   );
 }
 
-interface Props<T extends ResourceTypes> {
-  view: ViewDeclaration<T>;
+interface Props {
+  view: ResourceView;
   onOpen: (id: string) => void;
 }
 
-export function ResourceList<T extends ResourceTypes>({
-  view,
-  onOpen,
-}: Props<T>): ReactNode {
+export function ResourceList({view, onOpen}: Props): ReactNode {
   const words = useWords();
   const {filters = {}, header} = view.useListing?.() ?? {};
   const read = useReadPages(view.api.list, filters);

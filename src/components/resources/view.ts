@@ -65,7 +65,7 @@ export interface Summary {
 type TextsIn<Key> = Key extends `${infer Prefix}.singular` ? Prefix : never;
 
 /** The key of a resource's texts: tab, singular, add, empty and emptyHint. */
-export type TextsKey = TextsIn<ParseKeys>;
+type TextsKey = TextsIn<ParseKeys>;
 
 export interface ViewDeclaration<T extends ResourceTypes> {
   api: Resource<T>;
@@ -84,4 +84,15 @@ export interface ViewDeclaration<T extends ResourceTypes> {
   statuses?: readonly Status[];
   /** More of the record's page. */
   Extra?: ComponentType<{item: T['item']}>;
+}
+
+export type ResourceView = ViewDeclaration<
+  ResourceTypes & {values: Record<string, unknown>}
+>;
+
+/** Checks a declaration against its resource, then lets it stand among others. */
+export function resourceView<T extends ResourceTypes>(
+  declaration: ViewDeclaration<T>,
+): ResourceView {
+  return declaration as unknown as ResourceView;
 }

@@ -10,10 +10,10 @@ import {
   serviceRequestApi,
   trainingApi,
 } from '../../../contract/services.ts';
-import {resourceView, type Area} from '../resources/area';
+import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
 import {statusMark, timeGroup} from '../resources/status';
-import type {ViewDeclaration} from '../resources/view';
+import {resourceView, type ViewDeclaration} from '../resources/view';
 
 const described = {title: kinds.heading, description: kinds.paragraph};
 

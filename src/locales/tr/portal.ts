@@ -31,7 +31,7 @@ export const portal: typeof english = {
     emptyHint: 'Açılan anketleri buradan yanıtlayabilirsiniz.',
   },
   ideas: {
-    tab: 'Öneri kutusu',
+    tab: 'Öneriler',
     singular: 'Öneri',
     add: 'Öneri gönder',
     empty: 'Henüz öneri yok',
