@@ -177,6 +177,21 @@ test('a manager approves in one tap, and each figure opens its own tasks', async
   await assertOpens('1 To do', 'Team job');
 });
 
+test('the overdue and due-today chips count past the five tasks shown', async () => {
+  const org = await app.server.organisation();
+  const employee = await org.join();
+  for (const [place, day] of [-3, -3, -2, -2, -1, -1, 0, 0, 4].entries()) {
+    await give(org.admin, employee, `Job ${place}`, day);
+  }
+  const page = await app.open(employee);
+  await button(page, '6 overdue').waitFor();
+  await button(page, 'Finish: Job 0').click();
+  await button(page, '5 overdue').waitFor();
+  await button(page, '2 due today').click();
+  await button(page, 'Finish: Job 7').waitFor();
+  assert.equal(await page.getByRole('button', {name: /^Finish:/}).count(), 2);
+});
+
 test('a long press edits the quick actions, within what the role allows', async () => {
   const employee = await (await app.server.organisation()).join();
   const page = await app.open(employee, '/', {width: 320, theme: 'dark'});

@@ -15,6 +15,8 @@ test('the organisation’s zone decides today and the time, but never a date', (
   expect([en.today(), pacific.today()]).toEqual(['2027-03-08', '2027-03-07']);
   expect(en.dateTime('2027-03-08T21:15:00Z')).toBe('Tomorrow 00:15');
   expect(pacific.dateTime('2027-03-08T21:15:00Z')).toBe('Tomorrow 13:15');
+  expect(tr.inline.dateTime('2027-03-08T21:15:00Z')).toBe('yarın 00:15');
+  expect(en.inline.day('2027-04-23')).toBe('Fri 23 Apr');
   expect(pacific.date('2027-01-01')).toBe('1 Jan 2027');
 });
 

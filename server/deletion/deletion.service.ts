@@ -117,7 +117,7 @@ export async function completeRequest(
   if (member.id === tx.caller.id) {
     throw forbidden({
       en: 'Another administrator must complete your own request.',
-      tr: 'Kendi talebinizi başka bir sistem yöneticisi tamamlamalı.',
+      tr: 'Kendi talebinizi başka bir kurum yöneticisi tamamlamalı.',
     });
   }
   await eraseMember(tx, member);

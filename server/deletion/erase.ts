@@ -20,7 +20,7 @@ export async function checkMayBeErased(
   if (account?.is_operator) {
     throw clash('operator_account', {
       en: "The account of the server's operator cannot be deleted.",
-      tr: 'Sunucu işletmecisinin hesabı silinemez.',
+      tr: 'Sunucu sorumlusunun hesabı silinemez.',
     });
   }
 }

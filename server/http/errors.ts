@@ -16,7 +16,7 @@ const storeRefusals: Record<StoreFault, Refusal> = {
   }),
   full: new Refusal(507, 'storage_full', {
     en: "The server's disk is full, so nothing was saved. Tell your administrator.",
-    tr: 'Sunucunun diski dolu olduğu için kaydedilemedi. Sistem yöneticinize bildirin.',
+    tr: 'Sunucunun diski dolu olduğu için kaydedilemedi. Kurum yöneticinize bildirin.',
   }),
   unreachable: new Refusal(503, 'unavailable', {
     en: 'The server cannot reach its data just now. Try again shortly.',

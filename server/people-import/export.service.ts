@@ -34,7 +34,7 @@ const guide: Record<ImportColumn, Phrase> = {
     en: 'As on the payslips. Format the column as text to keep leading zeros.',
     tr: 'Bordroda yazdığı gibi. Baştaki sıfırlar için sütunu metin olarak biçimlendirin.',
   },
-  position: {en: 'Shown in the address book.', tr: 'Adres defterinde görünür.'},
+  position: {en: 'Shown in the address book.', tr: 'Rehberde görünür.'},
   hire_date: {
     en: 'Day first: 31.12.2024. It decides the annual leave entitlement.',
     tr: '31.12.2024 biçiminde. Yıllık izin hakkı buna göre hesaplanır.',
@@ -48,7 +48,7 @@ const guide: Record<ImportColumn, Phrase> = {
     en: 'Annual leave left from earlier years, in whole or half days.',
     tr: 'Önceki yıllardan kalan yıllık izin; tam ya da yarım gün olarak.',
   },
-  phone: {en: 'Shown in the address book.', tr: 'Adres defterinde görünür.'},
+  phone: {en: 'Shown in the address book.', tr: 'Rehberde görünür.'},
   roles: {
     en: 'Manager, Quality or Administrator, separated by commas.',
     tr: 'Yönetici, Kalite ya da Kurum yöneticisi; virgülle ayırın.',

@@ -53,7 +53,7 @@ export const evaluations = serveResource(evaluationApi, 'evaluations', {
     if (!mayEvaluate(tx.caller, subject)) {
       throw forbidden({
         en: "Only a person's manager or an administrator can evaluate them.",
-        tr: 'Bir çalışanı yalnızca yöneticisi ya da sistem yöneticisi değerlendirebilir.',
+        tr: 'Bir çalışanı yalnızca yöneticisi ya da kurum yöneticisi değerlendirebilir.',
       });
     }
     checkScores(after);

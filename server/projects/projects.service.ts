@@ -90,7 +90,7 @@ export async function changeProject(
   if (!mayEditProject(tx.caller, before, managers)) {
     throw forbidden({
       en: "Only the project's owner, their manager or an administrator can change it.",
-      tr: 'Projeyi yalnızca sahibi, onun yöneticisi ya da bir sistem yöneticisi değiştirebilir.',
+      tr: 'Projeyi yalnızca sahibi, onun yöneticisi ya da bir kurum yöneticisi değiştirebilir.',
     });
   }
   const after = await saveProject(tx, before, changes);

@@ -3,8 +3,17 @@ import moment from 'moment';
 import {dateIn, daysBetween, wallClock} from '../../contract/dates.ts';
 import {formatNumber, type Language} from '../../contract/language.ts';
 
+interface DayWording {
+  /** Today, Tomorrow, Yesterday, Mon 8 Mar, or in another year 8 Mar 2028 */
+  day: (date: string) => string;
+  /** Today 14:30 */
+  dateTime: (instant: string) => string;
+  /** Today 09:00–14:30 */
+  timeRange: (from: string, to: string) => string;
+}
+
 /** A date is YYYY-MM-DD and never shifts. An instant is shown in `zone`. */
-export interface Format {
+export interface Format extends DayWording {
   /** The organisation's time zone. */
   zone: string;
   today: () => string;
@@ -14,8 +23,6 @@ export interface Format {
   date: (date: string) => string;
   /** Monday, 8 March 2027 */
   longDate: (date: string) => string;
-  /** Today, Tomorrow, Yesterday, Mon 8 Mar, or in another year 8 Mar 2028 */
-  day: (date: string) => string;
   /** 8–12 Mar 2027 */
   range: (start: string, end: string) => string;
   /** March 2027, from YYYY-MM */
@@ -24,10 +31,8 @@ export interface Format {
   weekday: (weekday: number) => string;
   /** 14:30 */
   time: (instant: string) => string;
-  /** Today 14:30 */
-  dateTime: (instant: string) => string;
-  /** Today 09:00–14:30 */
-  timeRange: (from: string, to: string) => string;
+  /** The same wordings for the middle of a sentence: today 14:30 */
+  inline: DayWording;
   /** 2 hours ago */
   ago: (instant: string) => string;
   number: (value: number) => string;
@@ -52,22 +57,35 @@ export function createFormat(
 ): Format {
   const write = (date: string, en: string, tr = en): string =>
     moment.utc(date).locale(language).format({en, tr}[language]);
+  function dayWording(cased: (word: string) => string): DayWording {
+    const day = (date: string): string => {
+      const today = format.today();
+      const near = nearDays[daysBetween(today, date)];
+      if (near) {
+        return cased(t(`common.${near}`));
+      }
+      return date.startsWith(today.slice(0, 4))
+        ? write(date, 'ddd D MMM', 'D MMM ddd')
+        : format.date(date);
+    };
+    const dateTime = (instant: string): string => {
+      const {date, time} = wallClock(instant, zone);
+      return `${day(date)} ${time}`;
+    };
+    const timeRange = (from: string, to: string): string =>
+      format.dateOf(from) === format.dateOf(to)
+        ? `${dateTime(from)}–${format.time(to)}`
+        : `${dateTime(from)} – ${dateTime(to)}`;
+    return {day, dateTime, timeRange};
+  }
   const format: Format = {
     zone,
     today: () => dateIn(new Date(), zone),
     dateOf: instant => dateIn(instant, zone),
     date: date => write(date, 'D MMM YYYY'),
     longDate: date => write(date, 'dddd, D MMMM YYYY', 'D MMMM YYYY dddd'),
-    day(date) {
-      const today = format.today();
-      const near = nearDays[daysBetween(today, date)];
-      if (near) {
-        return t(`common.${near}`);
-      }
-      return date.startsWith(today.slice(0, 4))
-        ? write(date, 'ddd D MMM', 'D MMM ddd')
-        : format.date(date);
-    },
+    ...dayWording(word => word),
+    inline: dayWording(word => word.toLowerCase()),
     range(start, end) {
       if (start === end) {
         return format.date(end);
@@ -82,14 +100,6 @@ export function createFormat(
     weekday: weekday =>
       moment().locale(language).isoWeekday(weekday).format('ddd'),
     time: instant => wallClock(instant, zone).time,
-    dateTime(instant) {
-      const {date, time} = wallClock(instant, zone);
-      return `${format.day(date)} ${time}`;
-    },
-    timeRange: (from, to) =>
-      format.dateOf(from) === format.dateOf(to)
-        ? `${format.dateTime(from)}–${format.time(to)}`
-        : `${format.dateTime(from)} – ${format.dateTime(to)}`,
     // The device's clock may run a little behind the server's.
     ago: instant =>
       Math.abs(Date.now() - Date.parse(instant)) < 60_000

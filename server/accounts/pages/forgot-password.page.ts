@@ -14,7 +14,7 @@ export const forgotPasswordPage: HostedForm = {
     if (!services.settings.smtpUrl) {
       throw new Refusal(404, 'mail_unavailable', {
         en: 'This server sends no e-mail. Ask your administrator for a reset link.',
-        tr: 'Bu sunucu e-posta göndermiyor. Sistem yöneticinizden sıfırlama bağlantısı isteyin.',
+        tr: 'Bu sunucu e-posta göndermiyor. Kurum yöneticinizden sıfırlama bağlantısı isteyin.',
       });
     }
     return {
@@ -30,7 +30,7 @@ export const forgotPasswordPage: HostedForm = {
       title: {en: 'Check your e-mail', tr: 'E-postanızı kontrol edin'},
       text: {
         en: 'If that account has an address, a link is on its way. Otherwise ask your administrator.',
-        tr: 'Hesabın kayıtlı bir adresi varsa bağlantı gönderildi. Yoksa sistem yöneticinize başvurun.',
+        tr: 'Hesabın kayıtlı bir adresi varsa bağlantı gönderildi. Yoksa kurum yöneticinize başvurun.',
       },
     };
   },

@@ -56,7 +56,7 @@ function RowsOnTop(): ReactNode {
           icon="clock-outline"
           title={title}
           description={t('announcements.scheduledFor', {
-            time: format.dateTime(published_at),
+            time: format.inline.dateTime(published_at),
           })}
           onPress={() => go.to('AnnouncementDetail', {id})}
         />

@@ -19,6 +19,8 @@ interface Props {
   approval: PendingApproval;
   /** While several are being chosen, the row is a check box. */
   selection?: {checked: boolean; toggle: () => void};
+  /** Three short lines, without how long it has waited. */
+  compact?: boolean;
 }
 
 function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
@@ -43,7 +45,11 @@ function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
 }
 
 /** Who asks for what and when. It opens the request, or approves in one tap. */
-export function PendingApprovalRow({approval, selection}: Props): ReactNode {
+export function PendingApprovalRow({
+  approval,
+  selection,
+  compact,
+}: Props): ReactNode {
   const {id, approver_id, requester_name: name} = approval;
   const {t} = useTranslation();
   const {colors} = useAppTheme();
@@ -53,11 +59,11 @@ export function PendingApprovalRow({approval, selection}: Props): ReactNode {
   const {nameOf} = useDirectory();
   const {what, when} = useSummaryText()(approval.summary);
   const caption = [
-    format.ago(approval.requested_at),
+    compact ? when : format.ago(approval.requested_at),
     approver_id &&
       approver_id !== me &&
       t('approvals.onBehalf', {name: nameOf(approver_id)}),
-  ];
+  ].filter(Boolean);
   const box = selection?.checked ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
     <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
@@ -70,15 +76,15 @@ export function PendingApprovalRow({approval, selection}: Props): ReactNode {
           selection?.toggle ??
           (() => go.to('ApprovalDetail', {id: approval.subject_id}))
         }>
-        <View style={styles.content}>
+        <View style={[styles.content, compact && styles.compact]}>
           <Avatar name={name} />
           <View style={layout.fill}>
             <Text variant="titleMedium" style={{color: colors.primary}}>
               {name}
             </Text>
             <Text variant="bodyMedium">{what}</Text>
-            {when ? <Text variant="bodyMedium">{when}</Text> : null}
-            <Muted>{caption.filter(Boolean).join(' · ')}</Muted>
+            {when && !compact ? <Text variant="bodyMedium">{when}</Text> : null}
+            {caption.length > 0 ? <Muted>{caption.join(' · ')}</Muted> : null}
           </View>
           {selection ? (
             <Icon source={box} size={24} color={colors.primary} />
@@ -109,5 +115,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
+  compact: {paddingVertical: space.sm},
   approve: {marginRight: space.md},
 });

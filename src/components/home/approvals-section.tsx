@@ -4,6 +4,7 @@ import type {SubjectType} from '../../../contract/approvals.ts';
 import type {Home} from '../../../contract/home.ts';
 import {useGo} from '../../navigation/go';
 import {useDirectory} from '../../store/session';
+import {useIsWide} from '../../styles';
 import {PendingApprovalRow} from '../approvals/pending-approval-row';
 import {useSummaryText} from '../approvals/use-summary-text';
 import {Row} from '../rows';
@@ -13,13 +14,15 @@ export function ApprovalsSection({home}: {home: Home}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const count = home.pending_approvals;
+  // On a phone a third would push the chart out of the first screenful.
+  const shown = home.oldest_approvals.slice(0, useIsWide() ? undefined : 2);
   return count > 0 ? (
     <Section
       title={t('home.approvals.waiting', {amount: count})}
       link={{onPress: () => go.toTab('Approvals')}}>
       <Panel>
-        {home.oldest_approvals.map(approval => (
-          <PendingApprovalRow key={approval.id} approval={approval} />
+        {shown.map(approval => (
+          <PendingApprovalRow key={approval.id} approval={approval} compact />
         ))}
       </Panel>
     </Section>

@@ -66,7 +66,7 @@ function AwayRow({away}: {away: Absence[]}): ReactNode {
     const name = nameOf(membership_id);
     return end === format.today()
       ? t(`home.leave.away.${half ?? 'lastDay'}`, {name})
-      : t('home.leave.away.until', {name, date: format.day(end)});
+      : t('home.leave.away.until', {name, date: format.inline.day(end)});
   });
   if (away.length > awayNamed) {
     lines.push(t('home.leave.away.more', {amount: away.length - awayNamed}));

@@ -6,7 +6,7 @@ import {addDays} from '../../../contract/dates.ts';
 import type {Home} from '../../../contract/home.ts';
 import {workingStatuses} from '../../../contract/tasks.ts';
 import {useGo} from '../../navigation/go';
-import {useTaskOverview} from '../../store/home';
+import {useMyTasks} from '../../store/home';
 import {layout, space, touchTarget} from '../../styles';
 import {StatusChip} from '../status-chip';
 import {useDueGrouper} from '../tasks/task-looks';
@@ -35,9 +35,7 @@ function useDueNeeds(home: Home): NeedProps[] {
   const {t} = useTranslation();
   const go = useGo();
   const today = useFormat().today();
-  const {next_tasks, task_counts} = useTaskOverview(home, 'mine');
-  const groups = next_tasks.map(useDueGrouper());
-  const goesOn = task_counts.todo + task_counts.in_progress > groups.length;
+  const groups = useMyTasks(home).map(useDueGrouper());
   const dates = {
     overdue: {due_to: addDays(today, -1)},
     today: {due_from: today, due_to: today},
@@ -46,9 +44,7 @@ function useDueNeeds(home: Home): NeedProps[] {
   return (['overdue', 'today'] as const)
     .filter(group => groups.includes(group))
     .map(group => {
-      const count = groups.filter(each => each === group).length;
-      // Only five are known here, so the group that they end in may be larger.
-      const amount = goesOn && groups.at(-1) === group ? `${count}+` : count;
+      const amount = groups.filter(each => each === group).length;
       return {
         ...dueLooks[group],
         label: t(`home.needs.${group}`, {amount}),

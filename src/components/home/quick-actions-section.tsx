@@ -13,7 +13,8 @@ import {useQuickActions} from './use-quick-actions';
 export function QuickActionsSection({home}: {home: Home}): ReactNode {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const twoAbreast = fontScale > 1.2 || width < 350;
   const go = useGo();
   const actions = useQuickActions(
     home.quick_actions.map(action => action.action_key),
@@ -31,7 +32,7 @@ export function QuickActionsSection({home}: {home: Home}): ReactNode {
                 key={key}
                 borderless
                 role="button"
-                style={[styles.tile, fontScale > 1.2 && styles.wideTile]}
+                style={[styles.tile, twoAbreast && styles.wideTile]}
                 onPress={open}
                 onLongPress={edit}>
                 <View style={styles.content}>
@@ -64,15 +65,15 @@ export function QuickActionsSection({home}: {home: Home}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', padding: space.xs},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', padding: 6},
   tile: {width: '25%', borderRadius: cornerRadius},
   wideTile: {width: '50%'},
   content: {
     alignItems: 'center',
     gap: 6,
     paddingVertical: space.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
   },
   disc: {width: 44, height: 44, borderRadius: 22},
-  label: {textAlign: 'center', maxWidth: '100%'},
+  label: {textAlign: 'center', maxWidth: '100%', letterSpacing: 0},
 });

@@ -76,7 +76,9 @@ export function CalendarLink({onDismiss}: {onDismiss: () => void}): ReactNode {
         </Text>
       ) : null}
       {madeAt ? (
-        <Muted>{t('leave.link.made', {when: format.dateTime(madeAt)})}</Muted>
+        <Muted>
+          {t('leave.link.made', {when: format.inline.dateTime(madeAt)})}
+        </Muted>
       ) : null}
     </Dialog>
   );

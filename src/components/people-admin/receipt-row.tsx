@@ -105,7 +105,7 @@ export function ReceiptRow({
   const format = useFormat();
   const state = opened_at ? 'opened' : payslip_id ? 'unopened' : 'missing';
   const status = t(`peopleAdmin.month.states.${state}`, {
-    when: opened_at && format.dateTime(opened_at),
+    when: opened_at && format.inline.dateTime(opened_at),
   });
   return (
     <Row

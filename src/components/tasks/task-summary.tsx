@@ -26,7 +26,8 @@ function Tag({icon, text, tone}: TagProps): ReactNode {
       {icon ? <Icon source={icon} size={14} color={color} /> : null}
       <Text
         variant={tone ? 'labelMedium' : 'bodySmall'}
-        numberOfLines={1}
+        // A warning wraps under large text; a long name is cut short.
+        numberOfLines={tone ? undefined : 1}
         style={[layout.shrink, {color}]}>
         {text}
       </Text>

@@ -27,7 +27,7 @@ export function VehicleFacts({request}: {request: VehicleRequest}): ReactNode {
         <Notice
           tone="warning"
           text={t('vehicles.takenSince', {
-            when: format.timeRange(rival.from_at, rival.to_at),
+            when: format.inline.timeRange(rival.from_at, rival.to_at),
           })}
         />
       ) : null}

@@ -2,11 +2,11 @@ export const announcements = {
   screens: {
     Announcements: {
       title: 'Announcements',
-      help: 'News from your organisation, latest first. Pinned announcements stay on top, and those you have not opened are marked "New".\n\nAdministrators also see what is scheduled, and can write a new one.',
+      help: 'News from your organisation, latest first. Pinned announcements stay on top, and those you have not opened are marked “New”.\n\nAdministrators also see what is scheduled, and can write a new one.',
     },
     AnnouncementDetail: {
       title: 'Announcement',
-      help: 'Tap a picture or a file to open it. Administrators can see that you opened the announcement.\n\nWhen you are asked to confirm, press "I have read this". It needs a connection, and the time is recorded.\n\nAdministrators edit, pin and withdraw it from the menu.',
+      help: 'Tap a picture or a file to open it. Administrators can see that you opened the announcement.\n\nWhen you are asked to confirm, press “I have read this”. It needs a connection, and the time is recorded.\n\nAdministrators edit, pin and withdraw it from the menu.',
     },
     AnnouncementForm: {
       title: 'New announcement',
@@ -14,7 +14,7 @@ export const announcements = {
     },
     AnnouncementReaders: {
       title: 'Readers',
-      help: 'Every active member is in one of the two lists. Where confirmation is asked for, opening the announcement is not enough.\n\n"Remind" notifies only those who are still waited for.',
+      help: 'Every active member is in one of the two lists. Where confirmation is asked for, opening the announcement is not enough.\n\n“Remind” notifies only those who are still waited for.',
     },
   },
   none: 'No announcements yet',
@@ -44,7 +44,7 @@ export const announcements = {
     body: 'Text',
     publishAt: 'Publish at',
     publishAtHint: 'Leave empty to publish now.',
-    askConfirmation: 'Ask for "I have read this"',
+    askConfirmation: 'Ask for “I have read this”',
     askConfirmationHint:
       'You will see who has not confirmed, and can remind them.',
     files: 'Pictures and files',

@@ -2,7 +2,7 @@ export const home = {
   screens: {
     Home: {
       title: 'Home',
-      help: 'Home shows what needs you today. Tap the circle beside a task to finish it, the tick beside a request to approve it, or a status in the chart to list those tasks.\n\nHold a quick action, or press "Edit" above them, to choose your own.\n\nThe page updates by itself. With no connection it shows what was last loaded and says how old that is; you can still finish tasks.',
+      help: 'Home shows what needs you today. Tap the circle beside a task to finish it, the tick beside a request to approve it, or a status in the chart to list those tasks.\n\nHold a quick action, or press “Edit” above them, to choose your own.\n\nThe page updates by itself. With no connection it shows what was last loaded and says how old that is; you can still finish tasks.',
     },
     QuickActions: {
       title: 'Quick actions',
@@ -82,7 +82,7 @@ export const home = {
       portal: 'Portal',
       services: 'Services',
       quality: 'Quality',
-      performance: 'Reviews and goals',
+      performance: 'Performance',
     },
   },
 };

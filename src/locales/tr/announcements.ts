@@ -4,11 +4,11 @@ export const announcements: typeof english = {
   screens: {
     Announcements: {
       title: 'Duyurular',
-      help: 'Kurumunuzun duyuruları yeniden eskiye sıralanır. Sabitlenen duyurular en üstte kalır; henüz açmadıklarınız "Yeni" olarak işaretlenir.\n\nKurum yöneticileri planlanmış duyuruları da görür ve yeni duyuru yazabilir.',
+      help: 'Kurumunuzun duyuruları yeniden eskiye sıralanır. Sabitlenen duyurular en üstte kalır; henüz açmadıklarınız “Yeni” olarak işaretlenir.\n\nKurum yöneticileri planlanmış duyuruları da görür ve yeni duyuru yazabilir.',
     },
     AnnouncementDetail: {
       title: 'Duyuru',
-      help: 'Açmak istediğiniz görsele veya dosyaya dokunun. Kurum yöneticileri duyuruyu açtığınızı görebilir.\n\nOkundu onayı isteniyorsa "Okudum" düğmesine basın. Bunun için bağlantı gerekir ve onay zamanınız kaydedilir.\n\nKurum yöneticileri duyuruyu menüden düzenleyebilir, sabitleyebilir ve yayından kaldırabilir.',
+      help: 'Açmak istediğiniz görsele veya dosyaya dokunun. Kurum yöneticileri duyuruyu açtığınızı görebilir.\n\nOkundu onayı isteniyorsa “Okudum” düğmesine basın. Bunun için bağlantı gerekir ve onay zamanınız kaydedilir.\n\nKurum yöneticileri duyuruyu menüden düzenleyebilir, sabitleyebilir ve yayından kaldırabilir.',
     },
     AnnouncementForm: {
       title: 'Yeni duyuru',
@@ -16,7 +16,7 @@ export const announcements: typeof english = {
     },
     AnnouncementReaders: {
       title: 'Okunma durumu',
-      help: 'Her aktif çalışan iki listeden birinde yer alır. Okundu onayı istenen duyurularda duyuruyu açmak yeterli değildir.\n\n"Hatırlat" yalnızca beklenen kişilere bildirim gönderir.',
+      help: 'Her aktif çalışan iki listeden birinde yer alır. Okundu onayı istenen duyurularda duyuruyu açmak yeterli değildir.\n\n“Hatırlat” yalnızca beklenen kişilere bildirim gönderir.',
     },
   },
   none: 'Henüz duyuru yok',

@@ -12,7 +12,7 @@ export const approvalsAdmin: typeof english = {
     },
     AdminAudit: {
       title: 'İşlem geçmişi',
-      help: 'Kimin neye karar verdiği ya da neyi değiştirdiği, yeniden eskiye sıralanır. Alana, kişiye ya da tarihe göre süzebilirsiniz. Kayıtlar değiştirilemez ve silinemez.\n\nKurum yöneticileri başkalarının görevlerini görmediği için görev kararlarında görevin başlığı yer almaz.',
+      help: 'Kimin neye karar verdiği ya da neyi değiştirdiği, yeniden eskiye sıralanır. Alana, kişiye ya da tarihe göre filtreleyebilirsiniz. Kayıtlar değiştirilemez ve silinemez.\n\nKurum yöneticileri başkalarının görevlerini görmediği için görev kararlarında görevin başlığı yer almaz.',
     },
     AdminMonthEnd: {
       title: 'Ay sonu dökümü',
@@ -46,11 +46,11 @@ export const approvalsAdmin: typeof english = {
     older: 'Daha eski kayıtları göster',
     empty: 'Eşleşen kayıt yok',
     areas: {
-      people: 'Çalışanlar',
+      people: 'Personel',
       organisation: 'Kurum',
       leave: 'İzin',
       approvals: 'Onaylar',
-      payslips: 'Bordro',
+      payslips: 'Bordrolar',
     },
   },
   monthEnd: {

@@ -37,7 +37,7 @@ export const approvals: typeof english = {
     member: 'Belirli bir kişi',
     admin: 'Kurum yöneticilerinden biri',
   },
-  scope: {mine: 'Benim', all: 'Herkes'},
+  scope: {mine: 'Taleplerim', all: 'Herkes'},
   timeline: {
     title: 'Onay zinciri',
     requested: 'Talep edildi',
@@ -56,7 +56,7 @@ export const approvals: typeof english = {
   facts: {
     due: 'Son tarih',
     timeSpent: 'Harcanan süre',
-    subtasksDone: 'Biten alt görevler',
+    subtasksDone: 'Tamamlanan alt görevler',
     openTask: 'Görevi ve kayıtlarını aç',
   },
   send: 'Onaya gönder',

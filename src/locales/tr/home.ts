@@ -4,7 +4,7 @@ export const home: typeof english = {
   screens: {
     Home: {
       title: 'Ana sayfa',
-      help: 'Ana sayfa bugün sizi bekleyen işleri gösterir. Görevi tamamlamak için yanındaki daireye, talebi onaylamak için onay işaretine, görevleri durumuna göre listelemek için grafikteki duruma dokunun.\n\nHızlı işlemleri değiştirmek için birine basılı tutun ya da "Düzenle"ye dokunun.\n\nSayfa kendiliğinden güncellenir. Bağlantı yokken son yüklenen bilgiler ve ne zaman yüklendikleri görünür; görevlerinizi yine tamamlayabilirsiniz.',
+      help: 'Ana sayfa bugün sizi bekleyen işleri gösterir. Görevi tamamlamak için yanındaki daireye, talebi onaylamak için onay işaretine, görevleri durumuna göre listelemek için grafikteki duruma dokunun.\n\nHızlı işlemleri değiştirmek için birine basılı tutun ya da “Düzenle”ye dokunun.\n\nSayfa kendiliğinden güncellenir. Bağlantı yokken son yüklenen bilgiler ve ne zaman yüklendikleri görünür; görevlerinizi yine tamamlayabilirsiniz.',
     },
     QuickActions: {
       title: 'Hızlı işlemler',

@@ -16,11 +16,11 @@ export const leaveAdmin: typeof english = {
     },
     AdminHolidays: {
       title: 'Resmî tatiller',
-      help: 'Tatil günleri izinden düşülmez. 13.00’te başlayan yarım gün tatiller yarım gün izin sayılır.\n\nTatil eklediğinizde, değiştirdiğinizde ya da kaldırdığınızda bekleyen ve ileri tarihli izinler yeniden hesaplanır ve çalışanlara bildirilir. Geçmişte kalan onaylı günler değişmez.',
+      help: 'Tatil günleri izinden düşülmez. 13:00’te başlayan yarım gün tatiller yarım gün izin sayılır.\n\nTatil eklediğinizde, değiştirdiğinizde ya da kaldırdığınızda bekleyen ve ileri tarihli izinler yeniden hesaplanır ve çalışanlara bildirilir. Geçmişte kalan onaylı günler değişmez.',
     },
     AdminOrganisation: {
       title: 'Kurum ve çalışma haftası',
-      help: 'Hangi günlerin izinden düşüleceğini çalışma haftası belirler. Çalışan kaydında kişiye özel hafta tanımlanabilir. Hafta değişince bekleyen ve ileri tarihli izinler yeniden hesaplanır.\n\nSaat dilimi, herkes için “bugün”ün hangi tarih olduğunu belirler. Sunucu yetkilisi buradan yeni kurum da oluşturabilir.',
+      help: 'Hangi günlerin izinden düşüleceğini çalışma haftası belirler. Çalışan kaydında kişiye özel hafta tanımlanabilir. Hafta değişince bekleyen ve ileri tarihli izinler yeniden hesaplanır.\n\nSaat dilimi, herkes için “bugün”ün hangi tarih olduğunu belirler. Sunucu sorumlusu buradan yeni kurum da oluşturabilir.',
     },
   },
   showMore: 'Daha fazla göster',
@@ -78,7 +78,7 @@ export const leaveAdmin: typeof english = {
     edit: 'Tatili düzenle',
     date: 'Tarih',
     name: 'Ad',
-    half: 'Yarım gün (13.00’ten itibaren)',
+    half: 'Yarım gün (13:00’ten itibaren)',
     whole: 'Tam gün',
     editOne: 'Düzenle: {{date}}',
     removeOne: 'Kaldır: {{date}}',
@@ -100,6 +100,6 @@ export const leaveAdmin: typeof english = {
     saturday:
       'Cumartesi izinden düşülsün mü? Yargıtay kararlarına göre sözleşmede aksi yazmıyorsa cumartesi iş günü sayılır. Günleri seçip kaydedin.',
     create: 'Yeni kurum oluştur',
-    created: '{{name}} oluşturuldu; sistem yöneticisi sizsiniz.',
+    created: '{{name}} oluşturuldu; kurum yöneticisi sizsiniz.',
   },
 };

@@ -7,7 +7,7 @@ export const leave: typeof english = {
       help: 'En üstte izin bakiyeniz yer alır. Kalan izin, hak ettiğiniz günlerden kullanılan ve onay bekleyen günlerin düşülmesiyle bulunur. Dökümü görmek için bakiyeye dokunun.\n\nAltında talepleriniz listelenir. Onay durumunu izlemek, belge eklemek ya da talebi geri çekmek için talebi açın. Takvim düğmesi ekibinizde kimlerin izinli olduğunu gösterir.',
     },
     LeaveForm: {
-      title: 'İzin talebi oluştur',
+      title: 'İzin talep et',
       help: 'İzninizin ilk ve son gününü seçin. Süre gün gün hesaplanır: hafta tatili ve resmî tatiller izinden düşülmez, arife gibi yarım günler yarım gün sayılır.\n\nTek günlük izinde yalnızca öğleden önceyi ya da öğleden sonrayı seçebilirsiniz. Birkaç günlük izinde son gün öğlen bitebilir.\n\nGeçmiş tarihli talep girilebilir; bir talep en fazla 366 takvim gününü kapsar. Göndermek için bağlantı gerekir.',
     },
     LeaveDetail: {
@@ -24,7 +24,7 @@ export const leave: typeof english = {
     },
     TeamCalendar: {
       title: 'Ekip takvimi',
-      help: 'Her nokta izinli bir kişiyi, sarı nokta onay bekleyen bir talebi gösterir. Kimlerin izinli olduğunu görmek için güne, tüm aya dönmek için aynı güne yeniden dokunun.\n\nEkibiniz; yöneticiniz, ona bağlı çalışanlar ve size bağlı çalışanlardır. İş arkadaşlarınız yalnızca onaylanmış izin tarihlerinizi görür; izin türünü ve açıklamanızı göremez.\n\nÜstteki düğme, izinlerinizi ve tarihli görevlerinizi takvim uygulamanıza ekler.',
+      help: 'Her nokta izinli bir kişiyi, sarı nokta onay bekleyen bir talebi gösterir. Kimlerin izinli olduğunu görmek için güne, tüm aya dönmek için aynı güne yeniden dokunun.\n\nEkibiniz; yöneticiniz, ona bağlı çalışanlar ve size bağlı çalışanlardır. Çalışma arkadaşlarınız yalnızca onaylanmış izin tarihlerinizi görür; izin türünü ve açıklamanızı göremez.\n\nÜstteki düğme, izinlerinizi ve tarihli görevlerinizi takvim uygulamanıza ekler.',
     },
   },
   request: 'İzin talep et',
@@ -82,7 +82,7 @@ export const leave: typeof english = {
     rest: 'hafta tatili',
     holiday: 'resmî tatil',
     half_holiday: 'yarım gün tatil',
-    fromOne: '13.00’ten itibaren',
+    fromOne: '13:00’ten itibaren',
     leftAfter: 'İzin sonrası kalan ({{year}})',
     noHolidays:
       '{{year}} yılı için resmî tatil tanımlı değil. İK tatil eklerse izin yeniden hesaplanır.',

@@ -4,7 +4,7 @@ export const messages: typeof english = {
   screens: {
     Conversations: {
       title: 'Mesajlar',
-      help: 'Çalışma arkadaşlarınızla bire bir yazışabilirsiniz. Yazışmayı yalnızca ikiniz görürsünüz; yöneticiler ve sistem yöneticileri göremez.\n\nAdın yanındaki sayı, okumadığınız mesajları gösterir.',
+      help: 'Çalışma arkadaşlarınızla bire bir yazışabilirsiniz. Yazışmayı yalnızca ikiniz görürsünüz; yöneticiler ve kurum yöneticileri göremez.\n\nAdın yanındaki sayı, okumadığınız mesajları gösterir.',
     },
     Thread: {
       title: 'Yazışma',

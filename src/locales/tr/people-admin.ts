@@ -4,7 +4,7 @@ export const peopleAdmin: typeof english = {
   screens: {
     AdminSetup: {
       title: 'Kurulum',
-      help: 'Yeni bir kurum beş adımda hazır olur. Her adım, burada ya da kendi sayfasında tamamlandığında işaretlenir.\n\nVarsayılan onaycı kişinin yöneticisi olduğundan, çalışanların yöneticileri tanımlanınca onay adımı tamamlanmış sayılır.',
+      help: 'Yeni bir kurum beş adımda hazır olur. Her adım, burada ya da kendi sayfasında tamamlandığında işaretlenir.\n\nTalepleri varsayılan olarak kişinin yöneticisi onayladığından, çalışanların yöneticileri tanımlanınca onay adımı tamamlanmış sayılır.',
     },
     AdminPeople: {
       title: 'Personel',
@@ -66,9 +66,9 @@ export const peopleAdmin: typeof english = {
       action: 'Davet et',
     },
     chain: {
-      title: 'Onay akışı',
-      why: 'Daha uzun bir akış tanımlamazsanız herkesin talebini kendi yöneticisi onaylar.',
-      action: 'Akışı belirle',
+      title: 'Onay zinciri',
+      why: 'Daha uzun bir zincir tanımlamazsanız herkesin talebini kendi yöneticisi onaylar.',
+      action: 'Zinciri belirle',
     },
     payslips: {
       title: 'İlk bordrolar',

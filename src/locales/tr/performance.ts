@@ -8,7 +8,7 @@ export const performance: typeof english = {
     },
     PerformanceEntry: {
       title: 'Performans',
-      help: 'Taslak değerlendirmeyi yalnızca değerlendiren görür. Gönderilen değerlendirme değiştirilemez; çalışan ve sistem yöneticileri okuyabilir.\n\nHedefinizin ilerlemesini kalem simgesiyle güncelleyebilirsiniz.',
+      help: 'Taslak değerlendirmeyi yalnızca değerlendiren görür. Gönderilen değerlendirme değiştirilemez; çalışan ve kurum yöneticileri okuyabilir.\n\nHedefinizin ilerlemesini kalem simgesiyle güncelleyebilirsiniz.',
     },
     PerformanceForm: {
       title: 'Performans',
@@ -35,7 +35,7 @@ export const performance: typeof english = {
     add: 'İş analizi ekle',
     empty: 'Henüz iş analizi yok',
     emptyHint:
-      'Pozisyonların görev ve nitelikleri, sistem yöneticisi eklediğinde burada görünür.',
+      'Pozisyonların görev ve nitelikleri, kurum yöneticisi eklediğinde burada görünür.',
   },
   kinds: {
     task: 'Görev performansı',

@@ -4,7 +4,7 @@ export const portal: typeof english = {
   screens: {
     Portal: {
       title: 'Portal',
-      help: 'Duyurular, etkinlikler, anketler, fotoğraflar, kampanyalar ve günün menüsü buradadır. Tümünü görmek için sekmeleri yana kaydırın. Sistem yöneticileri alttaki düğmeyle içerik yayımlar.\n\nÖneri kutusuna herkes yazabilir. Önerinizi yalnızca siz ve sistem yöneticileri görür.',
+      help: 'Duyurular, etkinlikler, anketler, fotoğraflar, kampanyalar ve günün menüsü buradadır. Tümünü görmek için sekmeleri yana kaydırın. Kurum yöneticileri alttaki düğmeyle içerik yayımlar.\n\nÖneri kutusuna herkes yazabilir. Önerinizi yalnızca siz ve kurum yöneticileri görür.',
     },
     PortalEntry: {
       title: 'Portal',
@@ -21,7 +21,7 @@ export const portal: typeof english = {
     singular: 'Etkinlik',
     add: 'Etkinlik ekle',
     empty: 'Henüz etkinlik yok',
-    emptyHint: 'Sistem yöneticisinin eklediği etkinlikler burada görünür.',
+    emptyHint: 'Kurum yöneticisinin eklediği etkinlikler burada görünür.',
   },
   surveys: {
     tab: 'Anketler',
@@ -42,7 +42,7 @@ export const portal: typeof english = {
     singular: 'Albüm',
     add: 'Albüm ekle',
     empty: 'Henüz fotoğraf yok',
-    emptyHint: 'Sistem yöneticisinin eklediği albümler burada görünür.',
+    emptyHint: 'Kurum yöneticisinin eklediği albümler burada görünür.',
   },
   campaigns: {
     tab: 'Kampanyalar',

@@ -4,11 +4,11 @@ export const projects: typeof english = {
   screens: {
     Projects: {
       title: 'Projeler',
-      help: 'Kurumdaki herkes projeleri görebilir ve projelere görev ekleyebilir. Projeleri yöneticiler ve sistem yöneticileri açar.\n\nİlerleme, görebildiğiniz görevler üzerinden hesaplanır. Proje sahibi, projenin tüm görevlerini görür.',
+      help: 'Kurumdaki herkes projeleri görebilir ve projelere görev ekleyebilir. Projeleri yöneticiler ve kurum yöneticileri oluşturur.\n\nİlerleme, görebildiğiniz görevler üzerinden hesaplanır. Proje sahibi, projenin tüm görevlerini görür.',
     },
     ProjectDetail: {
       title: 'Proje',
-      help: 'Burada projenin açık görevleri ve son 14 günde bitenler yer alır. Menüden görevleri pano ya da ağaç olarak görebilir, tamamlananların tümünü listeleyebilir, görevleri ve harcanan süreleri Excel’e aktarabilirsiniz.\n\nProjeyi sahibi, onun yöneticisi ya da bir sistem yöneticisi düzenleyebilir ve kapatabilir. Kapalı projeye yeni görev eklenemez; proje yeniden açılabilir.',
+      help: 'Burada projenin açık görevleri ve son 14 günde bitenler yer alır. Menüden görevleri Kanban ya da ağaç olarak görebilir, tamamlananların tümünü listeleyebilir, görevleri ve harcanan süreleri Excel’e aktarabilirsiniz.\n\nProjeyi sahibi, onun yöneticisi ya da bir kurum yöneticisi düzenleyebilir ve kapatabilir. Kapalı projeye yeni görev eklenemez; proje yeniden açılabilir.',
     },
     ProjectForm: {
       title: 'Yeni proje',
@@ -30,7 +30,7 @@ export const projects: typeof english = {
   empty: {active: 'Aktif proje yok', closed: 'Kapalı proje yok'},
   emptyHint: {
     active:
-      'Projeler, ilgili görevleri bir araya getirir ve ilerlemeyi gösterir. Projeleri yöneticiler açar.',
+      'Projeler, ilgili görevleri bir araya getirir ve ilerlemeyi gösterir. Projeleri yöneticiler oluşturur.',
     closed: 'Kapatılan projeler burada saklanır.',
   },
   name: 'Proje adı',
@@ -45,7 +45,7 @@ export const projects: typeof english = {
   noneSeen: 'Görebildiğiniz görev yok',
   noTasks: 'Güncel görev yok',
   noTasksHint: 'Projenin açık ve yakın zamanda biten görevleri burada görünür.',
-  showBoard: 'Pano olarak göster',
+  showBoard: 'Kanban olarak göster',
   showTree: 'Ağaç olarak göster',
   showDone: 'Tamamlanan tüm görevler',
   close: 'Projeyi kapat',
@@ -58,7 +58,7 @@ export const projects: typeof english = {
   periods: {thisWeek: 'Bu hafta', thisMonth: 'Bu ay', lastMonth: 'Geçen ay'},
   periodNote: 'Harcanan süre {{range}} dönemine aittir.',
   noTeam: 'Size bağlı çalışan yok',
-  noTeamHint: 'Çalışanların yöneticisini sistem yöneticisi belirler.',
+  noTeamHint: 'Çalışanların yöneticisini kurum yöneticisi belirler.',
   open: 'Açık',
   overdue: 'Geciken',
   inApproval: 'Onayda',

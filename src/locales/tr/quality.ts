@@ -4,7 +4,7 @@ export const quality: typeof english = {
   screens: {
     Quality: {
       title: 'Kalite',
-      help: 'Dokümanların güncel revizyonunu ve denetimleri herkes görebilir. Sorumlusu olduğunuz düzeltici ve önleyici faaliyetler (DÖF) de burada listelenir.\n\nKayıtları Kalite rolündeki kişiler ekler ve yönetir. Bu rolü sistem yöneticisi verir.',
+      help: 'Dokümanların güncel revizyonunu ve denetimleri herkes görebilir. Sorumlusu olduğunuz düzeltici ve önleyici faaliyetler (DÖF) de burada listelenir.\n\nKayıtları Kalite rolündeki kişiler ekler ve yönetir. Bu rolü kurum yöneticisi verir.',
     },
     QualityEntry: {
       title: 'Kalite',

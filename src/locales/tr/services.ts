@@ -8,15 +8,15 @@ export const services: typeof english = {
     },
     ServiceEntry: {
       title: 'Hizmetler',
-      help: 'Yetkiniz varsa kaydı kalem simgesiyle düzenleyebilir, menüden silebilirsiniz.\n\nHizmet talebini; talep eden, sorumlusu ve sistem yöneticileri görür. Durumu sorumlu değiştirir, yanıtını kalem simgesiyle yazar. Toplantıyı yalnızca düzenleyen ve katılımcılar görür.',
+      help: 'Yetkiniz varsa kaydı kalem simgesiyle düzenleyebilir, menüden silebilirsiniz.\n\nHizmet talebini; talep eden, sorumlusu ve kurum yöneticileri görür. Durumu sorumlu değiştirir, yanıtını kalem simgesiyle yazar. Toplantıyı yalnızca düzenleyen ve katılımcılar görür.',
     },
     ServiceForm: {
       title: 'Hizmetler',
-      help: 'Katılımcılara ve sorumlulara bildirim gider. Hizmet talebiyle kimin ilgileneceğini bilmiyorsanız sorumluyu boş bırakın; atamayı sistem yöneticisi yapar.\n\nKaydetmek için bağlantı gerekir. Bir hata varsa ilgili alanın altında gösterilir; yazdıklarınız silinmez.',
+      help: 'Katılımcılara ve sorumlulara bildirim gider. Hizmet talebiyle kimin ilgileneceğini bilmiyorsanız sorumluyu boş bırakın; atamayı kurum yöneticisi yapar.\n\nKaydetmek için bağlantı gerekir. Bir hata varsa ilgili alanın altında gösterilir; yazdıklarınız silinmez.',
     },
     AddressBook: {
       title: 'Rehber',
-      help: 'Çalışma arkadaşınızı bulun; aramak için telefona, e-posta yazmak için zarfa dokunun. İletişim bilgilerini sistem yöneticisi günceller.',
+      help: 'Çalışma arkadaşınızı bulun; aramak için telefona, e-posta yazmak için zarfa dokunun. İletişim bilgilerini kurum yöneticisi günceller.',
     },
   },
   addressBook: 'Rehber',

@@ -16,14 +16,14 @@ export const settings: typeof english = {
     },
     DeleteAccount: {
       title: 'Hesabı sil',
-      help: 'Talebiniz bu kurumun sistem yöneticilerine iletilir. Tamamlanana kadar geri çekebilirsiniz.\n\nBirden fazla kuruma üyeyseniz her birinde ayrı talep oluşturun. Hesabınız, son üyeliğinizle birlikte silinir.',
+      help: 'Talebiniz bu kurumun kurum yöneticilerine iletilir. Tamamlanana kadar geri çekebilirsiniz.\n\nBirden fazla kuruma üyeyseniz her birinde ayrı talep oluşturun. Hesabınız, son üyeliğinizle birlikte silinir.',
     },
     DeletionRequests: {
       title: 'Hesap silme talepleri',
-      help: 'Hesabının silinmesini isteyen çalışanlar burada listelenir. Talebi tamamladığınızda kişinin erişimi sona erer, onayını bekleyen talepler devredilir; giriş adı, e-posta adresi ve telefonu silinir. İzin ve bordro kayıtları saklanır.\n\nKendi talebinizi başka bir sistem yöneticisi tamamlamalıdır.',
+      help: 'Hesabının silinmesini isteyen çalışanlar burada listelenir. Talebi tamamladığınızda kişinin erişimi sona erer, onayını bekleyen talepler devredilir; giriş adı, e-posta adresi ve telefonu silinir. İzin ve bordro kayıtları saklanır.\n\nKendi talebinizi başka bir kurum yöneticisi tamamlamalıdır.',
     },
     AdminIdentityProvider: {
-      title: 'Tek oturum açma',
+      title: 'Kurumsal giriş (SSO)',
       help: 'Çalışanların, OpenID Connect destekleyen bir kimlik sağlayıcıdaki kurum hesaplarıyla giriş yapmasını sağlar.\n\nSağlayıcıda, burada gösterilen yönlendirme adresiyle bir istemci tanımlayın ve bilgilerini girin. Kaydederken sağlayıcıya ulaşılabildiği denetlenir.',
     },
   },
@@ -52,12 +52,12 @@ export const settings: typeof english = {
   },
   deletion: {
     erased:
-      'Sistem yöneticisi talebinizi tamamladığında bu kuruma erişiminiz sona erer; giriş adınız, e-posta adresiniz ve telefonunuz kurum kayıtlarından silinir.',
+      'Kurum yöneticisi talebinizi tamamladığında bu kuruma erişiminiz sona erer; giriş adınız, e-posta adresiniz ve telefonunuz kurum kayıtlarından silinir.',
     kept: 'İşvereniniz özlük, izin ve bordro kayıtlarınızı saklamakla yükümlüdür. Yazdığınız görev ve mesajlarda da adınız kalır. İhtiyaç duyacağınız bordroları önceden indirin.',
     ask: 'Silme talebi oluştur',
     askTitle: 'Silme talebi gönderilsin mi?',
-    askMessage: 'Sistem yöneticisi tamamladıktan sonra geri alınamaz.',
-    waiting: '{{date}} tarihli talebiniz sistem yöneticisini bekliyor.',
+    askMessage: 'Kurum yöneticisi tamamladıktan sonra geri alınamaz.',
+    waiting: '{{date}} tarihli talebiniz kurum yöneticisini bekliyor.',
     withdraw: 'Talebi geri çek',
     complete: 'Hesabı sil',
     completeTitle: '{{name}} adlı çalışanın hesabı silinsin mi?',

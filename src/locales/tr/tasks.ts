@@ -86,7 +86,7 @@ export const tasks: typeof english = {
     hint: 'Eklediğiniz ya da size atanan görevler burada görünür.',
     filtered: 'Eşleşen görev yok',
     filteredHint: 'Başka sözcükler deneyin ya da filtreleri azaltın.',
-    day: 'Bu güne ait görev yok',
+    day: 'Bu tarihte görev yok',
   },
   add: {
     title: 'Görev ekle',

@@ -129,7 +129,9 @@ function Article({item}: {item: Announcement}): ReactNode {
     nameOf(item.author_id),
     !item.scheduled && time,
     item.edited_at &&
-      t('announcements.editedAt', {time: format.dateTime(item.edited_at)}),
+      t('announcements.editedAt', {
+        time: format.inline.dateTime(item.edited_at),
+      }),
   ];
   return (
     <>
@@ -169,7 +171,7 @@ function Article({item}: {item: Announcement}): ReactNode {
         <Notice
           tone="success"
           text={t('announcements.confirmedAt', {
-            time: format.dateTime(item.confirmed_at),
+            time: format.inline.dateTime(item.confirmed_at),
           })}
         />
       ) : null}

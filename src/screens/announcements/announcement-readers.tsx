@@ -29,12 +29,12 @@ function ReaderRow({
   const describe = (): string => {
     if (asked && confirmed_at) {
       return t('announcements.readers.confirmedAt', {
-        time: format.dateTime(confirmed_at),
+        time: format.inline.dateTime(confirmed_at),
       });
     }
     if (read_at) {
       return t('announcements.readers.openedAt', {
-        time: format.dateTime(read_at),
+        time: format.inline.dateTime(read_at),
       });
     }
     return t(`announcements.readers.${joined ? 'notOpened' : 'notJoined'}`);

@@ -22,6 +22,20 @@ export function useHome(): ReadResult<Home> {
   return useRead(homeApi.get, {team: true});
 }
 
+/** My tasks as the Tasks screen lists them, and Home's own until those arrive. */
+export function useMyTasks({next_tasks}: Home): ShownTask[] {
+  const viewer = useTaskViewer();
+  const zone = useMembership().time_zone;
+  const listed = useWithPending(next_tasks);
+  const held = useHeldTasks();
+  return useMemo(() => {
+    const byId = new Map([...held, ...listed].map(task => [task.id, task]));
+    return [...byId.values()].filter(
+      taskMatcher({scope: 'mine'}, viewer, zone),
+    );
+  }, [viewer, zone, listed, held]);
+}
+
 interface ShownOverview extends TaskOverview {
   next_tasks: ShownTask[];
 }

@@ -1,1 +1,1 @@
-export {useHome, useTaskOverview} from './home.hooks';
+export {useHome, useMyTasks, useTaskOverview} from './home.hooks';
