@@ -1,7 +1,8 @@
 import type {ChainLink, Summary} from '../../contract/approvals.ts';
-import type {Writing} from '../context.ts';
+import type {Reading, Writing} from '../context.ts';
 import {newId} from '../db/ids.ts';
 import {prepared} from '../db/prepared.ts';
+import {clash} from '../http/refusal.ts';
 import {advance, close} from './advance.ts';
 import {tellRound} from './announce.ts';
 import type {RequestRow} from './approvals.tables.ts';
@@ -72,6 +73,27 @@ export async function requestApproval(
   };
   await insertRequest(tx.db, request);
   await advance(tx, await loadRound(tx, request));
+}
+
+const findRoundOf = prepared((db, {id}: {id: string}) =>
+  db
+    .selectFrom('approval_requests')
+    .select('round')
+    .where('subject_id', '=', id)
+    .where('round', '=', 1),
+);
+
+/**
+ * Rounds are found by their subject's id alone, so a record that took another's
+ * id would get its timeline and its approvers. Check each id a client chooses.
+ */
+export async function checkUnusedId({db}: Reading, id: string): Promise<void> {
+  if ((await findRoundOf(db, {id})).length > 0) {
+    throw clash('id_in_use', {
+      en: 'Another record already has this id.',
+      tr: 'Bu kimlik başka bir kayıt için kullanılmış.',
+    });
+  }
 }
 
 /** Call when a subject is cancelled, whether or not it still waits. */

@@ -14,7 +14,7 @@ import type {
   TaskDetail,
 } from '../../contract/tasks.ts';
 import {maxPageSize} from '../../contract/fields.ts';
-import {stepsOf} from '../approvals/engine.ts';
+import {checkUnusedId, stepsOf} from '../approvals/engine.ts';
 import type {MemberReading, MemberWriting} from '../context.ts';
 import {newId} from '../db/ids.ts';
 import {brokenRule, forbidden, found} from '../http/refusal.ts';
@@ -119,6 +119,7 @@ export async function createTask(
     if (earlier?.creator_id === caller.id) {
       return saved(tx, earlier, fields);
     }
+    await checkUnusedId(tx, givenId);
   }
   const blank = blankTask(givenId ?? newId(), caller.id, tx.now.toISOString());
   const row = taskRow(caller.org_id, await checkedChange(tx, blank, fields));
