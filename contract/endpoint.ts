@@ -25,7 +25,7 @@ export interface Endpoint<
   topics: readonly Topic[];
   /** Names for fields that `fieldLabels` does not know. */
   labels?: Record<string, Phrase>;
-  /** The reply is never written to the device. */
+  /** The reply is never written to the device, nor kept readable for a repeat. */
   confidential?: true;
   /** The request is a multipart form whose files are in the field "file". */
   upload?: {maxBytes: number; maxFiles: number};

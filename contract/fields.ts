@@ -9,12 +9,16 @@ export function saying(
   return {params: {phrase: message}, ...(field ? {path: [field]} : {})};
 }
 
+/** Half an emoji, as left by cutting text. No database can store it. */
+const loneSurrogates = /[\ud800-\udfff]/gu;
+
 /** Trimmed text that may be empty. PostgreSQL cannot store a NUL. */
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
+    .overwrite(value => value.replace(loneSurrogates, '\ufffd'))
     .refine(
       value => !value.includes('\0'),
       saying({
@@ -98,6 +102,11 @@ export const paging = z.object({
 });
 
 export type Paging = z.output<typeof paging>;
+
+/** For a short list, which comes whole unless a `limit` is given. */
+export const optionalPaging = paging.extend({
+  limit: paging.shape.limit.unwrap().optional(),
+});
 
 export interface Page<Item> {
   items: Item[];

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {endpoint} from './endpoint.ts';
 import {
   id,
+  optionalPaging,
   pageOf,
   paging,
   phrase,
@@ -89,7 +90,7 @@ export const leaveBalanceApi = {
     path: '/leave/balances',
     summary: "A year's balances, annual leave first",
     access: 'member',
-    input: whoseAndWhen,
+    input: optionalPaging.extend(whoseAndWhen.shape),
     reply: pageOf(leaveBalance),
     topics: ['leave'],
   }),

@@ -64,6 +64,7 @@ export const leaveCalendarApi = {
     access: 'member',
     input: nothing,
     reply: feed.extend({url: z.string()}),
+    confidential: true,
     topics: ['preferences'],
   }),
   readFeed: endpoint({

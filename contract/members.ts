@@ -166,6 +166,7 @@ export const memberApi = {
     reply: member.extend({invite_url: z.string()}),
     topics: ['members'],
     labels: memberLabels,
+    confidential: true,
   }),
   update: endpoint({
     method: 'PATCH',
@@ -176,6 +177,7 @@ export const memberApi = {
     reply: member,
     topics: ['members', 'memberships'],
     labels: memberLabels,
+    confidential: true,
   }),
   resetAccess: endpoint({
     method: 'POST',

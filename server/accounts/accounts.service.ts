@@ -1,8 +1,8 @@
 import type {Account, accountApi, Membership} from '../../contract/accounts.ts';
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
-import type {Page} from '../../contract/fields.ts';
+import type {Page, Paging} from '../../contract/fields.ts';
 import type {Language} from '../../contract/language.ts';
-import {compareNames} from '../../contract/text.ts';
+import {compareNames, compareText} from '../../contract/text.ts';
 import type {
   AccountCaller,
   AccountReading,
@@ -11,7 +11,7 @@ import type {
   Writing,
 } from '../context.ts';
 import {newId} from '../db/ids.ts';
-import {wholeList} from '../db/paging.ts';
+import {pageOfList} from '../db/paging.ts';
 import {prepared} from '../db/prepared.ts';
 import {invalidField} from '../http/refusal.ts';
 import type {Staging} from '../http/routes.ts';
@@ -129,12 +129,16 @@ const findMemberships = prepared((db, {user_id}: {user_id: string}) =>
     .where('m.active', '=', true),
 );
 
-export async function listMemberships({
-  db,
-  caller,
-}: AccountReading): Promise<Page<Membership>> {
+export async function listMemberships(
+  {db, caller}: AccountReading,
+  paging: Partial<Paging>,
+): Promise<Page<Membership>> {
   const memberships = await findMemberships(db, caller);
-  return wholeList(
-    memberships.sort((a, b) => compareNames(a.org_name, b.org_name)),
+  return pageOfList(
+    memberships.sort(
+      (a, b) => compareNames(a.org_name, b.org_name) || compareText(a.id, b.id),
+    ),
+    paging,
+    ({id}) => id,
   );
 }

@@ -45,6 +45,17 @@ export function wholeList<Item>(items: Item[]): Page<Item> {
   return {items, next_cursor: null};
 }
 
+/** One page of a short list that is already in memory. */
+export function pageOfList<Item>(
+  items: Item[],
+  {limit = items.length, cursor}: Partial<Paging>,
+  idOf: (item: Item) => string,
+): Page<Item> {
+  const [lastId] = cursor ? readCursor(cursor, 1) : [];
+  const start = items.findIndex(item => idOf(item) === lastId) + 1;
+  return toPage(items.slice(start), limit, item => [idOf(item)]);
+}
+
 /**
  * One page of a query. `by` names text columns that are never null and
  * together unique; they need not be selected.

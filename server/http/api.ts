@@ -31,10 +31,11 @@ async function answer(
 ): Promise<unknown> {
   const {endpoint} = route;
   const {headers, query, params} = request;
-  const caller = await admit(services, endpoint.access, {
+  const credentials = {
     token: headers.authorization?.replace(/^Bearer /i, ''),
     orgId: headers['x-org-id'],
-  });
+  };
+  const caller = await admit(services, endpoint.access, credentials);
   const calledBy = {caller, language: languageOf(headers['accept-language'])};
 
   function handle(fields: object, uploads: UploadedFile[]): Promise<unknown> {
@@ -50,7 +51,9 @@ async function answer(
             if (caller && 'org_id' in caller) {
               await lockOrganisation(tx, caller.org_id, route.organisationLock);
             }
-            const key = caller && requestKey(request, caller.user_id, input);
+            const key =
+              caller &&
+              requestKey(request, caller.user_id, {endpoint, input, uploads});
             return applyOnce(tx, key, () => work({...tx, ...calledBy}));
           }),
       },
@@ -58,9 +61,14 @@ async function answer(
     );
   }
 
-  return endpoint.upload
-    ? withUploads(services, request, endpoint.upload, handle)
-    : handle(bodyFields(request), []);
+  if (!endpoint.upload) {
+    return handle(bodyFields(request), []);
+  }
+  return withUploads(services, request, endpoint.upload, async (...sent) => {
+    // An upload can take half an hour, in which its sender may lose the right.
+    await admit(services, endpoint.access, credentials);
+    return handle(...sent);
+  });
 }
 
 export function allRoutes(services: Services): Route[] {

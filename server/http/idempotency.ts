@@ -1,17 +1,32 @@
-import {hash} from 'node:crypto';
 import type {FastifyRequest} from 'fastify';
+import type {Endpoint} from '../../contract/endpoint.ts';
+import {digest} from '../accounts/secrets.ts';
 import {transact, type Writing} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
 import type {Tables} from '../db/tables.ts';
 import {hourly, type Job} from '../jobs.ts';
 import {brokenRule} from './refusal.ts';
+import {seal, unseal} from './seal.ts';
+import type {UploadedFile} from './uploads.ts';
 
 const keptForMs = 90 * 24 * hourly;
 const maxKeyLength = 200;
 
 type Stored = Tables['idempotency_keys'];
 
-export type RequestKey = Pick<Stored, 'user_id' | 'key' | 'request_hash'>;
+export interface RequestKey extends Pick<
+  Stored,
+  'user_id' | 'key' | 'request_hash'
+> {
+  /** What a confidential reply is sealed with. It is never stored. */
+  secret?: string;
+}
+
+interface Asked {
+  endpoint: Endpoint;
+  input: unknown;
+  uploads: UploadedFile[];
+}
 
 const findReply = prepared((db, request: RequestKey) =>
   db
@@ -31,12 +46,16 @@ const storeReply = prepared((db, row: Stored) =>
   }),
 );
 
+/**
+ * A confidential request may hold a password, and its reply a live link. The
+ * store then gets nothing that can be read or guessed without the sender's key.
+ */
 export function requestKey(
-  {headers, method, routeOptions}: FastifyRequest,
+  {headers}: FastifyRequest,
   userId: string,
-  input: unknown,
+  {endpoint: {method, path, confidential}, input, uploads}: Asked,
 ): RequestKey | undefined {
-  const key = headers['idempotency-key'];
+  const key = headers['idempotency-key']?.toString();
   if (!key) {
     return undefined;
   }
@@ -46,11 +65,13 @@ export function requestKey(
       tr: `Idempotency-Key en fazla ${maxKeyLength} karakter olabilir.`,
     });
   }
-  const request = [method, routeOptions.url, headers['x-org-id'], input];
+  const files = uploads.map(({name, size}) => [name, size]);
+  const request = [key, method, path, headers['x-org-id'], input, files];
   return {
     user_id: userId,
-    key: String(key),
-    request_hash: hash('sha256', JSON.stringify(request), 'base64url'),
+    key: confidential ? digest(key) : key,
+    request_hash: digest(JSON.stringify(request)),
+    secret: confidential && key,
   };
 }
 
@@ -71,13 +92,14 @@ export async function applyOnce<Reply>(
       tr: 'Bu Idempotency-Key başka bir istek için kullanılmış.',
     });
   }
+  const {secret} = request;
   if (earlier) {
-    return earlier.reply as Reply;
+    return (secret ? unseal(earlier.reply, secret) : earlier.reply) as Reply;
   }
   const reply = await apply();
   await storeReply(tx.db, {
     ...request,
-    reply,
+    reply: secret ? seal(reply, secret) : reply,
     created_at: tx.now.toISOString(),
   });
   return reply;

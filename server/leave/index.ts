@@ -3,7 +3,7 @@ import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveCalendarApi} from '../../contract/leave-calendar.ts';
 import {leaveTypeApi} from '../../contract/leave-types.ts';
 import {leaveApi} from '../../contract/leave.ts';
-import {wholeList} from '../db/paging.ts';
+import {pageOfList, wholeList} from '../db/paging.ts';
 import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
 import {adjustBalance} from './adjustments.ts';
@@ -35,9 +35,10 @@ export const leaveModule: Module = {
     write(leaveApi.create, requestLeave),
     write(leaveApi.cancel, cancelLeave),
     write(leaveApi.shorten, shortenLeave),
-    read(leaveBalanceApi.list, async (context, {membership_id, year}) => {
-      const holder = await readableHolder(context, membership_id);
-      return wholeList(await leaveBalances(context, holder, year));
+    read(leaveBalanceApi.list, async (context, input) => {
+      const holder = await readableHolder(context, input.membership_id);
+      const balances = await leaveBalances(context, holder, input.year);
+      return pageOfList(balances, input, each => each.leave_type_id);
     }),
     read(leaveBalanceApi.ledger, readLedger),
     read(leaveBalanceApi.everyone, listEveryonesBalances),
