@@ -107,7 +107,7 @@ export async function finishProviderSignIn(
   const {services, language} = visit;
   const provider = await visitedProvider(visit);
   const {org_id} = provider;
-  const state = String(visit.typed.state);
+  const state = returnedTo.searchParams.get('state') ?? '';
   const {verifier, request} = await transact(services, ({db}) =>
     db
       .deleteFrom('provider_sign_ins')
