@@ -4,6 +4,7 @@ import {belongsOnlyTo} from '../accounts/accounts.service.ts';
 import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
 import {endSessions} from '../accounts/sessions.ts';
 import {audit} from '../audit/audit.ts';
+import {endLinks} from '../calendar-feed/links.ts';
 import {transactIn, type Caller, type MemberWriting} from '../context.ts';
 import {Download} from '../http/download.ts';
 import {brokenRule, clash, forbidden} from '../http/refusal.ts';
@@ -131,6 +132,7 @@ async function newLinkFor(
     });
   }
   await endSessions(tx, user_id, {});
+  await endLinks(tx, [id]);
   return issueLink(tx, 'reset', {membership_id: id, user_id});
 }
 
