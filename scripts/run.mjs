@@ -77,6 +77,9 @@ async function main() {
   } else if (task === 'bench') {
     runScript('build', ['server']);
     runScript('bench/index', args);
+  } else if (task === 'bench-screens') {
+    runScript('build', []);
+    runScript('bench-screens/index', args);
   } else {
     runScript(task === 'prepare' ? 'build' : task, args);
   }
