@@ -79,14 +79,31 @@ export interface WallClock {
   time: string;
 }
 
-/** What a calendar and a clock in that zone show at an instant. */
-export function wallClock(instant: Date | string, timeZone: string): WallClock {
+function readClock(moment: Date, timeZone: string): WallClock {
   const [month, day, year, hour, minute] =
-    zoneFormat(timeZone).format(new Date(instant)).match(/\d+/g) ?? [];
+    zoneFormat(timeZone).format(moment).match(/\d+/g) ?? [];
   return {
     date: `${year}-${month}-${day}`,
     time: `${hour === '24' ? '00' : hour}:${minute}`,
   };
+}
+
+// Formatting is slow, and nearly every call asks about the present minute.
+const recentClocks = new Map<string, Readonly<WallClock>>();
+
+/** What a calendar and a clock in that zone show at an instant. */
+export function wallClock(
+  instant: Date | string,
+  timeZone: string,
+): Readonly<WallClock> {
+  const moment = new Date(instant);
+  const key = `${Math.floor(moment.getTime() / 60_000)} ${timeZone}`;
+  const clock = recentClocks.get(key) ?? readClock(moment, timeZone);
+  if (recentClocks.size >= 2000) {
+    recentClocks.clear();
+  }
+  recentClocks.set(key, clock);
+  return clock;
 }
 
 export function dateIn(instant: Date | string, timeZone: string): string {

@@ -20,9 +20,10 @@ const commonSources = [
 const targets: Target[] = [
   {
     name: 'server',
-    sources: ['server'],
+    sources: ['server', 'scripts/quick-spreads.ts'],
     async build(outDir) {
       const {build} = await import('tsdown');
+      const {withQuickSpreads} = await import('./quick-spreads.ts');
       const workers = filesUnder('server').filter(file =>
         file.endsWith('.worker.ts'),
       );
@@ -40,6 +41,7 @@ const targets: Target[] = [
         tsconfig: 'server/tsconfig.json',
         fixedExtension: false,
         dts: false,
+        plugins: [{name: 'quick-spreads', renderChunk: withQuickSpreads}],
         // A library missing from `dependencies` fails the build.
         deps: {onlyBundle: []},
         logLevel: 'warn',

@@ -24,7 +24,9 @@ class PortableCompiler extends SqliteQueryCompiler {
   }
 }
 
-export type RunQuery = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
+export type RunQuery = (
+  query: Pick<CompiledQuery, 'sql' | 'parameters'>,
+) => Promise<QueryResult<unknown>>;
 
 class DirectDriver extends DummyDriver {
   readonly #connection: DatabaseConnection;
@@ -44,16 +46,25 @@ class DirectDriver extends DummyDriver {
   }
 }
 
+const engines = new WeakMap<Db, RunQuery>();
+
 /** A query builder that hands each query to an engine. */
 export function queryBuilder(run: RunQuery): Db {
-  return new Kysely({
+  const db: Db = new Kysely({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
       createDriver: () => new DirectDriver(run),
-      createIntrospector: db => new SqliteIntrospector(db),
+      createIntrospector: builder => new SqliteIntrospector(builder),
       createQueryCompiler: () => new PortableCompiler(),
     },
   });
+  engines.set(db, run);
+  return db;
+}
+
+/** The engine behind a builder, for a query that is already compiled. */
+export function engineOf(db: Db): RunQuery {
+  return engines.get(db) as RunQuery;
 }
 
 /** Arrays and objects are stored as JSON, in columns of type json. */

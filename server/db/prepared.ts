@@ -1,5 +1,6 @@
 import type {Compilable, CompiledQuery} from 'kysely';
 import type {Db} from './database.ts';
+import {engineOf} from './dialect.ts';
 
 class Slot {
   constructor(readonly name: string | symbol) {}
@@ -32,7 +33,7 @@ export function prepared<Values extends object, Row>(
         ? values[parameter.name as keyof Values]
         : parameter,
     );
-    return (await db.executeQuery<Row>({...query, parameters})).rows;
+    return (await engineOf(db)({sql: query.sql, parameters})).rows as Row[];
   };
 }
 
@@ -46,10 +47,11 @@ export function preparedByShape<Shape, Values extends object, Row>(
   const forms = new Map<string, (db: Db, values: Values) => Promise<Row[]>>();
   return (db, shape, values) => {
     const key = JSON.stringify(shape);
-    const form =
-      forms.get(key) ??
-      prepared((builder, standIns: Values) => build(builder, shape, standIns));
-    forms.set(key, form);
+    let form = forms.get(key);
+    if (!form) {
+      form = prepared((builder, standIns) => build(builder, shape, standIns));
+      forms.set(key, form);
+    }
     return form(db, values);
   };
 }

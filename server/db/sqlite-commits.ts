@@ -1,8 +1,10 @@
+import {setImmediate} from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
 import {runAfterCommit} from './after-commit.ts';
 import type {Database, Db, Transaction} from './database.ts';
 
 const maxWritesPerCommit = 128;
+const maxGatheringTurns = 4;
 
 interface Write {
   /** Does the work, and gives the step that reports its result. */
@@ -66,16 +68,25 @@ export function groupCommitter(
     }
   }
 
-  function schedule(): void {
-    if (busy || waiting.length === 0) {
-      return;
+  /** Gives writes that are already on their way a chance to share the sync. */
+  async function gather(): Promise<Write[]> {
+    for (
+      let turn = 0, seen = 0;
+      turn < maxGatheringTurns && waiting.length > seen;
+      turn++
+    ) {
+      seen = waiting.length;
+      await setImmediate();
     }
+    return waiting.splice(0, maxWritesPerCommit);
+  }
+
+  async function commitAll(): Promise<void> {
     busy = true;
-    setImmediate(async () => {
-      await commitGroup(waiting.splice(0, maxWritesPerCommit)).catch(onFault);
-      busy = false;
-      schedule();
-    });
+    while (waiting.length > 0) {
+      await commitGroup(await gather()).catch(onFault);
+    }
+    busy = false;
   }
 
   return work =>
@@ -87,6 +98,8 @@ export function groupCommitter(
         },
         fail: reject,
       });
-      schedule();
+      if (!busy) {
+        void commitAll();
+      }
     });
 }

@@ -3,61 +3,64 @@ import {LRUCache} from 'lru-cache';
 import type {Row} from './database.ts';
 import {storable, type RunQuery} from './dialect.ts';
 
-interface Prepared {
-  statement: Sqlite.Statement<unknown[], Row>;
-  booleans: string[];
-  jsons: string[];
-}
-
-function prepare(connection: Sqlite.Database, sql: string): Prepared {
-  const statement = connection.prepare<unknown[], Row>(
-    // SQLite plans a statement again on every run if its limit is a bare parameter.
-    sql
-      .replace(/\$\d+/g, '?')
-      .replace(/\blimit \?/g, 'limit cast(? as integer)'),
-  );
-  const columns = statement.reader ? statement.columns() : [];
-  const namesOf = (type: string): string[] =>
-    columns.filter(column => column.type === type).map(column => column.name);
-  return {statement, booleans: namesOf('boolean'), jsons: namesOf('json')};
-}
+type Execute = (values: unknown[]) => Awaited<ReturnType<RunQuery>>;
 
 function toSqlite(value: unknown): unknown {
   return typeof value === 'boolean' ? Number(value) : storable(value);
 }
 
 /** SQLite has no boolean or JSON values; the declared column type tells. */
-function revive(row: Row, {booleans, jsons}: Prepared): void {
-  for (const name of booleans) {
-    if (row[name] !== null) {
-      row[name] = row[name] === 1;
-    }
+function fromSqlite(value: unknown, type?: 'json' | 'boolean'): unknown {
+  if (type === 'json' && typeof value === 'string') {
+    return JSON.parse(value);
   }
-  for (const name of jsons) {
-    const stored = row[name];
-    if (typeof stored === 'string') {
-      row[name] = JSON.parse(stored);
-    }
-  }
+  return type === 'boolean' && value !== null ? value === 1 : value;
 }
 
-export function statementRunner(connection: Sqlite.Database): RunQuery {
-  const statements = new LRUCache<string, Prepared>({
+/** The driver's own row objects cost several times as much as these. */
+function rowReader(statement: Sqlite.Statement): Execute {
+  const columns = statement.columns();
+  const blank = Object.fromEntries(columns.map(({name}) => [name, null]));
+  const types = columns.map(({type}) =>
+    (['json', 'boolean'] as const).find(known => known === type),
+  );
+  const toRow = (cells: unknown[]): Row => {
+    const row: Row = {...blank};
+    columns.forEach(({name}, index) => {
+      row[name] = fromSqlite(cells[index], types[index]);
+    });
+    return row;
+  };
+  const raw = statement.raw() as Sqlite.Statement<unknown[], unknown[]>;
+  return values => ({rows: raw.all(values).map(toRow)});
+}
+
+function prepare(
+  connection: Sqlite.Database,
+  sql: string,
+  readOnly: boolean,
+): Execute {
+  const statement = connection.prepare(sql.replace(/\$\d+/g, '?'));
+  if (readOnly && !statement.readonly) {
+    throw new Error('Write inside a transaction');
+  }
+  return statement.reader
+    ? rowReader(statement)
+    : values => ({
+        rows: [],
+        numAffectedRows: BigInt(statement.run(values).changes),
+      });
+}
+
+export function statementRunner(
+  connection: Sqlite.Database,
+  {readOnly = false} = {},
+): RunQuery {
+  const statements = new LRUCache<string, Execute>({
     maxSize: 1_000_000,
     sizeCalculation: (_, sql) => sql.length,
-    memoMethod: sql => prepare(connection, sql),
+    memoMethod: sql => prepare(connection, sql, readOnly),
   });
-  return async ({sql, parameters}) => {
-    const prepared = statements.memo(sql);
-    const values = parameters.map(toSqlite);
-    if (!prepared.statement.reader) {
-      const {changes} = prepared.statement.run(values);
-      return {rows: [], numAffectedRows: BigInt(changes)};
-    }
-    const rows = prepared.statement.all(values);
-    for (const row of rows) {
-      revive(row, prepared);
-    }
-    return {rows};
-  };
+  return async ({sql, parameters}) =>
+    (statements.get(sql) ?? statements.memo(sql))(parameters.map(toSqlite));
 }

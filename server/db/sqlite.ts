@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import type {Database} from './database.ts';
 import {queryBuilder} from './dialect.ts';
 import {groupCommitter} from './sqlite-commits.ts';
+import {committedReader} from './sqlite-reads.ts';
 import {wholeSqlite} from './sqlite-whole.ts';
 import {statementRunner} from './sqlite-statements.ts';
 
@@ -23,7 +24,7 @@ export function openSqlite(
   );
   return {
     engine: 'sqlite',
-    db: queryBuilder(statementRunner(reader)),
+    db: queryBuilder(committedReader(writer, reader)),
     transact,
     whole: wholeSqlite(reader),
     async close() {

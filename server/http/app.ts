@@ -7,12 +7,23 @@ import {sendError} from './errors.ts';
 import {describeError, logRequest} from './logging.ts';
 import {serveWebApp} from './web-app.ts';
 
+/** The contract validates, so Fastify need not load compilers of its own. */
+function noJsonSchema(): never {
+  throw new Error('Declare the input in the contract');
+}
+
 export function createApp(logLevel: string): FastifyInstance {
   const app = fastify({
     logger: {level: logLevel, serializers: {err: describeError}},
     requestTimeout: 30 * 60_000,
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: sendError,
+    schemaController: {
+      compilersFactory: {
+        buildValidator: noJsonSchema,
+        buildSerializer: noJsonSchema,
+      },
+    },
     // Only a proxy on this machine or network may name the client's address.
     trustProxy: 'loopback, uniquelocal',
   });

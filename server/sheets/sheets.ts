@@ -1,7 +1,8 @@
-import type {CellObject} from 'write-excel-file/node';
 import {dayFirst, type WallClock} from '../../contract/dates.ts';
 import type {Language, Phrase} from '../../contract/language.ts';
 import {Download} from '../http/download.ts';
+import {workerPool} from '../workers/worker-pool.ts';
+import type {SheetTasks} from './sheets.worker.ts';
 
 /** Text, a number, or a date with or without a time of day. */
 export type Cell =
@@ -26,23 +27,14 @@ export function sheet<Row>(
   columns: Column<NoInfer<Row>>[],
 ): Sheet {
   const cells = rows.map(row => columns.map(column => column.value(row)));
-  return {name, columns, cells};
+  return {
+    name,
+    columns: columns.map(({title, width}) => ({title, width})),
+    cells,
+  };
 }
 
-/** Each cell states its type, so text is never taken for a formula. */
-function xlsxCell(cell: Cell): CellObject | null {
-  if (cell === null || cell === undefined) {
-    return null;
-  }
-  if (typeof cell === 'object') {
-    return {
-      type: Date,
-      value: new Date(`${cell.date}T${cell.time ?? '00:00'}:00Z`),
-      format: cell.time ? 'dd.mm.yyyy hh:mm' : 'dd.mm.yyyy',
-    };
-  }
-  return {type: typeof cell === 'number' ? Number : String, value: cell};
-}
+const inWorker = workerPool<SheetTasks>('sheets', import.meta.url);
 
 /** `fileName` has no extension. */
 export async function xlsxDownload(
@@ -50,21 +42,9 @@ export async function xlsxDownload(
   sheets: Sheet[],
   language: Language,
 ): Promise<Download> {
-  const {default: writeXlsx} = await import('write-excel-file/node');
-  const content = await writeXlsx(
-    sheets.map(({name, columns, cells}) => ({
-      sheet: name[language],
-      stickyRowsCount: 1,
-      columns: columns.map(({width = 18}) => ({width})),
-      data: [
-        columns.map(({title}) => ({
-          value: title[language],
-          fontWeight: 'bold' as const,
-        })),
-        ...cells.map(row => row.map(xlsxCell)),
-      ],
-    })),
-  ).toBuffer();
+  const content = Buffer.from(
+    await inWorker('writeWorkbook', {sheets, language}),
+  );
   return new Download(content, {
     name: `${fileName}.xlsx`,
     mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {dateIn, wallClock} from '../../contract/dates.ts';
 import {fieldLabels} from '../../contract/field-labels.ts';
 import {maxPageSize} from '../../contract/fields.ts';
@@ -19,7 +20,7 @@ import {sheet, xlsxDownload, type Sheet} from '../sheets/sheets.ts';
 import {listTasks} from './task-lists.ts';
 import {timeOnTasks, type LoggedTime} from './logged-time.ts';
 
-/** Writing a workbook holds up other requests, about a second for this many. */
+/** A workbook is built in memory. */
 export const maxSheetRows = 20_000;
 
 const statusNames: Record<TaskStatus, Phrase> = {
@@ -56,6 +57,7 @@ export async function allTasks(
     tasks.push(...page.items);
     checkSize(tasks);
     cursor = page.next_cursor ?? undefined;
+    await setImmediate();
   } while (cursor);
   return tasks;
 }
@@ -141,6 +143,7 @@ export async function exportTasks(
   for (const ids of batches(timed.map(task => task.id))) {
     time.push(...(await timeOnTasks(context, ids, maxSheetRows + 1)));
     checkSize(time);
+    await setImmediate();
   }
   const name = {en: 'tasks', tr: 'görevler'}[language];
   return xlsxDownload(

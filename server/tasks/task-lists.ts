@@ -105,7 +105,7 @@ function pageQuery(
       : mergedRuns(shape, values);
   const query = sql<Found>`
     select reply_json
-    from (${keys} order by 1, 2 limit ${values.limit}) page cross join tasks
+    from (${keys} order by 1, 2 limit ${values.limit} + 0) page cross join tasks
     where tasks.id = page.task_id
     order by page.due_key, page.task_id`;
   return {compile: () => query.compile(db)};
