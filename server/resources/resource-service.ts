@@ -24,8 +24,8 @@ import {
   activeAmong,
   audienceOf,
   deleteRow,
+  findRow,
   findSeenRow,
-  loadRow,
   pageOfSeenRows,
   storeRow,
 } from './resources.queries.ts';
@@ -71,7 +71,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
           : 'none';
       },
       changed: async (tx, orgId, id) => {
-        const row = await loadRow<Row>(tx, this.rules.table, id);
+        const row = found(await findRow(tx, orgId, this.rules, id));
         await this.tell(tx, orgId, [row], [...list.topics, 'attachments']);
       },
     };

@@ -9,6 +9,8 @@ import type {Page, Paging} from '../../contract/fields.ts';
 import {roles} from '../../contract/roles.ts';
 import type {MemberReading, Reading, Writing} from '../context.ts';
 import {paged} from '../db/paging.ts';
+import type {Tables} from '../db/tables.ts';
+import {indexBy} from '../index-by.ts';
 import {activeMembersWithRole} from '../members/members.queries.ts';
 import type {Stored} from './resources.tables.ts';
 import type {Placement} from './rules.ts';
@@ -20,32 +22,45 @@ function anyTables({db}: Reading): Kysely<AnyTables> {
   return db as unknown as Kysely<AnyTables>;
 }
 
-/** The one condition of who sees a row, for lists, details and files. */
-function seenRows<Row>(
-  context: MemberReading,
-  {table, viewers, andTheirManagers}: Placement<Row>,
-  id?: string,
+function rowsOf<Row>(
+  context: Reading,
+  orgId: string,
+  {table}: Placement<Row>,
 ): SelectQueryBuilder<AnyTables, string, Row> {
-  const {db, caller} = context;
+  return anyTables(context)
+    .selectFrom<string>(table)
+    .selectAll()
+    .where('org_id', '=', orgId)
+    .$castTo<Row>();
+}
+
+/** The one condition of who sees a row, for lists, details and files. */
+function seenIds<Row>(
+  {db, caller}: MemberReading,
+  {table, andTheirManagers}: Placement<Row>,
+): SelectQueryBuilder<Tables, 'resource_viewers', {record_id: string}> {
   const own = [caller.id, 'everyone', ...caller.roles];
   const team = db
     .selectFrom('memberships')
     .select('id')
     .where('org_id', '=', caller.org_id)
     .where(eb => eb.or({id: caller.id, manager_id: caller.id}));
-  const seen = db
+  return db
     .selectFrom('resource_viewers')
     .select('record_id')
-    .where(eb =>
-      eb.and({org_id: caller.org_id, resource: table, record_id: id}),
-    )
+    .where(eb => eb.and({org_id: caller.org_id, resource: table}))
     .where('viewer', 'in', andTheirManagers ? team : own);
-  return anyTables(context)
-    .selectFrom<string>(table)
-    .selectAll()
-    .where(eb => eb.and({org_id: caller.org_id, id}))
-    .where(viewers ? sql<SqlBool>`id in ${seen}` : sql<SqlBool>`true`)
-    .$castTo<Row>();
+}
+
+/** With no check of who is asking. */
+export async function findRow<Row>(
+  context: Reading,
+  orgId: string,
+  placement: Placement<Row>,
+  id: string,
+): Promise<Row | undefined> {
+  const query = rowsOf(context, orgId, placement).where('id', '=', id);
+  return (await query.executeTakeFirst()) as Row | undefined;
 }
 
 export async function findSeenRow<Row>(
@@ -53,29 +68,35 @@ export async function findSeenRow<Row>(
   placement: Placement<Row>,
   id: string,
 ): Promise<Row | undefined> {
-  return (await seenRows(context, placement, id).execute())[0] as
-    Row | undefined;
+  const isSeen =
+    !placement.viewers ||
+    (await seenIds(context, placement)
+      .where('record_id', '=', id)
+      .executeTakeFirst());
+  return isSeen
+    ? findRow(context, context.caller.org_id, placement, id)
+    : undefined;
 }
 
-/** For a row whose visibility has been checked already. */
-export async function loadRow<Row>(
-  context: Reading,
-  table: string,
-  id: string,
-): Promise<Row> {
-  const query = anyTables(context).selectFrom(table).selectAll();
-  return (await query.where('id', '=', id).executeTakeFirstOrThrow()) as Row;
-}
-
-export function pageOfSeenRows<Row>(
+export async function pageOfSeenRows<Row extends Stored>(
   context: MemberReading,
   placement: Placement<Row>,
   paging: Paging,
   filter: Expression<SqlBool> = sql`true`,
 ): Promise<Page<Row>> {
-  const query = seenRows(context, placement).where(filter);
+  const rows = rowsOf(context, context.caller.org_id, placement).where(filter);
   const direction = placement.ascending ? 'asc' : 'desc';
-  return paged(query, paging, ['sort_key', 'id'], direction);
+  if (!placement.viewers) {
+    return paged(rows, paging, ['sort_key', 'id'], direction);
+  }
+  // The viewers' index finds the page, so others' records cost nothing.
+  const seen = seenIds(context, placement).distinct();
+  const page = await paged(seen, paging, ['sort_key', 'record_id'], direction);
+  const ids = page.items.map(item => item.record_id);
+  const loaded =
+    ids.length > 0 ? await rows.where('id', 'in', ids).execute() : [];
+  const byId = indexBy(loaded as Row[], row => row.id);
+  return {...page, items: ids.flatMap(id => byId.get(id) ?? [])};
 }
 
 function viewersOf<Row>({viewers}: Placement<Row>, rows: Row[]): string[] {
@@ -100,7 +121,12 @@ export async function storeRow<Row extends Stored>(
     .onConflict(conflict => conflict.column('id').doUpdateSet(stored))
     .execute();
   if (placement.viewers) {
-    const key = {record_id: row.id, org_id: row.org_id, resource: table};
+    const key = {
+      record_id: row.id,
+      org_id: row.org_id,
+      resource: table,
+      sort_key: stored.sort_key,
+    };
     const viewers = viewersOf(placement, [row]);
     await forgetViewers(tx, row.id);
     await tx.db

@@ -18,5 +18,7 @@ export interface ResourcesTables {
     viewer: string;
     org_id: string;
     resource: string;
+    /** A copy of the record's, so that a page is found here alone. */
+    sort_key: string;
   };
 }

@@ -6,10 +6,11 @@ create table resource_viewers (
   viewer text not null,
   org_id text not null references organisations (id),
   resource text not null,
+  sort_key text not null,
   primary key (record_id, viewer)
 );
 create index resource_viewers_by_viewer
-  on resource_viewers (org_id, resource, viewer, record_id);
+  on resource_viewers (org_id, resource, viewer, sort_key, record_id);
 
 ${resourceTable(
   'portal_items',
