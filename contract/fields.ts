@@ -68,8 +68,8 @@ export const period = z.string().refine(
 /** Takes any offset and gives UTC, so that stored instants sort as text. */
 export const instant = z.iso
   .datetime({offset: true, abort: true})
-  .refine(startsWithKnownYear, inKnownYears)
-  .transform(value => new Date(value).toISOString());
+  .transform(value => new Date(value).toISOString())
+  .refine(startsWithKnownYear, inKnownYears);
 
 export const year = z.coerce.number<number>().int().min(1900).max(2199);
 
