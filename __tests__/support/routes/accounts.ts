@@ -1,0 +1,140 @@
+import {randomUUID} from 'node:crypto';
+import {accountApi} from '../../../contract/accounts.ts';
+import {deletionApi} from '../../../contract/deletion.ts';
+import {
+  codeFrom,
+  postForm,
+  signIn,
+  signInAddress,
+  testPassword,
+} from '../sign-in.ts';
+import {
+  accounts,
+  admin,
+  anyone,
+  fresh,
+  members,
+  owner,
+  person,
+  secret,
+  the,
+  unique,
+  type Examples,
+  type RecordKinds,
+} from './example.ts';
+
+const verifier = randomUUID() + randomUUID();
+
+async function signInCode({office}) {
+  const fields = {login: office.people.owner.login, password: testPassword};
+  return codeFrom(await postForm(signInAddress(office.url, verifier), fields));
+}
+
+const otherDevice = ({office}) => signIn(office.url, office.people.owner.login);
+
+async function otherSession(call) {
+  const {items} = await (await otherDevice(call)).call(accountApi.sessions);
+  return items.find(session => session.current)?.id;
+}
+
+async function deletionRequest({office}) {
+  return (await (await office.join()).call(deletionApi.ask)).id;
+}
+
+export const accountRecords: RecordKinds = {
+  'personnel record': {from: 'POST /admin/members', seenBy: admin},
+  invitee: {from: 'POST /admin/members', with: {staff_no: null}},
+};
+
+export const accountExamples: Examples = {
+  'GET /health': {who: anyone},
+  'POST /auth/session': {
+    who: anyone,
+    input: {code: signInCode, code_verifier: verifier, device_name: 'Phone'},
+  },
+  'POST /auth/refresh': {
+    who: anyone,
+    input: {
+      refresh_token: async call =>
+        (await otherDevice(call)).tokens?.refresh_token,
+    },
+  },
+  'DELETE /auth/session': {who: accounts, disruptive: true},
+  'GET /me': {who: accounts},
+  'PATCH /me': {who: accounts, input: {language: 'en'}},
+  'GET /me/memberships': {who: accounts},
+  'GET /sessions': {who: accounts},
+  'GET /sessions/:id': {who: owner, input: {id: otherSession}},
+  'DELETE /sessions/:id': {who: owner, input: {id: otherSession}},
+  'PUT /me/password': {
+    who: accounts,
+    input: {current_password: testPassword, password: testPassword},
+    disruptive: true,
+  },
+
+  'GET /organisation': {who: members},
+  'POST /admin/organisations': {
+    who: ['operator'],
+    input: {name: 'Another', country: null, work_days: [1]},
+  },
+  'PATCH /admin/organisation': {who: admin, input: {name: 'Renamed'}},
+  'GET /admin/set-up': {who: admin},
+  'GET /admin/audit': {who: admin},
+  'GET /admin/identity-provider': {who: admin},
+  'PUT /admin/identity-provider': {
+    who: admin,
+    input: {
+      label: 'Test ID',
+      issuer: call => call.office.provider.issuer,
+      client_id: 'workspace',
+      client_secret: 'fictional-secret',
+    },
+  },
+  'DELETE /admin/identity-provider': {who: admin},
+
+  'GET /directory': {who: members},
+  'GET /members': {who: members},
+  'GET /admin/members': {who: admin, shows: 'personnel record'},
+  'GET /admin/members/:id': {who: admin, input: {id: person('owner')}},
+  'POST /admin/members': {
+    who: admin,
+    input: {
+      login: () => `${randomUUID().slice(0, 8)}@test.example`,
+      display_name: 'Invited Person',
+      manager_id: person('quality'),
+      staff_no: call => (call.kind ? secret(call) : unique('S')(call)),
+      roles: ['employee'],
+      work_days: [1],
+    },
+  },
+  'PATCH /admin/members/:id': {
+    who: admin,
+    input: {id: fresh('invitee'), manager_id: person('colleague')},
+  },
+  'POST /admin/members/:id/reset-access': {
+    who: admin,
+    input: {id: the('invitee')},
+  },
+  'POST /admin/invitations/mail': {who: admin, input: {id: the('invitee')}},
+  'POST /admin/invitations/sheet': {who: admin, input: {id: the('invitee')}},
+  'GET /admin/members/template': {who: admin},
+  'GET /admin/members/export': {who: admin, shows: 'personnel record'},
+  'POST /admin/members/import': {
+    who: admin,
+    files: [
+      {
+        name: 'people.csv',
+        content: call => `Name,E-mail\nNew Person,n${call.serial}@test.example`,
+      },
+    ],
+  },
+
+  'GET /me/deletion-request': {who: members},
+  'POST /me/deletion-request': {who: members},
+  'DELETE /me/deletion-request': {who: members},
+  'GET /admin/deletion-requests': {who: admin},
+  'POST /admin/deletion-requests/:id/complete': {
+    who: admin,
+    input: {id: deletionRequest},
+  },
+};

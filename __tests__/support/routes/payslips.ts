@@ -1,0 +1,68 @@
+import {payslipBatchApi} from '../../../contract/payslips.ts';
+import {
+  admin,
+  fresh,
+  members,
+  month,
+  owner,
+  pdf,
+  person,
+  the,
+  type Examples,
+  type RecordKinds,
+} from './example.ts';
+
+const period = payslip => payslip.period;
+
+async function part({office}) {
+  const {id} = await office.the('upload');
+  const {items} = await office.people.admin.call(payslipBatchApi.parts, {id});
+  return items[0].id;
+}
+
+export const payslipRecords: RecordKinds = {
+  payslip: {from: 'POST /admin/payslips', seenBy: owner},
+  upload: {from: 'POST /admin/payslip-batches', seenBy: admin},
+};
+
+const onUpload = {who: admin, input: {id: the('upload')}};
+
+export const payslipExamples: Examples = {
+  'GET /payslips': {who: members, shows: 'payslip'},
+  'GET /payslips/:id': {who: owner, input: {id: the('payslip')}},
+  'GET /payslips/:id/pdf': {who: owner, input: {id: the('payslip')}},
+  'GET /admin/payslip-months': {who: admin, shows: 'upload'},
+  'GET /admin/payslips': {who: admin, input: {period: the('payslip', period)}},
+  'POST /admin/payslips': {
+    who: admin,
+    input: {membership_id: person('owner'), period: month},
+    files: [pdf],
+  },
+  'DELETE /admin/payslips/:id': {who: admin, input: {id: fresh('payslip')}},
+  'DELETE /admin/payslip-months/:period': {
+    who: admin,
+    input: {period: fresh('payslip', period)},
+  },
+  'POST /admin/payslip-batches': {
+    who: admin,
+    input: {period: month},
+    files: [pdf],
+  },
+  'GET /admin/payslip-batches/:id': onUpload,
+  'GET /admin/payslip-batches/:id/parts': onUpload,
+  'GET /admin/payslip-batches/:id/missing': onUpload,
+  'POST /admin/payslip-batches/:id/continue-pages': onUpload,
+  'GET /admin/payslip-parts/:id/pdf': {who: admin, input: {id: part}},
+  'PATCH /admin/payslip-parts/:id': {
+    who: admin,
+    input: {id: part, membership_id: person('owner')},
+  },
+  'POST /admin/payslip-batches/:id/publish': {
+    who: admin,
+    input: {id: fresh('upload'), revision: 0},
+  },
+  'DELETE /admin/payslip-batches/:id': {
+    who: admin,
+    input: {id: fresh('upload')},
+  },
+};

@@ -1,0 +1,237 @@
+import {approvalApi} from '../../../contract/approvals.ts';
+import {leaveTypeApi} from '../../../contract/leave-types.ts';
+import {
+  admin,
+  anyone,
+  atHour,
+  fresh,
+  members,
+  owner,
+  person,
+  secret,
+  team,
+  teamAndAdmin,
+  the,
+  unique,
+  weekday,
+  type Examples,
+  type RecordKinds,
+} from './example.ts';
+import {filesOf} from './tasks.ts';
+
+const step = request => request.steps[0].id;
+const manager = ['manager'];
+const approverAndAdmin = ['manager', 'admin'];
+
+const leaveType = (name: string) => async call => {
+  const {items} = await call.office.people.owner.call(leaveTypeApi.list);
+  return items.find(type => type.names.en.startsWith(name)).id;
+};
+
+const newLeave = {
+  leave_type_id: leaveType('Unpaid'),
+  start: weekday(0),
+  end: weekday(2),
+  note: secret,
+};
+
+const ownersBalance = {
+  membership_id: person('owner'),
+  leave_type_id: leaveType('Annual'),
+};
+
+/** New approved leave, which takes the call's own week. */
+async function approvedLeave(call) {
+  const changes = {start: weekday(0)(call), end: weekday(2)(call)};
+  const kind = 'leave';
+  const leave = await call.office.run('POST /leave', {kind, changes});
+  await call.office.people.manager.call(approvalApi.decide, {
+    id: step(leave),
+    decision: 'approved',
+  });
+  return leave.id;
+}
+
+const leaveFiles = filesOf('leave', 'leave', {
+  readers: teamAndAdmin,
+  writers: ['owner', 'admin'],
+});
+
+export const requestRecords: RecordKinds = {
+  leave: {from: 'POST /leave', seenBy: teamAndAdmin},
+  'leave type': {from: 'POST /admin/leave-types'},
+  adjustment: {from: 'POST /admin/leave-adjustments', seenBy: teamAndAdmin},
+  holiday: {from: 'POST /admin/holidays'},
+  overtime: {from: 'POST /overtime', seenBy: teamAndAdmin},
+  vehicle: {from: 'POST /admin/vehicles'},
+  trip: {from: 'POST /vehicle-requests', seenBy: teamAndAdmin},
+  rejection: {from: 'POST /approvals/:id', seenBy: teamAndAdmin},
+  'task rejection': {from: 'POST /approvals/:id task', seenBy: team},
+  substitution: {from: 'POST /substitutions', seenBy: owner},
+  ...leaveFiles.records,
+};
+
+export const requestExamples: Examples = {
+  'GET /leave': {who: members, shows: 'leave'},
+  'GET /leave filtered': {
+    who: members,
+    input: {membership_id: person('owner')},
+    shows: 'leave',
+  },
+  'GET /leave/:id': {who: teamAndAdmin, input: {id: the('leave')}},
+  'GET /leave/:id/pdf': {who: teamAndAdmin, input: {id: the('leave')}},
+  'POST /leave': {who: members, input: newLeave},
+  'POST /leave for the owner': {
+    who: ['admin', 'owner'],
+    input: {...newLeave, membership_id: person('owner')},
+  },
+  'POST /leave/preview': {who: members, input: newLeave},
+  'POST /leave/preview for the owner': {
+    who: ['admin', 'owner'],
+    input: {...newLeave, ...ownersBalance},
+  },
+  'POST /leave/:id/cancel pending': {
+    who: ['owner', 'admin'],
+    input: {id: fresh('leave'), reason: 'Plans changed'},
+  },
+  'POST /leave/:id/cancel approved': {
+    who: approverAndAdmin,
+    input: {id: approvedLeave, reason: 'Plans changed'},
+  },
+  'POST /leave/:id/shorten': {
+    who: approverAndAdmin,
+    input: {id: approvedLeave, start: weekday(0), end: weekday(1), reason: 'A'},
+  },
+  ...leaveFiles.examples,
+
+  'GET /leave/balances': {who: members},
+  'GET /leave/balances of the owner': {
+    who: teamAndAdmin,
+    input: {membership_id: person('owner')},
+  },
+  'GET /leave/ledger': {
+    who: teamAndAdmin,
+    input: ownersBalance,
+    shows: 'adjustment',
+  },
+  'GET /admin/leave-balances': {who: admin},
+  'POST /admin/leave-adjustments': {
+    who: admin,
+    input: {...ownersBalance, year: 2027, days: 1, reason: secret},
+  },
+  'GET /leave/types': {who: members, shows: 'leave type'},
+  'POST /admin/leave-types': {
+    who: admin,
+    input: {names: {tr: secret, en: secret}, limit: 'unlimited'},
+  },
+  'PATCH /admin/leave-types/:id': {
+    who: admin,
+    input: {id: the('leave type'), needs_document: true},
+  },
+  'GET /leave/away': {who: members},
+  'GET /leave/calendar': {
+    who: members,
+    input: {
+      period: the('leave', leave => leave.start.slice(0, 7)),
+      scope: 'organisation',
+    },
+    shows: 'leave',
+  },
+  'GET /calendar-feed': {who: members},
+  'POST /calendar-feed': {who: members},
+  'DELETE /calendar-feed': {who: members},
+  'GET /calendar-feed/:token/calendar.ics': {
+    who: anyone,
+    input: {
+      // The link is its holder's key, so the holder has nothing secret here.
+      token: async ({office}) => {
+        const endpoint = office.endpointOf('POST /calendar-feed');
+        const {url} = await office.people.quality.call(endpoint);
+        return url.split('/').at(-2);
+      },
+    },
+  },
+  'GET /holidays': {
+    who: members,
+    input: {year: the('holiday', ({date}) => date.slice(0, 4))},
+    shows: 'holiday',
+  },
+  'GET /admin/holidays/missing-years': {who: admin},
+  'POST /admin/holidays': {who: admin, input: {date: weekday(4), name: secret}},
+  'DELETE /admin/holidays/:id': {who: admin, input: {id: fresh('holiday')}},
+  'GET /admin/month-end/:period': {who: admin, input: {period: '2027-02'}},
+  'GET /admin/month-end/:period/file': {who: admin, input: {period: '2027-02'}},
+
+  'GET /overtime': {who: members, shows: 'overtime'},
+  'GET /overtime/total': {who: members, input: {year: 2027}},
+  'GET /overtime/:id': {who: teamAndAdmin, input: {id: the('overtime')}},
+  'POST /overtime': {
+    who: members,
+    input: {date: weekday(0), start: '18:00', end: '20:00', reason: secret},
+  },
+  'POST /overtime/:id/cancel': {who: owner, input: {id: fresh('overtime')}},
+
+  'GET /vehicles': {who: members, shows: 'vehicle'},
+  'GET /vehicles/:id/bookings': {who: members, input: {id: the('vehicle')}},
+  'POST /admin/vehicles': {
+    who: admin,
+    input: {name: secret, plate: unique('34 T ')},
+  },
+  'PATCH /admin/vehicles/:id': {
+    who: admin,
+    input: {id: fresh('vehicle'), active: false},
+  },
+  'GET /vehicle-requests': {who: members, shows: 'trip'},
+  'GET /vehicle-requests/:id': {who: teamAndAdmin, input: {id: the('trip')}},
+  'POST /vehicle-requests': {
+    who: members,
+    input: {
+      vehicle_id: the('vehicle'),
+      from_at: atHour(10),
+      to_at: atHour(12),
+      destination: secret,
+      purpose: secret,
+    },
+  },
+  'POST /vehicle-requests/:id/cancel': {who: owner, input: {id: fresh('trip')}},
+
+  'GET /approvals': {who: members},
+  'GET /approvals/count': {who: members},
+  'GET /approvals/history': {who: members},
+  'GET /approvals/:id': {who: teamAndAdmin, input: {id: the('leave', step)}},
+  'GET /approvals/:id task': {who: team, input: {id: the('finished task')}},
+  'POST /approvals/:id': {
+    who: manager,
+    input: {id: fresh('leave', step), decision: 'rejected', reason: secret},
+  },
+  'POST /approvals/:id task': {
+    who: manager,
+    input: {
+      id: async call => {
+        const id = await fresh('finished task')(call);
+        return step(await call.office.people.owner.call(approvalApi.get, {id}));
+      },
+      decision: 'rejected',
+      reason: secret,
+    },
+  },
+  'POST /approvals': {
+    who: manager,
+    input: {ids: [fresh('overtime', step)], decision: 'approved'},
+  },
+  'GET /substitutions': {who: members, shows: 'substitution'},
+  'POST /substitutions': {
+    who: members,
+    input: {substitute_id: the('invitee'), start: weekday(0), end: weekday(1)},
+    disruptive: true,
+  },
+  'DELETE /substitutions/:id': {who: owner, input: {id: fresh('substitution')}},
+  'GET /admin/approval-chains': {who: admin},
+  'PUT /admin/approval-chains/:subject_type': {
+    who: admin,
+    input: {
+      subject_type: 'vehicle',
+      steps: [{kind: 'member', member_id: person('manager')}],
+    },
+  },
+};
