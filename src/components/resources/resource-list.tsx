@@ -20,6 +20,17 @@ function Preview({preview}: Summary): ReactNode {
   );
 }
 
+/** Dated lists arrive latest first, which is right only for what is past. */
+function soonestFirst<Item extends Summary>(
+  cards: Item[],
+  upcoming: string,
+): Item[] {
+  return [
+    ...cards.filter(card => card.group === upcoming).reverse(),
+    ...cards.filter(card => card.group !== upcoming),
+  ];
+}
+
 interface Props {
   view: ResourceView;
   onOpen: (id: string) => void;
@@ -35,7 +46,7 @@ export function ResourceList({view, onOpen}: Props): ReactNode {
   }));
   return (
     <List
-      items={cards}
+      items={soonestFirst(cards, words.t('resources.upcoming'))}
       read={read}
       header={header}
       keyOf={card => card.id}
