@@ -80,6 +80,9 @@ async function main() {
   } else if (task === 'bench-screens') {
     runScript('build', []);
     runScript('bench-screens/index', args);
+  } else if (task === 'gallery') {
+    runScript('build', []);
+    runScript('gallery', args);
   } else {
     runScript(task === 'prepare' ? 'build' : task, args);
   }

@@ -2,18 +2,22 @@ import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import type {Page} from 'playwright-core';
 
-/** Fails on anything that axe finds against WCAG 2.1 A and AA. */
+/** What axe finds against WCAG 2.1 A and AA. */
+export async function accessProblems(page: Page) {
+  if (!(await page.evaluate("'axe' in window"))) {
+    await page.evaluate(axe.source);
+  }
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'], resultTypes: ['violations']})
+      .then(results => results.violations)`,
+  );
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+  );
+}
+
 export async function assertAccessible(page: Page) {
-  await page.evaluate(axe.source);
-  const {violations} = await page.evaluate<axe.AxeResults>(
-    `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa']})`,
-  );
-  assert.deepEqual(
-    violations.flatMap(({id, nodes}) =>
-      nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
-    ),
-    [],
-  );
+  assert.deepEqual(await accessProblems(page), []);
 }
 
 /** Saves .cache/screenshots/NAME.png. */

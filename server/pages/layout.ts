@@ -1,16 +1,18 @@
 import type {Language} from '../../contract/language.ts';
 import {html, Html} from './html.ts';
 
+// The colours are those of src/themes, which the server does not import.
 const styles = new Html(`<style>
-:root { color-scheme: light dark; --page: #f5faff; --card: #e3ecfa; --field: #fff;
-  --ink: #1a2433; --soft: #43536b; --primary: #1d56c0; --on-primary: #fff; --error: #b3261e }
-@media (prefers-color-scheme: dark) { :root { --page: #121c30; --card: #22334f; --field: #121c30;
-  --ink: #e2edfb; --soft: #b4c6e0; --primary: #aacdff; --on-primary: #0a2a5e; --error: #ffb4ab } }
+:root { color-scheme: light dark; --page: #fafbff; --card: #e4ecf9; --field: #fff;
+  --ink: #171c26; --soft: #44526a; --primary: #1a56b8; --on-primary: #fff; --error: #b0231d }
+@media (prefers-color-scheme: dark) { :root { --page: #14171e; --card: #22334e; --field: #111e35;
+  --ink: #e8ecf4; --soft: #b7c4d9; --primary: #a6c8ff; --on-primary: #082a5c; --error: #ffb3ab } }
 * { box-sizing: border-box }
 body { margin: 0; padding: 8vh 16px 24px; background: var(--page); color: var(--ink);
   font: 1rem/1.5 Roboto, system-ui, sans-serif; overflow-wrap: anywhere }
 header, main { max-width: 26rem; margin: 0 auto }
 header { display: flex; justify-content: space-between; align-items: center; padding: 0 4px 8px; font-weight: 500 }
+header span { display: flex; align-items: center; gap: 10px }
 main { padding: 24px 20px; border-radius: 12px; background: var(--card) }
 h1 { margin: 0 0 8px; color: var(--primary); font-size: 1.5rem; font-weight: 500 }
 p { margin: 8px 0; color: var(--soft) }
@@ -45,13 +47,16 @@ export function layOut({
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <link rel="icon" href="data:," />
+        <link rel="icon" href="/icon.svg" />
         <title>${title} · Hr Task Approval</title>
         ${styles}
       </head>
       <body>
         <header>
-          <span>Hr Task Approval</span>
+          <span
+            ><img src="/icon.svg" alt="" width="32" height="32" />Hr Task
+            Approval</span
+          >
           <a href="${translation}"
             >${language === 'tr' ? 'English' : 'Türkçe'}</a
           >

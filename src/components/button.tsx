@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {
   Button as PaperButton,
   IconButton as PaperIconButton,
@@ -8,6 +8,11 @@ import {
 } from 'react-native-paper';
 import {layout, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
+
+/** Paper's own spinner is a progress bar with no name inside the button. */
+function spinner({size, color}: {size: number; color: string}): ReactNode {
+  return <ActivityIndicator aria-hidden size={size} color={color} />;
+}
 
 interface Props extends ButtonProps {
   /** Shows a spinner and ignores presses. */
@@ -25,7 +30,7 @@ export function Button({busy, danger, style, ...props}: Props): ReactNode {
       theme={danger ? red : undefined}
       {...props}
       style={[styles.button, style]}
-      loading={busy}
+      icon={busy ? spinner : props.icon}
       disabled={busy || props.disabled}
     />
   );
@@ -33,6 +38,7 @@ export function Button({busy, danger, style, ...props}: Props): ReactNode {
 
 export function IconButton({
   label,
+  loading,
   style,
   ...props
 }: Omit<IconButtonProps, 'ref'> & {label: string}): ReactNode {
@@ -40,6 +46,7 @@ export function IconButton({
     <PaperIconButton
       accessibilityLabel={label}
       {...props}
+      icon={loading ? spinner : props.icon}
       style={[styles.icon, style]}
     />
   );

@@ -10,6 +10,9 @@ import {BadgedIcon, RouteButton} from './route-badge';
 import {parentOf, startScreen, tabs} from './routes';
 import {useOpenRoutes} from './use-open-routes';
 
+/** Five Turkish labels fit 320 points only without Material's letter spacing. */
+const tightLabels = {fonts: {labelMedium: {letterSpacing: 0}}};
+
 export function BottomBar({current}: {current: string}): ReactNode {
   const {colors} = useAppTheme();
   const textOf = useScreenText();
@@ -23,6 +26,8 @@ export function BottomBar({current}: {current: string}): ReactNode {
     <View role="navigation">
       <BottomNavigation.Bar
         compact={false}
+        activeIndicatorStyle={styles.pill}
+        theme={tightLabels}
         navigationState={{index, routes: shown}}
         onTabPress={({route}) => go.toTab(route.key)}
         renderTouchable={({route, children, onPress, style}) => (

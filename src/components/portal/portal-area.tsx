@@ -120,7 +120,7 @@ const surveys = resourceView({
     mark: surveyMark(survey, words),
     caption: [
       words.t('portal.survey.closes', {
-        time: words.format.dateTime(survey.closes_at),
+        time: words.format.inline.dateTime(survey.closes_at),
       }),
       (survey.closed || survey.may_remove) &&
         words.t('portal.survey.answers', {count: survey.response_count}),

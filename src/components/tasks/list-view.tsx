@@ -9,11 +9,15 @@ import {idOf, type ViewProps} from './view-props';
 
 const drawRow = (task: ShownTask): ReactNode => <TaskRow task={task} />;
 
+const drawInProject = (task: ShownTask): ReactNode => (
+  <TaskRow task={task} omit="project" />
+);
+
 export function ListView({
   list,
   empty,
-  header,
-}: ViewProps & {header?: ReactNode}): ReactNode {
+  projectCard,
+}: ViewProps & {projectCard?: ReactNode}): ReactNode {
   const {t} = useTranslation();
   const groupOf = useDueGrouper();
   const grouped = useMemo(() => {
@@ -35,8 +39,8 @@ export function ListView({
       {...grouped}
       read={list}
       keyOf={idOf}
-      renderItem={drawRow}
-      header={header}
+      renderItem={projectCard ? drawInProject : drawRow}
+      header={projectCard}
       empty={empty}
     />
   );

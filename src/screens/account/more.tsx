@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {Avatar} from '../../components/avatar';
 import {Card} from '../../components/card';
@@ -13,7 +13,7 @@ import {routes, type NamedRoute} from '../../navigation/routes';
 import {menuGroups} from '../../navigation/screen-route';
 import {useOpenRoutes} from '../../navigation/use-open-routes';
 import {useMembership} from '../../store/session';
-import {layout} from '../../styles';
+import {layout, space, useIsWide} from '../../styles';
 import {useAppTheme} from '../../themes';
 
 const orderOf = (route: NamedRoute): number => route.menu?.order ?? 50;
@@ -41,29 +41,60 @@ function MenuRow({route}: {route: NamedRoute}): ReactNode {
   );
 }
 
+type Group = (typeof menuGroups)[number];
+
+/** At a desk, administration stands beside the rest and not below the fold. */
+const wideColumns: Group[][] = [['work', 'me'], ['company', 'app'], ['admin']];
+
+function MenuGroup({
+  group,
+  open,
+}: {
+  group: Group;
+  open: NamedRoute[];
+}): ReactNode {
+  const {t} = useTranslation();
+  const members = open.filter(route => route.menu?.group === group);
+  return members.length > 0 ? (
+    <RowGroup title={t(`account.groups.${group}`)}>
+      {members.map(route => (
+        <MenuRow key={route.name} route={route} />
+      ))}
+    </RowGroup>
+  ) : null;
+}
+
 export default function More(): ReactNode {
   const {t} = useTranslation();
   const {display_name, roles} = useMembership();
   const open = [...useOpenRoutes(routes)].sort(
     (a, b) => orderOf(a) - orderOf(b),
   );
+  const columns = (useIsWide() ? wideColumns : [[...menuGroups]]).filter(
+    groups => open.some(({menu}) => menu && groups.includes(menu.group)),
+  );
   return (
-    <Screen>
+    <Screen wide={columns.length > 2}>
       <Card
         title={display_name}
         subtitle={roles.map(role => t(`common.roles.${role}`)).join(', ')}
         left={<Avatar name={display_name} size={48} />}
       />
-      {menuGroups.map(group => {
-        const members = open.filter(route => route.menu?.group === group);
-        return members.length > 0 ? (
-          <RowGroup key={group} title={t(`account.groups.${group}`)}>
-            {members.map(route => (
-              <MenuRow key={route.name} route={route} />
+      <View style={styles.columns}>
+        {columns.map(groups => (
+          <View key={groups.join()} style={styles.column}>
+            {groups.map(group => (
+              <MenuGroup key={group} group={group} open={open} />
             ))}
-          </RowGroup>
-        ) : null;
-      })}
+          </View>
+        ))}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Rows reach one page margin past their column on either side.
+  columns: {flexDirection: 'row', gap: 2 * space.lg + space.sm},
+  column: {flex: 1, gap: space.md},
+});

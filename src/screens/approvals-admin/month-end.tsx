@@ -7,15 +7,13 @@ import type {InputOf} from '../../../contract/endpoint.ts';
 import {monthEndApi, monthEndSheets} from '../../../contract/month-end.ts';
 import {Button, IconButton} from '../../components/button';
 import {Card} from '../../components/card';
+import {useSaveReply} from '../../components/files/use-save-reply';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
-import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
-import {localFiles} from '../../services/local-file';
-import {fileSharing} from '../../services/share-file';
-import {useDownload, useRead} from '../../store/api';
+import {useRead} from '../../store/api';
 import {layout} from '../../styles';
 
 /** Until this day of a month, payroll is still closing the one before. */
@@ -25,17 +23,13 @@ function ExportButton({
   label,
   ...input
 }: InputOf<typeof monthEndApi.file> & {label: string}): ReactNode {
-  const download = useDownload();
-  const [save, busy] = useAction(async () => {
-    const file = await download(monthEndApi.file, input);
-    await fileSharing.save(file).finally(() => localFiles.remove(file));
-  });
+  const [save, busy] = useSaveReply(monthEndApi.file);
   return (
     <Button
       icon="download-outline"
       mode={input.format === 'xlsx' ? 'contained' : 'outlined'}
       busy={busy}
-      onPress={() => save()}>
+      onPress={() => save(input)}>
       {label}
     </Button>
   );

@@ -10,12 +10,13 @@ import {AnnouncementsSection} from '../../components/home/announcements-section'
 import {DaySummary} from '../../components/home/day-summary';
 import {LeaveSection} from '../../components/home/leave-section';
 import {QuickActionsSection} from '../../components/home/quick-actions-section';
+import {Panel} from '../../components/home/section';
 import {TasksSection} from '../../components/home/tasks-section';
 import {Loaded} from '../../components/loaded';
 import {SetUpCard} from '../../components/people-admin/set-up-card';
 import {Screen} from '../../components/screen';
 import {useHome} from '../../store/home';
-import {layout, space} from '../../styles';
+import {space} from '../../styles';
 
 const sections = {
   approvals: ApprovalsSection,
@@ -87,11 +88,11 @@ export default function Home(): ReactNode {
         {home => (
           <View style={styles.page}>
             <DaySummary home={home} read={read} />
-            <View style={layout.bleed}>
+            <Panel>
               {home.prominent_announcements.map(item => (
                 <AnnouncementRow key={item.id} item={item} onTop />
               ))}
-            </View>
+            </Panel>
             <SetUpCard />
             <Sections home={home} />
           </View>

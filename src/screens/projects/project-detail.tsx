@@ -86,7 +86,7 @@ export default function ProjectDetail({id}: {id: string}): ReactNode {
         {project => (
           <ListView
             list={list}
-            header={<ProjectCard project={project} />}
+            projectCard={<ProjectCard project={project} />}
             empty={{
               icon: 'checkbox-marked-circle-outline',
               title: t('projects.noTasks'),

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {projectApi} from '../../../contract/projects.ts';
+import {useSaveReply} from '../../components/files/use-save-reply';
 import {List} from '../../components/list';
 import {
   periodNames,
@@ -11,25 +12,20 @@ import {WorkloadCard} from '../../components/projects/workload-card';
 import {Screen} from '../../components/screen';
 import {Tabs} from '../../components/tabs';
 import {Muted} from '../../components/text';
-import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useGo} from '../../navigation/go';
-import {fileSharing} from '../../services/share-file';
-import {useDownload, useRead} from '../../store/api';
+import {useRead} from '../../store/api';
 
 export default function Workload(): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const download = useDownload();
   const [periodName, setPeriodName] = useState<PeriodName>('thisWeek');
   const period = periodOf(periodName, format.today());
   const read = useRead(projectApi.workload, period);
   const people = read.data?.items ?? [];
   const most = Math.max(1, ...people.map(person => person.open));
-  const [save, saving] = useAction(async () =>
-    fileSharing.save(await download(projectApi.exportWorkload, period)),
-  );
+  const [save, saving] = useSaveReply(projectApi.exportWorkload);
   return (
     <Screen
       scroll={false}
@@ -38,7 +34,7 @@ export default function Workload(): ReactNode {
           icon: 'file-excel-outline',
           label: t('tasks.export'),
           disabled: saving,
-          onPress: save,
+          onPress: () => save(period),
         },
       ]}
       top={
