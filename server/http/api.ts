@@ -49,7 +49,11 @@ async function answer(
         commit: work =>
           transact(services, async tx => {
             if (caller && 'org_id' in caller) {
-              await lockOrganisation(tx, caller.org_id, route.organisationLock);
+              await lockOrganisation(
+                tx,
+                caller.org_id,
+                route.organisationLock(input),
+              );
             }
             const key =
               caller &&

@@ -43,27 +43,30 @@ export interface Staging<Who> extends Reading, CalledBy<Who> {
 
 export interface Route {
   endpoint: Endpoint;
-  organisationLock: LockMode;
+  organisationLock(input: unknown): LockMode;
   handle(context: Staging<unknown>, input: unknown): Promise<unknown>;
 }
 
-interface WriteOptions {
+interface WriteOptions<E extends Endpoint> {
   /**
    * Lets PostgreSQL run this write beside others like it. It must then take
-   * `lock` on whatever it checks.
+   * `lock` on whatever it checks, in the same order as they do.
    */
-  concurrent?: boolean;
+  concurrent?: boolean | ((input: ParsedInputOf<E>) => boolean);
 }
 
 /** For a write with slow preparation: files, hashing, another server. */
 export function staged<E extends Endpoint>(
   endpoint: E,
   handle: Handler<E, Staging<CallerWith<E['access']>>>,
-  {concurrent}: WriteOptions = {},
+  {concurrent = false}: WriteOptions<E> = {},
 ): Route {
+  const shares =
+    typeof concurrent === 'function' ? concurrent : () => concurrent;
   return {
     endpoint,
-    organisationLock: concurrent ? 'shared' : 'exclusive',
+    organisationLock: (input: ParsedInputOf<E>) =>
+      shares(input) ? 'shared' : 'exclusive',
     handle: handle as Route['handle'],
   };
 }
@@ -79,7 +82,7 @@ export function read<E extends Endpoint>(
 export function write<E extends Endpoint>(
   endpoint: E,
   handle: Handler<E, Writing>,
-  options?: WriteOptions,
+  options?: WriteOptions<E>,
 ): Route {
   return staged(
     endpoint,

@@ -12,7 +12,7 @@ import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers} from './task-reach.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 
-// Each of these writes locks the tasks that it reads.
+// Each of these writes locks a task and then its parent, so none can deadlock.
 const concurrent = {concurrent: true};
 
 export const tasksModule: Module = {
@@ -20,7 +20,10 @@ export const tasksModule: Module = {
     read(taskApi.list, taskPage),
     read(taskApi.get, showTask),
     write(taskApi.create, createTask, concurrent),
-    write(taskApi.update, changeTask, concurrent),
+    write(taskApi.update, changeTask, {
+      // A move runs alone: two that are each fine could together close a circle.
+      concurrent: changes => changes.parent_id === undefined,
+    }),
     read(taskApi.export, exportTasks),
     read(taskApi.quickDefaults, loadQuickDefaults),
     write(taskApi.saveQuickDefaults, saveQuickDefaults),

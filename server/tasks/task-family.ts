@@ -40,8 +40,6 @@ export async function checkParent(
       tr: 'Üst görev bulunamadı ya da görüntüleme yetkiniz yok.',
     });
   }
-  // Two moves that are each fine could together close a circle.
-  await tx.lock(`task tree:${tx.caller.org_id}`);
   const above = await lineOf(tx, parentId);
   if (above.includes(taskId)) {
     throw brokenRule(
