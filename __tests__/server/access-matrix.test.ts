@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import readXlsx from 'read-excel-file/node';
+import {fileReply} from '../../contract/endpoint.ts';
 import {anyone, members} from '../support/routes/example.ts';
 import {
   examples,
@@ -45,6 +46,8 @@ after(async () => {
 for (const kind of Object.keys(recordKinds)) {
   await ours.the(kind);
 }
+
+const isRead = (example: string) => example.startsWith('GET');
 
 const maySee = (name: string, kind: string) =>
   (recordKinds[kind].seenBy ?? members).includes(name) ||
@@ -147,16 +150,19 @@ async function checkExample(example: string) {
   const hasIds = placesIn(request.input).some(([, value]) => isRecordId(value));
   const foreign = hasIds && (await theirs.fill(example, theirs.people[who[0]]));
 
-  const before = await snapshot();
+  // Of the reads, only opening a file leaves a trace.
+  const mayWrite = !isRead(example) || endpointOf(example).reply === fileReply;
+  const look = mayWrite ? snapshot : () => new Set<string>();
+  const before = await look();
   for (const name of anyone.filter(each => !who.includes(each))) {
     await checkRefused(example, name, request);
   }
   await checkTheirIdsHere(example, request, foreign);
-  assert.deepEqual(differences(before, await snapshot()), []);
+  assert.deepEqual(differences(before, await look()), []);
 
   if (!who.includes('outsider')) {
     await checkOurIdsAbroad(example, request);
-    const changed = hasIds ? [] : differences(before, await snapshot());
+    const changed = hasIds ? [] : differences(before, await look());
     assert.deepEqual(
       changed.filter(row => row.includes(ours.id)),
       [],
@@ -179,8 +185,6 @@ function testAll(isWanted: (example: string) => boolean) {
     test(example, () => checkExample(example));
   }
 }
-
-const isRead = (example: string) => example.startsWith('GET');
 
 const endsOtherSessions = 'PUT /me/password';
 

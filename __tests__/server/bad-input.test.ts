@@ -5,6 +5,8 @@ import {io} from 'socket.io-client';
 import {requestParts} from '../../contract/endpoint.ts';
 import {socketPath} from '../../contract/events.ts';
 import {memberApi} from '../../contract/members.ts';
+import {issueLink} from '../../server/accounts/links.ts';
+import {transact} from '../../server/context.ts';
 import {
   awkwardFiles,
   awkwardTexts,
@@ -249,6 +251,9 @@ async function hostedPages() {
   const {invite_url} = await ours.make('invitee');
   const {id} = await ours.join({login: 'no-address'});
   const {url: reset} = await admin.call(memberApi.resetAccess, {id});
+  const setUp = await transact(server.services, tx =>
+    issueLink(tx, 'setup', {}),
+  );
   const signIn = signInAddress(server.url, randomUUID());
   const request = Object.fromEntries(new URL(signIn).searchParams);
   const wrongPassword = {login: owner.login, password: 'x'};
@@ -257,7 +262,11 @@ async function hostedPages() {
     [`${server.url}/forgot-password`, {login: 'nobody'}],
     [invite_url, {password: 'x'}],
     [reset, {password: 'x'}],
-    [`${server.url}/setup/%00`, {name: 'Org', password: testPassword}],
+    [
+      setUp,
+      {name: 'Org', time_zone: 'UTC', works_saturday: 'no', ...wrongPassword},
+    ],
+    [`${server.url}/invite/%00`, {password: testPassword}],
     [`${server.url}/oidc/${ours.id}`, {...request, code_challenge: 'x'}],
     [`${server.url}/oidc/${ours.id}/callback`, {state: 'x', code: 'x'}],
   ];
