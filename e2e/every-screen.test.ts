@@ -35,7 +35,7 @@ const tabsOf = (path: string, tabs: string) =>
     .split(' ')
     .flatMap(tab => [`${path}?tab=${tab}`, `${path}/${tab}/write`]);
 
-/** Further addresses for each role. {list} is the first record of that API list. */
+/** Further addresses for each role. {list field} is from that API list's first record. */
 const deeper = {
   employee: [
     ...['kanban', 'calendar', 'tree'].map(view => `tasks?view=${view}`),
@@ -48,11 +48,12 @@ const deeper = {
       'projects',
       'announcements',
     ].map(path => `${path}/{${path}}`),
+    'leave/ledger/{leave/balances leave_type_id}',
     'messages/{threads}',
     'portal/surveys/{portal/surveys}',
   ],
   manager: [
-    'approvals/{approvals}',
+    'approvals/{approvals subject_id}',
     'workload/{members}',
     'performance/evaluations/{evaluations}',
     ...tabsOf('performance', 'evaluations goals'),
@@ -83,7 +84,8 @@ const looks = {
 } satisfies Record<Role, PageOptions>;
 
 async function withRecord(person: Client, address: string) {
-  const [placeholder, list] = address.match(/{(.+)}/) ?? [];
+  const [placeholder, list, field = 'id'] =
+    address.match(/{(\S+)(?: (\w+))?}/) ?? [];
   if (!placeholder) {
     return address;
   }
@@ -91,8 +93,7 @@ async function withRecord(person: Client, address: string) {
     ...approvalApi.pending,
     path: `/${list}`,
   });
-  const [{id, subject_id}] = body.items;
-  return address.replace(placeholder, list === 'approvals' ? subject_id : id);
+  return address.replace(placeholder, body.items[0][field]);
 }
 
 function screenAt(address: string) {

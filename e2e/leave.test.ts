@@ -113,7 +113,7 @@ test('an approver shortens leave, and the ledger shows the days coming back', as
   const {id} = await take('2027-06-14', '2027-06-18');
   const ledger = await app.open(
     employee,
-    `/leave/ledger?leave_type_id=${leave_type_id}&year=2027`,
+    `/leave/ledger/${leave_type_id}?year=2027`,
     phone,
   );
   await sees(ledger, /^9 days$/);

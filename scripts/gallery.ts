@@ -25,12 +25,12 @@ async function openLeakTask(page: Page): Promise<void> {
   await page.getByRole('button', {name: 'Log work'}).waitFor();
 }
 
-/** A long weekend, clear of the leave that the demo has already booked. */
+/** Wednesday to Tuesday, clear of the leave that the demo has already booked. */
 async function fillInLeave(page: Page): Promise<void> {
   const earliest = addDays(dateIn(new Date(), timezoneId), 70);
-  const friday = addDays(earliest, (12 - weekdayOf(earliest)) % 7);
-  await page.getByLabel('First day').fill(friday);
-  await page.getByLabel('Last day', {exact: true}).fill(addDays(friday, 3));
+  const wednesday = addDays(earliest, (10 - weekdayOf(earliest)) % 7);
+  await page.getByLabel('First day').fill(wednesday);
+  await page.getByLabel('Last day', {exact: true}).fill(addDays(wednesday, 6));
   await page.getByText('Day by day').waitFor();
   await page.getByRole('heading', {level: 1}).click();
 }
@@ -92,9 +92,7 @@ async function takeAll(url: string): Promise<void> {
   if (!executablePath) {
     throw new Error('Install Chromium, or set CHROMIUM_PATH.');
   }
-  // Date fields follow the browser's own language, not the page's.
-  const env = {...process.env, LANGUAGE: 'en_GB'};
-  const browser = await chromium.launch({executablePath, env});
+  const browser = await chromium.launch({executablePath});
   try {
     for (const [role, pictures] of Object.entries(picturesByRole)) {
       const page = await signedInAs(browser, url, role);

@@ -113,6 +113,7 @@ async function writeIos(): Promise<void> {
 }
 
 async function writeWeb(): Promise<void> {
+  write('assets/mark.png', await roundedPng(240));
   write('web/public/icon.svg', rounded);
   write('web/public/icon-192.png', await roundedPng(192));
   write('web/public/icon-512.png', await roundedPng(512));

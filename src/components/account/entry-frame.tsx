@@ -1,7 +1,14 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Image,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {Avatar, Text} from 'react-native-paper';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import mark from '../../../assets/mark.png';
 import {
   chooseLanguage,
   languageNames,
@@ -12,10 +19,13 @@ import {Button} from '../button';
 import {HelpButton} from '../help-button';
 import {Muted} from '../text';
 
+const markSize = 80;
+
 interface Props {
   /** Whose help the "?" opens. */
   screen: string;
-  icon: string;
+  /** The app's own mark, unless given. */
+  icon?: string;
   title: string;
   hint: string;
   children: ReactNode;
@@ -43,7 +53,11 @@ export function EntryFrame({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.page}>
           <View style={styles.heading}>
-            <Avatar.Icon icon={icon} size={80} style={styles.mark} />
+            {icon ? (
+              <Avatar.Icon icon={icon} size={markSize} style={styles.mark} />
+            ) : (
+              <Image aria-hidden source={mark} style={styles.mark} />
+            )}
             <Text
               role="heading"
               aria-level={1}
@@ -79,6 +93,11 @@ const styles = StyleSheet.create({
     paddingBottom: 80,
   },
   heading: {alignItems: 'center', gap: space.md, marginBottom: space.lg},
-  mark: {borderRadius: 22, marginBottom: space.sm},
+  mark: {
+    width: markSize,
+    height: markSize,
+    borderRadius: 18,
+    marginBottom: space.sm,
+  },
   title: {textAlign: 'center', fontWeight: '700'},
 });

@@ -68,5 +68,5 @@ export function Contacts(): ReactNode {
 
 const styles = StyleSheet.create({
   search: {paddingHorizontal: space.lg, paddingVertical: space.sm},
-  buttons: {flexDirection: 'row'},
+  buttons: {flexDirection: 'row', marginHorizontal: -space.md},
 });

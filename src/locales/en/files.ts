@@ -43,7 +43,7 @@ export const files = {
   denied: {
     camera: 'The camera is not allowed',
     gallery: 'Photos are not allowed',
-    message: "Allow it for this app in your phone's settings, then try again.",
+    message: 'Allow it for this app in your phone’s settings, then try again.',
     openSettings: 'Open settings',
   },
   unavailable: {

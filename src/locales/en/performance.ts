@@ -6,11 +6,11 @@ export const performance = {
     },
     PerformanceEntry: {
       title: 'Performance',
-      help: "A draft evaluation is seen only by its evaluator. Once submitted it cannot change, and the person and the administrators can read it.\n\nUse the pencil to update a goal's progress.",
+      help: 'A draft evaluation is seen only by its evaluator. Once submitted it cannot change, and the person and the administrators can read it.\n\nUse the pencil to update a goal’s progress.',
     },
     PerformanceForm: {
       title: 'Performance',
-      help: "An evaluation is saved as a draft; you submit it from its page once every criterion has a score. Changing its kind clears the scores. A goal's progress is a whole number from 0 to 100.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.",
+      help: 'An evaluation is saved as a draft; you submit it from its page once every criterion has a score. Changing its kind clears the scores. A goal’s progress is a whole number from 0 to 100.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.',
     },
   },
   evaluations: {

@@ -2,7 +2,7 @@ export const portal = {
   screens: {
     Portal: {
       title: 'Portal',
-      help: "Announcements, events, surveys, photos, campaigns and the day's menu. Slide the tabs sideways to see them all. Administrators publish with the button at the bottom.\n\nAnyone can put an idea in the idea box. Only you and the administrators see yours.",
+      help: 'Announcements, events, surveys, photos, campaigns and the day’s menu. Slide the tabs sideways to see them all. Administrators publish with the button at the bottom.\n\nAnyone can put an idea in the idea box. Only you and the administrators see yours.',
     },
     PortalEntry: {
       title: 'Portal',
@@ -10,7 +10,7 @@ export const portal = {
     },
     PortalForm: {
       title: 'Portal',
-      help: "Everything but an idea is visible to the whole organisation as soon as you save it. A survey's questions cannot change once someone has answered.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.",
+      help: 'Everything but an idea is visible to the whole organisation as soon as you save it. A survey’s questions cannot change once someone has answered.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.',
     },
   },
   announcements: 'Announcements',

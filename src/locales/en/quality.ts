@@ -10,7 +10,7 @@ export const quality = {
     },
     QualityForm: {
       title: 'Quality',
-      help: "Save a document's code and title first, then add its PDF on the page that opens. The owner of an action is notified.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.",
+      help: 'Save a document’s code and title first, then add its PDF on the page that opens. The owner of an action is notified.\n\nSaving needs a connection. If something is wrong, the message appears under its field and what you typed stays.',
     },
     QualityRevision: {
       title: 'Document',

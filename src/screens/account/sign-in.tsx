@@ -23,7 +23,6 @@ export function SignIn(): ReactNode {
   return (
     <EntryFrame
       screen="SignIn"
-      icon="clipboard-check-outline"
       title={t('common.appName')}
       hint={t('account.signIn.hint')}>
       {problem ? <Notice tone="warning" text={problem} /> : null}

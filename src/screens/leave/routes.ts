@@ -13,7 +13,7 @@ export const leaveRoutes = {
     menu: {group: 'work', icon: 'calendar-account-outline', order: 40},
   }),
   LeaveLedger: screen({
-    path: 'leave/ledger',
+    path: 'leave/ledger/:leave_type_id',
     load: () => import('./leave-ledger'),
     parse: {year: Number},
   }),
