@@ -12,6 +12,8 @@ import {
   saying,
   text,
 } from './fields.ts';
+import {halves} from './leave-count.ts';
+import type {Role} from './roles.ts';
 
 export const subjectTypes = ['leave', 'overtime', 'vehicle', 'task'] as const;
 
@@ -77,7 +79,7 @@ export const approvalStep = z.object({
 
 export type ApprovalStep = z.output<typeof approvalStep>;
 
-/** What overtime entries and vehicle requests have in common. */
+/** What leave, overtime and vehicle requests have in common. */
 export const requestRecord = z.object({
   id,
   membership_id: id,
@@ -87,6 +89,35 @@ export const requestRecord = z.object({
 });
 
 export type RequestRecord = z.output<typeof requestRecord>;
+
+/** An overtime entry or a vehicle request. */
+export const plainRequest = requestRecord.extend({
+  /** Who cancelled it with a reason. Null when its owner simply withdrew it. */
+  cancellation: z
+    .object({actor_id: id, at: z.string(), reason: z.string()})
+    .nullable(),
+});
+
+export type PlainRequest = z.output<typeof plainRequest>;
+
+export const cancelling = z.object({id, reason: text(500).nullish()});
+
+export type Cancelling = z.output<typeof cancelling>;
+
+/** An administrator can cancel what stands, and an approver what was approved. */
+export function mayOverrule(
+  {membership_id, status, steps}: RequestRecord,
+  member: {id: string; roles: Role[]},
+): boolean {
+  if (member.roles.includes('admin')) {
+    return status === 'pending' || status === 'approved';
+  }
+  return (
+    status === 'approved' &&
+    member.id !== membership_id &&
+    steps.some(step => [step.approver_id, step.decided_by].includes(member.id))
+  );
+}
 
 /** Without a filter, a list holds every request that the caller may see. */
 export const requestFilters = paging.extend({
@@ -102,6 +133,7 @@ const summary = z.discriminatedUnion('type', [
     leave_type_name: phrase,
     start: z.string(),
     end: z.string(),
+    half: z.enum(halves).nullable(),
     days: z.number(),
   }),
   z.object({
@@ -293,7 +325,8 @@ export const substitutionApi = {
   list: endpoint({
     method: 'GET',
     path: '/substitutions',
-    summary: 'Who stands in for me and for whom I stand in, now or later',
+    summary:
+      'Present and coming substitutions: mine, or for an administrator all',
     access: 'member',
     input: nothing,
     reply: pageOf(substitution),
@@ -305,7 +338,13 @@ export const substitutionApi = {
     summary: 'Name a substitute for a period',
     access: 'member',
     input: z
-      .object({substitute_id: id, start: date, end: date})
+      .object({
+        /** An administrator can name one for someone else. */
+        member_id: id.optional(),
+        substitute_id: id,
+        start: date,
+        end: date,
+      })
       .refine(({start, end}) => start <= end, endsAfterStart),
     reply: substitution,
     topics: ['approvals', 'audit'],
@@ -314,7 +353,7 @@ export const substitutionApi = {
   remove: endpoint({
     method: 'DELETE',
     path: '/substitutions/:id',
-    summary: 'End a substitution that I gave',
+    summary: 'End a substitution: my own, or as an administrator any',
     access: 'member',
     input: byId,
     reply: nothing,

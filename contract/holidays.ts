@@ -37,7 +37,11 @@ export const holidayApi = {
     summary: 'Which of this year and the next have no holidays',
     access: ['admin'],
     input: nothing,
-    reply: z.object({years: z.array(z.number())}),
+    reply: z.object({
+      years: z.array(z.number()),
+      /** The country's preloaded list has to be compared with the official one. */
+      is_draft: z.boolean(),
+    }),
     topics: ['holidays'],
   }),
   save: endpoint({

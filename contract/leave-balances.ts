@@ -22,6 +22,8 @@ export const leaveBalance = z.object({
   used: z.number(),
   pending: z.number(),
   remaining: z.number(),
+  /** The part of `entitled` that is borrowed from a later grant. */
+  advance: z.number(),
   /** This year's grant, while its anniversary is still to come. */
   next_grant: z.object({date: z.string(), days: z.number()}).nullable(),
 });

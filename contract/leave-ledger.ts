@@ -126,8 +126,6 @@ export interface Statement {
   grant: Grant;
   carried: number;
   lapsed: number;
-  /** Booked days that only a later grant covers. */
-  advance: number;
 }
 
 /** A year as it stands today. A later year is shown as it would begin. */
@@ -147,11 +145,10 @@ export function statementOf(
   const remaining = entitled - used - pending;
   const next_grant = awaited ? last.grant : null;
   return {
-    figures: {year, entitled, used, pending, remaining, next_grant},
+    figures: {year, entitled, used, pending, remaining, advance, next_grant},
     grant,
     carried,
     lapsed,
-    advance,
   };
 }
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {requestFilters, requestRecord} from './approvals.ts';
+import {cancelling, requestFilters, requestRecord} from './approvals.ts';
 import {daysBetween} from './dates.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
@@ -174,7 +174,7 @@ export const leaveApi = {
     path: '/leave/:id/cancel',
     summary: "Withdraw my pending request, or with a reason cancel another's",
     access: 'member',
-    input: z.object({id, reason: text(500).nullish()}),
+    input: cancelling,
     reply: leaveRequest,
     topics: changedTopics,
   }),

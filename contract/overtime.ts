@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {requestFilters, requestRecord} from './approvals.ts';
+import {cancelling, plainRequest, requestFilters} from './approvals.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
@@ -71,7 +71,7 @@ export const newOvertime = z
 
 export type NewOvertime = z.output<typeof newOvertime>;
 
-const overtimeEntry = requestRecord.extend({
+const overtimeEntry = plainRequest.extend({
   date: z.string(),
   start: z.string(),
   end: z.string(),
@@ -132,9 +132,9 @@ export const overtimeApi = {
   cancel: endpoint({
     method: 'POST',
     path: '/overtime/:id/cancel',
-    summary: 'Withdraw a pending entry of my own',
+    summary: "Withdraw my pending entry, or with a reason cancel another's",
     access: 'member',
-    input: byId,
+    input: cancelling,
     reply: overtimeDetail,
     topics: ['overtime', 'approvals'],
   }),

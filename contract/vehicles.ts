@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {requestFilters, requestRecord} from './approvals.ts';
+import {cancelling, plainRequest, requestFilters} from './approvals.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
@@ -63,7 +63,7 @@ const newVehicleRequest = z
 
 export type NewVehicleRequest = z.output<typeof newVehicleRequest>;
 
-const vehicleRequest = requestRecord.extend({
+const vehicleRequest = plainRequest.extend({
   ...booking.shape,
   vehicle_id: id,
   vehicle_name: z.string(),
@@ -167,9 +167,10 @@ export const vehicleRequestApi = {
   cancel: endpoint({
     method: 'POST',
     path: '/vehicle-requests/:id/cancel',
-    summary: 'Withdraw my pending request, or my booking before it starts',
+    summary:
+      "Withdraw my request before it starts, or with a reason cancel another's",
     access: 'member',
-    input: byId,
+    input: cancelling,
     reply: vehicleRequest,
     topics: ['vehicles', 'approvals'],
   }),

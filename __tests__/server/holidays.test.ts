@@ -44,6 +44,44 @@ test("Turkey's holidays for 2027, with the half days", async () => {
   assert.ok((await holidaysOf(admin, 2029)).includes('04-23'));
 });
 
+test("Turkey's feasts begin on the Diyanet's dates, each after a half-day eve", async () => {
+  const {admin} = await server.organisation();
+  const found = [];
+  for (let year = 2017; year <= 2032; year++) {
+    const {items} = await admin.call(holidayApi.list, {year});
+    for (const [name, length] of [
+      ['Ramazan', 3],
+      ['Kurban', 4],
+    ] as const) {
+      const [eve, ...days] = items.filter(day => day.names.tr.includes(name));
+      assert.equal(eve?.half_day, !eve?.names.tr.includes(','));
+      assert.equal(days.filter(day => !day.half_day).length, length);
+      found.push(days[0]?.date.slice(5));
+    }
+  }
+  assert.equal(
+    found.join(' '),
+    '06-25 09-01 06-15 08-21 06-04 08-11 05-24 07-31 05-13 07-20 05-02 07-09 ' +
+      '04-21 06-28 04-10 06-16 03-30 06-06 03-20 05-27 03-09 05-16 02-26 05-05 ' +
+      '02-14 04-24 02-04 04-13 01-24 04-02 01-14 03-22',
+  );
+});
+
+test('HR is asked each year to check a list that is only a draft', async () => {
+  const checked = await server.organisation({country: 'FR'});
+  const {admin} = await server.organisation({country: 'CN'});
+  assert.ok(!(await holidaysOf(admin, 2027)).includes('03-08 half'));
+  for (const date of ['2027-09-29', '2027-10-02', '2027-10-03']) {
+    server.setClock(`${date}T09:00:00Z`);
+    await server.runJobs();
+  }
+  assert.deepEqual(
+    (await noticesTo(admin, /holidays/)).map(({title}) => title.en),
+    ['Check the holidays of 2027', 'Check the holidays of 2028'],
+  );
+  assert.deepEqual(await noticesTo(checked.admin, /holidays/), []);
+});
+
 test("another country's come from the library; an unknown one has none", async () => {
   const germany = await server.organisation({country: 'DE'});
   assert.equal(
@@ -55,6 +93,7 @@ test("another country's come from the library; an unknown one has none", async (
   assert.deepEqual(await holidaysOf(noCountry.admin, 2027), []);
   assert.deepEqual(await nowhere.admin.call(holidayApi.missingYears), {
     years: [2027, 2028],
+    is_draft: true,
   });
   await server.runJobs();
   assert.equal((await noticesTo(nowhere.admin, /No holidays.*2027/)).length, 1);
@@ -139,4 +178,21 @@ test('a recount that outgrows the balance is advanced from the next year', async
   });
   assert.deepEqual(await office.figures(2027), [16, 16, 0, 0]);
   assert.deepEqual(await office.figures(2028), [12, 0, 0, 12]);
+  await office.refuse(422, '2027-09-06');
+});
+
+test('an approver sees the advance that a recount caused, and its owner is told once', async () => {
+  const office = await leaveOffice(server);
+  await office.take('2027-06-04', '2027-06-14');
+  const {id} = await office.ask('2027-07-02', '2027-07-12');
+  await office.admin.call(organisationApi.update, {
+    work_days: [1, 2, 3, 4, 5, 6],
+  });
+  const {balances} = await office.manager.call(leaveApi.get, {id});
+  assert.deepEqual([balances[0]?.remaining, balances[0]?.advance], [0, 4]);
+  const told = await noticesTo(office.employee, /counted again/);
+  assert.deepEqual(
+    told.map(({body}) => body.en.match(/was 7 days and is now 9/g)?.length),
+    [2],
+  );
 });

@@ -166,6 +166,21 @@ test('no days are granted for the years that someone had left', async () => {
   assert.deepEqual(await office.lines(2029), ['carry_over 14', 'grant 14']);
 });
 
+test('someone entered as having left is granted nothing until they return', async () => {
+  const {admin} = await server.organisation();
+  const {id} = await admin.call(memberApi.create, {
+    login: 'test.leaver',
+    display_name: 'Test Leaver',
+    active: false,
+  });
+  const left = async () =>
+    (await admin.call(leaveBalanceApi.list, {membership_id: id})).items[0]
+      ?.remaining;
+  assert.equal(await left(), 0);
+  await admin.call(memberApi.update, {id, active: true});
+  assert.equal(await left(), 14);
+});
+
 test('an added yearly type has a balance of its own, after annual leave', async () => {
   const {admin, employee, ask} = await leaveOffice(server);
   const names = {tr: 'Mazeret izni', en: ''};

@@ -58,8 +58,8 @@ test('the workbook has totals, leave and overtime, also of someone who left', as
   assert.deepEqual(
     leave?.data.slice(1).map(cells => cells.slice(3)),
     [
-      [new Date('2027-03-08'), new Date('2027-03-12'), 1.5, 1.5],
-      [new Date('2027-03-30'), new Date('2027-04-02'), 2, 4],
+      [new Date('2027-03-08'), new Date('2027-03-12'), 1.5, 1.5, 5],
+      [new Date('2027-03-30'), new Date('2027-04-02'), 2, 4, 2],
     ],
   );
   assert.deepEqual(

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {addDays} from '../../contract/dates.ts';
+import {monthEndApi} from '../../contract/month-end.ts';
 import {overtimeApi} from '../../contract/overtime.ts';
-import {inEnglish} from '../support/approvals.ts';
+import {approvalOffice, approve, inEnglish} from '../support/approvals.ts';
 import {startTestServer} from '../support/server.ts';
 
 // Its clocks change on 14 March 2027, which must not change any duration.
@@ -87,4 +88,37 @@ test('passing 270 hours in a year warns and does not block', async () => {
   await worker.call(overtimeApi.cancel, {id});
   const total = await worker.call(overtimeApi.total, {year: 2027});
   assert.equal(total.minutes, 270 * 60);
+});
+
+test('an approver cancels wrong hours with a reason, and the right ones replace them', async () => {
+  const {admin, manager, employee, colleague, noticesOf} =
+    await approvalOffice(server);
+  const {id, steps} = await employee.call(
+    overtimeApi.create,
+    shift('08:00', '20:00'),
+  );
+  const reason = 'Left at noon';
+  await manager.refused(403, overtimeApi.cancel, {id, reason});
+  await approve(manager, steps[0]);
+  await employee.refused(409, overtimeApi.cancel, {id, reason});
+  await colleague.refused(404, overtimeApi.cancel, {id, reason});
+  await manager.refused(422, overtimeApi.cancel, {id, reason: ' '});
+  const {status, cancellation} = await manager.call(overtimeApi.cancel, {
+    id,
+    reason,
+  });
+  assert.deepEqual(
+    [status, cancellation?.actor_id, cancellation?.reason],
+    ['cancelled', manager.id, reason],
+  );
+  await admin.refused(409, overtimeApi.cancel, {id, reason});
+  assert.equal((await noticesOf(employee)).at(-1), 'Overtime cancelled');
+
+  const right = await employee.call(
+    overtimeApi.create,
+    shift('08:00', '12:00'),
+  );
+  await approve(manager, right.steps[0]);
+  const month = await admin.call(monthEndApi.overview, {period: '2027-03'});
+  assert.equal(month.overtime_minutes, 240);
 });

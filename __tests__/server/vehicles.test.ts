@@ -121,3 +121,11 @@ test('bad times, foreign vehicles and ones out of service are refused', async ()
   await employee.refused(409, create, trip('13:00', '14:00'));
   await refusesApproval(409, manager, steps[0]);
 });
+
+test('HR frees a vehicle that a leaver had booked', async () => {
+  const {admin, employee, colleague, trip, book, change} = await garage();
+  const {id} = await book('09:00', '12:00');
+  await change(employee, {active: false});
+  await admin.call(vehicleRequestApi.cancel, {id, reason: 'Has left'});
+  await colleague.call(vehicleRequestApi.create, trip('09:00', '12:00'));
+});

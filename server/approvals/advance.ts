@@ -125,7 +125,7 @@ export async function settle(
     reason,
     decided_by: last?.decided_by ?? null,
   });
-  await notifyRequester(tx, round, {decision, reason});
+  await notifyRequester(tx, round, decision, reason);
 }
 
 /** Nobody is left to ask, and nobody is there to be told of an obstacle. */

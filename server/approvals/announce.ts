@@ -1,4 +1,4 @@
-import type {SubjectType, Verdict} from '../../contract/approvals.ts';
+import type {SubjectType} from '../../contract/approvals.ts';
 import type {Topic} from '../../contract/events.ts';
 import {inEachLanguage, type Phrase} from '../../contract/language.ts';
 import {audit} from '../audit/audit.ts';
@@ -85,7 +85,8 @@ export function remind(
 export function notifyRequester(
   tx: Writing,
   round: Round,
-  {decision, reason}: Verdict,
+  outcome: keyof typeof outcomeNames,
+  reason?: string | null,
 ): Promise<void> {
   const {org_id, subject_type, subject_id, requester_id} = round.request;
   return notify(tx, [requester_id], {
@@ -95,7 +96,7 @@ export function notifyRequester(
     subject_id,
     title: inEachLanguage(
       language =>
-        `${subjectNames[subject_type][language]} ${outcomeNames[decision][language]}`,
+        `${subjectNames[subject_type][language]} ${outcomeNames[outcome][language]}`,
     ),
     body: joinLines(described(round), reason),
   });

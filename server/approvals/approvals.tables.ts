@@ -37,7 +37,10 @@ export interface ApproverRow {
   org_id: string;
   step_id: string;
   member_id: string;
+  subject_type: SubjectType;
   subject_id: string;
+  /** What its list is ordered by. Null for a task. */
+  subject_start: string | null;
   waiting: boolean;
 }
 

@@ -1,5 +1,6 @@
 import type {ChainLink, Summary} from '../../contract/approvals.ts';
 import type {Reading, Writing} from '../context.ts';
+import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
 import {prepared} from '../db/prepared.ts';
 import {clash} from '../http/refusal.ts';
@@ -7,9 +8,9 @@ import {advance, close} from './advance.ts';
 import {tellRound} from './announce.ts';
 import type {RequestRow} from './approvals.tables.ts';
 import {chainOf} from './chains.ts';
-import {findLatestRequest, loadRound} from './rounds.ts';
+import {findLatestRequest, loadRound, startOf} from './rounds.ts';
 
-export {stepsOf, withSteps} from './rounds.ts';
+export {stepsOf} from './rounds.ts';
 
 interface NewRequest {
   org_id: string;
@@ -124,6 +125,44 @@ export async function updateSummary(
       .set({summary})
       .where('id', '=', request.id)
       .execute();
-    tellRound(tx, await loadRound(tx, request));
+    const round = await loadRound(tx, request);
+    await tx.db
+      .updateTable('approvers')
+      .set({subject_start: startOf(summary)})
+      .where(
+        'step_id',
+        'in',
+        round.steps.map(({id}) => id),
+      )
+      .execute();
+    tellRound(tx, round);
+  }
+}
+
+/** The same for many subjects whose dates stay. The caller refreshes screens. */
+export async function updateSummaries(
+  {db}: Writing,
+  summaries: Map<string, Summary>,
+): Promise<void> {
+  for (const ids of batches([...summaries.keys()])) {
+    const requests = await db
+      .selectFrom('approval_requests')
+      .selectAll()
+      .where('subject_id', 'in', ids)
+      .execute();
+    await db
+      .insertInto('approval_requests')
+      .values(
+        requests.map(request => ({
+          ...request,
+          summary: summaries.get(request.subject_id) ?? request.summary,
+        })),
+      )
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(eb => ({summary: eb.ref('excluded.summary')})),
+      )
+      .execute();
   }
 }

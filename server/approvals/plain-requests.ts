@@ -1,8 +1,18 @@
-import type {RequestRecord, RequestStatus} from '../../contract/approvals.ts';
+import {
+  mayOverrule,
+  type RequestRecord,
+  type RequestStatus,
+} from '../../contract/approvals.ts';
 import type {MemberWriting, Writing} from '../context.ts';
-import {clash, forbidden, found} from '../http/refusal.ts';
+import {
+  clash,
+  forbidden,
+  found,
+  invalidField,
+  type Refusal,
+} from '../http/refusal.ts';
 import {close} from './advance.ts';
-import {auditOutcome} from './announce.ts';
+import {auditOutcome, notifyRequester} from './announce.ts';
 import {findLatestRequest, loadRound} from './rounds.ts';
 
 /** Subjects whose status simply mirrors their request's. */
@@ -17,28 +27,61 @@ export async function setPlainStatus(
   await db.updateTable(table).set({status}).where('id', '=', id).execute();
 }
 
-export async function cancelOwnRequest(
+export const cancellingNeedsReason = (): Refusal =>
+  invalidField('reason', {
+    en: 'Give a reason for cancelling.',
+    tr: 'İptal gerekçesini yazın.',
+  });
+
+function whyNotCancellable(request: RequestRecord, isOwner: boolean): Refusal {
+  if (request.status === 'rejected' || request.status === 'cancelled') {
+    return clash('not_cancellable', {
+      en: 'This request is already closed.',
+      tr: 'Bu talep zaten kapanmış.',
+    });
+  }
+  return isOwner
+    ? clash('not_cancellable', {
+        en: 'This request can no longer be withdrawn. Ask your approver or HR to cancel it.',
+        tr: 'Bu talep artık geri çekilemez. İptal için onaylayan yöneticinize veya İK’ya başvurun.',
+      })
+    : forbidden();
+}
+
+/** Its owner withdraws it while that is open to them. Anyone else says why. */
+export async function cancelPlainRequest(
   tx: MemberWriting,
   table: PlainTable,
-  {id, membership_id}: RequestRecord,
-  isCancellable: boolean,
+  request: RequestRecord,
+  {reason, withdrawable}: {reason?: string | null; withdrawable: boolean},
 ): Promise<void> {
-  if (membership_id !== tx.caller.id) {
-    throw forbidden({
-      en: 'Only the person who made a request can withdraw it.',
-      tr: 'Bir talebi yalnızca sahibi geri çekebilir.',
-    });
+  const {org_id, id: actor_id} = tx.caller;
+  const isOwner = request.membership_id === actor_id;
+  if (!(isOwner && withdrawable)) {
+    if (!mayOverrule(request, tx.caller)) {
+      throw whyNotCancellable(request, isOwner);
+    }
+    if (!reason) {
+      throw cancellingNeedsReason();
+    }
   }
-  if (!isCancellable) {
-    throw clash('not_cancellable', {
-      en: 'This request can no longer be withdrawn.',
-      tr: 'Bu talep artık geri çekilemez.',
-    });
-  }
-  const key = {org_id: tx.caller.org_id, subject_id: id};
-  const [request] = await findLatestRequest(tx.db, key);
-  const round = await loadRound(tx, found(request));
-  await setPlainStatus(tx, table, id, 'cancelled');
+  const at = tx.now.toISOString();
+  await tx.db
+    .updateTable(table)
+    .set({
+      status: 'cancelled',
+      cancellation: reason ? {actor_id, at, reason} : null,
+    })
+    .where('id', '=', request.id)
+    .execute();
+  const [latest] = await findLatestRequest(tx.db, {
+    org_id,
+    subject_id: request.id,
+  });
+  const round = await loadRound(tx, found(latest));
   await close(tx, round, 'cancelled');
-  await auditOutcome(tx, round, 'cancelled');
+  await auditOutcome(tx, round, 'cancelled', reason);
+  if (!isOwner) {
+    await notifyRequester(tx, round, 'cancelled', reason);
+  }
 }

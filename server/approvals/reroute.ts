@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import type {Reading, Writing} from '../context.ts';
+import {indexBy} from '../index-by.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 import type {Revision} from '../module.ts';
 import {advance} from './advance.ts';
-import {groupBy, loadSurroundings, type Round} from './rounds.ts';
+import {loadSurroundings, type Round} from './rounds.ts';
 import {wholeStaff} from './staff.ts';
 import {endSubstitutionsOf} from './substitutions.ts';
 
@@ -25,7 +26,7 @@ export async function pendingRounds(
     .selectAll('s')
     .orderBy('s.order')
     .execute();
-  const stepsByRequest = groupBy(allSteps, step => step.request_id);
+  const stepsByRequest = indexBy(allSteps, step => step.request_id);
   const staff = await wholeStaff(context, orgId);
   const surroundings = await loadSurroundings(context, orgId, staff);
   return requests.map(request => ({

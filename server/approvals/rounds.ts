@@ -1,7 +1,8 @@
-import type {ApprovalStep} from '../../contract/approvals.ts';
+import type {ApprovalStep, Summary} from '../../contract/approvals.ts';
 import {dateIn} from '../../contract/dates.ts';
 import type {Reading, Writing} from '../context.ts';
-import {prepared} from '../db/prepared.ts';
+import {prepared, preparedByShape, slotsFor} from '../db/prepared.ts';
+import {indexBy} from '../index-by.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import type {OrganisationRow} from '../organisations/organisations.tables.ts';
 import type {ApproverRow, RequestRow, StepRow} from './approvals.tables.ts';
@@ -54,18 +55,14 @@ export function stepsOf(
   return findTimeline(db, {subject_id});
 }
 
-export function groupBy<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    group.push(item);
-    groups.set(keyOf(item), group);
-  }
-  return groups;
-}
+const findTimelines = preparedByShape((db, count: number, ids: string[]) =>
+  db
+    .selectFrom('approval_steps')
+    .select(stepColumns)
+    .where('subject_id', 'in', slotsFor(ids, count))
+    .orderBy('round')
+    .orderBy('order'),
+);
 
 /** Adds their timelines to a page of subjects. */
 export async function withSteps<Row extends {id: string}>(
@@ -75,18 +72,11 @@ export async function withSteps<Row extends {id: string}>(
   if (rows.length === 0) {
     return [];
   }
-  const steps = await db
-    .selectFrom('approval_steps')
-    .select(stepColumns)
-    .where(
-      'subject_id',
-      'in',
-      rows.map(row => row.id),
-    )
-    .orderBy('round')
-    .orderBy('order')
-    .execute();
-  const timelines = groupBy(steps, step => step.subject_id);
+  // Padded to a power of two, so that a few prepared forms serve every page.
+  const count = 2 ** Math.ceil(Math.log2(rows.length));
+  const ids = Array.from({length: count}, (_, index) => rows[index]?.id ?? '');
+  const steps = await findTimelines(db, count, ids);
+  const timelines = indexBy(steps, step => step.subject_id);
   return rows.map(row => ({...row, steps: timelines.get(row.id) ?? []}));
 }
 
@@ -182,12 +172,27 @@ const insertStep = prepared((db, step: StepRow) =>
   }),
 );
 
+export function startOf(summary: Summary): string | null {
+  switch (summary.type) {
+    case 'leave':
+      return summary.start;
+    case 'overtime':
+      return summary.date;
+    case 'vehicle':
+      return summary.from_at;
+    case 'task':
+      return null;
+  }
+}
+
 const insertApprover = prepared((db, approver: ApproverRow) =>
   db.insertInto('approvers').values({
     org_id: approver.org_id,
     step_id: approver.step_id,
     member_id: approver.member_id,
+    subject_type: approver.subject_type,
     subject_id: approver.subject_id,
+    subject_start: approver.subject_start,
     waiting: approver.waiting,
   }),
 );
@@ -210,6 +215,7 @@ export async function saveSteps(
   round: Round,
   steps: StepRow[],
 ): Promise<Round> {
+  const subject_start = startOf(round.request.summary);
   for (const old of round.steps.filter(step => !steps.includes(step))) {
     await deleteApprovers(db, old);
     await deleteStep(db, old);
@@ -221,7 +227,13 @@ export async function saveSteps(
     for (const member_id of hasWaited
       ? deciders(round, step)
       : step.asked_ids) {
-      await insertApprover(db, {...step, step_id: step.id, member_id, waiting});
+      await insertApprover(db, {
+        ...step,
+        step_id: step.id,
+        member_id,
+        subject_start,
+        waiting,
+      });
     }
   }
   return {...round, steps};

@@ -1,17 +1,19 @@
-import type {Substitution} from '../../contract/approvals.ts';
+import type {Substitution, substitutionApi} from '../../contract/approvals.ts';
 import {dateIn, dayFirst} from '../../contract/dates.ts';
+import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {Page} from '../../contract/fields.ts';
+import {inEachLanguage} from '../../contract/language.ts';
 import {audit} from '../audit/audit.ts';
 import type {MemberReading, MemberWriting, Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
 import {wholeList} from '../db/paging.ts';
-import {brokenRule, clash, found} from '../http/refusal.ts';
+import {brokenRule, clash, forbidden, found} from '../http/refusal.ts';
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../realtime/realtime.ts';
 
-type NewSubstitution = Pick<Substitution, 'substitute_id' | 'start' | 'end'>;
+type NewSubstitution = ParsedInputOf<typeof substitutionApi.create>;
 
 function periodOf({start, end}: NewSubstitution): string {
   return `${dayFirst(start)} – ${dayFirst(end)}`;
@@ -31,7 +33,9 @@ export async function listSubstitutions({
     .select(['id', 'member_id', 'substitute_id', 'start', 'end'])
     .where('org_id', '=', caller.org_id)
     .where('end', '>=', dateIn(now, caller.time_zone))
-    .where(eb => eb.or({member_id: caller.id, substitute_id: caller.id}))
+    .$if(!caller.roles.includes('admin'), all =>
+      all.where(eb => eb.or({member_id: caller.id, substitute_id: caller.id})),
+    )
     .orderBy('start')
     .execute();
   return wholeList(rows);
@@ -39,7 +43,7 @@ export async function listSubstitutions({
 
 async function checkPeriod(
   tx: MemberWriting,
-  {start, end}: NewSubstitution,
+  {member_id, start, end}: Substitution,
 ): Promise<void> {
   if (end < dateIn(tx.now, tx.caller.time_zone)) {
     const phrase = {en: 'This period is over.', tr: 'Bu dönem geçmişte kaldı.'};
@@ -47,58 +51,75 @@ async function checkPeriod(
   }
   const other = (await listSubstitutions(tx)).items.find(
     given =>
-      given.member_id === tx.caller.id &&
-      given.start <= end &&
-      start <= given.end,
+      given.member_id === member_id && given.start <= end && start <= given.end,
   );
   if (other) {
     throw clash('substitution_overlap', {
-      en: `You already have a substitute for ${periodOf(other)}.`,
-      tr: `${periodOf(other)} için zaten bir vekiliniz var.`,
+      en: `There is already a substitute for ${periodOf(other)}.`,
+      tr: `${periodOf(other)} için zaten bir vekil atanmış.`,
     });
   }
 }
 
+async function announceSubstitute(
+  tx: MemberWriting,
+  substitution: Substitution,
+  [principal, substitute]: [string, string],
+): Promise<void> {
+  const {id, member_id, substitute_id} = substitution;
+  const period = periodOf(substitution);
+  const title = {
+    en: `${substitute} stands in for ${principal} in approvals`,
+    tr: `Onaylarda ${principal} için vekil: ${substitute}`,
+  };
+  await notify(
+    tx,
+    [member_id, substitute_id].filter(person => person !== tx.caller.id),
+    {
+      org_id: tx.caller.org_id,
+      type: 'other',
+      subject_type: 'substitution',
+      subject_id: id,
+      title,
+      body: {en: period, tr: period},
+    },
+  );
+  await audit(tx, {
+    area: 'approvals',
+    subject_id: id,
+    summary: inEachLanguage(language => `${title[language]} · ${period}`),
+  });
+  tellBoth(tx, substitution);
+}
+
+/** An administrator names one for an approver who went away without doing so. */
 export async function nameSubstitute(
   tx: MemberWriting,
-  fields: NewSubstitution,
+  {member_id = tx.caller.id, ...fields}: NewSubstitution,
 ): Promise<Substitution> {
-  const {org_id, id: member_id, display_name} = tx.caller;
+  const {org_id, roles} = tx.caller;
+  if (member_id !== tx.caller.id && !roles.includes('admin')) {
+    throw forbidden();
+  }
+  const principal = await chosenMember(tx, member_id, 'member_id');
   const person = await chosenMember(tx, fields.substitute_id, 'substitute_id');
   if (person.id === member_id) {
     const phrase = {
-      en: 'Choose someone other than yourself.',
-      tr: 'Kendiniz dışında birini seçin.',
+      en: 'Nobody can be their own substitute.',
+      tr: 'Kişi kendi vekili olamaz.',
     };
     throw brokenRule('own_substitute', phrase, 'substitute_id');
   }
-  await checkPeriod(tx, fields);
   const substitution = {...fields, id: newId(), member_id};
+  await checkPeriod(tx, substitution);
   await tx.db
     .insertInto('substitutions')
     .values({...substitution, org_id})
     .execute();
-  const period = periodOf(fields);
-  await notify(tx, [person.id], {
-    org_id,
-    type: 'other',
-    subject_type: 'substitution',
-    subject_id: substitution.id,
-    title: {
-      en: `${display_name} named you as substitute for approvals`,
-      tr: `${display_name} onaylar için size vekâlet verdi`,
-    },
-    body: {en: period, tr: period},
-  });
-  await audit(tx, {
-    area: 'approvals',
-    subject_id: substitution.id,
-    summary: {
-      en: `${person.display_name} named as substitute · ${period}`,
-      tr: `${person.display_name} vekil olarak atandı · ${period}`,
-    },
-  });
-  tellBoth(tx, substitution);
+  await announceSubstitute(tx, substitution, [
+    principal.display_name,
+    person.display_name,
+  ]);
   return substitution;
 }
 
@@ -106,21 +127,23 @@ export async function endSubstitution(
   tx: MemberWriting,
   {id}: {id: string},
 ): Promise<Record<string, never>> {
+  const {org_id, roles} = tx.caller;
+  const member_id = roles.includes('admin') ? undefined : tx.caller.id;
   const ended = found(
     await tx.db
       .deleteFrom('substitutions')
-      .where('id', '=', id)
-      .where('member_id', '=', tx.caller.id)
+      .where(eb => eb.and({org_id, id, member_id}))
       .returningAll()
       .executeTakeFirst(),
   );
-  const person = await loadMemberRow(tx, ended.org_id, ended.substitute_id);
+  const principal = await loadMemberRow(tx, org_id, ended.member_id);
+  const person = await loadMemberRow(tx, org_id, ended.substitute_id);
   await audit(tx, {
     area: 'approvals',
     subject_id: id,
     summary: {
-      en: `${person.display_name} no longer substitutes · ${periodOf(ended)}`,
-      tr: `${person.display_name} için vekâlet kaldırıldı · ${periodOf(ended)}`,
+      en: `${person.display_name} no longer stands in for ${principal.display_name} · ${periodOf(ended)}`,
+      tr: `${principal.display_name} için vekâlet kaldırıldı: ${person.display_name} · ${periodOf(ended)}`,
     },
   });
   tellBoth(tx, ended);

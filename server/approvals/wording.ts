@@ -1,7 +1,7 @@
 import type {SubjectType, Summary, Verdict} from '../../contract/approvals.ts';
 import {dayFirst, wallClock} from '../../contract/dates.ts';
 import {inEachLanguage, type Phrase} from '../../contract/language.ts';
-import {daysPhrase} from '../../contract/leave-count.ts';
+import {daysPhrase, spanPhrase} from '../../contract/leave-count.ts';
 
 export const subjectNames: Record<SubjectType, Phrase> = {
   leave: {en: 'Leave request', tr: 'İzin talebi'},
@@ -13,7 +13,7 @@ export const subjectNames: Record<SubjectType, Phrase> = {
 export const outcomeNames: Record<Verdict['decision'] | 'cancelled', Phrase> = {
   approved: {en: 'approved', tr: 'onaylandı'},
   rejected: {en: 'rejected', tr: 'reddedildi'},
-  cancelled: {en: 'withdrawn', tr: 'geri çekildi'},
+  cancelled: {en: 'cancelled', tr: 'iptal edildi'},
 };
 
 export const nobodyElse: Phrase = {
@@ -32,9 +32,8 @@ export function describe(summary: Summary, timeZone: string): Phrase {
   return inEachLanguage(language => {
     switch (summary.type) {
       case 'leave': {
-        const dates = [...new Set([summary.start, summary.end])].map(dayFirst);
         const days = daysPhrase(summary.days)[language];
-        return `${summary.leave_type_name[language]}, ${dates.join(' – ')} (${days})`;
+        return `${summary.leave_type_name[language]}, ${spanPhrase(summary)[language]} (${days})`;
       }
       case 'overtime':
         return `${dayFirst(summary.date)} ${summary.start} – ${summary.end}`;

@@ -4,6 +4,8 @@ import {read, write} from '../http/routes.ts';
 import {hourly} from '../jobs.ts';
 import {thisYear} from '../leave/today.ts';
 import type {Module} from '../module.ts';
+import {loadOrganisation} from '../organisations/organisations.queries.ts';
+import {needsChecking} from './country-holidays.ts';
 import {holidaysIn, yearsWithoutHolidays} from './holidays.queries.ts';
 import {
   preloadHolidays,
@@ -22,6 +24,9 @@ export const holidaysModule: Module = {
         thisYear(context),
         thisYear(context) + 1,
       ]),
+      is_draft: needsChecking(
+        (await loadOrganisation(context, context.caller.org_id)).country,
+      ),
     })),
     write(holidayApi.save, saveHoliday),
     write(holidayApi.remove, removeHoliday),

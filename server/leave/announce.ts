@@ -17,11 +17,12 @@ export async function summariser(
   orgId: string,
 ): Promise<(row: LeaveRow) => Summary> {
   const types = await loadLeaveTypes(tx, orgId);
-  return ({leave_type_id, start, end, days}) => ({
+  return ({leave_type_id, start, end, half, days}) => ({
     type: 'leave',
     leave_type_name: found(types.find(({id}) => id === leave_type_id)).names,
     start,
     end,
+    half,
     days,
   });
 }

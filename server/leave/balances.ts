@@ -55,13 +55,17 @@ export async function readableHolder(
 }
 
 function derivedLines(statement: Statement): LedgerLine[] {
-  const {figures, grant, carried, lapsed, advance} = statement;
+  const {figures, grant, carried, lapsed} = statement;
   const newYear = `${figures.year}-01-01`;
   const lines: [LedgerLine['kind'], string, number][] = [
     [carried < 0 ? 'advance_repaid' : 'carry_over', newYear, carried],
     ['lapsed', grant.date, -lapsed],
     ['grant', grant.date, grant.days],
-    ['advance', figures.next_grant?.date ?? `${figures.year}-12-31`, advance],
+    [
+      'advance',
+      figures.next_grant?.date ?? `${figures.year}-12-31`,
+      figures.advance,
+    ],
   ];
   return lines
     .filter(([, , days]) => days !== 0)

@@ -34,10 +34,8 @@ export async function followMembers(
   const addedInactive = revisions.flatMap(({before, after}) =>
     before || after.active ? [] : [after],
   );
-  await recordServiceBreaks(tx, orgId, [
-    ...changedIn('active'),
-    ...addedInactive,
-  ]);
+  await recordServiceBreaks(tx, orgId, changedIn('active'));
+  await recordServiceBreaks(tx, orgId, addedInactive, {neverActive: true});
   for (const batch of batches(changedIn('work_days'))) {
     await recountLeave(tx, orgId, {memberIds: batch.map(({id}) => id)});
   }

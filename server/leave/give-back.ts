@@ -13,13 +13,13 @@ import type {
   LeaveRequest,
 } from '../../contract/leave.ts';
 import {updateSummary, withdrawApproval} from '../approvals/engine.ts';
+import {cancellingNeedsReason} from '../approvals/plain-requests.ts';
 import type {MemberWriting} from '../context.ts';
 import {
   brokenRule,
   clash,
   forbidden,
   found,
-  invalidField,
   type Refusal,
 } from '../http/refusal.ts';
 import {announce, summariser, tellAbsences} from './announce.ts';
@@ -106,10 +106,7 @@ export async function cancelLeave(
   }
   const reason = input.reason || null;
   if (!reason && !(isOwner && row.status === 'pending')) {
-    throw invalidField('reason', {
-      en: 'Give a reason for cancelling.',
-      tr: 'İptal gerekçesini yazın.',
-    });
+    throw cancellingNeedsReason();
   }
   await giveBack(
     tx,

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {dateIn} from '../../contract/dates.ts';
+import {inEachLanguage, type Phrase} from '../../contract/language.ts';
 import {
   calendarAsCounted,
   countLeave,
@@ -7,10 +8,11 @@ import {
   spanPhrase,
   type WorkCalendar,
 } from '../../contract/leave-count.ts';
-import {updateSummary} from '../approvals/engine.ts';
+import {updateSummaries} from '../approvals/engine.ts';
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {found} from '../http/refusal.ts';
+import {indexBy} from '../index-by.ts';
 import {notify} from '../notifications/notify.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {tellOrganisation} from '../realtime/realtime.ts';
@@ -121,37 +123,45 @@ async function storeRecounts(tx: Writing, recounts: Recount[]): Promise<void> {
   );
 }
 
-/** Owners whose leave has the same dates and figures share one batch. */
-async function tellOwners(
+function describeRecount({before, after}: Recount): Phrase {
+  const dates = spanPhrase(after);
+  const [was, is] = [daysPhrase(before.days), daysPhrase(after.days)];
+  return {
+    en: `${dates.en} was ${was.en} and is now ${is.en}.`,
+    tr: `${dates.tr}: önce ${was.tr}, şimdi ${is.tr}.`,
+  };
+}
+
+/** One notification for each owner, however many of their requests changed. */
+function tellOwners(
   tx: Writing,
   org_id: string,
   recounts: Recount[],
 ): Promise<void> {
-  const groups = new Map<string, Recount & {ids: Map<string, string>}>();
-  for (const {before, after} of recounts) {
-    const key = `${spanPhrase(after).en} ${before.days} ${after.days}`;
-    const group = groups.get(key) ?? {before, after, ids: new Map()};
-    group.ids.set(after.membership_id, after.id);
-    groups.set(key, group);
-  }
-  for (const {before, after, ids} of groups.values()) {
-    const dates = spanPhrase(after);
-    const [was, is] = [daysPhrase(before.days), daysPhrase(after.days)];
-    await notify(tx, [...ids.keys()], {
-      org_id,
-      type: 'leave',
-      subject_type: 'leave',
-      subject_id: memberId => found(ids.get(memberId)),
-      title: {
-        en: 'Your leave was counted again',
-        tr: 'İzniniz yeniden hesaplandı',
-      },
-      body: {
-        en: `A holiday or your work week changed. ${dates.en} was ${was.en} and is now ${is.en}.`,
-        tr: `Tatil günleri ya da çalışma haftanız değişti. ${dates.tr}: önce ${was.tr}, şimdi ${is.tr}.`,
-      },
-    });
-  }
+  const byOwner = indexBy(recounts, ({after}) => after.membership_id);
+  const cause = {
+    en: 'A holiday or your work week changed.',
+    tr: 'Tatil günleri ya da çalışma haftanız değişti.',
+  };
+  return notify(tx, [...byOwner.keys()], {
+    org_id,
+    type: 'leave',
+    subject_type: 'leave',
+    subject_id: memberId => found(byOwner.get(memberId)?.[0]).after.id,
+    title: {
+      en: 'Your leave was counted again',
+      tr: 'İzniniz yeniden hesaplandı',
+    },
+    body: memberId => {
+      const lines = [
+        cause,
+        ...found(byOwner.get(memberId)).map(describeRecount),
+      ];
+      return inEachLanguage(language =>
+        lines.map(line => line[language]).join(' '),
+      );
+    },
+  });
 }
 
 /** Counts pending and coming leave again after a holiday or a week changed. */
@@ -178,15 +188,14 @@ export async function recountLeave(
     .filter(({before, after}) => !isDeepStrictEqual(before, after));
   await storeRecounts(tx, recounts);
   const summarise = await summariser(tx, orgId);
-  for (const {before, after} of recounts) {
-    if (after.days !== before.days) {
-      await updateSummary(tx, orgId, after.id, summarise(after));
-    }
-  }
+  await updateSummaries(
+    tx,
+    new Map(recounts.map(({after}) => [after.id, summarise(after)])),
+  );
   await tellOwners(
     tx,
     orgId,
     recounts.filter(({before, after}) => after.changes !== before.changes),
   );
-  tellOrganisation(tx, orgId, {topics: ['leave']});
+  tellOrganisation(tx, orgId, {topics: ['leave', 'approvals']});
 }

@@ -1,18 +1,9 @@
-import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {RequestFilters} from '../../contract/approvals.ts';
 import type {Page} from '../../contract/fields.ts';
 import type {LeaveRequest} from '../../contract/leave.ts';
-import {withSteps} from '../approvals/engine.ts';
-import {
-  approves,
-  principalsOf,
-  seesRequest,
-  viewerOf,
-  type Viewer,
-} from '../approvals/visibility.ts';
+import {requestReader} from '../approvals/request-lists.ts';
+import {approves, seesRequest, viewerOf} from '../approvals/visibility.ts';
 import type {MemberReading, Reading} from '../context.ts';
-import {paged} from '../db/paging.ts';
-import {found} from '../http/refusal.ts';
 import type {LeaveRow} from './leave.tables.ts';
 
 const listedColumns = [
@@ -33,49 +24,32 @@ const listedColumns = [
 /** Pending and approved leave holds its dates and its days. */
 export const liveStatuses = ['pending', 'approved'] as const;
 
-/** Lets a list start from a few people, not from the whole organisation. */
-function withinReach(viewer: Viewer): RawBuilder<SqlBool> {
-  const {viewer_id} = viewer;
-  return sql`r.membership_id in (
-    select id from memberships where id = ${viewer_id} or manager_id = ${viewer_id}
-    union select asked.membership_id
-      from approvers join leave_requests asked on asked.id = approvers.subject_id
-      where member_id in (select ${viewer_id} union ${principalsOf(viewer)}))`;
+const requests = requestReader(
+  {type: 'leave', table: 'leave_requests', start: 'start'},
+  db =>
+    db
+      .selectFrom('leave_requests as r')
+      .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
+      .select(listedColumns),
+);
+
+function present(row: Omit<LeaveRequest, 'half_day'>): LeaveRequest {
+  return {...row, half_day: row.half !== null};
 }
 
 export async function listRequests(
   context: MemberReading,
-  input: RequestFilters & {id?: string},
+  filters: RequestFilters,
 ): Promise<Page<LeaveRequest>> {
-  const {db, caller} = context;
-  const viewer = viewerOf(context);
-  const isOpenEnded = !input.id && !input.membership_id && !viewer.admin;
-  const query = db
-    .selectFrom('leave_requests as r')
-    .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
-    .select(listedColumns)
-    .where(eb =>
-      eb.and({
-        // Naming the type's organisation keeps SQLite off the index of all requests.
-        [isOpenEnded ? 't.org_id' : 'r.org_id']: caller.org_id,
-        'r.id': input.id,
-        'r.membership_id': input.membership_id,
-        'r.status': input.status,
-      }),
-    )
-    .$if(isOpenEnded, all => all.where(withinReach(viewer)))
-    .where(seesRequest('r', viewer));
-  const page = await paged(query, input, ['r.start', 'r.id'], 'desc');
-  const items = page.items.map(row => ({...row, half_day: row.half !== null}));
-  return {...page, items: await withSteps(context, items)};
+  const page = await requests.list(context, filters);
+  return {...page, items: page.items.map(present)};
 }
 
 export async function readRequest(
   context: MemberReading,
   id: string,
 ): Promise<LeaveRequest> {
-  const {items} = await listRequests(context, {id, limit: 1});
-  return found(items[0]);
+  return present(await requests.load(context, id));
 }
 
 export interface SeenRequest {

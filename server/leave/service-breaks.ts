@@ -1,4 +1,4 @@
-import {dateIn} from '../../contract/dates.ts';
+import {dateIn, yearOf} from '../../contract/dates.ts';
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import type {MemberRow} from '../members/members.tables.ts';
@@ -9,10 +9,13 @@ export async function recordServiceBreaks(
   tx: Writing,
   org_id: string,
   members: MemberRow[],
+  {neverActive = false} = {},
 ): Promise<void> {
   for (const batch of batches(members)) {
     const {time_zone} = await loadOrganisation(tx, org_id);
     const today = dateIn(tx.now, time_zone);
+    // Someone entered as having left has earned nothing here, this year included.
+    const since = neverActive ? `${yearOf(today) - 1}-12-31` : today;
     const known = await tx.db
       .selectFrom('service_breaks')
       .selectAll()
@@ -30,7 +33,7 @@ export async function recordServiceBreaks(
         org_id,
         breaks: active
           ? breaks.map(({from, until}) => ({from, until: until ?? today}))
-          : [...breaks, {from: today, until: null}],
+          : [...breaks, {from: since, until: null}],
       };
     });
     await tx.db

@@ -13,6 +13,8 @@ export type Whose = Pick<MemberRow, 'staff_no' | 'display_name'> & {
 type LeaveLine = Whose &
   Pick<LeaveRow, 'leave_type_id' | 'start' | 'end' | 'days' | 'status'> & {
     days_in_month: number;
+    /** Days off included, as social security counts sick and unpaid leave. */
+    calendar_days_in_month: number;
   };
 
 type OvertimeLine = Whose &
@@ -40,7 +42,7 @@ async function leaveIn(
     .selectFrom('leave_requests as r')
     .innerJoin('memberships as m', 'm.id', 'r.membership_id')
     .select([...whose, 'r.leave_type_id', 'r.start', 'r.end', 'r.status'])
-    .select(['r.days', 'r.breakdown'])
+    .select(['r.days', 'r.half', 'r.breakdown'])
     .where('r.org_id', '=', caller.org_id)
     .where('r.status', 'in', standing)
     .where('r.end', '>=', start)
@@ -48,12 +50,15 @@ async function leaveIn(
     .orderBy('m.sort_name')
     .orderBy('r.start')
     .execute();
-  return rows.map(({breakdown, ...row}) => ({
-    ...row,
-    days_in_month: sumDays(
-      breakdown.filter(day => day.date.startsWith(period)),
-    ),
-  }));
+  return rows.map(({breakdown, half, ...row}) => {
+    const dates = breakdown.filter(day => day.date.startsWith(period));
+    const endsOnHalf = half !== null && row.end <= end;
+    return {
+      ...row,
+      days_in_month: sumDays(dates),
+      calendar_days_in_month: dates.length - (endsOnHalf ? 0.5 : 0),
+    };
+  });
 }
 
 function overtimeIn(

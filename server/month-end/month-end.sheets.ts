@@ -104,6 +104,14 @@ function leaveSheet(
       value: line => line.days_in_month,
     },
     {title: {en: 'Days in all', tr: 'Toplam gün'}, value: line => line.days},
+    {
+      title: {
+        en: 'Calendar days in this month',
+        tr: 'Bu aya düşen takvim günü',
+      },
+      width: 28,
+      value: line => line.calendar_days_in_month,
+    },
   ]);
 }
 

@@ -18,7 +18,7 @@ export interface Notice extends Pick<
 > {
   /** One id for all, or each recipient's own, such as their payslip. */
   subject_id: string | ((memberId: string) => string);
-  body?: Phrase;
+  body?: Phrase | ((memberId: string) => Phrase);
 }
 
 export function presentNotification(
@@ -46,11 +46,12 @@ async function notifyBatch(
   notice: Notice,
 ): Promise<void> {
   const recipients = await findRecipients(tx.db, memberIds, notice);
-  const {subject_id, body = {en: '', tr: ''}} = notice;
+  const {subject_id, body: bodyOf = {en: '', tr: ''}} = notice;
   const rows: NotificationRow[] = [];
   const mails: Mail[] = [];
   for (const recipient of recipients) {
     const language = recipient.language ?? recipient.locale;
+    const body = typeof bodyOf === 'function' ? bodyOf(recipient.id) : bodyOf;
     const row: NotificationRow = {
       ...notice,
       id: newId(),

@@ -1,54 +1,18 @@
-import type {RequestFilters} from '../../contract/approvals.ts';
 import {addDays} from '../../contract/dates.ts';
-import type {Page} from '../../contract/fields.ts';
-import type {OvertimeEntry, Shift} from '../../contract/overtime.ts';
-import {stepsOf, withSteps} from '../approvals/engine.ts';
-import {seesRequest, viewerOf} from '../approvals/visibility.ts';
+import type {Shift} from '../../contract/overtime.ts';
+import {requestReader} from '../approvals/request-lists.ts';
 import type {MemberReading} from '../context.ts';
-import {paged} from '../db/paging.ts';
-import {found} from '../http/refusal.ts';
-
-const columns = [
-  'id',
-  'membership_id',
-  'date',
-  'start',
-  'end',
-  'ends_next_day',
-  'minutes',
-  'reason',
-  'status',
-  'created_at',
-] as const;
 
 const standing = ['pending', 'approved'] as const;
 
-export async function listOvertime(
-  context: MemberReading,
-  {membership_id, status, ...paging}: RequestFilters,
-): Promise<Page<OvertimeEntry>> {
-  const {org_id} = context.caller;
-  const query = context.db
-    .selectFrom('overtime_entries')
-    .select(columns)
-    .where(eb => eb.and({org_id, membership_id, status}))
-    .where(seesRequest('overtime_entries', viewerOf(context)));
-  const page = await paged(query, paging, ['date', 'id'], 'desc');
-  return {...page, items: await withSteps(context, page.items)};
-}
-
-export async function loadOvertime(
-  context: MemberReading,
-  id: string,
-): Promise<OvertimeEntry> {
-  const row = await context.db
-    .selectFrom('overtime_entries')
-    .select(columns)
-    .where(eb => eb.and({id, org_id: context.caller.org_id}))
-    .where(seesRequest('overtime_entries', viewerOf(context)))
-    .executeTakeFirst();
-  return {...found(row), steps: await stepsOf(context, id)};
-}
+export const {list: listOvertime, load: loadOvertime} = requestReader(
+  {type: 'overtime', table: 'overtime_entries', start: 'date'},
+  db =>
+    db
+      .selectFrom('overtime_entries as r')
+      .select(['id', 'membership_id', 'status', 'created_at', 'cancellation'])
+      .select(['date', 'start', 'end', 'ends_next_day', 'minutes', 'reason']),
+);
 
 /** The member's standing entries that could touch one on that date. */
 export function shiftsAround(

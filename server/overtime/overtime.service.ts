@@ -1,3 +1,4 @@
+import type {Cancelling} from '../../contract/approvals.ts';
 import {dayFirst, yearOf} from '../../contract/dates.ts';
 import {formatNumber} from '../../contract/language.ts';
 import {
@@ -8,7 +9,7 @@ import {
   type OvertimeDetail,
 } from '../../contract/overtime.ts';
 import {requestApproval} from '../approvals/engine.ts';
-import {cancelOwnRequest} from '../approvals/plain-requests.ts';
+import {cancelPlainRequest} from '../approvals/plain-requests.ts';
 import type {MemberReading, MemberWriting} from '../context.ts';
 import {newId} from '../db/ids.ts';
 import {clash} from '../http/refusal.ts';
@@ -77,10 +78,13 @@ export async function recordOvertime(
 
 export async function cancelOvertime(
   tx: MemberWriting,
-  {id}: {id: string},
+  {id, reason}: Cancelling,
 ): Promise<OvertimeDetail> {
   const entry = await loadOvertime(tx, id);
-  const isPending = entry.status === 'pending';
-  await cancelOwnRequest(tx, 'overtime_entries', entry, isPending);
+  const withdrawable = entry.status === 'pending';
+  await cancelPlainRequest(tx, 'overtime_entries', entry, {
+    reason,
+    withdrawable,
+  });
   return showOvertime(tx, {id});
 }

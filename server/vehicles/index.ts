@@ -20,7 +20,9 @@ export const vehiclesModule: Module = {
     write(vehicleApi.create, addVehicle),
     write(vehicleApi.update, changeVehicle),
     read(vehicleRequestApi.list, listVehicleRequests),
-    read(vehicleRequestApi.get, loadVehicleRequest),
+    read(vehicleRequestApi.get, (context, {id}) =>
+      loadVehicleRequest(context, id),
+    ),
     write(vehicleRequestApi.create, requestVehicle),
     write(vehicleRequestApi.cancel, cancelVehicleRequest),
   ],

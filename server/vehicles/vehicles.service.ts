@@ -1,3 +1,4 @@
+import type {Cancelling} from '../../contract/approvals.ts';
 import {
   canBeCancelled,
   vehicleLabel,
@@ -7,7 +8,10 @@ import {
   type VehicleRequest,
 } from '../../contract/vehicles.ts';
 import {requestApproval} from '../approvals/engine.ts';
-import {cancelOwnRequest, setPlainStatus} from '../approvals/plain-requests.ts';
+import {
+  cancelPlainRequest,
+  setPlainStatus,
+} from '../approvals/plain-requests.ts';
 import {spanBetween} from '../approvals/wording.ts';
 import type {MemberWriting, Writing} from '../context.ts';
 import {newId} from '../db/ids.ts';
@@ -80,7 +84,7 @@ export async function requestVehicle(
     requester_id: membership_id,
     summary: {type: 'vehicle', vehicle_name, from_at, to_at, destination},
   });
-  return loadVehicleRequest(tx, {id});
+  return loadVehicleRequest(tx, id);
 }
 
 /** Anyone's request form may be showing when the vehicle is taken. */
@@ -90,15 +94,18 @@ function tellOfBooking(tx: Writing, orgId: string): void {
 
 export async function cancelVehicleRequest(
   tx: MemberWriting,
-  key: {id: string},
+  {id, reason}: Cancelling,
 ): Promise<VehicleRequest> {
-  const request = await loadVehicleRequest(tx, key);
-  const isCancellable = canBeCancelled(request, tx.now);
-  await cancelOwnRequest(tx, 'vehicle_requests', request, isCancellable);
+  const request = await loadVehicleRequest(tx, id);
+  const withdrawable = canBeCancelled(request, tx.now);
+  await cancelPlainRequest(tx, 'vehicle_requests', request, {
+    reason,
+    withdrawable,
+  });
   if (request.status === 'approved') {
     tellOfBooking(tx, tx.caller.org_id);
   }
-  return loadVehicleRequest(tx, key);
+  return loadVehicleRequest(tx, id);
 }
 
 export const vehicleSubject: ApprovalSubject = {

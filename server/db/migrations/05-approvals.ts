@@ -61,13 +61,18 @@ create table approvers (
   org_id text not null,
   step_id text not null,
   member_id text not null,
+  subject_type text not null,
   subject_id text not null,
+  subject_start text,
   waiting boolean not null,
   primary key (step_id, member_id),
   foreign key (org_id, step_id) references approval_steps (org_id, id),
   foreign key (org_id, member_id) references memberships (org_id, id)
 );
 create index approvers_by_member on approvers (member_id, subject_id);
+create index approvers_by_start
+  on approvers (member_id, subject_type, subject_start, subject_id)
+  where subject_start is not null;
 create index approvers_waiting on approvers (member_id, step_id, subject_id)
   where waiting;
 

@@ -49,6 +49,8 @@ create table leave_requests (
 create index leave_requests_by_member
   on leave_requests (membership_id, org_id, start, id);
 create index leave_requests_by_start on leave_requests (org_id, start, id);
+create index leave_requests_unapproved
+  on leave_requests (org_id, status, start, id) where status <> 'approved';
 create index leave_requests_by_end on leave_requests (org_id, status, "end");
 
 create table leave_entries (

@@ -18,6 +18,7 @@ create table vehicle_requests (
   destination text not null,
   purpose text not null,
   status text not null,
+  cancellation json,
   created_at text not null,
   foreign key (org_id, membership_id) references memberships (org_id, id),
   foreign key (org_id, vehicle_id) references vehicles (org_id, id)
@@ -25,6 +26,8 @@ create table vehicle_requests (
 create index vehicle_requests_by_member
   on vehicle_requests (org_id, membership_id, from_at, id);
 create index vehicle_requests_by_time on vehicle_requests (org_id, from_at, id);
+create index vehicle_requests_unapproved
+  on vehicle_requests (org_id, status, from_at, id) where status <> 'approved';
 create index vehicle_requests_by_vehicle
   on vehicle_requests (vehicle_id, status, to_at);
 `;

@@ -15,6 +15,7 @@ export function SubstitutionNotices(): ReactNode {
   const today = format.today();
   return useRead(substitutionApi.list, {})
     .data?.items.filter(({start, end}) => start <= today && today <= end)
+    .filter(item => item.member_id === me || item.substitute_id === me)
     .map(({id, member_id, substitute_id, end}) => {
       const isGiven = member_id === me;
       return (

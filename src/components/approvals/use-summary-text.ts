@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../contract/approvals.ts';
 import {useLanguage} from '../../context/language';
+import {useSpanText} from '../leave/use-span-text';
 import {useFormat} from '../use-format';
 
 interface SummaryText {
@@ -12,13 +13,14 @@ interface SummaryText {
 export function useSummaryText(): (summary: Summary) => SummaryText {
   const format = useFormat();
   const language = useLanguage();
+  const spanText = useSpanText();
   const {t} = useTranslation();
   return summary => {
     switch (summary.type) {
       case 'leave':
         return {
           what: `${summary.leave_type_name[language]} · ${format.days(summary.days)}`,
-          when: format.range(summary.start, summary.end),
+          when: spanText(summary),
         };
       case 'overtime':
         return {
@@ -31,7 +33,10 @@ export function useSummaryText(): (summary: Summary) => SummaryText {
           when: format.timeRange(summary.from_at, summary.to_at),
         };
       case 'task':
-        return {what: summary.title, when: ''};
+        return {
+          what: `${t('approvals.types.task')} · ${summary.title}`,
+          when: '',
+        };
     }
   };
 }

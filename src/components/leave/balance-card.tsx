@@ -20,7 +20,7 @@ export function BalanceCard({balance, onPress}: Props): ReactNode {
   const format = useFormat();
   const language = useLanguage();
   const {colors, tones} = useAppTheme();
-  const {entitled, remaining, next_grant} = balance;
+  const {entitled, remaining, advance, next_grant} = balance;
   const parts = [
     {name: 'remaining', backgroundColor: colors.primary},
     {name: 'pending', backgroundColor: tones.warning.text},
@@ -61,6 +61,11 @@ export function BalanceCard({balance, onPress}: Props): ReactNode {
           </View>
         ))}
       </View>
+      {advance > 0 && (
+        <Muted>
+          {t('leave.balance.advance', {days: format.days(advance)})}
+        </Muted>
+      )}
       {next_grant ? (
         <Muted>
           {t('leave.balance.nextGrant', {

@@ -15,6 +15,7 @@ export function LeaveFacts({leave}: {leave: LeaveDetail}): ReactNode {
   const spanText = useSpanText();
   const {nameOf} = useDirectory();
   const isLive = leave.status === 'pending' || leave.status === 'approved';
+  const advance = Math.max(0, ...leave.balances.map(year => year.advance));
   const teamAway = leave.team_away.map(entry => {
     const line = `${nameOf(entry.membership_id)}: ${spanText(entry)}`;
     return entry.request?.pending ? t('leave.notYetApproved', {line}) : line;
@@ -35,6 +36,9 @@ export function LeaveFacts({leave}: {leave: LeaveDetail}): ReactNode {
           })}
         </Fact>
       ))}
+      <Fact label={t('leave.ledger.advance')}>
+        {isLive && advance > 0 && format.days(advance)}
+      </Fact>
       <Fact label={t('leave.teamAway')}>
         {isLive && (teamAway.join('\n') || t('leave.nobodyElse'))}
       </Fact>

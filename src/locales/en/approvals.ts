@@ -14,7 +14,7 @@ export const approvals = {
     },
     Substitutes: {
       title: 'Substitute',
-      help: 'Before you go away, name a colleague to decide for you. From the first day to the last they see what waits for you, and the chain shows that they decided on your behalf. You can still decide yourself.\n\nA substitute cannot decide their own request, or a second step of the same request.',
+      help: 'Before you go away, name a colleague to decide for you. From the first day to the last they see what waits for you, and the chain shows that they decided on your behalf. You can still decide yourself.\n\nA substitute cannot decide their own request, or a second step of the same request. An administrator can name one for an approver who is away unexpectedly.',
     },
   },
   types: {
@@ -55,6 +55,7 @@ export const approvals = {
     due: 'Due',
     timeSpent: 'Time spent',
     subtasksDone: 'Subtasks done',
+    openRequest: 'Open the request to change or cancel it',
     openTask: 'Open the task and its log',
   },
   send: 'Send for approval',
@@ -98,17 +99,26 @@ export const approvals = {
     message: 'It will be cancelled. You can make a new one at any time.',
     confirm: 'Withdraw',
   },
+  overrule: {
+    action: 'Cancel request',
+    message:
+      'It will no longer count, and the person is told why. They can enter a corrected one.',
+  },
   substitute: {
     add: 'Name a substitute',
     person: 'Substitute',
     start: 'First day',
     end: 'Last day',
     given: 'Deciding for me',
+    away: 'Approver who is away',
+    others: 'Others in the organisation',
+    pair: '{{name}} for {{principal}}',
     held: 'I decide for',
     givenNow: '{{name}} can decide for you until {{date}}.',
     heldNow: 'You stand in for {{name}} until {{date}}.',
     remove: 'Remove {{name}} as substitute',
-    removeMessage: 'They will no longer see or decide what waits for you.',
+    removeMessage:
+      'They will no longer see or decide what waits for the approver.',
     empty: 'You have no substitute',
     emptyHint: 'Name one so that requests do not wait while you are away.',
   },

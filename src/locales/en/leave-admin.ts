@@ -32,9 +32,8 @@ export const leaveAdmin = {
     hired: 'Hire date',
     actions: 'Actions',
     left: '{{name}} (inactive)',
-    ledger: 'Ledger',
+    advanced: '0 ({{days}} advanced)',
     ledgerOf: 'Ledger: {{name}}',
-    adjust: 'Adjust',
     adjustFor: 'Adjust: {{name}}',
     now: '{{type}} {{year}}: {{days}} left now.',
     days: 'Days',
@@ -84,6 +83,9 @@ export const leaveAdmin = {
       '{{date}} becomes an ordinary day, and pending and future leave on it is counted again.',
     missing:
       'No holidays are entered for {{year}}, so leave counts them as working days.',
+    draft:
+      'The list for your country is a draft: moved, regional and lunar days may be wrong. Compare each year with the official calendar.',
+    source: 'Preloaded from date-holidays, under CC BY-SA 4.0.',
     none: 'No holidays in {{year}}',
   },
   organisation: {

@@ -69,6 +69,7 @@ export const leave = {
     pending: 'Pending',
     remaining: 'Remaining',
     nextGrant: '{{days}} will be granted on {{date}}.',
+    advance: 'Includes {{days}} advanced from the next grant.',
     inYear: 'Balance, {{year}}',
     left: '{{days}} left',
     leftAfterThis: '{{days}} left, with this counted',

@@ -10,7 +10,7 @@ export const overtime = {
     },
     OvertimeDetail: {
       title: 'Overtime entry',
-      help: 'The entry and its way along the approval chain. You can withdraw your own entry while it is pending; to correct one, withdraw it and record it again.',
+      help: 'The entry and its way along the approval chain. You can withdraw your own entry while it is pending; to correct one, withdraw it and record it again.\n\nOnce it is approved, an approver or HR can cancel it with a reason, and the right hours can then be recorded.',
     },
   },
   add: 'Record overtime',

@@ -10,7 +10,7 @@ export const vehicles = {
     },
     VehicleRequestDetail: {
       title: 'Vehicle request',
-      help: 'The request and its way along the approval chain. You can withdraw your own while it is pending, and an approved one until the trip starts, which frees the vehicle.',
+      help: 'The request and its way along the approval chain. You can withdraw your own while it is pending, and an approved one until the trip starts, which frees the vehicle. An approver or HR can cancel a booking at any time, with a reason.',
     },
   },
   request: 'Request a vehicle',

@@ -16,7 +16,7 @@ export const approvals: typeof english = {
     },
     Substitutes: {
       title: 'Vekâlet',
-      help: 'İşten uzak kalacağınız günler için bir çalışma arkadaşınıza vekâlet verin. Vekiliniz ilk günden son güne kadar sizi bekleyen talepleri görür; onay zincirinde sizin adınıza karar verdiği yazar. Siz de karar vermeyi sürdürebilirsiniz.\n\nVekil, kendi talebinde ya da aynı talebin ikinci bir adımında karar veremez.',
+      help: 'İşten uzak kalacağınız günler için bir çalışma arkadaşınıza vekâlet verin. Vekiliniz ilk günden son güne kadar sizi bekleyen talepleri görür; onay zincirinde sizin adınıza karar verdiği yazar. Siz de karar vermeyi sürdürebilirsiniz.\n\nVekil, kendi talebinde ya da aynı talebin ikinci bir adımında karar veremez. Beklenmedik bir yoklukta kurum yöneticisi de kişinin yerine vekil atayabilir.',
     },
   },
   types: {
@@ -57,6 +57,7 @@ export const approvals: typeof english = {
     due: 'Son tarih',
     timeSpent: 'Harcanan süre',
     subtasksDone: 'Tamamlanan alt görevler',
+    openRequest: 'Değişiklik ya da iptal için talebi aç',
     openTask: 'Görevi ve kayıtlarını aç',
   },
   send: 'Onaya gönder',
@@ -101,18 +102,27 @@ export const approvals: typeof english = {
       'Talep iptal edilir. Dilediğiniz zaman yenisini oluşturabilirsiniz.',
     confirm: 'Geri çek',
   },
+  overrule: {
+    action: 'Talebi iptal et',
+    message:
+      'Talep geçersiz sayılır ve gerekçe çalışana bildirilir. Çalışan doğrusunu yeniden girebilir.',
+  },
   substitute: {
     add: 'Vekâlet ver',
     person: 'Vekil',
     start: 'İlk gün',
     end: 'Son gün',
     given: 'Vekilim',
+    away: 'Yerine vekil atanan kişi',
+    others: 'Kurumdaki diğer vekâletler',
+    pair: '{{principal}} yerine {{name}}',
     held: 'Vekâlet ettiklerim',
     givenNow:
       '{{name}}, {{date}} tarihine kadar sizin adınıza karar verebilir.',
     heldNow: '{{date}} tarihine kadar {{name}} adına karar verebilirsiniz.',
     remove: 'Vekâleti kaldır: {{name}}',
-    removeMessage: 'Sizi bekleyen talepleri artık göremez ve sonuçlandıramaz.',
+    removeMessage:
+      'Vekil, bekleyen talepleri artık göremez ve sonuçlandıramaz.',
     empty: 'Vekiliniz yok',
     emptyHint: 'Siz yokken taleplerin beklememesi için vekâlet verin.',
   },

@@ -34,9 +34,8 @@ export const leaveAdmin: typeof english = {
     hired: 'İşe giriş',
     actions: 'İşlemler',
     left: '{{name}} (pasif)',
-    ledger: 'Döküm',
+    advanced: '0 ({{days}} avans)',
     ledgerOf: 'Döküm: {{name}}',
-    adjust: 'Düzelt',
     adjustFor: 'Düzelt: {{name}}',
     now: '{{type}} {{year}}: şu an kalan {{days}}.',
     days: 'Gün',
@@ -85,6 +84,10 @@ export const leaveAdmin: typeof english = {
     removeTitle: 'Bu tatil kaldırılsın mı?',
     removeMessage:
       '{{date}} olağan bir gün olur; o güne denk gelen bekleyen ve ileri tarihli izinler yeniden hesaplanır.',
+    draft:
+      'Ülkeniz için yüklenen liste taslaktır: kaydırılan, bölgesel ve ay takvimine bağlı günler hatalı olabilir. Her yılı resmî takvimle karşılaştırın.',
+    source:
+      'Hazır liste date-holidays kaynağından, CC BY-SA 4.0 lisansıyla alınmıştır.',
     missing:
       '{{year}} yılı için tatil tanımlı değil; izinlerde tatil günleri iş günü sayılır.',
     none: '{{year}} yılında tanımlı tatil yok',

@@ -72,6 +72,7 @@ export const leave: typeof english = {
     pending: 'Bekleyen',
     remaining: 'Kalan',
     nextGrant: '{{date}} tarihinde {{days}} hak edilecek.',
+    advance: '{{days}} avans izindir; sonraki hak edişten düşülür.',
     inYear: '{{year}} bakiyesi',
     left: '{{days}}',
     leftAfterThis: 'Bu izin düşülünce {{days}}',

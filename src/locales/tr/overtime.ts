@@ -12,7 +12,7 @@ export const overtime: typeof english = {
     },
     OvertimeDetail: {
       title: 'Fazla mesai kaydı',
-      help: 'Kaydın ayrıntıları ve onay zincirindeki yeri. Onay beklerken kendi kaydınızı geri çekebilirsiniz; düzeltmek için geri çekip yeniden girin.',
+      help: 'Kaydın ayrıntıları ve onay zincirindeki yeri. Onay beklerken kendi kaydınızı geri çekebilirsiniz; düzeltmek için geri çekip yeniden girin.\n\nOnaylanmış kaydı onaylayan yönetici ya da İK gerekçeyle iptal edebilir; ardından doğru saatler yeniden girilir.',
     },
   },
   add: 'Fazla mesai gir',

@@ -12,7 +12,7 @@ export const vehicles: typeof english = {
     },
     VehicleRequestDetail: {
       title: 'Araç talebi',
-      help: 'Talebin ayrıntıları ve onay zincirindeki yeri. Kendi talebinizi onay beklerken, onaylandıysa çıkış saatine kadar geri çekebilirsiniz; araç böylece boşa çıkar.',
+      help: 'Talebin ayrıntıları ve onay zincirindeki yeri. Kendi talebinizi onay beklerken, onaylandıysa çıkış saatine kadar geri çekebilirsiniz; araç böylece boşa çıkar. Onaylayan yönetici ya da İK, onaylı talebi gerekçeyle her zaman iptal edebilir.',
     },
   },
   request: 'Araç talep et',

@@ -6,10 +6,12 @@ import {DecisionBar} from '../../components/approvals/decision-bar';
 import {RequestStatusChip} from '../../components/approvals/request-status-chip';
 import {SubjectFacts} from '../../components/approvals/subject-facts';
 import {Avatar} from '../../components/avatar';
+import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
+import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
 
@@ -41,6 +43,26 @@ function DecidedFirst({approval}: {approval: Approval}): ReactNode {
   );
 }
 
+const requestScreens = {
+  leave: 'LeaveDetail',
+  overtime: 'OvertimeDetail',
+  vehicle: 'VehicleRequestDetail',
+} as const;
+
+/** An approval is corrected on the request's own page. */
+function RequestLink({approval}: {approval: Approval}): ReactNode {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {subject_type, subject_id: id, status} = approval;
+  return subject_type !== 'task' && status === 'approved' ? (
+    <Button
+      icon="open-in-app"
+      onPress={() => go.to(requestScreens[subject_type], {id})}>
+      {t('approvals.facts.openRequest')}
+    </Button>
+  ) : null;
+}
+
 export default function ApprovalDetail({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
   const read = useRead(approvalApi.get, {id});
@@ -68,6 +90,7 @@ export default function ApprovalDetail({id}: {id: string}): ReactNode {
                 }
               />
             </Card>
+            <RequestLink approval={approval} />
           </>
         )}
       </Loaded>

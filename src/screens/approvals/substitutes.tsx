@@ -1,4 +1,5 @@
 import {useCallback, useState, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   substitutionApi,
@@ -23,21 +24,30 @@ import {useDirectory, useMembership} from '../../store/session';
 
 function SubstituteDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
   const {t} = useTranslation();
-  const me = useMembership().id;
-  const isOther = useCallback(({id}: Colleague) => id !== me, [me]);
+  const {id: me, roles} = useMembership();
   const [send] = useWrite(substitutionApi.create);
   const form = useEndpointForm(substitutionApi.create, {
+    member_id: me,
     substitute_id: '',
     start: useFormat().today(),
     end: '',
   });
   const {control} = form;
+  const away = useWatch({control, name: 'member_id'});
+  const isOther = useCallback(({id}: Colleague) => id !== away, [away]);
   return (
     <FormDialog
       form={form}
       title={t('approvals.substitute.add')}
       onSubmit={values => send(values)}
       onDismiss={onDismiss}>
+      {roles.includes('admin') && (
+        <MemberField
+          control={control}
+          name="member_id"
+          label={t('approvals.substitute.away')}
+        />
+      )}
       <MemberField
         control={control}
         name="substitute_id"
@@ -58,14 +68,31 @@ function SubstituteDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
   );
 }
 
+const sides = ['given', 'held', 'others'] as const;
+
+function sideOf(item: Substitution, me: string): (typeof sides)[number] {
+  if (item.member_id === me) {
+    return 'given';
+  }
+  return item.substitute_id === me ? 'held' : 'others';
+}
+
 function SubstitutionCard({item}: {item: Substitution}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
-  const isGiven = useMembership().id === item.member_id;
-  const name = useDirectory().nameOf(
-    isGiven ? item.substitute_id : item.member_id,
-  );
+  const me = useMembership();
+  const {nameOf} = useDirectory();
+  const [name, principal] = [
+    nameOf(item.substitute_id),
+    nameOf(item.member_id),
+  ];
+  const side = sideOf(item, me.id);
+  const titles = {
+    given: name,
+    held: principal,
+    others: t('approvals.substitute.pair', {name, principal}),
+  };
   const label = t('approvals.substitute.remove', {name});
   const [send] = useWrite(substitutionApi.remove);
   const [remove, busy] = useAction(async () => {
@@ -81,10 +108,10 @@ function SubstitutionCard({item}: {item: Substitution}): ReactNode {
   });
   return (
     <Card
-      title={name}
+      title={titles[side]}
       subtitle={format.range(item.start, item.end)}
       right={
-        isGiven && (
+        (side === 'given' || me.roles.includes('admin')) && (
           <IconButton
             icon="delete-outline"
             label={label}
@@ -111,14 +138,11 @@ export default function Substitutes(): ReactNode {
     <Screen scroll={false} fab={all.length > 0 && {icon: 'plus', ...add}}>
       <List
         read={read}
-        items={[
-          ...all.filter(item => item.member_id === me),
-          ...all.filter(item => item.member_id !== me),
-        ]}
+        items={sides.flatMap(side =>
+          all.filter(item => sideOf(item, me) === side),
+        )}
         keyOf={item => item.id}
-        sectionOf={item =>
-          t(`approvals.substitute.${item.member_id === me ? 'given' : 'held'}`)
-        }
+        sectionOf={item => t(`approvals.substitute.${sideOf(item, me)}`)}
         renderItem={item => <SubstitutionCard item={item} />}
         empty={{
           icon: 'account-switch-outline',

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {yearOf} from '../../../contract/dates.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
-import {Button} from '../../components/button';
+import {IconButton} from '../../components/button';
 import {
   AdjustDialog,
   type HeldBalance,
@@ -32,20 +32,18 @@ function useColumns(
     const {membership_id, leave_type_id, year, display_name: name} = row;
     return (
       <View style={layout.row}>
-        <Button
-          compact
-          accessibilityLabel={t('leaveAdmin.balances.ledgerOf', {name})}
+        <IconButton
+          icon="book-open-outline"
+          label={t('leaveAdmin.balances.ledgerOf', {name})}
           onPress={() =>
             go.to('LeaveLedger', {membership_id, leave_type_id, year})
-          }>
-          {t('leaveAdmin.balances.ledger')}
-        </Button>
-        <Button
-          compact
-          accessibilityLabel={t('leaveAdmin.balances.adjustFor', {name})}
-          onPress={() => onAdjust(row)}>
-          {t('leaveAdmin.balances.adjust')}
-        </Button>
+          }
+        />
+        <IconButton
+          icon="plus-minus-variant"
+          label={t('leaveAdmin.balances.adjustFor', {name})}
+          onPress={() => onAdjust(row)}
+        />
       </View>
     );
   };
@@ -58,24 +56,29 @@ function useColumns(
     },
     {
       title: t('leaveAdmin.balances.staffNo'),
-      width: 90,
+      width: 80,
       cell: row => row.staff_no,
     },
     {
       title: t('leaveAdmin.balances.hired'),
-      width: 120,
+      width: 110,
       cell: row => row.hire_date && format.date(row.hire_date),
     },
-    {title: t('leave.type'), width: 130, cell: row => row.type_names[language]},
+    {title: t('leave.type'), width: 110, cell: row => row.type_names[language]},
     ...figures.map(figure => ({
       title: t(`leave.balance.${figure}`),
-      width: 104,
+      width: 96,
       numeric: true,
-      cell: (row: HeldBalance) => format.number(row[figure]),
+      cell: (row: HeldBalance) =>
+        figure === 'remaining' && row.advance > 0
+          ? t('leaveAdmin.balances.advanced', {
+              days: format.number(row.advance),
+            })
+          : format.number(row[figure]),
     })),
     {
       title: t('leaveAdmin.balances.actions'),
-      width: 170,
+      width: 120,
       numeric: true,
       cell: buttons,
     },

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {yearOf} from '../../../contract/dates.ts';
 import {holidayApi, type Holiday} from '../../../contract/holidays.ts';
+import {organisationApi} from '../../../contract/organisations.ts';
 import {IconButton} from '../../components/button';
 import {HolidayDialog} from '../../components/leave-admin/holiday-dialog';
 import {PagedTable} from '../../components/leave-admin/paged-table';
@@ -10,6 +11,7 @@ import {YearStepper} from '../../components/leave/year-stepper';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import type {Column} from '../../components/table';
+import {Muted} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm} from '../../context/feedback';
@@ -84,7 +86,8 @@ export default function AdminHolidays(): ReactNode {
   const [year, setYear] = useState(yearOf(useFormat().today()));
   const [editing, setEditing] = useState<{holiday?: Holiday}>();
   const read = useRead(holidayApi.list, {year});
-  const missingYears = useRead(holidayApi.missingYears, {}).data?.years;
+  const gaps = useRead(holidayApi.missingYears, {}).data;
+  const country = useRead(organisationApi.get, {}).data?.country;
   return (
     <Screen
       wide
@@ -95,7 +98,10 @@ export default function AdminHolidays(): ReactNode {
         label: t('leaveAdmin.holidays.add'),
         onPress: () => setEditing({}),
       }}>
-      {missingYears?.map(missing => (
+      {gaps?.is_draft && read.data?.items[0] && (
+        <Notice tone="warning" text={t('leaveAdmin.holidays.draft')} />
+      )}
+      {gaps?.years.map(missing => (
         <Notice
           key={missing}
           tone="warning"
@@ -113,6 +119,9 @@ export default function AdminHolidays(): ReactNode {
           title: t('leaveAdmin.holidays.none', {year}),
         }}
       />
+      {country && country !== 'TR' ? (
+        <Muted>{t('leaveAdmin.holidays.source')}</Muted>
+      ) : null}
       {editing && (
         <HolidayDialog
           {...editing}

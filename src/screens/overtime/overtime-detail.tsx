@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {overtimeApi} from '../../../contract/overtime.ts';
+import {Overrule} from '../../components/approvals/overrule';
 import {RequestDetail} from '../../components/approvals/request-detail';
 import {Loaded} from '../../components/loaded';
 import {OvertimeFacts} from '../../components/overtime/overtime-facts';
@@ -16,7 +17,14 @@ export default function OvertimeDetail({id}: {id: string}): ReactNode {
           <RequestDetail
             request={entry}
             cancellable={entry.status === 'pending'}
-            cancel={cancel}>
+            cancel={cancel}
+            more={
+              <Overrule
+                request={entry}
+                withdrawable={entry.status === 'pending'}
+                cancel={cancel}
+              />
+            }>
             <OvertimeFacts entry={entry} />
           </RequestDetail>
         )}

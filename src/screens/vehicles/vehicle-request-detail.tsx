@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {canBeCancelled, vehicleRequestApi} from '../../../contract/vehicles.ts';
+import {Overrule} from '../../components/approvals/overrule';
 import {RequestDetail} from '../../components/approvals/request-detail';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
@@ -16,7 +17,14 @@ export default function VehicleRequestDetail({id}: {id: string}): ReactNode {
           <RequestDetail
             request={request}
             cancellable={canBeCancelled(request, new Date())}
-            cancel={cancel}>
+            cancel={cancel}
+            more={
+              <Overrule
+                request={request}
+                withdrawable={canBeCancelled(request, new Date())}
+                cancel={cancel}
+              />
+            }>
             <VehicleFacts request={request} />
           </RequestDetail>
         )}
