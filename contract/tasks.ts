@@ -82,6 +82,8 @@ const taskDetail = task.extend({
   /** The first page of those that the caller sees. */
   subtasks: z.array(task),
   steps: z.array(approvalStep),
+  /** The caller sees it only by standing in for its approver. */
+  read_only: z.boolean(),
 });
 
 export type TaskDetail = z.output<typeof taskDetail>;

@@ -1,7 +1,15 @@
-// After the load, so that storing the lazy parts does not delay the first paint.
-window.addEventListener('load', () => {
+import {store} from '../src/store';
+import {follow} from '../src/store/follow';
+import {selectOrgId} from '../src/store/session';
+
+/** Storing the rest of the app must not hold up the first screen. */
+const headStartMs = 1000;
+
+function register(): void {
   // Absent on plain HTTP, and refused in some private windows.
   navigator.serviceWorker
     ?.register('/service-worker.js')
     .catch(() => undefined);
-});
+}
+
+follow(store, selectOrgId, () => void setTimeout(register, headStartMs));

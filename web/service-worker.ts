@@ -1,23 +1,23 @@
 /// <reference lib="webworker" />
 
 /** Written ahead of this file by offline-plugin.ts. */
-declare const appBuild: {version: string; files: string[]};
+declare const appBuild: {version: string; atOnce: string[]; onDemand: string[]};
 
 const worker = self as unknown as ServiceWorkerGlobalScope;
 const cacheName = `app-${appBuild.version}`;
-const appFiles = new Set(appBuild.files);
+const appFiles = new Set([...appBuild.atOnce, ...appBuild.onDemand]);
 const appPage = '/';
 /** The API and the pages that the server draws itself. */
 const serverPaths =
   /^\/(api|health|sign-in|invite|setup|reset|forgot-password|oidc)(\/|$)/;
 /** How long a poor signal may hold up the app's start. */
-const patienceMs = 3000;
+const patienceMs = 400;
 
 async function storeApp(): Promise<void> {
   const cache = await caches.open(cacheName);
   await cache.addAll([
     new Request(appPage, {cache: 'no-cache', headers: {Accept: 'text/html'}}),
-    ...appFiles,
+    ...appBuild.atOnce,
   ]);
 }
 
@@ -31,6 +31,17 @@ async function takeOver(): Promise<void> {
 
 function stored(path: string): Promise<Response | undefined> {
   return caches.match(path, {cacheName, ignoreVary: true});
+}
+
+async function fetchAndStore(event: FetchEvent): Promise<Response> {
+  const response = await fetch(event.request);
+  if (response.status === 200) {
+    const copy = response.clone();
+    event.waitUntil(
+      caches.open(cacheName).then(cache => cache.put(event.request, copy)),
+    );
+  }
+  return response;
 }
 
 /** Asks the network first, so that a new release shows at the next load. */
@@ -55,7 +66,9 @@ worker.addEventListener('fetch', event => {
     return;
   }
   if (appFiles.has(pathname)) {
-    event.respondWith(stored(pathname).then(found => found ?? fetch(request)));
+    event.respondWith(
+      stored(pathname).then(found => found ?? fetchAndStore(event)),
+    );
   } else if (request.mode === 'navigate') {
     event.respondWith(openPage(request));
   }

@@ -1,5 +1,3 @@
-import {vaults} from '../../src/services/storage.web';
-
 /** A localStorage with room for three values. */
 function smallStorage() {
   const values = {};
@@ -16,7 +14,8 @@ function smallStorage() {
 }
 
 test('a full browser gives up just enough cache for the outbox, and nothing else', async () => {
-  Object.assign(global, {localStorage: smallStorage()});
+  Object.assign(global, {localStorage: smallStorage(), addEventListener() {}});
+  const {vaults} = require('../../src/services/storage.web');
   const session = (await vaults.open('session'))!;
   const outbox = (await vaults.open('outbox'))!;
   ['credentials', 'cache/1', 'cache/2'].forEach(key => session.set(key, 'x'));

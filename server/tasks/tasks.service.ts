@@ -151,7 +151,8 @@ export async function showTask(
   context: MemberReading,
   {id}: {id: string},
 ): Promise<TaskDetail> {
-  const row = found(await findReadableTask(context, id));
+  const seen = await findSeenTask(context, id);
+  const row = found(seen ?? (await findReadableTask(context, id)));
   const parent = row.parent_id && (await findSeenTask(context, row.parent_id));
   const subtasks = await listTasks(context, {
     parent_id: id,
@@ -162,5 +163,6 @@ export async function showTask(
     parent: parent ? {id: parent.id, title: parent.title} : null,
     subtasks: subtasks.items,
     steps: await stepsOf(context, id),
+    read_only: !seen,
   };
 }

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, type ReactNode} from 'react';
+import {useDeferredValue, useMemo, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {layout, space} from '../styles';
@@ -38,15 +38,21 @@ function linesOf<Item>(
   keyOf: Props<Item>['keyOf'],
   sectionOf: Props<Item>['sectionOf'],
 ): Line<Item>[] {
+  const lines: Line<Item>[] = [];
   let section: string | undefined;
-  return items.flatMap(item => {
-    const line = {key: keyOf(item), item};
-    const heading = sectionOf?.(item);
-    const starts = heading && heading !== section;
+  for (const item of items) {
+    const [key, heading] = [keyOf(item), sectionOf?.(item)];
+    if (heading && heading !== section) {
+      lines.push({key: `above ${key}`, heading});
+    }
     section = heading;
-    return starts ? [{key: `above ${line.key}`, heading}, line] : [line];
-  });
+    lines.push({key, item});
+  }
+  return lines;
 }
+
+/** Rows are drawn and measured in batches until the view is full. */
+const firstBatch = {initialDrawBatchSize: 7};
 
 /** A list of any length. It scrolls by itself: use `<Screen scroll={false}>`. */
 export function List<Item>({
@@ -64,6 +70,8 @@ export function List<Item>({
     () => linesOf(items, keyOf, sectionOf),
     [items, keyOf, sectionOf],
   );
+  // The rows out of view are drawn after the first paint.
+  const drawDistance = useDeferredValue(300, 0);
   if (lines.length === 0) {
     return (
       <ScrollView
@@ -89,6 +97,8 @@ export function List<Item>({
     <FlashList
       tabIndex={0}
       data={lines}
+      drawDistance={drawDistance}
+      overrideProps={firstBatch}
       keyExtractor={line => line.key}
       getItemType={line => ('heading' in line ? 'heading' : 'item')}
       renderItem={({item: line}) =>

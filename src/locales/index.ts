@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import moment from 'moment';
 import 'moment/locale/tr';
-import {initReactI18next} from 'react-i18next';
+import {setI18n} from 'react-i18next';
 import type {Language} from '../../contract/language.ts';
 import * as en from './en';
 import * as tr from './tr';
@@ -28,13 +28,17 @@ export function screenText(name: string, language: Language): ScreenText {
   return found ?? {title: name, help: ''};
 }
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   resources: {en: {translation: texts.en}, tr: {translation: texts.tr}},
   lng: 'tr',
   initAsync: false,
   // React escapes what it draws.
   interpolation: {escapeValue: false},
 });
+
+// Every `useTranslation` copies the own properties of what it is given, which
+// was an eighth of the cost of drawing a row. An heir has none.
+setI18n(Object.create(i18next));
 
 export function showLanguage(language: Language): void {
   moment.locale(language);

@@ -1,15 +1,23 @@
-import {useEffect, useState, type ComponentType, type ReactNode} from 'react';
+import {memo, useEffect, useState, type ReactNode} from 'react';
 import {ErrorBoundary} from '../components/error-boundary';
 import {Spinner} from '../components/loaded';
 import {NotAuthorised} from '../components/not-authorised';
 import {Screen} from '../components/screen';
 import {useMayCall} from '../store/session';
 import type {NamedRoute} from './routes';
+import {loadedScreen, loadScreen} from './screen-code';
+import {ScreenStore} from './screen-store';
 
-const loaded = new Map<string, ComponentType>();
+/** Code that is on the device arrives well within this. */
+const patienceMs = 1000;
 
-export async function loadScreen({name, load}: NamedRoute): Promise<void> {
-  loaded.set(name, (await load()).default);
+function Arriving(): ReactNode {
+  const [isLate, setLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLate(true), patienceMs);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Screen>{isLate ? <Spinner /> : null}</Screen>;
 }
 
 interface Props {
@@ -20,7 +28,7 @@ interface Props {
 // React's own lazy() holds every new screen back for 300 ms.
 function LazyScreen({route, params}: Props): ReactNode {
   const [, setArrived] = useState(false);
-  const Content = loaded.get(route.name);
+  const Content = loadedScreen(route);
   useEffect(() => {
     if (!Content) {
       loadScreen(route).then(
@@ -34,17 +42,10 @@ function LazyScreen({route, params}: Props): ReactNode {
   }, [route, Content]);
   // A form opened again for another record must not keep the first one's text.
   const {id} = (params ?? {}) as {id?: string};
-  return Content ? (
-    <Content {...params} key={id} />
-  ) : (
-    <Screen>
-      <Spinner />
-    </Screen>
-  );
+  return Content ? <Content {...params} key={id} /> : <Arriving />;
 }
 
-/** Checks access, loads the screen's code, and contains its crashes. */
-export function ScreenHost({route, params}: Props): ReactNode {
+function Host({route, params}: Props): ReactNode {
   if (!useMayCall({access: route.access ?? 'member'})) {
     return (
       <Screen>
@@ -54,7 +55,12 @@ export function ScreenHost({route, params}: Props): ReactNode {
   }
   return (
     <ErrorBoundary frame={Screen}>
-      <LazyScreen route={route} params={params} />
+      <ScreenStore>
+        <LazyScreen route={route} params={params} />
+      </ScreenStore>
     </ErrorBoundary>
   );
 }
+
+/** Checks access, loads the screen's code, and contains its crashes. */
+export const ScreenHost = memo(Host);

@@ -12,6 +12,8 @@ export interface ScreenRoute<Params = object> {
   parse?: Record<string, (text: string) => unknown>;
   /** Who may open it. Every member, unless stated. */
   access?: Access;
+  /** Its code is loaded before it is asked for, as a tab's is. */
+  everyday?: boolean;
   /** A place in the bottom bar. */
   tab?: {order: number; icon: string; activeIcon: string};
   /** A row on More. A lower order comes first in its group; 50 unless stated. */

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BottomNavigation, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import {useOpenRoutes} from './use-open-routes';
 /** Five Turkish labels fit 320 points only without Material's letter spacing. */
 const tightLabels = {fonts: {labelMedium: {letterSpacing: 0}}};
 
-export function BottomBar({current}: {current: string}): ReactNode {
+function TabBar({current}: {current: string}): ReactNode {
   const {colors} = useAppTheme();
   const textOf = useScreenText();
   const shown = useOpenRoutes(tabs).map(tab => ({
@@ -57,6 +57,8 @@ export function BottomBar({current}: {current: string}): ReactNode {
     </View>
   );
 }
+
+export const BottomBar = memo(TabBar);
 
 /** The last tab in the stack, or the tab that its first screen belongs under. */
 function tabOf(stack: string[]): string {

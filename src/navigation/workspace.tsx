@@ -1,5 +1,4 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,12 +8,12 @@ import {layout, useIsWide} from '../styles';
 import {useAppTheme} from '../themes';
 import {navigationRef, openParked} from './go';
 import {linking} from './linking';
-import {routes, startScreen, tabs} from './routes';
-import {loadScreen, ScreenHost} from './screen-host';
+import {routes, startScreen} from './routes';
+import {loadAhead} from './screen-code';
+import {ScreenHost} from './screen-host';
+import {Stack} from './stack';
 import {SideRail} from './tab-bars';
 import {useOpenRoutes} from './use-open-routes';
-
-const Stack = createNativeStackNavigator();
 
 const screens = routes.map(declared => (
   <Stack.Screen
@@ -49,7 +48,7 @@ export function Workspace(): ReactNode {
   const wide = useIsWide();
   const afresh = useStartsAfresh(useMembership().org_id);
   const open = useOpenRoutes(routes);
-  useEffect(() => void Promise.allSettled(tabs.map(loadScreen)), []);
+  useEffect(() => loadAhead(open), [open]);
   return (
     <NavigationContainer
       ref={navigationRef}

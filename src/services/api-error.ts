@@ -60,6 +60,11 @@ const localErrors = {
     en: 'The file is no longer on this device. Attach it again.',
     tr: 'Dosya artık bu cihazda bulunmuyor. Yeniden ekleyin.',
   },
+  read_only: {
+    kind: 'forbidden',
+    en: 'You can read this task, but not change it.',
+    tr: 'Bu görevi görüntüleyebilir, ancak değiştiremezsiniz.',
+  },
   no_room: {
     kind: 'refused',
     en: 'This could not be saved because the device has no room left.',

@@ -15,8 +15,8 @@ const events = createEmitter<{name: string; payload: unknown; orgId: string}>();
 let current: {socket: Socket; orgId: string} | undefined;
 
 /**
- * Hears a server event, or "connect" and "disconnect", through every
- * reconnection and switch. The handler is told whose event it is.
+ * Hears a server event, or "connect", "connect_error" and "disconnect",
+ * through every reconnection and switch. The handler is told whose event it is.
  */
 export function onSocket<Payload>(
   event: string,
@@ -88,6 +88,7 @@ export function openSocket(orgId: string): Unsubscribe {
   socket.on('connect', () => pass('connect'));
   socket.on('disconnect', () => pass('disconnect'));
   socket.on('connect_error', ({message}) => {
+    pass('connect_error');
     if (message === 'unauthorised' && presented) {
       // A failure has its own effects: it ends the session or shows as offline.
       renewCredentials(presented).catch(() => undefined);

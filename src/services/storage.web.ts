@@ -1,22 +1,38 @@
 import {cachePrefix, type KeyValueStore, type Vaults} from './storage.types';
 
-/** Listing thousands of keys is slow, so one run of code lists them once. */
-let listed: Set<string> | undefined;
+/** Listing thousands of keys is slow, so the list lasts until another tab writes. */
+const listed = new Map<string, Set<string>>();
+
+// A page that was put aside for the back button has missed those events.
+for (const event of ['storage', 'pageshow']) {
+  window.addEventListener(event, () => listed.clear());
+}
+
+const rootOf = (key: string): string => key.slice(0, key.indexOf('/') + 1);
 
 function keysFrom(prefix: string): string[] {
-  if (!listed) {
-    listed = new Set(Object.keys(localStorage));
-    void Promise.resolve().then(() => (listed = undefined));
+  if (!listed.has(rootOf(prefix))) {
+    listed.set(rootOf(prefix), new Set());
+    for (const key of Object.keys(localStorage)) {
+      listed.set(
+        rootOf(key),
+        (listed.get(rootOf(key)) ?? new Set<string>()).add(key),
+      );
+    }
   }
-  return [...listed].filter(key => key.startsWith(prefix));
+  return [...(listed.get(rootOf(prefix)) ?? [])].filter(key =>
+    key.startsWith(prefix),
+  );
 }
 
 function erase(key: string): void {
   localStorage.removeItem(key);
-  listed?.delete(key);
+  listed.get(rootOf(key))?.delete(key);
 }
 
 function removeFrom(prefix: string): void {
+  // Afresh, so that nothing is left that another tab wrote a moment ago.
+  listed.clear();
   keysFrom(prefix).forEach(erase);
 }
 
@@ -25,7 +41,7 @@ const evictable = `session/${cachePrefix}`;
 function fits(key: string, value: string): boolean {
   try {
     localStorage.setItem(key, value);
-    listed?.add(key);
+    listed.get(rootOf(key))?.add(key);
     return true;
   } catch {
     return false;

@@ -21,8 +21,9 @@ export function ListView({
   const {t} = useTranslation();
   const groupOf = useDueGrouper();
   const grouped = useMemo(() => {
+    const places = list.items.map(groupOf);
     const groups = dueGroups.map(group => {
-      const tasks = list.items.filter(task => groupOf(task) === group);
+      const tasks = list.items.filter((_, index) => places[index] === group);
       const heading = `${t(`tasks.groups.${group}`)} · ${tasks.length}`;
       // What was due last is what was finished last, more often than not.
       const ordered = group === 'finished' ? tasks.reverse() : tasks;

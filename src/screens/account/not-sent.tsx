@@ -13,7 +13,7 @@ import {
   discard,
   retry,
   selectRefused,
-  selectWaiting,
+  selectUnsent,
   type OutboxEntry,
 } from '../../store/outbox';
 import {useMemberships} from '../../store/session';
@@ -71,7 +71,7 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
 export default function NotSent(): ReactNode {
   const {t} = useTranslation();
   const refused = useAppSelector(selectRefused);
-  const waiting = useAppSelector(selectWaiting);
+  const waiting = useAppSelector(selectUnsent).filter(entry => !entry.refusal);
   return (
     <Screen scroll={false}>
       <List

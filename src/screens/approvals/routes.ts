@@ -28,5 +28,6 @@ export const approvalsRoutes = {
   ApprovalDetail: screen({
     path: 'approvals/:id',
     load: () => import('./approval-detail'),
+    everyday: true,
   }),
 };

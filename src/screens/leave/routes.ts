@@ -6,7 +6,11 @@ export const leaveRoutes = {
     load: () => import('./leave-list'),
     tab: {order: 3, icon: 'calendar-outline', activeIcon: 'calendar'},
   }),
-  LeaveForm: screen({path: 'leave/new', load: () => import('./leave-form')}),
+  LeaveForm: screen({
+    path: 'leave/new',
+    load: () => import('./leave-form'),
+    everyday: true,
+  }),
   TeamCalendar: screen({
     path: 'leave/calendar',
     load: () => import('./team-calendar'),
@@ -20,6 +24,7 @@ export const leaveRoutes = {
   LeaveDetail: screen({
     path: 'leave/:id',
     load: () => import('./leave-detail'),
+    everyday: true,
   }),
   LeavePrint: screen({
     path: 'leave/:id/form',

@@ -15,11 +15,13 @@ export const tasksRoutes = {
   TaskForm: screen({
     path: 'tasks/form',
     load: () => import('./task-form'),
+    everyday: true,
     parse: {priority: Number},
   }),
   QuickTask: screen({
     path: 'tasks/quick',
     load: () => import('./quick-task'),
+    everyday: true,
   }),
   QuickTaskDefaults: screen({
     path: 'tasks/quick-defaults',
@@ -28,5 +30,6 @@ export const tasksRoutes = {
   TaskDetail: screen({
     path: 'tasks/:id',
     load: () => import('./task-detail'),
+    everyday: true,
   }),
 };

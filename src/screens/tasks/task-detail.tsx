@@ -76,25 +76,27 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
   const {id, status} = task;
   const myId = useMembership().id;
   const log = useTaskLog(task);
-  const {parent, steps} = useTaskLinks(task);
+  const {parent, steps, read_only: readOnly} = useTaskLinks(task);
   const isAwaited = status === 'awaiting_approval' && steps.length > 0;
   const approval = useRead(approvalApi.get, isAwaited ? {id} : skip);
   const myStep = approval.data?.my_step_id;
+  const cancel = useCancelAction(task);
+  const access = task.creator_id === myId ? 'manage' : 'attach';
   return (
     <Screen
       read={read}
       actions={[
-        {
+        !readOnly && {
           icon: 'pencil-outline',
           label: t('common.edit'),
           onPress: () => go.to('TaskForm', {id}),
         },
       ]}
-      menu={[useCancelAction(task)]}
+      menu={[!readOnly && cancel]}
       footer={
         myStep && !writing ? (
           <DecisionBar stepId={myStep} />
-        ) : (
+        ) : readOnly && !writing ? null : (
           <WorkBar task={task} writing={writing} onWrite={setWriting} />
         )
       }>
@@ -121,7 +123,7 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
       {status === 'cancelled' ? (
         <Notice tone="neutral" text={t('tasks.detail.cancelled')} />
       ) : null}
-      <StatusPicker task={task} />
+      <StatusPicker task={task} readOnly={readOnly} />
       <TaskFacts task={task} totalMinutes={log.totalMinutes} />
       {steps.length > 0 ? (
         <>
@@ -129,16 +131,18 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
           <ApprovalTimeline steps={steps} />
         </>
       ) : null}
-      <Subtasks task={task} />
+      <Subtasks task={task} readOnly={readOnly} />
       <SectionTitle title={t('files.attachments')} />
       <AttachmentList
         owner={{owner_type: 'task', owner_id: id}}
-        access={task.creator_id === myId ? 'manage' : 'attach'}
+        access={readOnly ? 'read' : access}
         {...log.files}
       />
       <TaskLogSection
         log={log}
-        onCorrect={activity => setWriting(writing ?? {activity})}
+        onCorrect={
+          readOnly ? undefined : activity => setWriting(writing ?? {activity})
+        }
       />
     </Screen>
   );

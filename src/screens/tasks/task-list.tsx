@@ -1,30 +1,22 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {monthBounds} from '../../../contract/dates.ts';
 import {dueOn} from '../../../contract/tasks-dates.ts';
 import type {EmptyStateProps} from '../../components/empty-state';
-import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import {Tabs} from '../../components/tabs';
 import {AddSheet} from '../../components/tasks/add-sheet';
-import {BoardView} from '../../components/tasks/board/board-view';
-import {CalendarView} from '../../components/tasks/calendar-view';
+import {ChosenView} from '../../components/tasks/chosen-view';
 import {FilterBar} from '../../components/tasks/filter-bar';
-import {ListView} from '../../components/tasks/list-view';
 import {
-  currentWork,
-  dueWithin,
   filtersFrom,
   isNarrowed,
   type TasksParams,
   taskViews,
 } from '../../components/tasks/task-selection';
-import {TreeView} from '../../components/tasks/tree-view';
 import {useExport} from '../../components/tasks/use-export';
 import {useFormat} from '../../components/use-format';
 import {useGo} from '../../navigation/go';
-import {mostListed, useTaskList} from '../../store/tasks';
 
 const noFilters: TasksParams = {
   status: undefined,
@@ -43,11 +35,6 @@ export default function Tasks(params: TasksParams): ReactNode {
   const [adding, setAdding] = useState(false);
   const view = taskViews.find(each => each === params.view) ?? 'list';
   const filters = filtersFrom(params, useSettled(search));
-  const list = useTaskList(
-    view === 'calendar'
-      ? dueWithin(filters, monthBounds(date.slice(0, 7)))
-      : currentWork(filters, format.today(), format.zone),
-  );
 
   const change = (next: TasksParams): void => go.setParams({...next});
   const clear = {
@@ -70,12 +57,6 @@ export default function Tasks(params: TasksParams): ReactNode {
         title: t('tasks.empty.title'),
         hint: t('tasks.empty.hint'),
       };
-  const views = {
-    list: <ListView {...{list, empty}} />,
-    kanban: <BoardView {...{list, empty}} />,
-    calendar: <CalendarView {...{list, date}} onSelect={setDate} />,
-    tree: <TreeView {...{list, empty}} />,
-  };
 
   return (
     <Screen
@@ -107,15 +88,9 @@ export default function Tasks(params: TasksParams): ReactNode {
             onChange={value => change({view: value})}
           />
           <FilterBar {...{params, filters}} onChange={change} />
-          {list.cut ? (
-            <Notice
-              tone="info"
-              text={t('tasks.tooMany', {amount: format.number(mostListed)})}
-            />
-          ) : null}
         </>
       }>
-      {views[view]}
+      <ChosenView {...{view, filters, empty, date}} onSelectDate={setDate} />
       {adding ? (
         <AddSheet
           prefill={{

@@ -54,8 +54,21 @@ export function inTurn(key: string, job: () => Promise<void>): Promise<void> {
   return turn;
 }
 
+let held: Promise<void> | undefined;
+
+/** Makes fetches wait for something that would only outdate their replies. */
+export function holdFetches(until: Promise<void>): void {
+  const hold = until.finally(() => {
+    held = held === hold ? undefined : held;
+  });
+  held = hold;
+}
+
 export function fetchNow(source: Source): Promise<void> {
   return inTurn(source.key, async () => {
+    if (held) {
+      await held;
+    }
     // Noted first: a change during the request must outdate its reply.
     const note = {topics: source.topics, at: Date.now()};
     fetched.set(source.key, note);
@@ -72,6 +85,11 @@ export function watch(source: Source): Unsubscribe {
     void fetchNow(source);
   }
   return () => void watched.delete(source);
+}
+
+/** Makes the sources with such keys be fetched when they are next on screen. */
+export function outdate(isMeant: (key: string) => boolean): void {
+  [...fetched.keys()].filter(isMeant).forEach(key => fetched.delete(key));
 }
 
 /** Outdates what depends on a change, or everything when given none. */

@@ -18,6 +18,8 @@ export interface Read {
   extend?: boolean;
 }
 
+export type Reply = Snapshot & {withdrawn?: ApiError};
+
 function fetchPage(read: Read, cursor?: string): Promise<Page<unknown>> {
   const input = {...(read.input as object), cursor};
   return callRoute(read.endpoint, input, {orgId: read.orgId}) as Promise<
@@ -50,7 +52,7 @@ export const readsApi = createApi({
   baseQuery: fakeBaseQuery<ApiError>(),
   keepUnusedDataFor: 300,
   endpoints: build => ({
-    read: build.query<Snapshot & {withdrawn?: ApiError}, Read>({
+    read: build.query<Reply, Read>({
       serializeQueryArgs: ({queryArgs}) => queryArgs.key,
       async queryFn(read, {getState}) {
         const {endpoint, input, orgId, url, shown} = read;

@@ -45,14 +45,21 @@ function evictOldest(ledger: Map<string, number>): void {
   }
 }
 
+/** Offline, every row of a list shows the same copy of the directory. */
+const parsed = new Map<string, Snapshot | undefined>();
+
 export function readSnapshot(
   orgId: string | undefined,
   url: string,
 ): Snapshot | undefined {
-  return readJson(sessionVault(), folderOf(orgId) + url);
+  const key = folderOf(orgId) + url;
+  const snapshot = parsed.get(key) ?? readJson<Snapshot>(sessionVault(), key);
+  parsed.set(key, snapshot);
+  return snapshot;
 }
 
 export function removeSnapshot(orgId: string | undefined, url: string): void {
+  parsed.delete(folderOf(orgId) + url);
   sessionVault()?.remove(folderOf(orgId) + url);
   ledgers.get(folderOf(orgId))?.delete(folderOf(orgId) + url);
 }
@@ -69,12 +76,15 @@ export function saveSnapshot(
   }
   const key = folderOf(orgId) + url;
   const ledger = ledgerOf(folderOf(orgId));
+  parsed.delete(key);
   ledger.delete(key);
   ledger.set(key, text.length);
   evictOldest(ledger);
   writeCopy(key, text);
 }
 
-export function forgetLedgers(): void {
+/** Drops what is remembered of the device, once that has been wiped. */
+export function forgetSnapshots(): void {
+  parsed.clear();
   ledgers.clear();
 }

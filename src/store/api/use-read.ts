@@ -9,10 +9,15 @@ import type {Page} from '../../../contract/fields.ts';
 import type {ApiError} from '../../services/api-error';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {selectOrgIdFor, selectSignInId} from '../session/session.selectors';
-import type {AppThunk} from '../store';
 import {inTurn} from './freshness';
-import {type Read, readsApi} from './reads.api';
+import type {Read} from './reads.api';
 import {readSnapshot} from './reads.cache';
+import {
+  fetchRead,
+  keepReply,
+  selectFailure,
+  selectReply,
+} from './reads.effects';
 import {type Refreshable, useSource} from './use-source';
 
 /** In place of an input: there is nothing to ask for yet. */
@@ -37,8 +42,6 @@ export interface PagesResult<
   loadMore(): void;
 }
 
-const {initiate, select} = readsApi.endpoints.read;
-
 /** The same object for as long as it means the same request. */
 function useStableRead(
   endpoint: Endpoint,
@@ -60,23 +63,6 @@ function useStableRead(
   return stable.current;
 }
 
-function fetchRead(
-  read: Read,
-  pages?: 'again' | 'more',
-): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const shown =
-      pages && (select(read)(getState()).data?.data as Read['shown']);
-    const result = await dispatch(
-      initiate(
-        {...read, shown, extend: pages === 'more'},
-        {subscribe: false, forceRefetch: true},
-      ),
-    );
-    return result.isSuccess;
-  };
-}
-
 function useReadResult<Data>(
   read: Read | undefined,
   pages?: 'again',
@@ -92,18 +78,13 @@ function useReadResult<Data>(
     [read, pages, dispatch],
   );
   const {refreshing, refresh} = useSource(source);
-  useEffect(
-    () => read && dispatch(initiate(read)).unsubscribe,
-    [read, dispatch],
-  );
-
-  const selectEntry = useMemo(() => read && select(read), [read]);
-  const fetched = useAppSelector(state => selectEntry?.(state).data);
-  const failure = useAppSelector(state => {
-    const entry = selectEntry?.(state);
-    return entry?.isError ? (entry.error as ApiError) : undefined;
-  });
+  const fetched = useAppSelector(state => selectReply(state, read));
+  const failure = useAppSelector(state => selectFailure(state, read));
   const isFetched = fetched !== undefined;
+  useEffect(
+    () => (read && isFetched ? dispatch(keepReply(read)) : undefined),
+    [read, isFetched, dispatch],
+  );
   const stored = useMemo(
     () => (read && !isFetched ? readSnapshot(read.orgId, read.url) : undefined),
     [read, isFetched],

@@ -7,12 +7,13 @@ import type {Unsubscribe} from '../../services/emitter';
 import {exchange} from '../../services/http';
 import {reachability} from '../../services/reachability';
 import {isSocketOpen, onSocket, openSocket} from '../../services/socket';
-import {announceChange, watch} from '../api/freshness';
+import {announceChange, holdFetches, watch} from '../api/freshness';
 import {type AppStore, follow} from '../follow';
 import {profileSource} from '../session/profile.effects';
 import {selectOrgId, selectSignInId} from '../session/session.selectors';
 
 const longestProbeWaitMs = 15_000;
+const longestHoldMs = 1000;
 
 /** Its outcome reaches `reachability`, like that of any request. */
 function probe(): void {
@@ -62,8 +63,23 @@ function watchServer(address: string): Unsubscribe {
   return () => stops.forEach(stop => stop());
 }
 
+/** Resolves once the socket has connected, has failed, or is taking long. */
+function firstWordOfSocket(): Promise<void> {
+  return new Promise(resolve => {
+    const end = (): void => {
+      clearTimeout(timer);
+      stops.forEach(stop => stop());
+      resolve();
+    };
+    const timer = setTimeout(end, longestHoldMs);
+    const stops = ['connect', 'connect_error'].map(name => onSocket(name, end));
+  });
+}
+
 /** Holds the socket open, and skips its back-off when the server is back. */
 function holdSocket(orgId: string): Unsubscribe {
+  // What is fetched before the socket listens would have to be fetched again.
+  holdFetches(firstWordOfSocket());
   let close = openSocket(orgId);
   const stop = reachability.on(reachable => {
     if (reachable && !isSocketOpen(orgId)) {
@@ -79,8 +95,8 @@ function holdSocket(orgId: string): Unsubscribe {
 
 export function watchConnection(store: AppStore): void {
   follow(store, state => state.session.serverAddress, watchServer);
-  follow(store, selectSignInId, id => watch(store.dispatch(profileSource(id))));
   follow(store, selectOrgId, holdSocket);
+  follow(store, selectSignInId, id => watch(store.dispatch(profileSource(id))));
 
   onSocket<Change>('changed', change => announceChange(change));
   onSocket('disconnect', probe);

@@ -40,6 +40,18 @@ interface ShownOverview extends TaskOverview {
   next_tasks: ShownTask[];
 }
 
+const mostNext = 5;
+
+/** Stops at enough, since thousands may follow. */
+function firstFew(
+  sorted: ShownTask[],
+  fits: (task: ShownTask) => boolean,
+): ShownTask[] {
+  const found: ShownTask[] = [];
+  sorted.some(task => fits(task) && found.push(task) === mostNext);
+  return found;
+}
+
 function recount(
   counts: TaskOverview['task_counts'],
   before: Task[],
@@ -70,28 +82,33 @@ export function useTaskOverview(
     // The server's word holds while the directory, which says who reports to whom, loads.
     const inScope = (task: ShownTask): boolean =>
       matches(task) || (!task.sync && listed.includes(task));
-    const others = held.filter(task => !listed.some(({id}) => id === task.id));
-    const unsent = others.filter(task => task.sync);
+    const listedIds = new Set(listed.map(task => task.id));
+    const unsent = held.filter(task => task.sync && !listedIds.has(task.id));
     const asCounted = unsent.flatMap(task => stored[task.id] ?? []);
     // All my open tasks are on the device, so the sixth moves up offline too.
-    const last = scope === 'mine' ? next_tasks[4] : undefined;
-    const next = [
-      ...listed,
-      ...others.filter(
-        task => task.sync || (last && compareTasks(task, last) > 0),
-      ),
-    ];
+    const last = scope === 'mine' ? next_tasks[mostNext - 1] : undefined;
+    const isNext = (task: ShownTask): boolean =>
+      workingStatuses.includes(task.status) && inScope(task);
+    const following = last
+      ? firstFew(
+          held,
+          task =>
+            !task.sync &&
+            !listedIds.has(task.id) &&
+            compareTasks(task, last) > 0 &&
+            isNext(task),
+        )
+      : [];
     return {
       task_counts: recount(
         task_counts,
         [...next_tasks, ...asCounted.filter(inScope)],
         [...listed, ...unsent].filter(inScope),
       ),
-      next_tasks: next
-        .filter(task => workingStatuses.includes(task.status))
-        .filter(inScope)
+      next_tasks: [...listed, ...unsent, ...following]
+        .filter(isNext)
         .sort(compareTasks)
-        .slice(0, 5),
+        .slice(0, mostNext),
     };
   }, [task_counts, next_tasks, scope, viewer, zone, listed, held, stored]);
 }

@@ -4,6 +4,7 @@ import {call} from '../../services/api';
 import {sessionVault} from '../../services/credentials';
 import {readJson} from '../../services/storage.types';
 import type {Source} from '../api/freshness';
+import {forgetSnapshots} from '../api/reads.cache';
 import {wipeCache} from '../cache';
 import type {AppThunk} from '../store';
 import {readTables} from '../tables/tables.storage';
@@ -50,7 +51,10 @@ function takeProfile(profile: Profile): AppThunk {
       each => !isMemberOf({...session, profile}, each.org_id),
     );
     saveProfile(profile);
-    ended.forEach(each => wipeCache(each.org_id));
+    for (const {org_id} of ended) {
+      wipeCache(org_id);
+      forgetSnapshots();
+    }
     if (ended.some(each => each.org_id === session.orgId)) {
       dispatch(organisationEntered({orgId: undefined, tables: {}}));
     }

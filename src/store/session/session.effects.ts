@@ -19,7 +19,7 @@ import {signInPage} from '../../services/sign-in';
 import type {Grant} from '../../services/sign-in.types';
 import {announceChange} from '../api/freshness';
 import {readsApi} from '../api/reads.api';
-import {forgetLedgers} from '../api/reads.cache';
+import {forgetSnapshots} from '../api/reads.cache';
 import {discardAll} from '../outbox/outbox.effects';
 import type {AppThunk} from '../store';
 import {readTables} from '../tables/tables.storage';
@@ -33,7 +33,7 @@ function showStoredSession(problem?: string): AppThunk {
   return dispatch => {
     const signInId = readCredentials()?.sign_in_id;
     const profile = readProfile();
-    forgetLedgers();
+    forgetSnapshots();
     if (signInId && profile) {
       const orgId = openingOrganisation(profile);
       const tables = orgId ? readTables(orgId) : {};

@@ -19,7 +19,7 @@ import {enqueue, type QueuedWrite} from '../outbox';
 import {selectOrgId} from '../session';
 import type {AppThunk, RootState} from '../store';
 import {selectTasksById} from './tasks.selectors';
-import {tasks} from './tasks.tables';
+import {links, tasks} from './tasks.tables';
 
 function activeOrgId(state: RootState): string {
   const orgId = selectOrgId(state);
@@ -81,6 +81,9 @@ export function editTask(
   return (dispatch, getState) => {
     const {id, title} = task;
     const {status} = changes;
+    if (links.select(getState())[id]?.read_only) {
+      throw localError('read_only');
+    }
     check(task, changes, viewer);
     // A task from another screen's own read needs a row to lay the edit over.
     if (!selectTasksById(getState())[id]) {

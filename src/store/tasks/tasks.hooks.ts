@@ -1,7 +1,8 @@
 import {useEffect, useMemo, useReducer, useState} from 'react';
 import {shallowEqual} from 'react-redux';
+import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {projectApi} from '../../../contract/projects.ts';
-import {compareTasks, taskMatcher} from '../../../contract/tasks-filters.ts';
+import {taskMatcher} from '../../../contract/tasks-filters.ts';
 import type {TaskViewer} from '../../../contract/tasks-rules.ts';
 import {
   openStatuses,
@@ -13,6 +14,7 @@ import {type SyncResult, useRead} from '../api';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting} from '../outbox';
 import {useDirectory, useMembership} from '../session';
+import {selectSignInId} from '../session/session.selectors';
 import {followTaskChanges, useTaskSync} from './tasks.live';
 import {
   loadTask,
@@ -20,7 +22,7 @@ import {
   prefetchMyRecords,
   type Query,
 } from './tasks.loading';
-import {claim, prune} from './tasks.retention';
+import {claim, loadedLists, prune} from './tasks.retention';
 import {selectTasks, selectTasksById, type ShownTask} from './tasks.selectors';
 import {links, type TaskLinks} from './tasks.tables';
 
@@ -62,6 +64,7 @@ export function useTasksKeptCurrent(): void {
   const viewer = useTaskViewer();
   useRead(projectApi.names, {});
   useRead(taskApi.quickDefaults, {});
+  useRead(leaveCalendarApi.away, {});
   useEffect(() => dispatch(followTaskChanges(org_id)), [dispatch, org_id]);
   useTaskSync('my open tasks', orgId => async () => {
     const matches = taskMatcher(myOpenTasks, viewer, time_zone);
@@ -80,13 +83,15 @@ export interface TaskList extends SyncResult {
   cut: boolean;
 }
 
-/** How each list's last load ended, so that an empty one is known to be empty. */
-const answered = new Map<string, 'whole' | 'cut'>();
-
 /** The tasks that match any of the sets of filters: at once from the device, then from the server. */
 export function useTaskList(filterSets: TaskFilters[]): TaskList {
   const queries = useQueries(filterSets);
-  const name = `${useMembership().id} ${JSON.stringify(filterSets)}`;
+  const signInId = useAppSelector(selectSignInId);
+  const name = `${signInId} ${useMembership().id} ${JSON.stringify(filterSets)}`;
+  const matches = useMemo(
+    () => (task: Task) => queries.some(query => query.matches(task)),
+    [queries],
+  );
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const sync = useTaskSync(name, orgId => async dispatch => {
     // In turn: a task that left one set must be able to turn up in the next.
@@ -94,23 +99,16 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
     for (const query of queries) {
       ends.push(await dispatch(loadTasks(orgId, query)));
     }
+    loadedLists.set(name, {matches, cut: !ends.every(Boolean)});
     dispatch(prune(orgId));
-    answered.set(name, ends.every(Boolean) ? 'whole' : 'cut');
     redraw();
   });
-  const matches = useMemo(
-    () => (task: Task) => queries.some(query => query.matches(task)),
-    [queries],
-  );
   useEffect(() => claim({matches}), [matches]);
   const all = useAppSelector(selectTasks);
-  const items = useMemo(
-    () => all.filter(matches).sort(compareTasks),
-    [all, matches],
-  );
-  const unknown = items.length === 0 && !answered.has(name);
+  const items = useMemo(() => all.filter(matches), [all, matches]);
+  const unknown = items.length === 0 && !loadedLists.has(name);
   const error = unknown ? sync.error : undefined;
-  const cut = answered.get(name) === 'cut';
+  const cut = loadedLists.get(name)?.cut ?? false;
   return {...sync, items, cut, error, loading: unknown && !error};
 }
 
@@ -127,22 +125,17 @@ export function useWithPending(fetched: readonly Task[]): ShownTask[] {
   }, shallowEqual);
 }
 
-/** Every task on the device, in no order. */
+/** Every task on the device, in order of due time. */
 export function useHeldTasks(): ShownTask[] {
   return useAppSelector(selectTasks);
 }
 
 export function useSubtasks(id: string): ShownTask[] {
-  return useAppSelector(
-    state =>
-      selectTasks(state)
-        .filter(task => task.parent_id === id)
-        .sort(compareTasks),
-    shallowEqual,
-  );
+  const all = useHeldTasks();
+  return useMemo(() => all.filter(task => task.parent_id === id), [all, id]);
 }
 
-/** The parent, if I may see it, and the steps of the approval. */
+/** The parent, if I may see it, the steps of the approval, and my rights. */
 export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
   const {id, parent_id} = task;
   const held = useAppSelector(state => links.select(state)[id]);
@@ -150,7 +143,11 @@ export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
     state => selectTasksById(state)[parent_id ?? ''],
   );
   const named = held?.parent?.id === parent_id ? held?.parent : null;
-  return {parent: parent ?? named ?? null, steps: held?.steps ?? []};
+  return {
+    parent: parent ?? named ?? null,
+    steps: held?.steps ?? [],
+    read_only: held?.read_only ?? false,
+  };
 }
 
 /** One task. Its subtasks and its log are kept current with it. */

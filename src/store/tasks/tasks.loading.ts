@@ -89,8 +89,8 @@ export function loadTask(orgId: string, id: string): AppThunk<Promise<void>> {
     dispatch(
       tasks.load(orgId, async () => {
         const reply = await call(taskApi.get, {id}, {orgId});
-        const {parent, steps, subtasks, ...task} = reply;
-        dispatch(links.put(orgId, [{id, parent, steps}]));
+        const {parent, steps, read_only, subtasks, ...task} = reply;
+        dispatch(links.put(orgId, [{id, parent, steps, read_only}]));
         const covers = (held: Task): boolean =>
           held.parent_id === id &&
           subtasks.length < maxPageSize &&

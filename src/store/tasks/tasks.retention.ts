@@ -2,6 +2,7 @@ import {responsibleFor} from '../../../contract/tasks-rules.ts';
 import {openStatuses, type Task} from '../../../contract/tasks.ts';
 import {compareText} from '../../../contract/text.ts';
 import type {Unsubscribe} from '../../services/emitter';
+import {outdate} from '../api';
 import {selectOrgId} from '../session';
 import type {AppThunk} from '../store';
 import {selectMyId, selectTasksById} from './tasks.selectors';
@@ -38,6 +39,24 @@ export function isMineToDo(task: Task, myId: string): boolean {
   );
 }
 
+interface LoadedList {
+  matches: (task: Task) => boolean;
+  /** More tasks match than a list holds. */
+  cut: boolean;
+}
+
+/** The lists that the device holds whole, so an empty one is known to be empty. */
+export const loadedLists = new Map<string, LoadedList>();
+
+function forgetListsOf(dropped: Task[]): void {
+  for (const [name, {matches}] of loadedLists) {
+    if (dropped.some(matches)) {
+      loadedLists.delete(name);
+      outdate(key => key.endsWith(name));
+    }
+  }
+}
+
 /** Drops what nobody needs, beginning with what changed longest ago. */
 export function prune(orgId: string): AppThunk {
   return (dispatch, getState) => {
@@ -52,7 +71,9 @@ export function prune(orgId: string): AppThunk {
       .filter(task => !task.sync && !isMineToDo(task, myId))
       .filter(task => !onScreen.some(each => claimed(task, each)))
       .sort((a, b) => compareText(b.updated_at, a.updated_at));
-    const dropped = new Set(spare.slice(mostSpareTasks).map(task => task.id));
+    const surplus = spare.slice(mostSpareTasks);
+    forgetListsOf(surplus);
+    const dropped = new Set(surplus.map(task => task.id));
     const isKept = (id: string): boolean => id in shown && !dropped.has(id);
     const rank = (id: string): number => {
       const task = shown[id];

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {compareTasks} from '../../../contract/tasks-filters.ts';
 import {blankTask, changedTask} from '../../../contract/tasks-rules.ts';
 import {taskApi, type Task} from '../../../contract/tasks.ts';
 import {
@@ -77,6 +78,14 @@ export const selectTasksById = createSelector(
   },
 );
 
-export const selectTasks = createSelector(selectTasksById, rows =>
-  Object.values(rows),
-);
+let last: {rows: Rows<ShownTask>; sorted: ShownTask[]} = {rows: {}, sorted: []};
+
+/** In the order of every list. Sorting what is nearly in order takes one pass. */
+export const selectTasks = createSelector(selectTasksById, rows => {
+  const kept = last.sorted
+    .map(({id}) => rows[id])
+    .filter(task => task !== undefined);
+  const added = Object.values(rows).filter(({id}) => !last.rows[id]);
+  last = {rows, sorted: kept.concat(added).sort(compareTasks)};
+  return last.sorted;
+});

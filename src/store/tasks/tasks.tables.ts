@@ -12,7 +12,10 @@ export interface HeldRecord extends TaskRecord {
 /** The log and the files of tasks that are mine, or that were opened. */
 export const records = defineTable<HeldRecord>('task-records');
 
-export type TaskLinks = Pick<TaskDetail, 'id' | 'parent' | 'steps'>;
+export type TaskLinks = Pick<
+  TaskDetail,
+  'id' | 'parent' | 'steps' | 'read_only'
+>;
 
 /** What only the reply about a single task says. */
 export const links = defineTable<TaskLinks>('task-links');

@@ -136,6 +136,8 @@ export function LiftedCard({
   const {colors} = useAppTheme();
   const place = useAnimatedStyle(() => ({
     transform: [
+      // Gives the card a layer of its own, so that moving it repaints nothing.
+      {perspective: 1000},
       {translateX: pointer.get().x - offset.x},
       {translateY: pointer.get().y - offset.y},
       {rotate: '2deg'},

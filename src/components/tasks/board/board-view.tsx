@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {type ReactNode, useMemo, useState} from 'react';
+import {memo, type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -34,7 +34,7 @@ interface ColumnProps {
   isTarget: boolean;
 }
 
-function Column(props: ColumnProps): ReactNode {
+function StatusColumn(props: ColumnProps): ReactNode {
   const {status, tasks, width, handle, liftedId, isTarget} = props;
   const {t} = useTranslation();
   const {colors, tones} = useAppTheme();
@@ -87,6 +87,8 @@ function Column(props: ColumnProps): ReactNode {
   );
 }
 
+const Column = memo(StatusColumn);
+
 function Board({tasks}: {tasks: ShownTask[]}): ReactNode {
   const setStatus = useSetStatus();
   const [width, setWidth] = useState(0);
@@ -121,7 +123,9 @@ function Board({tasks}: {tasks: ShownTask[]}): ReactNode {
             key={status}
             {...{status, tasks, handle}}
             width={columnWidth}
-            liftedId={lifted?.task.id}
+            liftedId={
+              lifted?.task.status === status ? lifted.task.id : undefined
+            }
             isTarget={over === index && lifted?.task.status !== status}
           />
         ))}

@@ -9,7 +9,13 @@ import {statusIcons} from '../task-looks';
 import {useSetStatus} from '../use-set-status';
 
 /** The three stages of a task, each one tap away. */
-export function StatusPicker({task}: {task: Task}): ReactNode {
+export function StatusPicker({
+  task,
+  readOnly,
+}: {
+  task: Task;
+  readOnly: boolean;
+}): ReactNode {
   const {t} = useTranslation();
   const {colors, tones} = useAppTheme();
   const setStatus = useSetStatus();
@@ -32,6 +38,7 @@ export function StatusPicker({task}: {task: Task}): ReactNode {
             role="radio"
             aria-label={label}
             aria-checked={checked}
+            disabled={readOnly}
             style={[
               styles.stage,
               {borderColor: checked ? text : colors.outlineVariant},

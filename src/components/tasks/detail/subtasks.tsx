@@ -11,12 +11,21 @@ import {TaskRow} from '../task-row';
 
 const shownAtOnce = 20;
 
-export function Subtasks({task}: {task: Task}): ReactNode {
+export function Subtasks({
+  task,
+  readOnly,
+}: {
+  task: Task;
+  readOnly: boolean;
+}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const subtasks = useSubtasks(task.id);
   const [shown, setShown] = useState(shownAtOnce);
   const progress = taskTree([task, ...subtasks])[0]?.progress;
+  if (readOnly && subtasks.length === 0) {
+    return null;
+  }
   const add = (): void =>
     go.to('TaskForm', {
       parent_id: task.id,
@@ -27,11 +36,13 @@ export function Subtasks({task}: {task: Task}): ReactNode {
       <SectionTitle
         title={t('tasks.detail.subtasks')}
         right={
-          <IconButton
-            icon="plus"
-            label={t('tasks.detail.addSubtask')}
-            onPress={add}
-          />
+          readOnly ? null : (
+            <IconButton
+              icon="plus"
+              label={t('tasks.detail.addSubtask')}
+              onPress={add}
+            />
+          )
         }
       />
       {progress?.total ? <BranchProgress {...progress} /> : null}

@@ -58,7 +58,8 @@ function EditEntry({edit}: {edit: TaskEdit}): ReactNode {
 interface ActivityProps {
   activity: Activity & Pick<ShownEntry, 'sync'>;
   fetchedAt: number;
-  onCorrect: (activity: Activity) => void;
+  /** Absent for someone who may only read the task. */
+  onCorrect?: (activity: Activity) => void;
 }
 
 function ActivityEntry({
@@ -71,7 +72,7 @@ function ActivityEntry({
   const format = useFormat();
   const {id, author_id, body, minutes, created_at, edited_at} = activity;
   const name = useDirectory().nameOf(author_id);
-  const isMine = useMembership().id === author_id;
+  const isMine = useMembership().id === author_id && onCorrect !== undefined;
   return (
     <View
       role="listitem"

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {monthBounds} from '../../../contract/dates.ts';
+import type {TaskFilters} from '../../../contract/tasks.ts';
+import {mostListed, useTaskList} from '../../store/tasks';
+import {space} from '../../styles';
+import type {EmptyStateProps} from '../empty-state';
+import {Notice} from '../notice';
+import {useFormat} from '../use-format';
+import {BoardView} from './board/board-view';
+import {CalendarView} from './calendar-view';
+import {ListView} from './list-view';
+import {currentWork, dueWithin, type taskViews} from './task-selection';
+import {TreeView} from './tree-view';
+
+interface Props {
+  view: (typeof taskViews)[number];
+  filters: TaskFilters;
+  empty: EmptyStateProps;
+  /** The calendar's day. */
+  date: string;
+  onSelectDate: (date: string) => void;
+}
+
+/** The tasks that pass the filters. A change to one redraws nothing around this. */
+export function ChosenView({
+  view,
+  filters,
+  empty,
+  date,
+  onSelectDate,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const list = useTaskList(
+    view === 'calendar'
+      ? dueWithin(filters, monthBounds(date.slice(0, 7)))
+      : currentWork(filters, format.today(), format.zone),
+  );
+  const views = {
+    list: <ListView {...{list, empty}} />,
+    kanban: <BoardView {...{list, empty}} />,
+    calendar: <CalendarView {...{list, date}} onSelect={onSelectDate} />,
+    tree: <TreeView {...{list, empty}} />,
+  };
+  return (
+    <>
+      {list.cut ? (
+        <View style={styles.notice}>
+          <Notice
+            tone="info"
+            text={t('tasks.tooMany', {amount: format.number(mostListed)})}
+          />
+        </View>
+      ) : null}
+      {views[view]}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {paddingHorizontal: space.lg, paddingVertical: space.xs},
+});
