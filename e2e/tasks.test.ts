@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Page} from 'playwright-core';
 import readWorkbook from 'read-excel-file/node';
+import {standIn} from '../__tests__/support/approvals.ts';
 import {leaveOffice} from '../__tests__/support/leave.ts';
 import {tasksOf} from '../__tests__/support/tasks.ts';
 import {projectApi} from '../contract/projects.ts';
@@ -231,4 +232,31 @@ test('a quick task is a title and one tap, from the saved defaults', async () =>
       ]),
     [['Call the supplier', 2, '2027-02-11T15:00:00.000Z']],
   );
+});
+
+test('the on-leave warning needs no connection, though the form was never opened', async () => {
+  const {manager, take} = await leaveOffice(app.server);
+  await take('2027-02-15', '2027-02-17');
+  const page = await app.open(manager, '/more', {serviceWorker: true});
+  await page.evaluate('navigator.serviceWorker.ready');
+  await untilEqual(() => page.evaluate(`Object.keys(localStorage).some(key => key.includes('/away'))`), true);
+  await page.context().setOffline(true);
+  await page.clock.setSystemTime(now);
+  await page.goto('/tasks/form');
+  await assignToEmployee(page);
+  await field(page, 'Due').fill('2027-02-17');
+  await text(page, /^Test Employee is on leave/).waitFor();
+});
+
+test('a substitute can decide a task, and is offered no way to change it', async () => {
+  const {manager, employee, colleague} = await newTeam();
+  await standIn(manager, colleague);
+  const {id} = await manager.call(taskApi.create, {title: 'Inspect the crane', assignee_ids: [employee.id], needs_approval: true});
+  await employee.call(taskApi.update, {id, status: 'done'});
+  const page = await open(colleague, `/tasks/${id}`);
+  await button(page, 'Approve').waitFor();
+  await page.getByRole('heading', {name: 'Attachments'}).waitFor();
+  const changes = /^(Edit|Add subtask|Log work|More actions|Attach)/;
+  assert.equal(await button(page, changes).count(), 0);
+  assert.equal(await page.getByRole('radio', {disabled: false}).count(), 0);
 });

@@ -215,7 +215,8 @@ test('a substitute reads the task that they are to decide, but cannot change it'
   });
   await substitute.refused(404, taskApi.get, {id: t.id});
   await t.move('done');
-  await substitute.call(taskApi.get, {id: t.id});
+  assert.ok((await substitute.call(taskApi.get, {id: t.id})).read_only);
+  assert.ok(!(await t.colleague.call(taskApi.get, {id: t.id})).read_only);
   await substitute.call(taskLogApi.log, {task_id: t.id});
   await substitute.refused(404, taskApi.update, {id: t.id, title: 'Mine'});
 });

@@ -25,10 +25,11 @@ export function mountHook(
     createElement(Probe),
   );
   Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: true});
+  let root;
   act(() => {
-    create(createElement(Provider, {store: app.store}, screen));
+    root = create(createElement(Provider, {store: app.store}, screen));
   });
   // From here on the real server sets the pace.
   Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: false});
-  return {frames, now: () => frames.at(-1)};
+  return {frames, now: () => frames.at(-1), unmount: () => root.unmount()};
 }

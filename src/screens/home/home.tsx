@@ -1,6 +1,7 @@
-import {useState, type ReactNode} from 'react';
+import {Fragment, useState, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Home as HomeData} from '../../../contract/home.ts';
+import {AfterFirstPaint} from '../../components/after-first-paint';
 import {AnnouncementRow} from '../../components/announcements/announcement-row';
 import {
   ApprovalsSection,
@@ -70,9 +71,10 @@ function Sections({home}: {home: HomeData}): ReactNode {
     <View style={styles.columns}>
       {arrange(columns, decides).map((column, place) => (
         <View key={place} style={styles.column}>
-          {column.map(name => {
+          {column.map((name, row) => {
             const Section = sections[name];
-            return <Section key={name} home={home} />;
+            const Frame = columns < 2 && row > 0 && name !== 'tasks' ? AfterFirstPaint : Fragment;
+return <Frame key={name}><Section home={home} /></Frame>;
           })}
         </View>
       ))}

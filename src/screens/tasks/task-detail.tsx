@@ -6,6 +6,7 @@ import {approvalApi} from '../../../contract/approvals.ts';
 import {mayCancel} from '../../../contract/tasks-rules.ts';
 import {openStatuses, type Task} from '../../../contract/tasks.ts';
 import type {Actions} from '../../components/action-menu';
+import {AfterFirstPaint} from '../../components/after-first-paint';
 import {ApprovalTimeline} from '../../components/approvals/approval-timeline';
 import {DecisionBar} from '../../components/approvals/decision-bar';
 import {Button} from '../../components/button';
@@ -131,6 +132,7 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
           <ApprovalTimeline steps={steps} />
         </>
       ) : null}
+<AfterFirstPaint>
       <Subtasks task={task} readOnly={readOnly} />
       <SectionTitle title={t('files.attachments')} />
       <AttachmentList
@@ -144,6 +146,7 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
           readOnly ? undefined : activity => setWriting(writing ?? {activity})
         }
       />
+</AfterFirstPaint>
     </Screen>
   );
 }

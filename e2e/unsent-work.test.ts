@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import type {Page} from 'playwright-core';
+import {titlesOf} from '../__tests__/support/tasks.ts';
+import {accountApi} from '../contract/accounts.ts';
+import {taskLogApi} from '../contract/tasks-log.ts';
+import {taskApi} from '../contract/tasks.ts';
+import {assertAccessible, screenshot, signIn, startApp} from './support/index.ts';
+import {button, pendingMarks, text, untilEqual} from './support/tasks.ts';
+
+const app = await startApp();
+const newTeam = async () => (await app.server.organisation()).team();
+
+async function logWork(page: Page, body: string) {
+  await button(page, 'Log work').click();
+  await page.getByLabel('What was done?').fill(body);
+  await button(page, 'Save').click();
+  await text(page, body).waitFor();
+}
+
+/** The server stays reachable, but no write gets through. */
+const holdWrites = (page: Page) =>
+  page.route('**/api/tasks/**', route =>
+    route.request().method() === 'GET' ? route.continue() : route.abort(),
+  );
+
+test('of two refused entries, the retried one arrives once and the discarded one never', async () => {
+  const {manager, employee, colleague} = await newTeam();
+  const {id} = await manager.call(taskApi.create, {title: 'Check the crane', assignee_ids: [employee.id]});
+  const page = await app.open(employee, `/tasks/${id}`, {width: 320});
+  await holdWrites(page);
+  await logWork(page, 'The rope is frayed.');
+  await logWork(page, 'Written by mistake.');
+  await manager.call(taskApi.update, {id, assignee_ids: [colleague.id]});
+  await page.unrouteAll();
+  await page.goto('/not-sent');
+  await button(page, 'Discard').nth(1).waitFor();
+  await assertAccessible(page);
+  await screenshot(page, 'not-sent');
+
+  await button(page, 'Discard').nth(1).click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await text(page, 'Written by mistake.').waitFor({state: 'detached'});
+  await manager.call(taskApi.update, {id, assignee_ids: [employee.id]});
+  await button(page, 'Try again').click();
+  await text(page, 'Everything has been sent').waitFor();
+  const {items} = await manager.call(taskLogApi.log, {task_id: id});
+  assert.deepEqual(
+    items.flatMap(entry => (entry.kind === 'activity' ? entry.body : [])),
+    ['The rope is frayed.'],
+  );
+});
+
+test('work outlasts a forced sign-out, unseen by the next user of the browser', async () => {
+  const {employee, colleague} = await newTeam();
+  await employee.call(taskApi.create, {title: 'Oil the press'});
+  const page = await app.open(employee, '/tasks');
+  const signOutFromAfar = async (person: typeof employee) => {
+    const {items} = await person.call(accountApi.sessions);
+    for (const {id} of items.filter(session => !session.current)) {
+      await person.call(accountApi.revokeSession, {id});
+    }
+  };
+  await holdWrites(page);
+  await button(page, 'Finish: Oil the press').click();
+  await pendingMarks(page).first().waitFor();
+  await signOutFromAfar(employee);
+  await button(page, 'Sign in').waitFor();
+  await page.unrouteAll();
+
+  await signIn(page, colleague.login);
+  await page.goto('/not-sent');
+  await text(page, 'Everything has been sent').waitFor();
+  assert.deepEqual(await titlesOf(employee, {status: ['done']}), []);
+  await signOutFromAfar(colleague);
+  await signIn(page, employee.login);
+  await untilEqual(() => titlesOf(employee, {status: ['done']}), ['Oil the press']);
+});
+
+test('with no room left in the browser, the cache gives way and nothing is lost', async () => {
+  const {employee} = await newTeam();
+  const {id} = await employee.call(taskApi.create, {title: 'Oil the press'});
+  const page = await app.open(employee, `/tasks/${id}`);
+  await text(page, 'Nothing has been logged yet.').waitFor();
+  await holdWrites(page);
+  await page.evaluate(`for (let size = 2 ** 23, key = 0; size >= 1; ) {
+    try { localStorage.setItem('filler' + key++, 'x'.repeat(size)); } catch { size /= 2; }
+  }`);
+  await logWork(page, 'Two litres added.');
+  await page.unrouteAll();
+  await page.reload();
+  await untilEqual(async () => (await employee.call(taskLogApi.log, {task_id: id})).items.length, 1);
+  await text(page, 'Two litres added.').waitFor();
+});
