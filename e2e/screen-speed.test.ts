@@ -28,15 +28,17 @@ test('a long list keeps its place and few rows while a task covers it', async ()
 });
 
 test('the PDF reader and administration are stored only once they are used', async () => {
-  const page = await app.open(organisation.admin, '/more', {serviceWorker: true});
+  const page = await app.open(organisation.admin, '/more', {
+    serviceWorker: true,
+  });
   await page.evaluate('navigator.serviceWorker.ready');
   const storedParts = async () => {
     const paths = await page.evaluate<string[]>(`(async () => {
       const cache = await caches.open((await caches.keys())[0]);
       return (await cache.keys()).map(request => request.url);
     })()`);
-    return ['task-form', 'pdf-engine', 'pdf.worker', 'people-list'].filter(part =>
-      paths.some(path => path.includes(`/assets/${part}`)),
+    return ['task-form', 'pdf-engine', 'pdf.worker', 'people-list'].filter(
+      part => paths.some(path => path.includes(`/assets/${part}`)),
     );
   };
   assert.deepEqual(await storedParts(), ['task-form']);

@@ -39,11 +39,9 @@ test('acceptance 6: an assignee on leave on the due date gives a warning, and th
   const page = await open(manager, '/tasks/form', {
     timeZone: 'America/Los_Angeles',
   });
-  const warning = page
-    .getByRole('alert')
-    .filter({
-      hasText: 'Test Employee is on leave on the due date (15–17 Feb 2027).',
-    });
+  const warning = page.getByRole('alert').filter({
+    hasText: 'Test Employee is on leave on the due date (15–17 Feb 2027).',
+  });
   await field(page, 'Title').fill('Inspect the crane');
   await assignToEmployee(page);
   await field(page, 'Due').fill('2027-02-17');
@@ -239,7 +237,13 @@ test('the on-leave warning needs no connection, though the form was never opened
   await take('2027-02-15', '2027-02-17');
   const page = await app.open(manager, '/more', {serviceWorker: true});
   await page.evaluate('navigator.serviceWorker.ready');
-  await untilEqual(() => page.evaluate(`Object.keys(localStorage).some(key => key.includes('/away'))`), true);
+  await untilEqual(
+    () =>
+      page.evaluate(
+        `Object.keys(localStorage).some(key => key.includes('/away'))`,
+      ),
+    true,
+  );
   await page.context().setOffline(true);
   await page.clock.setSystemTime(now);
   await page.goto('/tasks/form');
@@ -251,7 +255,11 @@ test('the on-leave warning needs no connection, though the form was never opened
 test('a substitute can decide a task, and is offered no way to change it', async () => {
   const {manager, employee, colleague} = await newTeam();
   await standIn(manager, colleague);
-  const {id} = await manager.call(taskApi.create, {title: 'Inspect the crane', assignee_ids: [employee.id], needs_approval: true});
+  const {id} = await manager.call(taskApi.create, {
+    title: 'Inspect the crane',
+    assignee_ids: [employee.id],
+    needs_approval: true,
+  });
   await employee.call(taskApi.update, {id, status: 'done'});
   const page = await open(colleague, `/tasks/${id}`);
   await button(page, 'Approve').waitFor();

@@ -5,7 +5,12 @@ import {titlesOf} from '../__tests__/support/tasks.ts';
 import {accountApi} from '../contract/accounts.ts';
 import {taskLogApi} from '../contract/tasks-log.ts';
 import {taskApi} from '../contract/tasks.ts';
-import {assertAccessible, screenshot, signIn, startApp} from './support/index.ts';
+import {
+  assertAccessible,
+  screenshot,
+  signIn,
+  startApp,
+} from './support/index.ts';
 import {button, pendingMarks, text, untilEqual} from './support/tasks.ts';
 
 const app = await startApp();
@@ -26,7 +31,10 @@ const holdWrites = (page: Page) =>
 
 test('of two refused entries, the retried one arrives once and the discarded one never', async () => {
   const {manager, employee, colleague} = await newTeam();
-  const {id} = await manager.call(taskApi.create, {title: 'Check the crane', assignee_ids: [employee.id]});
+  const {id} = await manager.call(taskApi.create, {
+    title: 'Check the crane',
+    assignee_ids: [employee.id],
+  });
   const page = await app.open(employee, `/tasks/${id}`, {width: 320});
   await holdWrites(page);
   await logWork(page, 'The rope is frayed.');
@@ -74,7 +82,10 @@ test('work outlasts a forced sign-out, unseen by the next user of the browser', 
   assert.deepEqual(await titlesOf(employee, {status: ['done']}), []);
   await signOutFromAfar(colleague);
   await signIn(page, employee.login);
-  await untilEqual(() => titlesOf(employee, {status: ['done']}), ['Oil the press']);
+  await untilEqual(
+    () => titlesOf(employee, {status: ['done']}),
+    ['Oil the press'],
+  );
 });
 
 test('with no room left in the browser, the cache gives way and nothing is lost', async () => {
@@ -89,6 +100,10 @@ test('with no room left in the browser, the cache gives way and nothing is lost'
   await logWork(page, 'Two litres added.');
   await page.unrouteAll();
   await page.reload();
-  await untilEqual(async () => (await employee.call(taskLogApi.log, {task_id: id})).items.length, 1);
+  await untilEqual(
+    async () =>
+      (await employee.call(taskLogApi.log, {task_id: id})).items.length,
+    1,
+  );
   await text(page, 'Two litres added.').waitFor();
 });

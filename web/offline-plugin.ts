@@ -28,6 +28,7 @@ function everydayFiles(bundle: Rolldown.OutputBundle): Set<string> {
       const assets = Object.keys(bundle).filter(
         file =>
           bundle[file]?.type === 'asset' &&
+          !file.endsWith('.css') &&
           chunk.code.includes(path.basename(file)),
       );
       [

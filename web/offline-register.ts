@@ -3,7 +3,7 @@ import {follow} from '../src/store/follow';
 import {selectOrgId} from '../src/store/session';
 
 /** Storing the rest of the app must not hold up the first screen. */
-const headStartMs = 1000;
+const headStartMs = 2000;
 
 function register(): void {
   // Absent on plain HTTP, and refused in some private windows.

@@ -140,14 +140,20 @@ test("others' tasks are dropped past a limit, oldest first, and mine and those o
 test('a list that lost rows to the limit is fetched again when it returns', async () => {
   const {app, client, orgId, store} = await withTasks(['Mine']);
   const {tasks} = require('../../src/store/tasks/tasks.tables');
-  const {mostSpareTasks, prune} = require('../../src/store/tasks/tasks.retention');
+  const {
+    mostSpareTasks,
+    prune,
+  } = require('../../src/store/tasks/tasks.retention');
   const {id} = await client.call(taskApi.create, {title: 'Old'});
   await client.call(taskApi.update, {id, status: 'cancelled'});
-  const open = () => mountHook(app, () => store.useTaskList([{status: ['cancelled']}]));
+  const open = () =>
+    mountHook(app, () => store.useTaskList([{status: ['cancelled']}]));
   const first = open();
   await first.now().refresh();
   first.unmount();
-  const newer = Array.from({length: mostSpareTasks}, (_, n) => blankTask(`other ${n}`, 'someone', '9999'));
+  const newer = Array.from({length: mostSpareTasks}, (_, n) =>
+    blankTask(`other ${n}`, 'someone', '9999'),
+  );
   app.dispatch(tasks.put(orgId, newer));
   app.dispatch(prune(orgId));
 

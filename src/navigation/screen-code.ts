@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {whenFetched} from '../store/api';
 import type {NamedRoute} from './routes';
 
 const loaded = new Map<string, ComponentType>();
@@ -11,15 +12,16 @@ export async function loadScreen({name, load}: NamedRoute): Promise<void> {
   loaded.set(name, (await load()).default);
 }
 
-/** Long enough for the first screen to be drawn. */
-const headStartMs = 300;
+/** The first screen gets the line and the CPU to itself, within these limits. */
+const headStartMs = {least: 300, most: 2000};
 
 /** Loads the screens of everyday use before they are asked for. */
 export function loadAhead(routes: NamedRoute[]): () => void {
   const everyday = routes.filter(route => route.tab || route.everyday);
-  const timer = setTimeout(
-    () => void Promise.allSettled(everyday.map(loadScreen)),
-    headStartMs,
-  );
-  return () => clearTimeout(timer);
+  const load = (): void => void Promise.allSettled(everyday.map(loadScreen));
+  const timers = [
+    setTimeout(() => void whenFetched().then(load), headStartMs.least),
+    setTimeout(load, headStartMs.most),
+  ];
+  return () => timers.forEach(clearTimeout);
 }

@@ -15,7 +15,12 @@ interface Props {
   testID?: string;
 }
 
-const look = {fontFamily, lineHeight: 1, userSelect: 'none', pointerEvents: 'none'} as const;
+const look = {
+  fontFamily,
+  lineHeight: 1,
+  userSelect: 'none',
+  pointerEvents: 'none',
+} as const;
 
 /** Paper's style is left out: its transform makes every icon costly to paint. */
 export default function Icon({name, size, color, testID}: Props): ReactNode {
@@ -24,7 +29,10 @@ export default function Icon({name, size, color, testID}: Props): ReactNode {
     console.error(`No icon "${name}": write its whole name in quotes in src/.`);
   }
   return (
-    <span aria-hidden data-testid={testID} style={{...look, color, fontSize: size}}>
+    <span
+      aria-hidden
+      data-testid={testID}
+      style={{...look, color, fontSize: size}}>
       {glyph ? String.fromCodePoint(glyph) : '?'}
     </span>
   );

@@ -24,12 +24,16 @@ export function mountHook(
     {value: navigation},
     createElement(Probe),
   );
-  Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: true});
+  function atOnce(change: () => void) {
+    Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: true});
+    act(change);
+    // From here on the real server sets the pace.
+    Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: false});
+  }
   let root;
-  act(() => {
+  atOnce(() => {
     root = create(createElement(Provider, {store: app.store}, screen));
   });
-  // From here on the real server sets the pace.
-  Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: false});
-  return {frames, now: () => frames.at(-1), unmount: () => root.unmount()};
+  const unmount = () => atOnce(() => root.unmount());
+  return {frames, now: () => frames.at(-1), unmount};
 }

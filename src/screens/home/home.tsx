@@ -73,8 +73,15 @@ function Sections({home}: {home: HomeData}): ReactNode {
         <View key={place} style={styles.column}>
           {column.map((name, row) => {
             const Section = sections[name];
-            const Frame = columns < 2 && row > 0 && name !== 'tasks' ? AfterFirstPaint : Fragment;
-return <Frame key={name}><Section home={home} /></Frame>;
+            const Frame =
+              columns < 2 && row > 0 && name !== 'tasks'
+                ? AfterFirstPaint
+                : Fragment;
+            return (
+              <Frame key={name}>
+                <Section home={home} />
+              </Frame>
+            );
           })}
         </View>
       ))}

@@ -132,21 +132,21 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
           <ApprovalTimeline steps={steps} />
         </>
       ) : null}
-<AfterFirstPaint>
-      <Subtasks task={task} readOnly={readOnly} />
-      <SectionTitle title={t('files.attachments')} />
-      <AttachmentList
-        owner={{owner_type: 'task', owner_id: id}}
-        access={readOnly ? 'read' : access}
-        {...log.files}
-      />
-      <TaskLogSection
-        log={log}
-        onCorrect={
-          readOnly ? undefined : activity => setWriting(writing ?? {activity})
-        }
-      />
-</AfterFirstPaint>
+      <AfterFirstPaint>
+        <Subtasks task={task} readOnly={readOnly} />
+        <SectionTitle title={t('files.attachments')} />
+        <AttachmentList
+          owner={{owner_type: 'task', owner_id: id}}
+          access={readOnly ? 'read' : access}
+          {...log.files}
+        />
+        <TaskLogSection
+          log={log}
+          onCorrect={
+            readOnly ? undefined : activity => setWriting(writing ?? {activity})
+          }
+        />
+      </AfterFirstPaint>
     </Screen>
   );
 }

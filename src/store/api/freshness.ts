@@ -78,6 +78,11 @@ export function fetchNow(source: Source): Promise<void> {
   });
 }
 
+/** Resolves once what is being fetched now has arrived or failed. */
+export async function whenFetched(): Promise<void> {
+  await Promise.allSettled(running.values());
+}
+
 /** Keeps a source current for as long as it is on screen. */
 export function watch(source: Source): Unsubscribe {
   watched.add(source);
