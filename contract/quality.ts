@@ -77,7 +77,7 @@ export const correctiveActionApi = resource({
     kind: {en: 'Kind', tr: 'Tür'},
     finding: {en: 'Finding', tr: 'Uygunsuzluk'},
     owner_id: {en: 'Owner', tr: 'Sorumlu'},
-    due: {en: 'Due', tr: 'Termin'},
+    due: {en: 'Due', tr: 'Son tarih'},
     response: {en: 'What was done', tr: 'Yapılan işlem'},
   },
 });

@@ -17,3 +17,8 @@ body {
 #root {
   display: flex;
 }
+
+/* Drawn inside, where a card's rounded clipping cannot hide it. */
+[tabindex]:focus-visible {
+  outline-offset: -2px;
+}

@@ -1,6 +1,7 @@
 import {useRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {SegmentedButtons} from 'react-native-paper';
+import {space} from '../styles';
 
 export interface Option<Value> {
   value: Value;
@@ -37,7 +38,7 @@ export function Tabs<Value extends string>({
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={revealChosen}
       style={styles.scroller}
-      contentContainerStyle={styles.grow}>
+      contentContainerStyle={[styles.grow, styles.inset]}>
       <SegmentedButtons
         value={value}
         onValueChange={onChange}
@@ -55,7 +56,9 @@ export function Tabs<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 0},
+  // Tabs that run off the window's edge, not the margin, show that there are more.
+  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg},
+  inset: {paddingHorizontal: space.lg},
   grow: {flexGrow: 1},
   button: {flexGrow: 1, flexShrink: 0, flexBasis: 'auto', minWidth: 56},
   // Paper pads a segment by 9 and 16 points; this makes it 44 tall and slimmer.

@@ -34,7 +34,7 @@ const fields: Field[] = [
     name: 'turkish_holidays',
     label: {
       en: "Use Turkey's holidays and leave law?",
-      tr: "Türkiye'nin resmî tatilleri ve izin mevzuatı uygulansın mı?",
+      tr: 'Türkiye’nin resmî tatilleri ve izin mevzuatı uygulansın mı?',
     },
     choices: yesOrNo,
     initial: 'yes',

@@ -36,7 +36,7 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
           onPress={() => open('TaskForm', prefill)}
         />
         <Row
-          icon="auto-fix"
+          icon="creation-outline"
           title={t('assistant.screens.Assistant.title')}
           description={t('assistant.hint')}
           onPress={() => open('Assistant')}

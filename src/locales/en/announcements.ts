@@ -6,7 +6,7 @@ export const announcements = {
     },
     AnnouncementDetail: {
       title: 'Announcement',
-      help: 'Tap a picture or a file to open it. Administrators can see that you opened the announcement.\n\nWhen you are asked to confirm, press “I have read this”. It needs a connection, and the time is recorded.\n\nAdministrators edit, pin and withdraw it from the menu.',
+      help: 'Tap a photo or a file to open it. Administrators can see that you opened the announcement.\n\nWhen you are asked to confirm, press “I have read this”. It needs a connection, and the time is recorded.\n\nAdministrators edit, pin and withdraw it from the menu.',
     },
     AnnouncementForm: {
       title: 'New announcement',
@@ -18,7 +18,7 @@ export const announcements = {
     },
   },
   none: 'No announcements yet',
-  noneHint: 'News from your organisation will appear here.',
+  noneHint: 'News from your organisation appears here.',
   write: 'New announcement',
   unread: 'New',
   toConfirm: 'Read and confirm',
@@ -47,7 +47,7 @@ export const announcements = {
     askConfirmation: 'Ask for “I have read this”',
     askConfirmationHint:
       'You will see who has not confirmed, and can remind them.',
-    files: 'Pictures and files',
+    files: 'Photos and files',
     alreadyOut:
       'This is already published. Nobody is notified of an edit or asked to confirm again, so write a new announcement for an important change.',
   },

@@ -68,7 +68,7 @@ export const approvals = {
   waitingFor: 'Waiting for: {{name}}',
   statusNow: 'The request now: {{status}}',
   empty: 'No approvals waiting',
-  emptyHint: 'Requests that need your decision will appear here.',
+  emptyHint: 'Requests that need your decision appear here.',
   noDecisions: 'You have not decided anything yet',
   done: {
     approved: 'Approved the request of {{name}}.',

@@ -10,8 +10,7 @@ export const notifications = {
     },
   },
   none: 'No notifications',
-  noneHint:
-    'Assignments, approvals, payslips and announcements will appear here.',
+  noneHint: 'Assignments, approvals, payslips and announcements appear here.',
   unread: 'Unread',
   markAllRead: 'Mark all as read',
   open: 'Open',

@@ -8,7 +8,7 @@ export const announcements: typeof english = {
     },
     AnnouncementDetail: {
       title: 'Duyuru',
-      help: 'Açmak istediğiniz görsele veya dosyaya dokunun. Kurum yöneticileri duyuruyu açtığınızı görebilir.\n\nOkundu onayı isteniyorsa “Okudum” düğmesine basın. Bunun için bağlantı gerekir ve onay zamanınız kaydedilir.\n\nKurum yöneticileri duyuruyu menüden düzenleyebilir, sabitleyebilir ve yayından kaldırabilir.',
+      help: 'Açmak istediğiniz fotoğrafa ya da dosyaya dokunun. Kurum yöneticileri duyuruyu açtığınızı görebilir.\n\nOkundu onayı isteniyorsa “Okudum” düğmesine basın. Bunun için bağlantı gerekir ve onay zamanınız kaydedilir.\n\nKurum yöneticileri duyuruyu menüden düzenleyebilir, sabitleyebilir ve yayından kaldırabilir.',
     },
     AnnouncementForm: {
       title: 'Yeni duyuru',
@@ -20,7 +20,7 @@ export const announcements: typeof english = {
     },
   },
   none: 'Henüz duyuru yok',
-  noneHint: 'Kurumunuzun duyuruları burada görünecek.',
+  noneHint: 'Kurumunuzun duyuruları burada görünür.',
   write: 'Yeni duyuru',
   unread: 'Yeni',
   toConfirm: 'Okuyup onaylayın',
@@ -49,7 +49,7 @@ export const announcements: typeof english = {
     askConfirmation: 'Okundu onayı iste',
     askConfirmationHint:
       'Onaylamayanları görür, kendilerine hatırlatma gönderebilirsiniz.',
-    files: 'Görseller ve dosyalar',
+    files: 'Fotoğraf ve dosyalar',
     alreadyOut:
       'Bu duyuru yayında. Düzenleme için bildirim gitmez ve yeniden onay istenmez; önemli bir değişiklik için yeni duyuru yazın.',
   },

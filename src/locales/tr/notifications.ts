@@ -12,8 +12,7 @@ export const notifications: typeof english = {
     },
   },
   none: 'Bildiriminiz yok',
-  noneHint:
-    'Görev atamaları, onaylar, bordrolar ve duyurular burada görünecek.',
+  noneHint: 'Görev atamaları, onaylar, bordrolar ve duyurular burada görünür.',
   unread: 'Okunmadı',
   markAllRead: 'Tümünü okundu say',
   open: 'Aç',

@@ -19,7 +19,7 @@ export const peopleAdmin: typeof english = {
       help: 'Çalışan, kendi davetini açıp parolasını belirleyerek katılır. Davet 14 gün geçerlidir ve bir kez kullanılır.\n\nDaveti açan kişi o çalışanın bordrolarını görebilir; bu yüzden basılı kodu yalnızca sahibine verin. Kaybolan daveti iptal etmek için kişiyi açıp yeni bağlantı alın.',
     },
     AdminNewPerson: {
-      title: 'Kişi ekle',
+      title: 'Personel ekle',
       help: 'Yalnızca ad soyad ve giriş adı zorunludur. E-postası olmayan çalışan, ayse.kaya gibi bir kullanıcı adıyla giriş yapar.\n\nKaydettikten sonra davetini e-postayla gönderebilir ya da yazdırabilirsiniz.',
     },
     AdminPerson: {

@@ -4,8 +4,8 @@ export const resources: typeof english = {
   screens: {},
   status: 'Durum',
   files: 'Fotoğraf ve dosyalar',
-  upcoming: 'Yaklaşan',
-  past: 'Geçmiş',
+  upcoming: 'Yaklaşanlar',
+  past: 'Öncekiler',
   removePart: 'Kaldır: {{title}}',
   deleteTitle: 'Kayıt silinsin mi?',
   deleteMessage:
