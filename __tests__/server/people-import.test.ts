@@ -163,6 +163,35 @@ test('people without e-mail get user names that no organisation has used', async
   assert.deepEqual(await logins(), ['gul.unal2', 'omer.celik3', 'omer.celik4']);
 });
 
+test('a payroll program’s list is read with its leavers and doubled columns', async () => {
+  const {admin} = await server.organisation();
+  const report = await run(
+    admin,
+    [
+      'Sicil Kodu;Personel Adı;Personel Soyadı;Görevi;Ünvanı;İşe Giriş Trh.;İşten Çıkış Tarihi',
+      '1;Ali;Ak;Kaynakçı;Usta;01.02.2020;',
+      '2;Banu;Bal;Montajcı;İşçi;01.02.2020;31.12.2026',
+      '3;Cem;Can;Şoför;İşçi;01.02.2025;31.12.2022',
+      '4;Derya;Dal;Aşçı;İşçi;01.02.2020;31.03.2027',
+    ].join('\n'),
+  );
+  assert.deepEqual(report.ignored_columns, ['Ünvanı']);
+  assert.deepEqual(
+    (await people(admin)).map(person => [
+      person.display_name,
+      person.position,
+      person.hire_date,
+      person.active,
+    ]),
+    [
+      ['Ali Ak', 'Kaynakçı', '2020-02-01', true],
+      ['Banu Bal', 'Montajcı', '2020-02-01', false],
+      ['Cem Can', 'Şoför', '2025-02-01', true],
+      ['Derya Dal', 'Aşçı', '2020-02-01', true],
+    ],
+  );
+});
+
 test('problems are listed by row and column, and nothing is saved', async () => {
   const {admin} = await server.organisation();
   const file = [
@@ -237,6 +266,21 @@ test("a row cannot take over someone else's record, nor remove the last administ
   assert.deepEqual(await problemsOf('Burak Yıldız;burak@test.example;0042;;'), [
     '2 Staff no',
   ]);
+  assert.deepEqual(await problemsOf('Çağrı Aksoy;aksoy@test.example;0042;;'), [
+    '2 Staff no',
+  ]);
+  assert.deepEqual(await problemsOf('Burak Aksoy;sule@test.example;0099;;'), [
+    '2 E-mail',
+  ]);
+  assert.deepEqual(
+    places(
+      await preview(
+        admin,
+        'Name;Staff no;Hire date\nÇağrı Aksoy;0042;01.02.2027',
+      ),
+    ),
+    ['2 Staff no'],
+  );
   assert.deepEqual(await problemsOf('Çağrı Yıldız;sule@test.example;0042;;'), [
     '2 Staff no',
   ]);

@@ -3,7 +3,10 @@ import type {ImportColumn} from '../../contract/people-import.ts';
 import {fold} from '../../contract/text.ts';
 import {indexBy} from '../index-by.ts';
 import type {MemberRow} from '../members/members.tables.ts';
-import {staffNumberFinder} from '../members/staff-numbers.ts';
+import {
+  staffNumberFinder,
+  withoutLeadingZeros,
+} from '../members/staff-numbers.ts';
 import {wordsOf} from '../words.ts';
 import type {SheetRow} from './reading/people-sheet.ts';
 
@@ -30,10 +33,31 @@ export function finderOf(people: MemberRow[]): Finder {
   };
 }
 
-/** A marriage changes a surname. A namesake in one word only is someone else. */
-function couldBeRenamed(before: string, after: string): boolean {
-  const [old, now] = [wordsOf(before), wordsOf(after)];
-  return old[0] === now[0] || old.toSorted().join() === now.toSorted().join();
+/** A marriage changes a surname, but not the dates. A namesake in one word is someone else. */
+function couldBeSame(saved: MemberRow, row: SheetRow['fields']): boolean {
+  const [old, now] = [wordsOf(saved.display_name), wordsOf(row.display_name)];
+  const differs = (
+    ['email', 'hire_date', 'birth_date', 'staff_no'] as const
+  ).some(field => {
+    const [was, is] = [saved[field], row[field]];
+    return was && is && withoutLeadingZeros(was) !== withoutLeadingZeros(is);
+  });
+  return (
+    old.toSorted().join() === now.toSorted().join() ||
+    (old[0] === now[0] && !differs)
+  );
+}
+
+function someoneElse(
+  column: ImportColumn,
+  value: string,
+  {display_name}: MemberRow,
+): Doubt {
+  const phrase = {
+    en: `${value} belongs to ${display_name}, and this row seems to be someone else. Correct the row, or change the person on their own page.`,
+    tr: `${value}, ${display_name} adına kayıtlı; bu satır başka birine ait görünüyor. Satırı düzeltin ya da kişiyi kendi sayfasından değiştirin.`,
+  };
+  return {column, phrase};
 }
 
 function holderOfLogin(
@@ -74,21 +98,17 @@ export function identify(
         holder.staff_no === staff_no ||
         fold(holder.display_name) === fold(display_name),
     );
-  if (!byNumber || byNumber === byLogin) {
-    return byLogin;
+  if (!byNumber) {
+    // An address such as muhasebe@ passes from a leaver to their successor.
+    return byLogin?.staff_no && !couldBeSame(byLogin, fields)
+      ? someoneElse(login ? 'login' : 'email', login ?? email ?? '', byLogin)
+      : byLogin;
   }
   const sharesAddress = !login && byNumber.email === email;
-  if (
-    (byLogin && !sharesAddress) ||
-    !couldBeRenamed(byNumber.display_name, display_name)
-  ) {
-    const phrase = {
-      en: `${staff_no} belongs to ${byNumber.display_name}, and this row seems to be someone else. Correct the row, or change the person on their own page.`,
-      tr: `${staff_no} sicil numarası ${byNumber.display_name} adına kayıtlı; bu satır başka birine ait görünüyor. Satırı düzeltin ya da kişiyi kendi sayfasından değiştirin.`,
-    };
-    return {column: 'staff_no', phrase};
-  }
-  return byNumber;
+  return byNumber === byLogin ||
+    ((!byLogin || sharesAddress) && couldBeSame(byNumber, fields))
+    ? byNumber
+    : someoneElse('staff_no', staff_no ?? '', byNumber);
 }
 
 /** Whom a manager cell names: by address, user name, staff number or full name. */

@@ -75,6 +75,7 @@ const readers: Record<Heading, (cell: Cell, today: string) => unknown> = {
   phone: readCode,
   hire_date: readDate,
   birth_date: readDate,
+  leaving_date: readDate,
   opening_balance: readDays,
   roles: readRoles,
   work_days: readWorkDays,
@@ -158,6 +159,18 @@ function fullName({
   return given && !isWhole ? `${given} ${last_name}` : given;
 }
 
+/** Lists keep the old leaving date of someone who was hired again, and write 1900 for none. */
+function hasLeft(
+  {leaving_date, hire_date = '1950'}: Record<string, unknown>,
+  today: string,
+): boolean {
+  return (
+    typeof leaving_date === 'string' &&
+    leaving_date < today &&
+    leaving_date >= String(hire_date)
+  );
+}
+
 /** Gives the row's fields, or else its problems by heading ("" for the row). */
 function readRow(
   cells: Cell[],
@@ -180,6 +193,9 @@ function readRow(
     } else if (heading) {
       values[heading] = value;
     }
+  }
+  if (hasLeft(values, today)) {
+    values.active ??= false;
   }
   const display_name = fullName(values);
   if (
