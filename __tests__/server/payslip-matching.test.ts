@@ -80,7 +80,17 @@ const onePage: [string[], string][] = [
   [['Sicil No: 9'], 'unclear'],
   [['Sicil No: 42', 'Ad Soyad: Işıl Koç'], 'unclear'],
   [['Sicil No: 42', 'Adı Soyadı: Kerem Aksoy'], 'unclear'],
-  [['Sicil No: 42', 'Adı Soyadı: Çağrı Aksoy'], '42'],
+  [['Sicil No: 42', 'Adı Soyadı: Çağrı Aksoy'], 'unclear'],
+  [['Yıldız Makina A.Ş.', 'Sicil No: 42', 'Ad Soyad: Kerem Aksoy'], 'unclear'],
+  [['Sicil No: 42', 'Adı Soyadı: Çağrı Yıldız Aksoy'], '42'],
+  [['Sicil No: 42', 'Adı Soyadı: Ça?r? Y?ld?z'], '42'],
+  [['Sicil No: 42', 'Soyadı, Adı: YILDIZ, Ç.'], '42'],
+  [['Sicil No: P-15', 'Adı Soyadı: AYŞE NUR DOĞ'], 'P-15'],
+  [['Sicil No: P-15', 'Adı Soyadı: Ayşe Nur Aksoy'], 'unclear'],
+  [['Sicil No: 42', 'Adı Soyadı / İmza'], '42'],
+  [['Sicil No / T.C. No : 42 / 10000000146'], '42'],
+  [['SGK No / Sicil No\t:\t1042 / 42'], '42'],
+  [['Sicil No / Gün', '42 / 7'], '42'],
   [['Sicil No: 42', 'Sicil No: 555'], 'unclear'],
   [['Sicil No: 42', 'Net 1,00', 'Sicil No: 1042'], 'several_people'],
   [
@@ -118,6 +128,7 @@ test('a second page joins the first only when it says that it belongs there', as
     ['Page 2 of 2'],
     ['Çağrı Yıldız'],
     ['Kesintiler (devam)'],
+    ['Sayfa 2/2', 'Adı Soyadı / İmza'],
   ]) {
     assert.equal(
       await partsIn(await pdfOf(first, second, ['Sicil No: 7'])),
@@ -129,6 +140,10 @@ test('a second page joins the first only when it says that it belongs there', as
     ['Sayfa 2/300'],
     ['Sayfa 2/2', 'Ad Soyad: Kerem Aksoy'],
     ['Sayfa 3/3'],
+    ['Sayfa 2/2', 'Ad Soyad: Fatma Yıldız'],
+    ['Sayfa 2/2', 'Bordro icmali'],
+    ['Bordro icmali', 'Çağrı Yıldız', 'İK Müdürü'],
+    ['Sicil No:', 'Ad Soyad: Çağrı Yıldız'],
     ['Sayfa 2/2', 'Işıl Koç'],
   ]) {
     assert.equal(await partsIn(await pdfOf(first, second)), '42×1 no_number×1');
@@ -136,6 +151,16 @@ test('a second page joins the first only when it says that it belongs there', as
   assert.equal(
     await partsIn(await pdfOf(first, ['Sicil No: 555'], ['Sayfa 2/2'])),
     '42×1 unknown_number×1 no_number×1',
+  );
+});
+
+test('the same form for a namesake with no number is not a second page', async () => {
+  const form = (who: string) => ['Ücret pusulası', `Personel: ${who}`, 'Net'];
+  assert.equal(
+    await partsIn(
+      await pdfOf(form('42 - Çağrı Yıldız'), form('Ali Çağrı Yıldız')),
+    ),
+    '42×1 no_number×1',
   );
 });
 

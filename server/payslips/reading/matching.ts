@@ -1,6 +1,7 @@
 import type {BatchPart, PartProblem} from '../../../contract/payslips.ts';
 import {wordsOf} from '../../words.ts';
 import type {Evidence} from './page-evidence.ts';
+import {showsName} from './printed-name.ts';
 import {type Person, type Roster} from './roster.ts';
 
 export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
@@ -10,6 +11,7 @@ export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
 
 /** More pages than this are a payroll run, not one person's payslip. */
 const longestPayslip = 6;
+const sameFormShare = 0.9;
 const pagesToTellLetterhead = 3;
 
 type Verdict = {owner: Person} | {problem: PartProblem};
@@ -23,13 +25,15 @@ function contradicts(
   const shown = wordsOf(owner.display_name).map(word =>
     page.words.includes(` ${word} `),
   );
-  if (shown[0] && shown.at(-1)) {
-    return false;
-  }
+  const isNamed = page.nameLines
+    ? page.named.includes(owner) ||
+      showsName(page.nameLines, owner.display_name)
+    : shown[0] && shown.at(-1);
   return (
-    byFileName !== owner ||
-    page.named.some(person => person !== owner) ||
-    (page.hasNameLabel && !shown.includes(true))
+    !isNamed &&
+    (byFileName !== owner ||
+      page.named.some(person => person !== owner) ||
+      page.nameLines !== '')
   );
 }
 
@@ -63,20 +67,34 @@ function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
 function couldBelongTo(page: Evidence, owner: Person): boolean {
   return (
     page.hasText &&
+    !page.standsAlone &&
     page.numbers.length === 0 &&
     page.named.every(person => person.display_name === owner.display_name) &&
     !contradicts(page, owner)
   );
 }
 
+/** The same form filled in again is the payslip of a namesake, not a second page. */
+function repeatsForm(page: Evidence, previous: Evidence): boolean {
+  const labels = wordsOf(previous.words).filter(word => !/\d/.test(word));
+  const again = labels.filter(word => page.words.includes(` ${word} `));
+  return again.length >= sameFormShare * labels.length;
+}
+
 /** Whether a page with no number itself says that it carries a payslip on. */
-function saysItContinues(page: Evidence, pagesSoFar: number): boolean {
+function saysItContinues(
+  page: Evidence,
+  previous: Evidence,
+  pagesSoFar: number,
+): boolean {
   const {position, named, saysContinued} = page;
   const isNextPage =
     position?.page === pagesSoFar + 1 && position.of <= longestPayslip;
   return (
     pagesSoFar < longestPayslip &&
-    (isNextPage || saysContinued || named.length > 0)
+    (isNextPage ||
+      saysContinued ||
+      (named.length > 0 && !repeatsForm(page, previous)))
   );
 }
 
@@ -166,7 +184,8 @@ export function matchPages(
       last?.membership_id &&
       ('owner' in verdict
         ? verdict.owner === owner
-        : mayContinue && saysItContinues(page, last.page_count));
+        : mayContinue &&
+          saysItContinues(page, pages[index - 1] ?? page, last.page_count));
     if (carriesOn) {
       last.page_count += 1;
     } else {

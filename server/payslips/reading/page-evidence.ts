@@ -1,7 +1,12 @@
 import {wordsOf} from '../../words.ts';
 import {lineText, type PageText} from './page-text.ts';
+import {nameLines} from './printed-name.ts';
 import type {Person, Roster} from './roster.ts';
-import {labelledNumbers, namesSignatory} from './staff-labels.ts';
+import {
+  hasStaffLabel,
+  labelledNumbers,
+  namesSignatory,
+} from './staff-labels.ts';
 
 /** What one page says about whose it is. */
 export interface Evidence {
@@ -15,7 +20,10 @@ export interface Evidence {
   /** "Page 2 of 2". */
   position?: {page: number; of: number};
   saysContinued: boolean;
-  hasNameLabel: boolean;
+  /** What stands at and under its "Name" labels. */
+  nameLines: string;
+  /** It has a place for a staff number, or sums up the whole payroll. */
+  standsAlone: boolean;
 }
 
 /** Social security and identity numbers are this long; staff numbers are not. */
@@ -24,8 +32,8 @@ const registerDigits = 11;
 const pagePosition = /\b(?:sayfa|page)(?: no)?[ :]*(\d+) *(?:\/|of) *(\d+)\b/;
 const continued =
   /\((?:devam[i]?|continued|cont\.?)\)|\bsayfadan devam|\bcontinued from/;
-const nameLabel =
-  /\badi?[ ,/-]+(?:ve )?soyadi?\b|\b(?:employee|staff|full) name\b|^name\b/m;
+const summary =
+  /\bicmal|\b(?:personel|calisan|kisi) sayisi|\bpayroll summary|\bheadcount|\bnumber of employees/;
 const wholeNumbers = /(?<![\w.,/-])[a-z-]*\d[\w/-]*(?![\w/-]|[.,]\d)/g;
 
 /** "0042 Çağrı Yıldız": a number directly beside the name of its owner. */
@@ -77,6 +85,7 @@ export function evidenceOn(page: PageText, roster: Roster): Evidence {
       ? {page: Number(position[1]), of: Number(position[2])}
       : undefined,
     saysContinued: continued.test(text),
-    hasNameLabel: nameLabel.test(text),
+    nameLines: nameLines(lines),
+    standsAlone: hasStaffLabel(page) || summary.test(text),
   };
 }

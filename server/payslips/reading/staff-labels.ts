@@ -81,6 +81,27 @@ function valueBelow(
   return cell && valueAtStart(cell.text);
 }
 
+/** "T.C. No / Sicil No : 123… / 42" becomes a cell for each label and value. */
+function unpaired(line: Cell[]): Cell[] {
+  return line.flatMap((cell, place) => {
+    const [heading = '', ...rest] = cell.text.split(':');
+    const labels = heading.split('/');
+    const values = [
+      rest.join(':'),
+      ...line.slice(place + 1, place + 3).map(next => next.text),
+    ]
+      .map(text => text.replace(separators, ''))
+      .find(Boolean)
+      ?.split(' / ');
+    return labels.length > 1 && values?.length === labels.length
+      ? labels.map((label, index) => ({
+          ...cell,
+          text: `${label.trim()}: ${values[index]}`,
+        }))
+      : [cell];
+  });
+}
+
 function numbersOnLine(line: Cell[], below: PageText): string[] {
   return line.flatMap((cell, place) =>
     [...cell.text.matchAll(staffLabel)].flatMap(({0: label, index}) => {
@@ -120,7 +141,21 @@ function numbersOnLine(line: Cell[], below: PageText): string[] {
 /** The values that a page calls a staff number, beside or under the label. */
 export function labelledNumbers(page: PageText): string[] {
   const numbers = page.flatMap((line, row) =>
-    numbersOnLine(line, page.slice(row + 1, row + 1 + linesBelowLabel)),
+    numbersOnLine(
+      unpaired(line),
+      page.slice(row + 1, row + 1 + linesBelowLabel),
+    ),
   );
   return [...new Set(numbers)];
+}
+
+/** Whether it has a staff number's label, filled in or not. */
+export function hasStaffLabel(page: PageText): boolean {
+  return page
+    .flat()
+    .some(({text}) =>
+      [...text.matchAll(staffLabel)].some(
+        ({index}) => !otherRegister.test(text.slice(0, index)),
+      ),
+    );
 }
