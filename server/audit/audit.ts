@@ -1,6 +1,6 @@
 import type {MemberWriting} from '../context.ts';
-import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
+import {insertRows} from '../db/insert-rows.ts';
 import type {AuditRow} from './audit.tables.ts';
 
 type Entry = Pick<AuditRow, 'area' | 'subject_id' | 'summary'>;
@@ -17,7 +17,5 @@ export async function audit(
     actor_id: caller.id,
     created_at: now.toISOString(),
   }));
-  for (const batch of batches(rows)) {
-    await db.insertInto('audit_entries').values(batch).execute();
-  }
+  await insertRows(db, 'audit_entries', rows);
 }

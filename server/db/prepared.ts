@@ -10,7 +10,11 @@ const slots = new Proxy({}, {get: (_, name) => new Slot(name)});
 
 const names = new Map<string, string>();
 
-/** Lets PostgreSQL keep the plan of a query that `prepared` built. */
+/** Lets PostgreSQL keep the plan of a statement that recurs. */
+export function keepPlan(sql: string): void {
+  names.set(sql, names.get(sql) ?? `query_${names.size}`);
+}
+
 export function preparedName(sql: string): string | undefined {
   return names.get(sql);
 }
@@ -26,7 +30,7 @@ export function prepared<Values extends object, Row>(
   return async (db, values) => {
     if (!query) {
       query = build(db, slots as Values).compile();
-      names.set(query.sql, names.get(query.sql) ?? `query_${names.size}`);
+      keepPlan(query.sql);
     }
     const parameters = query.parameters.map(parameter =>
       parameter instanceof Slot

@@ -57,7 +57,7 @@ export function statementRunner(
   {readOnly = false} = {},
 ): RunQuery {
   const statements = new LRUCache<string, Execute>({
-    maxSize: 1_000_000,
+    maxSize: 250_000,
     sizeCalculation: (_, sql) => sql.length,
     memoMethod: sql => prepare(connection, sql, readOnly),
   });

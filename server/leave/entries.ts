@@ -3,6 +3,8 @@ import type {CountedDay} from '../../contract/leave-count.ts';
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
+import {insertRows} from '../db/insert-rows.ts';
+import {prepared} from '../db/prepared.ts';
 import type {EntryRow, LeaveRow} from './leave.tables.ts';
 
 type NewEntry = Omit<EntryRow, 'id'>;
@@ -11,12 +13,11 @@ export async function addEntries(
   {db}: Writing,
   entries: NewEntry[],
 ): Promise<void> {
-  for (const batch of batches(entries)) {
-    await db
-      .insertInto('leave_entries')
-      .values(batch.map(entry => ({...entry, id: newId()})))
-      .execute();
-  }
+  await insertRows(
+    db,
+    'leave_entries',
+    entries.map(entry => ({...entry, id: newId()})),
+  );
 }
 
 /** A line per year for what a request's count changed by since `before`. */
@@ -67,11 +68,14 @@ export async function releasePending(
   }
 }
 
-export async function markTaken({db}: Writing, id: string): Promise<void> {
-  await db
+const takePending = prepared((db, {id}: {id: string}) =>
+  db
     .updateTable('leave_entries')
     .set({kind: 'taken'})
     .where('request_id', '=', id)
-    .where('kind', '=', 'pending')
-    .execute();
+    .where('kind', '=', 'pending'),
+);
+
+export async function markTaken({db}: Writing, id: string): Promise<void> {
+  await takePending(db, {id});
 }

@@ -54,31 +54,3 @@ export function findRecipients(
     ? findOne(db, {id, org_id, type})
     : recipients(db, ids, {org_id, type}).execute();
 }
-
-const insertOne = prepared((db, row: NotificationRow) =>
-  db.insertInto('notifications').values({
-    id: row.id,
-    org_id: row.org_id,
-    membership_id: row.membership_id,
-    type: row.type,
-    subject_type: row.subject_type,
-    subject_id: row.subject_id,
-    title: row.title,
-    body: row.body,
-    in_app: row.in_app,
-    push: row.push,
-    read: row.read,
-    created_at: row.created_at,
-  }),
-);
-
-export async function insertNotifications(
-  db: Db,
-  rows: NotificationRow[],
-): Promise<void> {
-  if (rows.length > 1) {
-    await db.insertInto('notifications').values(rows).execute();
-  } else if (rows[0]) {
-    await insertOne(db, rows[0]);
-  }
-}

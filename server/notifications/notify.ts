@@ -6,10 +6,11 @@ import {
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
+import {insertRows} from '../db/insert-rows.ts';
 import type {Mail} from '../mail/mail.tables.ts';
 import {queueMail} from '../mail/queue-mail.ts';
 import {emitTo, rooms, tellUser} from '../realtime/realtime.ts';
-import {findRecipients, insertNotifications} from './notify.queries.ts';
+import {findRecipients} from './notify.queries.ts';
 import type {NotificationRow} from './notifications.tables.ts';
 
 export interface Notice extends Pick<
@@ -86,7 +87,7 @@ async function notifyBatch(
       });
     }
   }
-  await insertNotifications(tx.db, rows);
+  await insertRows(tx.db, 'notifications', rows);
   await queueMail(tx, mails);
 }
 

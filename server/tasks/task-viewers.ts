@@ -4,6 +4,7 @@ import {responsibleFor} from '../../contract/tasks-rules.ts';
 import type {TaskScope} from '../../contract/tasks.ts';
 import type {Reading, Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
+import {insertRows} from '../db/insert-rows.ts';
 import {prepared, preparedByShape, slotsFor} from '../db/prepared.ts';
 import type {TaskRow, ViewerRow} from './tasks.tables.ts';
 
@@ -128,27 +129,13 @@ async function surroundingsOf(
   return {managers: await managersOf(context, people), projectOwners};
 }
 
-const insertViewer = prepared((db, row: ViewerRow) =>
-  db.insertInto('task_viewers').values({
-    task_id: row.task_id,
-    member_id: row.member_id,
-    org_id: row.org_id,
-    tie: row.tie,
-    status: row.status,
-    due_key: row.due_key,
-    project_id: row.project_id,
-  }),
-);
-
 /** For a new task. Gives those who see it. */
 export async function addViewers(
   tx: Writing,
   task: TaskRow,
 ): Promise<string[]> {
   const rows = viewersOf(task, await surroundingsOf(tx, [task]));
-  for (const row of rows) {
-    await insertViewer(tx.db, row);
-  }
+  await insertRows(tx.db, 'task_viewers', rows);
   return rows.map(row => row.member_id);
 }
 
@@ -165,9 +152,7 @@ export async function rebuildViewers(
     .where('task_id', 'in', ids)
     .returning('member_id')
     .execute();
-  for (const batch of batches(rows)) {
-    await tx.db.insertInto('task_viewers').values(batch).execute();
-  }
+  await insertRows(tx.db, 'task_viewers', rows);
   return [...new Set([...former, ...rows].map(row => row.member_id))];
 }
 

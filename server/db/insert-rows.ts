@@ -1,0 +1,53 @@
+import {batches} from './batches.ts';
+import type {Db} from './database.ts';
+import {engineOf} from './dialect.ts';
+import {keepPlan} from './prepared.ts';
+import type {Tables} from './tables.ts';
+
+const rowsPerStatement = 100;
+
+/** Statements for up to this many rows recur, and are kept. */
+const mostRowsKept = 4;
+
+const kept = new Map<string, string>();
+
+function statementFor(table: string, columns: string[], count: number): string {
+  const key = `${table} ${count} ${columns}`;
+  const known = kept.get(key);
+  if (known) {
+    return known;
+  }
+  let slot = 0;
+  const tuples = Array.from(
+    {length: count},
+    () => `(${columns.map(() => `$${++slot}`)})`,
+  );
+  const names = columns.map(column => `"${column}"`);
+  const sql = `insert into ${table} (${names}) values ${tuples}`;
+  if (count <= mostRowsKept || count === rowsPerStatement) {
+    kept.set(key, sql);
+    keepPlan(sql);
+  }
+  return sql;
+}
+
+/**
+ * Inserts any number of rows, several times faster than the query builder.
+ * Each has the columns of the first, and no other keys.
+ */
+export async function insertRows<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  rows: Tables[Table][],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] &
+    string)[];
+  for (const batch of batches(rows, rowsPerStatement)) {
+    const parameters: unknown[] = [];
+    batch.forEach(row => columns.forEach(name => parameters.push(row[name])));
+    await engineOf(db)({
+      sql: statementFor(table, columns, batch.length),
+      parameters,
+    });
+  }
+}
