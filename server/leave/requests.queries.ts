@@ -4,6 +4,7 @@ import type {LeaveRequest} from '../../contract/leave.ts';
 import {requestReader} from '../approvals/request-lists.ts';
 import {approves, seesRequest, viewerOf} from '../approvals/visibility.ts';
 import type {MemberReading, Reading} from '../context.ts';
+import {prepared} from '../db/prepared.ts';
 import type {LeaveRow} from './leave.tables.ts';
 
 const listedColumns = [
@@ -85,19 +86,23 @@ export async function findSeenRequest(
   return {row, isOwner, isAdmin, oversees};
 }
 
+const findLive = prepared(
+  (db, key: Record<'org_id' | 'id' | 'from' | 'to', string>) =>
+    db
+      .selectFrom('leave_requests')
+      .select(['id', 'start', 'end', 'half', 'status'])
+      .where('org_id', '=', key.org_id)
+      .where('membership_id', '=', key.id)
+      .where('start', '<=', key.to)
+      .where('end', '>=', key.from)
+      .where('status', 'in', liveStatuses),
+);
+
 export function liveRequestsOf(
   {db}: Reading,
   {org_id, id}: {org_id: string; id: string},
   from: string,
   to: string,
 ): Promise<Pick<LeaveRow, 'id' | 'start' | 'end' | 'half' | 'status'>[]> {
-  return db
-    .selectFrom('leave_requests')
-    .select(['id', 'start', 'end', 'half', 'status'])
-    .where('org_id', '=', org_id)
-    .where('membership_id', '=', id)
-    .where('start', '<=', to)
-    .where('end', '>=', from)
-    .where('status', 'in', liveStatuses)
-    .execute();
+  return findLive(db, {org_id, id, from, to});
 }

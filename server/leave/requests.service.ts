@@ -3,6 +3,8 @@ import type {leaveApi, LeaveRequest} from '../../contract/leave.ts';
 import {requestApproval} from '../approvals/engine.ts';
 import type {MemberWriting, Writing} from '../context.ts';
 import {newId} from '../db/ids.ts';
+import {insertRows} from '../db/insert-rows.ts';
+import {prepared} from '../db/prepared.ts';
 import type {Outcome} from '../module.ts';
 import {announce, summariser, tellAbsences} from './announce.ts';
 import {assess} from './assess.ts';
@@ -43,7 +45,7 @@ export async function requestLeave(
     changes: [],
     created_at: tx.now.toISOString(),
   };
-  await tx.db.insertInto('leave_requests').values(row).execute();
+  await insertRows(tx.db, 'leave_requests', [row]);
   await addEntries(tx, pendingEntries(row));
   if (member.id !== tx.caller.id) {
     await announce(tx, row, {
@@ -60,17 +62,21 @@ export async function requestLeave(
   return readRequest(tx, row.id);
 }
 
+const recordOutcome = prepared(
+  (db, outcome: Pick<Outcome, 'org_id' | 'subject_id' | 'decision'>) =>
+    db
+      .updateTable('leave_requests')
+      .set({status: outcome.decision})
+      .where('org_id', '=', outcome.org_id)
+      .where('id', '=', outcome.subject_id),
+);
+
 /** The days were held when it was sent, so approving needs no second check. */
 export async function settleLeave(
   tx: Writing,
   {org_id, subject_id, decision}: Outcome,
 ): Promise<void> {
-  await tx.db
-    .updateTable('leave_requests')
-    .set({status: decision})
-    .where('org_id', '=', org_id)
-    .where('id', '=', subject_id)
-    .execute();
+  await recordOutcome(tx.db, {org_id, subject_id, decision});
   if (decision === 'approved') {
     await markTaken(tx, subject_id);
     tellAbsences(tx, org_id);
