@@ -123,6 +123,17 @@ describe('a later launch', () => {
     expect(again.stage()).toBe('ready');
   });
 
+  test('deletes the file that a sign-out emptied', async () => {
+    const {app} = await backend.signedIn();
+    const sessionFiles = () =>
+      [...app.phone.files].filter(([id]) => id.startsWith('session-'));
+    await app.dispatch(app.session.signOut());
+    expect(sessionFiles().map(([, file]) => file.values.size)).toEqual([0]);
+    app.kill();
+    await launch(app.phone);
+    expect(sessionFiles()).toEqual([]);
+  });
+
   test('after a reinstall clears the keychain', async () => {
     const {app} = await backend.signedIn();
     app.kill();

@@ -17,12 +17,37 @@ function storeOver(mmkv: MMKV): KeyValueStore {
 /** Not encrypted, and kept through sign-outs: for the device's settings. */
 export const deviceStorage = storeOver(createMMKV({id: 'device'}));
 
+const opened = new Map<string, MMKV>();
+
 function openEncrypted(id: string, encryptionKey: string): KeyValueStore {
   // MMKV would silently cut a long key, and store plain text with an empty one.
   if (encryptionKey.length !== 32) {
     throw new Error('A storage key must have 32 characters');
   }
-  return storeOver(createMMKV({id, encryptionKey, encryptionType: 'AES-256'}));
+  const mmkv = createMMKV({id, encryptionKey, encryptionType: 'AES-256'});
+  opened.set(id, mmkv);
+  return storeOver(mmkv);
+}
+
+const discardedPrefix = 'discarded/';
+
+/**
+ * Deleting an open file frees it under the library's own listener, which then
+ * crashes when the app next comes to the front. So it waits for a later launch.
+ */
+function discard(id: string): void {
+  opened.get(id)?.clearAll();
+  deviceStorage.set(`${discardedPrefix}${id}`, id);
+}
+
+function deleteDiscarded(): void {
+  for (const key of deviceStorage.keys(discardedPrefix)) {
+    const id = key.slice(discardedPrefix.length);
+    if (!opened.has(id)) {
+      deleteMMKV(id);
+      deviceStorage.remove(key);
+    }
+  }
 }
 
 // Each vault gets a file of its own, so that no key ever meets another's data.
@@ -30,6 +55,7 @@ const fileKey = (name: string): string => `vault/${name}`;
 
 export const vaults: Vaults = {
   async open(name) {
+    deleteDiscarded();
     const id = deviceStorage.get(fileKey(name));
     const key = id && (await readSecret(name));
     if (id && key) {
@@ -52,9 +78,10 @@ export const vaults: Vaults = {
   async destroy(name) {
     const id = deviceStorage.get(fileKey(name));
     if (id) {
-      deleteMMKV(id);
+      discard(id);
       deviceStorage.remove(fileKey(name));
     }
+    deleteDiscarded();
     await removeSecret(name);
   },
 };

@@ -12,8 +12,10 @@ export type Device = ReturnType<typeof createDevice>;
 
 /** Unlike MMKV's own mock, this remembers files and checks their keys. */
 export function mmkvOn(device: Device, isRunning = () => true) {
+  const opened = new Set<string>();
   return {
     createMMKV(config) {
+      opened.add(config.id);
       const file = device.files.get(config.id) ?? {config, values: new Map()};
       if (file.config.encryptionKey !== config.encryptionKey) {
         throw new Error(`${config.id} was opened with another key`);
@@ -24,9 +26,15 @@ export function mmkvOn(device: Device, isRunning = () => true) {
         getAllKeys: () => [...file.values.keys()],
         set: (key, value) => isRunning() && file.values.set(key, value),
         remove: key => isRunning() && file.values.delete(key),
+        clearAll: () => isRunning() && file.values.clear(),
       };
     },
-    deleteMMKV: id => isRunning() && device.files.delete(id),
+    deleteMMKV(id) {
+      if (opened.has(id)) {
+        throw new Error(`${id} is open, so a phone would crash later`);
+      }
+      return isRunning() && device.files.delete(id);
+    },
   };
 }
 
