@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Menu} from 'react-native-paper';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
+import {useBackButton} from './use-back-button';
 
 export interface Action {
   icon: string;
@@ -31,6 +32,8 @@ export function ActionMenu({actions, label}: Props): ReactNode {
   const {colors} = useAppTheme();
   const [open, setOpen] = useState(false);
   const items = present(actions);
+  // Paper's own handler closes the menu and lets the screen close too.
+  useBackButton(() => setOpen(false), open && items.length > 0);
   const red = {
     colors: {onSurface: colors.error, onSurfaceVariant: colors.error},
   };
@@ -50,6 +53,8 @@ export function ActionMenu({actions, label}: Props): ReactNode {
       visible
       anchor={button}
       anchorPosition="bottom"
+      // Edge to edge, Android's measurements already include the status bar.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
       onDismiss={() => setOpen(false)}>
       <View role="menu">

@@ -3,16 +3,12 @@ import {
   NavigationRouteContext,
   PreventRemoveContext,
 } from '@react-navigation/native';
-import {useContext, useEffect, type ReactNode} from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {useContext, useLayoutEffect, type ReactNode} from 'react';
+import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {layout} from '../styles';
 import type {OverlayProps} from './overlay.types';
+import {useBackButton} from './use-back-button';
 
 /**
  * The layer that dialogs and sheets are drawn on. It is a portal, because iOS
@@ -22,13 +18,9 @@ export function Overlay({label, onDismiss, children}: OverlayProps): ReactNode {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const preventRemove = useContext(PreventRemoveContext);
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
+  // A keyboard that is already up would cover the layer, which cannot tell.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <NavigationContext value={navigation}>

@@ -71,7 +71,8 @@ export function ReasonDialog({
         autoFocus
         multiline
         label={label ?? t('common.reason')}
-        value={typed}
+        // No `value`: it reaches a phone's dialog a render late, which moves the
+        // cursor and repeats letters.
         onChangeText={setTyped}
         error={error}
       />

@@ -13,6 +13,7 @@ import {Portal, Snackbar, Text} from 'react-native-paper';
 import {Button} from '../components/button';
 import {describeError} from '../components/describe-error';
 import {Dialog} from '../components/dialog';
+import {useKeyboardHeight} from '../components/use-keyboard-height';
 import {useAppTheme} from '../themes';
 
 interface Question {
@@ -72,6 +73,7 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   const [asked, setAsked] = useState<Asked>();
   const [toast, setToast] = useState<Toast & {key: number}>();
   const [clearance, keepClear] = useState(0);
+  const keyboard = useKeyboardHeight();
   const {colors} = useAppTheme();
   const feedback = useMemo((): Feedback => {
     const show: Feedback['show'] = (text, action) =>
@@ -100,7 +102,7 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
           duration={toast.action ? 8000 : 5000}
           action={toast.action}
           onDismiss={() => setToast(now => (now === toast ? undefined : now))}
-          wrapperStyle={[styles.wrapper, {bottom: clearance}]}
+          wrapperStyle={[styles.wrapper, {bottom: clearance + keyboard}]}
           contentStyle={styles.text}
           style={styles.toast}>
           <Text variant="bodyMedium" style={{color: colors.inverseOnSurface}}>

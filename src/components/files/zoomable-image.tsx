@@ -1,6 +1,10 @@
 import {type ReactElement, type Ref, useImperativeHandle} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -72,23 +76,25 @@ export function ZoomableImage({ref, uri, label, onError}: Props): ReactElement {
   });
 
   return (
-    <GestureDetector gesture={gestures}>
-      <View
-        collapsable={false}
-        style={styles.frame}
-        onLayout={({nativeEvent: {layout}}) =>
-          frame.set({width: layout.width, height: layout.height})
-        }>
-        <Animated.Image
-          accessible
-          accessibilityLabel={label}
-          source={{uri}}
-          resizeMode="contain"
-          onError={onError}
-          style={[styles.frame, placement]}
-        />
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView style={styles.frame}>
+      <GestureDetector gesture={gestures}>
+        <View
+          collapsable={false}
+          style={styles.frame}
+          onLayout={({nativeEvent: {layout}}) =>
+            frame.set({width: layout.width, height: layout.height})
+          }>
+          <Animated.Image
+            accessible
+            accessibilityLabel={label}
+            source={{uri}}
+            resizeMode="contain"
+            onError={onError}
+            style={[styles.frame, placement]}
+          />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
