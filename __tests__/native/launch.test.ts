@@ -29,3 +29,8 @@ test("iOS launches on the app's own background, light or dark", () => {
   }) => `#${red}${green}${blue}`.replaceAll('0x', '');
   assert.deepEqual(colors.map(asHex), backgrounds);
 });
+
+// Jest loads every import at once, and Metro only when a name is first used.
+test('a launch with no screen still sets the language of its alerts', () => {
+  assert.match(read('index.js'), /^import '.\/src\/context\/language';$/m);
+});

@@ -22,9 +22,17 @@ Linking.addEventListener('url', ({url}) => {
   }
 });
 
-const launched = Linking.getInitialURL().then(url => {
-  waiting ??= url && namesScreen(url) ? url : undefined;
-});
+let launched: Promise<void> | undefined;
+
+/**
+ * Call it for each new window. Android can keep the code running with none, and
+ * sends no event for the link that then opens one.
+ */
+export function readLaunchLink(): void {
+  launched = Linking.getInitialURL().then(url => {
+    waiting ??= url && namesScreen(url) ? url : undefined;
+  });
+}
 
 export const linkSource: LinkSource = {
   prefixes: [scheme],
