@@ -124,6 +124,8 @@ export interface Statement {
   figures: Figures;
   /** The parts of `entitled` that the rules give, by date. */
   grant: Grant;
+  /** The law gave more than the type's own figure. */
+  raisedByLaw: boolean;
   carried: number;
   lapsed: number;
 }
@@ -147,6 +149,7 @@ export function statementOf(
   return {
     figures: {year, entitled, used, pending, remaining, advance, next_grant},
     grant,
+    raisedByLaw: grant.days > (termsIn(account.terms, year)?.annual_days ?? 0),
     carried,
     lapsed,
   };

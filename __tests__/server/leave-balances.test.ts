@@ -4,6 +4,7 @@ import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveTypeApi} from '../../contract/leave-types.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {memberApi, type MemberChanges} from '../../contract/members.ts';
+import {inEnglish} from '../support/approvals.ts';
 import {decide, leaveOffice, type LeaveOffice} from '../support/leave.ts';
 import {startTestServer} from '../support/server.ts';
 
@@ -35,6 +36,24 @@ test('the law raises the grant in Turkey only', async () => {
     const office = await leaveOffice(server, {country});
     await setDates(office, {hire_date: '2012-11-01'});
     assert.equal((await office.figures(2027))[0], days);
+  }
+});
+
+test('the ledger says why the law raised a grant', async () => {
+  const office = await leaveOffice(server);
+  const {employee, leave_type_id} = office;
+  for (const [hire_date, birth_date, reason] of [
+    ['2022-03-01', '1990-01-01', null],
+    ['2021-03-01', '1990-01-01', 'Legal minimum for 6 years of service'],
+    ['2022-03-01', '1977-12-31', 'Legal minimum by age'],
+  ]) {
+    await setDates(office, {hire_date, birth_date});
+    const {lines} = await employee.call(
+      leaveBalanceApi.ledger,
+      {leave_type_id},
+      inEnglish,
+    );
+    assert.equal(lines[0]?.reason, reason);
   }
 });
 

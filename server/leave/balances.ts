@@ -1,6 +1,7 @@
 import {yearOf} from '../../contract/dates.ts';
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {Page} from '../../contract/fields.ts';
+import type {Phrase} from '../../contract/language.ts';
 import type {
   LeaveBalance,
   leaveBalanceApi,
@@ -8,6 +9,7 @@ import type {
   LedgerLine,
   MemberBalances,
 } from '../../contract/leave-balances.ts';
+import {statutoryDays} from '../../contract/leave-entitlement.ts';
 import {statementOf, type Statement} from '../../contract/leave-ledger.ts';
 import type {MemberReading} from '../context.ts';
 import {found, notFound} from '../http/refusal.ts';
@@ -54,7 +56,28 @@ export async function readableHolder(
   return memberId;
 }
 
-function derivedLines(statement: Statement): LedgerLine[] {
+function lawBehind(
+  {employment: {hire_date}}: HeldAccount,
+  {grant}: Statement,
+): Phrase {
+  const year = yearOf(grant.date);
+  if (
+    !hire_date ||
+    statutoryDays({hire_date, birth_date: null}, year) < grant.days
+  ) {
+    return {en: 'Legal minimum by age', tr: 'Yaşa göre yasal alt sınır'};
+  }
+  const service = year - yearOf(hire_date);
+  return {
+    en: `Legal minimum for ${service} ${service === 1 ? 'year' : 'years'} of service`,
+    tr: `${service} yıllık kıdeme göre yasal alt sınır`,
+  };
+}
+
+function derivedLines(
+  statement: Statement,
+  whyGranted: string | null,
+): LedgerLine[] {
   const {figures, grant, carried, lapsed} = statement;
   const newYear = `${figures.year}-01-01`;
   const lines: [LedgerLine['kind'], string, number][] = [
@@ -73,7 +96,7 @@ function derivedLines(statement: Statement): LedgerLine[] {
       kind,
       date,
       days,
-      reason: null,
+      reason: kind === 'grant' ? whyGranted : null,
       request_id: null,
       actor_id: null,
     }));
@@ -96,7 +119,13 @@ export async function readLedger(
     .where(eb => eb.and({org_id, membership_id, leave_type_id, year}))
     .orderBy('id')
     .execute();
-  const derived = derivedLines(statementOf(account, year, today));
+  const statement = statementOf(account, year, today);
+  const derived = derivedLines(
+    statement,
+    statement.raisedByLaw
+      ? lawBehind(account, statement)[context.language]
+      : null,
+  );
   return {
     balance: balanceOf(account, today, year),
     lines: [...derived, ...recorded].sort((a, b) =>
