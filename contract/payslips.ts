@@ -136,6 +136,9 @@ const batch = z.object({
   matched: z.number(),
   /** Of those, the ones who already have one for the month. */
   replacing: z.number(),
+  /** Matched parts that name another month than `period`, and one such month. */
+  misdated: z.number(),
+  printed_period: z.string().nullable(),
   /** Parts that would be left out. */
   unmatched: z.number(),
   /** Of those, pages with no number that follow a matched page. */

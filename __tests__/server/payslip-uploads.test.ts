@@ -427,3 +427,44 @@ test('an upload that a stopped server left is taken over, and a forgotten one is
   assert.equal((await at('2040-01-01T09:11:00Z')).matched, 1);
   assert.equal((await at('2040-01-16T09:00:00Z')).code, 'not_found');
 });
+
+test('the preview tells of pages that name another month', async () => {
+  const {admin} = await company();
+  for (const [line, printed] of [
+    ['Ücret pusulası ŞUBAT 2027', '2027-02'],
+    ['Dönemi\t:\t12/2026', '2026-12'],
+    ['Period: 2026-12', '2026-12'],
+    ['2026 / Aralık', '2026-12'],
+    ['İşe giriş: 5 Mart 2020\tOcak 2027', null],
+    ['Ödeme: 05.02.2027', null],
+  ]) {
+    const pdf = await pdfOf(
+      [line, 'Sicil No: 42'],
+      ['Ocak 2027', 'Sicil No: 1042'],
+    );
+    const batch = await uploadMonth(admin, period, named(pdf));
+    assert.deepEqual(
+      [batch.misdated, batch.printed_period],
+      [printed ? 1 : 0, printed],
+      line,
+    );
+    await admin.call(payslipBatchApi.discard, {id: batch.id});
+  }
+});
+
+test('a single payslip is refused when it is made out to someone else, or to several', async () => {
+  const {admin, cagri} = await company();
+  const statusOf = async (...pages) => {
+    const files = named(await pdfOf(...pages));
+    const input = {membership_id: cagri.id, period};
+    const {status} = await admin.attempt(payslipApi.publish, input, {files});
+    return status < 300 ? 'published' : status;
+  };
+  assert.equal(await statusOf(['Ad Soyad: Işıl Koç']), 422);
+  assert.equal(await statusOf(['Sicil No: 42'], ['Sicil No: 555']), 422);
+  assert.equal(
+    await statusOf(['Sicil No: 42'], ['Sicil No: 0042']),
+    'published',
+  );
+  assert.equal(await statusOf(['Net 1,00', 'İK: Işıl Koç']), 'published');
+});

@@ -88,12 +88,13 @@ function partRows(
   stored: Map<string, string>,
 ): PartRow[] {
   const rows: PartRow[] = [];
-  for (const {pdf, mayContinue, ...part} of parts) {
+  for (const {pdf, mayContinue, period, ...part} of parts) {
     rows.push({
       ...part,
       id: newId(),
       org_id,
       batch_id,
+      printed_period: period ?? null,
       follows_id: (mayContinue && rows.at(-1)?.id) || null,
       pdf_path: (pdf && stored.get(pdf.path)) ?? null,
       size_bytes: pdf?.size_bytes ?? 0,

@@ -79,6 +79,15 @@ export async function describeBatch(
         .count<number>('previous.membership_id')
         .filterWhere('part.membership_id', 'is', null)
         .as('continuable'),
+      fn
+        .count<number>('part.membership_id')
+        .filterWhere('part.printed_period', '<>', period)
+        .as('misdated'),
+      fn
+        .max<string | null>('part.printed_period')
+        .filterWhere('part.printed_period', '<>', period)
+        .filterWhere('part.membership_id', 'is not', null)
+        .as('printed_period'),
     ])
     .where('part.batch_id', '=', id)
     .executeTakeFirstOrThrow();

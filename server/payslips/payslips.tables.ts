@@ -1,12 +1,19 @@
 import type {Phrase} from '../../contract/language.ts';
-import type {BatchPart, Payslip, PayslipBatch} from '../../contract/payslips.ts';
+import type {
+  BatchPart,
+  Payslip,
+  PayslipBatch,
+} from '../../contract/payslips.ts';
 
 export interface PayslipRow extends Payslip {
   org_id: string;
   pdf_path: string;
 }
 
-export interface BatchRow extends Pick<PayslipBatch, 'id' | 'period' | 'status' | 'progress' | 'revision'> {
+export interface BatchRow extends Pick<
+  PayslipBatch,
+  'id' | 'period' | 'status' | 'progress' | 'revision'
+> {
   org_id: string;
   failure: Phrase | null;
   /** The run that is reading it. Another may take over after `claimed_until`. */
@@ -24,6 +31,7 @@ interface InBatch {
 export interface PartRow extends BatchPart, InBatch {
   /** The part before it, for a page that could be that one's continuation. */
   follows_id: string | null;
+  printed_period: string | null;
   pdf_path: string | null;
   size_bytes: number;
 }

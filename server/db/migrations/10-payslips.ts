@@ -51,6 +51,7 @@ create table payslip_parts (
   membership_id text,
   matched_by text,
   follows_id text,
+  printed_period text,
   pdf_path text,
   size_bytes integer not null,
   foreign key (org_id, batch_id) references payslip_batches (org_id, id),

@@ -1,9 +1,9 @@
 import {fold} from '../../../contract/text.ts';
 import {wordsOf} from '../../words.ts';
+import {monthNames} from './printed-period.ts';
 import type {Person, Roster} from './roster.ts';
 
-const months =
-  'ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik|january|february|march|april|may|june|july|august|september|october|november|december';
+const months = monthNames.join('|');
 
 /** What a payslip's name may say besides a person. "scan_0042" is a counter. */
 const expectedWord = new RegExp(

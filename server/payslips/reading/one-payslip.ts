@@ -2,10 +2,13 @@ import {readFile} from 'node:fs/promises';
 import type {PDFPage} from 'pdf-lib';
 import {payslipLimits} from '../../../contract/payslips.ts';
 import {brokenRule, Refusal} from '../../http/refusal.ts';
+import {withoutLeadingZeros} from '../../members/staff-numbers.ts';
 import type {ReportProgress} from '../../workers/messages.ts';
 import {openPdf, problemBehind} from './open-pdf.ts';
 import {isolatePages, saved} from './page-copier.ts';
-import {rosterOf, type Person} from './roster.ts';
+import type {Evidence} from './page-evidence.ts';
+import {showsName} from './printed-name.ts';
+import {rosterOf, type Person, type Roster} from './roster.ts';
 import {type Source} from './uploaded-files.ts';
 import {
   checkPages,
@@ -14,6 +17,34 @@ import {
   write,
   type WrittenPdf,
 } from './pdf-steps.ts';
+
+/** By their staff number, or by their name where the owner's should be. */
+function colleagueOn(
+  page: Evidence,
+  roster: Roster,
+  ownerId: string,
+): Person | undefined {
+  const areOthers = (people: Person[]): boolean =>
+    people.length > 0 && people.every(({id}) => id !== ownerId);
+  const byNumber = page.numbers.map(roster.withNumber).find(areOthers);
+  const isNamedOnly = page.numbers.length === 0 && areOthers(page.named);
+  const [person] =
+    byNumber ??
+    (isNamedOnly
+      ? page.named.filter(({display_name}) =>
+          showsName(page.nameLines, display_name),
+        )
+      : []);
+  return person;
+}
+
+/** The others need not be in the organisation for their pay to be private. */
+function holdsSeveral(pages: Evidence[]): boolean {
+  const [first = [], ...rest] = pages
+    .map(page => page.numbers.map(withoutLeadingZeros))
+    .filter(numbers => numbers.length > 0);
+  return rest.some(numbers => !numbers.some(number => first.includes(number)));
+}
 
 /** Refuses a file that cannot be opened, or that is plainly a colleague's too. */
 export async function checkPayslip(
@@ -37,14 +68,21 @@ export async function checkPayslip(
         : refusalOf(source.name, problemBehind(error));
     });
   const other = pages
-    .flatMap(page => page.numbers.map(roster.withNumber))
-    .find(
-      holders => holders.length > 0 && holders.every(({id}) => id !== ownerId),
-    )?.[0];
-  if (other) {
+    .map(page => colleagueOn(page, roster, ownerId))
+    .find(Boolean);
+  if (other || holdsSeveral(pages)) {
+    const whose = other
+      ? {
+          en: `seems to be for ${other.display_name}`,
+          tr: `${other.display_name} adına düzenlenmiş görünüyor`,
+        }
+      : {
+          en: 'has pages with different staff numbers',
+          tr: 'farklı sicil numaraları taşıyan sayfalar içeriyor',
+        };
     const phrase = {
-      en: `${source.name} carries the staff number of ${other.display_name} (${other.staff_no}). Choose the right file, or upload it as the month’s payroll to have it split.`,
-      tr: `${source.name} dosyasında ${other.display_name} (${other.staff_no}) sicil numarası var. Doğru dosyayı seçin ya da kişilere ayrılması için toplu bordro olarak yükleyin.`,
+      en: `${source.name} ${whose.en}. Choose the right file, or upload it as the month’s payroll to have it split.`,
+      tr: `${source.name}, ${whose.tr}. Doğru dosyayı seçin ya da kişilere ayrılması için toplu bordro olarak yükleyin.`,
     };
     throw brokenRule('someone_elses_payslip', phrase, 'file');
   }

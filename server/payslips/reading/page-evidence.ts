@@ -1,6 +1,7 @@
 import {wordsOf} from '../../words.ts';
 import {lineText, type PageText} from './page-text.ts';
 import {nameLines} from './printed-name.ts';
+import {printedPeriod} from './printed-period.ts';
 import type {Person, Roster} from './roster.ts';
 import {
   hasStaffLabel,
@@ -19,6 +20,7 @@ export interface Evidence {
   words: string;
   /** "Page 2 of 2". */
   position?: {page: number; of: number};
+  period?: string;
   saysContinued: boolean;
   /** What stands at and under its "Name" labels. */
   nameLines: string;
@@ -84,6 +86,7 @@ export function evidenceOn(page: PageText, roster: Roster): Evidence {
     position: position
       ? {page: Number(position[1]), of: Number(position[2])}
       : undefined,
+    period: printedPeriod(text),
     saysContinued: continued.test(text),
     nameLines: nameLines(lines),
     standsAlone: hasStaffLabel(page) || summary.test(text),

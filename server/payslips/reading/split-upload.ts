@@ -23,6 +23,8 @@ export interface ReadPart extends Match {
   file_name: string;
   /** Missing when the file could not be read. */
   pdf?: WrittenPdf;
+  /** The month printed on its first page. */
+  period?: string;
 }
 
 interface Upload {
@@ -45,7 +47,7 @@ const maxWrittenBytes = 4 * payslipLimits.unpackedBytes;
 const readingShare = 0.7;
 
 interface Divided {
-  matches: Match[];
+  matches: Omit<ReadPart, 'file_name'>[];
   contentOf(match: Match): Promise<Uint8Array>;
 }
 
@@ -57,11 +59,12 @@ async function divide(
   const bytes = await file.read();
   const pdf = await openPdf(bytes);
   checkPages((run.pagesLeft -= pdf.pageCount));
+  const evidence = await evidenceIn(pdf, run.roster, report);
   const matches = matchPages(
-    await evidenceIn(pdf, run.roster, report),
+    evidence,
     run.roster,
     personInFileName(file.name, run.period, run.roster),
-  );
+  ).map(match => ({...match, period: evidence[match.first_page - 1]?.period}));
   if (matches.length === 1) {
     // One person's file stays byte for byte, which keeps a signature valid.
     return {matches, contentOf: async () => bytes};

@@ -242,6 +242,10 @@ export const peopleAdmin = {
     leftOut: 'You left this out.',
     whose: 'Whose payslip is this?',
     findPerson: 'Name or staff number',
+    misdated_one:
+      '{{count}} payslip says {{printed}}, but would be published for {{month}}. If the month is wrong, discard this upload and start again.',
+    misdated_other:
+      '{{count}} payslips name another month, such as {{printed}}, but would be published for {{month}}. If the month is wrong, discard this upload and start again.',
     continuable_one:
       '{{count}} page with no staff number follows someone’s payslip. Is it their second page?',
     continuable_other:

@@ -232,6 +232,10 @@ export const peopleAdmin: typeof english = {
     leftOut: 'Bunu hariç tuttunuz.',
     whose: 'Bu bordro kimin?',
     findPerson: 'Ad ya da sicil no',
+    misdated_one:
+      '{{count}} bordroda başka bir dönem yazıyor ({{printed}}); oysa {{month}} için yayımlanacak. Ay yanlışsa bu yüklemeyi silip yeniden başlayın.',
+    misdated_other:
+      '{{count}} bordroda başka bir dönem yazıyor ({{printed}}); oysa {{month}} için yayımlanacak. Ay yanlışsa bu yüklemeyi silip yeniden başlayın.',
     continuable_one:
       'Sicil numarası olmayan {{count}} sayfa bir bordronun hemen ardından geliyor. Devam sayfası mı?',
     continuable_other:

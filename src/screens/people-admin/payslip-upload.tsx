@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   payslipBatchApi,
   type PayslipBatch,
@@ -7,6 +8,7 @@ import {
 import {Button} from '../../components/button';
 import {EmptyState} from '../../components/empty-state';
 import {NotLoaded} from '../../components/loaded';
+import {Notice} from '../../components/notice';
 import {Meter} from '../../components/people-admin/meter';
 import {UploadPreview} from '../../components/people-admin/upload-preview';
 import {Screen} from '../../components/screen';
@@ -16,6 +18,20 @@ import {useFormat} from '../../components/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
+import {space} from '../../styles';
+
+/** The month is chosen before the file is read, and a slip there replaces another month's. */
+function useMisdatedText(batch: PayslipBatch | undefined): string | undefined {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return batch?.printed_period
+    ? t('peopleAdmin.upload.misdated', {
+        count: batch.misdated,
+        printed: format.month(batch.printed_period),
+        month: format.month(batch.period),
+      })
+    : undefined;
+}
 
 function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
   const {id, revision, period, matched} = batch;
@@ -25,6 +41,7 @@ function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
   const toast = useToast();
   const go = useGo();
   const [send, {busy}] = useWrite(payslipBatchApi.publish);
+  const misdated = useMisdatedText(batch);
   const [publish] = useAction(async () => {
     const consequences = (
       ['matched', 'replacing', 'unmatched', 'missing'] as const
@@ -37,7 +54,7 @@ function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
       title: t('peopleAdmin.upload.publishTitle', {
         month: format.month(period),
       }),
-      message: consequences.join('\n'),
+      message: [misdated, ...consequences].filter(Boolean).join('\n'),
       confirmLabel: t('peopleAdmin.upload.publishNow'),
     });
     if (isSure) {
@@ -78,6 +95,7 @@ export default function PayslipUpload({id}: {id: string}): ReactNode {
       go.back();
     }
   });
+  const misdated = useMisdatedText(batch);
   const isReady = batch?.status === 'ready';
   return (
     <Screen
@@ -117,7 +135,16 @@ export default function PayslipUpload({id}: {id: string}): ReactNode {
           }}
         />
       ) : null}
+      {misdated ? (
+        <View style={styles.notice}>
+          <Notice tone="warning" text={misdated} />
+        </View>
+      ) : null}
       {isReady && <UploadPreview batch={batch} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: {paddingHorizontal: space.lg, paddingTop: space.sm},
+});
