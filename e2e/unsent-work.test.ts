@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import type {Page} from 'playwright-core';
+import {sidewaysPhoto} from '../__tests__/support/pictures.ts';
 import {titlesOf} from '../__tests__/support/tasks.ts';
 import {accountApi} from '../contract/accounts.ts';
 import {taskLogApi} from '../contract/tasks-log.ts';
@@ -106,4 +108,28 @@ test('with no room left in the browser, the cache gives way and nothing is lost'
     1,
   );
   await text(page, 'Two litres added.').waitFor();
+});
+
+test('a refused photo can be saved before it is discarded', async () => {
+  const {manager, employee, colleague} = await newTeam();
+  const {id} = await manager.call(taskApi.create, {
+    title: 'Check the crane',
+    assignee_ids: [employee.id],
+  });
+  const page = await app.open(employee, `/tasks/${id}`);
+  await page.route('**/api/attachments*', route => route.abort());
+  const buffer = await sidewaysPhoto();
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Gallery').click();
+  await (
+    await choosing
+  ).setFiles({name: 'rope.jpg', mimeType: 'image/jpeg', buffer});
+  await page.getByRole('progressbar', {name: 'rope.jpg'}).waitFor();
+  await manager.call(taskApi.update, {id, assignee_ids: [colleague.id]});
+  await page.unrouteAll();
+
+  await page.goto('/not-sent');
+  const saving = page.waitForEvent('download');
+  await button(page, 'Save a copy').click();
+  assert.deepEqual(await readFile(await (await saving).path()), buffer);
 });

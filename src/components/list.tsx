@@ -71,7 +71,7 @@ export function List<Item>({
     [items, keyOf, sectionOf],
   );
   // The rows out of view are drawn after the first paint.
-  const drawDistance = useDeferredValue(300, 0);
+  const drawDistance = useDeferredValue(400, 0);
   if (lines.length === 0) {
     return (
       <ScrollView

@@ -8,6 +8,10 @@ global.setTimeout = Object.assign(
   realSetTimeout,
 );
 
+// The preset's own fails the run if it fires after the file's last test.
+global.requestAnimationFrame = run =>
+  setTimeout(() => run(Date.now())) as never;
+
 /** Polls until an expectation holds. */
 export async function eventually(check: () => unknown) {
   for (let tries = 0; ; tries++) {

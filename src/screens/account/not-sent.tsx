@@ -7,7 +7,9 @@ import {List} from '../../components/list';
 import {Notice} from '../../components/notice';
 import {PendingMark} from '../../components/pending-mark';
 import {Screen} from '../../components/screen';
+import {useAction} from '../../components/use-action';
 import {useConfirm} from '../../context/feedback';
+import {fileSharing} from '../../services/share-file';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {
   discard,
@@ -24,7 +26,9 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
   const confirm = useConfirm();
   const memberships = useMemberships();
   const organisation = memberships.find(each => each.org_id === entry.orgId);
-  const {id, text, refusal} = entry;
+  const {id, text, refusal, file} = entry;
+  // A photo from the camera exists nowhere else.
+  const [saveCopy] = useAction(async () => file && fileSharing.save(file));
   const confirmDiscard = async (): Promise<void> => {
     const sure = await confirm({
       title: t('account.notSent.discardTitle'),
@@ -45,6 +49,9 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
       actions={
         refusal && (
           <>
+            {file ? (
+              <Button onPress={() => saveCopy()}>{t('files.save')}</Button>
+            ) : null}
             <Button danger onPress={confirmDiscard}>
               {t('common.discard')}
             </Button>

@@ -64,9 +64,9 @@ export function useBoardDrag(board: Board): BoardDrag {
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const pointer = useSharedValue<Point>({x: 0, y: 0});
-  const drag = useRef<{task?: ShownTask; left: number; endedAt: number}>({
+  const drag = useRef<{task?: ShownTask; left: number; isEnding: boolean}>({
     left: 0,
-    endedAt: 0,
+    isEnding: false,
   }).current;
   const latest = useRef(board);
   latest.current = board;
@@ -119,15 +119,16 @@ export function useBoardDrag(board: Board): BoardDrag {
       },
       release(dropped, x) {
         const {task} = drag;
-        Object.assign(drag, {task: undefined, endedAt: Date.now()});
+        Object.assign(drag, {task: undefined, isEnding: true});
+        // A timer, since on a slow device the drop itself outlasts any delay.
+        setTimeout(() => (drag.isEnding = false), 200);
         setLifted(undefined);
         setOver(undefined);
         if (task && dropped) {
           latest.current.onDrop(task, columnAt(x));
         }
       },
-      isEndOfDrag: () =>
-        drag.task !== undefined || Date.now() - drag.endedAt < 200,
+      isEndOfDrag: () => drag.task !== undefined || drag.isEnding,
     }),
     [pointer, drag, columnAt],
   );
