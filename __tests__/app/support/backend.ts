@@ -6,9 +6,29 @@ import {testPassword} from '../../support/sign-in.ts';
 import {type StandIn, startStandIn} from '../../support/stand-in.ts';
 import {eventually, launch} from './phone';
 
+/** Runs the real server, in memory, for as long as the test file. */
+function withServer(...args: string[]) {
+  let child: ReturnType<typeof fork>;
+  const server = {url: '', link: ''};
+  beforeAll(async () => {
+    child = fork(require.resolve('../../support/memory-server.ts'), args, {
+      execArgv: ['--import', 'tsx'],
+    });
+    Object.assign(server, (await once(child, 'message'))[0]);
+  }, 300_000);
+  afterAll(async () => {
+    child.disconnect();
+    await once(child, 'exit');
+  });
+  return server;
+}
+
+/** Gives a test file the demo's fictional company. */
+export const withDemo = () => withServer('--demo');
+
 /** Gives a test file the real server, in memory, behind the stand-in's switches. */
 export function withBackend() {
-  let child: ReturnType<typeof fork>;
+  const server = withServer();
   let operator: Client;
 
   const backend = {
@@ -36,19 +56,11 @@ export function withBackend() {
   };
 
   beforeAll(async () => {
-    child = fork(require.resolve('../../support/memory-server.ts'), {
-      execArgv: ['--import', 'tsx'],
-    });
-    const [{url, link}] = await once(child, 'message');
-    operator = await setUpOperator(url, link);
-    backend.standIn = await startStandIn(url);
+    operator = await setUpOperator(server.url, server.link);
+    backend.standIn = await startStandIn(server.url);
   });
   beforeEach(() => backend.standIn.reset());
-  afterAll(async () => {
-    await backend.standIn.close();
-    child.disconnect();
-    await once(child, 'exit');
-  });
+  afterAll(() => backend.standIn.close());
 
   return backend;
 }

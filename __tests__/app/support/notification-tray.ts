@@ -37,6 +37,7 @@ export function androidTray() {
     getConstants: () => ({ANDROID_API_LEVEL: 36}),
     createChannel: async () => undefined,
     requestPermission: async () => ({authorizationStatus: 1}),
+    getNotificationSettings: async () => ({authorizationStatus: 1}),
     getInitialNotification: async () => tray.launchedBy,
     cancelDisplayedNotifications: async () => shown.clear(),
     stopForegroundService: async () => shown.delete('connection'),
@@ -49,5 +50,5 @@ export function androidTray() {
       }
     },
   };
-  return tray;
+  return Object.assign(tray, {native});
 }

@@ -1,6 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
+import {androidTray} from './notification-tray';
 import {createPhone, launch} from './phone';
+import {runOn, systemEvents} from './system';
 
 // Native modules that screens import. A test that uses one says what it does.
 jest.mock('@dr.pogodin/react-native-fs', () => mockDisk.fsModule);
@@ -11,6 +13,9 @@ jest.mock('react-native-image-picker', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({types: {}}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('../../../src/services/push', () => ({
+  pushChannel: require('./scripted-push').scriptedPush().channel,
+}));
 
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
@@ -29,6 +34,15 @@ FormData.prototype.append = function (field, part) {
   return append.call(this, field, new Blob([content], part), part.name);
 };
 
+// React Native has a FileReader, and Node does not.
+global.FileReader = class {
+  async readAsDataURL(blob) {
+    const bytes = Buffer.from(await blob.arrayBuffer());
+    this.result = `data:${blob.type};base64,${bytes.toString('base64')}`;
+    this.onload();
+  }
+};
+
 // With a cold cache, compiling the app takes longer than a test may.
 beforeAll(async () => {
   require('../../../src/App');
@@ -42,9 +56,26 @@ afterEach(() => {
   shown.clear();
 });
 
+/** Asks index.js for the app, as the system does for each window. */
+function openWindow(link: string) {
+  const {AppRegistry, Linking} = require('react-native');
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  Linking.getInitialURL.mockResolvedValue(link || null);
+  require('../../../index');
+  return register.mock.calls[0][1]();
+}
+
 /** Starts the whole app, screens included, in English on a phone's storage. */
-export async function launchWithScreens(phone = createPhone()) {
-  const app = await launch(phone, {realFiles: true});
+export async function launchWithScreens(
+  phone = createPhone(),
+  {platform = 'ios', link = ''} = {},
+) {
+  const prepare = () => {
+    runOn(platform);
+    const {NativeModules} = require('react-native');
+    NativeModules.NotifeeApiModule = androidTray().native;
+  };
+  const app = await launch(phone, {realFiles: true, prepare});
   // Loaded late, to share the launched app's copy of each module.
   const {createElement} = require('react');
   const testing = require('@testing-library/react-native/pure');
@@ -52,22 +83,20 @@ export async function launchWithScreens(phone = createPhone()) {
   // The real server sets the pace, not `act`.
   Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: false});
   testing.configure({asyncUtilTimeout: 30_000});
-  const screen = testing.render(
-    createElement(require('../../../src/App').default),
-  );
+  const screen = testing.render(createElement(openWindow(link)));
   shown.add(screen.unmount);
   return {
     ...app,
+    ...systemEvents(),
     screen,
     fireEvent: testing.fireEvent,
+    act: (step: () => unknown) => testing.act(async () => void step()),
     press: async (name: string | RegExp) =>
       testing.fireEvent.press(await screen.findByRole('button', {name})),
-    /** As the system does when it brings the app to the front. */
-    comeToFront() {
-      const {AppState} = require('react-native');
-      AppState.addEventListener.mock.calls.forEach(([, hear]) =>
-        hear('active'),
-      );
+    /** Android closes the window and opens another, while the code runs on. */
+    reopen(newLink: string) {
+      screen.rerender(createElement(require('react-native').View));
+      screen.rerender(createElement(openWindow(newLink)));
     },
     kill() {
       shown.delete(screen.unmount);
@@ -75,4 +104,9 @@ export async function launchWithScreens(phone = createPhone()) {
       app.kill();
     },
   };
+}
+
+export function shownScreen() {
+  const {navigationRef} = require('../../../src/navigation/go');
+  return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name;
 }
