@@ -8,6 +8,7 @@ export const accounts = [...members, 'leaver', 'outsider'];
 export const anyone = [...accounts, 'anonymous'];
 export const admin = ['admin'];
 export const owner = ['owner'];
+export const ownerAndAdmin = ['owner', 'admin'];
 export const team = ['owner', 'manager'];
 export const teamAndAdmin = [...team, 'admin'];
 

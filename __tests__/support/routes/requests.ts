@@ -6,7 +6,7 @@ import {
   atHour,
   fresh,
   members,
-  owner,
+  ownerAndAdmin,
   person,
   secret,
   team,
@@ -40,21 +40,21 @@ const ownersBalance = {
   leave_type_id: leaveType('Annual'),
 };
 
-/** New approved leave, which takes the call's own week. */
-async function approvedLeave(call) {
-  const changes = {start: weekday(0)(call), end: weekday(2)(call)};
-  const kind = 'leave';
-  const leave = await call.office.run('POST /leave', {kind, changes});
+/** A new approved request. Leave takes the call's own week. */
+const approved = (kind: string) => async call => {
+  const week = {start: weekday(0)(call), end: weekday(2)(call)};
+  const changes = kind === 'leave' ? week : {};
+  const request = await call.office.run(`POST /${kind}`, {kind, changes});
   await call.office.people.manager.call(approvalApi.decide, {
-    id: step(leave),
+    id: step(request),
     decision: 'approved',
   });
-  return leave.id;
-}
+  return request.id;
+};
 
 const leaveFiles = filesOf('leave', 'leave', {
   readers: teamAndAdmin,
-  writers: ['owner', 'admin'],
+  writers: ownerAndAdmin,
 });
 
 export const requestRecords: RecordKinds = {
@@ -67,7 +67,7 @@ export const requestRecords: RecordKinds = {
   trip: {from: 'POST /vehicle-requests', seenBy: teamAndAdmin},
   rejection: {from: 'POST /approvals/:id', seenBy: teamAndAdmin},
   'task rejection': {from: 'POST /approvals/:id task', seenBy: team},
-  substitution: {from: 'POST /substitutions', seenBy: owner},
+  substitution: {from: 'POST /substitutions', seenBy: ownerAndAdmin},
   ...leaveFiles.records,
 };
 
@@ -91,16 +91,21 @@ export const requestExamples: Examples = {
     input: {...newLeave, ...ownersBalance},
   },
   'POST /leave/:id/cancel pending': {
-    who: ['owner', 'admin'],
+    who: ownerAndAdmin,
     input: {id: fresh('leave'), reason: 'Plans changed'},
   },
   'POST /leave/:id/cancel approved': {
     who: approverAndAdmin,
-    input: {id: approvedLeave, reason: 'Plans changed'},
+    input: {id: approved('leave'), reason: 'Plans changed'},
   },
   'POST /leave/:id/shorten': {
     who: approverAndAdmin,
-    input: {id: approvedLeave, start: weekday(0), end: weekday(1), reason: 'A'},
+    input: {
+      id: approved('leave'),
+      start: weekday(0),
+      end: weekday(1),
+      reason: 'A',
+    },
   },
   ...leaveFiles.examples,
 
@@ -169,7 +174,14 @@ export const requestExamples: Examples = {
     who: members,
     input: {date: weekday(0), start: '18:00', end: '20:00', reason: secret},
   },
-  'POST /overtime/:id/cancel': {who: owner, input: {id: fresh('overtime')}},
+  'POST /overtime/:id/cancel approved': {
+    who: approverAndAdmin,
+    input: {id: approved('overtime'), reason: 'Entered twice'},
+  },
+  'POST /overtime/:id/cancel pending': {
+    who: ownerAndAdmin,
+    input: {id: fresh('overtime'), reason: 'Plans changed'},
+  },
 
   'GET /vehicles': {who: members, shows: 'vehicle'},
   'GET /vehicles/:id/bookings': {who: members, input: {id: the('vehicle')}},
@@ -193,7 +205,10 @@ export const requestExamples: Examples = {
       purpose: secret,
     },
   },
-  'POST /vehicle-requests/:id/cancel': {who: owner, input: {id: fresh('trip')}},
+  'POST /vehicle-requests/:id/cancel pending': {
+    who: ownerAndAdmin,
+    input: {id: fresh('trip'), reason: 'Plans changed'},
+  },
 
   'GET /approvals': {who: members},
   'GET /approvals/count': {who: members},
@@ -225,7 +240,19 @@ export const requestExamples: Examples = {
     input: {substitute_id: the('invitee'), start: weekday(0), end: weekday(1)},
     disruptive: true,
   },
-  'DELETE /substitutions/:id': {who: owner, input: {id: fresh('substitution')}},
+  'POST /substitutions for the manager': {
+    who: approverAndAdmin,
+    input: {
+      member_id: person('manager'),
+      substitute_id: the('invitee'),
+      start: weekday(0),
+      end: weekday(1),
+    },
+  },
+  'DELETE /substitutions/:id': {
+    who: ownerAndAdmin,
+    input: {id: fresh('substitution')},
+  },
   'GET /admin/approval-chains': {who: admin},
   'PUT /admin/approval-chains/:subject_type': {
     who: admin,

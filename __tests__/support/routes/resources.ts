@@ -4,6 +4,7 @@ import {
   fresh,
   members,
   owner,
+  ownerAndAdmin,
   pdf,
   person,
   secret,
@@ -17,7 +18,6 @@ import {
 import {filesOf} from './tasks.ts';
 
 const quality = ['quality'];
-const ownerAndAdmin = ['owner', 'admin'];
 const titled = {title: secret};
 
 export const resourceRecords: RecordKinds = {};
