@@ -1,8 +1,15 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View, type ViewStyle} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
-import {cornerRadius, space, touchTarget} from '../styles';
+import {cornerRadius, layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
+import {Muted} from './text';
 
 export interface Column<Item> {
   title: string;
@@ -28,34 +35,53 @@ function sizeOf({width, numeric}: Column<never>): ViewStyle {
   };
 }
 
-function Cells<Item>({
-  columns,
-  item,
-}: {
+interface CellsProps<Item> {
   columns: Column<Item>[];
   item: Item;
-}): ReactNode {
+}
+
+function contentOf<Item>(column: Column<Item>, item: Item): ReactNode {
+  const content = column.cell(item);
+  return typeof content === 'object' ? (
+    content
+  ) : (
+    <Text variant="bodyMedium" style={styles.text}>
+      {content}
+    </Text>
+  );
+}
+
+function Cells<Item>({columns, item}: CellsProps<Item>): ReactNode {
   return (
     <View style={styles.row}>
-      {columns.map((column, index) => {
-        const content = column.cell(item);
-        return (
-          <View key={index} role="cell" style={[styles.cell, sizeOf(column)]}>
-            {typeof content === 'object' ? (
-              content
-            ) : (
-              <Text variant="bodyMedium" style={styles.text}>
-                {content}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+      {columns.map((column, index) => (
+        <View key={index} role="cell" style={[styles.cell, sizeOf(column)]}>
+          {contentOf(column, item)}
+        </View>
+      ))}
     </View>
   );
 }
 
-/** Columns that scroll sideways when the window is too narrow for them. */
+/** Screen readers take the titles from the header row, as in the wide form. */
+function StackedCells<Item>({columns, item}: CellsProps<Item>): ReactNode {
+  return (
+    <View style={styles.stack}>
+      {columns.map((column, index) => (
+        <View key={index} role="cell" style={layout.row}>
+          <Muted aria-hidden variant="bodyMedium" style={layout.fill}>
+            {column.title}
+          </Muted>
+          <View style={styles.value}>{contentOf(column, item)}</View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const leastWidthForColumns = 600;
+
+/** Columns that scroll sideways if they must. At a phone's width a row is a stack. */
 export function Table<Item>({
   label,
   columns,
@@ -64,29 +90,35 @@ export function Table<Item>({
   onPress,
 }: Props<Item>): ReactNode {
   const {colors} = useAppTheme();
+  const stacked = useWindowDimensions().width < leastWidthForColumns;
+  const RowCells = stacked ? StackedCells : Cells;
   const line = {borderColor: colors.outlineVariant};
   return (
     <ScrollView
-      horizontal
+      horizontal={!stacked}
       tabIndex={0}
       style={[styles.frame, line]}
       contentContainerStyle={styles.grow}>
       <View role="table" aria-label={label} style={styles.grow}>
         <View
           role="row"
-          style={[styles.row, {backgroundColor: colors.surfaceVariant}]}>
+          style={
+            stacked
+              ? styles.unseen
+              : [styles.row, {backgroundColor: colors.surfaceVariant}]
+          }>
           {columns.map((column, index) => (
             <View
               key={index}
               role="columnheader"
-              style={[styles.cell, sizeOf(column)]}>
+              style={!stacked && [styles.cell, sizeOf(column)]}>
               <Text variant="labelLarge">{column.title}</Text>
             </View>
           ))}
         </View>
         {items.map((item, index) => {
           const key = keyOf(item, index);
-          const cells = <Cells columns={columns} item={item} />;
+          const cells = <RowCells columns={columns} item={item} />;
           return onPress ? (
             <TouchableRipple
               key={key}
@@ -117,5 +149,8 @@ const styles = StyleSheet.create({
   line: {borderTopWidth: StyleSheet.hairlineWidth},
   row: {flexDirection: 'row', alignItems: 'center', minHeight: touchTarget},
   cell: {paddingHorizontal: space.md, paddingVertical: space.xs},
+  stack: {gap: space.xs, padding: space.md},
+  value: {flex: 2, alignItems: 'flex-start'},
+  unseen: {height: 1, marginBottom: -2, overflow: 'hidden', opacity: 0},
   text: {maxWidth: '100%'},
 });

@@ -35,8 +35,8 @@ function arrange(columns: number, decides: boolean): Column[] {
   if (columns >= 3) {
     return [
       ['tasks'],
-      ['approvals', 'requests', 'leave'],
-      ['actions', 'announcements'],
+      ['approvals', 'announcements'],
+      ['actions', 'leave', 'requests'],
     ];
   }
   if (columns === 2) {
