@@ -27,6 +27,30 @@ test('what was seen once is in the first frame of an offline launch', async () =
   }
 });
 
+test('a launch asks once, though the socket connects after the screen has opened', async () => {
+  const {app, a} = await backend.signedIn();
+  app.kill();
+  backend.standIn.reset();
+  // However slow this machine, the wait for the socket does not run out.
+  const later = global.setTimeout;
+  const patient = jest
+    .spyOn(global, 'setTimeout')
+    .mockImplementation((run, ms) => later(run, ms === 1000 ? 60_000 : ms));
+  const again = await launch(app.phone);
+  patient.mockRestore();
+  const {isSocketOpen} = require('../../src/services/socket');
+  const {whenFetched} = require('../../src/store/api');
+  expect(isSocketOpen(a.id)).toBe(false);
+
+  mountHook(again, useDirectory);
+  await whenFetched();
+  expect(isSocketOpen(a.id)).toBe(true);
+  // Fetches at once whatever the connection has outdated.
+  require('../../src/store/api').announceOwnChange([]);
+  await whenFetched();
+  expect(backend.standIn.seen(directory)).toHaveLength(1);
+});
+
 test('with nothing to show it reports the failure, and recovers on reconnect', async () => {
   const {app} = await backend.signedIn();
   backend.standIn.goOffline();
