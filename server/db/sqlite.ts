@@ -15,6 +15,8 @@ export function openSqlite(
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
   writer.pragma('temp_store = MEMORY');
+  // A checkpoint costs three syncs, and the default has one every 100 writes.
+  writer.pragma('wal_autocheckpoint = 3000');
   // A second connection keeps a long write's unfinished rows from readers.
   const reader = writer.memory ? writer : new Sqlite(file, {readonly: true});
   const transact = groupCommitter(
