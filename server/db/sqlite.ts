@@ -19,6 +19,9 @@ export function openSqlite(
   writer.pragma('wal_autocheckpoint = 3000');
   // A second connection keeps a long write's unfinished rows from readers.
   const reader = writer.memory ? writer : new Sqlite(file, {readonly: true});
+  // The system caches the file too, and a larger cache here reads no faster.
+  writer.pragma('cache_size = -6000');
+  reader.pragma('cache_size = -6000');
   const transact = groupCommitter(
     writer,
     queryBuilder(statementRunner(writer)),

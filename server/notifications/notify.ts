@@ -9,7 +9,7 @@ import {newId} from '../db/ids.ts';
 import {insertRows} from '../db/insert-rows.ts';
 import type {Mail} from '../mail/mail.tables.ts';
 import {queueMail} from '../mail/queue-mail.ts';
-import {emitTo, rooms, tellUser} from '../realtime/realtime.ts';
+import {emitTo, rooms} from '../realtime/realtime.ts';
 import {findRecipients} from './notify.queries.ts';
 import type {NotificationRow} from './notifications.tables.ts';
 
@@ -50,6 +50,7 @@ async function notifyBatch(
   const {subject_id, body: bodyOf = {en: '', tr: ''}} = notice;
   const rows: NotificationRow[] = [];
   const mails: Mail[] = [];
+  const inboxes: string[] = [];
   for (const recipient of recipients) {
     const language = recipient.language ?? recipient.locale;
     const body = typeof bodyOf === 'function' ? bodyOf(recipient.id) : bodyOf;
@@ -69,7 +70,7 @@ async function notifyBatch(
       rows.push(row);
     }
     if (recipient.user_id && row.in_app) {
-      tellUser(tx, recipient.user_id, {topics: ['notifications']});
+      inboxes.push(rooms.user(recipient.user_id));
     }
     if (recipient.user_id && row.push) {
       emitTo(
@@ -87,6 +88,7 @@ async function notifyBatch(
       });
     }
   }
+  emitTo(tx, inboxes, 'changed', {topics: ['notifications']});
   await insertRows(tx.db, 'notifications', rows);
   await queueMail(tx, mails);
 }
