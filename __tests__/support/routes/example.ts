@@ -34,6 +34,8 @@ export interface RecordKind {
   seenBy?: string[];
   /** A further example to run, with the new record's id. */
   then?: string;
+  /** A request that the manager approves at once. */
+  approved?: true;
 }
 
 export type RecordKinds = Record<string, RecordKind>;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {memberApi} from '../../../contract/members.ts';
 import {allRoutes} from '../../../server/http/api.ts';
+import {approve} from '../approvals.ts';
 import {Client} from '../client.ts';
 import {mailServer} from '../mail-server.ts';
 import {startOpenIdProvider} from '../openid-provider.ts';
@@ -93,8 +94,11 @@ async function openOffice(server, props) {
     },
 
     async make(kind: string) {
-      const {from, with: changes, then} = recordKinds[kind];
+      const {from, with: changes, then, approved} = recordKinds[kind];
       const record = await office.run(from, {kind, changes});
+      if (approved) {
+        await approve(office.people.manager, record.steps[0]);
+      }
       if (then) {
         await office.run(then, {kind, changes: {id: record.id}});
       }

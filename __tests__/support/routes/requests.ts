@@ -1,5 +1,6 @@
 import {approvalApi} from '../../../contract/approvals.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
+import {approve} from '../approvals.ts';
 import {
   admin,
   anyone,
@@ -40,17 +41,22 @@ const ownersBalance = {
   leave_type_id: leaveType('Annual'),
 };
 
-/** A new approved request. Leave takes the call's own week. */
-const approved = (kind: string) => async call => {
-  const week = {start: weekday(0)(call), end: weekday(2)(call)};
-  const changes = kind === 'leave' ? week : {};
-  const request = await call.office.run(`POST /${kind}`, {kind, changes});
-  await call.office.people.manager.call(approvalApi.decide, {
-    id: step(request),
-    decision: 'approved',
-  });
-  return request.id;
-};
+/** New approved leave, which takes the call's own week. */
+async function approvedThisWeek(call) {
+  const changes = {start: weekday(0)(call), end: weekday(2)(call)};
+  const leave = await call.office.run('POST /leave', {changes});
+  await approve(call.office.people.manager, leave.steps[0]);
+  return leave.id;
+}
+
+const calendarWith = (kind: string) => ({
+  who: members,
+  input: {
+    period: the(kind, leave => leave.start.slice(0, 7)),
+    scope: 'organisation',
+  },
+  shows: kind,
+});
 
 const leaveFiles = filesOf('leave', 'leave', {
   readers: teamAndAdmin,
@@ -59,6 +65,12 @@ const leaveFiles = filesOf('leave', 'leave', {
 
 export const requestRecords: RecordKinds = {
   leave: {from: 'POST /leave', seenBy: teamAndAdmin},
+  'approved leave': {from: 'POST /leave', seenBy: teamAndAdmin, approved: true},
+  'approved overtime': {
+    from: 'POST /overtime',
+    seenBy: teamAndAdmin,
+    approved: true,
+  },
   'leave type': {from: 'POST /admin/leave-types'},
   adjustment: {from: 'POST /admin/leave-adjustments', seenBy: teamAndAdmin},
   holiday: {from: 'POST /admin/holidays'},
@@ -96,12 +108,12 @@ export const requestExamples: Examples = {
   },
   'POST /leave/:id/cancel approved': {
     who: approverAndAdmin,
-    input: {id: approved('leave'), reason: 'Plans changed'},
+    input: {id: fresh('approved leave'), reason: 'Plans changed'},
   },
   'POST /leave/:id/shorten': {
     who: approverAndAdmin,
     input: {
-      id: approved('leave'),
+      id: approvedThisWeek,
       start: weekday(0),
       end: weekday(1),
       reason: 'A',
@@ -134,14 +146,8 @@ export const requestExamples: Examples = {
     input: {id: the('leave type'), needs_document: true},
   },
   'GET /leave/away': {who: members},
-  'GET /leave/calendar': {
-    who: members,
-    input: {
-      period: the('leave', leave => leave.start.slice(0, 7)),
-      scope: 'organisation',
-    },
-    shows: 'leave',
-  },
+  'GET /leave/calendar pending': calendarWith('leave'),
+  'GET /leave/calendar approved': calendarWith('approved leave'),
   'GET /calendar-feed': {who: members},
   'POST /calendar-feed': {who: members},
   'DELETE /calendar-feed': {who: members},
@@ -176,7 +182,7 @@ export const requestExamples: Examples = {
   },
   'POST /overtime/:id/cancel approved': {
     who: approverAndAdmin,
-    input: {id: approved('overtime'), reason: 'Entered twice'},
+    input: {id: fresh('approved overtime'), reason: 'Entered twice'},
   },
   'POST /overtime/:id/cancel pending': {
     who: ownerAndAdmin,
