@@ -168,7 +168,10 @@ test('a booking fits exactly when living through the years never runs short', ()
           }
         }
         for (const year of [2027, 2028, 2029]) {
-          assert.equal(statementOf(account, year, '2030-01-01').advance, 0);
+          assert.equal(
+            statementOf(account, year, '2030-01-01').figures.advance,
+            0,
+          );
         }
       },
     ),

@@ -32,7 +32,7 @@ export const leaveAdmin = {
     hired: 'Hire date',
     actions: 'Actions',
     left: '{{name}} (inactive)',
-    advanced: '0 ({{days}} advanced)',
+    advanced: '{{days}} advanced',
     ledgerOf: 'Ledger: {{name}}',
     adjustFor: 'Adjust: {{name}}',
     now: '{{type}} {{year}}: {{days}} left now.',

@@ -34,7 +34,7 @@ export const leaveAdmin: typeof english = {
     hired: 'İşe giriş',
     actions: 'İşlemler',
     left: '{{name}} (pasif)',
-    advanced: '0 ({{days}} avans)',
+    advanced: '{{days}} avans',
     ledgerOf: 'Döküm: {{name}}',
     adjustFor: 'Düzelt: {{name}}',
     now: '{{type}} {{year}}: şu an kalan {{days}}.',

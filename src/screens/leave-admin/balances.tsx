@@ -50,7 +50,7 @@ function useColumns(
   return [
     {
       title: t('leave.person'),
-      width: 170,
+      width: 150,
       cell: ({active, display_name: name}) =>
         active ? name : t('leaveAdmin.balances.left', {name}),
     },
@@ -64,17 +64,19 @@ function useColumns(
       width: 110,
       cell: row => row.hire_date && format.date(row.hire_date),
     },
-    {title: t('leave.type'), width: 110, cell: row => row.type_names[language]},
+    {
+      title: t('leave.type'),
+      width: 130,
+      cell: ({type_names, advance}) =>
+        advance > 0
+          ? `${type_names[language]}\n${t('leaveAdmin.balances.advanced', {days: format.days(advance)})}`
+          : type_names[language],
+    },
     ...figures.map(figure => ({
       title: t(`leave.balance.${figure}`),
       width: 96,
       numeric: true,
-      cell: (row: HeldBalance) =>
-        figure === 'remaining' && row.advance > 0
-          ? t('leaveAdmin.balances.advanced', {
-              days: format.number(row.advance),
-            })
-          : format.number(row[figure]),
+      cell: (row: HeldBalance) => format.number(row[figure]),
     })),
     {
       title: t('leaveAdmin.balances.actions'),
