@@ -134,6 +134,16 @@ test('importing twice changes nothing, and the opening balance enters the ledger
   assert.equal(await remaining(), 17);
 });
 
+test("a later year's carried-over figure is not counted on top of the ledger", async t => {
+  const {admin} = await server.organisation({country: null});
+  await run(admin, turkish);
+  server.setClock('2028-01-10T09:00:00Z');
+  t.after(() => server.setClock('2027-03-01T09:00:00Z'));
+  assert.deepEqual(counts(await run(admin, turkish)), [0, 0, 2]);
+  const report = await preview(admin, turkish.replace('12,5', '26,5'));
+  assert.deepEqual(places(report), ['2 Devreden İzin']);
+});
+
 test('a missing column, an empty cell and lost zeros leave a person as they were', async () => {
   const {admin} = await server.organisation();
   await run(admin, turkish);

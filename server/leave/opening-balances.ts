@@ -7,6 +7,14 @@ import {tellMembers} from '../realtime/realtime.ts';
 import {addEntries} from './entries.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
+/** The year that an opening balance opens: the person's first in the system. */
+export function openingYear(
+  member: Pick<MemberRow, 'created_at'>,
+  timeZone: string,
+): number {
+  return yearOf(dateIn(member.created_at, timeZone));
+}
+
 /** Annual leave brought from before the system, by membership id. */
 export async function readOpeningBalances({
   db,
@@ -45,7 +53,7 @@ export async function setOpeningBalances(
     openings
       .filter(({days}) => days !== 0)
       .map(({member, days}) => {
-        const year = yearOf(dateIn(member.created_at, time_zone));
+        const year = openingYear(member, time_zone);
         return {
           org_id,
           membership_id: member.id,

@@ -41,9 +41,10 @@ async function takenUserNames({db}: MemberReading): Promise<Set<string>> {
 }
 
 async function plan(context: MemberReading, sheet: PeopleSheet): Promise<Plan> {
-  const {org_id} = context.caller;
+  const {org_id, time_zone} = context.caller;
   const saved = {
     org_id,
+    time_zone,
     now: context.now,
     people: await allMemberRows(context, org_id),
     openingBalances: await readOpeningBalances(context),

@@ -1,4 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
+import {dateIn, yearOf} from '../../contract/dates.ts';
 import type {Language, Phrase} from '../../contract/language.ts';
 import type {MemberChanges} from '../../contract/members.ts';
 import type {
@@ -7,6 +8,7 @@ import type {
 } from '../../contract/people-import.ts';
 import {fold} from '../../contract/text.ts';
 import {batches} from '../db/batches.ts';
+import {openingYear} from '../leave/opening-balances.ts';
 import {changedFields} from '../members/member-changes.ts';
 import {changedMemberRow, newMemberRow} from '../members/member-rows.ts';
 import {brokenMemberRules} from '../members/member-rules.ts';
@@ -18,6 +20,7 @@ import type {PeopleSheet, SheetRow} from './reading/people-sheet.ts';
 /** What is saved before the import. */
 export interface Saved {
   org_id: string;
+  time_zone: string;
   now: Date;
   people: MemberRow[];
   openingBalances: Map<string, number>;
@@ -158,6 +161,27 @@ function changesOf(
   ];
 }
 
+/** A later year's carried-over figure is in the ledger already, and would count twice. */
+function refuseLateOpenings(
+  rows: PlannedRow[],
+  {now, time_zone}: Saved,
+  complain: Complain,
+): void {
+  const thisYear = yearOf(dateIn(now, time_zone));
+  for (const {row, before, changes} of rows) {
+    const year =
+      before && changes.includes('opening_balance')
+        ? openingYear(before, time_zone)
+        : thisYear;
+    if (year < thisYear) {
+      complain(row, 'opening_balance', {
+        en: `This person's ledger began in ${year} and carries days over by itself. Empty this cell, and correct a balance with an adjustment.`,
+        tr: `Bu kişinin izin kaydı ${year} yılında başladı ve devir kendiliğinden hesaplanıyor. Hücreyi boş bırakın; bakiyeyi düzeltme kaydıyla değiştirin.`,
+      });
+    }
+  }
+}
+
 /** Works out what a sheet would change, and everything that stands in its way. */
 export async function planImport(
   sheet: PeopleSheet,
@@ -190,8 +214,10 @@ export async function planImport(
   for (const {member, field, refusal} of brokenMemberRules(people, revisions)) {
     complain(rowOf.get(member.id) ?? 0, field, refusal.phrase);
   }
+  const planned = rows.map(row => ({...row, changes: changesOf(row, saved)}));
+  refuseLateOpenings(planned, saved, complain);
   return {
-    rows: rows.map(row => ({...row, changes: changesOf(row, saved)})),
+    rows: planned,
     people,
     revisions,
     problems: problems.sort((a, b) => a.row - b.row),
