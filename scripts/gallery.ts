@@ -25,12 +25,12 @@ async function openLeakTask(page: Page): Promise<void> {
   await page.getByRole('button', {name: 'Log work'}).waitFor();
 }
 
-/** Wednesday to Tuesday, clear of the leave that the demo has already booked. */
+/** Thursday to Tuesday, clear of the leave that the demo has already booked. */
 async function fillInLeave(page: Page): Promise<void> {
   const earliest = addDays(dateIn(new Date(), timezoneId), 70);
-  const wednesday = addDays(earliest, (10 - weekdayOf(earliest)) % 7);
-  await page.getByLabel('First day').fill(wednesday);
-  await page.getByLabel('Last day', {exact: true}).fill(addDays(wednesday, 6));
+  const thursday = addDays(earliest, (11 - weekdayOf(earliest)) % 7);
+  await page.getByLabel('First day').fill(thursday);
+  await page.getByLabel('Last day', {exact: true}).fill(addDays(thursday, 5));
   await page.getByText('Day by day').waitFor();
   await page.getByRole('heading', {level: 1}).click();
 }
