@@ -1,11 +1,13 @@
 import {store} from '../src/store';
+import {whenFetched} from '../src/store/api';
 import {follow} from '../src/store/follow';
 import {selectOrgId} from '../src/store/session';
 
 /** Storing the rest of the app must not hold up the first screen. */
-const headStartMs = 2000;
+const headStartMs = 1500;
 
-function register(): void {
+async function register(): Promise<void> {
+  await whenFetched();
   // Absent on plain HTTP, and refused in some private windows.
   navigator.serviceWorker
     ?.register('/service-worker.js')

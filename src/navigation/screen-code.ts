@@ -13,7 +13,7 @@ export async function loadScreen({name, load}: NamedRoute): Promise<void> {
 }
 
 /** The first screen gets the line and the CPU to itself, within these limits. */
-const headStartMs = {least: 300, most: 2000};
+const headStartMs = {least: 300, most: 5000};
 
 /** Loads the screens of everyday use before they are asked for. */
 export function loadAhead(routes: NamedRoute[]): () => void {
