@@ -1,7 +1,7 @@
 import {endOfDate, startOfDate} from './tasks-dates.ts';
 import {responsibleFor, type TaskViewer} from './tasks-rules.ts';
 import type {Task, TaskFilters} from './tasks.ts';
-import {compareText, fold, searchWords} from './text.ts';
+import {compareText, fold, searchMatcher} from './text.ts';
 
 /** Sorts after every instant. */
 const undated = '~';
@@ -42,11 +42,9 @@ export function taskMatcher(
   const {scope, assignee_id, project_id, parent_id, status, q = ''} = filters;
   const assignee = assignee_id === 'me' ? viewer.id : assignee_id;
   const {from, to} = dueRange(filters, timeZone);
-  const words = searchWords(q);
+  const holdsWords = searchMatcher(q);
   const inScope = (person: string): boolean =>
     (scope === 'team' ? viewer.managerOf(person) : person) === viewer.id;
-  const holdsWords = (text: string): boolean =>
-    words.every(word => text.includes(word));
   return task =>
     (!status?.length || status.includes(task.status)) &&
     (!project_id || task.project_id === project_id) &&
@@ -56,5 +54,5 @@ export function taskMatcher(
     task.updated_at >= (filters.updated_from ?? '') &&
     dueKey(task) >= from &&
     dueKey(task) <= to &&
-    (words.length === 0 || holdsWords(searchText(task)));
+    (!q || holdsWords(searchText(task)));
 }

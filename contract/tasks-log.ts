@@ -60,7 +60,7 @@ const taskRecord = z.object({
 
 export type TaskRecord = z.output<typeof taskRecord>;
 
-export const maxActivityMinutes = 24 * 60;
+const maxActivityMinutes = 24 * 60;
 
 const activityFields = z
   .object({

@@ -14,9 +14,9 @@ export function searchWords(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }
 
-export function matchesSearch(text: string, query: string): boolean {
-  const folded = fold(text);
-  return searchWords(query).every(word => folded.includes(word));
+export function searchMatcher(query: string): (folded: string) => boolean {
+  const words = searchWords(query);
+  return folded => words.every(word => folded.includes(word));
 }
 
 // "~" sorts after "z", which puts each Turkish letter behind its neighbour.

@@ -13,7 +13,7 @@ import type {CallOptions, Client} from './client.ts';
 /** A page's lines. A tab starts the next column. */
 export type Lines = string[];
 
-export function writeLines(page: PDFPage, lines: Lines) {
+function writeLines(page: PDFPage, lines: Lines) {
   for (const [row, line] of lines.entries()) {
     for (const [column, text] of line.split('\t').entries()) {
       page.drawText(text, {x: 40 + column * 140, y: 780 - row * 16, size: 10});

@@ -32,11 +32,11 @@ async function issueTokens(
   return {access_token, refresh_token, storage_key, user_id};
 }
 
-export async function openSession(
+async function openSession(
   tx: Writing,
   user_id: string,
   device_name: string,
-  via_provider = false,
+  via_provider: boolean,
 ): Promise<Tokens> {
   const session = {
     id: newId(),

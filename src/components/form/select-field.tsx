@@ -2,7 +2,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
-import {fold, searchWords} from '../../../contract/text.ts';
+import {fold, searchMatcher} from '../../../contract/text.ts';
 import {layout, space} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
@@ -38,10 +38,8 @@ function useMatches<Value>(
     [options],
   );
   return useMemo(() => {
-    const words = searchWords(query);
-    return options.filter((_, index) =>
-      words.every(word => folded[index]?.includes(word)),
-    );
+    const matches = searchMatcher(query);
+    return options.filter((_, index) => matches(folded[index] ?? ''));
   }, [options, folded, query]);
 }
 

@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
-import {compareNames, fold, searchWords} from '../../../contract/text.ts';
+import {compareNames, fold, searchMatcher} from '../../../contract/text.ts';
 import {Card} from '../../components/card';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
@@ -14,13 +14,10 @@ export default function HelpTopics(): ReactNode {
   const {t} = useTranslation();
   const textOf = useScreenText();
   const [query, setQuery] = useState('');
-  const words = searchWords(query);
+  const matches = searchMatcher(query);
   const topics = useOpenRoutes(routes)
     .map(({name}) => ({name, ...textOf(name)}))
-    .filter(({title, help}) => {
-      const text = fold(`${title} ${help}`);
-      return words.every(word => text.includes(word));
-    })
+    .filter(({title, help}) => matches(fold(`${title} ${help}`)))
     .sort((a, b) => compareNames(a.title, b.title));
   return (
     <Screen

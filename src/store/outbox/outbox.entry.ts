@@ -51,11 +51,11 @@ export const receiptsTable = 'receipts';
 
 export type Lane = 'writes' | 'uploads';
 
-export function laneOf(entry: OutboxEntry): Lane {
+function laneOf(entry: OutboxEntry): Lane {
   return entry.file ? 'uploads' : 'writes';
 }
 
-export function recordsOf(entry: OutboxEntry): string[] {
+function recordsOf(entry: OutboxEntry): string[] {
   return [entry.record, ...entry.needs];
 }
 

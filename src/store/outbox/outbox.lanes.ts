@@ -49,7 +49,7 @@ function advance(name: Lane): AppThunk<Promise<void>> {
 }
 
 /** Sends what waits, in any lane that is not backing off. */
-export function sendWaiting(): AppThunk {
+function sendWaiting(): AppThunk {
   return dispatch => {
     void dispatch(advance('writes'));
     void dispatch(advance('uploads'));

@@ -10,7 +10,6 @@ export {
   selectAccount,
   selectHasAccess,
   selectMembership,
-  selectMemberships,
   selectOrgId,
   selectStage,
   type SessionStage,

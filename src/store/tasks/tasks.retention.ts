@@ -11,7 +11,7 @@ import {links, records, tasks} from './tasks.tables';
 /** How many tasks stay that are not mine to do, on screen or unsent. */
 export const mostSpareTasks = 500;
 /** How many tasks keep their log and their list of files. */
-export const mostRecords = 300;
+const mostRecords = 300;
 
 /** What a mounted screen shows: one task, or those of a list. */
 type Claim = {id: string} | {matches: (task: Task) => boolean};
