@@ -9,13 +9,13 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 export function openPool(
   url: string,
   onFault: (error: unknown) => void,
-  max = 10,
+  options: Pick<pg.PoolConfig, 'max' | 'pipeline'> = {max: 10},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
-    max,
     types,
+    ...options,
   });
   pool.on('error', onFault);
   // A lost connection also rejects its query, which is where it is handled.

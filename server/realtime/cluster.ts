@@ -15,6 +15,29 @@ function reclaimDeadConnections(pool: pg.Pool): void {
   );
 }
 
+/**
+ * Lets the pool's queries follow each other down one connection without waiting
+ * for answers. A round trip for each event falls behind a busy server's writes.
+ */
+function pipelineQueries(pool: pg.Pool): void {
+  let shared: Promise<pg.PoolClient> | undefined;
+  let unanswered = 0;
+  async function query(text: string, values?: unknown[]): Promise<unknown> {
+    const client = (shared ??= pool.connect());
+    unanswered += 1;
+    try {
+      return await (await client).query(text, values);
+    } finally {
+      unanswered -= 1;
+      if (unanswered === 0) {
+        shared = undefined;
+        (await client).release();
+      }
+    }
+  }
+  Object.assign(pool, {query});
+}
+
 /** Relays socket events between the nodes. Gives the step that leaves. */
 export async function joinCluster(
   {database, realtime, log}: Services,
@@ -29,8 +52,9 @@ export async function joinCluster(
   const errorHandler = (err: unknown): void =>
     log.warn({err}, 'Could not relay an event');
   // One connection listens and one publishes, which keeps events in order.
-  const pool = openPool(databaseUrl, errorHandler, 2);
+  const pool = openPool(databaseUrl, errorHandler, {max: 2, pipeline: true});
   reclaimDeadConnections(pool);
+  pipelineQueries(pool);
   const listening = new Promise(resolve => pool.once('release', resolve));
   realtime.adapter(createAdapter(pool, {tableName: relayTable, errorHandler}));
   await realtime.sockets.adapter.init();
