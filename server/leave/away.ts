@@ -1,5 +1,6 @@
+import {sql} from 'kysely';
 import type {Absence} from '../../contract/leave-calendar.ts';
-import type {Reading} from '../context.ts';
+import type {MemberReading, Reading} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
 
 const findAbsences = prepared(
@@ -24,6 +25,35 @@ export function absencesBetween(
   to: string = from,
 ): Promise<Absence[]> {
   return findAbsences(db, {org_id, from, to});
+}
+
+/** The last date of each absence on a date, by person. */
+export async function awayOn(
+  context: MemberReading,
+  date: string,
+): Promise<Map<string, string>> {
+  const absences = await absencesBetween(context, context.caller.org_id, date);
+  return new Map(absences.map(({membership_id, end}) => [membership_id, end]));
+}
+
+const findLeaveOn = prepared((db, key: {id: string; date: string}) =>
+  db
+    .selectFrom('leave_requests')
+    .select('end')
+    .where('membership_id', '=', key.id)
+    .where('status', '=', sql.lit('approved'))
+    .where('end', '>=', key.date)
+    .where('start', '<=', key.date)
+    .orderBy('end'),
+);
+
+/** The last date of the approved leave that a person is on at a date. */
+export async function awayUntil(
+  {db}: Reading,
+  id: string,
+  date: string,
+): Promise<string | undefined> {
+  return (await findLeaveOn(db, {id, date})).at(-1)?.end;
 }
 
 const findNextLeave = prepared(

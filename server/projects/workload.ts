@@ -10,6 +10,7 @@ import {
   type TaskStatus,
 } from '../../contract/tasks.ts';
 import type {MemberReading} from '../context.ts';
+import {awayOn} from '../leave/away.ts';
 import {wholeList} from '../db/paging.ts';
 import type {Download} from '../http/download.ts';
 import {sheet, xlsxDownload} from '../sheets/sheets.ts';
@@ -21,7 +22,6 @@ import {
   taskSheets,
 } from '../tasks/task-export.ts';
 import {scopeTies} from '../tasks/task-viewers.ts';
-import {awayOn} from '../tasks/task-warnings.ts';
 
 /** Counts the member `m`'s own tasks, all of which their manager sees. */
 function countOwn(
