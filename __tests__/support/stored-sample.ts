@@ -1,0 +1,40 @@
+import {hash} from 'node:crypto';
+import {attachmentApi} from '../../contract/attachments.ts';
+import {leaveApi} from '../../contract/leave.ts';
+import {payslipApi} from '../../contract/payslips.ts';
+import {taskLogApi} from '../../contract/tasks-log.ts';
+import {taskApi} from '../../contract/tasks.ts';
+import {signIn} from './sign-in.ts';
+
+/** What the demo's employee has stored, in terms that no date changes. */
+export async function storedWork(url: string) {
+  const employee = await signIn(url, 'employee@demo.example', {
+    password: 'demo-password',
+  });
+  const list = async (endpoint, input = {}) =>
+    (await employee.call(endpoint, {...input, limit: 500})).items;
+  const digest = async (endpoint, id) =>
+    hash('md5', await employee.call(endpoint, {id}));
+  const lines: string[] = [];
+  for (const {id, title, status, due_at} of await list(taskApi.list)) {
+    lines.push(`task ${title} ${status} ${due_at}`);
+    for (const {body, minutes} of await list(taskLogApi.activities, {id})) {
+      lines.push(`activity ${body} ${minutes}`);
+    }
+    for (const file of await list(attachmentApi.list, {
+      owner_type: 'task',
+      owner_id: id,
+    })) {
+      lines.push(
+        `file ${file.name} ${await digest(attachmentApi.file, file.id)}`,
+      );
+    }
+  }
+  for (const {start, end, days, status} of await list(leaveApi.list)) {
+    lines.push(`leave ${start} ${end} ${days} ${status}`);
+  }
+  for (const {id, period} of await list(payslipApi.list)) {
+    lines.push(`payslip ${period} ${await digest(payslipApi.pdf, id)}`);
+  }
+  return lines;
+}
