@@ -18,7 +18,9 @@ export async function storedWork(url: string) {
   const lines: string[] = [];
   for (const {id, title, status, due_at} of await list(taskApi.list)) {
     lines.push(`task ${title} ${status} ${due_at}`);
-    for (const {body, minutes} of await list(taskLogApi.activities, {id})) {
+    for (const {body, minutes} of await list(taskLogApi.activities, {
+      task_id: id,
+    })) {
       lines.push(`activity ${body} ${minutes}`);
     }
     for (const file of await list(attachmentApi.list, {
