@@ -6,15 +6,15 @@ import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {signIn} from './sign-in.ts';
 
-/** What the demo's employee has stored, in terms that no date changes. */
+/** What the demo's manager sees, in terms that no date changes. */
 export async function storedWork(url: string) {
-  const employee = await signIn(url, 'employee@demo.example', {
+  const manager = await signIn(url, 'manager@demo.example', {
     password: 'demo-password',
   });
   const list = async (endpoint, input = {}) =>
-    (await employee.call(endpoint, {...input, limit: 500})).items;
+    (await manager.call(endpoint, {...input, limit: 500})).items;
   const digest = async (endpoint, id) =>
-    hash('md5', await employee.call(endpoint, {id}));
+    hash('md5', await manager.call(endpoint, {id}));
   const lines: string[] = [];
   for (const {id, title, status, due_at} of await list(taskApi.list)) {
     lines.push(`task ${title} ${status} ${due_at}`);
