@@ -36,7 +36,10 @@ const restricted: Partial<Record<QuickActionKey, Access>> = {
   new_announcement: ['admin'],
 };
 
-export function mayUseQuickAction(key: QuickActionKey, roles: readonly Role[]): boolean {
+export function mayUseQuickAction(
+  key: QuickActionKey,
+  roles: readonly Role[],
+): boolean {
   return rolesAllow(restricted[key] ?? 'member', roles);
 }
 

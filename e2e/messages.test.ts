@@ -29,8 +29,8 @@ async function write(page, words) {
 /** Pushes reach a page only once its socket is open. */
 async function openListening(person, path) {
   const page = await app.open(person, path);
-  await page.waitForFunction(
-    () => Object.keys(window.localStorage).some(key => key.endsWith('push-cursor')),
+  await page.waitForFunction(() =>
+    Object.keys(window.localStorage).some(key => key.endsWith('push-cursor')),
   );
   return page;
 }

@@ -22,7 +22,13 @@ const newTeam = async () => (await app.server.organisation()).team();
 /** Waits until the app and the task's log are on the device, then cuts the line. */
 async function goUnderground(page: Page, taskId: string) {
   await page.evaluate('navigator.serviceWorker.ready');
-  await untilEqual(() => page.evaluate(`Object.keys(localStorage).some(key => key.endsWith('task-records/${taskId}'))`), true);
+  await untilEqual(
+    () =>
+      page.evaluate(
+        `Object.keys(localStorage).some(key => key.endsWith('task-records/${taskId}'))`,
+      ),
+    true,
+  );
   await page.context().setOffline(true);
 }
 

@@ -16,20 +16,20 @@ export async function storedWork(url: string) {
   const digest = async (endpoint, id) =>
     hash('md5', await manager.call(endpoint, {id}));
   const lines: string[] = [];
+  async function addFiles(owner_type, owner_id) {
+    for (const {id, name} of await list(attachmentApi.list, {
+      owner_type,
+      owner_id,
+    })) {
+      lines.push(`file ${name} ${await digest(attachmentApi.file, id)}`);
+    }
+  }
   for (const {id, title, status, due_at} of await list(taskApi.list)) {
     lines.push(`task ${title} ${status} ${due_at}`);
-    for (const {body, minutes} of await list(taskLogApi.activities, {
-      task_id: id,
-    })) {
-      lines.push(`activity ${body} ${minutes}`);
-    }
-    for (const file of await list(attachmentApi.list, {
-      owner_type: 'task',
-      owner_id: id,
-    })) {
-      lines.push(
-        `file ${file.name} ${await digest(attachmentApi.file, file.id)}`,
-      );
+    await addFiles('task', id);
+    for (const activity of await list(taskLogApi.activities, {task_id: id})) {
+      lines.push(`activity ${activity.body} ${activity.minutes}`);
+      await addFiles('activity', activity.id);
     }
   }
   for (const {start, end, days, status} of await list(leaveApi.list)) {

@@ -1,7 +1,10 @@
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {Home, homeApi, TaskOverview} from '../../contract/home.ts';
 import type {TaskScope} from '../../contract/tasks.ts';
-import {latestAnnouncements, prominentAnnouncements} from '../announcements/announcements.queries.ts';
+import {
+  latestAnnouncements,
+  prominentAnnouncements,
+} from '../announcements/announcements.queries.ts';
 import {countPending, listOwnWaiting, listPending} from '../approvals/inbox.ts';
 import type {MemberReading} from '../context.ts';
 import {nextHoliday} from '../holidays/holidays.queries.ts';
@@ -15,7 +18,10 @@ import {hasReports, teammatesAway} from './team.queries.ts';
 const approvalsShown = 3;
 const ownRequestsShown = 5;
 
-async function taskOverview(context: MemberReading, scope: TaskScope): Promise<TaskOverview> {
+async function taskOverview(
+  context: MemberReading,
+  scope: TaskScope,
+): Promise<TaskOverview> {
   return {
     task_counts: await countByStatus(context, scope),
     next_tasks: await nextDue(context, scope),
@@ -26,7 +32,8 @@ async function approvals(
   context: MemberReading,
 ): Promise<Pick<Home, 'pending_approvals' | 'oldest_approvals'>> {
   const count = await countPending(context);
-  const page = count > 0 ? await listPending(context, {limit: approvalsShown}) : null;
+  const page =
+    count > 0 ? await listPending(context, {limit: approvalsShown}) : null;
   return {pending_approvals: count, oldest_approvals: page?.items ?? []};
 }
 
@@ -39,7 +46,10 @@ export async function readHome(
   const today = todayOf(context);
   return {
     ...(await taskOverview(context, 'mine')),
-    team_tasks: team && (await hasReports(context)) ? await taskOverview(context, 'team') : null,
+    team_tasks:
+      team && (await hasReports(context))
+        ? await taskOverview(context, 'team')
+        : null,
     ...(await approvals(context)),
     waiting_requests: await listOwnWaiting(context, ownRequestsShown),
     leave_balances: await leaveBalances(context, caller.id),

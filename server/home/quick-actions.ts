@@ -1,5 +1,11 @@
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
-import {defaultQuickActions, mayUseQuickAction, type Home, type homeApi, type QuickActionKey} from '../../contract/home.ts';
+import {
+  defaultQuickActions,
+  mayUseQuickAction,
+  type Home,
+  type homeApi,
+  type QuickActionKey,
+} from '../../contract/home.ts';
 import type {Caller, MemberReading, MemberWriting} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
 import {forbidden} from '../http/refusal.ts';
@@ -10,10 +16,16 @@ function present(keys: QuickActionKey[]): Home['quick_actions'] {
 }
 
 const selectSaved = prepared((db, {id}: Caller) =>
-  db.selectFrom('quick_actions').select('action_keys').where('membership_id', '=', id),
+  db
+    .selectFrom('quick_actions')
+    .select('action_keys')
+    .where('membership_id', '=', id),
 );
 
-export async function loadQuickActions({db, caller}: MemberReading): Promise<Home['quick_actions']> {
+export async function loadQuickActions({
+  db,
+  caller,
+}: MemberReading): Promise<Home['quick_actions']> {
   const [saved] = await selectSaved(db, caller);
   const keys = saved?.action_keys ?? defaultQuickActions(caller.roles);
   // A role may have been taken away since they were saved.
@@ -31,7 +43,9 @@ export async function saveQuickActions(
   await tx.db
     .insertInto('quick_actions')
     .values({membership_id: id, org_id, action_keys})
-    .onConflict(conflict => conflict.column('membership_id').doUpdateSet({action_keys}))
+    .onConflict(conflict =>
+      conflict.column('membership_id').doUpdateSet({action_keys}),
+    )
     .execute();
   tellMembers(tx, [id], {topics: ['quick_actions']});
   return {quick_actions: present(action_keys)};

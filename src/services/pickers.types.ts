@@ -25,8 +25,7 @@ export interface Picked {
 }
 
 export type PickResult =
-  | Picked
-  | {outcome: 'cancelled' | 'denied' | 'unavailable'};
+  Picked | {outcome: 'cancelled' | 'denied' | 'unavailable'};
 
 export type PickFiles = (
   source: FileSource,
