@@ -166,19 +166,20 @@ test('a refused edit does not hold up the next, and can be discarded', async () 
   expect(storedText(app.phone)).not.toContain(tooLong);
 });
 
-test('an entry that keeps breaking the server steps aside for the rest', async () => {
-  const {app, queue, standIn} = await start();
+test('an entry that keeps breaking the server steps aside, and keeps its turn on its own task', async () => {
+  const {app, queue, inA, standIn} = await start();
   const {id} = await app.outbox.whenDelivered(queue.create('Pump'));
   standIn.set(/PATCH/, {error: 500}, Infinity);
-  queue.rename(id, 'Never lands');
-  const next = queue.create('Valve');
-  const {sendNow} = require('../../src/store/outbox/outbox.lanes');
-  const hurry = setInterval(() => app.dispatch(sendNow()), 20);
-  await app.outbox.whenDelivered(next).finally(() => clearInterval(hurry));
-  expect(standIn.seen(/PATCH/)).toHaveLength(4);
-  expect(app.select(app.outbox.selectRefused)).toMatchObject([
-    {text: 'Never lands'},
-  ]);
+  queue.rename(id, 'Renamed');
+  queue.log(id, 'After the rename');
+  await app.outbox.whenDelivered(queue.create('Valve'));
+  expect(unsentTexts(app)).toEqual(['Renamed', 'After the rename']);
+  standIn.reset();
+  await drained(app);
+  expect((await tasksOnServer(inA))[id]).toMatchObject({
+    title: 'Renamed',
+    log: ['After the rename'],
+  });
 });
 
 test('a slow upload holds up only its own task, and can be cancelled', async () => {

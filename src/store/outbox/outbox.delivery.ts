@@ -140,14 +140,12 @@ export function refuseDependants(): void {
 
 const crashes = new Map<string, number>();
 
-/** An outage passes. An entry that itself keeps breaking the server will not. */
-function isWorthRepeating({id}: OutboxEntry, error: ApiError): boolean {
-  if (error.status !== 500) {
-    return ['offline', 'failed', 'signed-out'].includes(error.kind);
-  }
-  const count = (crashes.get(id) ?? 0) + 1;
-  crashes.set(id, count % mostCrashes);
-  return count < mostCrashes;
+/** An entry that keeps breaking the server lets unrelated ones go first. */
+function nextToSend(lane: Lane): OutboxEntry | undefined {
+  const entries = ownEntries();
+  const keepsCrashing = ({id}: OutboxEntry): boolean =>
+    (crashes.get(id) ?? 0) >= mostCrashes;
+  return nextInLane(entries, lane, keepsCrashing) ?? nextInLane(entries, lane);
 }
 
 export type Outcome = 'idle' | 'moved-on' | 'try-later';
@@ -155,7 +153,7 @@ export type Outcome = 'idle' | 'moved-on' | 'try-later';
 /** Sends a lane's next entry, if it has one. */
 export function deliverNext(lane: Lane): AppThunk<Promise<Outcome>> {
   return async dispatch => {
-    const entry = nextInLane(ownEntries(), lane);
+    const entry = nextToSend(lane);
     if (!entry) {
       return 'idle';
     }
@@ -163,7 +161,10 @@ export function deliverNext(lane: Lane): AppThunk<Promise<Outcome>> {
       dispatch(settle(entry, await dispatch(send(entry))));
     } catch (failure) {
       const error = toApiError(failure);
-      if (isWorthRepeating(entry, error)) {
+      if (error.status === 500) {
+        crashes.set(entry.id, (crashes.get(entry.id) ?? 0) + 1);
+      }
+      if (['offline', 'failed', 'signed-out'].includes(error.kind)) {
         return 'try-later';
       }
       refuse(entry, error);

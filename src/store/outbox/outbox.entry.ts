@@ -89,11 +89,13 @@ export function dependsOn(entry: OutboxEntry, other: OutboxEntry): boolean {
 export function nextInLane(
   entries: OutboxEntry[],
   lane: Lane,
+  passOver: (entry: OutboxEntry) => boolean = () => false,
 ): OutboxEntry | undefined {
   const busy = new Set<string>();
   for (const entry of entries.filter(each => !each.refusal)) {
     const records = recordsOf(entry);
-    if (laneOf(entry) === lane && !records.some(id => busy.has(id))) {
+    const isFree = !records.some(id => busy.has(id));
+    if (laneOf(entry) === lane && isFree && !passOver(entry)) {
       return entry;
     }
     records.forEach(id => busy.add(id));
