@@ -3,11 +3,12 @@ import type {Readable} from 'node:stream';
 import {json} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {createGunzip} from 'node:zlib';
-import {sql} from 'kysely';
 import tar from 'tar-stream';
 import {batches} from '../db/batches.ts';
-import type {Db, Row} from '../db/database.ts';
+import type {Db} from '../db/database.ts';
+import {insertRows} from '../db/insert-rows.ts';
 import {applyMigrations, refuseUnknownMigrations} from '../db/migrate.ts';
+import type {Tables} from '../db/tables.ts';
 import type {Store} from '../store.ts';
 import {
   fileName,
@@ -23,17 +24,6 @@ type Entries = ReturnType<tar.Extract[typeof Symbol.asyncIterator]>;
 interface Restoring extends Store {
   scratchFile: string;
   onProgress: OnProgress;
-}
-
-async function insertRows(db: Db, table: string, rows: Row[]): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  for (const batch of batches(rows)) {
-    const values = batch.map(
-      row => sql`(${sql.join(columns.map(column => sql.val(row[column])))})`,
-    );
-    await sql`insert into ${sql.table(table)} (${sql.join(columns.map(sql.ref))})
-      values ${sql.join(values)}`.execute(db);
-  }
 }
 
 async function readMigrations(entries: Entries): Promise<string[]> {
@@ -57,8 +47,8 @@ async function loadEntries(
     const table = rowsName.exec(entry.header.name)?.[1];
     const storagePath = fileName.exec(entry.header.name)?.[1];
     if (table) {
-      const rows = (await json(entry)) as Row[];
-      await insertRows(db, table, rows);
+      const rows = (await json(entry)) as Tables[keyof Tables][];
+      await insertRows(db, table as keyof Tables, rows);
       totals.rows += rows.length;
     } else if (storagePath) {
       await pipeline(entry, createWriteStream(target.scratchFile));

@@ -11,6 +11,11 @@ const mostRowsKept = 4;
 
 const kept = new Map<string, string>();
 
+/** A restore takes its names from the backup file. */
+function quoted(name: string): string {
+  return `"${name.replaceAll('"', '""')}"`;
+}
+
 function statementFor(table: string, columns: string[], count: number): string {
   const key = `${table} ${count} ${columns}`;
   const known = kept.get(key);
@@ -22,8 +27,7 @@ function statementFor(table: string, columns: string[], count: number): string {
     {length: count},
     () => `(${columns.map(() => `$${++slot}`)})`,
   );
-  const names = columns.map(column => `"${column}"`);
-  const sql = `insert into ${table} (${names}) values ${tuples}`;
+  const sql = `insert into ${quoted(table)} (${columns.map(quoted)}) values ${tuples}`;
   if (count <= mostRowsKept || count === rowsPerStatement) {
     kept.set(key, sql);
     keepPlan(sql);
