@@ -7,6 +7,7 @@ import {Spinner} from './components/loaded';
 import {FeedbackProvider} from './context/feedback';
 import {useAccountLanguage} from './context/language';
 import {ThemeProvider} from './context/theme';
+import {TranslationProvider} from './context/translation';
 import {Workspace} from './navigation/workspace';
 import {OrganisationPicker} from './screens/account/organisation-picker';
 import {ServerAddress} from './screens/account/server-address';
@@ -46,9 +47,11 @@ export default function App(): ReactNode {
   return (
     <Provider store={store}>
       <SafeAreaProvider>
-        <ThemeProvider>
-          <CurrentStage />
-        </ThemeProvider>
+        <TranslationProvider>
+          <ThemeProvider>
+            <CurrentStage />
+          </ThemeProvider>
+        </TranslationProvider>
       </SafeAreaProvider>
     </Provider>
   );

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Menu} from 'react-native-paper';
+import {useTranslation} from '../context/translation';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {useBackButton} from './use-back-button';

@@ -1,14 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  Card as PaperCard,
-  Divider,
-  Text,
-  TouchableRipple,
-} from 'react-native-paper';
 import {cornerRadius, layout, space} from '../styles';
 import {useAppTheme} from '../themes';
-import {Muted} from './text';
+import {Divider} from './divider';
+import {Muted, Text} from './text';
+import {Touchable} from './touchable';
 import {useFormat} from './use-format';
 
 interface Props {
@@ -46,38 +42,34 @@ function Heading({title, subtitle, at, left, right}: Props): ReactNode {
 
 export function Card(props: Props): ReactNode {
   const {title, actions, onPress, onLongPress, children} = props;
+  const {colors} = useAppTheme();
   const content = (
-    <View>
+    <>
       {title ? <Heading {...props} /> : null}
       {title && children ? <Divider /> : null}
       {children ? <View style={styles.body}>{children}</View> : null}
-    </View>
+    </>
   );
   return (
-    <PaperCard mode="contained">
+    <View style={[styles.rounded, {backgroundColor: colors.surfaceVariant}]}>
       {onPress || onLongPress ? (
-        <TouchableRipple
-          borderless
-          role="button"
-          style={styles.pressable}
-          onPress={onPress}
-          onLongPress={onLongPress}>
+        <Touchable style={styles.rounded} {...{onPress, onLongPress}}>
           {content}
-        </TouchableRipple>
+        </Touchable>
       ) : (
         content
       )}
       {actions ? (
         <View style={[layout.wrap, styles.actions]}>{actions}</View>
       ) : null}
-    </PaperCard>
+    </View>
   );
 }
 
 const inset = {paddingHorizontal: space.lg, paddingVertical: space.md};
 
 const styles = StyleSheet.create({
-  pressable: {borderRadius: cornerRadius},
+  rounded: {borderRadius: cornerRadius},
   heading: {
     ...inset,
     flexDirection: 'row',

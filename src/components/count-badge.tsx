@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Badge} from 'react-native-paper';
+import {useAppTheme} from '../themes';
+import {Text} from './text';
 
 interface Props {
   count: number;
@@ -13,24 +14,39 @@ export function badgeText(count: number): string {
 }
 
 export function CountBadge({count, corner}: Props): ReactNode {
+  const {colors} = useAppTheme();
   return count > 0 ? (
-    <Badge
-      size={corner ? 18 : 22}
-      style={corner ? styles.corner : styles.inline}>
+    <Text
+      variant="labelSmall"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      style={[
+        styles.badge,
+        corner ? styles.corner : styles.inline,
+        {color: colors.onError, backgroundColor: colors.error},
+      ]}>
       {badgeText(count)}
-    </Badge>
+    </Text>
   ) : null;
 }
 
 const styles = StyleSheet.create({
+  badge: {
+    paddingHorizontal: 3,
+    borderRadius: 11,
+    overflow: 'hidden',
+    fontWeight: '700',
+    letterSpacing: 0,
+    textAlign: 'center',
+  },
   corner: {
     position: 'absolute',
     top: -6,
     left: 14,
-    fontSize: 11,
-    fontWeight: '700',
+    minWidth: 18,
     maxWidth: 40,
+    lineHeight: 18,
     pointerEvents: 'none',
   },
-  inline: {alignSelf: 'center', fontSize: 12, fontWeight: '700'},
+  inline: {alignSelf: 'center', minWidth: 22, lineHeight: 22, fontSize: 12},
 });

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {Overlay} from './overlay';
+import {Text} from './text';
 
 interface Props {
   title: string;

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Text} from 'react-native-paper';
 import {layout, space} from '../styles';
-import {useAppTheme} from '../themes';
+import {Emblem} from './avatar';
 import {Button} from './button';
-import {Muted} from './text';
+import {Muted, Text} from './text';
 
 export interface EmptyStateProps {
   icon: string;
@@ -20,15 +19,9 @@ export function EmptyState({
   hint,
   action,
 }: EmptyStateProps): ReactNode {
-  const {colors} = useAppTheme();
   return (
     <View style={[layout.centred, styles.box]}>
-      <Avatar.Icon
-        icon={icon}
-        size={72}
-        color={colors.primary}
-        style={{backgroundColor: colors.surfaceVariant}}
-      />
+      <Emblem icon={icon} size={72} />
       <Text variant="titleMedium" style={layout.centredText}>
         {title}
       </Text>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {Text} from 'react-native-paper';
 import type {ScreenText} from '../locales';
 import {Sheet} from './sheet';
+import {Text} from './text';
 
 interface Props extends ScreenText {
   onDismiss: () => void;

@@ -1,8 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Divider} from 'react-native-paper';
 import {layout, space} from '../styles';
+import {Divider} from './divider';
 import {EmptyState, type EmptyStateProps} from './empty-state';
 import {NotLoaded, Spinner, type Progress} from './loaded';
 import {roomForFab, useRefreshControl} from './screen/scrolling';

@@ -1,7 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
 import {
   addDays,
   addMonths,
@@ -9,10 +7,12 @@ import {
   monthBounds,
   weekdayOf,
 } from '../../contract/dates.ts';
+import {useTranslation} from '../context/translation';
 import {cornerRadius, layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
-import {Muted} from './text';
+import {Muted, Text} from './text';
+import {Touchable} from './touchable';
 import {useFormat} from './use-format';
 
 export interface DayMarks {
@@ -52,11 +52,10 @@ function Day({
   const chosen = date === selected;
   const today = date === format.today();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={[format.longDate(date), label].filter(Boolean).join(', ')}
-      accessibilityState={{selected: chosen}}
+      selected={chosen}
       onPress={() => onSelect(date)}
       style={[
         styles.day,
@@ -74,7 +73,7 @@ function Day({
           ))}
         </View>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../context/translation';
 import {EmptyState} from './empty-state';
 
 export function NotAuthorised(): ReactNode {

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import {cornerRadius, space} from '../styles';
 import {useAppTheme, type Tone} from '../themes';
 import {Button} from './button';
+import {Icon} from './icon';
+import {Text} from './text';
 
 const icons: Record<Tone, string> = {
   neutral: 'information-outline',

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from 'react-native-paper';
+import {useTranslation} from '../context/translation';
 import {useAppDispatch, useAppSelector} from '../store';
 import {
   chooseOrganisation,
@@ -12,6 +11,7 @@ import {layout} from '../styles';
 import {useAppTheme} from '../themes';
 import {Avatar} from './avatar';
 import {CountBadge} from './count-badge';
+import {Icon} from './icon';
 import {Row} from './rows';
 
 /** My organisations with their unread counts. Pressing one opens it. */

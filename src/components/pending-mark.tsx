@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from 'react-native-paper';
+import {useTranslation} from '../context/translation';
 import {useAppTheme} from '../themes';
+import {Icon} from './icon';
 
 interface Props {
   state: 'pending' | 'failed' | false | null | undefined;

@@ -1,11 +1,11 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
+import {useTranslation} from '../context/translation';
 import {Button} from './button';
 import {describeError} from './describe-error';
 import {Dialog} from './dialog';
 import {TextBox} from './form/text-field';
 import {useConfirmDiscard} from './form/use-leave-guard';
+import {Text} from './text';
 
 interface Props {
   title: string;

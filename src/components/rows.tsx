@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {StyleSheet, View} from 'react-native';
 import {layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
-import {Muted} from './text';
+import {Icon} from './icon';
+import {Muted, Text} from './text';
+import {Touchable} from './touchable';
+import type {TouchableProps} from './touchable.types';
 
-interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
+interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
   description?: string;
   /** Cuts a longer description short. */
@@ -34,7 +36,7 @@ export function Row({
     <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
   );
   const content = (
-    <View style={styles.row}>
+    <>
       {icon ? <Icon source={icon} size={24} color={colors.primary} /> : left}
       <View style={layout.fill}>
         <Text variant="bodyLarge">{title}</Text>
@@ -43,14 +45,14 @@ export function Row({
         ) : null}
       </View>
       {right ?? chevron}
-    </View>
+    </>
   );
   return onPress ? (
-    <TouchableRipple role="button" {...pressable} onPress={() => onPress()}>
+    <Touchable {...pressable} style={styles.row} onPress={onPress}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   ) : (
-    content
+    <View style={styles.row}>{content}</View>
   );
 }
 

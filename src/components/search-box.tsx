@@ -1,10 +1,10 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Icon} from 'react-native-paper';
+import {useTranslation} from '../context/translation';
 import {layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
+import {Icon} from './icon';
 
 export interface SearchProps {
   value: string;

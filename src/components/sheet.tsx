@@ -5,15 +5,15 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '../context/translation';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {Overlay} from './overlay';
+import {Text} from './text';
 
 const maxWidth = 640;
 

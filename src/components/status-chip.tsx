@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import {layout, space} from '../styles';
 import {useAppTheme, type Tone} from '../themes';
+import {Icon} from './icon';
+import {Text} from './text';
 
 interface Props {
   label: string;

@@ -6,10 +6,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
 import {cornerRadius, layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
-import {Muted} from './text';
+import {Muted, Text} from './text';
+import {Touchable} from './touchable';
 
 export interface Column<Item> {
   title: string;
@@ -120,13 +120,13 @@ export function Table<Item>({
           const key = keyOf(item, index);
           const cells = <RowCells columns={columns} item={item} />;
           return onPress ? (
-            <TouchableRipple
+            <Touchable
               key={key}
               role="row"
               style={[styles.line, line]}
               onPress={() => onPress(item)}>
               {cells}
-            </TouchableRipple>
+            </Touchable>
           ) : (
             <View key={key} role="row" style={[styles.line, line]}>
               {cells}

@@ -1,19 +1,35 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Text, type TextProps} from 'react-native-paper';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  View,
+} from 'react-native';
 import {layout, space} from '../styles';
-import {useAppTheme} from '../themes';
+import {typeScale, useAppTheme} from '../themes';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+}
+
+/** Text on Material's scale, in the theme's colour. */
+export function Text({
+  variant = 'bodyMedium',
+  style,
+  ...props
+}: Props): ReactNode {
+  const color = useAppTheme().colors.onSurface;
+  return <NativeText {...props} style={[typeScale[variant], {color}, style]} />;
+}
 
 /** Secondary text: times, hints and labels. */
-export function Muted({style, ...props}: TextProps<never>): ReactNode {
-  const {colors} = useAppTheme();
-  return (
-    <Text
-      variant="bodySmall"
-      {...props}
-      style={[{color: colors.onSurfaceVariant}, style]}
-    />
-  );
+export function Muted({
+  variant = 'bodySmall',
+  style,
+  ...props
+}: Props): ReactNode {
+  const color = useAppTheme().colors.onSurfaceVariant;
+  return <NativeText {...props} style={[typeScale[variant], {color}, style]} />;
 }
 
 interface SectionTitleProps {

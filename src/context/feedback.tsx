@@ -7,14 +7,13 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Portal, Snackbar, Text} from 'react-native-paper';
+import {Portal} from 'react-native-paper';
 import {Button} from '../components/button';
 import {describeError} from '../components/describe-error';
 import {Dialog} from '../components/dialog';
-import {useKeyboardHeight} from '../components/use-keyboard-height';
-import {useAppTheme} from '../themes';
+import {Text} from '../components/text';
+import {Toast, type ToastContent} from '../components/toast';
+import {useTranslation} from './translation';
 
 interface Question {
   title: string;
@@ -24,14 +23,9 @@ interface Question {
   danger?: boolean;
 }
 
-interface Toast {
-  text: string;
-  action?: {label: string; onPress: () => void};
-}
-
 interface Feedback {
   confirm: (question: Question) => Promise<boolean>;
-  show: (text: string, action?: Toast['action']) => void;
+  show: (text: string, action?: ToastContent['action']) => void;
   showError: (error: unknown) => void;
   /** How much of the screen's lower edge a toast must leave uncovered. */
   keepClear: (height: number) => void;
@@ -71,13 +65,11 @@ function QuestionDialog({
 
 export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   const [asked, setAsked] = useState<Asked>();
-  const [toast, setToast] = useState<Toast & {key: number}>();
+  const [toast, setToast] = useState<ToastContent>();
   const [clearance, keepClear] = useState(0);
-  const keyboard = useKeyboardHeight();
-  const {colors} = useAppTheme();
+  const dismiss = useCallback(() => setToast(undefined), []);
   const feedback = useMemo((): Feedback => {
-    const show: Feedback['show'] = (text, action) =>
-      setToast(last => ({text, action, key: (last?.key ?? 0) + 1}));
+    const show: Feedback['show'] = (text, action) => setToast({text, action});
     return {
       show,
       keepClear,
@@ -88,28 +80,20 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
         ),
     };
   }, []);
-  return (
-    <FeedbackContext value={feedback}>
-      {/* Portals are drawn here, so that their content can ask and tell too. */}
+  // Portals are drawn here, so that their content can ask and tell too.
+  const page = useMemo(
+    () => (
       <Portal.Host>
         {children}
         {asked ? <QuestionDialog {...asked} /> : null}
       </Portal.Host>
-      {toast ? (
-        <Snackbar
-          key={toast.key}
-          visible
-          duration={toast.action ? 8000 : 5000}
-          action={toast.action}
-          onDismiss={() => setToast(now => (now === toast ? undefined : now))}
-          wrapperStyle={[styles.wrapper, {bottom: clearance + keyboard}]}
-          contentStyle={styles.text}
-          style={styles.toast}>
-          <Text variant="bodyMedium" style={{color: colors.inverseOnSurface}}>
-            {toast.text}
-          </Text>
-        </Snackbar>
-      ) : null}
+    ),
+    [children, asked],
+  );
+  return (
+    <FeedbackContext value={feedback}>
+      {page}
+      <Toast toast={toast} clearance={clearance} onDismiss={dismiss} />
     </FeedbackContext>
   );
 }
@@ -135,9 +119,3 @@ export function useToastClearance(height: number): void {
 export function useToast(): Pick<Feedback, 'show' | 'showError'> {
   return useFeedback();
 }
-
-const styles = StyleSheet.create({
-  wrapper: {alignItems: 'center', paddingHorizontal: 8},
-  text: {minWidth: 0},
-  toast: {width: '100%', maxWidth: 560},
-});

@@ -36,9 +36,7 @@ void i18next.init({
   interpolation: {escapeValue: false},
 });
 
-// Every `useTranslation` copies the own properties of what it is given, which
-// was an eighth of the cost of drawing a row. An heir has none.
-setI18n(Object.create(i18next));
+setI18n(i18next);
 
 export function showLanguage(language: Language): void {
   moment.locale(language);

@@ -1,11 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {
-  Icon,
-  TouchableRipple,
-  type TouchableRippleProps,
-} from 'react-native-paper';
 import {badgeText, CountBadge} from '../components/count-badge';
+import {Icon} from '../components/icon';
+import {Touchable} from '../components/touchable';
+import type {TouchableProps} from '../components/touchable.types';
 import {useScreenText} from '../context/language';
 import type {NamedRoute} from './routes';
 import type {ScreenRoute} from './screen-route';
@@ -43,12 +41,12 @@ export function BadgedIcon({route, icon, color}: Props): ReactNode {
 export function RouteButton({
   route,
   ...touchable
-}: Omit<TouchableRippleProps, 'ref'> & {route: NamedRoute}): ReactNode {
+}: TouchableProps & {route: NamedRoute}): ReactNode {
   const {useBadge = useNoBadge} = route;
   const count = useBadge();
   const {title} = useScreenText()(route.name);
   return (
-    <TouchableRipple
+    <Touchable
       {...touchable}
       aria-label={count > 0 ? `${badgeText(count)} ${title}` : title}
     />

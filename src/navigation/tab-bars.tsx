@@ -1,7 +1,7 @@
-import {memo, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {BottomNavigation, Text} from 'react-native-paper';
+import {type ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Text} from '../components/text';
 import {useScreenText} from '../context/language';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
@@ -10,55 +10,65 @@ import {BadgedIcon, RouteButton} from './route-badge';
 import {parentOf, startScreen, tabs} from './routes';
 import {useOpenRoutes} from './use-open-routes';
 
-/** Five Turkish labels fit 320 points only without Material's letter spacing. */
-const tightLabels = {fonts: {labelMedium: {letterSpacing: 0}}};
+interface ItemsProps {
+  current: string;
+  style: StyleProp<ViewStyle>;
+}
 
-function TabBar({current}: {current: string}): ReactNode {
+function TabItems({current, style}: ItemsProps): ReactNode {
   const {colors} = useAppTheme();
   const textOf = useScreenText();
-  const shown = useOpenRoutes(tabs).map(tab => ({
-    key: tab.name,
-    title: textOf(tab.name).title,
-    tab,
-  }));
-  const index = shown.findIndex(({key}) => key === current);
-  return (
-    <View role="navigation">
-      <BottomNavigation.Bar
-        compact={false}
-        activeIndicatorStyle={styles.pill}
-        theme={tightLabels}
-        navigationState={{index, routes: shown}}
-        onTabPress={({route}) => go.toTab(route.key)}
-        renderTouchable={({route, children, onPress, style}) => (
-          <RouteButton
-            key={route.key}
-            route={route.tab}
-            role="tab"
-            aria-selected={route.key === current}
-            rippleColor="transparent"
-            style={style}
-            onPress={onPress}>
-            {children}
-          </RouteButton>
-        )}
-        renderIcon={({route: {tab}, focused, color}) => (
+  return useOpenRoutes(tabs).map(tab => {
+    const active = tab.name === current;
+    const color = active ? colors.onSurface : colors.onSurfaceVariant;
+    return (
+      <RouteButton
+        key={tab.name}
+        route={tab}
+        role="tab"
+        selected={active}
+        style={[styles.item, style]}
+        onPress={() => go.toTab(tab.name)}>
+        <View
+          style={[
+            layout.centred,
+            styles.pill,
+            active && {backgroundColor: colors.secondaryContainer},
+          ]}>
           <BadgedIcon
             route={tab}
-            icon={focused ? tab.activeIcon : tab.icon}
-            color={color}
+            icon={active ? tab.activeIcon : tab.icon}
+            color={active ? colors.onSecondaryContainer : color}
           />
-        )}
-        style={[
-          styles.bar,
-          {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
-        ]}
-      />
+        </View>
+        <Text
+          variant="labelMedium"
+          maxFontSizeMultiplier={1}
+          style={[styles.label, {color}]}>
+          {textOf(tab.name).title}
+        </Text>
+      </RouteButton>
+    );
+  });
+}
+
+export function BottomBar({current}: {current: string}): ReactNode {
+  const {colors} = useAppTheme();
+  const {bottom, left, right} = useSafeAreaInsets();
+  const ground = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    paddingBottom: bottom,
+    paddingHorizontal: Math.max(left, right),
+  };
+  return (
+    <View role="navigation" style={[styles.bar, ground]}>
+      <View role="tablist" style={styles.line}>
+        <TabItems current={current} style={styles.inBar} />
+      </View>
     </View>
   );
 }
-
-export const BottomBar = memo(TabBar);
 
 /** The last tab in the stack, or the tab that its first screen belongs under. */
 function tabOf(stack: string[]): string {
@@ -72,9 +82,7 @@ function tabOf(stack: string[]): string {
 
 export function SideRail({stack}: {stack: string[]}): ReactNode {
   const {colors} = useAppTheme();
-  const textOf = useScreenText();
   const insets = useSafeAreaInsets();
-  const current = tabOf(stack);
   const ground = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
@@ -84,39 +92,7 @@ export function SideRail({stack}: {stack: string[]}): ReactNode {
   return (
     <View role="navigation" style={[styles.rail, ground]}>
       <View role="tablist">
-        {useOpenRoutes(tabs).map(tab => {
-          const active = tab.name === current;
-          const {title} = textOf(tab.name);
-          return (
-            <RouteButton
-              route={tab}
-              key={tab.name}
-              role="tab"
-
-              aria-selected={active}
-              onPress={() => go.toTab(tab.name)}>
-              <View style={[layout.centred, styles.item]}>
-                <View
-                  style={[
-                    layout.centred,
-                    styles.pill,
-                    active && {backgroundColor: colors.secondaryContainer},
-                  ]}>
-                  <BadgedIcon
-                    route={tab}
-                    icon={active ? tab.activeIcon : tab.icon}
-                    color={
-                      active
-                        ? colors.onSecondaryContainer
-                        : colors.onSurfaceVariant
-                    }
-                  />
-                </View>
-                <Text variant="labelMedium">{title}</Text>
-              </View>
-            </RouteButton>
-          );
-        })}
+        <TabItems current={tabOf(stack)} style={styles.inRail} />
       </View>
     </View>
   );
@@ -125,6 +101,11 @@ export function SideRail({stack}: {stack: string[]}): ReactNode {
 const styles = StyleSheet.create({
   bar: {borderTopWidth: StyleSheet.hairlineWidth},
   rail: {borderRightWidth: StyleSheet.hairlineWidth},
-  item: {width: 88, gap: space.xs, paddingVertical: space.sm},
+  line: {flexDirection: 'row'},
+  item: {alignItems: 'center', gap: space.xs},
+  inBar: {flex: 1, paddingTop: space.md, paddingBottom: space.lg},
+  inRail: {width: 88, paddingVertical: space.sm},
+  // Five Turkish labels fit 320 points only without Material's letter spacing.
+  label: {letterSpacing: 0, textAlign: 'center'},
   pill: {width: 56, height: 32, borderRadius: 16},
 });

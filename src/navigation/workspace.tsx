@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useScreenText} from '../context/language';
+import {useTranslation} from '../context/translation';
 import {useMembership} from '../store/session';
 import {layout, useIsWide} from '../styles';
 import {useAppTheme} from '../themes';

@@ -22,6 +22,14 @@ export const layout = StyleSheet.create({
   /** Takes back the page's margin, for rows that run from edge to edge. */
   bleed: {marginHorizontal: -space.lg},
   touchable: {minHeight: touchTarget},
+  /** The place of an icon that can be tapped. */
+  roundTarget: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: touchTarget,
+    height: touchTarget,
+    borderRadius: touchTarget / 2,
+  },
 });
 
 /** Whether there is room for the side rail, and for columns side by side. */

@@ -6,7 +6,6 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {Avatar, Text} from 'react-native-paper';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import mark from '../../../assets/mark.png';
 import {
@@ -15,9 +14,10 @@ import {
   useLanguage,
 } from '../../context/language';
 import {layout, space} from '../../styles';
+import {Emblem} from '../avatar';
 import {Button} from '../button';
 import {HelpButton} from '../help-button';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 
 const markSize = 80;
 
@@ -54,7 +54,9 @@ export function EntryFrame({
           contentContainerStyle={styles.page}>
           <View style={styles.heading}>
             {icon ? (
-              <Avatar.Icon icon={icon} size={markSize} style={styles.mark} />
+              <View style={styles.mark}>
+                <Emblem icon={icon} size={markSize} />
+              </View>
             ) : (
               <Image aria-hidden source={mark} style={styles.mark} />
             )}

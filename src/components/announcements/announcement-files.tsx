@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 import {useGo} from '../../navigation/go';
 import {useAttachments} from '../../store/attachments';
 import {space} from '../../styles';
 import {AttachmentList} from '../files/attachment-list';
 import {AttachmentImage} from '../files/picture';
+import {Touchable} from '../touchable';
 
 /** The first picture at the page's width, then the other files. */
 export function AnnouncementFiles({id}: {id: string}): ReactNode {
@@ -16,14 +16,13 @@ export function AnnouncementFiles({id}: {id: string}): ReactNode {
   return (
     <>
       {cover ? (
-        <TouchableRipple
-          borderless
+        <Touchable
           role="button"
           aria-label={cover.name}
           style={styles.frame}
           onPress={() => go.to('AttachmentViewer', {id: cover.id, ...owner})}>
           <AttachmentImage attachment={cover} style={styles.cover} />
-        </TouchableRipple>
+        </Touchable>
       ) : null}
       <AttachmentList strip owner={owner} except={cover?.id} />
     </>

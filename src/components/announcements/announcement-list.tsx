@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {
   announcementApi,
   type AnnouncementSummary,
 } from '../../../contract/announcements.ts';
 import {maxPageSize} from '../../../contract/fields.ts';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useReadPages} from '../../store/api';
 import {useDirectory, useMayCall} from '../../store/session';
@@ -14,6 +13,7 @@ import {layout} from '../../styles';
 import {Card} from '../card';
 import {List} from '../list';
 import {Row} from '../rows';
+import {Text} from '../text';
 import {useFormat} from '../use-format';
 import {AnnouncementMark} from './announcement-mark';
 import {AnnouncementRow} from './announcement-row';

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {AnnouncementSummary} from '../../../contract/announcements.ts';
 import {useGo} from '../../navigation/go';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 import {useFormat} from '../use-format';
 import {AnnouncementMark} from './announcement-mark';
 
@@ -20,7 +21,7 @@ export function AnnouncementRow({item, onTop}: Props): ReactNode {
   const format = useFormat();
   const go = useGo();
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       onPress={() => go.to('AnnouncementDetail', {id: item.id})}>
       <View style={styles.row}>
@@ -54,7 +55,7 @@ export function AnnouncementRow({item, onTop}: Props): ReactNode {
           color={colors.onSurfaceVariant}
         />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

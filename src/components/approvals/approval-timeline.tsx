@@ -1,12 +1,12 @@
 import {Fragment, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import type {ApprovalStep} from '../../../contract/approvals.ts';
+import {useTranslation} from '../../context/translation';
 import {useDirectory} from '../../store/session';
 import {space} from '../../styles';
 import {useAppTheme, type Tone} from '../../themes';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 import {statusLooks} from './request-status-chip';
 

@@ -1,7 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {
   approvalApi,
   maxDecisionsAtOnce,
@@ -9,12 +7,14 @@ import {
   type Verdict,
 } from '../../../contract/approvals.ts';
 import {useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {layout} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Notice} from '../notice';
 import {ReasonDialog} from '../reason-dialog';
+import {Text} from '../text';
 import {useAction} from '../use-action';
 import {useConnectionCheck} from './use-decide';
 

@@ -1,15 +1,15 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {
   mayOverrule,
   type Cancelling,
   type PlainRequest,
 } from '../../../contract/approvals.ts';
+import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {Button} from '../button';
 import {Card} from '../card';
 import {ReasonDialog} from '../reason-dialog';
+import {Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface Props {

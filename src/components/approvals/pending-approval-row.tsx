@@ -1,15 +1,16 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {PendingApproval} from '../../../contract/approvals.ts';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory, useMembership} from '../../store/session';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Avatar} from '../avatar';
 import {IconButton} from '../button';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 import {useFormat} from '../use-format';
 import {useDecide} from './use-decide';
 import {useSummaryText} from './use-summary-text';
@@ -24,15 +25,13 @@ interface Props {
 }
 
 function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
-  const {colors} = useAppTheme();
   const [decide, busy] = useDecide();
   const [paused, pause] = useTapPause();
   return (
     <IconButton
       icon="check"
       label={label}
-      iconColor={colors.onPrimary}
-      containerColor={colors.primary}
+      mode="filled"
       loading={busy}
       style={styles.approve}
       disabled={paused}
@@ -67,8 +66,7 @@ export function PendingApprovalRow({
   const box = selection?.checked ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
     <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
-      <TouchableRipple
-        borderless
+      <Touchable
         role={selection ? 'checkbox' : 'button'}
         aria-checked={selection?.checked}
         style={styles.pressable}
@@ -90,7 +88,7 @@ export function PendingApprovalRow({
             <Icon source={box} size={24} color={colors.primary} />
           ) : null}
         </View>
-      </TouchableRipple>
+      </Touchable>
       {selection ? null : (
         <ApproveButton
           key={id}

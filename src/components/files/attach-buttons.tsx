@@ -1,13 +1,15 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {useTranslation} from '../../context/translation';
 import type {LocalFile} from '../../services/local-file';
 import type {FileSource, PickOptions} from '../../services/pickers.types';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {IconButton} from '../button';
+import {Icon} from '../icon';
 import {Sheet} from '../sheet';
+import {Text} from '../text';
+import {Touchable} from '../touchable';
 import {useDroppedFiles} from './use-dropped-files';
 import {useFilePicker} from './use-file-picker';
 
@@ -36,9 +38,8 @@ function Sources({
   return (
     <View style={styles.sources}>
       {sources.map(source => (
-        <TouchableRipple
+        <Touchable
           key={source}
-          borderless
           role="button"
           aria-label={t(`files.sources.${source}`)}
           style={[styles.source, {borderColor: colors.outlineVariant}]}
@@ -51,7 +52,7 @@ function Sources({
               {t(`files.sources.${source}`)}
             </Text>
           </View>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );
@@ -105,7 +106,7 @@ export function AttachIcon({
     <>
       <IconButton
         icon="paperclip"
-        mode={isDropTarget ? 'contained' : undefined}
+        mode={isDropTarget ? 'filled' : undefined}
         label={t('files.attach')}
         onPress={() => setOpen(true)}
       />

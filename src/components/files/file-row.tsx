@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
 import {layout, space} from '../../styles';
+import {Text} from '../text';
+import {Touchable} from '../touchable';
 
 export const previewSizes = StyleSheet.create({
   row: {width: 48, height: 48},
@@ -39,13 +40,9 @@ export function FileRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <TouchableRipple
-          borderless
-          role="button"
-          style={styles.main}
-          onPress={onPress}>
+        <Touchable role="button" style={styles.main} onPress={onPress}>
           {content}
-        </TouchableRipple>
+        </Touchable>
       ) : (
         <View style={layout.fill}>{content}</View>
       )}
@@ -60,14 +57,13 @@ export function FileTile({
   onPress,
 }: Pick<Props, 'name' | 'preview' | 'onPress'>): ReactNode {
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={name}
       style={styles.tile}
       onPress={onPress}>
       <View>{preview}</View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -6,7 +6,6 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import {Icon} from 'react-native-paper';
 import type {Attachment} from '../../../contract/attachments.ts';
 import type {LocalFile} from '../../services/local-file';
 import {isPicture} from '../../services/local-file.types';
@@ -15,6 +14,7 @@ import {loadThumbnail} from '../../store/attachments';
 import {useOnline} from '../../store/connection';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
+import {Icon} from '../icon';
 import {iconFor} from './file-kinds';
 import {useDisplayedUri} from './use-displayed-uri';
 

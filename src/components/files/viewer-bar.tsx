@@ -1,10 +1,10 @@
 import type {ReactNode, RefObject} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
+import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {IconButton} from '../button';
+import {Text} from '../text';
 import {type Zoomable, zoomStep} from './zoom';
 
 export interface Steps {

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import {layout, space, touchTarget} from '../../styles';
 import {useAppTheme} from '../../themes';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 import {
   chosenIn,
   toggle,
@@ -38,8 +39,7 @@ export function Chip({
   const color = checked ? colors.onSecondaryContainer : colors.onSurfaceVariant;
   const shownIcon = icon ?? (checked ? 'check' : undefined);
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role={role}
       aria-checked={checked}
       disabled={disabled}
@@ -55,7 +55,7 @@ export function Chip({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -6,10 +6,11 @@ import {
   type Path,
 } from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 
 /** What every input takes, inside a form or on its own. */
 export interface InputProps {
@@ -93,8 +94,7 @@ export function FieldButton({
   const labelColor = error ? colors.error : colors.onSurfaceVariant;
   return (
     <View style={[styles.box, disabled && styles.disabled]}>
-      <TouchableRipple
-        borderless
+      <Touchable
         role="button"
         aria-label={text ? `${spokenLabel}: ${text}` : spokenLabel}
         disabled={disabled}
@@ -113,7 +113,7 @@ export function FieldButton({
           </Text>
           <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
         </View>
-      </TouchableRipple>
+      </Touchable>
       {text ? (
         <Text
           aria-hidden

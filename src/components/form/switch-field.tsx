@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {Switch, Text} from 'react-native-paper';
+import {Switch} from 'react-native-paper';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {FieldFrame, useBinding, type Bound, type InputProps} from './field';
 
 interface Props extends InputProps {

@@ -1,13 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {Home} from '../../../contract/home.ts';
+import {useTranslation} from '../../context/translation';
 import type {ReadResult} from '../../store/api';
 import {layout, space} from '../../styles';
 import {IconButton} from '../button';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 import {Needs} from './needs';
 

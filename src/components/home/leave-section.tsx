@@ -1,17 +1,17 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
 import type {Home} from '../../../contract/home.ts';
 import type {LeaveBalance} from '../../../contract/leave-balances.ts';
 import type {Absence} from '../../../contract/leave-calendar.ts';
 import {useLanguage} from '../../context/language';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory} from '../../store/session';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Row} from '../rows';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 import {useFormat} from '../use-format';
 import {Panel, Section} from './section';
 
@@ -34,7 +34,7 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
     t('home.leave.used', {days: format.days(used)}),
   ];
   return (
-    <TouchableRipple role="button" onPress={() => go.toTab('Leave')}>
+    <Touchable role="button" onPress={() => go.toTab('Leave')}>
       <View style={styles.balance}>
         <View style={[layout.wrap, styles.figures]}>
           <Text
@@ -53,7 +53,7 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
         </View>
         <Muted>{details.filter(Boolean).join(' · ')}</Muted>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,28 +1,24 @@
 import type {ComponentProps, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 import {addDays} from '../../../contract/dates.ts';
 import type {Home} from '../../../contract/home.ts';
 import {workingStatuses} from '../../../contract/tasks.ts';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useMyTasks} from '../../store/home';
 import {layout, space, touchTarget} from '../../styles';
 import {StatusChip} from '../status-chip';
 import {useDueGrouper} from '../tasks/task-looks';
+import {Touchable} from '../touchable';
 import {useFormat} from '../use-format';
 
 type NeedProps = ComponentProps<typeof StatusChip> & {onPress: () => void};
 
 function Need({onPress, ...chip}: NeedProps): ReactNode {
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      style={styles.need}
-      onPress={() => onPress()}>
+    <Touchable role="button" style={styles.need} onPress={() => onPress()}>
       <StatusChip {...chip} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

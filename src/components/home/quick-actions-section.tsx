@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {Home} from '../../../contract/home.ts';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
+import {Icon} from '../icon';
 import {Row} from '../rows';
+import {Text} from '../text';
+import {Touchable} from '../touchable';
 import {Panel, Section} from './section';
 import {useQuickActions} from './use-quick-actions';
 
@@ -28,9 +30,8 @@ export function QuickActionsSection({home}: {home: Home}): ReactNode {
         {actions.length > 0 ? (
           <View style={styles.grid}>
             {actions.map(({key, icon, label, open}) => (
-              <TouchableRipple
+              <Touchable
                 key={key}
-                borderless
                 role="button"
                 style={[styles.tile, twoAbreast && styles.wideTile]}
                 onPress={open}
@@ -48,7 +49,7 @@ export function QuickActionsSection({home}: {home: Home}): ReactNode {
                     {label}
                   </Text>
                 </View>
-              </TouchableRipple>
+              </Touchable>
             ))}
           </View>
         ) : (

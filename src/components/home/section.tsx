@@ -1,10 +1,11 @@
 import {Children, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
+import {useTranslation} from '../../context/translation';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
+import {Divider} from '../divider';
+import {Text} from '../text';
 
 interface Props {
   title: string;

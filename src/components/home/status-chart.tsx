@@ -1,17 +1,18 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {TaskOverview} from '../../../contract/home.ts';
 import {
   openStatuses,
   taskStatuses,
   type TaskStatus,
 } from '../../../contract/tasks.ts';
+import {useTranslation} from '../../context/translation';
 import {layout, space, touchTarget} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';
+import {Icon} from '../icon';
 import {statusIcons} from '../tasks/task-looks';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 import {useFormat} from '../use-format';
 import type DonutRing from './donut-ring';
 import type {Slice} from './donut-ring';
@@ -86,8 +87,7 @@ function LegendEntry({
   const format = useFormat();
   const [name, amount] = [t(`tasks.statuses.${status}`), format.number(count)];
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={`${amount} ${name}`}
       style={styles.entry}
@@ -101,7 +101,7 @@ function LegendEntry({
         </View>
         <Muted>{name}</Muted>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

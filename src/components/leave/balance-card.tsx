@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import type {LeaveBalance} from '../../../contract/leave-balances.ts';
 import {useLanguage} from '../../context/language';
+import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Card} from '../card';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface Props {

@@ -1,13 +1,12 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {useConfirm, useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {passOnLink} from '../../services/pass-on-link';
 import {useRead, useWrite} from '../../store/api';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useAction} from '../use-action';
 import {useFormat} from '../use-format';
 

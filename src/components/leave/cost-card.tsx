@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {LeavePreview} from '../../../contract/leave.ts';
+import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {Card} from '../card';
 import {Notice} from '../notice';
+import {Text} from '../text';
 import {useFormat} from '../use-format';
 import {DayByDay} from './day-by-day';
 

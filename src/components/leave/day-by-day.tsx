@@ -1,14 +1,13 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {weekdayOf} from '../../../contract/dates.ts';
 import type {CountedDay} from '../../../contract/leave-count.ts';
 import {useLanguage} from '../../context/language';
+import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 const weekdays = [1, 2, 3, 4, 5, 6, 7];

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {LeaveChange} from '../../../contract/leave.ts';
+import {useTranslation} from '../../context/translation';
 import {useDirectory} from '../../store/session';
 import {Card} from '../card';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 export function LeaveChanges({changes}: {changes: LeaveChange[]}): ReactNode {

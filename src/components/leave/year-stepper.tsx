@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
+import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {IconButton} from '../button';
+import {Text} from '../text';
 
 interface Props {
   year: number;

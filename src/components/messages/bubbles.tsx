@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import type {Message} from '../../../contract/messages.ts';
+import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import type {UnsentMessage} from '../../store/messages';
 import {retry} from '../../store/outbox';
@@ -10,8 +9,9 @@ import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
 import {AttachmentList} from '../files/attachment-list';
+import {Icon} from '../icon';
 import {PendingMark} from '../pending-mark';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface Props extends Pick<Message, 'id' | 'body' | 'attachments'> {

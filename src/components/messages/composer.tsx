@@ -1,5 +1,4 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Platform,
   ScrollView,
@@ -9,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import {maxMessageFiles, maxMessageLength} from '../../../contract/messages.ts';
+import {useTranslation} from '../../context/translation';
 import {newId} from '../../services/ids';
 import {useAppDispatch} from '../../store';
 import {enqueueMessage} from '../../store/messages';
@@ -100,9 +100,7 @@ export function Composer({threadId, onSent}: Props): ReactNode {
         />
         <IconButton
           icon="send"
-          mode="contained"
-          containerColor={canSend ? colors.primary : undefined}
-          iconColor={colors.onPrimary}
+          mode="filled"
           label={t('common.send')}
           disabled={!canSend}
           onPress={() => send()}

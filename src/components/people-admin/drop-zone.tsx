@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import type {LocalFile} from '../../services/local-file';
 import type {PickOptions} from '../../services/pickers.types';
 import {cornerRadius, layout, space} from '../../styles';
@@ -8,7 +7,8 @@ import {useAppTheme} from '../../themes';
 import {Button} from '../button';
 import {useDroppedFiles} from '../files/use-dropped-files';
 import {useFilePicker} from '../files/use-file-picker';
-import {Muted} from '../text';
+import {Icon} from '../icon';
+import {Muted, Text} from '../text';
 
 interface Props extends PickOptions {
   title: string;

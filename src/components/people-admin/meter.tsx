@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {space} from '../../styles';
 import {useAppTheme} from '../../themes';
+import {Text} from '../text';
 
 /** A bar under the words that say how full it is. */
 export function Meter({

@@ -1,6 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {
   canBeAssigned,
   hasPages,
@@ -8,12 +6,14 @@ import {
   type BatchPart,
 } from '../../../contract/payslips.ts';
 import {useLanguage} from '../../context/language';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory} from '../../store/session';
 import {ActionMenu} from '../action-menu';
 import {Button} from '../button';
 import {Card} from '../card';
 import {Row} from '../rows';
+import {Text} from '../text';
 
 interface Props {
   part: BatchPart;

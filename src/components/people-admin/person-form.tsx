@@ -1,5 +1,4 @@
 import {useCallback, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isEmail} from '../../../contract/accounts.ts';
 import {
   newMember,
@@ -8,6 +7,7 @@ import {
   type NewMember,
 } from '../../../contract/members.ts';
 import {roles} from '../../../contract/roles.ts';
+import {useTranslation} from '../../context/translation';
 import {
   ChipsField,
   DateField,

@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Icon} from 'react-native-paper';
 import {payslipApi, type Receipt} from '../../../contract/payslips.ts';
 import {useConfirm, useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {localFiles} from '../../services/local-file';
 import {pickFiles} from '../../services/pickers';
 import {useWrite} from '../../store/api';
 import {useAppTheme} from '../../themes';
 import {ActionMenu, type Actions} from '../action-menu';
+import {Icon} from '../icon';
 import {Row} from '../rows';
 import {useAction} from '../use-action';
 import {useFormat} from '../use-format';

@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   payslipBatchApi,
@@ -7,6 +6,7 @@ import {
   type PayslipBatch,
 } from '../../../contract/payslips.ts';
 import {useConfirm} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useReadPages, useWrite} from '../../store/api';
 import {space} from '../../styles';
 import {List} from '../list';

@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {statisticsApi} from '../../../contract/performance.ts';
+import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {useMembership} from '../../store/session';
 import {layout} from '../../styles';
 import {Card} from '../card';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 
 /** Nothing is drawn for someone whose totals the reader may not see. */
 export function TaskTotals({id}: {id: string}): ReactNode {

@@ -1,14 +1,14 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {addDays, instantAt} from '../../../contract/dates.ts';
 import {date as dateSchema} from '../../../contract/fields.ts';
+import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {IconButton} from '../button';
 import {ClockBox, useBinding} from '../form';
 import type {Format} from '../format';
 import type {FieldKind, InputProps} from '../resources/view';
+import {Text} from '../text';
 import {useFormat} from '../use-format';
 
 export function noonOf(date: string, {zone}: Format): string {

@@ -1,14 +1,13 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {ProjectOverview} from '../../../contract/projects.ts';
+import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {layout} from '../../styles';
 import {Card} from '../card';
 import {StatusChip} from '../status-chip';
 import {BranchProgress} from '../tasks/branch-progress';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface Props {

@@ -1,14 +1,13 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {Workload} from '../../../contract/projects.ts';
+import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Avatar} from '../avatar';
 import {Card} from '../card';
 import {StatusChip} from '../status-chip';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface FigureProps {

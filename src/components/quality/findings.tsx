@@ -1,17 +1,17 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {
   maxFindings,
   severities,
   type Finding,
 } from '../../../contract/quality.ts';
+import {useTranslation} from '../../context/translation';
 import type {Tone} from '../../themes';
 import {Card} from '../card';
 import {choice, paragraph} from '../resources/field-kinds';
 import {RepeatedFields} from '../resources/repeated-fields';
 import type {FieldKind, InputProps} from '../resources/view';
 import {StatusChip} from '../status-chip';
+import {Text} from '../text';
 
 const blank: Finding = {text: '', severity: 'minor'};
 

@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {revisionApi, type QualityDocument} from '../../../contract/quality.ts';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {localFiles, type LocalFile} from '../../services/local-file';
 import {useWrite} from '../../store/api';
@@ -12,6 +11,7 @@ import {useFilePicker} from '../files/use-file-picker';
 import {FormDialog, TextField, useEndpointForm} from '../form';
 import {Notice} from '../notice';
 import {Row, RowGroup} from '../rows';
+import {Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface Props {

@@ -1,7 +1,6 @@
 import type {ParseKeys} from 'i18next';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
+import {useTranslation} from '../../context/translation';
 import {
   ChipsField,
   DateField,
@@ -9,6 +8,7 @@ import {
   MemberField,
   TextField,
 } from '../form';
+import {Text} from '../text';
 import type {FieldKind, InputProps} from './view';
 
 function Line({control, name, label}: InputProps): ReactNode {

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
+import {Text} from '../text';
 
 interface Props {
   label: string;

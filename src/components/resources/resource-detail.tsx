@@ -1,25 +1,25 @@
 import {Fragment, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
 import {
   fileAccess,
   type Entry,
   type Status,
 } from '../../../contract/resources.ts';
 import {useConfirm} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {layout} from '../../styles';
 import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
+import {Divider} from '../divider';
 import {AttachmentList} from '../files/attachment-list';
 import {Chips} from '../form';
 import {Loaded} from '../loaded';
 import {Fact} from '../rows';
 import {Screen} from '../screen';
 import {StatusChip} from '../status-chip';
-import {Muted, SectionTitle} from '../text';
+import {Muted, SectionTitle, Text} from '../text';
 import {useAction} from '../use-action';
 import {fieldsOf} from './field-list';
 import {captionOf} from './resource-list';

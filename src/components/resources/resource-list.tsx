@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {Text} from 'react-native-paper';
 import {useReadPages} from '../../store/api';
 import {Card} from '../card';
 import {List} from '../list';
 import {StatusChip} from '../status-chip';
+import {Text} from '../text';
 import {useWords, type Summary, type ResourceView} from './view';
 
 export function captionOf({caption = []}: Summary): string {

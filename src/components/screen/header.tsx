@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Appbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useScreenText} from '../../context/language';
+import {useTranslation} from '../../context/translation';
 import {useGo, type Destination} from '../../navigation/go';
 import {BadgedIcon, RouteButton} from '../../navigation/route-badge';
 import {routes, type NamedRoute} from '../../navigation/routes';
@@ -25,6 +25,7 @@ export interface HeaderProps {
   search?: SearchProps;
 }
 
+const barHeight = 64;
 const leastTitleWidth = 128;
 
 function Shortcut({route, icon}: {route: NamedRoute; icon: string}): ReactNode {
@@ -33,9 +34,7 @@ function Shortcut({route, icon}: {route: NamedRoute; icon: string}): ReactNode {
   return (
     <RouteButton
       route={route}
-      role="button"
-
-      style={[layout.centred, styles.shortcut]}
+      style={[layout.roundTarget, styles.shortcut]}
       onPress={() => go.to(...([route.name] as Destination))}>
       <BadgedIcon route={route} icon={icon} color={colors.onSurfaceVariant} />
     </RouteButton>
@@ -100,14 +99,24 @@ export function Header(props: Props): ReactNode {
   const textOf = useScreenText();
   const title = props.title ?? textOf(screen).title;
   const [searching, setSearching] = useState(false);
-  const bar = [styles.bar, {borderColor: colors.outlineVariant}];
+  const {top, left, right} = useSafeAreaInsets();
+  const bar = [
+    styles.bar,
+    {
+      height: barHeight + top,
+      paddingTop: top,
+      paddingHorizontal: space.xs + Math.max(left, right),
+      backgroundColor: colors.surface,
+      borderColor: colors.outlineVariant,
+    },
+  ];
   if (search && (searching || search.value)) {
     const endSearch = (): void => {
       setSearching(false);
       search.onChange('');
     };
     return (
-      <Appbar.Header mode="small" style={bar}>
+      <View style={bar}>
         <IconButton
           icon="arrow-left"
           label={t('common.close')}
@@ -123,11 +132,11 @@ export function Header(props: Props): ReactNode {
             }}
           />
         </View>
-      </Appbar.Header>
+      </View>
     );
   }
   return (
-    <Appbar.Header mode="small" style={bar}>
+    <View style={bar}>
       {topLevel ? null : (
         <IconButton
           icon="arrow-left"
@@ -143,17 +152,18 @@ export function Header(props: Props): ReactNode {
         )}
       </View>
       <Tools {...props} onSearch={search && (() => setSearching(true))} />
-    </Appbar.Header>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {borderBottomWidth: StyleSheet.hairlineWidth},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   afterArrow: {marginLeft: -space.sm},
   search: {flex: 1, paddingRight: space.md},
-  shortcut: {
-    width: touchTarget,
-    height: touchTarget,
-    borderRadius: touchTarget / 2,
-  },
+  // Its count may reach past the circle.
+  shortcut: {overflow: 'visible'},
 });

@@ -1,7 +1,6 @@
 import {useNavigationState, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToastClearance} from '../../context/feedback';
 import {routeNamed, startScreen} from '../../navigation/routes';
@@ -10,6 +9,7 @@ import {layout, space, useIsWide} from '../../styles';
 import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
 import {Banners} from './banners';
+import {Fab} from './fab';
 import {Header, type HeaderProps} from './header';
 import {roomForFab, useRefreshControl, type Refreshable} from './scrolling';
 
@@ -40,20 +40,6 @@ function useIsTopLevel(): boolean {
       (first?.name === startScreen && second?.key === key),
   );
   return atBottom && routeNamed(name)?.tab !== undefined;
-}
-
-function Fab({icon, label, disabled, onPress}: Action): ReactNode {
-  const {colors} = useAppTheme();
-  return (
-    <FAB
-      icon={icon}
-      label={label}
-      disabled={disabled}
-      color={colors.onPrimary}
-      style={[styles.fab, !disabled && {backgroundColor: colors.primary}]}
-      onPress={() => onPress()}
-    />
-  );
 }
 
 /** The frame of every screen behind the sign-in. */
@@ -145,7 +131,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  fab: {margin: space.lg},
   footer: {borderTopWidth: StyleSheet.hairlineWidth},
   footerContent: {
     gap: space.sm,

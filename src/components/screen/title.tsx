@@ -1,14 +1,15 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {useTranslation} from '../../context/translation';
 import {useMembership, useMemberships} from '../../store/session';
 import {layout, space, touchTarget} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
+import {Icon} from '../icon';
 import {OrganisationList} from '../organisation-list';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
+import {Touchable} from '../touchable';
 
 interface Props {
   title: string;
@@ -66,14 +67,12 @@ export function TitleWithSwitcher({title}: {title: string}): ReactNode {
         ) : null}
       </Title>
       {/* Laid over the title, since a heading inside a button is not announced. */}
-      <TouchableRipple
-        borderless
+      <Touchable
         role="button"
         aria-label={`${t('common.switchOrganisation')}: ${org_name}`}
         style={[StyleSheet.absoluteFill, styles.rounded]}
-        onPress={() => setOpen(true)}>
-        <View />
-      </TouchableRipple>
+        onPress={() => setOpen(true)}
+      />
       {open ? (
         <Dialog
           title={t('common.switchOrganisation')}

@@ -1,12 +1,13 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
+import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {layout, space, touchTarget} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {SelectDialog, useMemberOptions} from '../form';
+import {Icon} from '../icon';
+import {Text} from '../text';
 import {DueDialog, useDueText} from './due-dialog';
 import {statusIcons, useProjectNames} from './task-looks';
 import {useProjectOptions} from './task-options';

@@ -1,12 +1,13 @@
 import {memo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, TouchableRipple} from 'react-native-paper';
 import {workingStatuses} from '../../../contract/tasks.ts';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import type {ShownTask} from '../../store/tasks';
 import {cornerRadius, layout, space, touchTarget} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';
+import {Icon} from '../icon';
+import {Touchable} from '../touchable';
 import {statusIcons} from './task-looks';
 import {type SummaryProps, TaskSummary} from './task-summary';
 import {useSetStatus} from './use-set-status';
@@ -25,14 +26,13 @@ function StatusMark({task}: {task: ShownTask}): ReactNode {
     />
   );
   return workingStatuses.includes(status) ? (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={t('tasks.finishNamed', {title})}
       style={[layout.centred, styles.mark]}
       onPress={() => setStatus(task, 'done')}>
       {icon}
-    </TouchableRipple>
+    </Touchable>
   ) : (
     <View style={[layout.centred, styles.mark]}>{icon}</View>
   );
@@ -52,8 +52,7 @@ function RowCard({task, right, progress, omit}: Props): ReactNode {
   const go = useGo();
   return (
     <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
-      <TouchableRipple
-        borderless
+      <Touchable
         role="button"
         style={styles.body}
         onPress={() => go.to('TaskDetail', {id: task.id})}>
@@ -61,7 +60,7 @@ function RowCard({task, right, progress, omit}: Props): ReactNode {
           <TaskSummary task={task} omit={omit} />
           {progress}
         </View>
-      </TouchableRipple>
+      </Touchable>
       <StatusMark task={task} />
       {right}
     </View>

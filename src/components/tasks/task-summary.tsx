@@ -1,14 +1,15 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
 import {normalPriority, type Task} from '../../../contract/tasks.ts';
+import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space} from '../../styles';
 import {taskStatusTones, type Tone, useAppTheme} from '../../themes';
+import {Icon} from '../icon';
 import {PendingMark} from '../pending-mark';
+import {Text} from '../text';
 import {useFormat} from '../use-format';
 import {priorityKey, useDueGrouper, useProjectNames} from './task-looks';
 

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {statusAfter} from '../../../contract/tasks-rules.ts';
 import {
   type Task,
@@ -6,6 +5,7 @@ import {
   workingStatuses,
 } from '../../../contract/tasks.ts';
 import {useConfirm, useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import {editTask, useTaskViewer} from '../../store/tasks';
 

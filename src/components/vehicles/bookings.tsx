@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {instantAt} from '../../../contract/dates.ts';
 import {instant} from '../../../contract/fields.ts';
 import {vehicleApi} from '../../../contract/vehicles.ts';
+import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {Card} from '../card';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 
 interface Props {

@@ -1,14 +1,14 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {List} from '../../components/list';
 import {Notice} from '../../components/notice';
 import {PendingMark} from '../../components/pending-mark';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useConfirm} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {fileSharing} from '../../services/share-file';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {

@@ -1,8 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
 import {
   announcementApi,
   awaitsConfirmation,
@@ -11,15 +9,17 @@ import {
 import type {Actions} from '../../components/action-menu';
 import {AnnouncementFiles} from '../../components/announcements/announcement-files';
 import {Button} from '../../components/button';
+import {Divider} from '../../components/divider';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
-import {Muted} from '../../components/text';
+import {Muted, Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useOnline} from '../../store/connection';

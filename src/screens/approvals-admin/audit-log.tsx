@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   auditApi,
@@ -15,6 +14,7 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Table, type Column} from '../../components/table';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useReadPages} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {layout} from '../../styles';

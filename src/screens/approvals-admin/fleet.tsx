@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   newVehicle,
   vehicleApi,
@@ -16,6 +15,7 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Table, type Column} from '../../components/table';
+import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 
 interface DialogProps {

@@ -1,7 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {addMonths} from '../../../contract/dates.ts';
 import type {InputOf} from '../../../contract/endpoint.ts';
 import {monthEndApi, monthEndSheets} from '../../../contract/month-end.ts';
@@ -12,7 +10,9 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {layout} from '../../styles';
 

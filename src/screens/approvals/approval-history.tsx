@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {approvalApi, type PastDecision} from '../../../contract/approvals.ts';
 import {RequestStatusChip} from '../../components/approvals/request-status-chip';
 import {useSummaryText} from '../../components/approvals/use-summary-text';
 import {Card} from '../../components/card';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
-import {Muted} from '../../components/text';
+import {Muted, Text} from '../../components/text';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';

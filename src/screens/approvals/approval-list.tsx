@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   approvalApi,
   maxDecisionsAtOnce,
@@ -10,6 +9,7 @@ import {PendingApprovalRow} from '../../components/approvals/pending-approval-ro
 import {SubstitutionNotices} from '../../components/approvals/substitution-notices';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

@@ -1,18 +1,19 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
 import {yearOf} from '../../../contract/dates.ts';
 import {
   leaveBalanceApi,
   type LedgerLine,
 } from '../../../contract/leave-balances.ts';
+import {Divider} from '../../components/divider';
 import {BalanceCard} from '../../components/leave/balance-card';
 import {YearStepper} from '../../components/leave/year-stepper';
 import {Loaded} from '../../components/loaded';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';

@@ -1,6 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveApi, type LeaveRequest} from '../../../contract/leave.ts';
 import {
@@ -11,8 +9,10 @@ import {BalanceCard} from '../../components/leave/balance-card';
 import {useSpanText} from '../../components/leave/use-span-text';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
 import {useLanguage} from '../../context/language';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useReadPages} from '../../store/api';
 

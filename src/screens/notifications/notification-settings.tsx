@@ -1,17 +1,19 @@
 import {type ReactNode, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider, Icon, Text, TouchableRipple} from 'react-native-paper';
 import {
   notificationApi,
   type Preference,
 } from '../../../contract/notifications.ts';
+import {Divider} from '../../components/divider';
+import {Icon} from '../../components/icon';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {DeviceAlerts} from '../../components/notifications/device-alerts';
 import {Screen} from '../../components/screen';
-import {Muted} from '../../components/text';
+import {Muted, Text} from '../../components/text';
+import {Touchable} from '../../components/touchable';
 import {useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useAccount} from '../../store/session';
 import {layout, touchTarget} from '../../styles';
@@ -55,7 +57,7 @@ function TypeRow({stored}: {stored: Preference}): ReactNode {
           const checked = preference[channel] && !disabled;
           const unchecked = disabled ? 'minus' : 'checkbox-blank-outline';
           return (
-            <TouchableRipple
+            <Touchable
               key={channel}
               role="checkbox"
               aria-label={`${name}: ${t(`notifications.channels.${channel}`)}`}
@@ -68,7 +70,7 @@ function TypeRow({stored}: {stored: Preference}): ReactNode {
                 size={24}
                 color={checked ? colors.primary : colors.outline}
               />
-            </TouchableRipple>
+            </Touchable>
           );
         })}
       </View>

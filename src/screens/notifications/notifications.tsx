@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from 'react-native-paper';
 import {
   type Notification,
   notificationApi,
   type NotificationType,
 } from '../../../contract/notifications.ts';
+import {Icon} from '../../components/icon';
 import {List} from '../../components/list';
 import {useOpenNotification} from '../../components/notifications/use-open-notification';
 import {Row} from '../../components/rows';
@@ -14,6 +13,7 @@ import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';

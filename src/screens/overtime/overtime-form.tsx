@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {yearOf} from '../../../contract/dates.ts';
 import {
   minutesOf,
@@ -18,6 +17,7 @@ import {
 import {YearTotal} from '../../components/overtime/year-total';
 import {Screen} from '../../components/screen';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useWrite} from '../../store/api';
 

@@ -1,6 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {yearOf} from '../../../contract/dates.ts';
 import {overtimeApi} from '../../../contract/overtime.ts';
 import {
@@ -10,7 +8,9 @@ import {
 import {List} from '../../components/list';
 import {YearTotal} from '../../components/overtime/year-total';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

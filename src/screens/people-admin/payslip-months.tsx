@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {payslipApi, type PayslipMonth} from '../../../contract/payslips.ts';
 import {Card} from '../../components/card';
 import {Loaded} from '../../components/loaded';
@@ -9,6 +8,7 @@ import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Muted, SectionTitle} from '../../components/text';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 

@@ -1,6 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Icon} from 'react-native-paper';
 import {
   memberApi,
   setUpSteps,
@@ -9,10 +7,12 @@ import {
 import {organisationApi} from '../../../contract/organisations.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
+import {Icon} from '../../components/icon';
 import {Loaded} from '../../components/loaded';
 import {Meter} from '../../components/people-admin/meter';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../components/use-action';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useAppTheme} from '../../themes';

@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {projectApi} from '../../../contract/projects.ts';
 import {useSaveReply} from '../../components/files/use-save-reply';
 import {List} from '../../components/list';
@@ -13,6 +12,7 @@ import {Screen} from '../../components/screen';
 import {Tabs} from '../../components/tabs';
 import {Muted} from '../../components/text';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 

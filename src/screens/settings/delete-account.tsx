@@ -1,15 +1,15 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {deletionApi} from '../../../contract/deletion.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';
 

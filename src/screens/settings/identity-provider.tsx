@@ -1,6 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {
   identityProviderApi,
   type ProviderSettings,
@@ -10,8 +8,10 @@ import {Card} from '../../components/card';
 import {Form, TextField, useEndpointForm} from '../../components/form';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 
 const blank = {label: '', issuer: '', client_id: '', client_secret: ''};

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type QuickTaskDefaults as Defaults,
   taskApi,
@@ -19,6 +18,7 @@ import {
   useProjectOptions,
 } from '../../components/tasks/task-options';
 import {useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 

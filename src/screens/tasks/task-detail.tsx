@@ -1,7 +1,5 @@
 import {type ReactNode, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {approvalApi} from '../../../contract/approvals.ts';
 import {mayCancel} from '../../../contract/tasks-rules.ts';
 import {openStatuses, type Task} from '../../../contract/tasks.ts';
@@ -22,8 +20,9 @@ import {TaskFacts} from '../../components/tasks/detail/task-facts';
 import {TaskLogSection} from '../../components/tasks/detail/task-log';
 import {WorkBar, type Writing} from '../../components/tasks/detail/work-bar';
 import {useSetStatus} from '../../components/tasks/use-set-status';
-import {SectionTitle} from '../../components/text';
+import {SectionTitle, Text} from '../../components/text';
 import {useConfirm} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead} from '../../store/api';
 import {useMembership} from '../../store/session';

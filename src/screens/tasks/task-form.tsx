@@ -1,5 +1,4 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   newTask,
   normalPriority,
@@ -18,6 +17,7 @@ import {TaskFields, type TaskValues} from '../../components/tasks/task-fields';
 import {useCreateTask} from '../../components/tasks/use-create-task';
 import {SectionTitle} from '../../components/text';
 import {useToast} from '../../context/feedback';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useAppDispatch} from '../../store';
 import {editTask, useTask, useTaskViewer} from '../../store/tasks';

@@ -1,5 +1,4 @@
 import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {dueOn} from '../../../contract/tasks-dates.ts';
 import type {EmptyStateProps} from '../../components/empty-state';
 import {Screen} from '../../components/screen';
@@ -16,6 +15,7 @@ import {
 } from '../../components/tasks/task-selection';
 import {useExport} from '../../components/tasks/use-export';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 
 const noFilters: TasksParams = {

@@ -1,6 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {vehicleLabel, vehicleRequestApi} from '../../../contract/vehicles.ts';
 import {
   RequestCard,
@@ -8,7 +6,9 @@ import {
 } from '../../components/approvals/request-list';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
+import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
+import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

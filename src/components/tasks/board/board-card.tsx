@@ -1,5 +1,4 @@
 import {memo, type ReactNode, useCallback, useMemo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {
   type ComposedGesture,
@@ -12,6 +11,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {statusAfter} from '../../../../contract/tasks-rules.ts';
 import type {TaskStatus} from '../../../../contract/tasks.ts';
+import {useTranslation} from '../../../context/translation';
 import {useGo} from '../../../navigation/go';
 import type {ShownTask} from '../../../store/tasks';
 import {cornerRadius, space, touchTarget} from '../../../styles';

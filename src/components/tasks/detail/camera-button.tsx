@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../context/translation';
 import {IconButton} from '../../button';
 import type {AttachProps} from '../../files/attach-buttons';
 import {useFilePicker} from '../../files/use-file-picker';
@@ -12,7 +12,7 @@ export function CameraButton({
   return (
     <IconButton
       icon="camera-outline"
-      mode="contained-tonal"
+      mode="tonal"
       label={t('tasks.detail.takePhoto')}
       onPress={() => pick('camera')}
     />

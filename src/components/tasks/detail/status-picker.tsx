@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
 import type {Task, TaskStatus} from '../../../../contract/tasks.ts';
+import {useTranslation} from '../../../context/translation';
 import {cornerRadius, layout, space} from '../../../styles';
 import {taskStatusTones, useAppTheme} from '../../../themes';
+import {Icon} from '../../icon';
+import {Text} from '../../text';
+import {Touchable} from '../../touchable';
 import {statusIcons} from '../task-looks';
 import {useSetStatus} from '../use-set-status';
 
@@ -32,9 +34,8 @@ export function StatusPicker({
         const color = checked ? text : colors.onSurfaceVariant;
         const label = t(`tasks.statuses.${status}`);
         return (
-          <TouchableRipple
+          <Touchable
             key={place}
-            borderless
             role="radio"
             aria-label={label}
             aria-checked={checked}
@@ -59,7 +60,7 @@ export function StatusPicker({
                 {label}
               </Text>
             </View>
-          </TouchableRipple>
+          </Touchable>
         );
       })}
     </View>

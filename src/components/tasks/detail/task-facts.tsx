@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
 import type {Task} from '../../../../contract/tasks.ts';
+import {useTranslation} from '../../../context/translation';
 import {useDirectory} from '../../../store/session';
 import {layout} from '../../../styles';
 import {Card} from '../../card';
+import {Divider} from '../../divider';
 import {Fact} from '../../rows';
 import {StatusChip} from '../../status-chip';
+import {Text} from '../../text';
 import {useFormat} from '../../use-format';
 import {useDueGrouper} from '../task-looks';
 import {useFieldText} from './use-field-text';

@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
 import {
   type Activity,
   editableFields,
   type TaskEdit,
 } from '../../../../contract/tasks-log.ts';
+import {useTranslation} from '../../../context/translation';
 import {useOnline} from '../../../store/connection';
 import {useDirectory, useMembership} from '../../../store/session';
 import type {ShownEntry, TaskLog} from '../../../store/tasks';
@@ -15,9 +14,10 @@ import {useAppTheme} from '../../../themes';
 import {Avatar} from '../../avatar';
 import {Button, IconButton} from '../../button';
 import {AttachmentList} from '../../files/attachment-list';
+import {Icon} from '../../icon';
 import {PendingMark} from '../../pending-mark';
 import {StatusChip} from '../../status-chip';
-import {Muted, SectionTitle} from '../../text';
+import {Muted, SectionTitle, Text} from '../../text';
 import {useFormat} from '../../use-format';
 import {useFieldText} from './use-field-text';
 

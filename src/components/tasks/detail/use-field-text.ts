@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
+import {useTranslation} from '../../../context/translation';
 import {useDirectory} from '../../../store/session';
 import {useHeldTasks} from '../../../store/tasks';
 import {useFormat} from '../../use-format';
