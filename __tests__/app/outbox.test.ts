@@ -64,9 +64,7 @@ test('a task is always on screen, either waiting or delivered', async () => {
   const entry = queue.create('Pump');
   const copies = new Set();
   app.store.subscribe(() =>
-    copies.add(
-      unsentTexts(app).length + Object.keys(app.select(tasks.select)).length,
-    ),
+    copies.add(unsentTexts(app).length + app.select(tasks.select).size),
   );
   expect(await app.outbox.whenDelivered(entry)).toMatchObject({
     id: entry.record,
@@ -95,10 +93,13 @@ test('a refetch that began before a delivery does not undo it', async () => {
   slow.open();
   await refetch;
 
-  expect(Object.values(app.select(tasks.select))).toMatchObject([
-    {title: 'New'},
-    {title: 'Another'},
-  ]);
+  expect(
+    app
+      .select(tasks.select)
+      .values()
+      .map(task => task.title)
+      .sort(),
+  ).toEqual(['Another', 'New']);
   const since = time =>
     app.select(app.outbox.selectDeliveredSince, taskLogApi.addActivity, time);
   expect(since(askedAt)).toMatchObject([{body: 'Logged'}]);

@@ -46,7 +46,7 @@ test('a launch asks once, though the socket connects after the screen has opened
   await whenFetched();
   expect(isSocketOpen(a.id)).toBe(true);
   // Fetches at once whatever the connection has outdated.
-  require('../../src/store/api').announceOwnChange([]);
+  require('../../src/store/api/freshness').announceOwnChange([], {});
   await whenFetched();
   expect(backend.standIn.seen(directory)).toHaveLength(1);
 });
@@ -214,6 +214,13 @@ describe('a table', () => {
   }));
   const notesTable = () =>
     require('../../src/store/tables').defineTable('notes');
+  const notesIn = app =>
+    app
+      .select(notesTable().select)
+      .values()
+      .sort((a, b) => a.id - b.id);
+  const readRest = app =>
+    app.dispatch(require('../../src/store/tables').readStoredRows());
 
   test('writes one row for one edit among thousands, and survives a restart', async () => {
     const {app, a, b} = await backend.signedIn();
@@ -230,13 +237,56 @@ describe('a table', () => {
     }));
     app.dispatch(notes.put(a.id, edited));
     expect(writes).toHaveBeenCalledTimes(1);
-    expect(app.select(notes.select)[8]).toBe(before[8]);
+    expect(app.select(notes.select).get('8')).toBe(before.get('8'));
 
     app.kill();
     const again = await launch(app.phone);
-    expect(Object.values(again.select(notes.select))).toEqual(edited);
+    await readRest(again);
+    expect(notesIn(again)).toEqual(edited);
     again.dispatch(again.session.chooseOrganisation(b.id));
-    expect(again.select(notes.select)).toEqual({});
+    expect(notesIn(again)).toEqual([]);
+  });
+
+  test('of thousands is read after launch, and undoes nothing that changes meanwhile', async () => {
+    const {app, a} = await backend.signedIn();
+    app.dispatch(notesTable().put(a.id, rows));
+    app.kill();
+    const again = await launch(app.phone);
+    expect(notesIn(again)).toEqual([]);
+
+    const reading = readRest(again);
+    const edited = {id: '0', title: 'Edited'};
+    again.dispatch(notesTable().put(a.id, [edited]));
+    again.dispatch(notesTable().remove(a.id, ['1']));
+    await reading;
+    expect(notesIn(again)).toEqual([edited, ...rows.slice(2)]);
+  });
+
+  test('is read whole after leaving and returning in the middle', async () => {
+    const {app, a, b} = await backend.signedIn();
+    app.dispatch(notesTable().put(b.id, rows));
+    app.dispatch(app.session.chooseOrganisation(b.id));
+    const left = readRest(app);
+    app.dispatch(app.session.chooseOrganisation(a.id));
+    await left;
+    expect(notesIn(app)).toEqual([]);
+
+    app.dispatch(app.session.chooseOrganisation(b.id));
+    await app.dispatch(notesTable().load(b.id, async () => ({rows: []})));
+    expect(notesIn(app)).toEqual(rows);
+  });
+
+  test('keeps what changes while a long load is being stored', async () => {
+    const {app, a} = await backend.signedIn();
+    const notes = notesTable();
+    const edits = ['0', '4999'].map(id => ({id, title: 'Edited'}));
+    await app.dispatch(
+      notes.load(a.id, async () => {
+        setTimeout(() => app.dispatch(notes.put(a.id, edits)));
+        return {rows};
+      }),
+    );
+    expect(notesIn(app)).toEqual([edits[0], ...rows.slice(1, -1), edits[1]]);
   });
 
   test('drops what a load covers and omits, but nothing newer than the load', async () => {
@@ -249,11 +299,7 @@ describe('a table', () => {
         return {rows: [rows[0]], covers: row => row.id !== '2'};
       }),
     );
-    expect(Object.values(app.select(notes.select))).toEqual([
-      {id: '0', title: 'Newer'},
-      rows[2],
-      rows[3],
-    ]);
+    expect(notesIn(app)).toEqual([{id: '0', title: 'Newer'}, rows[2], rows[3]]);
   });
 
   test('keeps a late load out of the organisation switched to', async () => {
@@ -265,8 +311,8 @@ describe('a table', () => {
         return {rows: [rows[0]]};
       }),
     );
-    expect(app.select(notes.select)).toEqual({});
+    expect(notesIn(app)).toEqual([]);
     app.dispatch(app.session.chooseOrganisation(a.id));
-    expect(app.select(notes.select)).toEqual({0: rows[0]});
+    expect(notesIn(app)).toEqual([rows[0]]);
   });
 });

@@ -181,6 +181,6 @@ describe('the end of access', () => {
     await eventually(() => expect(app.stage()).toBe('choosing'));
     app.dispatch(notes.put(a.id, [{id: '2', text: 'Only for A, and late'}]));
     expect(storedText(app.phone)).not.toContain('Only for A');
-    expect(app.select(notes.select)).toEqual({});
+    expect(app.select(notes.select).size).toBe(0);
   });
 });

@@ -7,9 +7,11 @@ import {
 import {readsApi} from './api/reads.api';
 import {outboxSlice} from './outbox/outbox.reducer';
 import {sessionSlice} from './session/session.reducer';
-import {tablesSlice} from './tables/tables.reducer';
+import {tablesReducer} from './tables/tables.reducer';
 
-const reducer = combineSlices(sessionSlice, tablesSlice, outboxSlice, readsApi);
+const reducer = combineSlices(sessionSlice, outboxSlice, readsApi, {
+  tables: tablesReducer,
+});
 
 export const store = configureStore({
   reducer,

@@ -5,7 +5,7 @@ import type {Home} from '../../../contract/home.ts';
 import {workingStatuses} from '../../../contract/tasks.ts';
 import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
-import {useMyTasks} from '../../store/home';
+import {useWorkDueBy} from '../../store/home';
 import {layout, space, touchTarget} from '../../styles';
 import {StatusChip} from '../status-chip';
 import {useDueGrouper} from '../tasks/task-looks';
@@ -27,11 +27,15 @@ const dueLooks = {
   today: {tone: 'info', icon: 'calendar-today-outline'},
 } as const;
 
-function useDueNeeds(home: Home): NeedProps[] {
+function useDueNeeds(home: Home): NeedProps[] | undefined {
   const {t} = useTranslation();
   const go = useGo();
   const today = useFormat().today();
-  const groups = useMyTasks(home).map(useDueGrouper());
+  const grouper = useDueGrouper();
+  const groups = useWorkDueBy(home, today)?.map(grouper);
+  if (!groups) {
+    return undefined;
+  }
   const dates = {
     overdue: {due_to: addDays(today, -1)},
     today: {due_from: today, due_to: today},
@@ -65,10 +69,10 @@ export function Needs({home}: {home: Home}): ReactNode {
           onPress={() => go.toTab('Approvals')}
         />
       ) : null}
-      {due.map(need => (
+      {due?.map(need => (
         <Need key={need.tone} {...need} />
       ))}
-      {count + due.length === 0 ? (
+      {count === 0 && due?.length === 0 ? (
         <StatusChip
           tone="success"
           icon="check"

@@ -4,7 +4,7 @@ import {useAppDispatch} from '../../store';
 import {
   createTask,
   editTask,
-  useHeldTasks,
+  useTasksById,
   useTaskViewer,
 } from '../../store/tasks';
 import type {AttachmentDraft} from '../files/use-attachment-draft';
@@ -16,11 +16,11 @@ export function useCreateTask(
 ): (fields: NewTask) => Promise<string> {
   const dispatch = useAppDispatch();
   const viewer = useTaskViewer();
-  const held = useHeldTasks();
+  const held = useTasksById();
   // If a file could not be kept, saving again must not make a second task.
   const created = useRef<string>(undefined);
   return async fields => {
-    const earlier = held.find(task => task.id === created.current);
+    const earlier = held.get(created.current ?? '');
     if (earlier) {
       const changes = changedFields(earlier, taskChanges.parse(fields));
       dispatch(editTask(earlier, changes, viewer));

@@ -19,8 +19,11 @@ const running = new Map<string, Promise<void>>();
 const watched = new Set<Source>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+/** `own` marks a write of the user's that the server has just accepted. */
+type Heard = Change & {own?: boolean};
+
 /** Every change heard of. None means that anything may have changed. */
-export const changes = createEmitter<Change | undefined>();
+export const changes = createEmitter<Heard | undefined>();
 
 function isFresh(key: string): boolean {
   return Date.now() - (fetched.get(key)?.at ?? 0) < freshForMs;
@@ -98,7 +101,7 @@ export function outdate(isMeant: (key: string) => boolean): void {
 }
 
 /** Outdates what depends on a change, or everything when given none. */
-export function announceChange(change?: Change): void {
+export function announceChange(change?: Heard): void {
   for (const [key, {topics}] of fetched) {
     if (!change || topics.some(topic => change.topics.includes(topic))) {
       fetched.delete(key);
@@ -109,7 +112,10 @@ export function announceChange(change?: Change): void {
 }
 
 /** The user is looking at the result of their own write, so it does not wait. */
-export function announceOwnChange(topics: readonly Topic[]): void {
-  announceChange({topics: [...topics]});
+export function announceOwnChange(
+  topics: readonly Topic[],
+  {accepted}: {accepted: boolean},
+): void {
+  announceChange({topics: [...topics], own: accepted});
   fetchOutdated();
 }

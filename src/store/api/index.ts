@@ -1,6 +1,6 @@
 export {call} from '../../services/api';
 export {ApiError, toApiError} from '../../services/api-error';
-export {announceOwnChange, changes, outdate, whenFetched} from './freshness';
+export {changes, outdate, whenFetched} from './freshness';
 export {
   type PagesResult,
   type ReadResult,

@@ -43,7 +43,7 @@ export function useWrite<E extends Endpoint>(
         const settings = {...options, files, orgId, idempotencyKey};
         const reply = await call(endpoint, input, settings);
         unanswered.clear();
-        announceOwnChange(topics);
+        announceOwnChange(topics, {accepted: true});
         return reply;
       } catch (failure) {
         const error = toApiError(failure);
@@ -52,7 +52,7 @@ export function useWrite<E extends Endpoint>(
         }
         if (error.status === 409 || error.status === 404) {
           // The screen was behind the server.
-          announceOwnChange(topics);
+          announceOwnChange(topics, {accepted: false});
         }
         throw error;
       } finally {

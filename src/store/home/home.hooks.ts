@@ -1,39 +1,59 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {homeApi, type Home, type TaskOverview} from '../../../contract/home.ts';
 import {compareTasks, taskMatcher} from '../../../contract/tasks-filters.ts';
 import {
   workingStatuses,
   type Task,
+  type TaskFilters,
   type TaskScope,
 } from '../../../contract/tasks.ts';
 import {useRead, type ReadResult} from '../api';
 import {useAppSelector} from '../hooks';
 import {useMembership} from '../session';
+import {selectTablesRead} from '../tables';
 import {
   useHeldTasks,
   useTaskViewer,
   useWithPending,
   type ShownTask,
 } from '../tasks';
+import {taskListOf} from '../tasks/tasks.lists';
 import {tasks} from '../tasks/tasks.tables';
+
+function useMatcher(filters: TaskFilters): (task: Task) => boolean {
+  const viewer = useTaskViewer();
+  const zone = useMembership().time_zone;
+  return useMemo(
+    () => taskMatcher(filters, viewer, zone),
+    [filters, viewer, zone],
+  );
+}
 
 /** With the team's tasks, so that switching to them needs no connection. */
 export function useHome(): ReadResult<Home> {
   return useRead(homeApi.get, {team: true});
 }
 
-/** My tasks as the Tasks screen lists them, and Home's own until those arrive. */
-export function useMyTasks({next_tasks}: Home): ShownTask[] {
-  const viewer = useTaskViewer();
-  const zone = useMembership().time_zone;
+/**
+ * My work that is due by a date: as the Tasks screen lists it, and Home's own
+ * until that arrives. Unknown while the device's tasks are being read.
+ */
+export function useWorkDueBy(
+  {next_tasks}: Home,
+  due_to: string,
+): ShownTask[] | undefined {
+  const matches = useMatcher(
+    useMemo(() => ({scope: 'mine', status: workingStatuses, due_to}), [due_to]),
+  );
   const listed = useWithPending(next_tasks);
-  const held = useHeldTasks();
-  return useMemo(() => {
-    const byId = new Map([...held, ...listed].map(task => [task.id, task]));
-    return [...byId.values()].filter(
-      taskMatcher({scope: 'mine'}, viewer, zone),
-    );
-  }, [viewer, zone, listed, held]);
+  const held = useHeldTasks(matches);
+  const isKnown = useAppSelector(selectTablesRead);
+  return isKnown
+    ? [
+        ...held.filter(task => !listed.some(({id}) => id === task.id)),
+        ...listed.filter(matches),
+      ]
+    : undefined;
 }
 
 interface ShownOverview extends TaskOverview {
@@ -41,6 +61,11 @@ interface ShownOverview extends TaskOverview {
 }
 
 const mostNext = 5;
+
+const isWorking = (task: Task): boolean =>
+  workingStatuses.includes(task.status);
+
+const selectPending = taskListOf(task => task.sync !== undefined);
 
 /** Stops at enough, since thousands may follow. */
 function firstFew(
@@ -72,31 +97,29 @@ export function useTaskOverview(
   {task_counts, next_tasks}: TaskOverview,
   scope: TaskScope,
 ): ShownOverview {
-  const viewer = useTaskViewer();
-  const zone = useMembership().time_zone;
+  const matches = useMatcher(useMemo(() => ({scope}), [scope]));
   const listed = useWithPending(next_tasks);
-  const held = useHeldTasks();
+  const pending = useAppSelector(selectPending);
+  const working = useHeldTasks(
+    useCallback(
+      task => !task.sync && isWorking(task) && matches(task),
+      [matches],
+    ),
+  );
   const stored = useAppSelector(tasks.select);
   return useMemo(() => {
-    const matches = taskMatcher({scope}, viewer, zone);
     // The server's word holds while the directory, which says who reports to whom, loads.
     const inScope = (task: ShownTask): boolean =>
       matches(task) || (!task.sync && listed.includes(task));
     const listedIds = new Set(listed.map(task => task.id));
-    const unsent = held.filter(task => task.sync && !listedIds.has(task.id));
-    const asCounted = unsent.flatMap(task => stored[task.id] ?? []);
+    const unsent = pending.filter(task => !listedIds.has(task.id));
+    const asCounted = unsent.flatMap(task => stored.get(task.id) ?? []);
     // All my open tasks are on the device, so the sixth moves up offline too.
     const last = scope === 'mine' ? next_tasks[mostNext - 1] : undefined;
-    const isNext = (task: ShownTask): boolean =>
-      workingStatuses.includes(task.status) && inScope(task);
     const following = last
       ? firstFew(
-          held,
-          task =>
-            !task.sync &&
-            !listedIds.has(task.id) &&
-            compareTasks(task, last) > 0 &&
-            isNext(task),
+          working,
+          task => !listedIds.has(task.id) && compareTasks(task, last) > 0,
         )
       : [];
     return {
@@ -106,9 +129,18 @@ export function useTaskOverview(
         [...listed, ...unsent].filter(inScope),
       ),
       next_tasks: [...listed, ...unsent, ...following]
-        .filter(isNext)
+        .filter(task => isWorking(task) && inScope(task))
         .sort(compareTasks)
         .slice(0, mostNext),
     };
-  }, [task_counts, next_tasks, scope, viewer, zone, listed, held, stored]);
+  }, [
+    task_counts,
+    next_tasks,
+    scope,
+    matches,
+    listed,
+    pending,
+    working,
+    stored,
+  ]);
 }

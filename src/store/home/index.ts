@@ -1,1 +1,1 @@
-export {useHome, useMyTasks, useTaskOverview} from './home.hooks';
+export {useHome, useTaskOverview, useWorkDueBy} from './home.hooks';

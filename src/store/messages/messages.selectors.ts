@@ -9,7 +9,8 @@ export const messages = defineTable<Message>('messages');
 export const selectStored = createSelector(
   [messages.select, (_: RootState, threadId: string) => threadId],
   (rows, threadId) =>
-    Object.values(rows)
+    rows
+      .values()
       .filter(message => message.threadId === threadId)
       .sort((a, b) => b.position - a.position),
 );

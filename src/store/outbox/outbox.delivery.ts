@@ -5,8 +5,9 @@ import {readCredentials} from '../../services/credentials';
 import {localFiles} from '../../services/local-file';
 import {announceChange} from '../api/freshness';
 import type {AppThunk} from '../store';
+import type {Row} from '../tables';
 import {storeRows, takeOutsideChanges} from '../tables/tables.effects';
-import type {Row, RowChange} from '../tables/tables.reducer';
+import type {RowChange} from '../tables/tables.reducer';
 import {
   dependsOn,
   type Lane,
@@ -91,7 +92,9 @@ function rowsOfDelivery(
   return (_, getState) => {
     const {id, orgId, table} = entry;
     const receipt: Receipt = {id, entry, reply, deliveredAt: Date.now()};
-    const expired = Object.values(receipts.select(getState()))
+    const expired = receipts
+      .select(getState())
+      .values()
       .sort((a, b) => b.deliveredAt - a.deliveredAt)
       .slice(mostReceipts - 1)
       .map(old => ({orgId: old.entry.orgId, id: old.id, row: undefined}));

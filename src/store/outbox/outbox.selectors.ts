@@ -56,7 +56,9 @@ export function selectDeliveredSince<E extends Endpoint>(
   endpoint: E,
   fetchedAt = 0,
 ): ReplyOf<E>[] {
-  return Object.values(receipts.select(state))
+  return receipts
+    .select(state)
+    .values()
     .filter(
       each => each.deliveredAt >= fetchedAt && isFor(each.entry, endpoint),
     )

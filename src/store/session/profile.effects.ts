@@ -7,7 +7,7 @@ import type {Source} from '../api/freshness';
 import {forgetSnapshots} from '../api/reads.cache';
 import {wipeCache} from '../cache';
 import type {AppThunk} from '../store';
-import {readTables} from '../tables/tables.storage';
+import {openingRows} from './opening-rows';
 import {
   isMemberOf,
   organisationEntered,
@@ -38,7 +38,7 @@ export function chooseOrganisation(orgId: string): AppThunk {
     const {session} = getState();
     if (orgId !== session.orgId && isMemberOf(session, orgId)) {
       sessionVault()?.set('organisation', orgId);
-      dispatch(organisationEntered({orgId, tables: readTables(orgId)}));
+      dispatch(organisationEntered({orgId, stored: openingRows(orgId)}));
     }
   };
 }
@@ -56,7 +56,7 @@ function takeProfile(profile: Profile): AppThunk {
       forgetSnapshots();
     }
     if (ended.some(each => each.org_id === session.orgId)) {
-      dispatch(organisationEntered({orgId: undefined, tables: {}}));
+      dispatch(organisationEntered({orgId: undefined}));
     }
     dispatch(
       profileChanged(copyWithStructuralSharing(session.profile, profile)),

@@ -22,7 +22,7 @@ import {readsApi} from '../api/reads.api';
 import {forgetSnapshots} from '../api/reads.cache';
 import {discardAll} from '../outbox/outbox.effects';
 import type {AppThunk} from '../store';
-import {readTables} from '../tables/tables.storage';
+import {openingRows} from './opening-rows';
 import {openingOrganisation, readProfile, saveProfile} from './profile.effects';
 import {serverChosen, sessionClosed, sessionOpened} from './session.reducer';
 
@@ -36,8 +36,8 @@ function showStoredSession(problem?: string): AppThunk {
     forgetSnapshots();
     if (signInId && profile) {
       const orgId = openingOrganisation(profile);
-      const tables = orgId ? readTables(orgId) : {};
-      dispatch(sessionOpened({signInId, profile, orgId, tables}));
+      const stored = orgId ? openingRows(orgId) : undefined;
+      dispatch(sessionOpened({signInId, profile, orgId, stored}));
     } else {
       dispatch(sessionClosed(problem));
       dispatch(readsApi.util.resetApiState());

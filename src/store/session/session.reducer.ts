@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Account, Membership} from '../../../contract/accounts.ts';
-import type {Tables} from '../tables/tables.reducer';
+import type {Stored} from '../tables/tables.reducer';
 
 export interface Profile {
   account: Account;
@@ -24,7 +24,7 @@ export function isMemberOf({profile}: SessionState, orgId?: string): boolean {
 /** The organisation and its records arrive together, so no frame mixes two. */
 interface Entrance {
   orgId: string | undefined;
-  tables: Tables;
+  stored?: Stored;
 }
 
 export const sessionSlice = createSlice({

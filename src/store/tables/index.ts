@@ -1,8 +1,14 @@
 import type {AppThunk, RootState} from '../store';
-import {changeRows, tick} from './tables.effects';
-import type {Row, RowChange, Rows} from './tables.reducer';
+import {type Row, Rows} from './rows';
+import {changeRows, readStoredRows, takeFetched, tick} from './tables.effects';
+import type {RowChange} from './tables.reducer';
 
-export type {Row, Rows};
+export {readStoredRows, type Row, Rows};
+
+/** False for a moment after launch, while thousands of stored rows are read. */
+export function selectTablesRead({tables}: RootState): boolean {
+  return !tables.unread;
+}
 
 export interface Loaded<Item> {
   rows: Item[];
@@ -25,11 +31,9 @@ export interface Table<Item extends Row> {
   ): AppThunk<Promise<Result>>;
 }
 
-const noRows = {};
-
 export function defineTable<Item extends Row>(table: string): Table<Item> {
   const select = (state: RootState): Rows<Item> =>
-    (state.tables.tables[table] ?? noRows) as Rows<Item>;
+    (state.tables.tables[table] ?? Rows.none) as Rows<Item>;
   const puts = (orgId: string, rows: Item[]): RowChange[] =>
     rows.map(row => ({orgId, table, id: row.id, row}));
   const removals = (orgId: string, ids: string[]): RowChange[] =>
@@ -41,15 +45,19 @@ export function defineTable<Item extends Row>(table: string): Table<Item> {
     put: (orgId, rows) => changeRows(puts(orgId, rows)),
     remove: (orgId, ids) => changeRows(removals(orgId, ids)),
     load: (orgId, fetch) => async (dispatch, getState) => {
+      if (!selectTablesRead(getState())) {
+        await dispatch(readStoredRows());
+      }
       const asOf = tick();
       const result = await fetch();
       const listed = new Set(result.rows.map(row => row.id));
-      const held = getState().tables.orgId === orgId ? select(getState()) : {};
-      const gone = Object.values<Item>(held)
-        .filter(row => !listed.has(row.id) && result.covers?.(row))
+      const isActive = getState().tables.orgId === orgId;
+      const held = isActive && result.covers ? select(getState()).values() : [];
+      const gone = held
+        .filter(row => result.covers?.(row) && !listed.has(row.id))
         .map(row => row.id);
       const changes = [...removals(orgId, gone), ...puts(orgId, result.rows)];
-      dispatch(changeRows(changes, asOf));
+      await dispatch(takeFetched(changes, asOf));
       return result;
     },
   };

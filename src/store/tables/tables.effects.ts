@@ -1,8 +1,14 @@
 import {sessionVault} from '../../services/credentials';
 import {isMemberOf} from '../session/session.reducer';
 import type {AppThunk} from '../store';
-import {type RowChange, rowsChanged} from './tables.reducer';
-import {keyOf, readRow, writeRow} from './tables.storage';
+import {inSlices} from './in-slices';
+import {
+  restRead,
+  type RowChange,
+  rowsChanged,
+  type Stored,
+} from './tables.reducer';
+import {keyOf, readRow, readRows, rowKeys, writeRow} from './tables.storage';
 
 let clock = 0;
 /** The moment that each row's present state was known to be true. */
@@ -13,10 +19,12 @@ export function tick(): number {
   return clock;
 }
 
-/**
- * Writes changes to the device and returns those that count. What was asked
- * for at one moment never replaces what became known after it.
- */
+/** What was asked for at one moment never replaces what became known after it. */
+function isCurrent(change: RowChange, asOf: number): boolean {
+  return (knownAt.get(keyOf(change)) ?? 0) <= asOf;
+}
+
+/** Writes changes to the device and returns those that count. */
 export function storeRows(
   changes: RowChange[],
   asOf = tick(),
@@ -24,8 +32,7 @@ export function storeRows(
   return (_, getState) => {
     const newer = changes.filter(
       change =>
-        isMemberOf(getState().session, change.orgId) &&
-        (knownAt.get(keyOf(change)) ?? 0) <= asOf,
+        isMemberOf(getState().session, change.orgId) && isCurrent(change, asOf),
     );
     for (const change of newer) {
       knownAt.set(keyOf(change), asOf);
@@ -35,9 +42,57 @@ export function storeRows(
   };
 }
 
-export function changeRows(changes: RowChange[], asOf?: number): AppThunk {
+export function changeRows(changes: RowChange[]): AppThunk {
   return dispatch => {
-    dispatch(rowsChanged({changes: dispatch(storeRows(changes, asOf))}));
+    if (changes.length > 0) {
+      dispatch(rowsChanged({changes: dispatch(storeRows(changes))}));
+    }
+  };
+}
+
+/** `changeRows` for a fetch's many rows: stored in slices, then shown at once. */
+export function takeFetched(
+  changes: RowChange[],
+  asOf: number,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const {signInId} = getState().session;
+    const isSameSession = (): boolean =>
+      getState().session.signInId === signInId;
+    await inSlices(changes, some => {
+      if (isSameSession()) {
+        dispatch(storeRows(some, asOf));
+      }
+    });
+    if (isSameSession()) {
+      const current = changes.filter(change => isCurrent(change, asOf));
+      dispatch(rowsChanged({changes: current}));
+    }
+  };
+}
+
+function readRest(orgId: string, unread: Stored): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const asOf = tick();
+    const read: RowChange[] = [];
+    await inSlices(rowKeys(orgId), keys => read.push(...readRows(keys)));
+    if (getState().tables.unread === unread) {
+      dispatch(restRead({changes: read.filter(row => isCurrent(row, asOf))}));
+    }
+  };
+}
+
+const readings = new WeakMap<Stored, Promise<void>>();
+
+/** Resolves once the store has every row that the device holds. */
+export function readStoredRows(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const {orgId, unread} = getState().tables;
+    if (orgId && unread) {
+      const reading = readings.get(unread) ?? dispatch(readRest(orgId, unread));
+      readings.set(unread, reading);
+      await reading;
+    }
   };
 }
 

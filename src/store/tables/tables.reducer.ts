@@ -1,4 +1,4 @@
-import {createAction, createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {createAction, isAnyOf, type UnknownAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {outboxChanged} from '../outbox/outbox.reducer';
 import {
@@ -6,65 +6,76 @@ import {
   sessionClosed,
   sessionOpened,
 } from '../session/session.reducer';
+import {type Row, Rows} from './rows';
 
-export interface Row {
-  id: string;
-}
-
-export type Rows<Item extends Row = Row> = Readonly<Record<string, Item>>;
-
-export type Tables = Readonly<Record<string, Rows>>;
-
-export interface RowChange {
+export interface RowAddress {
   orgId: string;
   table: string;
   id: string;
+}
+
+export interface RowChange extends RowAddress {
   /** None removes it. */
   row: Row | undefined;
+}
+
+/** What the device holds of an organisation, as far as it has been read. */
+export interface Stored {
+  rows: RowChange[];
+  /** There are more, too many to read before the first frame. */
+  partial: boolean;
 }
 
 export const rowsChanged = createAction<{changes: RowChange[]}>(
   'tables/rowsChanged',
 );
 
+export const restRead = createAction<{changes: RowChange[]}>('tables/restRead');
+
 /** Holds the active organisation's rows only. The others' are on the device. */
 interface TablesState {
   orgId?: string;
-  tables: Tables;
+  tables: Readonly<Record<string, Rows>>;
+  /** Set until the rest is read. Each entrance has its own. */
+  unread?: Stored;
 }
 
 /** Keeps the identity of every row and table that stays the same. */
 function applyChanges(state: TablesState, changes: RowChange[]): TablesState {
-  const copies: Record<string, Record<string, Row>> = {};
+  const byTable: Record<string, Map<string, Row | undefined>> = {};
   for (const {orgId, table, id, row} of changes) {
-    const before = (copies[table] ?? state.tables[table])?.[id];
-    const after: Row | undefined = copyWithStructuralSharing(before, row);
-    if (orgId === state.orgId && after !== before) {
-      const rows = (copies[table] ??= {...state.tables[table]});
-      if (after) {
-        rows[id] = after;
-      } else {
-        delete rows[id];
-      }
+    if (orgId === state.orgId) {
+      const before = state.tables[table]?.get(id);
+      byTable[table] ??= new Map();
+      byTable[table].set(id, copyWithStructuralSharing(before, row));
     }
   }
-  return Object.keys(copies).length
-    ? {...state, tables: {...state.tables, ...copies}}
-    : state;
+  let {tables} = state;
+  for (const [table, rows] of Object.entries(byTable)) {
+    const before: Rows = tables[table] ?? Rows.none;
+    const after = before.with(rows);
+    tables = after === before ? tables : {...tables, [table]: after};
+  }
+  return tables === state.tables ? state : {...state, tables};
 }
 
-export const tablesSlice = createSlice({
-  name: 'tables',
-  initialState: (): TablesState => ({tables: {}}),
-  reducers: {},
-  extraReducers: builder =>
-    builder
-      .addCase(sessionClosed, () => ({tables: {}}))
-      .addMatcher(
-        isAnyOf(sessionOpened, organisationEntered),
-        (_, {payload: {orgId, tables}}) => ({orgId, tables}),
-      )
-      .addMatcher(isAnyOf(rowsChanged, outboxChanged), (state, {payload}) =>
-        applyChanges(original(state) ?? state, payload.changes),
-      ),
-});
+const initialState: TablesState = {tables: {}};
+
+/** Not a slice: Immer would visit every row that it is handed. */
+export function tablesReducer(
+  state = initialState,
+  action: UnknownAction,
+): TablesState {
+  if (isAnyOf(sessionOpened, organisationEntered)(action)) {
+    const {orgId, stored} = action.payload;
+    const unread = stored?.partial ? stored : undefined;
+    return applyChanges({orgId, tables: {}, unread}, stored?.rows ?? []);
+  }
+  if (isAnyOf(rowsChanged, outboxChanged)(action)) {
+    return applyChanges(state, action.payload.changes);
+  }
+  if (restRead.match(action)) {
+    return applyChanges({...state, unread: undefined}, action.payload.changes);
+  }
+  return sessionClosed.match(action) ? initialState : state;
+}

@@ -1,14 +1,14 @@
 import {sessionVault} from '../../services/credentials';
 import {cachePrefix, readJson} from '../../services/storage.types';
 import {cacheRoot, writeCopy} from '../cache';
-import type {Row, RowChange, Tables} from './tables.reducer';
+import type {RowAddress, RowChange} from './tables.reducer';
 
 // One key a row, so that one edit among thousands writes one row.
 const folderOf = (orgId: string): string => `${cacheRoot(orgId)}rows/`;
 
 const keyPattern = new RegExp(`^${cachePrefix}([^/]+)/rows/([^/]+)/(.+)$`);
 
-export function keyOf({orgId, table, id}: Omit<RowChange, 'row'>): string {
+export function keyOf({orgId, table, id}: RowAddress): string {
   return `${folderOf(orgId)}${table}/${id}`;
 }
 
@@ -20,15 +20,15 @@ export function readRow(key: string): RowChange | undefined {
     : undefined;
 }
 
-export function readTables(orgId: string): Tables {
-  const tables: Record<string, Record<string, Row>> = {};
-  for (const key of sessionVault()?.keys(folderOf(orgId)) ?? []) {
-    const {table, row} = readRow(key) ?? {};
-    if (table && row) {
-      (tables[table] ??= {})[row.id] = row;
-    }
-  }
-  return tables;
+export function rowKeys(orgId: string, table?: string): string[] {
+  return (
+    sessionVault()?.keys(folderOf(orgId) + (table ? `${table}/` : '')) ?? []
+  );
+}
+
+/** The rows that are there, under any of these keys. */
+export function readRows(keys: string[]): RowChange[] {
+  return keys.map(readRow).filter((found): found is RowChange => !!found?.row);
 }
 
 export function writeRow(change: RowChange): void {

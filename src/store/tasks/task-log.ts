@@ -75,8 +75,8 @@ function merge(
 
 export function useTaskLog({id, total_minutes}: Task): TaskLog {
   const myId = useMembership().id;
-  const record = useAppSelector(state => records.select(state)[id]);
-  const isUnsent = useAppSelector(state => !tasks.select(state)[id]);
+  const record = useAppSelector(state => records.select(state).get(id));
+  const isUnsent = useAppSelector(state => !tasks.select(state).get(id));
   const [whole, setWhole] = useState(false);
   const pages = useReadPages(
     taskLogApi.log,

@@ -81,12 +81,12 @@ export function editTask(
   return (dispatch, getState) => {
     const {id, title} = task;
     const {status} = changes;
-    if (links.select(getState())[id]?.read_only) {
+    if (links.select(getState()).get(id)?.read_only) {
       throw localError('read_only');
     }
     check(task, changes, viewer);
     // A task from another screen's own read needs a row to lay the edit over.
-    if (!selectTasksById(getState())[id]) {
+    if (!selectTasksById(getState()).get(id)) {
       dispatch(tasks.put(activeOrgId(getState()), [task]));
     }
     dispatch(

@@ -1,29 +1,27 @@
-import {useEffect, useMemo, useReducer, useState} from 'react';
+import {useCallback, useEffect, useMemo, useReducer, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {projectApi} from '../../../contract/projects.ts';
 import {taskMatcher} from '../../../contract/tasks-filters.ts';
 import type {TaskViewer} from '../../../contract/tasks-rules.ts';
-import {
-  openStatuses,
-  type Task,
-  taskApi,
-  type TaskFilters,
-} from '../../../contract/tasks.ts';
+import {type Task, taskApi, type TaskFilters} from '../../../contract/tasks.ts';
 import {type SyncResult, useRead} from '../api';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting} from '../outbox';
 import {useDirectory, useMembership} from '../session';
 import {selectSignInId} from '../session/session.selectors';
-import {followTaskChanges, useTaskSync} from './tasks.live';
+import {readStoredRows, type Rows, selectTablesRead} from '../tables';
+import {taskListOf, type TaskTest} from './tasks.lists';
 import {
-  loadTask,
-  loadTasks,
-  prefetchMyRecords,
-  type Query,
-} from './tasks.loading';
+  followTaskChanges,
+  forgetMyOpenLoad,
+  loadList,
+  myOpenTasks,
+  useTaskSync,
+} from './tasks.live';
+import {loadTask, prefetchMyRecords, type Query} from './tasks.loading';
 import {claim, loadedLists, prune} from './tasks.retention';
-import {selectTasks, selectTasksById, type ShownTask} from './tasks.selectors';
+import {selectTasksById, type ShownTask} from './tasks.selectors';
 import {links, type TaskLinks} from './tasks.tables';
 
 /** Me, and who reports to whom, for the rules in the contract. */
@@ -55,8 +53,6 @@ function useQueries(filterSets: TaskFilters[]): Query[] {
   );
 }
 
-const myOpenTasks: TaskFilters = {scope: 'mine', status: openStatuses};
-
 /** Keeps my open tasks, and what their screens need, on the device and current. */
 export function useTasksKeptCurrent(): void {
   const dispatch = useAppDispatch();
@@ -65,10 +61,11 @@ export function useTasksKeptCurrent(): void {
   useRead(projectApi.names, {});
   useRead(taskApi.quickDefaults, {});
   useRead(leaveCalendarApi.away, {});
+  useEffect(() => void dispatch(readStoredRows()), [dispatch, org_id]);
   useEffect(() => dispatch(followTaskChanges(org_id)), [dispatch, org_id]);
   useTaskSync('my open tasks', orgId => async () => {
     const matches = taskMatcher(myOpenTasks, viewer, time_zone);
-    await dispatch(loadTasks(orgId, {filters: myOpenTasks, matches}));
+    await dispatch(loadList(orgId, {filters: myOpenTasks, matches}));
     await dispatch(prefetchMyRecords(orgId));
     dispatch(prune(orgId));
   });
@@ -97,19 +94,23 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
     // In turn: a task that left one set must be able to turn up in the next.
     const ends: boolean[] = [];
     for (const query of queries) {
-      ends.push(await dispatch(loadTasks(orgId, query)));
+      ends.push(await dispatch(loadList(orgId, query)));
     }
     loadedLists.set(name, {matches, cut: !ends.every(Boolean)});
     dispatch(prune(orgId));
     redraw();
   });
   useEffect(() => claim({matches}), [matches]);
-  const all = useAppSelector(selectTasks);
-  const items = useMemo(() => all.filter(matches), [all, matches]);
+  const items = useHeldTasks(matches);
+  const {refresh: reload} = sync;
+  const refresh = useCallback(() => {
+    forgetMyOpenLoad();
+    return reload();
+  }, [reload]);
   const unknown = items.length === 0 && !loadedLists.has(name);
   const error = unknown ? sync.error : undefined;
   const cut = loadedLists.get(name)?.cut ?? false;
-  return {...sync, items, cut, error, loading: unknown && !error};
+  return {...sync, refresh, items, cut, error, loading: unknown && !error};
 }
 
 /** Tasks from another read, with unsent changes and anything newer applied. */
@@ -117,7 +118,7 @@ export function useWithPending(fetched: readonly Task[]): ShownTask[] {
   return useAppSelector(state => {
     const shown = selectTasksById(state);
     return fetched.map(task => {
-      const held = shown[task.id];
+      const held = shown.get(task.id);
       return held && (held.sync || held.updated_at >= task.updated_at)
         ? held
         : task;
@@ -125,22 +126,32 @@ export function useWithPending(fetched: readonly Task[]): ShownTask[] {
   }, shallowEqual);
 }
 
-/** Every task on the device, in order of due time. */
-export function useHeldTasks(): ShownTask[] {
-  return useAppSelector(selectTasks);
+const anyTask = (): boolean => true;
+const noTasks: ShownTask[] = [];
+
+/** The device's tasks that pass a memoised test, in order of due time. */
+export function useHeldTasks(matches: TaskTest = anyTask): ShownTask[] {
+  const select = useMemo(() => taskListOf(matches), [matches]);
+  // A few of thousands would look like the whole list.
+  return useAppSelector(state =>
+    selectTablesRead(state) ? select(state) : noTasks,
+  );
+}
+
+export function useTasksById(): Rows<ShownTask> {
+  return useAppSelector(selectTasksById);
 }
 
 export function useSubtasks(id: string): ShownTask[] {
-  const all = useHeldTasks();
-  return useMemo(() => all.filter(task => task.parent_id === id), [all, id]);
+  return useHeldTasks(useCallback(task => task.parent_id === id, [id]));
 }
 
 /** The parent, if I may see it, the steps of the approval, and my rights. */
 export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
   const {id, parent_id} = task;
-  const held = useAppSelector(state => links.select(state)[id]);
-  const parent = useAppSelector(
-    state => selectTasksById(state)[parent_id ?? ''],
+  const held = useAppSelector(state => links.select(state).get(id));
+  const parent = useAppSelector(state =>
+    selectTasksById(state).get(parent_id ?? ''),
   );
   const named = held?.parent?.id === parent_id ? held?.parent : null;
   return {
@@ -153,7 +164,7 @@ export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
 /** One task. Its subtasks and its log are kept current with it. */
 export function useTask(id: string): SyncResult & {data?: ShownTask} {
   useEffect(() => claim({id}), [id]);
-  const data = useAppSelector(state => selectTasksById(state)[id]);
+  const data = useAppSelector(state => selectTasksById(state).get(id));
   const isUnsent = useAppSelector(state =>
     entriesFor(selectWaiting(state), taskApi.create).some(
       entry => entry.record === id,

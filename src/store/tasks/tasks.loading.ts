@@ -4,8 +4,7 @@ import {taskLogApi} from '../../../contract/tasks-log.ts';
 import {taskApi, type Task, type TaskFilters} from '../../../contract/tasks.ts';
 import {call, toApiError} from '../api';
 import type {AppThunk} from '../store';
-import {isMineToDo, isOpened, prune} from './tasks.retention';
-import {selectMyId} from './tasks.selectors';
+import {isOpened, prune, selectMineToDo} from './tasks.retention';
 import {links, records, tasks} from './tasks.tables';
 
 /** A list stops here, and asks for narrower filters. */
@@ -41,9 +40,9 @@ export function loadTasks(
           const {items, next_cursor} = await call(taskApi.list, input, {orgId});
           const last = next_cursor ? items.at(-1) : undefined;
           const covers = (task: Task): boolean =>
-            matches(task) &&
             (!after || compareTasks(task, after) > 0) &&
             (!last || compareTasks(task, last) <= 0) &&
+            matches(task) &&
             // Its own screen finds out what became of it.
             !isOpened(task.id);
           return {rows: items, covers, last, next_cursor};
@@ -69,13 +68,12 @@ function loadRecords(orgId: string, ids: string[]): AppThunk<Promise<unknown>> {
 /** Makes my open tasks readable offline, log included, though never opened. */
 export function prefetchMyRecords(orgId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const myId = selectMyId(getState());
-    const held = records.select(getState());
-    const ids = Object.values(tasks.select(getState()))
-      .filter(task => isMineToDo(task, myId))
-      .sort(compareTasks)
+    const [held, logs] = [tasks.select(getState()), records.select(getState())];
+    // By the server's rows: it knows nothing yet of what is unsent.
+    const ids = selectMineToDo(getState())
       .slice(0, mostPrefetched)
-      .filter(task => (held[task.id]?.updated_at ?? '') < task.updated_at)
+      .flatMap(({id}) => held.get(id) ?? [])
+      .filter(task => (logs.get(task.id)?.updated_at ?? '') < task.updated_at)
       .map(task => task.id);
     while (ids.length > 0) {
       await dispatch(loadRecords(orgId, ids.splice(0, recordsPerRequest)));

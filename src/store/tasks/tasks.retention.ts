@@ -5,6 +5,8 @@ import type {Unsubscribe} from '../../services/emitter';
 import {outdate} from '../api';
 import {selectOrgId} from '../session';
 import type {AppThunk} from '../store';
+import {type Row, type Rows, selectTablesRead} from '../tables';
+import {myTaskListOf} from './tasks.lists';
 import {selectMyId, selectTasksById} from './tasks.selectors';
 import {links, records, tasks} from './tasks.tables';
 
@@ -33,11 +35,17 @@ function claimed(task: Task, by: Claim): boolean {
     : by.matches(task);
 }
 
-export function isMineToDo(task: Task, myId: string): boolean {
+function isMineToDo(task: Task, myId: string): boolean {
   return (
     openStatuses.includes(task.status) && responsibleFor(task).includes(myId)
   );
 }
+
+export const selectMineToDo = myTaskListOf(isMineToDo);
+
+const selectDispensable = myTaskListOf(
+  (task, myId) => !task.sync && !isMineToDo(task, myId),
+);
 
 interface LoadedList {
   matches: (task: Task) => boolean;
@@ -61,35 +69,39 @@ function forgetListsOf(dropped: Task[]): void {
 export function prune(orgId: string): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    if (selectOrgId(state) !== orgId) {
+    if (selectOrgId(state) !== orgId || !selectTablesRead(state)) {
       return;
     }
     const myId = selectMyId(state);
     const shown = selectTasksById(state);
     const onScreen = [...claims];
-    const spare = Object.values(shown)
-      .filter(task => !task.sync && !isMineToDo(task, myId))
+    const spare = selectDispensable(state)
       .filter(task => !onScreen.some(each => claimed(task, each)))
       .sort((a, b) => compareText(b.updated_at, a.updated_at));
     const surplus = spare.slice(mostSpareTasks);
     forgetListsOf(surplus);
     const dropped = new Set(surplus.map(task => task.id));
-    const isKept = (id: string): boolean => id in shown && !dropped.has(id);
+    const isKept = (id: string): boolean => !!shown.get(id) && !dropped.has(id);
     const rank = (id: string): number => {
-      const task = shown[id];
+      const task = shown.get(id);
       return (
         2 * Number(isOpened(id)) + Number(!!task && isMineToDo(task, myId))
       );
     };
     const kept = new Set(
-      Object.values(records.select(state))
+      records
+        .select(state)
+        .values()
         .filter(({id}) => isKept(id))
         .sort((a, b) => rank(b.id) - rank(a.id) || b.fetchedAt - a.fetchedAt)
         .slice(0, mostRecords)
         .map(({id}) => id),
     );
-    const notKept = (rows: object): string[] =>
-      Object.keys(rows).filter(id => !kept.has(id) && !isOpened(id));
+    const notKept = (rows: Rows<Row>): string[] =>
+      rows
+        .values()
+        .map(({id}) => id)
+        .filter(id => !kept.has(id) && !isOpened(id));
     dispatch(tasks.remove(orgId, [...dropped]));
     dispatch(records.remove(orgId, notKept(records.select(state))));
     dispatch(links.remove(orgId, notKept(links.select(state))));

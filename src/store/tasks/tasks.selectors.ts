@@ -1,6 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {compareTasks} from '../../../contract/tasks-filters.ts';
 import {blankTask, changedTask} from '../../../contract/tasks-rules.ts';
 import {taskApi, type Task} from '../../../contract/tasks.ts';
 import {
@@ -11,7 +10,7 @@ import {
 } from '../outbox';
 import {selectMembership} from '../session';
 import type {RootState} from '../store';
-import type {Rows} from '../tables';
+import {Rows} from '../tables';
 import {tasks} from './tasks.tables';
 
 export interface ShownTask extends Task {
@@ -23,43 +22,56 @@ export function selectMyId(state: RootState): string {
   return selectMembership(state)?.id ?? '';
 }
 
-function applyEdits(
-  rows: Record<string, ShownTask>,
+function withEdits(
+  held: Rows<ShownTask>,
   waiting: OutboxEntry[],
   myId: string,
-): void {
-  for (const entry of entriesFor(waiting, taskApi.create)) {
-    const blank = blankTask(entry.record, myId, entry.createdAt);
+): Rows<ShownTask> {
+  const edited = new Map<string, ShownTask>();
+  for (const {record, input, createdAt} of entriesFor(
+    waiting,
+    taskApi.create,
+  )) {
     // The server's row is here already if only the reply was lost.
-    rows[entry.record] ??= changedTask(blank, entry.input, myId);
+    if (!held.get(record)) {
+      const blank = blankTask(record, myId, createdAt);
+      edited.set(record, changedTask(blank, input, myId));
+    }
   }
   for (const {record, input, createdAt} of entriesFor(
     waiting,
     taskApi.update,
   )) {
-    const task = rows[record];
+    const task = edited.get(record) ?? held.get(record);
     if (task) {
       // Dated anew, or an old task would not count as recently finished.
-      rows[record] = {...changedTask(task, input, myId), updated_at: createdAt};
+      edited.set(record, {
+        ...changedTask(task, input, myId),
+        updated_at: createdAt,
+      });
     }
   }
+  return held.with(edited);
 }
 
 /** The tasks that have something unsent, each with its mark. */
-function withMarks(rows: Rows<ShownTask>, unsent: OutboxEntry[]): ShownTask[] {
+function markedTasks(
+  rows: Rows<ShownTask>,
+  unsent: OutboxEntry[],
+): Map<string, ShownTask> {
   const marked = new Map<string, ShownTask>();
   for (const {table, record, needs, refusal} of unsent) {
     for (const id of table === tasks.name ? [record] : needs) {
-      const task = rows[id];
+      const task = rows.get(id);
       if (task && marked.get(id)?.sync !== 'failed') {
         marked.set(id, {...task, sync: refusal ? 'failed' : 'pending'});
       }
     }
   }
-  return [...marked.values()];
+  return marked;
 }
 
-let shownLast: Rows<ShownTask> = {};
+let shownLast: Rows<ShownTask> = Rows.none;
 
 /**
  * The server's tasks with the outbox laid over them. A task that did not
@@ -68,24 +80,12 @@ let shownLast: Rows<ShownTask> = {};
 export const selectTasksById = createSelector(
   [tasks.select, selectWaiting, selectUnsent, selectMyId],
   (held, waiting, unsent, myId): Rows<ShownTask> => {
-    const rows: Record<string, ShownTask> = {...held};
-    applyEdits(rows, waiting, myId);
-    for (const task of withMarks(rows, unsent)) {
-      rows[task.id] = copyWithStructuralSharing(shownLast[task.id], task);
+    const rows = withEdits(held, waiting, myId);
+    const marked = markedTasks(rows, unsent);
+    for (const [id, task] of marked) {
+      marked.set(id, copyWithStructuralSharing(shownLast.get(id), task));
     }
-    shownLast = rows;
-    return rows;
+    shownLast = rows.with(marked);
+    return shownLast;
   },
 );
-
-let last: {rows: Rows<ShownTask>; sorted: ShownTask[]} = {rows: {}, sorted: []};
-
-/** In the order of every list. Sorting what is nearly in order takes one pass. */
-export const selectTasks = createSelector(selectTasksById, rows => {
-  const kept = last.sorted
-    .map(({id}) => rows[id])
-    .filter(task => task !== undefined);
-  const added = Object.values(rows).filter(({id}) => !last.rows[id]);
-  last = {rows, sorted: kept.concat(added).sort(compareTasks)};
-  return last.sorted;
-});

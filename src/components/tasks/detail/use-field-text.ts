@@ -1,7 +1,7 @@
 import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
 import {useTranslation} from '../../../context/translation';
 import {useDirectory} from '../../../store/session';
-import {useHeldTasks} from '../../../store/tasks';
+import {useTasksById} from '../../../store/tasks';
 import {useFormat} from '../../use-format';
 import {priorityKey, useProjectNames} from '../task-looks';
 
@@ -13,7 +13,7 @@ export function useFieldText(): FieldText {
   const format = useFormat();
   const {nameOf} = useDirectory();
   const projectName = useProjectNames();
-  const held = useHeldTasks();
+  const held = useTasksById();
   const writers: Record<
     keyof TaskChanges,
     (values: Partial<Task>) => string | null | undefined
@@ -23,9 +23,7 @@ export function useFieldText(): FieldText {
     assignee_ids: ({assignee_ids}) => assignee_ids?.map(nameOf).join(', '),
     project_id: ({project_id}) => projectName(project_id),
     parent_id: ({parent_id}) =>
-      parent_id &&
-      (held.find(task => task.id === parent_id)?.title ??
-        t('tasks.form.hiddenParent')),
+      parent_id && (held.get(parent_id)?.title ?? t('tasks.form.hiddenParent')),
     status: ({status}) => status && t(`tasks.statuses.${status}`),
     priority: ({priority}) => (priority ? t(priorityKey(priority)) : ''),
     due_at: ({due_at}) => due_at && format.dateTime(due_at),
