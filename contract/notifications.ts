@@ -36,6 +36,7 @@ export const notificationSubjects = [
   'idea',
   'deletion_request',
   'holidays',
+  'account',
 ] as const;
 
 export type NotificationSubject = (typeof notificationSubjects)[number];

@@ -8,9 +8,9 @@ import {
   pageOf,
   paging,
   period,
+  requiredText,
   text,
 } from './fields.ts';
-import type {Phrase} from './language.ts';
 
 const megabyte = 1024 * 1024;
 
@@ -33,11 +33,21 @@ const payslip = z.object({
   published_at: z.string(),
   /** The first opening. Null marks a new payslip. */
   opened_at: z.string().nullable(),
+  /** Set while it is sealed to this session: the code that a colleague enters. */
+  seal_code: z.string().nullable(),
 });
 
 export type Payslip = z.output<typeof payslip>;
 
-const receipt = z.object({
+const publishedPayslip = payslip.extend({
+  warnings: z.array(
+    z.object({code: z.literal('other_month'), message: z.string()}),
+  ),
+});
+
+export type PublishedPayslip = z.output<typeof publishedPayslip>;
+
+export const receipt = z.object({
   membership_id: id,
   display_name: z.string(),
   staff_no: z.string().nullable(),
@@ -60,96 +70,7 @@ const month = z.object({
 
 export type PayslipMonth = z.output<typeof month>;
 
-/** Why some pages were given to nobody. */
-export const partProblems = {
-  no_number: {
-    en: 'No staff number was found on it.',
-    tr: 'Üzerinde sicil numarası bulunamadı.',
-  },
-  unknown_number: {
-    en: 'Nobody has this staff number.',
-    tr: 'Bu sicil numarası hiçbir çalışana ait değil.',
-  },
-  unclear: {
-    en: 'Its staff numbers, names and file name do not point to one person.',
-    tr: 'Sicil numarası, ad ve dosya adı aynı kişiyi göstermiyor.',
-  },
-  repeated: {
-    en: 'This person already has other pages in the upload.',
-    tr: 'Bu kişinin yüklemede başka sayfaları da var.',
-  },
-  several_people: {
-    en: 'It holds more than one person. Print one payslip per page.',
-    tr: 'Birden fazla kişinin bilgisini içeriyor. Her sayfaya tek bordro yazdırın.',
-  },
-  scanned: {
-    en: 'It is a scan with no text to read. Save the PDF from the payroll program, or name each person’s file by staff number.',
-    tr: 'Taranmış bir belge; okunacak metin yok. PDF’i bordro programından kaydedin ya da her kişinin dosyasını sicil numarasıyla adlandırın.',
-  },
-  locked: {
-    en: 'It is locked with a password. Save it again without protection.',
-    tr: 'Parolayla kilitlenmiş. Korumasız olarak yeniden kaydedin.',
-  },
-  damaged: {
-    en: 'It is damaged or incomplete. Save or download it again.',
-    tr: 'Dosya bozuk ya da eksik. Yeniden kaydedin veya indirin.',
-  },
-  not_pdf: {en: 'It is not a PDF.', tr: 'PDF dosyası değil.'},
-} satisfies Record<string, Phrase>;
-
-export type PartProblem = keyof typeof partProblems;
-
-export function hasPages(problem: PartProblem | null): boolean {
-  return problem !== 'locked' && problem !== 'damaged' && problem !== 'not_pdf';
-}
-
-/** Not even HR can hand one person a page that shows another's pay. */
-export function canBeAssigned(problem: PartProblem | null): boolean {
-  return hasPages(problem) && problem !== 'several_people';
-}
-
-const part = z.object({
-  id,
-  file_name: z.string(),
-  first_page: z.number(),
-  page_count: z.number(),
-  /** The staff numbers read from it. */
-  numbers: z.array(z.string()),
-  problem: z.enum(Object.keys(partProblems) as PartProblem[]).nullable(),
-  membership_id: id.nullable(),
-  matched_by: z.enum(['page', 'file_name', 'hand']).nullable(),
-});
-
-/** Neighbouring pages of one uploaded file that belong together. */
-export type BatchPart = z.output<typeof part>;
-
-const batch = z.object({
-  id,
-  period: z.string(),
-  status: z.enum(['reading', 'ready', 'failed']),
-  /** From 0 to 1, while reading. */
-  progress: z.number(),
-  failure: z.string().nullable(),
-  /** Rises with each correction. */
-  revision: z.number(),
-  /** People who would get a payslip. */
-  matched: z.number(),
-  /** Of those, the ones who already have one for the month. */
-  replacing: z.number(),
-  /** Matched parts that name another month than `period`, and one such month. */
-  misdated: z.number(),
-  printed_period: z.string().nullable(),
-  /** Parts that would be left out. */
-  unmatched: z.number(),
-  /** Of those, pages with no number that follow a matched page. */
-  continuable: z.number(),
-  /** Active people who would still have no payslip. */
-  missing: z.number(),
-});
-
-export type PayslipBatch = z.output<typeof batch>;
-
-const administration = {
+export const administration = {
   access: ['admin'],
   topics: ['payslips'],
   confidential: true,
@@ -186,6 +107,17 @@ export const payslipApi = {
     topics: [],
     confidential: true,
   }),
+  unseal: endpoint({
+    method: 'POST',
+    path: '/payslip-confirmations',
+    summary:
+      'Confirm that a colleague holds their own account, which unseals their earlier payslips',
+    access: 'member',
+    input: z.object({membership_id: id, code: requiredText(20)}),
+    reply: nothing,
+    topics: [],
+    labels: {code: {en: 'Code', tr: 'Kod'}},
+  }),
   months: endpoint({
     ...administration,
     method: 'GET',
@@ -212,8 +144,13 @@ export const payslipApi = {
     method: 'POST',
     path: '/admin/payslips',
     summary: "Publish one payslip, in place of that month's if there is one",
-    input: z.object({membership_id: id, period}),
-    reply: payslip,
+    input: z.object({
+      membership_id: id,
+      period,
+      /** Refuses, with 409, what would otherwise be published with a warning. */
+      strict: flag.optional(),
+    }),
+    reply: publishedPayslip,
     upload: {maxBytes: payslipLimits.payslipBytes, maxFiles: 1},
   }),
   withdraw: endpoint({
@@ -230,87 +167,6 @@ export const payslipApi = {
     path: '/admin/payslip-months/:period',
     summary: 'Withdraw every payslip of a month',
     input: z.object({period}),
-    reply: nothing,
-  }),
-};
-
-export const payslipBatchApi = {
-  upload: endpoint({
-    ...administration,
-    method: 'POST',
-    path: '/admin/payslip-batches',
-    summary: "Upload a month's PDFs or ZIPs, which are then read and matched",
-    input: z.object({period}),
-    reply: batch,
-    upload: {
-      maxBytes: payslipLimits.uploadBytes,
-      maxFiles: payslipLimits.files,
-    },
-  }),
-  get: endpoint({
-    ...administration,
-    method: 'GET',
-    path: '/admin/payslip-batches/:id',
-    summary: "An upload's progress and totals",
-    input: byId,
-    reply: batch,
-  }),
-  parts: endpoint({
-    ...administration,
-    method: 'GET',
-    path: '/admin/payslip-batches/:id/parts',
-    summary: "An upload's pages, and whom they were matched to",
-    input: paging.extend({id, matched: flag.optional()}),
-    reply: pageOf(part),
-  }),
-  missing: endpoint({
-    ...administration,
-    method: 'GET',
-    path: '/admin/payslip-batches/:id/missing',
-    summary: 'Active people who would be left without a payslip',
-    input: paging.extend({id}),
-    reply: pageOf(
-      receipt.pick({membership_id: true, display_name: true, staff_no: true}),
-    ),
-  }),
-  partPdf: endpoint({
-    ...administration,
-    method: 'GET',
-    path: '/admin/payslip-parts/:id/pdf',
-    summary: 'Look at pages that are not yet published',
-    input: byId,
-    reply: fileReply,
-  }),
-  assign: endpoint({
-    ...administration,
-    method: 'PATCH',
-    path: '/admin/payslip-parts/:id',
-    summary: 'Give pages to a person, or with null leave them out',
-    input: z.object({id, membership_id: id.nullable()}),
-    reply: batch,
-  }),
-  continuePages: endpoint({
-    ...administration,
-    method: 'POST',
-    path: '/admin/payslip-batches/:id/continue-pages',
-    summary: 'Give each page with no number to the owner of the page before',
-    input: byId,
-    reply: batch,
-  }),
-  publish: endpoint({
-    ...administration,
-    method: 'POST',
-    path: '/admin/payslip-batches/:id/publish',
-    summary: 'Publish all that is matched, as previewed at that revision',
-    input: z.object({id, revision: z.number().int()}),
-    reply: z.object({published: z.number()}),
-  }),
-  discard: endpoint({
-    ...administration,
-    method: 'DELETE',
-    path: '/admin/payslip-batches/:id',
-    summary: 'Throw an unpublished upload away',
-    input: byId,
     reply: nothing,
   }),
 };

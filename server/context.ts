@@ -33,6 +33,8 @@ export interface Caller {
   roles: Role[];
   manager_id: string | null;
   time_zone: string;
+  /** Missing when no request made the call, as in the demo's seeding. */
+  session_id?: string;
 }
 
 export interface Reading {

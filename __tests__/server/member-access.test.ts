@@ -4,7 +4,9 @@ import {accountApi} from '../../contract/accounts.ts';
 import {memberApi} from '../../contract/members.ts';
 import {organisationApi} from '../../contract/organisations.ts';
 import {payslipApi} from '../../contract/payslips.ts';
+import {peopleImportApi} from '../../contract/people-import.ts';
 import {pagesOf, pdfOf} from '../support/payslips.ts';
+import {linkIn, withMail} from '../support/queued-mail.ts';
 import {startTestServer} from '../support/server.ts';
 import {postForm, signIn, testPassword} from '../support/sign-in.ts';
 
@@ -12,19 +14,6 @@ const server = await startTestServer();
 after(server.stop);
 
 const {db} = server.services.database;
-const linkIn = text => /http\S+/.exec(text)[0];
-
-/** Mail is only queued here: no job runs, so none is sent. */
-function withMail(context) {
-  server.services.settings.smtpUrl = 'smtp://127.0.0.1:1';
-  context.after(() => delete server.services.settings.smtpUrl);
-  return recipient =>
-    db
-      .selectFrom('outgoing_mail')
-      .select('body')
-      .where('recipient', '=', recipient)
-      .execute();
-}
 
 async function logOf({id}) {
   const entries = await db
@@ -87,7 +76,7 @@ test('invitations are e-mailed to those with an address, if the server can send 
     (await admin.refused(422, memberApi.mailInvitations)).code,
     'no_mail_server',
   );
-  const mailTo = withMail(context);
+  const mailTo = withMail(server, context);
   assert.deepEqual(await admin.call(memberApi.mailInvitations, {}), {sent: 1});
   const [{body}] = await mailTo('omer@test.example');
   assert.equal(
@@ -115,7 +104,7 @@ test('resetting access signs the person out, ends older links and is logged', as
 test('a reset link that can be e-mailed is not shown to the administrator', async context => {
   const {admin, join} = await server.organisation();
   const person = await join();
-  const mailTo = withMail(context);
+  const mailTo = withMail(server, context);
   assert.deepEqual(await admin.call(memberApi.resetAccess, {id: person.id}), {
     url: null,
   });
@@ -144,6 +133,27 @@ test('the log gives role changes in words, and only names personal details', asy
     'Added Test Person (Employee)',
     'Changed Test Person: Roles Employee → Employee, Administrator; Birth date',
     'Changed Test Person: deactivated',
+  ]);
+});
+
+test('an import logs a new manager or staff number by name, as an edit does', async () => {
+  const {admin, join} = await server.organisation();
+  const [person, boss] = [await join(), await join({display_name: 'The Boss'})];
+  for (const [column, value] of [
+    ['Manager', boss.login],
+    ['Staff no', '7'],
+    ['Position', 'Welder'],
+  ]) {
+    const content = `Name,E-mail,${column}\nTest Person,${person.login},${value}`;
+    await admin.call(
+      peopleImportApi.import,
+      {},
+      {files: [{name: 'a.csv', content}]},
+    );
+  }
+  assert.deepEqual((await logOf(person)).slice(1), [
+    'Changed Test Person: Manager',
+    'Changed Test Person: Staff no',
   ]);
 });
 

@@ -2,11 +2,8 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {zipSync} from 'fflate';
 import {PDFDocument, PDFName, PDFString} from 'pdf-lib';
-import {
-  payslipApi,
-  payslipBatchApi,
-  payslipLimits,
-} from '../../contract/payslips.ts';
+import {payslipBatchApi} from '../../contract/payslip-batches.ts';
+import {payslipApi, payslipLimits} from '../../contract/payslips.ts';
 import {transact} from '../../server/context.ts';
 import {resumeBatches} from '../../server/payslips/batch-reader.ts';
 import {discardOldBatches} from '../../server/payslips/batches.service.ts';

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {deletionApi} from '../../contract/deletion.ts';
+import {memberApi} from '../../contract/members.ts';
+import {goalApi} from '../../contract/performance.ts';
 import {
   correctiveActionApi,
   qualityDocumentApi,
@@ -60,6 +63,47 @@ test('participants hear of an invitation, a new time and a cancellation', async 
     'A meeting was cancelled',
   ]);
   assert.deepEqual(await toldAbout(manager, id), []);
+});
+
+test('the records of someone who has left pass to those who see them', async () => {
+  const org = await server.organisation();
+  const {manager: boss, employee: leaver, colleague: guest} = await org.team();
+  const {id} = await leaver.call(meetingApi.create, {
+    title: 'Handover',
+    starts_at: '2027-03-01T06:00:00Z',
+    assignee_ids: [guest.id],
+  });
+  const goal = await leaver.call(goalApi.create, {
+    title: 'Learn',
+    target_date: '2027-06-01',
+  });
+  await guest.refused(403, meetingApi.remove, {id});
+  await boss.refused(403, goalApi.remove, {id: goal.id});
+  await org.admin.call(memberApi.update, {id: leaver.id, active: false});
+  assert.ok((await guest.call(meetingApi.list)).items[0].may_remove);
+  await boss.refused(404, meetingApi.remove, {id});
+  await guest.call(meetingApi.update, {id, status: 'cancelled'});
+  await guest.call(meetingApi.remove, {id});
+  await boss.refused(403, goalApi.update, {id: goal.id, progress: 100});
+  await boss.call(goalApi.remove, {id: goal.id});
+});
+
+test('a notification goes when its record is removed, or its reader is taken off it', async () => {
+  const {id} = await manager.call(meetingApi.create, {
+    title: 'Review',
+    starts_at: '2027-03-01T06:00:00Z',
+    assignee_ids: [employee.id, colleague.id],
+  });
+  await manager.call(meetingApi.update, {id, assignee_ids: [employee.id]});
+  assert.deepEqual(await toldAbout(colleague, id), []);
+  assert.equal((await toldAbout(employee, id)).length, 1);
+  await manager.call(meetingApi.remove, {id});
+  assert.deepEqual(await toldAbout(employee, id), []);
+
+  const request = await employee.call(deletionApi.ask);
+  assert.equal((await toldAbout(admin, request.id)).length, 1);
+  await employee.call(deletionApi.withdraw);
+  assert.deepEqual(await toldAbout(admin, request.id), []);
 });
 
 test('everyone but quality staff reads only the current revision', async () => {

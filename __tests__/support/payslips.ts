@@ -6,7 +6,7 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 import {extractText} from 'unpdf';
-import {payslipBatchApi} from '../../contract/payslips.ts';
+import {payslipBatchApi} from '../../contract/payslip-batches.ts';
 import {newPdf} from '../../server/pdf-document.ts';
 import type {CallOptions, Client} from './client.ts';
 

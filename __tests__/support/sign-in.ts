@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {hash, randomUUID} from 'node:crypto';
 import {accountApi, appRedirectUri} from '../../contract/accounts.ts';
+import {memberApi} from '../../contract/members.ts';
 import {Client} from './client.ts';
 
 export const testPassword = 'fictional-password';
@@ -54,4 +55,14 @@ export async function signIn(
   const {items} = await new Client(url, tokens).call(accountApi.memberships);
   const membership = items.find(item => !org_id || item.org_id === org_id);
   return new Client(url, tokens, membership?.org_id, membership?.id, login);
+}
+
+/** Signs in as whoever is handed the link that resetting a person's access gives. */
+export async function afterReset(admin: Client, {id, login}: Client) {
+  const {url} = await admin.call(memberApi.resetAccess, {id});
+  assert.equal(
+    (await postForm(url ?? '', {password: testPassword})).status,
+    200,
+  );
+  return signIn(admin.url, login);
 }

@@ -16,15 +16,26 @@ import {prepared} from '../db/prepared.ts';
 import {invalidField} from '../http/refusal.ts';
 import type {Staging} from '../http/routes.ts';
 import {isUnread} from '../notifications/unread.ts';
-import type {UserRow} from './accounts.tables.ts';
+import type {Sealed, UserRow} from './accounts.tables.ts';
 import {checkPassword, hashPassword} from './passwords.ts';
 import {endSessions} from './sessions.ts';
 
 export async function createAccount(
   {db, now}: Writing,
-  fields: Omit<UserRow, 'id' | 'created_at'>,
+  fields: Pick<
+    UserRow,
+    'login' | 'display_name' | 'language' | 'password_hash' | 'is_operator'
+  >,
 ): Promise<UserRow> {
-  const user = {...fields, id: newId(), created_at: now.toISOString()};
+  const created_at = now.toISOString();
+  const user = {
+    ...fields,
+    id: newId(),
+    created_at,
+    sealed_until: '',
+    address_changed_at: '',
+    witness_since: created_at,
+  };
   await db.insertInto('users').values(user).execute();
   return user;
 }
@@ -57,13 +68,13 @@ export async function setLanguage(
 export async function replacePassword(
   tx: Writing,
   userId: string,
-  password_hash: string,
+  password: Pick<UserRow, 'password_hash'> & Partial<Sealed>,
   keptSessionId?: string,
 ): Promise<void> {
   const {db} = tx;
   await db
     .updateTable('users')
-    .set({password_hash})
+    .set(password)
     .where('id', '=', userId)
     .execute();
   await db.deleteFrom('sign_in_codes').where('user_id', '=', userId).execute();
@@ -84,9 +95,9 @@ export async function changePassword(
       tr: 'Mevcut parola hatalı.',
     });
   }
-  const passwordHash = await hashPassword(input.password);
+  const password_hash = await hashPassword(input.password);
   return context.commit(async tx => {
-    await replacePassword(tx, user_id, passwordHash, session_id);
+    await replacePassword(tx, user_id, {password_hash}, session_id);
     return {};
   });
 }

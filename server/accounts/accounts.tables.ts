@@ -1,6 +1,16 @@
 import type {Language} from '../../contract/language.ts';
 
-export interface UserRow {
+/**
+ * A way into an account that an administrator arranged does not open the
+ * payslips that were published by then. A link passes its seal on to the
+ * password that it sets, and a password or provider to its sessions.
+ */
+export interface Sealed {
+  /** An instant, or empty for no seal. */
+  sealed_until: string;
+}
+
+export interface UserRow extends Sealed {
   id: string;
   login: string;
   display_name: string;
@@ -8,9 +18,13 @@ export interface UserRow {
   password_hash: string;
   is_operator: boolean;
   created_at: string;
+  /** When an administrator last changed its login or e-mail address, or empty. */
+  address_changed_at: string;
+  /** When it last joined an organisation or stopped administering one. */
+  witness_since: string;
 }
 
-export interface LinkRow {
+export interface LinkRow extends Sealed {
   token_hash: string;
   kind: 'setup' | 'invite' | 'reset';
   /** For a reset, the membership whose administrator or address vouches. */
@@ -19,14 +33,19 @@ export interface LinkRow {
   expires_at: string;
 }
 
+/** Who has signed in, and how. */
+export interface Grant extends Sealed {
+  user_id: string;
+  /** By an organisation's identity provider, not by a password. */
+  via_provider: boolean;
+}
+
 export interface AccountsTables {
   users: UserRow;
   account_links: LinkRow;
-  sign_in_codes: {
+  sign_in_codes: Grant & {
     code_hash: string;
-    user_id: string;
     code_challenge: string;
-    via_provider: boolean;
     expires_at: string;
   };
   sign_in_failures: {
@@ -35,13 +54,10 @@ export interface AccountsTables {
     failures: number;
     expires_at: string;
   };
-  sessions: {
+  sessions: Grant & {
     id: string;
-    user_id: string;
     device_name: string;
     storage_key: string;
-    /** Opened by an organisation's identity provider, not by a password. */
-    via_provider: boolean;
     last_seen: string;
   };
   session_tokens: {

@@ -10,6 +10,7 @@ import {resetPage} from './pages/reset.page.ts';
 import {setUpPage} from './pages/set-up.page.ts';
 import {signInPage} from './pages/sign-in.page.ts';
 import {minutesFromNow, minutesPerDay} from './secrets.ts';
+import {noteStanding} from './standing.ts';
 
 const idleSessionDays = 90;
 
@@ -45,6 +46,7 @@ export const accountsModule: Module = {
       hostForm(app, services, page);
     }
   },
+  membersChanged: noteStanding,
   jobs: [
     {name: 'forget expired secrets', everyMs: hourly, run: forgetExpired},
     closeRevokedSockets,

@@ -6,7 +6,9 @@ import {digest, minutesFromNow, minutesPerDay, newSecret} from './secrets.ts';
 
 type Kind = LinkRow['kind'];
 
-type Target = Partial<Pick<LinkRow, 'membership_id' | 'user_id'>>;
+type Target = Partial<
+  Pick<LinkRow, 'membership_id' | 'user_id' | 'sealed_until'>
+>;
 
 export const lifetimeInDays: Record<Kind, number> = {
   setup: 7,
@@ -40,6 +42,7 @@ export async function issueLinks<Given extends Target>(
       kind,
       membership_id: target.membership_id ?? null,
       user_id: target.user_id ?? null,
+      sealed_until: target.sealed_until ?? '',
       expires_at,
     }));
     await db.insertInto('account_links').values(rows).execute();

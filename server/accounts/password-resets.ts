@@ -51,12 +51,15 @@ export async function resetPassword(
   password: string,
 ): Promise<void> {
   await findReset(reading(services), token);
-  const passwordHash = await hashPassword(password);
+  const password_hash = await hashPassword(password);
   await transact(services, async tx => {
     const {link, user_id, login} = await findReset(tx, token);
     await forgiveFailures(tx, login);
     await spendLink(tx, link);
-    await replacePassword(tx, user_id, passwordHash);
+    await replacePassword(tx, user_id, {
+      password_hash,
+      sealed_until: link.sealed_until,
+    });
   });
 }
 
@@ -85,14 +88,18 @@ export async function mailResetLink(tx: Writing, login: string): Promise<void> {
   await tx.lock(`reset:${login}`);
   const user = await tx.db
     .selectFrom('users')
-    .select(['id', 'login', 'language'])
+    .select(['id', 'login', 'language', 'address_changed_at'])
     .where('login', '=', login)
     .executeTakeFirst();
   const address = user && (await recoveryAddress(tx, user));
   if (!address || (await liveLinkCount(tx, user.id)) >= maxLiveResetLinks) {
     return;
   }
-  const url = await issueLink(tx, 'reset', {...address, user_id: user.id});
+  const url = await issueLink(tx, 'reset', {
+    ...address,
+    user_id: user.id,
+    sealed_until: user.address_changed_at,
+  });
   const subject = {en: 'Reset your password', tr: 'Parolanızı sıfırlayın'};
   const body = {
     en: `Choose a new password for ${login} within a day:\n${url}\n\nIf you did not ask for this, ignore it.`,

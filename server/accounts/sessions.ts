@@ -6,7 +6,7 @@ import {newId} from '../db/ids.ts';
 import {paged} from '../db/paging.ts';
 import {found, unauthorised} from '../http/refusal.ts';
 import {disconnect, rooms, tellUser} from '../realtime/realtime.ts';
-import type {AccountsTables} from './accounts.tables.ts';
+import type {AccountsTables, Grant} from './accounts.tables.ts';
 import {digest, minutesFromNow, newSecret} from './secrets.ts';
 
 const accessTokenMinutes = 60;
@@ -34,20 +34,18 @@ async function issueTokens(
 
 async function openSession(
   tx: Writing,
-  user_id: string,
+  grant: Grant,
   device_name: string,
-  via_provider: boolean,
 ): Promise<Tokens> {
   const session = {
+    ...grant,
     id: newId(),
-    user_id,
     device_name,
-    via_provider,
     storage_key: newSecret(),
     last_seen: new Date().toISOString(),
   };
   await tx.db.insertInto('sessions').values(session).execute();
-  tellUser(tx, user_id, {topics: ['sessions']});
+  tellUser(tx, grant.user_id, {topics: ['sessions']});
   return issueTokens(tx, session, null);
 }
 
@@ -60,12 +58,12 @@ export async function redeemSignInCode(
     .where('code_hash', '=', digest(input.code))
     .where('code_challenge', '=', digest(input.code_verifier))
     .where('expires_at', '>', new Date().toISOString())
-    .returning(['user_id', 'via_provider'])
+    .returning(['user_id', 'via_provider', 'sealed_until'])
     .executeTakeFirst();
   if (!code) {
     throw unauthorised();
   }
-  return openSession(tx, code.user_id, input.device_name, code.via_provider);
+  return openSession(tx, code, input.device_name);
 }
 
 /**

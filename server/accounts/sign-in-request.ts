@@ -4,6 +4,7 @@ import {text} from '../../contract/fields.ts';
 import type {Writing} from '../context.ts';
 import {Refusal} from '../http/refusal.ts';
 import type {Visit} from '../pages/hosted-form.ts';
+import type {Grant} from './accounts.tables.ts';
 import {digest, minutesFromNow, newSecret} from './secrets.ts';
 
 const codeMinutes = 5;
@@ -35,7 +36,7 @@ export function readSignInRequest({typed, services}: Visit): SignInRequest {
 export async function grantSignIn(
   {db}: Writing,
   {redirect_uri, state, code_challenge}: SignInRequest,
-  grant: {user_id: string; via_provider: boolean},
+  grant: Grant,
 ): Promise<string> {
   const code = newSecret();
   await db

@@ -57,28 +57,16 @@ async function present(
   context: MemberReading,
   row: AnnouncementRow,
 ): Promise<Announcement> {
-  const {
-    id,
-    title,
-    body,
-    author_id,
-    published_at,
-    pinned,
-    needs_confirmation,
-    edited_at,
-  } = row;
   return {
-    ...{
-      id,
-      title,
-      body,
-      author_id,
-      published_at,
-      pinned,
-      needs_confirmation,
-      edited_at,
-    },
-    ...(await ownReceipt(context, id)),
+    id: row.id,
+    title: row.title,
+    body: row.body,
+    author_id: row.author_id,
+    published_at: row.published_at,
+    pinned: row.pinned,
+    needs_confirmation: row.needs_confirmation,
+    edited_at: row.edited_at,
+    ...(await ownReceipt(context, row.id)),
     scheduled: isScheduled(context, row),
     readership: isEditor(context)
       ? {

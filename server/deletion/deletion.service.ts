@@ -11,6 +11,7 @@ import {
 } from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../realtime/realtime.ts';
+import {withdrawNotices} from '../resources/notices.ts';
 import {checkMayBeErased, eraseMember} from './erase.ts';
 
 const shown = ['id', 'membership_id', 'status', 'created_at'] as const;
@@ -82,6 +83,7 @@ export async function withdrawRequest(
   const {request} = await myRequest(tx);
   const {id} = found(request ?? undefined);
   await tx.db.deleteFrom('deletion_requests').where('id', '=', id).execute();
+  await withdrawNotices(tx, id);
   await tellAdministrators(tx);
   return {};
 }

@@ -25,6 +25,22 @@ export async function checkMayBeErased(
   }
 }
 
+/** Reactivating and inviting the person again must not hand their payslips to anyone. */
+async function closePayslips(
+  {db}: Writing,
+  owner: {id: string} | {user_id: string},
+): Promise<void> {
+  const memberships = db
+    .selectFrom('memberships')
+    .select('id')
+    .where(eb => eb.and(owner));
+  await db
+    .updateTable('payslips')
+    .set({account_deleted: true})
+    .where('membership_id', 'in', memberships)
+    .execute();
+}
+
 /** An ended membership elsewhere keeps no account alive: nobody could ask there. */
 async function deleteAccountIfUnused(
   tx: Writing,
@@ -42,6 +58,7 @@ async function deleteAccountIfUnused(
     return;
   }
   await endSessions(tx, userId);
+  await closePayslips(tx, {user_id: userId});
   await tx.db
     .updateTable('memberships')
     .set({user_id: null})
@@ -60,6 +77,7 @@ export async function eraseMember(
     {active: false, login: `deleted-${before.id}`, email: null, phone: null},
   );
   await saveMember(tx, {before, after});
+  await closePayslips(tx, {id: before.id});
   await tx.db
     .deleteFrom('notifications')
     .where('membership_id', '=', before.id)

@@ -47,8 +47,8 @@ export function forbidden(
 /** Also the answer for a record that the caller may not see. */
 export function notFound(): Refusal {
   return new Refusal(404, 'not_found', {
-    en: 'This record does not exist, or you cannot see it.',
-    tr: 'Kayıt bulunamadı ya da görüntüleme yetkiniz yok.',
+    en: 'This record was removed, or is not one that you can see.',
+    tr: 'Kayıt silinmiş ya da görüntüleme yetkiniz yok.',
   });
 }
 

@@ -6,6 +6,8 @@ export interface ProviderRow {
   issuer: string;
   client_id: string;
   client_secret: string;
+  /** When an administrator chose this issuer: the seal on its sessions. */
+  chosen_at: string;
 }
 
 export interface IdentityProvidersTables {

@@ -24,7 +24,7 @@ function providerFailed(): Refusal {
 
 export async function discover(
   settings: Settings,
-  provider: ProviderRow,
+  provider: Omit<ProviderRow, 'chosen_at'>,
 ): Promise<Configuration> {
   const openid = await import('openid-client');
   const onThisMachine = [settings.publicUrl, provider.issuer].every(url =>

@@ -42,15 +42,23 @@ export async function providerSettings(
 
 export async function replaceProvider(
   tx: MemberWriting,
-  provider?: ProviderRow,
+  provider?: Omit<ProviderRow, 'chosen_at'>,
 ): Promise<ProviderSettings> {
   const {org_id} = tx.caller;
+  const former = await findProvider(tx, org_id);
   await tx.db
     .deleteFrom('identity_providers')
     .where('org_id', '=', org_id)
     .execute();
   if (provider) {
-    await tx.db.insertInto('identity_providers').values(provider).execute();
+    const chosen_at =
+      former?.issuer === provider.issuer
+        ? former.chosen_at
+        : tx.now.toISOString();
+    await tx.db
+      .insertInto('identity_providers')
+      .values({...provider, chosen_at})
+      .execute();
   }
   await audit(tx, {
     area: 'organisation',

@@ -40,3 +40,21 @@ export function resetMail(
   };
   return {recipient: email ?? '', ...wording[locale]};
 }
+
+export function addressChangeMail(
+  {name, locale}: OrganisationRow,
+  {display_name, email}: MemberRow,
+  administrator: string,
+): Mail {
+  const wording = {
+    en: {
+      subject: `${name}: your sign-in details were changed`,
+      body: `Dear ${display_name},\n\n${administrator} has changed your login or the e-mail address that your password links go to. If you did not expect this, ask HR about it.`,
+    },
+    tr: {
+      subject: `${name}: giriş bilgileriniz değiştirildi`,
+      body: `Sayın ${display_name},\n\n${administrator}, giriş adınızı ya da parola bağlantılarınızın gönderildiği e-posta adresini değiştirdi. Bu değişiklikten haberiniz yoksa İK’ya başvurun.`,
+    },
+  };
+  return {recipient: email ?? '', ...wording[locale]};
+}

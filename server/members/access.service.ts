@@ -3,6 +3,7 @@ import type {memberApi} from '../../contract/members.ts';
 import {belongsOnlyTo} from '../accounts/accounts.service.ts';
 import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
 import {endSessions} from '../accounts/sessions.ts';
+import {addressChangedAt} from '../accounts/standing.ts';
 import {audit} from '../audit/audit.ts';
 import {endLinks} from '../calendar-feed/links.ts';
 import {transactIn, type Caller, type MemberWriting} from '../context.ts';
@@ -13,6 +14,7 @@ import {queueMail} from '../mail/queue-mail.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {workerPool} from '../workers/worker-pool.ts';
 import {invitationMail, resetMail} from './access-mails.ts';
+import {tellOfAccess} from './access-notices.ts';
 import type {SheetTasks} from './invitation-sheet.worker.ts';
 import {allMemberRows, loadMemberRow} from './members.queries.ts';
 import type {MemberRow} from './members.tables.ts';
@@ -120,6 +122,7 @@ export async function invitationSheet(
 async function newLinkFor(
   tx: MemberWriting,
   {id, org_id, user_id}: MemberRow,
+  mailed: boolean,
 ): Promise<string> {
   await revokeLinks(tx, [id]);
   if (!user_id) {
@@ -133,7 +136,14 @@ async function newLinkFor(
   }
   await endSessions(tx, user_id, {});
   await endLinks(tx, [id]);
-  return issueLink(tx, 'reset', {membership_id: id, user_id});
+  await tellOfAccess(tx, [id], {
+    en: `${tx.caller.display_name} reset your access`,
+    tr: `${tx.caller.display_name} erişiminizi sıfırladı`,
+  });
+  const sealed_until = mailed
+    ? await addressChangedAt(tx, user_id)
+    : tx.now.toISOString();
+  return issueLink(tx, 'reset', {membership_id: id, user_id, sealed_until});
 }
 
 export function resetAccess(
@@ -148,11 +158,11 @@ export function resetAccess(
         tr: 'Önce kişiyi yeniden etkinleştirin.',
       });
     }
-    const url = await newLinkFor(tx, member);
-    // The link opens the person's payslips, so HR sees it only when it must.
+    // The link opens the person's account, so HR sees it only when it must.
     const mailed = Boolean(
       member.user_id && member.email && tx.services.settings.smtpUrl,
     );
+    const url = await newLinkFor(tx, member, mailed);
     if (mailed) {
       await queueMail(tx, [
         resetMail(await loadOrganisation(tx, member.org_id), member, url),

@@ -4,6 +4,7 @@ import {issueLink} from '../accounts/links.ts';
 import type {MemberWriting} from '../context.ts';
 import {forbidden} from '../http/refusal.ts';
 import type {Revision} from '../module.ts';
+import {tellOfAddressChanges} from './access-notices.ts';
 import {auditMembers} from './member-changes.ts';
 import {brokenMemberRules} from './member-rules.ts';
 import {changedMemberRow, newMemberRow, presentMember} from './member-rows.ts';
@@ -95,5 +96,6 @@ export async function changeMember(
   }
   await saveMember(tx, {before, after});
   await auditMembers(tx, [{before, after}]);
+  await tellOfAddressChanges(tx, [{before, after}]);
   return presentMember(after);
 }

@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {revokeLinks} from '../accounts/links.ts';
+import {changesAddress} from '../accounts/standing.ts';
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import type {Revision} from '../module.ts';
@@ -54,11 +55,8 @@ export async function saveMembers(
   }
   // A link that went to the old address must not open the new login.
   const outdated = revisions.filter(
-    ({before, after}) =>
-      before &&
-      (!after.active ||
-        before.login !== after.login ||
-        before.email !== after.email),
+    revision =>
+      (revision.before && !revision.after.active) || changesAddress(revision),
   );
   await revokeLinks(
     tx,

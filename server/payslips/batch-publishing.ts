@@ -1,5 +1,5 @@
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
-import {type payslipBatchApi} from '../../contract/payslips.ts';
+import {type payslipBatchApi} from '../../contract/payslip-batches.ts';
 import {audit} from '../audit/audit.ts';
 import {type Caller, type MemberReading, type Services} from '../context.ts';
 import {brokenRule, clash, found} from '../http/refusal.ts';

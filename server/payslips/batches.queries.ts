@@ -5,8 +5,8 @@ import type {
   BatchPart,
   PayslipBatch,
   payslipBatchApi,
-  Receipt,
-} from '../../contract/payslips.ts';
+} from '../../contract/payslip-batches.ts';
+import type {Receipt} from '../../contract/payslips.ts';
 import type {MemberReading} from '../context.ts';
 import {paged} from '../db/paging.ts';
 import {notFound} from '../http/refusal.ts';

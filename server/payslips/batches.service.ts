@@ -4,7 +4,7 @@ import {
   partProblems,
   type PayslipBatch,
   type payslipBatchApi,
-} from '../../contract/payslips.ts';
+} from '../../contract/payslip-batches.ts';
 import {
   reading,
   transactIn,

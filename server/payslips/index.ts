@@ -1,4 +1,5 @@
-import {payslipApi, payslipBatchApi} from '../../contract/payslips.ts';
+import {payslipBatchApi} from '../../contract/payslip-batches.ts';
+import {payslipApi} from '../../contract/payslips.ts';
 import {read, staged, write} from '../http/routes.ts';
 import {hourly} from '../jobs.ts';
 import type {Module} from '../module.ts';
@@ -17,8 +18,7 @@ import {
   listMonths,
   listOwnPayslips,
   listReceipts,
-  loadOwnPayslip,
-  presentPayslip,
+  showOwnPayslip,
 } from './payslips.queries.ts';
 import {
   openPayslip,
@@ -26,14 +26,14 @@ import {
   withdrawMonth,
   withdrawPayslip,
 } from './payslips.service.ts';
+import {unseal} from './seals.ts';
 
 export const payslipsModule: Module = {
   routes: [
     read(payslipApi.list, listOwnPayslips),
-    read(payslipApi.get, async (context, {id}) =>
-      presentPayslip(await loadOwnPayslip(context, id)),
-    ),
+    read(payslipApi.get, showOwnPayslip),
     read(payslipApi.pdf, openPayslip),
+    write(payslipApi.unseal, unseal),
     read(payslipApi.months, listMonths),
     read(payslipApi.receipts, listReceipts),
     staged(payslipApi.publish, publishOne),

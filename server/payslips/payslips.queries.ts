@@ -1,3 +1,4 @@
+import type {SelectQueryBuilder} from 'kysely';
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {Page, Paging} from '../../contract/fields.ts';
 import type {
@@ -10,37 +11,63 @@ import {compareText} from '../../contract/text.ts';
 import type {MemberReading} from '../context.ts';
 import {paged, wholeList} from '../db/paging.ts';
 import {holdsWords} from '../db/search.ts';
+import type {Tables} from '../db/tables.ts';
 import {notFound} from '../http/refusal.ts';
 import type {PayslipRow} from './payslips.tables.ts';
 import type {Person} from './reading/roster.ts';
+import {ownSeal, type Seal} from './seals.ts';
 
-export function presentPayslip(row: PayslipRow): Payslip {
+export function presentPayslip(row: PayslipRow, seal?: Seal): Payslip {
   const {id, membership_id, period, size_bytes, published_at, opened_at} = row;
-  return {id, membership_id, period, size_bytes, published_at, opened_at};
+  const seal_code = seal && published_at <= seal.until ? seal.code : null;
+  return {
+    id,
+    membership_id,
+    period,
+    size_bytes,
+    published_at,
+    opened_at,
+    seal_code,
+  };
 }
 
 /** The only way to a published PDF, and it takes no role into account. */
-export function loadOwnPayslip(
-  {db, caller}: MemberReading,
-  id: string,
-): Promise<PayslipRow> {
+function ownPayslips({
+  db,
+  caller,
+}: MemberReading): SelectQueryBuilder<Tables, 'payslips', PayslipRow> {
   return db
     .selectFrom('payslips')
     .selectAll()
-    .where(eb => eb.and({id, org_id: caller.org_id, membership_id: caller.id}))
+    .where(eb => eb.and({membership_id: caller.id, account_deleted: false}));
+}
+
+export function loadOwnPayslip(
+  context: MemberReading,
+  id: string,
+): Promise<PayslipRow> {
+  return ownPayslips(context)
+    .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 }
 
+export async function showOwnPayslip(
+  context: MemberReading,
+  {id}: {id: string},
+): Promise<Payslip> {
+  return presentPayslip(
+    await loadOwnPayslip(context, id),
+    await ownSeal(context),
+  );
+}
+
 export async function listOwnPayslips(
-  {db, caller}: MemberReading,
+  context: MemberReading,
   paging: Paging,
 ): Promise<Page<Payslip>> {
-  const own = db
-    .selectFrom('payslips')
-    .selectAll()
-    .where('membership_id', '=', caller.id);
-  const page = await paged(own, paging, ['period'], 'desc');
-  return {...page, items: page.items.map(presentPayslip)};
+  const seal = await ownSeal(context);
+  const page = await paged(ownPayslips(context), paging, ['period'], 'desc');
+  return {...page, items: page.items.map(row => presentPayslip(row, seal))};
 }
 
 /** Leavers too: their last payslip must not pass for someone else's. */

@@ -1,4 +1,6 @@
-import type {Payslip} from '../../contract/payslips.ts';
+import type {ParsedInputOf} from '../../contract/endpoint.ts';
+import type {Phrase} from '../../contract/language.ts';
+import type {payslipApi, PublishedPayslip} from '../../contract/payslips.ts';
 import {audit} from '../audit/audit.ts';
 import {
   transact,
@@ -9,7 +11,7 @@ import {
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
 import {Download} from '../http/download.ts';
-import {found} from '../http/refusal.ts';
+import {clash, found, Refusal} from '../http/refusal.ts';
 import type {Staging} from '../http/routes.ts';
 import {onlyUpload} from '../http/uploads.ts';
 import {loadMemberRow, namedMember} from '../members/members.queries.ts';
@@ -24,6 +26,7 @@ import {
 } from './payslips.queries.ts';
 import type {PayslipRow} from './payslips.tables.ts';
 import {runPdfTask} from './pdf-work.ts';
+import {ownSeal} from './seals.ts';
 import {tellAdministrators} from './tell-administrators.ts';
 
 export type PayslipFile = Pick<
@@ -88,6 +91,7 @@ export async function publishPayslips(
     period,
     published_at,
     opened_at: null,
+    account_deleted: false,
   }));
   let replaced = 0;
   for (const batch of batches(published)) {
@@ -116,10 +120,18 @@ export async function publishPayslips(
   return {published, replaced};
 }
 
+function otherMonth(printed: string, period: string): Phrase {
+  const [says, chosen] = [monthName(printed), monthName(period)];
+  return {
+    en: `This payslip says ${says.en}, but the chosen month is ${chosen.en}.`,
+    tr: `Bu bordroda ${says.tr} yazıyor; oysa seçilen ay ${chosen.tr}.`,
+  };
+}
+
 export async function publishOne(
   context: Staging<Caller>,
-  {membership_id, period}: {membership_id: string; period: string},
-): Promise<Payslip> {
+  {membership_id, period, strict}: ParsedInputOf<typeof payslipApi.publish>,
+): Promise<PublishedPayslip> {
   const {services, caller} = context;
   const source = onlyUpload(context.uploads);
   const {display_name} = await namedMember(
@@ -128,7 +140,15 @@ export async function publishOne(
     'membership_id',
   );
   const people = await loadPeople(context, caller.org_id);
-  await runPdfTask('checkPayslip', {source, people, ownerId: membership_id});
+  const {printed = period} = await runPdfTask('checkPayslip', {
+    source,
+    people,
+    ownerId: membership_id,
+  });
+  const warning = printed === period ? undefined : otherMonth(printed, period);
+  if (warning && strict) {
+    throw clash('other_month', warning);
+  }
   const pdf_path = await storeFile(services, source.path);
   return context.commit(async tx => {
     const file = {membership_id, pdf_path, size_bytes: source.size};
@@ -142,7 +162,12 @@ export async function publishOne(
         tr: `${display_name} için ${month.tr} bordrosu ${replaced ? 'değiştirildi' : 'yayımlandı'}`,
       },
     });
-    return presentPayslip(found(published[0]));
+    return {
+      ...presentPayslip(found(published[0])),
+      warnings: warning
+        ? [{code: 'other_month', message: warning[context.language]}]
+        : [],
+    };
   });
 }
 
@@ -192,10 +217,14 @@ export async function openPayslip(
   {id}: {id: string},
 ): Promise<Download> {
   const {services, caller, language} = context;
-  const {pdf_path, period, size_bytes, opened_at} = await loadOwnPayslip(
-    context,
-    id,
-  );
+  const payslip = await loadOwnPayslip(context, id);
+  const {pdf_path, period, size_bytes, opened_at} = payslip;
+  if (presentPayslip(payslip, await ownSeal(context)).seal_code) {
+    throw new Refusal(403, 'payslip_sealed', {
+      en: 'This payslip is older than the access that HR arranged for you. It opens once a colleague confirms that the account is yours.',
+      tr: 'Bu bordro, İK’nın sizin için sağladığı erişimden daha eski. Bir çalışma arkadaşınız hesabın sizde olduğunu doğrulayınca açılır.',
+    });
+  }
   const content = await services.files.open(pdf_path);
   if (!opened_at) {
     await transact(services, async tx => {

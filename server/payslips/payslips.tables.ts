@@ -1,12 +1,11 @@
 import type {Phrase} from '../../contract/language.ts';
-import type {
-  BatchPart,
-  Payslip,
-  PayslipBatch,
-} from '../../contract/payslips.ts';
+import type {BatchPart, PayslipBatch} from '../../contract/payslip-batches.ts';
+import type {Payslip} from '../../contract/payslips.ts';
 
-export interface PayslipRow extends Payslip {
+export interface PayslipRow extends Omit<Payslip, 'seal_code'> {
   org_id: string;
+  /** Kept for the record, and shown to no later account. */
+  account_deleted: boolean;
   pdf_path: string;
 }
 

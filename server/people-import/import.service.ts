@@ -14,7 +14,8 @@ import {
   readOpeningBalances,
   setOpeningBalances,
 } from '../leave/opening-balances.ts';
-import {auditMembers} from '../members/member-changes.ts';
+import {tellOfAddressChanges} from '../members/access-notices.ts';
+import {auditMembers, changedFields} from '../members/member-changes.ts';
 import {allMemberRows} from '../members/members.queries.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 import {saveMembers} from '../members/save-member.ts';
@@ -27,6 +28,16 @@ import type {PeopleSheet} from './reading/people-sheet.ts';
 const runImportTask = workerPool<ImportTasks>('people-import', import.meta.url);
 
 const problemsInMessage = 5;
+
+/** These decide who gets in, what they see, and whose payslip is whose. */
+const accessFields = [
+  'active',
+  'login',
+  'email',
+  'roles',
+  'manager_id',
+  'staff_no',
+];
 
 async function takenUserNames({db}: MemberReading): Promise<Set<string>> {
   const rows = await db
@@ -115,9 +126,7 @@ function refusalOf(problems: ImportProblem[]): Refusal {
 /** Such a change gets its own line in the log, as it would from the person's page. */
 function changesAccess({before, after}: Revision<MemberRow>): boolean {
   return before
-    ? before.active !== after.active ||
-        before.email !== after.email ||
-        String(before.roles) !== String(after.roles)
+    ? changedFields(before, after).some(field => accessFields.includes(field))
     : after.roles.includes('admin');
 }
 
@@ -138,6 +147,7 @@ async function save(
       })),
   );
   await auditMembers(tx, revisions.filter(changesAccess));
+  await tellOfAddressChanges(tx, revisions);
   await audit(tx, {
     area: 'people',
     subject_id: org_id,

@@ -7,8 +7,8 @@ export const goals = serveResource(goalApi, 'goals', {
   viewers: row => [row.membership_id],
   andTheirManagers: true,
   initial: tx => ({membership_id: tx.caller.id}),
-  rights(caller, row) {
-    const isOwn = row.membership_id === caller.id;
-    return {edit: isOwn, remove: isOwn};
+  keeper: {
+    of: row => row.membership_id,
+    thenOthers: {edit: false, remove: true},
   },
 });

@@ -1,9 +1,11 @@
+import {sql, type SqlBool} from 'kysely';
 import {inEachLanguage, type Phrase} from '../../contract/language.ts';
 import type {NotificationSubject} from '../../contract/notifications.ts';
 import {statusNames, type Status} from '../../contract/resources.ts';
 import type {MemberWriting} from '../context.ts';
 import type {Revision} from '../module.ts';
 import {notify} from '../notifications/notify.ts';
+import {tellMembers} from '../realtime/realtime.ts';
 import type {Stored} from './resources.tables.ts';
 
 type Notifier<Row> = (
@@ -31,6 +33,31 @@ export function notifierFor<Row extends Stored>(
         body: inEachLanguage(() => nameOf(row)),
       },
     );
+}
+
+/** Takes back the notifications of a record: everyone's, or those of some members. */
+export async function withdrawNotices(
+  tx: MemberWriting,
+  id: string,
+  memberIds?: string[],
+): Promise<void> {
+  if (memberIds?.length === 0) {
+    return;
+  }
+  const withdrawn = await tx.db
+    .deleteFrom('notifications')
+    // Spelled as in the partial index, so that both engines use it.
+    .where(sql<SqlBool>`type = 'other' and subject_id = ${id}`)
+    .$if(memberIds !== undefined, rows =>
+      rows.where('membership_id', 'in', memberIds ?? []),
+    )
+    .returning('membership_id')
+    .execute();
+  tellMembers(
+    tx,
+    withdrawn.map(row => row.membership_id),
+    {topics: ['notifications']},
+  );
 }
 
 /** "Your idea: Accepted", if the change moved the status or wrote a reply. */

@@ -5,14 +5,8 @@ import {
   type Resource,
   type ResourceTypes,
 } from '../../contract/resources.ts';
-import {rolesAllow} from '../../contract/roles.ts';
 import {removeAttachmentsOf} from '../attachments/attachments.queries.ts';
-import type {
-  Caller,
-  MemberReading,
-  MemberWriting,
-  Writing,
-} from '../context.ts';
+import type {MemberReading, MemberWriting, Writing} from '../context.ts';
 import {newId} from '../db/ids.ts';
 import type {Tables} from '../db/tables.ts';
 import {clash, forbidden, found} from '../http/refusal.ts';
@@ -20,16 +14,19 @@ import {read, write, type Route} from '../http/routes.ts';
 import {notAnActiveMember} from '../members/member-rules.ts';
 import type {AttachmentOwner, Revision} from '../module.ts';
 import {tellMembers, tellOrganisation} from '../realtime/realtime.ts';
+import {withdrawNotices} from './notices.ts';
 import {
   activeAmong,
   audienceOf,
   deleteRow,
   findRow,
   findSeenRow,
+  formerViewers,
   pageOfSeenRows,
   storeRow,
 } from './resources.queries.ts';
 import type {Stored} from './resources.tables.ts';
+import {rightsOver, type Rights} from './rights.ts';
 import type {Rules} from './rules.ts';
 
 function valueOf(row: object | undefined, name: string): unknown {
@@ -67,7 +64,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
       access: async (context, id) => {
         const row = await findSeenRow(context, this.rules, id);
         return row && files
-          ? fileAccess(files, this.rightsOf(context.caller, row))
+          ? fileAccess(files, await this.rightsOf(context, row))
           : 'none';
       },
       changed: async (tx, orgId, id) => {
@@ -102,7 +99,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     const changed = Object.keys(changes).filter(
       name => !isDeepStrictEqual(valueOf(changes, name), valueOf(before, name)),
     );
-    const {editable} = this.rightsOf(tx.caller, before);
+    const {editable} = await this.rightsOf(tx, before);
     if (!editable.length || changed.some(name => !editable.includes(name))) {
       throw forbidden();
     }
@@ -135,7 +132,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
 
   private async remove(tx: MemberWriting, id: string): Promise<object> {
     const row = await this.load(tx, id);
-    if (!this.rightsOf(tx.caller, row).may_remove) {
+    if (!(await this.rightsOf(tx, row)).may_remove) {
       throw forbidden();
     }
     await this.rules.removing?.(tx, row);
@@ -143,6 +140,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     if (files) {
       await removeAttachmentsOf(tx, row.org_id, files.owner_type, [id]);
     }
+    await withdrawNotices(tx, id);
     await deleteRow(tx, this.rules.table, id);
     await this.tell(tx, row.org_id, [row]);
     return {};
@@ -165,20 +163,17 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     }
     await this.rules.check?.(tx, revision);
     await this.store(tx, revision);
+    await withdrawNotices(
+      tx,
+      revision.after.id,
+      formerViewers(this.rules, revision),
+    );
     await this.rules.saved?.(tx, revision);
     return this.show(tx, revision.after);
   }
 
-  private rightsOf(
-    caller: Caller,
-    row: Row,
-  ): {editable: string[]; may_remove: boolean} {
-    const {create, fields, later} = this.api;
-    const isWriter = rolesAllow(create.access, caller.roles);
-    const {edit = isWriter, remove = isWriter} =
-      this.rules.rights?.(caller, row) ?? {};
-    const editable = edit === true ? Object.keys({...fields, ...later}) : edit;
-    return {editable: editable || [], may_remove: remove};
+  private async rightsOf(context: MemberReading, row: Row): Promise<Rights> {
+    return (await rightsOver(context, this.api, this.rules, [row]))(row);
   }
 
   private async present(
@@ -186,8 +181,9 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     rows: Row[],
   ): Promise<T['item'][]> {
     const derived = rows[0] && (await this.rules.derive?.(context, rows));
+    const rightsOf = await rightsOver(context, this.api, this.rules, rows);
     return rows.map(row => {
-      const {editable, may_remove} = this.rightsOf(context.caller, row);
+      const {editable, may_remove} = rightsOf(row);
       const fixed = this.rules.fixed?.(context, row);
       const may_edit = editable.filter(
         name => !fixed || !isAmong(fixed.fields, name),

@@ -12,6 +12,7 @@ import {paged} from '../db/paging.ts';
 import type {Tables} from '../db/tables.ts';
 import {indexBy} from '../index-by.ts';
 import {activeMembersWithRole} from '../members/members.queries.ts';
+import type {Revision} from '../module.ts';
 import type {Stored} from './resources.tables.ts';
 import type {Placement} from './rules.ts';
 
@@ -102,6 +103,16 @@ export async function pageOfSeenRows<Row extends Stored>(
 function viewersOf<Row>({viewers}: Placement<Row>, rows: Row[]): string[] {
   const all = rows.flatMap(row => viewers?.(row) ?? ['everyone']);
   return [...new Set(all)].filter(viewer => viewer !== null);
+}
+
+export function formerViewers<Row>(
+  placement: Placement<Row>,
+  {before, after}: Revision<Row>,
+): string[] {
+  const staying = new Set(viewersOf(placement, [after]));
+  return viewersOf(placement, before ? [before] : []).filter(
+    viewer => !staying.has(viewer),
+  );
 }
 
 async function forgetViewers({db}: Writing, id: string): Promise<void> {

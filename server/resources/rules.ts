@@ -33,6 +33,8 @@ export interface Rules<T extends ResourceTypes, Row> extends Placement<Row> {
     caller: Caller,
     row: Row,
   ): {edit: boolean | Field<T>[]; remove: boolean};
+  /** In place of `rights`: who alone changes it, and what others may do once they have left. */
+  keeper?: {of(row: Row): string; thenOthers: {edit: boolean; remove: boolean}};
   /** What nobody can change any more, and why. All fields, if none is named. */
   fixed?(
     context: MemberReading,

@@ -63,8 +63,5 @@ export const meetings = serveResource(meetingApi, 'meetings', {
     cancelled: {en: 'A meeting was cancelled', tr: 'Toplantı iptal edildi'},
   }),
   viewers: row => [row.organiser_id, ...row.assignee_ids],
-  rights(caller, row) {
-    const organises = row.organiser_id === caller.id;
-    return {edit: organises, remove: organises};
-  },
+  keeper: {of: row => row.organiser_id, thenOthers: {edit: true, remove: true}},
 });

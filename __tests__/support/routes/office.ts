@@ -81,10 +81,11 @@ async function openOffice(server, props) {
       `secret-${kind.replaceAll(' ', '-')}-${org.id.slice(-8)}`,
 
     /** The input and files of an example, for one call by that person. */
-    fill(name: string, me: Client, {kind = '', changes = {}} = {}) {
+    async fill(name: string, me: Client, {kind = '', changes = {}} = {}) {
       const {input, files} = examples[name];
       const call = {office, me, kind, serial: serial++};
-      return filled({input: {...input, ...changes}, files}, call);
+      const fields = typeof input === 'function' ? await input(call) : input;
+      return filled({input: {...fields, ...changes}, files}, call);
     },
 
     async run(name: string, options = {}) {

@@ -1,4 +1,7 @@
-import {payslipBatchApi} from '../../../contract/payslips.ts';
+import {memberApi} from '../../../contract/members.ts';
+import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
+import {payslipApi} from '../../../contract/payslips.ts';
+import {afterReset} from '../sign-in.ts';
 import {
   admin,
   fresh,
@@ -20,6 +23,24 @@ async function part({office}) {
   return items[0].id;
 }
 
+async function sealedColleague({office}) {
+  const colleague = await office.join();
+  const {admin: hr} = office.people;
+  // With no address, the link is shown to the administrator.
+  await hr.call(memberApi.update, {id: colleague.id, email: null});
+  const files = [{name: 'payslip.pdf', content: office.pdf}];
+  const {id, membership_id} = await hr.call(
+    payslipApi.publish,
+    {membership_id: colleague.id, period: '1900-01'},
+    {files},
+  );
+  const again = await afterReset(hr, colleague);
+  return {
+    membership_id,
+    code: (await again.call(payslipApi.get, {id})).seal_code,
+  };
+}
+
 export const payslipRecords: RecordKinds = {
   payslip: {from: 'POST /admin/payslips', seenBy: owner},
   upload: {from: 'POST /admin/payslip-batches', seenBy: admin},
@@ -31,6 +52,10 @@ export const payslipExamples: Examples = {
   'GET /payslips': {who: members, shows: 'payslip'},
   'GET /payslips/:id': {who: owner, input: {id: the('payslip')}},
   'GET /payslips/:id/pdf': {who: owner, input: {id: the('payslip')}},
+  'POST /payslip-confirmations': {
+    who: members.filter(name => name !== 'admin'),
+    input: sealedColleague,
+  },
   'GET /admin/payslip-months': {who: admin, shows: 'upload'},
   'GET /admin/payslips': {who: admin, input: {period: the('payslip', period)}},
   'POST /admin/payslips': {

@@ -43,7 +43,11 @@ export const signInPage: HostedForm = {
         tr: 'E-posta, kullanıcı adı ya da parola hatalı.',
       });
     }
-    const grant = {user_id: user.id, via_provider: false};
+    const grant = {
+      user_id: user.id,
+      via_provider: false,
+      sealed_until: user.sealed_until,
+    };
     return {
       redirect: await transact(services, tx =>
         grantSignIn(tx, readSignInRequest(visit), grant),

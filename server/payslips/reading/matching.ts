@@ -1,4 +1,7 @@
-import type {BatchPart, PartProblem} from '../../../contract/payslips.ts';
+import type {
+  BatchPart,
+  PartProblem,
+} from '../../../contract/payslip-batches.ts';
 import {wordsOf} from '../../words.ts';
 import type {Evidence} from './page-evidence.ts';
 import {showsName} from './printed-name.ts';

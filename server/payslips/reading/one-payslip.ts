@@ -46,7 +46,10 @@ function holdsSeveral(pages: Evidence[]): boolean {
   return rest.some(numbers => !numbers.some(number => first.includes(number)));
 }
 
-/** Refuses a file that cannot be opened, or that is plainly a colleague's too. */
+/**
+ * Refuses a file that cannot be opened, or that is plainly a colleague's too.
+ * Gives the month that its first page names.
+ */
 export async function checkPayslip(
   {
     source,
@@ -54,7 +57,7 @@ export async function checkPayslip(
     ownerId,
   }: {source: Source; people: Person[]; ownerId: string},
   report: ReportProgress,
-): Promise<void> {
+): Promise<{printed?: string}> {
   const roster = rosterOf(people);
   const bytes = await readFile(source.path);
   const pages = await openPdf(bytes)
@@ -86,6 +89,7 @@ export async function checkPayslip(
     };
     throw brokenRule('someone_elses_payslip', phrase, 'file');
   }
+  return {printed: pages[0]?.period};
 }
 
 async function pagesOf({name, path: file}: Source): Promise<PDFPage[]> {

@@ -1,6 +1,6 @@
 import {PDFDocument, PDFName, type PDFPage} from 'pdf-lib';
 import {getDocumentProxy} from 'unpdf';
-import type {PartProblem} from '../../../contract/payslips.ts';
+import type {PartProblem} from '../../../contract/payslip-batches.ts';
 import {batches} from '../../db/batches.ts';
 import {isolatePages, saved} from './page-copier.ts';
 import {layOutText, type PageText} from './page-text.ts';

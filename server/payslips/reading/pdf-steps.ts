@@ -3,9 +3,9 @@ import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {
   partProblems,
-  payslipLimits,
   type PartProblem,
-} from '../../../contract/payslips.ts';
+} from '../../../contract/payslip-batches.ts';
+import {payslipLimits} from '../../../contract/payslips.ts';
 import {inEachLanguage} from '../../../contract/language.ts';
 import {brokenRule, Refusal, tooLarge} from '../../http/refusal.ts';
 import type {ReportProgress} from '../../workers/messages.ts';

@@ -22,6 +22,7 @@ export const subjectScreens: Record<
   inventory_item: id => ['ServiceEntry', {tab: 'inventory', id}],
   corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
   evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
+  account: () => ['Sessions'],
   holidays: () => ['AdminHolidays'],
   deletion_request: () => ['DeletionRequests'],
 };

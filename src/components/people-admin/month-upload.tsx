@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {addDays, addMonths} from '../../../contract/dates.ts';
-import {payslipBatchApi, payslipLimits} from '../../../contract/payslips.ts';
+import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
+import {payslipLimits} from '../../../contract/payslips.ts';
 import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {localFiles, type LocalFile} from '../../services/local-file';

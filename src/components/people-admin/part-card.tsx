@@ -4,7 +4,7 @@ import {
   hasPages,
   partProblems,
   type BatchPart,
-} from '../../../contract/payslips.ts';
+} from '../../../contract/payslip-batches.ts';
 import {useLanguage} from '../../context/language';
 import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';

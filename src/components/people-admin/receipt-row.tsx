@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {payslipApi, type Receipt} from '../../../contract/payslips.ts';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useTranslation} from '../../context/translation';
-import {localFiles} from '../../services/local-file';
+import {ApiError} from '../../services/api-error';
+import {localFiles, type LocalFile} from '../../services/local-file';
 import {pickFiles} from '../../services/pickers';
 import {useWrite} from '../../store/api';
 import {useAppTheme} from '../../themes';
@@ -25,38 +26,64 @@ export function useReceiptActions(
   const [publish] = useWrite(payslipApi.publish);
   const [remove] = useWrite(payslipApi.withdraw);
 
-  const [upload] = useAction(
-    async ({membership_id, display_name: name, payslip_id}: Receipt) => {
-      const picked = await pickFiles('files', onePdf);
-      if (picked.outcome !== 'picked') {
-        return;
+  /** Asks once more if the file names another month. */
+  async function publishChecked(
+    receipt: Receipt,
+    file: LocalFile,
+    strict = true,
+  ): Promise<void> {
+    const {membership_id, display_name: title} = receipt;
+    try {
+      await publish({membership_id, period, strict}, {files: [file]});
+      toast.show(t('peopleAdmin.upload.published', {count: 1}));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'other_month')) {
+        throw error;
       }
-      const [file] = picked.files;
-      if (!file) {
-        return toast.show(
-          t('files.refused.empty', {name: picked.refused[0]?.name ?? ''}),
-        );
+      const confirmLabel = t('peopleAdmin.month.publishAnyway');
+      if (
+        await confirm({
+          title,
+          message: error.message,
+          confirmLabel,
+          danger: true,
+        })
+      ) {
+        await publishChecked(receipt, file, false);
       }
-      try {
-        const message = t(
-          `peopleAdmin.month.${payslip_id ? 'replaceText' : 'uploadText'}`,
-          {file: file.name, name, month},
-        );
-        if (
-          await confirm({
-            title: name,
-            message,
-            confirmLabel: t('peopleAdmin.upload.publishNow'),
-          })
-        ) {
-          await publish({membership_id, period}, {files: [file]});
-          toast.show(t('peopleAdmin.upload.published', {count: 1}));
-        }
-      } finally {
-        await localFiles.remove(file);
+    }
+  }
+
+  const [upload] = useAction(async (receipt: Receipt) => {
+    const {display_name: name, payslip_id} = receipt;
+    const picked = await pickFiles('files', onePdf);
+    if (picked.outcome !== 'picked') {
+      return;
+    }
+    const [file] = picked.files;
+    if (!file) {
+      return toast.show(
+        t('files.refused.empty', {name: picked.refused[0]?.name ?? ''}),
+      );
+    }
+    try {
+      const message = t(
+        `peopleAdmin.month.${payslip_id ? 'replaceText' : 'uploadText'}`,
+        {file: file.name, name, month},
+      );
+      if (
+        await confirm({
+          title: name,
+          message,
+          confirmLabel: t('peopleAdmin.upload.publishNow'),
+        })
+      ) {
+        await publishChecked(receipt, file);
       }
-    },
-  );
+    } finally {
+      await localFiles.remove(file);
+    }
+  });
 
   const label = t('peopleAdmin.month.withdraw');
   const [withdraw] = useAction(async (id: string, name: string) => {

@@ -4,7 +4,7 @@ import {
   payslipBatchApi,
   type BatchPart,
   type PayslipBatch,
-} from '../../../contract/payslips.ts';
+} from '../../../contract/payslip-batches.ts';
 import {useConfirm} from '../../context/feedback';
 import {useTranslation} from '../../context/translation';
 import {useReadPages, useWrite} from '../../store/api';

@@ -22,7 +22,7 @@ export const peopleAdmin = {
     },
     AdminPerson: {
       title: 'Person',
-      help: 'The hire and birth dates decide the annual leave entitlement, and the manager decides this person’s requests.\n\nDeactivating ends access at once and keeps the records. Resetting access signs the person out everywhere and gives them a link to choose a new password. Both are logged.',
+      help: 'The hire and birth dates decide the annual leave entitlement, and the manager decides this person’s requests.\n\nDeactivating ends access at once and keeps the records. Resetting access signs the person out everywhere and gives them a link to choose a new password. Both are logged.\n\nA link that you hand over, or that goes to an address that you changed, does not open earlier payslips. The person sees a code on them, which a colleague who is not an administrator enters under Payslips.',
     },
     AdminPayslips: {
       title: 'Payslip publishing',
@@ -121,7 +121,7 @@ export const peopleAdmin = {
     reactivate: 'Reactivate',
     reset: 'Reset access',
     resetText:
-      '{{name}} is signed out everywhere and gets a link to choose a new password. This is logged.',
+      '{{name}} is signed out everywhere and gets a link to choose a new password. If the link is shown to you, their earlier payslips stay sealed until a colleague confirms who holds the account. This is logged.',
     resetMailed: 'The link was e-mailed to them.',
     newLink: 'Get a new link',
     newLinkText:
@@ -208,6 +208,7 @@ export const peopleAdmin = {
     upload: 'Upload a payslip',
     uploadText:
       '{{file}} becomes the {{month}} payslip of {{name}}, who is notified.',
+    publishAnyway: 'Publish anyway',
     replace: 'Replace',
     replaceText:
       '{{file}} replaces the {{month}} payslip of {{name}}, who is notified. The earlier one is deleted.',

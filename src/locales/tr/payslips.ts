@@ -4,7 +4,7 @@ export const payslips: typeof english = {
   screens: {
     Payslips: {
       title: 'Bordrolarım',
-      help: 'Bordrolarınız yeniden eskiye sıralanır. Yalnızca siz açabilirsiniz; yöneticiniz ve İK açamaz.\n\nİK, bordronun size ulaştığını görebilmek için yalnızca ilk açtığınız zamanı görür.\n\nBordrolar bu cihazda saklanmaz; açmak için bağlantı gerekir.',
+      help: 'Bordrolarınız yeniden eskiye sıralanır. Yalnızca siz açabilirsiniz; yöneticiniz ve İK açamaz.\n\nİK, bordronun size ulaştığını görebilmek için yalnızca ilk açtığınız zamanı görür.\n\nBordrolar bu cihazda saklanmaz; açmak için bağlantı gerekir.\n\nİK erişiminizi sıfırlarsa, kimse sizin adınıza okuyamasın diye önceki bordrolarınız kilitlenir. Kilidin nasıl açılacağını görmek için birine dokunun.',
     },
     PayslipViewer: {
       title: 'Bordro',
@@ -12,6 +12,19 @@ export const payslips: typeof english = {
     },
   },
   new: 'Yeni',
+  sealed: {
+    mark: 'Kilitli',
+    title: 'Kilitli. Kodunuz: {{code}}',
+    hint: 'Bu bordro, İK’nın sizin için sağladığı erişimden daha eski. Kimliğiniz doğrulanana kadar kilitli kalır.\n\nBu ekranı, kurum yöneticisi olmayan kıdemli bir çalışma arkadaşınıza gösterin. Kendi uygulamasında Bordrolarım menüsünden “Çalışma arkadaşını doğrula”yı seçsin. Bordrolarınızı göremez.\n\nKurum hesabıyla giriş yaptıysanız parolanızla giriş yapmanız yeterli olabilir. Bunlar olmazsa İK bordroyu yeniden yayımlayabilir.',
+  },
+  confirm: {
+    title: 'Çalışma arkadaşını doğrula',
+    text: 'Kodu yalnızca kişinin kendisi gösterdiyse girin. Önceki bordrolarının kilidi açılır ve adınız kayda geçer.',
+    person: 'Çalışma arkadaşı',
+    code: 'Ekranındaki kod',
+    submit: 'Doğrula',
+    done: 'Doğrulandı',
+  },
   publishedOn: 'Yayım tarihi: {{date}}',
   empty: 'Henüz bordronuz yok',
   emptyHint: 'İK bordronuzu yayımladığında bildirim alırsınız.',

@@ -24,7 +24,7 @@ export const peopleAdmin: typeof english = {
     },
     AdminPerson: {
       title: 'Personel kaydı',
-      help: 'Yıllık izin hakkı işe giriş ve doğum tarihine göre hesaplanır. Kişinin taleplerini yöneticisi onaylar.\n\nPasife almak erişimi hemen kapatır; kayıtlar saklanır. Erişimi sıfırlamak tüm oturumları kapatır ve yeni parola bağlantısı oluşturur. İki işlem de kayda geçer.',
+      help: 'Yıllık izin hakkı işe giriş ve doğum tarihine göre hesaplanır. Kişinin taleplerini yöneticisi onaylar.\n\nPasife almak erişimi hemen kapatır; kayıtlar saklanır. Erişimi sıfırlamak tüm oturumları kapatır ve yeni parola bağlantısı oluşturur. İki işlem de kayda geçer.\n\nElden verdiğiniz ya da değiştirdiğiniz bir adrese giden bağlantı önceki bordroları açmaz. Kişi bu bordrolarda bir kod görür; kurum yöneticisi olmayan bir çalışma arkadaşı bu kodu Bordrolarım ekranından girer.',
     },
     AdminPayslips: {
       title: 'Bordro dağıtımı',
@@ -116,7 +116,7 @@ export const peopleAdmin: typeof english = {
     reactivate: 'Yeniden etkinleştir',
     reset: 'Erişimi sıfırla',
     resetText:
-      '{{name}} için tüm oturumlar kapatılır ve yeni parola bağlantısı oluşturulur. Bu işlem kayda geçer.',
+      '{{name}} için tüm oturumlar kapatılır ve yeni parola bağlantısı oluşturulur. Bağlantı size gösterilirse önceki bordrolar, bir çalışma arkadaşı kişiyi doğrulayana kadar kilitli kalır. Bu işlem kayda geçer.',
     resetMailed: 'Bağlantı kişiye e-postayla gönderildi.',
     newLink: 'Yeni bağlantı al',
     newLinkText:
@@ -198,6 +198,7 @@ export const peopleAdmin: typeof english = {
     upload: 'Bordro yükle',
     uploadText:
       '{{file}}, {{name}} için {{month}} bordrosu olarak yayımlanır ve kendisine bildirilir.',
+    publishAnyway: 'Yine de yayımla',
     replace: 'Değiştir',
     replaceText:
       '{{file}}, {{name}} için {{month}} bordrosunun yerine geçer ve kendisine bildirilir. Önceki bordro silinir.',

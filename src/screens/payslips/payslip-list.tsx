@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {payslipApi, type Payslip} from '../../../contract/payslips.ts';
 import {EmptyState} from '../../components/empty-state';
 import {List} from '../../components/list';
+import {ConfirmColleague} from '../../components/payslips/confirm-colleague';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
@@ -9,6 +10,7 @@ import {useFormat} from '../../components/use-format';
 import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
+import {useMembership} from '../../store/session';
 
 const yearOf = ({period}: Payslip): string => period.slice(0, 4);
 const idOf = ({id}: Payslip): string => id;
@@ -18,6 +20,8 @@ export default function PayslipList(): ReactNode {
   const format = useFormat();
   const go = useGo();
   const read = useReadPages(payslipApi.list, {});
+  const [confirming, setConfirming] = useState(false);
+  const isAdministrator = useMembership().roles.includes('admin');
   if (read.items.length === 0 && read.error?.kind === 'offline') {
     return (
       <Screen>
@@ -31,7 +35,18 @@ export default function PayslipList(): ReactNode {
     );
   }
   return (
-    <Screen scroll={false}>
+    <Screen
+      scroll={false}
+      menu={[
+        !isAdministrator && {
+          icon: 'account-check-outline',
+          label: t('payslips.confirm.title'),
+          onPress: () => setConfirming(true),
+        },
+      ]}>
+      {confirming && (
+        <ConfirmColleague onDismiss={() => setConfirming(false)} />
+      )}
       <List
         rows
         read={read}
@@ -43,7 +58,7 @@ export default function PayslipList(): ReactNode {
           title: t('payslips.empty'),
           hint: t('payslips.emptyHint'),
         }}
-        renderItem={({id, period, published_at, opened_at}) => (
+        renderItem={({id, period, published_at, opened_at, seal_code}) => (
           <Row
             icon={opened_at ? 'file-document-outline' : 'file-document'}
             title={format.month(period)}
@@ -51,7 +66,9 @@ export default function PayslipList(): ReactNode {
               date: format.date(format.dateOf(published_at)),
             })}
             right={
-              opened_at ? undefined : (
+              seal_code ? (
+                <StatusChip tone="warning" label={t('payslips.sealed.mark')} />
+              ) : opened_at ? undefined : (
                 <StatusChip tone="info" label={t('payslips.new')} />
               )
             }

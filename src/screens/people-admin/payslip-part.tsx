@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {payslipBatchApi} from '../../../contract/payslips.ts';
+import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {FileViewer} from '../../components/files/file-viewer';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
 

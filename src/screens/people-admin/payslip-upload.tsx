@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   payslipBatchApi,
   type PayslipBatch,
-} from '../../../contract/payslips.ts';
+} from '../../../contract/payslip-batches.ts';
 import {Button} from '../../components/button';
 import {EmptyState} from '../../components/empty-state';
 import {NotLoaded} from '../../components/loaded';
