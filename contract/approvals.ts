@@ -2,8 +2,6 @@ import * as z from 'zod';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
-  date,
-  endsAfterStart,
   id,
   nothing,
   pageOf,
@@ -36,24 +34,6 @@ export const linkKinds = [
 ] as const;
 
 export type LinkKind = (typeof linkKinds)[number];
-
-export const maxChainLength = 6;
-
-const chainLink = z
-  .object({kind: z.enum(linkKinds), member_id: id.nullable().default(null)})
-  .refine(
-    link => link.kind !== 'member' || link.member_id !== null,
-    saying({en: 'Choose a person.', tr: 'Bir kişi seçin.'}, 'member_id'),
-  );
-
-export type ChainLink = z.output<typeof chainLink>;
-
-const chain = z.object({
-  subject_type: z.enum(subjectTypes),
-  steps: z.array(chainLink).min(1).max(maxChainLength),
-});
-
-export type Chain = z.output<typeof chain>;
 
 export const approvalStep = z.object({
   id,
@@ -234,16 +214,6 @@ const decisionResult = z.object({
 
 export type DecisionResult = z.output<typeof decisionResult>;
 
-const substitution = z.object({
-  id,
-  member_id: id,
-  substitute_id: id,
-  start: z.string(),
-  end: z.string(),
-});
-
-export type Substitution = z.output<typeof substitution>;
-
 const decisionTopics = [
   'approvals',
   'tasks',
@@ -253,11 +223,7 @@ const decisionTopics = [
   'audit',
 ] as const;
 
-const labels = {
-  decision: {en: 'Decision', tr: 'Karar'},
-  substitute_id: {en: 'Substitute', tr: 'Vekil'},
-  steps: {en: 'Steps', tr: 'Adımlar'},
-};
+const labels = {decision: {en: 'Decision', tr: 'Karar'}};
 
 export const approvalApi = {
   pending: endpoint({
@@ -317,68 +283,6 @@ export const approvalApi = {
       .refine(isExplained, needsReason),
     reply: z.object({results: z.array(decisionResult)}),
     topics: decisionTopics,
-    labels,
-  }),
-};
-
-export const substitutionApi = {
-  list: endpoint({
-    method: 'GET',
-    path: '/substitutions',
-    summary:
-      'Present and coming substitutions: mine, or for an administrator all',
-    access: 'member',
-    input: nothing,
-    reply: pageOf(substitution),
-    topics: ['approvals'],
-  }),
-  create: endpoint({
-    method: 'POST',
-    path: '/substitutions',
-    summary: 'Name a substitute for a period',
-    access: 'member',
-    input: z
-      .object({
-        /** An administrator can name one for someone else. */
-        member_id: id.optional(),
-        substitute_id: id,
-        start: date,
-        end: date,
-      })
-      .refine(({start, end}) => start <= end, endsAfterStart),
-    reply: substitution,
-    topics: ['approvals', 'audit'],
-    labels,
-  }),
-  remove: endpoint({
-    method: 'DELETE',
-    path: '/substitutions/:id',
-    summary: 'End a substitution: my own, or as an administrator any',
-    access: 'member',
-    input: byId,
-    reply: nothing,
-    topics: ['approvals', 'audit'],
-  }),
-};
-
-export const chainApi = {
-  list: endpoint({
-    method: 'GET',
-    path: '/admin/approval-chains',
-    summary: 'The chain of each type of request',
-    access: ['admin'],
-    input: nothing,
-    reply: pageOf(chain),
-    topics: ['approvals'],
-  }),
-  set: endpoint({
-    method: 'PUT',
-    path: '/admin/approval-chains/:subject_type',
-    summary: 'Set the chain that new requests of a type follow',
-    access: ['admin'],
-    input: chain,
-    reply: chain,
-    topics: ['approvals', 'audit'],
     labels,
   }),
 };

@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import type {Page} from 'playwright-core';
 import {inboxOf} from '../__tests__/support/approvals.ts';
 import {decide, leaveOffice} from '../__tests__/support/leave.ts';
-import {chainApi} from '../contract/approvals.ts';
+import {chainApi} from '../contract/approval-chains.ts';
 import {addDays, dateIn} from '../contract/dates.ts';
 import {leaveApi} from '../contract/leave.ts';
 import {overtimeApi} from '../contract/overtime.ts';

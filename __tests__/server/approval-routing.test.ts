@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, describe, test} from 'node:test';
-import {approvalApi, substitutionApi} from '../../contract/approvals.ts';
+import {approvalApi} from '../../contract/approvals.ts';
+import {substitutionApi} from '../../contract/substitutions.ts';
 import {memberApi} from '../../contract/members.ts';
 import {overtimeApi} from '../../contract/overtime.ts';
 import {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {approvalApi, chainApi} from '../../contract/approvals.ts';
+import {chainApi} from '../../contract/approval-chains.ts';
+import {approvalApi} from '../../contract/approvals.ts';
 import {auditApi} from '../../contract/audit.ts';
 import {overtimeApi} from '../../contract/overtime.ts';
 import {taskApi} from '../../contract/tasks.ts';

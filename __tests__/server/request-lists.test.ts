@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {
-  substitutionApi,
-  type RequestFilters,
-} from '../../contract/approvals.ts';
+import {type RequestFilters} from '../../contract/approvals.ts';
+import {substitutionApi} from '../../contract/substitutions.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {overtimeApi} from '../../contract/overtime.ts';
 import {

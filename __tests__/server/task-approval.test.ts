@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {
-  approvalApi,
-  chainApi,
-  substitutionApi,
-} from '../../contract/approvals.ts';
+import {chainApi} from '../../contract/approval-chains.ts';
+import {approvalApi} from '../../contract/approvals.ts';
+import {substitutionApi} from '../../contract/substitutions.ts';
 import type {InputOf} from '../../contract/endpoint.ts';
 import {memberApi} from '../../contract/members.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';

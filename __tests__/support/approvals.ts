@@ -1,10 +1,10 @@
+import {chainApi} from '../../contract/approval-chains.ts';
 import {
   approvalApi,
-  chainApi,
-  substitutionApi,
   type LinkKind,
   type SubjectType,
 } from '../../contract/approvals.ts';
+import {substitutionApi} from '../../contract/substitutions.ts';
 import {addDays} from '../../contract/dates.ts';
 import type {InputOf} from '../../contract/endpoint.ts';
 import {memberApi} from '../../contract/members.ts';

@@ -1,12 +1,11 @@
+import type {Chain, ChainLink} from '../../contract/approval-chains.ts';
 import type {
   ApprovalStep,
-  Chain,
-  ChainLink,
   RequestStatus,
   SubjectType,
-  Substitution,
   Summary,
 } from '../../contract/approvals.ts';
+import type {Substitution} from '../../contract/substitutions.ts';
 
 /** One round of asking. Leave, overtime and vehicles only ever have one. */
 export interface RequestRow {

@@ -1,7 +1,6 @@
+import {type Chain, type ChainLink} from '../../contract/approval-chains.ts';
 import {
   subjectTypes,
-  type Chain,
-  type ChainLink,
   type LinkKind,
   type SubjectType,
 } from '../../contract/approvals.ts';

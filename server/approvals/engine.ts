@@ -1,4 +1,5 @@
-import type {ChainLink, Summary} from '../../contract/approvals.ts';
+import type {ChainLink} from '../../contract/approval-chains.ts';
+import type {Summary} from '../../contract/approvals.ts';
 import type {Reading, Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';

@@ -1,8 +1,6 @@
-import {
-  approvalApi,
-  chainApi,
-  substitutionApi,
-} from '../../contract/approvals.ts';
+import {chainApi} from '../../contract/approval-chains.ts';
+import {approvalApi} from '../../contract/approvals.ts';
+import {substitutionApi} from '../../contract/substitutions.ts';
 import {read, write} from '../http/routes.ts';
 import type {Module} from '../module.ts';
 import {listChains, setChain} from './chains.ts';

@@ -1,4 +1,4 @@
-import type {ChainLink} from '../../contract/approvals.ts';
+import type {ChainLink} from '../../contract/approval-chains.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 import type {RequestRow, StepRow} from './approvals.tables.ts';
 

@@ -1,4 +1,7 @@
-import type {Substitution, substitutionApi} from '../../contract/approvals.ts';
+import type {
+  Substitution,
+  substitutionApi,
+} from '../../contract/substitutions.ts';
 import {dateIn, dayFirst} from '../../contract/dates.ts';
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {Page} from '../../contract/fields.ts';

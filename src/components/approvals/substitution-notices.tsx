@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {substitutionApi} from '../../../contract/approvals.ts';
+import {substitutionApi} from '../../../contract/substitutions.ts';
 import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';

@@ -3,10 +3,12 @@ import {useFieldArray, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {
   chainApi,
-  linkKinds,
   maxChainLength,
   type Chain,
   type ChainLink,
+} from '../../../contract/approval-chains.ts';
+import {
+  linkKinds,
   type LinkKind,
   type SubjectType,
 } from '../../../contract/approvals.ts';

@@ -1,4 +1,4 @@
-import {chainApi} from '../../../contract/approvals.ts';
+import {chainApi} from '../../../contract/approval-chains.ts';
 import {auditApi} from '../../../contract/audit.ts';
 import {monthEndApi} from '../../../contract/month-end.ts';
 import {vehicleApi} from '../../../contract/vehicles.ts';

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {
   substitutionApi,
   type Substitution,
-} from '../../../contract/approvals.ts';
+} from '../../../contract/substitutions.ts';
 import type {Colleague} from '../../../contract/members.ts';
 import {IconButton} from '../../components/button';
 import {Card} from '../../components/card';
