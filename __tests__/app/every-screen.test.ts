@@ -1,10 +1,11 @@
 import {format} from 'node:util';
 import {demoPassword, loginOf} from '../../server/demo/cast.ts';
+import {eventually} from '../support/eventually.ts';
 import {signIn} from '../support/sign-in.ts';
 import {withDemo} from './support/backend';
 import {demoStops, linkTo} from './support/demo-stops';
 import {nativeFaults} from './support/native-faults';
-import {createPhone, eventually} from './support/phone';
+import {createPhone} from './support/phone';
 import {wipeDisk} from './support/phone-disk';
 import {launchWithScreens, shownScreen} from './support/whole-app';
 

@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {attachmentApi} from '../../contract/attachments.ts';
 import {memberApi} from '../../contract/members.ts';
 import {messageApi} from '../../contract/messages.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
 import {chatEmitter} from './support/chat-emitter';
-import {eventually} from './support/phone';
 
 const backend = withBackend();
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {accountApi} from '../../contract/accounts.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
-import {eventually, launch} from './support/phone';
+import {launch} from './support/phone';
 import {drained, queueOn, tasksOnServer, unsentTexts} from './support/queue';
 
 const backend = withBackend();

@@ -3,9 +3,10 @@ import {attachmentApi} from '../../contract/attachments.ts';
 import {memberApi} from '../../contract/members.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
+import {eventually} from '../support/eventually.ts';
 import stored from './fixtures/outbox-v1.json';
 import {withBackend} from './support/backend';
-import {eventually, gate, launch, storedText} from './support/phone';
+import {gate, launch, storedText} from './support/phone';
 import {drained, queueOn, tasksOnServer, unsentTexts} from './support/queue';
 
 const backend = withBackend();

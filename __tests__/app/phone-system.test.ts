@@ -1,9 +1,10 @@
 import {payslipApi} from '../../contract/payslips.ts';
 import {demoPassword as password, loginOf} from '../../server/demo/cast.ts';
+import {eventually} from '../support/eventually.ts';
 import {signIn} from '../support/sign-in.ts';
 import {withDemo} from './support/backend';
 import {nativeFaults} from './support/native-faults';
-import {createPhone, eventually, gate} from './support/phone';
+import {createPhone, gate} from './support/phone';
 import {filesOnDisk, wipeDisk} from './support/phone-disk';
 import {launchWithScreens, shownScreen} from './support/whole-app';
 
@@ -199,4 +200,24 @@ describe('a payslip', () => {
     await launchWithScreens(app.phone);
     await pdfs(0);
   });
+});
+
+test('a screen reader reaches only the topmost menu, dialog or sheet', async () => {
+  const app = await androidAt('payslips', 'Payslips');
+  const reaches = (name: string | RegExp) =>
+    app.screen.queryAllByRole('button', {name}).length > 0;
+  await app.press('More actions');
+  const item = await app.screen.findByText('Confirm a colleague');
+  expect(reaches('Help')).toBe(false);
+  app.fireEvent.press(item);
+  await app.press(/^Colleague/);
+  await app.screen.findAllByRole('radio');
+  expect([reaches('Help'), reaches('Confirm')]).toEqual([false, false]);
+  await app.act(app.pressBack);
+  await eventually(() => expect(reaches('Confirm')).toBe(true));
+  await app.press('Cancel');
+  await app.press('Help');
+  await eventually(() =>
+    expect([reaches('Close'), reaches('Help')]).toEqual([true, false]),
+  );
 });

@@ -1,9 +1,10 @@
 import {accountApi} from '../../contract/accounts.ts';
 import {messageApi} from '../../contract/messages.ts';
 import {notificationApi} from '../../contract/notifications.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
 import {androidTray} from './support/notification-tray';
-import {createPhone, eventually, launch, storedText} from './support/phone';
+import {createPhone, launch, storedText} from './support/phone';
 import {scriptedPush} from './support/scripted-push';
 
 const backend = withBackend();

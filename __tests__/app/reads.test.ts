@@ -1,7 +1,8 @@
 import {memberApi} from '../../contract/members.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
 import {mountHook} from './support/hooks';
-import {eventually, gate, launch, storedText} from './support/phone';
+import {gate, launch, storedText} from './support/phone';
 
 const backend = withBackend();
 const directory = /GET \/api\/directory/;

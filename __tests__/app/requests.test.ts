@@ -1,7 +1,8 @@
 import {memberApi} from '../../contract/members.ts';
 import {organisationApi} from '../../contract/organisations.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
-import {eventually, gate} from './support/phone';
+import {gate} from './support/phone';
 
 const backend = withBackend();
 const directory = /GET \/api\/directory/;

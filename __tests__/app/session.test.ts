@@ -1,7 +1,8 @@
 import {accountApi} from '../../contract/accounts.ts';
 import {memberApi} from '../../contract/members.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
-import {eventually, launch, storedText, submitSignIn} from './support/phone';
+import {launch, storedText, submitSignIn} from './support/phone';
 
 const backend = withBackend();
 const sessionKey = 'hrtaskapproval.session';

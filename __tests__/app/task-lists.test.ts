@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import {compareTasks} from '../../contract/tasks-filters.ts';
 import {blankTask} from '../../contract/tasks-rules.ts';
 import {openStatuses, taskApi} from '../../contract/tasks.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
 import {mountHook} from './support/hooks';
-import {eventually, launch} from './support/phone';
+import {launch} from './support/phone';
 
 const backend = withBackend();
 

@@ -3,9 +3,10 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi} from '../../contract/tasks.ts';
+import {eventually} from '../support/eventually.ts';
 import {sidewaysPhoto} from '../support/pictures.ts';
 import {withBackend} from './support/backend';
-import {eventually, storedText} from './support/phone';
+import {storedText} from './support/phone';
 import {fsModule, wipeDisk} from './support/phone-disk';
 import {launchWithScreens} from './support/whole-app';
 

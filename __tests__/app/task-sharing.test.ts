@@ -1,8 +1,9 @@
 import {attachmentApi, maxAttachmentBytes} from '../../contract/attachments.ts';
 import {taskApi} from '../../contract/tasks.ts';
+import {eventually} from '../support/eventually.ts';
 import {sidewaysPhoto} from '../support/pictures.ts';
 import {withBackend} from './support/backend';
-import {eventually, gate} from './support/phone';
+import {gate} from './support/phone';
 import {receiveShare, wipeDisk} from './support/phone-disk';
 import {launchWithScreens} from './support/whole-app';
 

@@ -2,9 +2,10 @@ import {maxPageSize} from '../../contract/fields.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {blankTask} from '../../contract/tasks-rules.ts';
 import {taskApi} from '../../contract/tasks.ts';
+import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
 import {mountHook} from './support/hooks';
-import {eventually, gate} from './support/phone';
+import {gate} from './support/phone';
 
 const backend = withBackend();
 

@@ -4,14 +4,15 @@ import {setTimeout as pause} from 'node:timers/promises';
 export async function eventually<Result>(
   check: () => Promise<Result> | Result,
 ) {
-  for (let triesLeft = 600; ; triesLeft--) {
+  const deadline = performance.now() + 60_000;
+  for (;;) {
     try {
       return await check();
     } catch (error) {
-      if (triesLeft === 0) {
+      if (performance.now() > deadline) {
         throw error;
       }
-      await pause(100);
+      await pause(20);
     }
   }
 }

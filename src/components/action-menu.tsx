@@ -4,6 +4,7 @@ import {Menu} from 'react-native-paper';
 import {useTranslation} from '../context/translation';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
+import {useLayer} from './layers';
 import {useBackButton} from './use-back-button';
 
 export interface Action {
@@ -34,6 +35,7 @@ export function ActionMenu({actions, label}: Props): ReactNode {
   const items = present(actions);
   // Paper's own handler closes the menu and lets the screen close too.
   useBackButton(() => setOpen(false), open && items.length > 0);
+  useLayer(open && items.length > 0);
   const red = {
     colors: {onSurface: colors.error, onSurfaceVariant: colors.error},
   };

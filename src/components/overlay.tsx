@@ -7,6 +7,7 @@ import {useContext, useLayoutEffect, type ReactNode} from 'react';
 import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {layout} from '../styles';
+import {Coverable, useLayer} from './layers';
 import type {OverlayProps} from './overlay.types';
 import {useBackButton} from './use-back-button';
 
@@ -18,6 +19,7 @@ export function Overlay({label, onDismiss, children}: OverlayProps): ReactNode {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const preventRemove = useContext(PreventRemoveContext);
+  const layer = useLayer();
   useBackButton(onDismiss);
   // A keyboard that is already up would cover the layer, which cannot tell.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -29,9 +31,15 @@ export function Overlay({label, onDismiss, children}: OverlayProps): ReactNode {
             <KeyboardAvoidingView
               behavior="padding"
               style={StyleSheet.absoluteFill}>
-              <View aria-modal aria-label={label} style={layout.fill}>
-                {children}
-              </View>
+              <Coverable layer={layer}>
+                <View
+                  aria-modal
+                  aria-label={label}
+                  onAccessibilityEscape={onDismiss}
+                  style={layout.fill}>
+                  {children}
+                </View>
+              </Coverable>
             </KeyboardAvoidingView>
           </PreventRemoveContext>
         </NavigationRouteContext>

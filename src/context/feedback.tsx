@@ -11,6 +11,7 @@ import {Portal} from 'react-native-paper';
 import {Button} from '../components/button';
 import {describeError} from '../components/describe-error';
 import {Dialog} from '../components/dialog';
+import {Coverable} from '../components/layers';
 import {Text} from '../components/text';
 import {Toast, type ToastContent} from '../components/toast';
 import {useTranslation} from './translation';
@@ -84,7 +85,7 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   const page = useMemo(
     () => (
       <Portal.Host>
-        {children}
+        <Coverable>{children}</Coverable>
         {asked ? <QuestionDialog {...asked} /> : null}
       </Portal.Host>
     ),

@@ -1,10 +1,11 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import type {Client} from '../../support/client.ts';
+import {eventually} from '../../support/eventually.ts';
 import {foundOrganisation, setUpOperator} from '../../support/organisation.ts';
 import {testPassword} from '../../support/sign-in.ts';
 import {type StandIn, startStandIn} from '../../support/stand-in.ts';
-import {eventually, launch} from './phone';
+import {launch} from './phone';
 
 /** Runs the real server, in memory, for as long as the test file. */
 function withServer(...args: string[]) {

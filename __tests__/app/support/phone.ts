@@ -12,20 +12,6 @@ global.setTimeout = Object.assign(
 global.requestAnimationFrame = run =>
   setTimeout(() => run(Date.now())) as never;
 
-/** Polls until an expectation holds. */
-export async function eventually(check: () => unknown) {
-  for (let tries = 0; ; tries++) {
-    try {
-      return await check();
-    } catch (error) {
-      if (tries > 2000) {
-        throw error;
-      }
-      await new Promise(resolve => realSetTimeout(resolve, 10));
-    }
-  }
-}
-
 /** Something to wait for, and the means to let it go. */
 export function gate() {
   let open!: () => void;

@@ -3,7 +3,8 @@ import {attachmentApi} from '../../../contract/attachments.ts';
 import {taskApi} from '../../../contract/tasks.ts';
 import {taskLogApi} from '../../../contract/tasks-log.ts';
 import type {Client} from '../../support/client.ts';
-import {type App, eventually} from './phone';
+import {eventually} from '../../support/eventually.ts';
+import {type App} from './phone';
 
 /** Queues writes in the active organisation, as the task screens do. */
 export function queueOn(app: App) {

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useState, type ComponentProps, type ReactNode} from 'react';
 import type {
   RequestFilters,
   RequestRecord,
@@ -6,6 +6,8 @@ import type {
 import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {Card} from '../card';
+import {List} from '../list';
+import {Screen} from '../screen';
 import {Tabs} from '../tabs';
 import {Muted} from '../text';
 import {RequestStatusChip} from './request-status-chip';
@@ -35,6 +37,41 @@ export function useRequestScope(): {
       />
     ),
   };
+}
+
+type ListProps<Item> = ComponentProps<typeof List<Item>>;
+
+interface ScreenProps<Item> extends Pick<
+  ListProps<Item>,
+  'header' | 'renderItem'
+> {
+  read: ListProps<Item>['read'] & {items: readonly Item[]};
+  tabs: ReactNode;
+  empty: {icon: string; title: string};
+  add: {label: string; onPress: () => void};
+}
+
+/** A list of requests, with the way to a new one whether it is empty or not. */
+export function RequestsScreen<Item extends RequestRecord>({
+  tabs,
+  empty,
+  add,
+  ...list
+}: ScreenProps<Item>): ReactNode {
+  const {items} = list.read;
+  return (
+    <Screen
+      scroll={false}
+      top={tabs}
+      fab={items.length > 0 && {icon: 'plus', ...add}}>
+      <List
+        {...list}
+        items={items}
+        keyOf={request => request.id}
+        empty={{...empty, action: add}}
+      />
+    </Screen>
+  );
 }
 
 interface Props {

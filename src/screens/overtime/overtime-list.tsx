@@ -3,11 +3,10 @@ import {yearOf} from '../../../contract/dates.ts';
 import {overtimeApi} from '../../../contract/overtime.ts';
 import {
   RequestCard,
+  RequestsScreen,
   useRequestScope,
 } from '../../components/approvals/request-list';
-import {List} from '../../components/list';
 import {YearTotal} from '../../components/overtime/year-total';
-import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
 import {useTranslation} from '../../context/translation';
@@ -21,33 +20,26 @@ export default function OvertimeList(): ReactNode {
   const {filters, tabs} = useRequestScope();
   const read = useReadPages(overtimeApi.list, filters);
   const add = {label: t('overtime.add'), onPress: () => go.to('OvertimeForm')};
-  const hasItems = read.items.length > 0;
   return (
-    <Screen scroll={false} top={tabs} fab={hasItems && {icon: 'plus', ...add}}>
-      <List
-        read={read}
-        items={read.items}
-        keyOf={entry => entry.id}
-        header={
-          filters.membership_id && <YearTotal year={yearOf(format.today())} />
-        }
-        empty={{
-          icon: 'clock-plus-outline',
-          title: t('overtime.empty'),
-          action: add,
-        }}
-        renderItem={entry => (
-          <RequestCard
-            request={entry}
-            title={format.date(entry.date)}
-            subtitle={`${entry.start}–${entry.end} · ${format.minutes(entry.minutes)}`}
-            onPress={() => go.to('OvertimeDetail', {id: entry.id})}>
-            <Text variant="bodyMedium" numberOfLines={2}>
-              {entry.reason}
-            </Text>
-          </RequestCard>
-        )}
-      />
-    </Screen>
+    <RequestsScreen
+      tabs={tabs}
+      add={add}
+      read={read}
+      header={
+        filters.membership_id && <YearTotal year={yearOf(format.today())} />
+      }
+      empty={{icon: 'clock-plus-outline', title: t('overtime.empty')}}
+      renderItem={entry => (
+        <RequestCard
+          request={entry}
+          title={format.date(entry.date)}
+          subtitle={`${entry.start}–${entry.end} · ${format.minutes(entry.minutes)}`}
+          onPress={() => go.to('OvertimeDetail', {id: entry.id})}>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {entry.reason}
+          </Text>
+        </RequestCard>
+      )}
+    />
   );
 }
