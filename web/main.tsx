@@ -1,3 +1,4 @@
+import {findFocusedRoute} from '@react-navigation/native';
 import {AppRegistry} from 'react-native';
 import App from '../src/App';
 import {linking} from '../src/navigation/linking';
@@ -16,6 +17,6 @@ followPush(pushChannel);
 
 // The device is read while the addressed screen loads, so it is drawn only once.
 const addressed = linking.getStateFromPath?.(location.pathname, linking.config);
-const route = routeNamed(addressed?.routes[0]?.name ?? '');
+const route = addressed && routeNamed(findFocusedRoute(addressed)?.name ?? '');
 void Promise.allSettled([route && loadScreen(route)]).then(draw);
 void startStore();

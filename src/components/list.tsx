@@ -1,5 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
-import {useDeferredValue, useMemo, type ReactNode} from 'react';
+import {type ReactNode, useCallback, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {layout, space} from '../styles';
 import {Divider} from './divider';
@@ -7,6 +6,7 @@ import {EmptyState, type EmptyStateProps} from './empty-state';
 import {NotLoaded, Spinner, type Progress} from './loaded';
 import {roomForFab, useRefreshControl} from './screen/scrolling';
 import {SectionTitle} from './text';
+import {VirtualList} from './virtual-list';
 
 interface Source extends Progress {
   loading: boolean;
@@ -31,28 +31,32 @@ interface Props<Item> {
   rows?: boolean;
 }
 
-type Line<Item> = {key: string} & ({heading: string} | {item: Item});
+class Heading {
+  constructor(
+    readonly key: string,
+    readonly title: string,
+  ) {}
+}
 
-function linesOf<Item>(
+function withHeadings<Item>(
   items: readonly Item[],
-  keyOf: Props<Item>['keyOf'],
   sectionOf: Props<Item>['sectionOf'],
-): Line<Item>[] {
-  const lines: Line<Item>[] = [];
-  let section: string | undefined;
+): (Item | Heading)[] {
+  const lines: (Item | Heading)[] = [];
+  let [section, count] = ['', 0];
   for (const item of items) {
-    const [key, heading] = [keyOf(item), sectionOf?.(item)];
-    if (heading && heading !== section) {
-      lines.push({key: `above ${key}`, heading});
+    const title = sectionOf?.(item) ?? '';
+    if (title && title !== section) {
+      lines.push(new Heading(`heading ${count++}`, title));
     }
-    section = heading;
-    lines.push({key, item});
+    section = title;
+    lines.push(item);
   }
   return lines;
 }
 
-/** Rows are drawn and measured in batches until the view is full. */
-const firstBatch = {initialDrawBatchSize: 7};
+const kindOf = (line: unknown): string =>
+  line instanceof Heading ? 'heading' : 'item';
 
 /** A list of any length. It scrolls by itself: use `<Screen scroll={false}>`. */
 export function List<Item>({
@@ -67,11 +71,23 @@ export function List<Item>({
 }: Props<Item>): ReactNode {
   const refreshControl = useRefreshControl(read);
   const lines = useMemo(
-    () => linesOf(items, keyOf, sectionOf),
-    [items, keyOf, sectionOf],
+    () => withHeadings(items, sectionOf),
+    [items, sectionOf],
   );
-  // The rows out of view are drawn after the first paint.
-  const drawDistance = useDeferredValue(400, 0);
+  const drawLine = useCallback(
+    (line: Item | Heading) =>
+      line instanceof Heading ? (
+        <View style={styles.spaced}>
+          <SectionTitle title={line.title} />
+        </View>
+      ) : (
+        <View style={!rows && styles.spaced}>
+          {renderItem(line)}
+          {rows ? <Divider /> : null}
+        </View>
+      ),
+    [renderItem, rows],
+  );
   if (lines.length === 0) {
     return (
       <ScrollView
@@ -87,49 +103,25 @@ export function List<Item>({
       </ScrollView>
     );
   }
-  const drawLine = (line: Line<Item>): ReactNode =>
-    'heading' in line ? (
-      <SectionTitle title={line.heading} />
-    ) : (
-      renderItem(line.item)
-    );
   return (
-    <FlashList
-      tabIndex={0}
-      data={lines}
-      drawDistance={drawDistance}
-      overrideProps={firstBatch}
-      keyExtractor={line => line.key}
-      getItemType={line => ('heading' in line ? 'heading' : 'item')}
-      renderItem={({item: line}) =>
-        rows && 'item' in line ? (
-          <View>
-            {drawLine(line)}
-            <Divider />
-          </View>
-        ) : (
-          <View style={styles.spaced}>{drawLine(line)}</View>
-        )
-      }
-      // A new first row should come into view, not hide above the old one.
-      maintainVisibleContentPosition={{disabled: true}}
+    <VirtualList
+      items={lines}
+      keyOf={line => (line instanceof Heading ? line.key : keyOf(line))}
+      kindOf={kindOf}
+      renderItem={drawLine}
       refreshControl={refreshControl}
-      onEndReached={read?.loadMore}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
+      onNearEnd={read?.loadMore}
+      header={
         header ? (
           <View style={[styles.spaced, layout.stack]}>{header}</View>
-        ) : null
+        ) : undefined
       }
-      ListFooterComponent={read?.loadingMore ? <Spinner /> : null}
-      contentContainerStyle={styles.content}
+      footer={read?.loadingMore ? <Spinner /> : undefined}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {paddingBottom: roomForFab},
   spaced: {paddingHorizontal: space.lg, paddingTop: space.md},
   empty: {
     flexGrow: 1,

@@ -7,7 +7,14 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import {useContext, useMemo} from 'react';
-import {parentOf, startScreen, type ParamsOf, type ScreenName} from './routes';
+import {
+  isTab,
+  type ParamsOf,
+  parentOf,
+  type ScreenName,
+  startScreen,
+  withinTabs,
+} from './routes';
 
 /** A screen's name, and its params unless it can do without. */
 export type Destination = {
@@ -58,16 +65,31 @@ function opening(name: string, params?: object): NavigationAction {
     : CommonActions.navigate(name, params);
 }
 
-function toTab(name: ScreenName): void {
+function showingTab(name: ScreenName): NavigationAction {
+  const stack = navigationRef.getRootState();
+  const host = stack?.routes[0];
+  if (!stack || host?.state?.stale !== false) {
+    return CommonActions.reset(withinTabs({name}));
+  }
   // The start screen stays underneath, for the system's or the browser's back
-  // button. The browser's history follows only if the state keeps its key.
-  navigationRef.dispatch(state => {
-    const routes = [...new Set([startScreen, name])].map(
-      wanted =>
-        state.routes.find(route => route.name === wanted) ?? {name: wanted},
-    );
-    return CommonActions.reset({...state, index: routes.length - 1, routes});
-  });
+  // button. The browser's history follows only if the states keep their keys.
+  const {routes} = host.state;
+  const state = {
+    ...host.state,
+    index: routes.findIndex(route => route.name === name),
+    history: routes
+      .filter(route => route.name === startScreen || route.name === name)
+      .map(({key}) => ({type: 'route', key})),
+  };
+  return CommonActions.reset({...stack, index: 0, routes: [{...host, state}]});
+}
+
+function backAction(): NavigationAction {
+  if (navigationRef.canGoBack()) {
+    return CommonActions.goBack();
+  }
+  const parent = parentOf(navigationRef.getCurrentRoute()?.name ?? '');
+  return isTab(parent) ? showingTab(parent) : StackActions.replace(parent);
 }
 
 function goFrom(source?: string): Go {
@@ -78,12 +100,6 @@ function goFrom(source?: string): Go {
       navigationRef.dispatch(action());
     }
   };
-  const backAction = (): NavigationAction =>
-    navigationRef.canGoBack()
-      ? CommonActions.goBack()
-      : StackActions.replace(
-          parentOf(navigationRef.getCurrentRoute()?.name ?? ''),
-        );
   return {
     to: (...[name, params]) => dispatchOrPark(opening(name, params)),
     replace: (...[name, params]) =>
@@ -91,7 +107,7 @@ function goFrom(source?: string): Go {
     back: () => whileOnTop(backAction),
     setParams: params =>
       navigationRef.dispatch({...CommonActions.setParams(params), source}),
-    toTab,
+    toTab: name => navigationRef.dispatch(showingTab(name)),
     afterSwitch: (...[name, params]) => {
       parked = CommonActions.navigate(name, params);
     },

@@ -1,3 +1,4 @@
+import type {NavigationState, PartialState} from '@react-navigation/native';
 import {accountRoutes} from '../screens/account/routes';
 import {announcementsRoutes} from '../screens/announcements/routes';
 import {approvalsRoutes} from '../screens/approvals/routes';
@@ -69,6 +70,20 @@ export const tabs = routes
   .sort((a, b) => a.order - b.order);
 
 export const startScreen: ScreenName = tabs[0]?.name ?? 'More';
+
+export const isTab = (name: string): boolean =>
+  tabs.some(tab => tab.name === name);
+
+/** The stack's name for the navigator that holds the tabs. */
+export const tabHost = 'Tabs';
+
+/** The state of a stack that shows nothing but this tab. */
+export function withinTabs(tab: {
+  name: string;
+  params?: object;
+}): PartialState<NavigationState> {
+  return {routes: [{name: tabHost, state: {routes: [tab]}}]};
+}
 
 /** The screen whose address is the nearest above: tasks for tasks/:id. */
 export function parentOf(name: string): ScreenName {

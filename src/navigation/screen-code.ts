@@ -15,13 +15,19 @@ export async function loadScreen({name, load}: NamedRoute): Promise<void> {
 /** The first screen gets the line and the CPU to itself, within these limits. */
 const headStartMs = {least: 300, most: 5000};
 
-/** Loads the screens of everyday use before they are asked for. */
-export function loadAhead(routes: NamedRoute[]): () => void {
-  const everyday = routes.filter(route => route.tab || route.everyday);
-  const load = (): void => void Promise.allSettled(everyday.map(loadScreen));
+/** Calls `work` once the first screen has what it needs, and maybe again. */
+export function afterHeadStart(work: () => void): () => void {
   const timers = [
-    setTimeout(() => void whenFetched().then(load), headStartMs.least),
-    setTimeout(load, headStartMs.most),
+    setTimeout(() => void whenFetched().then(work), headStartMs.least),
+    setTimeout(work, headStartMs.most),
   ];
   return () => timers.forEach(clearTimeout);
+}
+
+/** Loads the screens of everyday use before they are asked for. */
+export function loadAhead(routes: NamedRoute[]): () => void {
+  const everyday = routes.filter(route => route.everyday);
+  return afterHeadStart(
+    () => void Promise.allSettled(everyday.map(loadScreen)),
+  );
 }

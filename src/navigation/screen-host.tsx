@@ -1,4 +1,11 @@
-import {memo, useEffect, useState, type ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {
+  memo,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import {ErrorBoundary} from '../components/error-boundary';
 import {Spinner} from '../components/loaded';
 import {NotAuthorised} from '../components/not-authorised';
@@ -28,7 +35,11 @@ interface Props {
 // React's own lazy() holds every new screen back for 300 ms.
 function LazyScreen({route, params}: Props): ReactNode {
   const [, setArrived] = useState(false);
+  const navigation = useNavigation();
   const Content = loadedScreen(route);
+  // Out of sight it is drawn in slices, between which a tap is answered.
+  const isWanted =
+    useDeferredValue(Boolean(Content), false) || navigation.isFocused();
   useEffect(() => {
     if (!Content) {
       loadScreen(route).then(
@@ -42,7 +53,7 @@ function LazyScreen({route, params}: Props): ReactNode {
   }, [route, Content]);
   // A form opened again for another record must not keep the first one's text.
   const {id} = (params ?? {}) as {id?: string};
-  return Content ? <Content {...params} key={id} /> : <Arriving />;
+  return Content && isWanted ? <Content {...params} key={id} /> : <Arriving />;
 }
 
 function Host({route, params}: Props): ReactNode {

@@ -7,7 +7,7 @@ import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {go} from './go';
 import {BadgedIcon, RouteButton} from './route-badge';
-import {parentOf, startScreen, tabs} from './routes';
+import {isTab, parentOf, startScreen, tabs} from './routes';
 import {useOpenRoutes} from './use-open-routes';
 
 interface ItemsProps {
@@ -72,7 +72,6 @@ export function BottomBar({current}: {current: string}): ReactNode {
 
 /** The last tab in the stack, or the tab that its first screen belongs under. */
 function tabOf(stack: string[]): string {
-  const isTab = (name: string): boolean => tabs.some(tab => tab.name === name);
   let name = stack.filter(isTab).at(-1) ?? stack[0] ?? startScreen;
   while (!isTab(name)) {
     name = parentOf(name);

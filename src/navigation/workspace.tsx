@@ -1,6 +1,10 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {TaskLookupsProvider} from '../components/tasks/task-lookups';
 import {useScreenText} from '../context/language';
 import {useTranslation} from '../context/translation';
 import {useMembership} from '../store/session';
@@ -8,18 +12,17 @@ import {layout, useIsWide} from '../styles';
 import {useAppTheme} from '../themes';
 import {navigationRef, openParked} from './go';
 import {linking} from './linking';
-import {routes, startScreen} from './routes';
+import {Stack} from './navigators';
+import {routes, startScreen, tabHost, withinTabs} from './routes';
 import {loadAhead} from './screen-code';
 import {ScreenHost} from './screen-host';
-import {Stack} from './stack';
 import {SideRail} from './tab-bars';
+import {TabScreens} from './tab-screens';
 import {useOpenRoutes} from './use-open-routes';
 
+// A tab's screen is here too: a deeper screen that links to it pushes it.
 const screens = routes.map(declared => (
-  <Stack.Screen
-    key={declared.name}
-    name={declared.name}
-    options={declared.tab && {animation: 'none'}}>
+  <Stack.Screen key={declared.name} name={declared.name}>
     {({route}) => <ScreenHost route={declared} params={route.params} />}
   </Stack.Screen>
 ));
@@ -54,25 +57,32 @@ export function Workspace(): ReactNode {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      initialState={afresh ? {routes: [{name: startScreen}]} : undefined}
+      initialState={afresh ? withinTabs({name: startScreen}) : undefined}
       onReady={openParked}
       documentTitle={{
         formatter: (_, route) =>
           `${textOf(route?.name ?? startScreen).title} · ${t('common.appName')}`,
       }}>
-      <Stack.Navigator
-        initialRouteName={startScreen}
-        screenOptions={{headerShown: false}}
-        layout={({state, children}) => (
-          <View style={styles.columns}>
-            {wide ? (
-              <SideRail stack={state.routes.map(route => route.name)} />
-            ) : null}
-            <View style={layout.fill}>{children}</View>
-          </View>
-        )}>
-        {screens}
-      </Stack.Navigator>
+      <TaskLookupsProvider>
+        <Stack.Navigator
+          initialRouteName={tabHost}
+          screenOptions={{headerShown: false}}
+          layout={({state, children}) => (
+            <View style={styles.columns}>
+              {wide ? (
+                <SideRail
+                  stack={state.routes.map(
+                    route => getFocusedRouteNameFromRoute(route) ?? route.name,
+                  )}
+                />
+              ) : null}
+              <View style={layout.fill}>{children}</View>
+            </View>
+          )}>
+          <Stack.Screen name={tabHost} component={TabScreens} />
+          {screens}
+        </Stack.Navigator>
+      </TaskLookupsProvider>
       {open.map(({name, useInBackground}) =>
         useInBackground ? (
           <Background key={name} useWork={useInBackground} />

@@ -8,7 +8,7 @@ import {useGo} from '../../navigation/go';
 import {useWorkDueBy} from '../../store/home';
 import {layout, space, touchTarget} from '../../styles';
 import {StatusChip} from '../status-chip';
-import {useDueGrouper} from '../tasks/task-looks';
+import {useTaskLookups} from '../tasks/task-lookups';
 import {Touchable} from '../touchable';
 import {useFormat} from '../use-format';
 
@@ -31,8 +31,8 @@ function useDueNeeds(home: Home): NeedProps[] | undefined {
   const {t} = useTranslation();
   const go = useGo();
   const today = useFormat().today();
-  const grouper = useDueGrouper();
-  const groups = useWorkDueBy(home, today)?.map(grouper);
+  const {groupOf} = useTaskLookups();
+  const groups = useWorkDueBy(home, today)?.map(groupOf);
   if (!groups) {
     return undefined;
   }

@@ -3,8 +3,6 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToastClearance} from '../../context/feedback';
-import {routeNamed, startScreen} from '../../navigation/routes';
-import {BottomBar} from '../../navigation/tab-bars';
 import {layout, space, useIsWide} from '../../styles';
 import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
@@ -31,17 +29,6 @@ interface Props extends HeaderProps {
 /** About what the bottom bar, a footer and the floating button each take. */
 const barHeight = 78;
 
-/** A tab's screen is pushed like any other when a deeper screen links to it. */
-function useIsTopLevel(): boolean {
-  const {key, name} = useRoute();
-  const atBottom = useNavigationState(
-    ({routes: [first, second]}) =>
-      first?.key === key ||
-      (first?.name === startScreen && second?.key === key),
-  );
-  return atBottom && routeNamed(name)?.tab !== undefined;
-}
-
 /** The frame of every screen behind the sign-in. */
 export function Screen({
   scroll = true,
@@ -56,7 +43,7 @@ export function Screen({
   const {name} = useRoute();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
-  const topLevel = useIsTopLevel();
+  const topLevel = useNavigationState(state => state.type === 'tab');
   const hasBottomBar = !useIsWide() && topLevel;
   const refreshControl = useRefreshControl(read);
   useToastClearance(
@@ -109,7 +96,6 @@ export function Screen({
           </View>
         ) : null}
       </View>
-      {hasBottomBar ? <BottomBar current={name} /> : null}
     </KeyboardAvoidingView>
   );
 }

@@ -11,7 +11,7 @@ import {List} from '../list';
 import {type DayMarks, MonthGrid} from '../month-grid';
 import {SectionTitle} from '../text';
 import {useFormat} from '../use-format';
-import {useDueGrouper} from './task-looks';
+import {useTaskLookups} from './task-lookups';
 import {TaskRow} from './task-row';
 import {idOf, type ViewProps} from './view-props';
 
@@ -45,7 +45,7 @@ export function CalendarView({list, date, onSelect}: Props): ReactNode {
   const {t} = useTranslation();
   const {tones} = useAppTheme();
   const format = useFormat();
-  const groupOf = useDueGrouper();
+  const {groupOf} = useTaskLookups();
   const wide = useIsWide();
   const month = date.slice(0, 7);
   const days = useMemo(

@@ -9,7 +9,8 @@ import {SelectDialog, useMemberOptions} from '../form';
 import {Icon} from '../icon';
 import {Text} from '../text';
 import {DueDialog, useDueText} from './due-dialog';
-import {statusIcons, useProjectNames} from './task-looks';
+import {statusIcons} from './task-looks';
+import {useTaskLookups} from './task-lookups';
 import {useProjectOptions} from './task-options';
 import type {TasksParams} from './task-selection';
 
@@ -110,10 +111,9 @@ export function FilterBar(props: Props): ReactNode {
   const {params, filters, onChange} = props;
   const {assignee_id, project_id, scope} = filters;
   const {t} = useTranslation();
-  const {nameOf} = useDirectory();
+  const {nameOf, projectName} = useTaskLookups();
   const people = useMemberOptions();
   const projects = useProjectOptions(project_id);
-  const projectName = useProjectNames();
   return (
     <ScrollView
       horizontal

@@ -3,7 +3,7 @@ import {dueGroups} from '../../../contract/tasks-dates.ts';
 import {useTranslation} from '../../context/translation';
 import type {ShownTask} from '../../store/tasks';
 import {List} from '../list';
-import {useDueGrouper} from './task-looks';
+import {useTaskLookups} from './task-lookups';
 import {TaskRow} from './task-row';
 import {idOf, type ViewProps} from './view-props';
 
@@ -19,7 +19,7 @@ export function ListView({
   projectCard,
 }: ViewProps & {projectCard?: ReactNode}): ReactNode {
   const {t} = useTranslation();
-  const groupOf = useDueGrouper();
+  const {groupOf} = useTaskLookups();
   const grouped = useMemo(() => {
     const places = list.items.map(groupOf);
     const groups = dueGroups.map(group => {

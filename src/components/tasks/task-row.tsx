@@ -56,10 +56,8 @@ function RowCard({task, right, progress, omit}: Props): ReactNode {
         role="button"
         style={styles.body}
         onPress={() => go.to('TaskDetail', {id: task.id})}>
-        <View style={styles.lines}>
-          <TaskSummary task={task} omit={omit} />
-          {progress}
-        </View>
+        <TaskSummary task={task} omit={omit} />
+        {progress}
       </Touchable>
       <StatusMark task={task} />
       {right}
@@ -87,11 +85,11 @@ const styles = StyleSheet.create({
   },
   body: {
     flex: 1,
+    gap: space.sm,
     minHeight: touchTarget,
     borderRadius: cornerRadius,
     paddingVertical: 13,
     paddingLeft: touchTarget + space.xs,
     paddingRight: space.md,
   },
-  lines: {gap: space.sm},
 });

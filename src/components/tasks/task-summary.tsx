@@ -3,15 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
 import {normalPriority, type Task} from '../../../contract/tasks.ts';
 import {useTranslation} from '../../context/translation';
-import {useDirectory, useMembership} from '../../store/session';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space} from '../../styles';
 import {taskStatusTones, type Tone, useAppTheme} from '../../themes';
 import {Icon} from '../icon';
 import {PendingMark} from '../pending-mark';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
-import {priorityKey, useDueGrouper, useProjectNames} from './task-looks';
+import {priorityKey} from './task-looks';
+import {useTaskLookups} from './task-lookups';
 
 interface TagProps {
   icon?: string;
@@ -38,8 +37,8 @@ function Tag({icon, text, tone}: TagProps): ReactNode {
 
 function useDueTag(task: Task): TagProps | null {
   const {t} = useTranslation();
-  const format = useFormat();
-  const overdue = useDueGrouper()(task) === 'overdue';
+  const {format, groupOf} = useTaskLookups();
+  const overdue = groupOf(task) === 'overdue';
   if (!task.due_at) {
     return null;
   }
@@ -52,9 +51,8 @@ function useDueTag(task: Task): TagProps | null {
 
 /** Says nothing of a task that is mine alone. */
 function usePeopleTag({assignee_ids}: Task): TagProps | null {
-  const {nameOf} = useDirectory();
-  const myId = useMembership().id;
-  const name = nameOf(assignee_ids.find(id => id !== myId));
+  const {nameOf, viewer} = useTaskLookups();
+  const name = nameOf(assignee_ids.find(id => id !== viewer.id));
   const others = assignee_ids.length - 1;
   if (!name) {
     return null;
@@ -74,7 +72,7 @@ export interface SummaryProps {
 export function TaskSummary({task, omit}: SummaryProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const project = useProjectNames()(task.project_id);
+  const project = useTaskLookups().projectName(task.project_id);
   const {status, priority, subtask_count, subtasks_done} = task;
   const closed = status === 'done' || status === 'cancelled';
   const tags: (TagProps | false | null)[] = [

@@ -7,13 +7,14 @@ import {
 import {useConfirm, useToast} from '../../context/feedback';
 import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
-import {editTask, useTaskViewer} from '../../store/tasks';
+import {editTask} from '../../store/tasks';
+import {useTaskLookups} from './task-lookups';
 
 /** Changes a status in the next frame, offline too. Closing a task can be undone. */
 export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const viewer = useTaskViewer();
+  const {viewer} = useTaskLookups();
   const confirm = useConfirm();
   const toast = useToast();
   const move = (task: Task, status: TaskStatus): boolean => {

@@ -160,7 +160,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     borderRadius: cornerRadius,
-    marginBottom: space.sm,
   },
   left: {opacity: 0.35},
   grip: {flex: 1},

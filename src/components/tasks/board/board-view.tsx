@@ -1,5 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
-import {memo, type ReactNode, useMemo, useState} from 'react';
+import {memo, type ReactNode, useCallback, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {type TaskStatus, taskStatuses} from '../../../../contract/tasks.ts';
@@ -10,8 +9,8 @@ import {taskStatusTones, useAppTheme} from '../../../themes';
 import {EmptyState} from '../../empty-state';
 import {Icon} from '../../icon';
 import {NotLoaded} from '../../loaded';
-import {roomForFab} from '../../screen/scrolling';
 import {Muted, Text} from '../../text';
+import {VirtualList} from '../../virtual-list';
 import {statusIcons} from '../task-looks';
 import {useSetStatus} from '../use-set-status';
 import {idOf, type ViewProps} from '../view-props';
@@ -44,6 +43,18 @@ function StatusColumn(props: ColumnProps): ReactNode {
     const found = tasks.filter(task => task.status === status);
     return status === 'done' ? found.reverse() : found;
   }, [tasks, status]);
+  const drawCard = useCallback(
+    (task: ShownTask) => (
+      <View style={styles.slot}>
+        <BoardCard
+          task={task}
+          handle={handle}
+          isLifted={task.id === liftedId}
+        />
+      </View>
+    ),
+    [handle, liftedId],
+  );
   return (
     <View
       role="group"
@@ -64,23 +75,16 @@ function StatusColumn(props: ColumnProps): ReactNode {
         </Text>
         <Muted variant="labelLarge">{own.length}</Muted>
       </View>
-      <FlashList
-        data={own}
-        extraData={liftedId}
-        keyExtractor={idOf}
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={styles.cards}
-        renderItem={({item}) => (
-          <BoardCard
-            task={item}
-            handle={handle}
-            isLifted={item.id === liftedId}
-          />
-        )}
-        ListEmptyComponent={
-          <Muted style={[layout.padded, layout.centredText]}>
-            {t('tasks.board.empty')}
-          </Muted>
+      <VirtualList
+        items={own}
+        keyOf={idOf}
+        renderItem={drawCard}
+        header={
+          own.length > 0 ? undefined : (
+            <Muted style={[layout.padded, layout.centredText]}>
+              {t('tasks.board.empty')}
+            </Muted>
+          )
         }
       />
     </View>
@@ -166,5 +170,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   heading: {padding: space.md},
-  cards: {paddingHorizontal: space.sm, paddingBottom: roomForFab},
+  slot: {paddingHorizontal: space.sm, paddingBottom: space.sm},
 });

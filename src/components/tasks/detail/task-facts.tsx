@@ -2,15 +2,13 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Task} from '../../../../contract/tasks.ts';
 import {useTranslation} from '../../../context/translation';
-import {useDirectory} from '../../../store/session';
 import {layout} from '../../../styles';
 import {Card} from '../../card';
 import {Divider} from '../../divider';
 import {Fact} from '../../rows';
 import {StatusChip} from '../../status-chip';
 import {Text} from '../../text';
-import {useFormat} from '../../use-format';
-import {useDueGrouper} from '../task-looks';
+import {useTaskLookups} from '../task-lookups';
 import {useFieldText} from './use-field-text';
 
 interface Props {
@@ -20,10 +18,9 @@ interface Props {
 
 export function TaskFacts({task, totalMinutes}: Props): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {nameOf} = useDirectory();
+  const {format, nameOf, groupOf} = useTaskLookups();
   const textOf = useFieldText();
-  const overdue = useDueGrouper()(task) === 'overdue';
+  const overdue = groupOf(task) === 'overdue';
   const due = textOf('due_at', task);
   return (
     <Card>

@@ -1,18 +1,15 @@
 import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
 import {useTranslation} from '../../../context/translation';
-import {useDirectory} from '../../../store/session';
 import {useTasksById} from '../../../store/tasks';
-import {useFormat} from '../../use-format';
-import {priorityKey, useProjectNames} from '../task-looks';
+import {priorityKey} from '../task-looks';
+import {useTaskLookups} from '../task-lookups';
 
 type FieldText = (field: keyof TaskChanges, values: Partial<Task>) => string;
 
 /** A field's value in words. Empty when it has none. */
 export function useFieldText(): FieldText {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {nameOf} = useDirectory();
-  const projectName = useProjectNames();
+  const {format, nameOf, projectName} = useTaskLookups();
   const held = useTasksById();
   const writers: Record<
     keyof TaskChanges,
