@@ -19,7 +19,7 @@ const scene: CSSProperties = {
 // The libraries hide a screen with `display: none`, which throws its layout
 // away. A long list then measures its rows as zero and loses its place.
 const covered: CSSProperties = CSS.supports('content-visibility', 'hidden')
-  ? {...scene, contentVisibility: 'hidden', pointerEvents: 'none'}
+  ? {...scene, contentVisibility: 'hidden', zIndex: -1}
   : {...scene, visibility: 'hidden'};
 
 interface SceneProps {
