@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {lazy, Suspense, useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -10,12 +10,14 @@ import {ThemeProvider} from './context/theme';
 import {TranslationProvider} from './context/translation';
 import {Workspace} from './navigation/workspace';
 import {OrganisationPicker} from './screens/account/organisation-picker';
-import {ServerAddress} from './screens/account/server-address';
 import {SignIn} from './screens/account/sign-in';
 import {startStore, store, useAppSelector} from './store';
 import {selectOrgId, useSessionStage} from './store/session';
 import {layout} from './styles';
 import {useAppTheme} from './themes';
+
+// Asked once and on phones only, and its text field brings the form library.
+const ServerAddress = lazy(() => import('./screens/account/server-address'));
 
 const stages = {
   starting: Spinner,
@@ -35,7 +37,9 @@ function CurrentStage(): ReactNode {
       <ErrorBoundary>
         {/* Nothing on screen outlives the organisation that it came from. */}
         <FeedbackProvider key={orgId}>
-          <Stage />
+          <Suspense>
+            <Stage />
+          </Suspense>
         </FeedbackProvider>
       </ErrorBoundary>
     </View>

@@ -4,6 +4,8 @@ import App from '../src/App';
 import {linking} from '../src/navigation/linking';
 import {routeNamed} from '../src/navigation/routes';
 import {loadScreen} from '../src/navigation/screen-code';
+// Most visits open on Home, which then need not wait for files of its own.
+import '../src/screens/home/home';
 import {pushChannel} from '../src/services/push';
 import {startStore} from '../src/store';
 import {followPush} from '../src/store/notifications';

@@ -1,38 +1,50 @@
 import {cachePrefix, type KeyValueStore, type Vaults} from './storage.types';
 
-/** Listing thousands of keys is slow, so the list lasts until another tab writes. */
-const listed = new Map<string, Set<string>>();
+/** Keys by folder. Listing thousands is slow, so it lasts until another tab writes. */
+let folders: Map<string, Set<string>> | undefined;
 
-// A page that was put aside for the back button has missed those events.
-for (const event of ['storage', 'pageshow']) {
-  window.addEventListener(event, () => listed.clear());
+function forgetKeys(): void {
+  folders = undefined;
 }
 
-const rootOf = (key: string): string => key.slice(0, key.indexOf('/') + 1);
+window.addEventListener('storage', forgetKeys);
+// A page that is put aside for the back button misses those events.
+window.addEventListener('pagehide', forgetKeys);
+
+const folderOf = (key: string): string =>
+  key.slice(0, key.lastIndexOf('/') + 1);
+
+function note(key: string): void {
+  const folder = folderOf(key);
+  if (!folders?.get(folder)?.add(key)) {
+    folders?.set(folder, new Set([key]));
+  }
+}
 
 function keysFrom(prefix: string): string[] {
-  if (!listed.has(rootOf(prefix))) {
-    listed.set(rootOf(prefix), new Set());
-    for (const key of Object.keys(localStorage)) {
-      listed.set(
-        rootOf(key),
-        (listed.get(rootOf(key)) ?? new Set<string>()).add(key),
-      );
+  if (!folders) {
+    folders = new Map();
+    Object.keys(localStorage).forEach(note);
+  }
+  const found: string[][] = [];
+  for (const [folder, keys] of folders) {
+    if (folder.startsWith(prefix)) {
+      found.push([...keys]);
+    } else if (prefix.startsWith(folder)) {
+      found.push([...keys].filter(key => key.startsWith(prefix)));
     }
   }
-  return [...(listed.get(rootOf(prefix)) ?? [])].filter(key =>
-    key.startsWith(prefix),
-  );
+  return found.flat();
 }
 
 function erase(key: string): void {
   localStorage.removeItem(key);
-  listed.get(rootOf(key))?.delete(key);
+  folders?.get(folderOf(key))?.delete(key);
 }
 
 function removeFrom(prefix: string): void {
   // Afresh, so that nothing is left that another tab wrote a moment ago.
-  listed.clear();
+  forgetKeys();
   keysFrom(prefix).forEach(erase);
 }
 
@@ -41,7 +53,7 @@ const evictable = `session/${cachePrefix}`;
 function fits(key: string, value: string): boolean {
   try {
     localStorage.setItem(key, value);
-    listed.get(rootOf(key))?.add(key);
+    note(key);
     return true;
   } catch {
     return false;

@@ -8,7 +8,7 @@ import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import {setServerAddress} from '../../store/session';
 
-export function ServerAddress(): ReactNode {
+export default function ServerAddress(): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [address, setAddress] = useState('');
