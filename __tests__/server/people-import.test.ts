@@ -382,3 +382,33 @@ test('a file that is not a list of people gets the reason', async () => {
   await manager.refused(403, peopleImportApi.import, {}, upload(turkish));
   await manager.refused(403, peopleImportApi.export);
 });
+
+test('adding staff numbers to people saved without one does not enter them twice', async () => {
+  const {admin} = await server.organisation();
+  await run(admin, 'Name\nAli Can');
+  const numbered = 'Name,Staff no\nAli Can,1\nTest Operator,2';
+  assert.deepEqual(places(await preview(admin, numbered)), [
+    '2 Name',
+    '3 Name',
+  ]);
+  const told =
+    'Name,Staff no,User name\nAli Can,1,ali.can\nTest Operator,2,namesake\nAli Can,3,';
+  assert.deepEqual(counts(await run(admin, told)), [2, 1, 0]);
+});
+
+test('a date that stands for none, or a birth after hiring, raises no leave grant', async () => {
+  const {admin} = await server.organisation();
+  const file = row => `Name,Hire date,Birth date\nAli Can,${row}`;
+  assert.deepEqual(
+    places(await preview(admin, file('01.01.1990,01.01.2020'))),
+    ['2 Birth date'],
+  );
+  await run(admin, file('01.01.1900,30.12.1899'));
+  const [{id, hire_date, birth_date}] = await people(admin);
+  assert.deepEqual([hire_date, birth_date], [null, null]);
+  await admin.refused(422, memberApi.update, {
+    id,
+    hire_date: '1990-01-01',
+    birth_date: '2020-01-01',
+  });
+});

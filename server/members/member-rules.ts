@@ -13,7 +13,8 @@ type People = ReadonlyMap<string, MemberRow>;
 
 export interface BrokenRule {
   member: MemberRow;
-  field: 'login' | 'staff_no' | 'manager_id' | 'roles' | 'active';
+  field:
+    'login' | 'staff_no' | 'manager_id' | 'roles' | 'active' | 'birth_date';
   refusal: Refusal;
 }
 
@@ -84,6 +85,23 @@ const soundManager: Rule = (people, revisions) => {
   });
 };
 
+/** Both dates raise the legal leave grant, so a slip must not pass unseen. */
+const bornBeforeHired: Rule = (_, revisions) =>
+  revisions.flatMap(({before, after: member}) => {
+    const {birth_date, hire_date} = member;
+    const isNew =
+      birth_date !== before?.birth_date || hire_date !== before?.hire_date;
+    if (!isNew || !birth_date || !hire_date || birth_date < hire_date) {
+      return [];
+    }
+    const field = 'birth_date';
+    const refusal = invalidField(field, {
+      en: 'The birth date must be before the hire date.',
+      tr: 'Doğum tarihi, işe giriş tarihinden önce olmalı.',
+    });
+    return [{member, field, refusal}];
+  });
+
 function canAdminister(member: MemberRow): boolean {
   return (
     member.active && member.user_id !== null && member.roles.includes('admin')
@@ -108,6 +126,7 @@ const rules = [
   unique('login'),
   unique('staff_no'),
   soundManager,
+  bornBeforeHired,
   administratorRemains,
 ];
 

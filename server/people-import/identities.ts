@@ -111,6 +111,44 @@ export function identify(
     : someoneElse('staff_no', staff_no ?? '', byNumber);
 }
 
+/** Keeps a file in which everyone has one name from taking quadratic time. */
+const mostNamesakes = 100;
+
+/**
+ * A new row may be a saved namesake whom no other row is about, unless
+ * something that both have tells them apart.
+ */
+export function possibleDouble(
+  fields: SheetRow['fields'],
+  namesakes: MemberRow[],
+): Doubt | undefined {
+  const telling = [
+    'staff_no',
+    'email',
+    'login',
+    'hire_date',
+    'birth_date',
+  ] as const;
+  const saved = namesakes
+    .slice(0, mostNamesakes)
+    .find(
+      person =>
+        !telling.some(
+          field =>
+            person[field] && fields[field] && person[field] !== fields[field],
+        ),
+    );
+  return (
+    saved && {
+      column: 'display_name',
+      phrase: {
+        en: `${saved.display_name} is already saved, as ${saved.login}. Add a User name column: that login if this is the same person, or a new one if not. The export has the column.`,
+        tr: `${saved.display_name}, ${saved.login} giriş adıyla zaten kayıtlı. Kullanıcı Adı sütunu ekleyin: aynı kişiyse bu adı, değilse yeni bir ad yazın. Dışa aktarılan dosyada bu sütun bulunur.`,
+      },
+    }
+  );
+}
+
 /** Whom a manager cell names: by address, user name, staff number or full name. */
 export function findManager(written: string, find: Finder): MemberRow | Doubt {
   const [manager, ...others] =

@@ -8,13 +8,20 @@ import type {
 } from '../../contract/people-import.ts';
 import {fold} from '../../contract/text.ts';
 import {batches} from '../db/batches.ts';
+import {indexBy} from '../index-by.ts';
 import {openingYear} from '../leave/opening-balances.ts';
 import {changedFields} from '../members/member-changes.ts';
 import {changedMemberRow, newMemberRow} from '../members/member-rows.ts';
 import {brokenMemberRules} from '../members/member-rules.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 import type {Revision} from '../module.ts';
-import {finderOf, findManager, identify, userNamer} from './identities.ts';
+import {
+  finderOf,
+  findManager,
+  identify,
+  possibleDouble,
+  userNamer,
+} from './identities.ts';
 import type {PeopleSheet, SheetRow} from './reading/people-sheet.ts';
 
 /** What is saved before the import. */
@@ -66,6 +73,23 @@ function changesTo(before: MemberRow, fields: MemberChanges): MemberChanges {
   };
 }
 
+function refuseDoubles(
+  rows: PlannedRow[],
+  unclaimed: MemberRow[],
+  complain: Complain,
+): void {
+  const byName = indexBy(unclaimed, person => fold(person.display_name));
+  for (const {row, fields} of rows.filter(({before}) => !before)) {
+    const doubt = possibleDouble(
+      fields,
+      byName.get(fold(fields.display_name)) ?? [],
+    );
+    if (doubt) {
+      complain(row, doubt.column, doubt.phrase);
+    }
+  }
+}
+
 async function placeRows(
   sheet: PeopleSheet,
   saved: Saved,
@@ -108,6 +132,11 @@ async function placeRows(
     }
     await setImmediate();
   }
+  refuseDoubles(
+    [...placed.values()],
+    saved.people.filter(({id, active}) => active && !placed.has(id)),
+    complain,
+  );
   return [...placed.values()];
 }
 

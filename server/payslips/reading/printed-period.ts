@@ -6,15 +6,23 @@ export const monthNames = [
 ].flatMap(names => names.split(' '));
 
 const named = `(?<month>${monthNames.join('|')})`;
+const number = '(?<month>\\d{1,2})';
+const apart = ' ?[./-] ?';
 const year = '(?<year>20\\d\\d)';
-const label = '\\b(?:donemi?|period|ayi?|month)[ :]+';
+const label = '\\b(?:donemi?|period|ayi?|month|ay ?/ ?yil)[ :]+';
+const labelAfter = ' (?:donemi|ayi)(?! *:)';
 
 /** A month and its year, but not a date such as "5 Mart 2020". */
 const spellings = [
   `(?<!\\b\\d{1,2}[ .])\\b${named}[ /-]{1,3}${year}`,
   `(?<![./])\\b${year}[ /-]{1,3}${named}(?![ /-]{1,3}20\\d\\d)`,
-  `${label}(?<month>\\d{1,2}) ?[./-] ?${year}`,
-  `${label}${year} ?[./-] ?(?<month>\\d{1,2})`,
+  `${label}${number}${apart}${year}`,
+  `${label}${year}(?:${apart}|(?=\\d\\d))${number}`,
+  `(?<![./-])\\b${number}${apart}${year}${labelAfter}`,
+  `\\b${year}${apart}${number}${labelAfter}`,
+  `\\byili?[ :]+${year} +ayi?[ :]+${number}`,
+  // A span is named by its first day only when it is a calendar month.
+  `${label}0?1[./]${number}[./]${year} ?[-–] ?\\d\\d[./]\\k<month>[./]\\k<year>`,
 ].map(pattern => new RegExp(`${pattern}\\b`));
 
 /** The month that a page says it is for, as YYYY-MM. */
@@ -24,8 +32,8 @@ export function printedPeriod(text: string): string | undefined {
     .filter(match => match !== null)
     .sort((a, b) => a.index - b.index);
   const {month = '', year: yyyy} = first?.groups ?? {};
-  const number = Number(month) || (monthNames.indexOf(month) % 12) + 1;
-  return number >= 1 && number <= 12
-    ? `${yyyy}-${String(number).padStart(2, '0')}`
+  const place = Number(month) || (monthNames.indexOf(month) % 12) + 1;
+  return place >= 1 && place <= 12
+    ? `${yyyy}-${String(place).padStart(2, '0')}`
     : undefined;
 }

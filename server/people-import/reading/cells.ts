@@ -101,7 +101,13 @@ function fullYear(year: string, today: string): number {
     : latest - ((latest - Number(year)) % 100);
 }
 
-export function readDate(cell: Cell, today: string): string | BadCell {
+/** What Excel and payroll databases write for a date that was never entered. */
+const noDate = ['1899-12-30', '1899-12-31', '1900-01-01'];
+
+export function readDate(
+  cell: Cell,
+  today: string,
+): string | undefined | BadCell {
   const text = fold(textOf(cell));
   if (excelDay.test(text)) {
     return addDays('1899-12-30', parseInt(text, 10));
@@ -118,6 +124,9 @@ export function readDate(cell: Cell, today: string): string | BadCell {
     });
   }
   const date = `${fullYear(year, today)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  if (noDate.includes(date)) {
+    return undefined;
+  }
   return new Date(date).toJSON()?.startsWith(date)
     ? date
     : new BadCell({

@@ -159,7 +159,7 @@ function fullName({
   return given && !isWhole ? `${given} ${last_name}` : given;
 }
 
-/** Lists keep the old leaving date of someone who was hired again, and write 1900 for none. */
+/** Lists keep the old leaving date of someone who was hired again. */
 function hasLeft(
   {leaving_date, hire_date = '1950'}: Record<string, unknown>,
   today: string,
@@ -190,7 +190,7 @@ function readRow(
       return {problems: {'': strayCells[language]}};
     } else if (heading && value instanceof BadCell) {
       problems[heading] = value.phrase[language];
-    } else if (heading) {
+    } else if (heading && value !== undefined) {
       values[heading] = value;
     }
   }
