@@ -15,6 +15,18 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Dims the page. Readers and keyboards have their own ways to close a layer. */
+export function Backdrop({onPress}: {onPress: () => void}): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
+  );
+}
+
 /** Shown for as long as it is mounted. */
 export function Dialog({
   title,
@@ -31,13 +43,8 @@ export function Dialog({
   };
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <View
-        style={[styles.backdrop, margins, {backgroundColor: colors.backdrop}]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
-        />
+      <View style={[styles.layer, margins]}>
+        <Backdrop onPress={onDismiss} />
         <View
           style={[
             styles.box,
@@ -68,7 +75,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
+  layer: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,14 +8,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTranslation} from '../context/translation';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
-import {IconButton} from './button';
+import {SheetContent, type SheetProps, sheetWidth} from './action-sheet';
 import {Overlay} from './overlay';
-import {Text} from './text';
-
-const maxWidth = 640;
 
 // The library's own parts announce themselves in English, as sliders.
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -45,17 +41,11 @@ function Handle(): ReactNode {
   return <View style={[styles.handle, {backgroundColor: colors.outline}]} />;
 }
 
-interface Props {
-  title: string;
-  onDismiss: () => void;
-  children: ReactNode;
-}
-
 /** A bottom sheet as tall as its content, shown for as long as it is mounted. */
-export function Sheet({title, onDismiss, children}: Props): ReactNode {
-  const {t} = useTranslation();
+export function Sheet(props: SheetProps): ReactNode {
+  const {title, onDismiss} = props;
   const {width} = useWindowDimensions();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <GestureHandlerRootView style={layout.fill}>
@@ -71,25 +61,9 @@ export function Sheet({title, onDismiss, children}: Props): ReactNode {
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
-          style={{marginHorizontal: Math.max(0, (width - maxWidth) / 2)}}>
+          style={{marginHorizontal: Math.max(0, (width - sheetWidth) / 2)}}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, {paddingBottom: bottom + space.xl}]}>
-              <View style={layout.row}>
-                <Text
-                  role="heading"
-                  aria-level={2}
-                  variant="titleLarge"
-                  style={layout.fill}>
-                  {title}
-                </Text>
-                <IconButton
-                  icon="close"
-                  label={t('common.close')}
-                  onPress={onDismiss}
-                />
-              </View>
-              {children}
-            </View>
+            <SheetContent {...props} />
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
@@ -106,5 +80,4 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     marginVertical: 10,
   },
-  content: {paddingHorizontal: space.lg, gap: space.md},
 });

@@ -2,12 +2,12 @@
 @layer plain {
   .view,
   .text {
-    position: relative;
     box-sizing: border-box;
     border: 0 solid;
   }
 
   .view {
+    position: relative;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;

@@ -5,9 +5,9 @@ import type {LocalFile} from '../../services/local-file';
 import type {FileSource, PickOptions} from '../../services/pickers.types';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
+import {ActionSheet} from '../action-sheet';
 import {IconButton} from '../button';
 import {Icon} from '../icon';
-import {Sheet} from '../sheet';
 import {Text} from '../text';
 import {Touchable} from '../touchable';
 import {useDroppedFiles} from './use-dropped-files';
@@ -111,9 +111,9 @@ export function AttachIcon({
         onPress={() => setOpen(true)}
       />
       {open ? (
-        <Sheet title={t('files.attach')} onDismiss={() => setOpen(false)}>
+        <ActionSheet title={t('files.attach')} onDismiss={() => setOpen(false)}>
           <Sources sources={sources} onChoose={choose} />
-        </Sheet>
+        </ActionSheet>
       ) : null}
     </>
   );

@@ -1,14 +1,12 @@
-import type {CSSProperties, ReactNode} from 'react';
-import {View} from 'react-native';
-import {TextInput} from 'react-native-paper';
+import {type CSSProperties, type ReactNode, useState} from 'react';
 import {useAppTheme} from '../../themes';
 import type {ClockInputProps} from './clock-input.types';
+import {inputHeight, Outline} from './outline';
 
 const plain: CSSProperties = {
   boxSizing: 'border-box',
-  position: 'relative',
   width: '100%',
-  height: 50,
+  height: inputHeight,
   padding: '0 12px 0 16px',
   border: 0,
   outline: 0,
@@ -16,7 +14,7 @@ const plain: CSSProperties = {
   fontSize: 16,
 };
 
-/** The browser's own date or time input, inside Paper's outline. */
+/** The browser's own date or time input, inside our outline. */
 export function ClockInput({
   mode,
   label,
@@ -27,35 +25,25 @@ export function ClockInput({
   disabled,
 }: ClockInputProps): ReactNode {
   const {colors, fonts} = useAppTheme();
+  const [focused, setFocused] = useState(false);
   return (
-    <TextInput
-      mode="outlined"
-      label={label}
-      // The input always shows its pattern, so the label has to stay afloat.
-      value=" "
-      error={Boolean(error)}
-      disabled={disabled}
-      render={({onFocus, onBlur, onLayout}) => (
-        // Paper cuts the label short until it learns the input's width.
-        <View onLayout={onLayout}>
-          <input
-            type={mode}
-            aria-label={spokenLabel}
-            aria-invalid={Boolean(error)}
-            max={mode === 'date' ? '2199-12-31' : undefined}
-            value={value}
-            disabled={disabled}
-            onChange={event => onChange(event.target.value)}
-            onFocus={onFocus}
-            onBlur={onBlur}
-            style={{
-              ...plain,
-              fontFamily: fonts.bodyLarge.fontFamily,
-              color: value ? colors.onSurface : colors.onSurfaceVariant,
-            }}
-          />
-        </View>
-      )}
-    />
+    <Outline {...{label, focused, error, disabled}}>
+      <input
+        type={mode}
+        aria-label={spokenLabel}
+        aria-invalid={Boolean(error)}
+        max={mode === 'date' ? '2199-12-31' : undefined}
+        value={value}
+        disabled={disabled}
+        onChange={event => onChange(event.target.value)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{
+          ...plain,
+          fontFamily: fonts.bodyLarge.fontFamily,
+          color: value ? colors.onSurface : colors.onSurfaceVariant,
+        }}
+      />
+    </Outline>
   );
 }

@@ -11,6 +11,7 @@ import {useAppTheme} from '../../themes';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
+import {inputHeight, Outline} from './outline';
 
 /** What every input takes, inside a form or on its own. */
 export interface InputProps {
@@ -93,63 +94,31 @@ export function FieldButton({
   const {colors} = useAppTheme();
   const labelColor = error ? colors.error : colors.onSurfaceVariant;
   return (
-    <View style={[styles.box, disabled && styles.disabled]}>
+    <Outline label={text !== '' && label} {...{error, disabled}}>
       <Touchable
-        role="button"
         aria-label={text ? `${spokenLabel}: ${text}` : spokenLabel}
         disabled={disabled}
         onPress={onPress}
-        style={[
-          styles.outline,
-          {borderColor: error ? colors.error : colors.outline},
-          {backgroundColor: colors.background},
-        ]}>
-        <View style={layout.row}>
-          <Text
-            variant="bodyLarge"
-            numberOfLines={3}
-            style={[styles.value, !text && {color: labelColor}]}>
-            {text || label}
-          </Text>
-          <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
-        </View>
-      </Touchable>
-      {text ? (
+        style={[layout.row, styles.button]}>
         <Text
-          aria-hidden
-          variant="bodySmall"
-          numberOfLines={1}
-          style={[
-            styles.floating,
-            {color: labelColor, backgroundColor: colors.background},
-          ]}>
-          {label}
+          variant="bodyLarge"
+          numberOfLines={3}
+          style={[layout.fill, !text && {color: labelColor}]}>
+          {text || label}
         </Text>
-      ) : null}
-    </View>
+        <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
+      </Touchable>
+    </Outline>
   );
 }
 
 const styles = StyleSheet.create({
   note: {paddingHorizontal: space.lg, paddingTop: space.xs},
-  box: {paddingTop: 6},
-  disabled: {opacity: 0.5},
-  outline: {
-    minHeight: 50,
-    justifyContent: 'center',
-    borderWidth: 1,
+  button: {
+    minHeight: inputHeight,
     borderRadius: 4,
-    paddingLeft: 15,
+    paddingLeft: space.lg,
     paddingRight: space.md,
     paddingVertical: space.sm,
-  },
-  value: {flex: 1},
-  floating: {
-    position: 'absolute',
-    top: -2,
-    left: 10,
-    maxWidth: '90%',
-    paddingHorizontal: 6,
-    pointerEvents: 'none',
   },
 });

@@ -1,30 +1,53 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
-import {StyleSheet, type TextInput as NativeInput} from 'react-native';
-import {TextInput, type TextInputProps} from 'react-native-paper';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useLanguage} from '../../context/language';
+import {space} from '../../styles';
+import {typeScale, useAppTheme} from '../../themes';
 import {FieldFrame, type Bound, type InputProps} from './field';
+import {inputHeight, Outline} from './outline';
 
 type TextBoxProps = InputProps &
-  Omit<TextInputProps, keyof InputProps | 'ref'> & {ref?: Ref<NativeInput>};
+  Omit<TextInputProps, 'onFocus'> & {ref?: Ref<TextInput>};
 
 /** An outlined text input that is not tied to a form. */
 export function TextBox({
   label,
   hint,
   error,
+  disabled,
+  placeholder,
+  style,
+  onBlur,
   ...input
 }: TextBoxProps): ReactNode {
+  const {colors} = useAppTheme();
+  const [focused, setFocused] = useState(false);
+  const floats = focused || Boolean(input.value);
+  const labelColor = error && !floats ? colors.error : colors.onSurfaceVariant;
   return (
     <FieldFrame hint={hint} error={error}>
-      <TextInput
-        mode="outlined"
-        label={label}
-        aria-label={label}
-        error={Boolean(error)}
-        contentStyle={input.multiline && styles.multiline}
-        {...input}
-      />
+      <Outline label={floats && label} {...{focused, error, disabled}}>
+        <TextInput
+          aria-label={label}
+          readOnly={disabled}
+          placeholder={floats ? placeholder : label}
+          placeholderTextColor={labelColor}
+          cursorColor={colors.primary}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            {color: colors.onSurface},
+            style,
+          ]}
+        />
+      </Outline>
     </FieldFrame>
   );
 }
@@ -88,4 +111,19 @@ export function NumberField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({multiline: {minHeight: 104}});
+const styles = StyleSheet.create({
+  input: {
+    minHeight: inputHeight,
+    paddingHorizontal: space.lg,
+    fontFamily: typeScale.bodyLarge.fontFamily,
+    fontSize: typeScale.bodyLarge.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {
+    minHeight: 104,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+    textAlignVertical: 'top',
+  },
+});

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {useTranslation} from '../../context/translation';
 import {type Destination, useGo} from '../../navigation/go';
 import {layout} from '../../styles';
+import {ActionSheet} from '../action-sheet';
 import {Row} from '../rows';
-import {Sheet} from '../sheet';
 
 interface Props {
   /** What the full form starts with. */
@@ -21,7 +21,7 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
     go.to(...destination);
   };
   return (
-    <Sheet title={t('tasks.add.title')} onDismiss={onDismiss}>
+    <ActionSheet title={t('tasks.add.title')} onDismiss={onDismiss}>
       <View style={layout.bleed}>
         <Row
           icon="lightning-bolt-outline"
@@ -42,6 +42,6 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
           onPress={() => open('Assistant')}
         />
       </View>
-    </Sheet>
+    </ActionSheet>
   );
 }

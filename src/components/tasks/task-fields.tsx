@@ -17,6 +17,7 @@ import {
 import {useTranslation} from '../../context/translation';
 import {useHeldTasks, useTaskViewer} from '../../store/tasks';
 import {layout} from '../../styles';
+import {AfterFirstPaint} from '../after-first-paint';
 import {
   Chip,
   ChipsField,
@@ -48,9 +49,9 @@ function useParentOptions(
   const {t} = useTranslation();
   const held = useHeldTasks();
   return useMemo(() => {
-    const branch = treeRows(taskTree(held)).filter(
-      node => node.task.id === taskId,
-    );
+    const branch = taskId
+      ? treeRows(taskTree(held)).filter(node => node.task.id === taskId)
+      : [];
     const barred = new Set(treeRows(branch).map(node => node.task.id));
     const options = held
       .filter(({id}) => !barred.has(id))
@@ -61,6 +62,20 @@ function useParentOptions(
       ? [{value: chosen, label: t('tasks.form.hiddenParent')}, ...options]
       : options;
   }, [held, taskId, chosen, t]);
+}
+
+function ParentField({form: {control}, task}: Props): ReactNode {
+  const {t} = useTranslation();
+  const chosen = useWatch({control, name: 'parent_id'});
+  return (
+    <SelectField
+      optional
+      control={control}
+      name="parent_id"
+      label={t('tasks.fields.parent_id')}
+      options={useParentOptions(task?.id, chosen)}
+    />
+  );
 }
 
 function DueField({form}: Props): ReactNode {
@@ -103,9 +118,9 @@ export function TaskFields({form, task}: Props): ReactNode {
   const {t} = useTranslation();
   const viewer = useTaskViewer();
   const {control} = form;
-  const [assignee_ids, due_at, parent_id, repeat] = useWatch({
+  const [assignee_ids, due_at, repeat] = useWatch({
     control,
-    name: ['assignee_ids', 'due_at', 'parent_id', 'repeat'],
+    name: ['assignee_ids', 'due_at', 'repeat'],
   });
   const field = <Name extends Exclude<keyof TaskValues, 'id'>>(
     name: Name,
@@ -126,25 +141,23 @@ export function TaskFields({form, task}: Props): ReactNode {
         optional
         options={useProjectOptions(task?.project_id)}
       />
-      <SelectField
-        {...field('parent_id')}
-        optional
-        options={useParentOptions(task?.id, parent_id)}
-      />
-      <ChipsField
-        {...field('repeat')}
-        optional
-        hint={repeat ? t('tasks.form.repeatHint') : undefined}
-        options={repeats.map(value => ({
-          value,
-          label: t(`tasks.repeats.${value}`),
-        }))}
-      />
-      <SwitchField
-        {...field('needs_approval')}
-        hint={t('tasks.form.approvalHint')}
-        disabled={task && !mayLiftApproval(task, viewer)}
-      />
+      <AfterFirstPaint>
+        <ParentField form={form} task={task} />
+        <ChipsField
+          {...field('repeat')}
+          optional
+          hint={repeat ? t('tasks.form.repeatHint') : undefined}
+          options={repeats.map(value => ({
+            value,
+            label: t(`tasks.repeats.${value}`),
+          }))}
+        />
+        <SwitchField
+          {...field('needs_approval')}
+          hint={t('tasks.form.approvalHint')}
+          disabled={task && !mayLiftApproval(task, viewer)}
+        />
+      </AfterFirstPaint>
     </>
   );
 }

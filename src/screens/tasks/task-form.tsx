@@ -5,6 +5,7 @@ import {
   type Task,
   taskChanges,
 } from '../../../contract/tasks.ts';
+import {AfterFirstPaint} from '../../components/after-first-paint';
 import {DraftAttachments} from '../../components/files/draft-attachments';
 import {useAttachmentDraft} from '../../components/files/use-attachment-draft';
 import {useEndpointForm, useLeaveGuard} from '../../components/form';
@@ -99,8 +100,10 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
         </>
       }>
       <TaskFields form={form} task={task} />
-      <SectionTitle title={t('files.attachments')} />
-      <DraftAttachments draft={draft} />
+      <AfterFirstPaint>
+        <SectionTitle title={t('files.attachments')} />
+        <DraftAttachments draft={draft} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

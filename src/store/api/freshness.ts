@@ -86,13 +86,21 @@ export async function whenFetched(): Promise<void> {
   await Promise.allSettled(running.values());
 }
 
-/** Keeps a source current for as long as it is on screen. */
-export function watch(source: Source): Unsubscribe {
-  watched.add(source);
+export function fetchUnlessFresh(source: Source): void {
   if (!isFresh(source.key) && !running.has(source.key)) {
     void fetchNow(source);
   }
-  return () => void watched.delete(source);
+}
+
+/** Keeps a source current for as long as it is on screen. */
+export function watch(source: Source): Unsubscribe {
+  watched.add(source);
+  // From a timer, so that the screen is painted before the request is built.
+  const asking = setTimeout(fetchUnlessFresh, 0, source);
+  return () => {
+    clearTimeout(asking);
+    watched.delete(source);
+  };
 }
 
 /** Makes the sources with such keys be fetched when they are next on screen. */

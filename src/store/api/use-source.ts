@@ -1,7 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useCallback, useContext, useEffect, useState} from 'react';
 import type {Unsubscribe} from '../../services/emitter';
-import {fetchNow, type Source, watch} from './freshness';
+import {fetchNow, fetchUnlessFresh, type Source, watch} from './freshness';
 
 export interface Refreshable {
   /** True only during `refresh`, so that it can drive a pull-to-refresh. */
@@ -21,6 +21,10 @@ export function useSource(source: Source | undefined): Refreshable {
       stop = source && focused ? watch(source) : undefined;
     };
     follow(navigation?.isFocused() ?? true);
+    // A tab that is drawn ahead has its data by the first visit.
+    if (source && !stop) {
+      fetchUnlessFresh(source);
+    }
     const offFocus = navigation?.addListener('focus', () => follow(true));
     const offBlur = navigation?.addListener('blur', () => follow(false));
     return () => {

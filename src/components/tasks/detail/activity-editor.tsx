@@ -160,7 +160,7 @@ export function ActivityEditor(props: Props): ReactNode {
           control={form.control}
           name="body"
           label={t('tasks.log.body')}
-          contentStyle={styles.body}
+          style={styles.body}
         />
         <TimeSpent form={form} />
         {form.refusal && !form.formState.errors.body ? (
