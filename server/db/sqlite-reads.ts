@@ -1,10 +1,12 @@
+import {setImmediate} from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
 import type {RunQuery} from './dialect.ts';
 import {statementRunner} from './sqlite-statements.ts';
 
 /**
- * Reads committed data. A commit empties every other connection's page cache,
- * so reads go through the writer unless it is in the middle of a write.
+ * Reads committed data. Requests that arrive together are read together, in one
+ * transaction: they share its file locks, and each statement runs several times
+ * in a row, which costs the processor far less than running each request alone.
  */
 export function committedReader(
   writer: Sqlite.Database,
@@ -15,6 +17,7 @@ export function committedReader(
   const begin = writer.prepare('begin');
   const commit = writer.prepare('commit');
   let reading = false;
+  let gathering: Promise<void> | undefined;
 
   function stopReading(): void {
     reading = false;
@@ -23,14 +26,22 @@ export function committedReader(
     }
   }
 
-  return query => {
-    // Queries in a row share one transaction, and so one round of file locks.
-    // It ends before the event loop moves on, and so before any write begins.
-    if (!reading && !writer.inTransaction) {
+  // A commit empties every other connection's page cache, so reads go through
+  // the writer unless it is in the middle of a write. The transaction ends
+  // before the event loop moves on, and so before any write begins.
+  function startReading(): void {
+    gathering = undefined;
+    if (!writer.inTransaction) {
       begin.run();
       reading = true;
       process.nextTick(stopReading);
     }
-    return reading ? onWriter(query) : onSpare(query);
-  };
+  }
+
+  return query =>
+    reading
+      ? onWriter(query)
+      : (gathering ??= setImmediate().then(startReading)).then(() =>
+          reading ? onWriter(query) : onSpare(query),
+        );
 }
