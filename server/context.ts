@@ -63,8 +63,8 @@ export function transact<Result>(
   services: Services,
   work: (tx: Writing) => Promise<Result>,
 ): Promise<Result> {
-  return services.database.transact(({db, lock, afterCommit}) =>
-    work({db, lock, afterCommit, services, now: services.clock()}),
+  return services.database.transact(tx =>
+    work({...tx, services, now: services.clock()}),
   );
 }
 

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {setImmediate} from 'node:timers/promises';
+import {sql} from 'kysely';
+import {storeFault} from '../../server/db/faults.ts';
 import {insertRows} from '../../server/db/insert-rows.ts';
+import {prepared} from '../../server/db/prepared.ts';
 import {startTestServer} from '../support/server.ts';
 
 const server = await startTestServer();
@@ -59,4 +62,56 @@ test('any number of rows can be inserted', async () => {
     await database.transact(({db}) => insertRows(db, 'stored_files', rows));
     assert.equal(await countOf(`bulk${count}`), count);
   }
+});
+
+test('a statement that fails undoes its write and names the cause, wherever it stands', async () => {
+  const twice = filesNamed('twice', 1);
+  const endings = [
+    async () => undefined,
+    db => insertRows(db, 'stored_files', filesNamed('twice/more', 1)),
+    db => db.selectFrom('stored_files').selectAll().execute(),
+  ];
+  for (const ending of endings) {
+    let announced = false;
+    await assert.rejects(
+      database.transact(async ({db, afterCommit}) => {
+        afterCommit(() => (announced = true));
+        await insertRows(db, 'stored_files', twice);
+        await insertRows(db, 'stored_files', twice);
+        await ending(db);
+      }),
+      error => storeFault(error) === 'duplicate',
+    );
+    assert.deepEqual([await countOf('twice'), announced], [0, false]);
+  }
+});
+
+test('the last steps of a write stand or fall with it', async () => {
+  const write = (prefix: string, lastPrefix: string) =>
+    database.transact(async ({db, beforeCommit}) => {
+      beforeCommit(() =>
+        insertRows(db, 'stored_files', filesNamed(lastPrefix, 1)),
+      );
+      await insertRows(db, 'stored_files', filesNamed(prefix, 1));
+    });
+  await write('steps/a', 'steps/b');
+  await assert.rejects(write('steps/c', 'steps/b'));
+  assert.equal(await countOf('steps'), 2);
+});
+
+test('reads that are asked together get their own answers, also beside one that fails', async () => {
+  const echo = prepared((db, {text}) =>
+    db.selectNoFrom(sql`cast(${text} as text)`.as('text')),
+  );
+  const failing = prepared(db => db.selectFrom('no_such_table').selectAll());
+  const texts = Array.from({length: 200}, (_, index) => `answer ${index}`);
+  const outcomes = await Promise.allSettled(
+    texts.map((text, index) =>
+      (index % 50 === 7 ? failing : echo)(database.db, {text}),
+    ),
+  );
+  assert.deepEqual(
+    outcomes.map(outcome => outcome.value?.[0].text),
+    texts.map((text, index) => (index % 50 === 7 ? undefined : text)),
+  );
 });

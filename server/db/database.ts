@@ -9,6 +9,8 @@ export interface Transaction {
   db: Db;
   /** Held until the end. SQLite has one writer, so there it costs nothing. */
   lock(name: string, mode?: LockMode): Promise<void>;
+  /** Runs after the work: for rows that many writes change, and none should hold. */
+  beforeCommit(action: () => Promise<void>): void;
   /** Runs once the transaction is on disk, and never if it is rolled back. */
   afterCommit(action: () => void): void;
 }

@@ -24,9 +24,15 @@ class PortableCompiler extends SqliteQueryCompiler {
   }
 }
 
-export type RunQuery = (
-  query: Pick<CompiledQuery, 'sql' | 'parameters'>,
-) => Promise<QueryResult<unknown>>;
+export interface Statement extends Pick<CompiledQuery, 'sql' | 'parameters'> {
+  /**
+   * Lets PostgreSQL's transaction go on before the answer. A failure then
+   * surfaces at a later statement, or at the commit.
+   */
+  resultUnused?: boolean;
+}
+
+export type RunQuery = (statement: Statement) => Promise<QueryResult<unknown>>;
 
 class DirectDriver extends DummyDriver {
   readonly #connection: DatabaseConnection;

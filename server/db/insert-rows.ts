@@ -52,6 +52,7 @@ export async function insertRows<Table extends keyof Tables>(
     await engineOf(db)({
       sql: statementFor(table, columns, batch.length),
       parameters,
+      resultUnused: batch.length <= mostRowsKept,
     });
   }
 }

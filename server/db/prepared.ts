@@ -1,6 +1,6 @@
 import type {Compilable, CompiledQuery} from 'kysely';
 import type {Db} from './database.ts';
-import {engineOf} from './dialect.ts';
+import {engineOf, type Statement} from './dialect.ts';
 
 class Slot {
   constructor(readonly name: string | symbol) {}
@@ -19,6 +19,18 @@ export function preparedName(sql: string): string | undefined {
   return names.get(sql);
 }
 
+const writes = ['InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode'];
+
+function keep({sql, parameters, query}: CompiledQuery): Statement {
+  keepPlan(sql);
+  return {
+    sql,
+    // The builder's own array is frozen, and several times slower to map.
+    parameters: [...parameters],
+    resultUnused: writes.includes(query.kind) && !('returning' in query),
+  };
+}
+
 /**
  * Builds a hot query once, since building costs more than running it.
  * `build` gets stand-ins for the values: pass them on, never branch on them.
@@ -26,18 +38,16 @@ export function preparedName(sql: string): string | undefined {
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  let query: CompiledQuery<Row> | undefined;
+  let built: Statement | undefined;
   return async (db, values) => {
-    if (!query) {
-      query = build(db, slots as Values).compile();
-      keepPlan(query.sql);
-    }
-    const parameters = query.parameters.map(parameter =>
+    built ??= keep(build(db, slots as Values).compile());
+    const {sql, resultUnused} = built;
+    const parameters = built.parameters.map(parameter =>
       parameter instanceof Slot
         ? values[parameter.name as keyof Values]
         : parameter,
     );
-    return (await engineOf(db)({sql: query.sql, parameters})).rows as Row[];
+    return (await engineOf(db)({sql, parameters, resultUnused})).rows as Row[];
   };
 }
 

@@ -1,14 +1,14 @@
 import {setImmediate} from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
-import {runAfterCommit} from './after-commit.ts';
-import type {Database, Db, Transaction} from './database.ts';
+import type {Database, Db} from './database.ts';
+import {runAfterCommit, runWork, type Work} from './run-work.ts';
 
 const maxWritesPerCommit = 128;
 const maxGatheringTurns = 4;
 
 interface Write {
   /** Does the work, and gives the step that reports its result. */
-  run(tx: Transaction): Promise<() => void>;
+  run: Work<() => void>;
   fail(error: unknown): void;
 }
 
@@ -30,13 +30,11 @@ export function groupCommitter(
   let busy = false;
 
   async function runIsolated(write: Write): Promise<(() => void)[]> {
-    const followUps: (() => void)[] = [];
     savepoint.run();
     try {
-      const report = await write.run({
+      const {result: report, followUps} = await runWork(write.run, {
         db,
         lock: async () => undefined,
-        afterCommit: action => followUps.push(action),
       });
       release.run();
       return [...followUps, report];

@@ -2,7 +2,7 @@ import {createAdapter} from '@socket.io/postgres-adapter';
 import {sql} from 'kysely';
 import type pg from 'pg';
 import type {Services} from '../context.ts';
-import {openPool} from '../db/postgres-pool.ts';
+import {lease, openPool, type Lease} from '../db/postgres-pool.ts';
 import {relayTable} from '../db/postgres-whole.ts';
 
 /** The adapter never gives back a listening connection that died. */
@@ -20,20 +20,10 @@ function reclaimDeadConnections(pool: pg.Pool): void {
  * for answers. A round trip for each event falls behind a busy server's writes.
  */
 function pipelineQueries(pool: pg.Pool): void {
-  let shared: Promise<pg.PoolClient> | undefined;
-  let unanswered = 0;
-  async function query(text: string, values?: unknown[]): Promise<unknown> {
-    const client = (shared ??= pool.connect());
-    unanswered += 1;
-    try {
-      return await (await client).query(text, values);
-    } finally {
-      unanswered -= 1;
-      if (unanswered === 0) {
-        shared = undefined;
-        (await client).release();
-      }
-    }
+  let shared: Lease | undefined;
+  function query(text: string, values?: unknown[]): Promise<unknown> {
+    shared = shared?.unanswered ? shared : lease(pool);
+    return shared.send(text, values);
   }
   Object.assign(pool, {query});
 }
@@ -52,7 +42,7 @@ export async function joinCluster(
   const errorHandler = (err: unknown): void =>
     log.warn({err}, 'Could not relay an event');
   // One connection listens and one publishes, which keeps events in order.
-  const pool = openPool(databaseUrl, errorHandler, {max: 2, pipeline: true});
+  const pool = openPool(databaseUrl, errorHandler, {max: 2});
   reclaimDeadConnections(pool);
   pipelineQueries(pool);
   const listening = new Promise(resolve => pool.once('release', resolve));
