@@ -16,6 +16,9 @@ const commonSources = [
   'scripts/build.ts',
 ];
 
+// Each is hundreds of small modules, which Node is slow to load one by one.
+const bundledLibraries = ['kysely', 'zod'];
+
 // The bundlers load only when there is work, which keeps a restart quick.
 const targets: Target[] = [
   {
@@ -42,8 +45,12 @@ const targets: Target[] = [
         fixedExtension: false,
         dts: false,
         plugins: [{name: 'quick-spreads', renderChunk: withQuickSpreads}],
-        // A library missing from `dependencies` fails the build.
-        deps: {onlyBundle: []},
+        // Any other library missing from `dependencies` fails the build.
+        deps: {onlyBundle: bundledLibraries},
+        copy: bundledLibraries.map(name => ({
+          from: `node_modules/${name}/LICENSE`,
+          rename: `${name}.LICENSE`,
+        })),
         logLevel: 'warn',
       });
     },
