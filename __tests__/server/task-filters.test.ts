@@ -11,7 +11,8 @@ import {
 } from '../../contract/tasks.ts';
 import {reading} from '../../server/context.ts';
 import {loadMemberRow} from '../../server/members/members.queries.ts';
-import {countByStatus, nextDue} from '../../server/tasks/task-lists.ts';
+import {countByStatus} from '../../server/tasks/task-counts.ts';
+import {nextDue} from '../../server/tasks/task-lists.ts';
 import {startTestServer} from '../support/server.ts';
 import {tasksOf} from '../support/tasks.ts';
 
@@ -133,7 +134,7 @@ test('the counts and the next five equal the lists that they open', async () => 
       caller: {...row, user_id: row.user_id ?? '', time_zone},
     };
     for (const scope of taskScopes) {
-      const counts = await countByStatus(context, scope);
+      const counts = (await countByStatus(context))[scope];
       for (const status of taskStatuses) {
         assert.equal(
           counts[status],

@@ -10,7 +10,7 @@ import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {onPostgres} from '../support/database.ts';
 import {startTestServer} from '../support/server.ts';
-import {tasksOf} from '../support/tasks.ts';
+import {assertCountsMatchLists, tasksOf} from '../support/tasks.ts';
 
 // On PostgreSQL these writes run side by side, under locks of their own.
 
@@ -93,6 +93,9 @@ test('a burst of edits, moves, decisions and messages leaves every count true', 
       pending.filter(step => step.subject_id === task.id).length,
       Number(task.status === 'awaiting_approval'),
     );
+  }
+  for (const person of [manager, employee, colleague]) {
+    await assertCountsMatchLists(person);
   }
   const {manager_id} = await org.admin.call(memberApi.get, {id: employee.id});
   assert.deepEqual(

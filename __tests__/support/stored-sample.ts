@@ -5,12 +5,14 @@ import {payslipApi} from '../../contract/payslips.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {signIn} from './sign-in.ts';
+import {assertCountsMatchLists} from './tasks.ts';
 
 /** What the demo's manager sees, in terms that no date changes. */
 export async function storedWork(url: string) {
   const manager = await signIn(url, 'manager@demo.example', {
     password: 'demo-password',
   });
+  await assertCountsMatchLists(manager);
   const list = async (endpoint, input = {}) =>
     (await manager.call(endpoint, {...input, limit: 500})).items;
   const digest = async (endpoint, id) =>

@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import type {InputOf} from '../../contract/endpoint.ts';
-import {taskApi, type Task} from '../../contract/tasks.ts';
+import {homeApi} from '../../contract/home.ts';
+import {taskApi, taskStatuses, type Task} from '../../contract/tasks.ts';
 import type {Client} from './client.ts';
 
 type Filters = InputOf<typeof taskApi.list>;
@@ -18,4 +20,21 @@ export async function tasksOf(client: Client, filters: Filters = {}) {
 
 export async function titlesOf(client: Client, filters?: Filters) {
   return (await tasksOf(client, filters)).map(task => task.title);
+}
+
+/** Home's counts are stored apart from the lists that they must equal. */
+export async function assertCountsMatchLists(client: Client) {
+  const home = await client.call(homeApi.get, {team: true});
+  for (const [scope, overview] of [
+    ['mine', home],
+    ['team', home.team_tasks],
+  ] as const) {
+    const tasks = await tasksOf(client, {scope});
+    assert.deepEqual(
+      taskStatuses.map(status => overview?.task_counts[status] ?? 0),
+      taskStatuses.map(
+        status => tasks.filter(task => task.status === status).length,
+      ),
+    );
+  }
 }

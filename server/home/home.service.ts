@@ -1,31 +1,27 @@
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
-import type {Home, homeApi, TaskOverview} from '../../contract/home.ts';
-import type {TaskScope} from '../../contract/tasks.ts';
+import type {Home, homeApi} from '../../contract/home.ts';
+import type {Task} from '../../contract/tasks.ts';
 import {
   latestAnnouncements,
   prominentAnnouncements,
 } from '../announcements/announcements.queries.ts';
 import {countPending, listOwnWaiting, listPending} from '../approvals/inbox.ts';
 import type {MemberReading} from '../context.ts';
+import {together} from '../db/together.ts';
 import {nextHoliday} from '../holidays/holidays.queries.ts';
 import {nextLeave} from '../leave/away.ts';
 import {leaveBalances} from '../leave/balances.ts';
 import {todayOf} from '../leave/today.ts';
-import {countByStatus, nextDue} from '../tasks/task-lists.ts';
+import {countByStatus} from '../tasks/task-counts.ts';
+import {nextDue} from '../tasks/task-lists.ts';
 import {loadQuickActions} from './quick-actions.ts';
 import {hasReports, teammatesAway} from './team.queries.ts';
 
 const approvalsShown = 3;
 const ownRequestsShown = 5;
 
-async function taskOverview(
-  context: MemberReading,
-  scope: TaskScope,
-): Promise<TaskOverview> {
-  return {
-    task_counts: await countByStatus(context, scope),
-    next_tasks: await nextDue(context, scope),
-  };
+async function teamTasks(context: MemberReading): Promise<Task[] | null> {
+  return (await hasReports(context)) ? nextDue(context, 'team') : null;
 }
 
 async function approvals(
@@ -44,20 +40,24 @@ export async function readHome(
 ): Promise<Home> {
   const {caller} = context;
   const today = todayOf(context);
+  const {counts, ofTeam, inbox, ...rest} = await together({
+    counts: countByStatus(context),
+    next_tasks: nextDue(context, 'mine'),
+    ofTeam: team ? teamTasks(context) : null,
+    inbox: approvals(context),
+    waiting_requests: listOwnWaiting(context, ownRequestsShown),
+    leave_balances: leaveBalances(context, caller.id),
+    next_leave: nextLeave(context, caller, today),
+    next_holiday: nextHoliday(context, caller.org_id, today),
+    away_today: teammatesAway(context, today),
+    announcements: latestAnnouncements(context),
+    prominent_announcements: prominentAnnouncements(context),
+    quick_actions: loadQuickActions(context),
+  });
   return {
-    ...(await taskOverview(context, 'mine')),
-    team_tasks:
-      team && (await hasReports(context))
-        ? await taskOverview(context, 'team')
-        : null,
-    ...(await approvals(context)),
-    waiting_requests: await listOwnWaiting(context, ownRequestsShown),
-    leave_balances: await leaveBalances(context, caller.id),
-    next_leave: await nextLeave(context, caller, today),
-    next_holiday: await nextHoliday(context, caller.org_id, today),
-    away_today: await teammatesAway(context, today),
-    announcements: await latestAnnouncements(context),
-    prominent_announcements: await prominentAnnouncements(context),
-    quick_actions: await loadQuickActions(context),
+    ...rest,
+    ...inbox,
+    task_counts: counts.mine,
+    team_tasks: ofTeam && {task_counts: counts.team, next_tasks: ofTeam},
   };
 }

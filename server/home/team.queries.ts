@@ -34,6 +34,7 @@ const selectAway = prepared(
       .where('m.id', '<>', key.id)
       .where('m.active', '=', true)
       .whereRef('r.membership_id', '=', 'm.id')
+      .whereRef('r.org_id', '=', 'm.org_id')
       .where('r.status', '=', sql.lit('approved'))
       .where('r.end', '>=', key.today)
       .where('r.start', '<=', key.today)

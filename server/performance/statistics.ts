@@ -6,7 +6,7 @@ import {openStatuses, workingStatuses} from '../../contract/tasks.ts';
 import type {MemberReading} from '../context.ts';
 import {forbidden} from '../http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {scopeTies} from '../tasks/task-viewers.ts';
+import {scopeTies} from '../tasks/task-ties.ts';
 
 /** Only the person described learns anything of their other organisations. */
 async function coveredMemberships(

@@ -21,7 +21,7 @@ import {
   minutesTitle,
   taskSheets,
 } from '../tasks/task-export.ts';
-import {scopeTies} from '../tasks/task-viewers.ts';
+import {scopeTies} from '../tasks/task-ties.ts';
 
 /** Counts the member `m`'s own tasks, all of which their manager sees. */
 function countOwn(

@@ -15,7 +15,8 @@ import {readCursor, toPage} from '../db/paging.ts';
 import {preparedByShape} from '../db/prepared.ts';
 import {holdsWords} from '../db/search.ts';
 import {WrittenJson} from '../http/written-json.ts';
-import {assignedTies, literals, scopeTies, seenBy} from './task-viewers.ts';
+import {assignedTies, literals, scopeTies} from './task-ties.ts';
+import {seenBy} from './task-viewers.ts';
 import type {TaskRow} from './tasks.tables.ts';
 
 /** What decides the text of a list's query. */
@@ -187,30 +188,4 @@ export async function nextDue(
     limit: 5,
   });
   return page.items;
-}
-
-const selectCounts = preparedByShape((db, scope: TaskScope, {id}: Caller) =>
-  db
-    .selectFrom('task_viewers')
-    .select(eb => ['status', eb.fn.countAll<number>().as('count')])
-    .where('member_id', '=', id)
-    .where(sql<SqlBool>`tie in (${literals(scopeTies[scope])})`)
-    .groupBy(['tie', 'status']),
-);
-
-export async function countByStatus(
-  {db, caller}: MemberReading,
-  scope: TaskScope,
-): Promise<Record<TaskStatus, number>> {
-  const counts = {
-    todo: 0,
-    in_progress: 0,
-    awaiting_approval: 0,
-    done: 0,
-    cancelled: 0,
-  };
-  for (const {status, count} of await selectCounts(db, scope, caller)) {
-    counts[status] += count;
-  }
-  return counts;
 }

@@ -1,29 +1,15 @@
-import {sql, type Expression, type RawBuilder, type SqlBool} from 'kysely';
+import {sql, type Expression, type SqlBool} from 'kysely';
 import {dueKey} from '../../contract/tasks-filters.ts';
 import {responsibleFor} from '../../contract/tasks-rules.ts';
 import type {TaskScope} from '../../contract/tasks.ts';
 import type {Reading, Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
+import type {Transaction} from '../db/database.ts';
 import {insertRows} from '../db/insert-rows.ts';
 import {prepared, preparedByShape, slotsFor} from '../db/prepared.ts';
+import {countViewers} from './task-counts.ts';
+import {literals, scopeTies, ties} from './task-ties.ts';
 import type {TaskRow, ViewerRow} from './tasks.tables.ts';
-
-/** Why someone sees a task. Each viewer has exactly one tie to it. */
-const ties = {
-  assigned: 1,
-  assignedWithTeam: 2,
-  ownUnassigned: 3,
-  team: 4,
-  other: 5,
-};
-
-export const assignedTies = [ties.assigned, ties.assignedWithTeam];
-
-export const scopeTies: Record<TaskScope | 'all', number[]> = {
-  mine: [...assignedTies, ties.ownUnassigned],
-  team: [ties.assignedWithTeam, ties.team],
-  all: Object.values(ties),
-};
 
 /** Where a task's viewers come from, besides the task itself. */
 export interface Surroundings {
@@ -69,10 +55,6 @@ export function viewersOf(
       due_key: dueKey(task),
       project_id: task.project_id,
     }));
-}
-
-export function literals(values: (string | number)[]): RawBuilder<unknown> {
-  return sql.join(values.map(value => sql.lit(value)));
 }
 
 /** Whether the member sees the task whose id is in that column. */
@@ -129,13 +111,23 @@ async function surroundingsOf(
   return {managers: await managersOf(context, people), projectOwners};
 }
 
+/** `former` are the rows of the same tasks that have just been deleted. */
+export async function storeViewers(
+  tx: Transaction,
+  rows: ViewerRow[],
+  former: ViewerRow[] = [],
+): Promise<void> {
+  await insertRows(tx.db, 'task_viewers', rows);
+  countViewers(tx, rows, former);
+}
+
 /** For a new task. Gives those who see it. */
 export async function addViewers(
   tx: Writing,
   task: TaskRow,
 ): Promise<string[]> {
   const rows = viewersOf(task, await surroundingsOf(tx, [task]));
-  await insertRows(tx.db, 'task_viewers', rows);
+  await storeViewers(tx, rows);
   return rows.map(row => row.member_id);
 }
 
@@ -150,14 +142,17 @@ export async function rebuildViewers(
   const former = await tx.db
     .deleteFrom('task_viewers')
     .where('task_id', 'in', ids)
-    .returning('member_id')
+    .returningAll()
     .execute();
-  await insertRows(tx.db, 'task_viewers', rows);
+  await storeViewers(tx, rows, former);
   return [...new Set([...former, ...rows].map(row => row.member_id))];
 }
 
 const selectViewers = prepared((db, {id}: {id: string}) =>
-  db.selectFrom('task_viewers').select('member_id').where('task_id', '=', id),
+  db
+    .selectFrom('task_viewers')
+    .select(['member_id', 'tie'])
+    .where('task_id', '=', id),
 );
 
 const moveViewers = prepared(
@@ -166,7 +161,7 @@ const moveViewers = prepared(
       .updateTable('task_viewers')
       .set({status: row.status, due_key: row.due_key})
       .where('task_id', '=', row.task_id)
-      .returning('member_id'),
+      .returning(['member_id', 'tie']),
 );
 
 /** Keeps the viewers in step with a change. Gives those who see or saw the task. */
@@ -180,10 +175,15 @@ export async function followChange(
   if (circleOf(before) !== circleOf(after)) {
     return rebuildViewers(tx, [after]);
   }
-  const {id: task_id, status} = after;
+  const {id: task_id, org_id, status} = after;
   const rows =
     before.status === status && before.due_at === after.due_at
       ? await selectViewers(tx.db, after)
       : await moveViewers(tx.db, {task_id, status, due_key: dueKey(after)});
+  countViewers(
+    tx,
+    rows.map(row => ({...row, org_id, status})),
+    rows.map(row => ({...row, org_id, status: before.status})),
+  );
   return rows.map(row => row.member_id);
 }

@@ -153,16 +153,16 @@ export async function showTask(
 ): Promise<TaskDetail> {
   const seen = await findSeenTask(context, id);
   const row = found(seen ?? (await findReadableTask(context, id)));
-  const parent = row.parent_id && (await findSeenTask(context, row.parent_id));
-  const subtasks = await listTasks(context, {
-    parent_id: id,
-    limit: maxPageSize,
-  });
+  const [parent, subtasks, steps] = await Promise.all([
+    row.parent_id && findSeenTask(context, row.parent_id),
+    listTasks(context, {parent_id: id, limit: maxPageSize}),
+    stepsOf(context, id),
+  ]);
   return {
     ...presentTask(row),
     parent: parent ? {id: parent.id, title: parent.title} : null,
     subtasks: subtasks.items,
-    steps: await stepsOf(context, id),
+    steps,
     read_only: !seen,
   };
 }

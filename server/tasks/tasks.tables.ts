@@ -33,6 +33,9 @@ export interface ViewerRow {
   project_id: string | null;
 }
 
+export type CountRow = Pick<ViewerRow, 'member_id' | 'tie' | 'org_id'> &
+  Record<TaskStatus, number>;
+
 /** An activity, or with `edit`, a change that someone made. */
 export interface EntryRow {
   id: string;
@@ -50,6 +53,7 @@ export interface TasksTables {
   projects: ProjectRow;
   tasks: TaskRow;
   task_viewers: ViewerRow;
+  task_counts: CountRow;
   task_entries: EntryRow;
   quick_task_defaults: QuickTaskDefaults & {
     membership_id: string;

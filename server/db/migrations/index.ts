@@ -15,6 +15,7 @@ import portal from './14-portal.ts';
 import services from './15-services.ts';
 import quality from './16-quality.ts';
 import performance from './17-performance.ts';
+import quickReads from './18-quick-reads.ts';
 import seals from './19-seals.ts';
 
 /** In order, as SQL that both engines accept. A released one never changes. */
@@ -36,5 +37,6 @@ export const migrations: Record<string, string> = {
   '15-services': services,
   '16-quality': quality,
   '17-performance': performance,
+  '18-quick-reads': quickReads,
   '19-seals': seals,
 };
