@@ -34,6 +34,11 @@ export interface Outcome extends SubjectKey {
 
 /** How a kind of record follows the decisions on it. */
 export interface ApprovalSubject {
+  /** Makes a decision take turns with all that reads or changes what it does. */
+  lock(
+    tx: Writing,
+    subject: SubjectKey & {requester_id: string},
+  ): Promise<void>;
   /** What stands in the way of approving it now. Must not write. */
   obstacle?(tx: Writing, subject: SubjectKey): Promise<Refusal | undefined>;
   /** Runs when the people who are asked may have changed. Must not refuse. */

@@ -11,7 +11,10 @@ import {planSteps, type PlannedStep} from './plan.ts';
 import {deciders, saveSteps, type Round} from './rounds.ts';
 import {nobodyElse} from './wording.ts';
 
-function subjectOf({services}: Writing, request: RequestRow): ApprovalSubject {
+export function subjectOf(
+  {services}: Writing,
+  request: RequestRow,
+): ApprovalSubject {
   const [subject] = services.modules.flatMap(
     module => module.approvalSubjects?.[request.subject_type] ?? [],
   );
@@ -97,9 +100,9 @@ export async function close(
   round: Round,
   status: RequestStatus,
   steps = round.steps,
-): Promise<void> {
+): Promise<Round> {
   await setStatus(tx.db, {id: round.request.id, status});
-  await saveSteps(
+  const closed = await saveSteps(
     tx,
     round,
     steps.map(step =>
@@ -107,6 +110,7 @@ export async function close(
     ),
   );
   tellRound(tx, round);
+  return {...closed, request: {...round.request, status}};
 }
 
 export async function settle(
@@ -114,8 +118,8 @@ export async function settle(
   round: Round,
   steps: StepRow[],
   {decision, reason = null}: Verdict,
-): Promise<void> {
-  await close(tx, round, decision, steps);
+): Promise<Round> {
+  const closed = await close(tx, round, decision, steps);
   const {org_id, subject_id} = round.request;
   const last = steps.filter(step => step.state === 'decided').at(-1);
   await subjectOf(tx, round.request).settled(tx, {
@@ -126,6 +130,7 @@ export async function settle(
     decided_by: last?.decided_by ?? null,
   });
   await notifyRequester(tx, round, decision, reason);
+  return closed;
 }
 
 /** Nobody is left to ask, and nobody is there to be told of an obstacle. */
@@ -133,7 +138,7 @@ async function settleUnattended(
   tx: Writing,
   round: Round,
   decided: StepRow[],
-): Promise<void> {
+): Promise<Round> {
   const {request, organisation} = round;
   const obstacle = await obstacleTo(tx, request);
   if (!obstacle && decided.length > 0) {
@@ -169,7 +174,7 @@ export async function advance(
   tx: Writing,
   round: Round,
   approval?: StepRow,
-): Promise<void> {
+): Promise<Round> {
   const earlier = round.steps.filter(step => step.state === 'decided');
   const decided = approval ? [...earlier, approval] : earlier;
   const remaining = remainingSteps(round, decided, tx.now);
@@ -183,7 +188,7 @@ export async function advance(
   }
   const steps = [...decided, ...remaining];
   if (isDeepStrictEqual(steps, round.steps)) {
-    return;
+    return round;
   }
   const next = await saveSteps(tx, round, steps);
   await subjectOf(tx, round.request).approversChanged?.(tx, round.request);
@@ -194,4 +199,5 @@ export async function advance(
     waitingOn(next).filter(id => !alreadyAsked.includes(id)),
   );
   tellRound(tx, {...next, steps: [...round.steps, ...steps]});
+  return next;
 }

@@ -9,7 +9,7 @@ import {prepared} from '../db/prepared.ts';
 import {clash, forbidden, found, Refusal} from '../http/refusal.ts';
 import {markNotificationsRead} from '../notifications/inbox.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {advance, obstacleTo, settle} from './advance.ts';
+import {advance, obstacleTo, settle, subjectOf} from './advance.ts';
 import {auditOutcome} from './announce.ts';
 import type {RequestRow, StepRow} from './approvals.tables.ts';
 import {deciders, loadRound, stepsOf, type Round} from './rounds.ts';
@@ -45,11 +45,10 @@ async function visibleRequest(
   return found((await findRequest(context.db, values))[0]);
 }
 
-export async function showApproval(
+async function presentRound(
   context: MemberReading,
-  {id}: {id: string},
+  round: Round,
 ): Promise<Approval> {
-  const round = await loadRound(context, await visibleRequest(context, id));
   const {subject_type, subject_id, requester_id, summary} = round.request;
   const myStep = round.steps.find(
     step =>
@@ -67,6 +66,14 @@ export async function showApproval(
     steps: await stepsOf(context, subject_id),
     my_step_id: myStep?.id ?? null,
   };
+}
+
+export async function showApproval(
+  context: MemberReading,
+  {id}: {id: string},
+): Promise<Approval> {
+  const request = await visibleRequest(context, id);
+  return presentRound(context, await loadRound(context, request));
 }
 
 async function whyNotWaiting(
@@ -109,7 +116,9 @@ async function checkDecision(
   id: string,
   {decision}: Verdict,
 ): Promise<Decision> {
-  const round = await loadRound(tx, await visibleRequest(tx, id));
+  const request = await visibleRequest(tx, id);
+  await subjectOf(tx, request).lock(tx, request);
+  const round = await loadRound(tx, request);
   const step = found(round.steps.find(candidate => candidate.id === id));
   if (round.request.requester_id === tx.caller.id) {
     throw forbidden({
@@ -138,7 +147,7 @@ async function recordDecision(
   tx: MemberWriting,
   {round, step}: Decision,
   {decision, reason}: Verdict,
-): Promise<void> {
+): Promise<Round> {
   const me = tx.caller.id;
   const principal = step.asked_ids.find(id => round.substitutes.get(id) === me);
   const decided: StepRow = {
@@ -151,21 +160,20 @@ async function recordDecision(
     approver_id: step.asked_ids.includes(me) ? me : (principal ?? null),
   };
   await markNotificationsRead(tx, {subject_id: round.request.subject_id});
-  if (decision === 'approved') {
-    await advance(tx, round, decided);
-  } else {
-    const steps = round.steps.map(other => (other === step ? decided : other));
-    await settle(tx, round, steps, {decision, reason});
-  }
+  const steps = round.steps.map(other => (other === step ? decided : other));
+  const after = await (decision === 'approved'
+    ? advance(tx, round, decided)
+    : settle(tx, round, steps, {decision, reason}));
   await auditOutcome(tx, round, decision, reason);
+  return after;
 }
 
 export async function decide(
   tx: MemberWriting,
   {id, ...verdict}: Verdict & {id: string},
 ): Promise<Approval> {
-  await recordDecision(tx, await checkDecision(tx, id, verdict), verdict);
-  return showApproval(tx, {id});
+  const checked = await checkDecision(tx, id, verdict);
+  return presentRound(tx, await recordDecision(tx, checked, verdict));
 }
 
 export async function decideMany(

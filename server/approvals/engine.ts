@@ -3,6 +3,7 @@ import type {Summary} from '../../contract/approvals.ts';
 import type {Reading, Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
+import {insertRows} from '../db/insert-rows.ts';
 import {prepared} from '../db/prepared.ts';
 import {clash} from '../http/refusal.ts';
 import {advance, close} from './advance.ts';
@@ -33,21 +34,6 @@ function withCreator(
   );
 }
 
-const insertRequest = prepared((db, request: RequestRow) =>
-  db.insertInto('approval_requests').values({
-    id: request.id,
-    org_id: request.org_id,
-    subject_type: request.subject_type,
-    subject_id: request.subject_id,
-    round: request.round,
-    requester_id: request.requester_id,
-    chain: request.chain,
-    summary: request.summary,
-    status: request.status,
-    requested_at: request.requested_at,
-  }),
-);
-
 /**
  * Starts a round for a subject that is already stored as pending. When nobody
  * else could decide, the subject is settled before this returns.
@@ -57,7 +43,10 @@ export async function requestApproval(
   fields: NewRequest,
 ): Promise<void> {
   const {org_id, subject_id, requester_id, summary} = fields;
-  const [previous] = await findLatestRequest(tx.db, fields);
+  const [[previous], chain] = await Promise.all([
+    findLatestRequest(tx.db, fields),
+    chainOf(tx, org_id, summary.type),
+  ]);
   if (previous?.status === 'pending') {
     await close(tx, await loadRound(tx, previous), 'cancelled');
   }
@@ -68,12 +57,12 @@ export async function requestApproval(
     subject_id,
     round: (previous?.round ?? 0) + 1,
     requester_id,
-    chain: withCreator(await chainOf(tx, org_id, summary.type), fields),
+    chain: withCreator(chain, fields),
     summary,
     status: 'pending',
     requested_at: tx.now.toISOString(),
   };
-  await insertRequest(tx.db, request);
+  await insertRows(tx.db, 'approval_requests', [request]);
   await advance(tx, await loadRound(tx, request));
 }
 

@@ -22,7 +22,7 @@ export const approvalsModule: Module = {
     })),
     read(approvalApi.history, listDecisions),
     read(approvalApi.get, showApproval),
-    write(approvalApi.decide, decide),
+    write(approvalApi.decide, decide, {concurrent: true}),
     write(approvalApi.decideMany, decideMany),
     read(substitutionApi.list, listSubstitutions),
     write(substitutionApi.create, nameSubstitute),

@@ -171,8 +171,11 @@ export function requestReader<
     },
     async load(context, id) {
       const key = {...viewerOf(context), org_id: context.caller.org_id, id};
-      const row = found((await findOne(context.db, key))[0]);
-      return {...row, steps: await stepsOf(context, id)};
+      const [rows, steps] = await Promise.all([
+        findOne(context.db, key),
+        stepsOf(context, id),
+      ]);
+      return {...found(rows[0]), steps};
     },
   };
 }

@@ -27,7 +27,7 @@ export async function pendingRounds(
     .orderBy('s.order')
     .execute();
   const stepsByRequest = indexBy(allSteps, step => step.request_id);
-  const staff = await wholeStaff(context, orgId);
+  const staff = wholeStaff(context, orgId);
   const surroundings = await loadSurroundings(context, orgId, staff);
   return requests.map(request => ({
     ...surroundings,

@@ -1,6 +1,7 @@
 import type {ApprovalStep, Summary} from '../../contract/approvals.ts';
 import {dateIn} from '../../contract/dates.ts';
 import type {Reading, Writing} from '../context.ts';
+import {insertRows} from '../db/insert-rows.ts';
 import {prepared, preparedByShape, slotsFor} from '../db/prepared.ts';
 import {indexBy} from '../index-by.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
@@ -112,9 +113,12 @@ const findSubstitutions = prepared((db, key: {org_id: string; today: string}) =>
 export async function loadSurroundings(
   context: Reading,
   org_id: string,
-  staff: Staff,
+  loadingStaff: Promise<Staff>,
 ): Promise<Surroundings> {
-  const organisation = await loadOrganisation(context, org_id);
+  const [organisation, staff] = await Promise.all([
+    loadOrganisation(context, org_id),
+    loadingStaff,
+  ]);
   const today = dateIn(context.now, organisation.time_zone);
   const rows = await findSubstitutions(context.db, {org_id, today});
   const substitutes = new Map(
@@ -127,12 +131,11 @@ export async function loadRound(
   context: Reading,
   request: RequestRow,
 ): Promise<Round> {
-  const staff = await staffFor(context, request);
-  return {
-    ...(await loadSurroundings(context, request.org_id, staff)),
-    request,
-    steps: await findSteps(context.db, request),
-  };
+  const [surroundings, steps] = await Promise.all([
+    loadSurroundings(context, request.org_id, staffFor(context, request)),
+    findSteps(context.db, request),
+  ]);
+  return {...surroundings, request, steps};
 }
 
 /** Those asked and their substitutes, less anyone who has had their say. */
@@ -149,27 +152,23 @@ export function deciders(round: Round, step: StepRow): string[] {
   );
 }
 
-const insertStep = prepared((db, step: StepRow) =>
-  db.insertInto('approval_steps').values({
-    id: step.id,
-    org_id: step.org_id,
-    request_id: step.request_id,
-    subject_type: step.subject_type,
-    subject_id: step.subject_id,
-    round: step.round,
-    order: step.order,
-    link: step.link,
-    kind: step.kind,
-    approver_id: step.approver_id,
-    asked_ids: step.asked_ids,
-    state: step.state,
-    decision: step.decision,
-    reason: step.reason,
-    decided_at: step.decided_at,
-    decided_by: step.decided_by,
-    waiting_since: step.waiting_since,
-    reminded: step.reminded,
-  }),
+const updateStep = prepared((db, step: StepRow) =>
+  db
+    .updateTable('approval_steps')
+    .set({
+      order: step.order,
+      kind: step.kind,
+      approver_id: step.approver_id,
+      asked_ids: step.asked_ids,
+      state: step.state,
+      decision: step.decision,
+      reason: step.reason,
+      decided_at: step.decided_at,
+      decided_by: step.decided_by,
+      waiting_since: step.waiting_since,
+      reminded: step.reminded,
+    })
+    .where('id', '=', step.id),
 );
 
 export function startOf(summary: Summary): string | null {
@@ -185,17 +184,27 @@ export function startOf(summary: Summary): string | null {
   }
 }
 
-const insertApprover = prepared((db, approver: ApproverRow) =>
-  db.insertInto('approvers').values({
-    org_id: approver.org_id,
-    step_id: approver.step_id,
-    member_id: approver.member_id,
-    subject_type: approver.subject_type,
-    subject_id: approver.subject_id,
-    subject_start: approver.subject_start,
-    waiting: approver.waiting,
-  }),
-);
+/**
+ * A step that stops waiting keeps the substitutes who were asked, so they can
+ * still see how it ended.
+ */
+function approversOf(round: Round, step: StepRow): ApproverRow[] {
+  const {id: step_id, org_id, subject_type, subject_id} = step;
+  const waiting = step.state === 'waiting';
+  const hasWaited = step.waiting_since !== null && !waiting;
+  const subject_start = startOf(round.request.summary);
+  return (hasWaited ? deciders(round, step) : step.asked_ids).map(
+    member_id => ({
+      org_id,
+      step_id,
+      member_id,
+      subject_type,
+      subject_id,
+      subject_start,
+      waiting,
+    }),
+  );
+}
 
 const deleteApprovers = prepared((db, {id}: {id: string}) =>
   db.deleteFrom('approvers').where('step_id', '=', id),
@@ -205,36 +214,26 @@ const deleteStep = prepared((db, {id}: {id: string}) =>
   db.deleteFrom('approval_steps').where('id', '=', id),
 );
 
-/**
- * Stores the round's new steps; one that is the same object as before is left
- * alone. A step that stops waiting keeps the substitutes who were asked, so
- * they can still see how it ended.
- */
+/** Stores the round's new steps, but for those that are the same objects as before. */
 export async function saveSteps(
   {db}: Writing,
   round: Round,
   steps: StepRow[],
 ): Promise<Round> {
-  const subject_start = startOf(round.request.summary);
+  const changed = steps.filter(step => !round.steps.includes(step));
   for (const old of round.steps.filter(step => !steps.includes(step))) {
+    const step = changed.find(({id}) => id === old.id);
     await deleteApprovers(db, old);
-    await deleteStep(db, old);
+    await (step ? updateStep(db, step) : deleteStep(db, old));
   }
-  for (const step of steps.filter(next => !round.steps.includes(next))) {
-    await insertStep(db, step);
-    const waiting = step.state === 'waiting';
-    const hasWaited = step.waiting_since !== null && !waiting;
-    for (const member_id of hasWaited
-      ? deciders(round, step)
-      : step.asked_ids) {
-      await insertApprover(db, {
-        ...step,
-        step_id: step.id,
-        member_id,
-        subject_start,
-        waiting,
-      });
-    }
-  }
+  const added = changed.filter(
+    ({id}) => !round.steps.some(old => old.id === id),
+  );
+  await insertRows(db, 'approval_steps', added);
+  await insertRows(
+    db,
+    'approvers',
+    changed.flatMap(step => approversOf(round, step)),
+  );
   return {...round, steps};
 }

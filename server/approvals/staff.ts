@@ -13,12 +13,17 @@ const personColumns = [
   'user_id',
 ] as const;
 
-const findPerson = prepared((db, key: {org_id: string; id: string}) =>
+/** The person, their manager and that one's manager. */
+const findLine = prepared((db, key: {org_id: string; id: string}) =>
   db
-    .selectFrom('memberships')
-    .select(personColumns)
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id),
+    .selectFrom('memberships as own')
+    .leftJoin('memberships as head', 'head.id', 'own.manager_id')
+    .innerJoin('memberships as m', join =>
+      join.on(sql<SqlBool>`m.id in (own.id, head.id, head.manager_id)`),
+    )
+    .select(personColumns.map(column => `m.${column}` as const))
+    .where('own.org_id', '=', key.org_id)
+    .where('own.id', '=', key.id),
 );
 
 // Spelt exactly as in the partial index, so that no other member is read.
@@ -35,24 +40,21 @@ async function loadAdministrators(db: Db, org_id: string): Promise<Person[]> {
   return administrators.sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
-/** Only the people that one request can reach. */
+function byId(people: Person[]): Staff['people'] {
+  return new Map(people.map(person => [person.id, person]));
+}
+
+/** Only the people around one request. */
 export async function staffFor(
   {db}: Reading,
   {org_id, requester_id, chain}: RequestRow,
 ): Promise<Staff> {
-  const people = new Map<string, Person>();
-  async function add(id?: string | null): Promise<Person | undefined> {
-    const [person] = id ? await findPerson(db, {org_id, id}) : [];
-    if (person) {
-      people.set(person.id, person);
-    }
-    return person;
-  }
-  const manager = await add((await add(requester_id))?.manager_id);
-  for (const {kind, member_id} of chain) {
-    await add(kind === 'managers_manager' ? manager?.manager_id : member_id);
-  }
-  return {people, administrators: await loadAdministrators(db, org_id)};
+  const ids = [requester_id, ...chain.flatMap(link => link.member_id ?? [])];
+  const [administrators, ...lines] = await Promise.all([
+    loadAdministrators(db, org_id),
+    ...ids.map(id => findLine(db, {org_id, id})),
+  ]);
+  return {people: byId(lines.flat()), administrators};
 }
 
 export async function wholeStaff({db}: Reading, orgId: string): Promise<Staff> {
@@ -62,7 +64,7 @@ export async function wholeStaff({db}: Reading, orgId: string): Promise<Staff> {
     .where('org_id', '=', orgId)
     .execute();
   return {
-    people: new Map(people.map(person => [person.id, person])),
+    people: byId(people),
     administrators: await loadAdministrators(db, orgId),
   };
 }

@@ -86,7 +86,11 @@ export async function loadAccounts(
 ): Promise<HeldAccount[]> {
   const holders = {org_id: caller.org_id, ids};
   const accounts = new Map<string, HeldAccount>();
-  for (const row of await findHolders(db, holders)) {
+  const [rows, sums] = await Promise.all([
+    findHolders(db, holders),
+    findSums(db, holders),
+  ]);
+  for (const row of rows) {
     const {membership_id, id, names, active, hire_date, birth_date} = row;
     const first_year = yearOf(dateIn(row.created_at, caller.time_zone));
     accounts.set(membership_id + id, {
@@ -98,7 +102,7 @@ export async function loadAccounts(
       booked: [],
     });
   }
-  for (const sum of await findSums(db, holders)) {
+  for (const sum of sums) {
     const years = accounts.get(sum.membership_id + sum.leave_type_id)?.totals;
     const totals = {...(years?.get(sum.year) ?? noTotals)};
     const [field, sign] = totalOf[sum.kind];

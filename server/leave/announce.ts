@@ -8,23 +8,25 @@ import {found} from '../http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellOrganisation} from '../realtime/realtime.ts';
-import type {LeaveRow} from './leave.tables.ts';
+import type {LeaveRow, LeaveTypeRow} from './leave.tables.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
-/** Gives the line that approvers see for each request of an organisation. */
+/** The line that approvers see. */
+export function summaryOf(
+  {start, end, half, days}: LeaveRow,
+  type: LeaveTypeRow,
+): Summary {
+  return {type: 'leave', leave_type_name: type.names, start, end, half, days};
+}
+
+/** The same for any request of an organisation. */
 export async function summariser(
   tx: Writing,
   orgId: string,
 ): Promise<(row: LeaveRow) => Summary> {
   const types = await loadLeaveTypes(tx, orgId);
-  return ({leave_type_id, start, end, half, days}) => ({
-    type: 'leave',
-    leave_type_name: found(types.find(({id}) => id === leave_type_id)).names,
-    start,
-    end,
-    half,
-    days,
-  });
+  return row =>
+    summaryOf(row, found(types.find(({id}) => id === row.leave_type_id)));
 }
 
 /** Everyone's calendar shows approved leave. */

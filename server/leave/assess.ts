@@ -129,19 +129,17 @@ export async function assess(
 ): Promise<Assessment> {
   const member = await requester(context, draft.membership_id);
   const span = spanOf(draft);
-  const calendarOf = await loadWorkCalendars(
-    context,
-    member.org_id,
-    span.start,
-    span.end,
-  );
+  const [calendarOf, account, overlapping] = await Promise.all([
+    loadWorkCalendars(context, member.org_id, span.start, span.end),
+    type && loadAccount(context, member.id, type.id),
+    overlap(context, member, span),
+  ]);
   const count = countLeave(span, calendarOf(member.work_days));
-  const account = type && (await loadAccount(context, member.id, type.id));
   const charges = account ? chargesFor(account, count.breakdown) : [];
   const refusal =
     count.days === 0
       ? noWorkingTime()
-      : ((await overlap(context, member, span)) ??
+      : (overlapping ??
         overEventLimit(type, count.days) ??
         (account && overBalance(account, charges, todayOf(context))));
   return {...count, member, span, charges, refusal};

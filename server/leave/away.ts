@@ -36,24 +36,26 @@ export async function awayOn(
   return new Map(absences.map(({membership_id, end}) => [membership_id, end]));
 }
 
-const findLeaveOn = prepared((db, key: {id: string; date: string}) =>
-  db
-    .selectFrom('leave_requests')
-    .select('end')
-    .where('membership_id', '=', key.id)
-    .where('status', '=', sql.lit('approved'))
-    .where('end', '>=', key.date)
-    .where('start', '<=', key.date)
-    .orderBy('end'),
+const findLeaveOn = prepared(
+  (db, key: {org_id: string; id: string; date: string}) =>
+    db
+      .selectFrom('leave_requests')
+      .select('end')
+      .where('org_id', '=', key.org_id)
+      .where('membership_id', '=', key.id)
+      .where('status', '=', sql.lit('approved'))
+      .where('end', '>=', key.date)
+      .where('start', '<=', key.date)
+      .orderBy('end'),
 );
 
 /** The last date of the approved leave that a person is on at a date. */
 export async function awayUntil(
-  {db}: Reading,
+  {db, caller}: MemberReading,
   id: string,
   date: string,
 ): Promise<string | undefined> {
-  return (await findLeaveOn(db, {id, date})).at(-1)?.end;
+  return (await findLeaveOn(db, {org_id: caller.org_id, id, date})).at(-1)?.end;
 }
 
 const findNextLeave = prepared(
@@ -65,6 +67,7 @@ const findNextLeave = prepared(
       .where('membership_id', '=', key.id)
       .where('status', 'in', ['pending', 'approved'])
       .where('end', '>=', key.today)
+      .orderBy('end')
       .orderBy('start')
       .limit(1),
 );

@@ -20,7 +20,7 @@ import {followMembers, followOrganisation} from './follow-changes.ts';
 import {cancelLeave, shortenLeave} from './give-back.ts';
 import {printLeaveForm} from './printed-form.ts';
 import {listRequests} from './requests.queries.ts';
-import {requestLeave, settleLeave} from './requests.service.ts';
+import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
 import {readMonth} from './team-calendar.ts';
 import {todayOf} from './today.ts';
 import {loadLeaveTypes} from './types.queries.ts';
@@ -32,7 +32,7 @@ export const leaveModule: Module = {
     read(leaveApi.get, readDetail),
     read(leaveApi.form, printLeaveForm),
     read(leaveApi.preview, previewLeave),
-    write(leaveApi.create, requestLeave),
+    write(leaveApi.create, requestLeave, {concurrent: true}),
     write(leaveApi.cancel, cancelLeave),
     write(leaveApi.shorten, shortenLeave),
     read(leaveBalanceApi.list, async (context, input) => {
@@ -56,7 +56,12 @@ export const leaveModule: Module = {
     }),
     read(leaveCalendarApi.month, readMonth),
   ],
-  approvalSubjects: {leave: {settled: settleLeave}},
+  approvalSubjects: {
+    leave: {
+      lock: (tx, {requester_id}) => lockLeaveOf(tx, requester_id),
+      settled: settleLeave,
+    },
+  },
   attachmentOwners: {leave: leaveAttachments},
   organisationChanged: followOrganisation,
   membersChanged: followMembers,

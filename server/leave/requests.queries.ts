@@ -95,7 +95,8 @@ const findLive = prepared(
       .where('membership_id', '=', key.id)
       .where('start', '<=', key.to)
       .where('end', '>=', key.from)
-      .where('status', 'in', liveStatuses),
+      .where('status', 'in', liveStatuses)
+      .orderBy('end'),
 );
 
 export function liveRequestsOf(

@@ -6,7 +6,7 @@ import {newId} from '../db/ids.ts';
 import {insertRows} from '../db/insert-rows.ts';
 import {prepared} from '../db/prepared.ts';
 import type {Outcome} from '../module.ts';
-import {announce, summariser, tellAbsences} from './announce.ts';
+import {announce, summaryOf, tellAbsences} from './announce.ts';
 import {assess} from './assess.ts';
 import {
   addEntries,
@@ -18,10 +18,16 @@ import type {LeaveRow} from './leave.tables.ts';
 import {readRequest} from './requests.queries.ts';
 import {chosenType} from './types.queries.ts';
 
+/** One person's requests and the decisions on them take turns. */
+export function lockLeaveOf(tx: Writing, memberId: string): Promise<void> {
+  return tx.lock(`leave:${memberId}`);
+}
+
 export async function requestLeave(
   tx: MemberWriting,
   draft: ParsedInputOf<typeof leaveApi.create>,
 ): Promise<LeaveRequest> {
+  await lockLeaveOf(tx, draft.membership_id ?? tx.caller.id);
   const type = await chosenType(tx, draft.leave_type_id);
   const {member, span, days, breakdown, refusal} = await assess(
     tx,
@@ -57,7 +63,7 @@ export async function requestLeave(
     org_id: row.org_id,
     subject_id: row.id,
     requester_id: member.id,
-    summary: (await summariser(tx, row.org_id))(row),
+    summary: summaryOf(row, type),
   });
   return readRequest(tx, row.id);
 }

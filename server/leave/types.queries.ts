@@ -19,13 +19,20 @@ export function loadLeaveTypes(
   return findTypes(db, {org_id});
 }
 
+const findType = prepared((db, key: {org_id: string; id: string}) =>
+  db
+    .selectFrom('leave_types')
+    .selectAll()
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id),
+);
+
 /** The type in use that an input's `leave_type_id` names. */
 export async function chosenType(
-  context: MemberReading,
+  {db, caller}: MemberReading,
   id: string,
 ): Promise<LeaveTypeRow> {
-  const types = await loadLeaveTypes(context, context.caller.org_id);
-  const type = types.find(candidate => candidate.id === id);
+  const [type] = await findType(db, {org_id: caller.org_id, id});
   if (!type?.active) {
     throw invalidField('leave_type_id', {
       en: 'This leave type is not in use in this organisation.',

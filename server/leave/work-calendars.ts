@@ -13,7 +13,9 @@ export async function loadWorkCalendars(
   from: string,
   to: string,
 ): Promise<(workDays: number[] | null) => WorkCalendar> {
-  const organisation = await loadOrganisation(context, orgId);
-  const holidays = await holidaysBetween(context, orgId, from, to);
+  const [organisation, holidays] = await Promise.all([
+    loadOrganisation(context, orgId),
+    holidaysBetween(context, orgId, from, to),
+  ]);
   return workDays => workCalendar(workDays ?? organisation.work_days, holidays);
 }

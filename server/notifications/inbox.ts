@@ -8,7 +8,7 @@ import {
 } from '../context.ts';
 import {newId} from '../db/ids.ts';
 import {paged, wholeList} from '../db/paging.ts';
-import {prepared} from '../db/prepared.ts';
+import {prepared, preparedByShape} from '../db/prepared.ts';
 import {hourly, type Job} from '../jobs.ts';
 import {tellUser} from '../realtime/realtime.ts';
 import {presentNotification} from './notify.ts';
@@ -51,18 +51,28 @@ export async function listUnreadSubjects({
   return wholeList(await findUnreadSubjects(db, {member: caller.id}));
 }
 
+const markRead = preparedByShape(
+  (db, ofOneRecord: boolean, key: {member: string; subject_id?: string}) =>
+    db
+      .updateTable('notifications')
+      .set({read: true})
+      .where(eb =>
+        eb.and({
+          membership_id: key.member,
+          subject_id: ofOneRecord ? key.subject_id : undefined,
+        }),
+      )
+      .where(notRead)
+      .returning('id'),
+);
+
 /** Marks the caller's notifications of one record as read, or all of them. */
 export async function markNotificationsRead(
   tx: MemberWriting,
   {subject_id}: {subject_id?: string},
 ): Promise<Record<string, never>> {
-  const {numUpdatedRows} = await tx.db
-    .updateTable('notifications')
-    .set({read: true})
-    .where(eb => eb.and({membership_id: tx.caller.id, subject_id}))
-    .where(notRead)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) {
+  const key = {member: tx.caller.id, subject_id};
+  if ((await markRead(tx.db, subject_id !== undefined, key)).length > 0) {
     tellUser(tx, tx.caller.user_id, {topics: ['notifications']});
   }
   return {};

@@ -21,6 +21,7 @@ export const overtimeModule: Module = {
   ],
   approvalSubjects: {
     overtime: {
+      lock: (tx, {subject_id}) => tx.lock(`overtime:${subject_id}`),
       settled: (tx, {subject_id, decision}) =>
         setPlainStatus(tx, 'overtime_entries', subject_id, decision),
     },

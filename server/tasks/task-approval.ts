@@ -8,7 +8,7 @@ import type {MemberWriting} from '../context.ts';
 import type {ApprovalSubject} from '../module.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
-import {holdTask, saveTask} from './task-rows.ts';
+import {holdTask, lockTask, saveTask} from './task-rows.ts';
 import type {TaskRow} from './tasks.tables.ts';
 
 /** Asks for approval or withdraws the request, as a stored change calls for. */
@@ -37,6 +37,8 @@ export async function followApproval(
 }
 
 export const taskApproval: ApprovalSubject = {
+  lock: (tx, {subject_id}) => lockTask(tx, subject_id),
+
   async settled(tx, {org_id, subject_id, decision, decided_by, reason}) {
     const before = await holdTask(tx, org_id, subject_id);
     const status = decision === 'approved' ? 'done' : 'in_progress';

@@ -109,6 +109,7 @@ export async function cancelVehicleRequest(
 }
 
 export const vehicleSubject: ApprovalSubject = {
+  lock: (tx, {org_id}) => tx.lock(`vehicles:${org_id}`),
   async obstacle(tx, {org_id, subject_id}) {
     const request = await tx.db
       .selectFrom('vehicle_requests')
