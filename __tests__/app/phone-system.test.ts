@@ -141,11 +141,9 @@ test('a toast shows above the keyboard', async () => {
       title: 'A new task',
     }),
   );
-  const {Snackbar} = require('react-native-paper');
-  const {wrapperStyle} = app.screen.UNSAFE_getByType(Snackbar).props;
-  expect(require('react-native').StyleSheet.flatten(wrapperStyle).bottom).toBe(
-    300,
-  );
+  const region = app.screen.UNSAFE_getByProps({'aria-live': 'polite'});
+  expect(require('react-native').StyleSheet.flatten(region.props.style).bottom).toBe(300);
+  expect(app.screen.getByText('A new task')).toBeTruthy();
 });
 
 describe('a payslip', () => {

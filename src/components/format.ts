@@ -55,8 +55,9 @@ export function createFormat(
   zone: string,
   t: TFunction,
 ): Format {
+  // moment is given numbers, since its own parsing is most of its cost.
   const write = (date: string, en: string, tr = en): string =>
-    moment.utc(date).locale(language).format({en, tr}[language]);
+    moment.utc(Date.parse(date)).locale(language).format({en, tr}[language]);
   function dayWording(cased: (word: string) => string): DayWording {
     const day = (date: string): string => {
       const today = format.today();
@@ -104,7 +105,7 @@ export function createFormat(
     ago: instant =>
       Math.abs(Date.now() - Date.parse(instant)) < 60_000
         ? t('common.justNow')
-        : moment(instant).locale(language).fromNow(),
+        : moment(Date.parse(instant)).locale(language).fromNow(),
     number: value => formatNumber(value, language),
     days: days =>
       t('common.units.days', {count: days, amount: format.number(days)}),

@@ -74,6 +74,11 @@ export function List<Item>({
     () => withHeadings(items, sectionOf),
     [items, sectionOf],
   );
+  const keyOfLine = useCallback(
+    (line: Item | Heading) =>
+      line instanceof Heading ? line.key : keyOf(line),
+    [keyOf],
+  );
   const drawLine = useCallback(
     (line: Item | Heading) =>
       line instanceof Heading ? (
@@ -106,7 +111,7 @@ export function List<Item>({
   return (
     <VirtualList
       items={lines}
-      keyOf={line => (line instanceof Heading ? line.key : keyOf(line))}
+      keyOf={keyOfLine}
       kindOf={kindOf}
       renderItem={drawLine}
       refreshControl={refreshControl}

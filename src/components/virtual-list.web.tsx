@@ -1,36 +1,66 @@
-import {
-  defaultRangeExtractor,
-  type Range,
-  useVirtualizer,
-} from '@tanstack/react-virtual';
+import {type Range, useVirtualizer} from '@tanstack/react-virtual';
 import {
   type CSSProperties,
   memo,
   type ReactNode,
+  type Ref,
+  startTransition,
   useCallback,
-  useDeferredValue,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
+  useState,
 } from 'react';
 import {roomForFab} from './screen/scrolling';
 import type {VirtualListProps} from './virtual-list.types';
 
 const usualRowHeight = (): number => 88;
-const rowsOutOfView = 5;
 
-/** The header is line 0. It stays drawn, since it may hold what was typed. */
-const withHeader = (range: Range): number[] => [
-  ...new Set([0, ...defaultRangeExtractor(range)]),
-];
+/** Rows are drawn ahead while the list rests, so that a flick draws none. */
+const ahead = {step: 5, stepMs: 30, most: 40};
 
-type RowProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & {item: Item};
-
-function ItemRow<Item>({item, renderItem}: RowProps<Item>): ReactNode {
-  return renderItem(item);
+/** Line numbers, both included. */
+interface Span {
+  from: number;
+  to: number;
 }
 
-const Row = memo(ItemRow) as typeof ItemRow;
+/** The lines in view, and those of `ready` that are within reach of them. */
+function linesToDraw(view: Range, ready: Span | undefined): number[] {
+  const margin = ready ? 3 : 0;
+  let [from, to] = [view.startIndex - margin, view.endIndex + margin];
+  if (ready && ready.from <= to && ready.to >= from) {
+    from = Math.max(Math.min(from, ready.from), view.startIndex - ahead.most);
+    to = Math.min(Math.max(to, ready.to), view.endIndex + ahead.most);
+  }
+  // The header is line 0. It stays drawn, since it may hold what was typed.
+  const lines = [0];
+  for (let line = Math.max(1, from); line <= to && line < view.count; line++) {
+    lines.push(line);
+  }
+  return lines;
+}
+
+interface LineProps<Item> extends Pick<VirtualListProps<Item>, 'renderItem'> {
+  ref: Ref<HTMLDivElement>;
+  index: number;
+  /** The height of the rows above it that are not drawn. */
+  gap: number;
+  item: Item;
+}
+
+function ItemLine<Item>(props: LineProps<Item>): ReactNode {
+  const {ref, index, gap, item, renderItem} = props;
+  const content = useMemo(() => renderItem(item), [renderItem, item]);
+  return (
+    <div ref={ref} data-index={index} style={{...skippable, marginTop: gap}}>
+      {content}
+    </div>
+  );
+}
+
+const Line = memo(ItemLine) as typeof ItemLine;
 
 /** Rows lie in the page's own flow, so nothing waits for them to be measured. */
 export function VirtualList<Item>({
@@ -42,6 +72,7 @@ export function VirtualList<Item>({
   onNearEnd,
 }: VirtualListProps<Item>): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
+  const [ready, setReady] = useState<Span>();
   const virtualizer = useVirtualizer({
     count: items.length + 1,
     getScrollElement: () => scroller.current,
@@ -53,45 +84,55 @@ export function VirtualList<Item>({
       [items, keyOf],
     ),
     estimateSize: usualRowHeight,
-    initialRect: {width: innerWidth, height: innerHeight},
-    // The rows out of view are drawn after the first paint.
-    overscan: useDeferredValue(rowsOutOfView, 0),
-    rangeExtractor: withHeader,
+    // Bars take the rest. Rows that are missing are added before the paint.
+    initialRect: {width: innerWidth, height: innerHeight * 0.7},
+    rangeExtractor: useCallback(view => linesToDraw(view, ready), [ready]),
     useFlushSync: false,
   });
   const lines = virtualizer.getVirtualItems();
-  const last = lines.at(-1);
-  const isNearEnd = last?.index === items.length;
+  const {isScrolling, range} = virtualizer;
+  const [from, to] = [lines[1]?.index ?? 0, lines.at(-1)?.index ?? 0];
+  useEffect(() => {
+    const wider = {from: from - ahead.step, to: to + ahead.step};
+    const widen = (): void => startTransition(() => setReady(wider));
+    const timer = isScrolling ? undefined : setTimeout(widen, ahead.stepMs);
+    return () => clearTimeout(timer);
+  }, [from, to, isScrolling]);
+
+  const isNearEnd = items.length - (range?.endIndex ?? 0) < 10;
   const askForMore = useEffectEvent(() => onNearEnd?.());
   useEffect(() => {
     if (isNearEnd) {
       askForMore();
     }
   }, [isNearEnd, items.length]);
+
+  const below = virtualizer.getTotalSize() - (lines.at(-1)?.end ?? 0);
   return (
     <div ref={scroller} tabIndex={0} style={frame}>
+      <div ref={virtualizer.measureElement} data-index={0}>
+        {header}
+      </div>
       {lines.map(({key, index, start}, place) => {
         const item = items[index - 1];
-        return (
-          <div
+        return item === undefined ? null : (
+          <Line
             key={key}
             ref={virtualizer.measureElement}
-            data-index={index}
-            style={{marginTop: start - (lines[place - 1]?.end ?? 0)}}>
-            {item === undefined ? header : <Row {...{item, renderItem}} />}
-          </div>
+            gap={start - (lines[place - 1]?.end ?? 0)}
+            {...{index, item, renderItem}}
+          />
         );
       })}
-      <div
-        style={{
-          paddingTop: virtualizer.getTotalSize() - (last?.end ?? 0),
-          paddingBottom: roomForFab,
-        }}>
-        {footer}
-      </div>
+      <div style={{paddingTop: below, paddingBottom: roomForFab}}>{footer}</div>
     </div>
   );
 }
+
+const skippable: CSSProperties = {
+  contentVisibility: 'auto',
+  containIntrinsicHeight: `auto ${usualRowHeight()}px`,
+};
 
 const frame: CSSProperties = {
   flex: 1,

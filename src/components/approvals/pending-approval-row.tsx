@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {PendingApproval} from '../../../contract/approvals.ts';
 import {useTranslation} from '../../context/translation';
@@ -24,8 +24,14 @@ interface Props {
   compact?: boolean;
 }
 
-function ApproveButton({id, label}: {id: string; label: string}): ReactNode {
-  const [decide, busy] = useDecide();
+interface ApproveProps {
+  id: string;
+  label: string;
+  onApproved: () => void;
+}
+
+function ApproveButton({id, label, onApproved}: ApproveProps): ReactNode {
+  const [decide, busy] = useDecide(onApproved);
   const [paused, pause] = useTapPause();
   return (
     <IconButton
@@ -57,6 +63,11 @@ export function PendingApprovalRow({
   const me = useMembership().id;
   const {nameOf} = useDirectory();
   const {what, when} = useSummaryText()(approval.summary);
+  // The row leaves with the server's answer, ahead of the list's new reply.
+  const [approvedId, setApprovedId] = useState<string>();
+  if (approvedId === id) {
+    return null;
+  }
   const caption = [
     compact ? when : format.ago(approval.requested_at),
     approver_id &&
@@ -93,6 +104,7 @@ export function PendingApprovalRow({
         <ApproveButton
           key={id}
           id={id}
+          onApproved={() => setApprovedId(id)}
           label={t('approvals.approveOne', {name, what})}
         />
       )}

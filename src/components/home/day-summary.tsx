@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {type ReactNode, useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Home} from '../../../contract/home.ts';
 import {useTranslation} from '../../context/translation';
@@ -10,16 +10,19 @@ import {Muted, Text} from '../text';
 import {useFormat} from '../use-format';
 import {Needs} from './needs';
 
+const tickMs = 30_000;
+const halfMinute = (): number => Math.floor(Date.now() / tickMs);
+
 /** Draws again twice a minute while the screen is in front. */
 function useClock(): void {
-  const focused = useIsFocused();
-  const [, setNow] = useState(0);
-  useEffect(() => {
-    const timer = focused
-      ? setInterval(() => setNow(Date.now()), 30_000)
-      : undefined;
-    return () => clearInterval(timer);
-  }, [focused]);
+  const [, setNow] = useState(halfMinute);
+  useFocusEffect(
+    useCallback(() => {
+      setNow(halfMinute());
+      const timer = setInterval(() => setNow(halfMinute()), tickMs);
+      return () => clearInterval(timer);
+    }, []),
+  );
 }
 
 interface Props {

@@ -25,6 +25,8 @@ export interface HeaderProps {
   search?: SearchProps;
 }
 
+const withShortcut = routes.filter(route => route.shortcut);
+
 const barHeight = 64;
 const leastTitleWidth = 128;
 
@@ -55,9 +57,7 @@ function Tools({
 }: Props & {onSearch?: () => void}): ReactNode {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
-  const shortcuts = useOpenRoutes(routes).filter(
-    route => topLevel && route.shortcut,
-  );
+  const shortcuts = useOpenRoutes(topLevel ? withShortcut : []);
   const icons = present([
     onSearch && {icon: 'magnify', label: t('common.search'), onPress: onSearch},
     ...(actions ?? []),

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import {addDays} from '../../../contract/dates.ts';
 import {date, id} from '../../../contract/fields.ts';
 import {startOfDate} from '../../../contract/tasks-dates.ts';
@@ -32,7 +32,8 @@ function valid<Value>(
   schema: z.ZodType<Value>,
   text: unknown,
 ): Value | undefined {
-  return schema.safeParse(text).data;
+  // Refusing costs a message in each case, and most filters are absent.
+  return text === undefined ? undefined : schema.safeParse(text).data;
 }
 
 export function filtersFrom(params: TasksParams, search: string): TaskFilters {
@@ -42,7 +43,7 @@ export function filtersFrom(params: TasksParams, search: string): TaskFilters {
   const named = params.status?.split(',') ?? [];
   const status = taskStatuses.filter(each => named.includes(each));
   return {
-    scope: valid(z.enum(taskScopes), scope),
+    scope: taskScopes.find(each => each === scope),
     assignee_id,
     project_id,
     status: status.length > 0 ? status : undefined,

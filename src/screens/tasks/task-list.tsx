@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {type ComponentProps, type ReactNode, useState} from 'react';
 import {dueOn} from '../../../contract/tasks-dates.ts';
 import type {EmptyStateProps} from '../../components/empty-state';
 import {Screen} from '../../components/screen';
@@ -26,13 +26,33 @@ const noFilters: TasksParams = {
   due_to: undefined,
 };
 
+type AddingProps = ComponentProps<typeof Screen> &
+  Pick<ComponentProps<typeof AddSheet>, 'prefill'>;
+
+/** Holds the sheet's state, so that opening it redraws neither filters nor tasks. */
+function ScreenWithAdding({prefill, ...screen}: AddingProps): ReactNode {
+  const {t} = useTranslation();
+  const [adding, setAdding] = useState(false);
+  const open = (): void => setAdding(true);
+  return (
+    <>
+      <Screen
+        {...screen}
+        fab={{icon: 'plus', label: t('tasks.add.title'), onPress: open}}
+      />
+      {adding ? (
+        <AddSheet prefill={prefill} onDismiss={() => setAdding(false)} />
+      ) : null}
+    </>
+  );
+}
+
 export default function Tasks(params: TasksParams): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
   const [search, setSearch] = useState('');
   const [date, setDate] = useState(format.today);
-  const [adding, setAdding] = useState(false);
   const view = taskViews.find(each => each === params.view) ?? 'list';
   const filters = filtersFrom(params, useSettled(search));
 
@@ -59,7 +79,7 @@ export default function Tasks(params: TasksParams): ReactNode {
       };
 
   return (
-    <Screen
+    <ScreenWithAdding
       scroll={false}
       wide
       search={{value: search, onChange: setSearch, label: t('tasks.search')}}
@@ -72,10 +92,10 @@ export default function Tasks(params: TasksParams): ReactNode {
           onPress: () => go.to('QuickTaskDefaults'),
         },
       ]}
-      fab={{
-        icon: 'plus',
-        label: t('tasks.add.title'),
-        onPress: () => setAdding(true),
+      prefill={{
+        project_id: filters.project_id,
+        due_at:
+          view === 'calendar' ? dueOn(date, null, format.zone) : undefined,
       }}
       top={
         <>
@@ -91,16 +111,6 @@ export default function Tasks(params: TasksParams): ReactNode {
         </>
       }>
       <ChosenView {...{view, filters, empty, date}} onSelectDate={setDate} />
-      {adding ? (
-        <AddSheet
-          prefill={{
-            project_id: filters.project_id,
-            due_at:
-              view === 'calendar' ? dueOn(date, null, format.zone) : undefined,
-          }}
-          onDismiss={() => setAdding(false)}
-        />
-      ) : null}
-    </Screen>
+    </ScreenWithAdding>
   );
 }

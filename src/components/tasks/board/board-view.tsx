@@ -1,11 +1,19 @@
-import {memo, type ReactNode, useCallback, useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Fragment,
+  memo,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {type TaskStatus, taskStatuses} from '../../../../contract/tasks.ts';
 import {useTranslation} from '../../../context/translation';
 import type {ShownTask} from '../../../store/tasks';
 import {cornerRadius, layout, space} from '../../../styles';
 import {taskStatusTones, useAppTheme} from '../../../themes';
+import {AfterFirstPaint} from '../../after-first-paint';
 import {EmptyState} from '../../empty-state';
 import {Icon} from '../../icon';
 import {NotLoaded} from '../../loaded';
@@ -31,6 +39,8 @@ interface ColumnProps {
   handle: DragHandle;
   liftedId: string | undefined;
   isTarget: boolean;
+  /** It starts past the window's edge, so its cards are drawn a moment later. */
+  isBeyond: boolean;
 }
 
 function StatusColumn(props: ColumnProps): ReactNode {
@@ -39,6 +49,7 @@ function StatusColumn(props: ColumnProps): ReactNode {
   const {colors, tones} = useAppTheme();
   const {text, fill} = tones[taskStatusTones[status]];
   const name = t(`tasks.statuses.${status}`);
+  const [Frame] = useState(() => (props.isBeyond ? AfterFirstPaint : Fragment));
   const own = useMemo(() => {
     const found = tasks.filter(task => task.status === status);
     return status === 'done' ? found.reverse() : found;
@@ -75,18 +86,20 @@ function StatusColumn(props: ColumnProps): ReactNode {
         </Text>
         <Muted variant="labelLarge">{own.length}</Muted>
       </View>
-      <VirtualList
-        items={own}
-        keyOf={idOf}
-        renderItem={drawCard}
-        header={
-          own.length > 0 ? undefined : (
-            <Muted style={[layout.padded, layout.centredText]}>
-              {t('tasks.board.empty')}
-            </Muted>
-          )
-        }
-      />
+      <Frame>
+        <VirtualList
+          items={own}
+          keyOf={idOf}
+          renderItem={drawCard}
+          header={
+            own.length > 0 ? undefined : (
+              <Muted style={[layout.padded, layout.centredText]}>
+                {t('tasks.board.empty')}
+              </Muted>
+            )
+          }
+        />
+      </Frame>
     </View>
   );
 }
@@ -95,7 +108,7 @@ const Column = memo(StatusColumn);
 
 function Board({tasks}: {tasks: ShownTask[]}): ReactNode {
   const setStatus = useSetStatus();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const statuses = taskStatuses.filter(
     status =>
       status !== 'cancelled' || tasks.some(task => task.status === status),
@@ -130,6 +143,7 @@ function Board({tasks}: {tasks: ShownTask[]}): ReactNode {
             liftedId={
               lifted?.task.status === status ? lifted.task.id : undefined
             }
+            isBeyond={index * columnWidth > width}
             isTarget={over === index && lifted?.task.status !== status}
           />
         ))}
