@@ -64,5 +64,3 @@ export async function foundOrganisation(
 
   return {id, admin, join, team};
 }
-
-export type TestOrganisation = Awaited<ReturnType<typeof foundOrganisation>>;

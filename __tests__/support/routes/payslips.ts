@@ -1,6 +1,7 @@
 import {memberApi} from '../../../contract/members.ts';
 import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {payslipApi} from '../../../contract/payslips.ts';
+import {pdfOf} from '../payslips.ts';
 import {afterReset} from '../sign-in.ts';
 import {
   admin,
@@ -28,7 +29,7 @@ async function sealedColleague({office}) {
   const {admin: hr} = office.people;
   // With no address, the link is shown to the administrator.
   await hr.call(memberApi.update, {id: colleague.id, email: null});
-  const files = [{name: 'payslip.pdf', content: office.pdf}];
+  const files = [{name: 'payslip.pdf', content: await pdfOf(['Net'])}];
   const {id, membership_id} = await hr.call(
     payslipApi.publish,
     {membership_id: colleague.id, period: '1900-01'},
