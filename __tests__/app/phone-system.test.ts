@@ -142,7 +142,9 @@ test('a toast shows above the keyboard', async () => {
     }),
   );
   const region = app.screen.UNSAFE_getByProps({'aria-live': 'polite'});
-  expect(require('react-native').StyleSheet.flatten(region.props.style).bottom).toBe(300);
+  expect(
+    require('react-native').StyleSheet.flatten(region.props.style).bottom,
+  ).toBe(300);
   expect(app.screen.getByText('A new task')).toBeTruthy();
 });
 

@@ -54,7 +54,11 @@ function ItemLine<Item>(props: LineProps<Item>): ReactNode {
   const {ref, index, gap, item, renderItem} = props;
   const content = useMemo(() => renderItem(item), [renderItem, item]);
   return (
-    <div ref={ref} data-index={index} style={{...skippable, marginTop: gap}}>
+    // Contained, a row that only moves is neither laid out nor painted again.
+    <div
+      ref={ref}
+      data-index={index}
+      style={{contain: 'content', marginTop: gap}}>
       {content}
     </div>
   );
@@ -128,11 +132,6 @@ export function VirtualList<Item>({
     </div>
   );
 }
-
-const skippable: CSSProperties = {
-  contentVisibility: 'auto',
-  containIntrinsicHeight: `auto ${usualRowHeight()}px`,
-};
 
 const frame: CSSProperties = {
   flex: 1,
