@@ -2,6 +2,7 @@ import path from 'node:path';
 import {defineConfig} from 'vite';
 import {offlinePlugin} from './offline-plugin.ts';
 import {projectRoot} from './plugins/cache.ts';
+import {classicScripts} from './plugins/classic-scripts.ts';
 import {icons} from './plugins/icons.ts';
 import {precompress} from './plugins/precompress.ts';
 import {worklets} from './plugins/worklets.ts';
@@ -11,7 +12,13 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
   root,
-  plugins: [worklets(), icons(), offlinePlugin(), precompress()],
+  plugins: [
+    worklets(),
+    icons(),
+    classicScripts(),
+    offlinePlugin(),
+    precompress(),
+  ],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     extensions: [

@@ -29,7 +29,8 @@ export function readJson<Value>(
   key: string,
 ): Value | undefined {
   try {
-    return JSON.parse(store?.get(key) ?? '') as Value;
+    const text = store?.get(key);
+    return text === undefined ? undefined : (JSON.parse(text) as Value);
   } catch {
     return undefined;
   }

@@ -1,0 +1,73 @@
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+import {rollup, VERSION} from 'rollup';
+import type {Plugin} from 'vite';
+import {cached, projectRoot} from './cache.ts';
+
+/** Vite's bundler cannot write this format, so Rollup rewrites each file alone. */
+async function toSystemFormat(code: string): Promise<string> {
+  const build = await rollup({
+    input: 'chunk',
+    external: (_, importer) => importer !== undefined,
+    makeAbsoluteExternalsRelative: false,
+    treeshake: false,
+    logLevel: 'silent',
+    plugins: [{name: 'chunk', resolveId: id => id, load: () => code}],
+  });
+  const {output} = await build.generate({format: 'system', compact: true});
+  return output[0].code;
+}
+
+/** Runs the module that the same file has just registered. */
+const start = `{
+  const hooks = System.constructor.prototype;
+  const {instantiate} = hooks;
+  const [entry, address] = [System.getRegister(), document.currentScript.src];
+  hooks.instantiate = (url, parent) =>
+    url === address ? entry : instantiate.call(System, url, parent);
+  // Vite would take this loader's import.meta.resolve for the synchronous one.
+  hooks.createContext = url => ({url});
+  System.import(address);
+}`;
+
+/** The entry carries its loader, so that one file starts the app. */
+async function withLoader(entry: string): Promise<string> {
+  const file = path.join(projectRoot, 'node_modules/systemjs/dist/s.min.js');
+  const loader = await readFile(file, 'utf8');
+  return [loader.replace(/\/\/# sourceMappingURL.*/, ''), entry, start].join(
+    '\n',
+  );
+}
+
+/**
+ * Turns the build's modules into classic scripts. Chromium compiles those for
+ * keeps when the service worker stores them, but compiles a module again in
+ * every new browser process, which delays the first screen and each first tap.
+ */
+export function classicScripts(): Plugin {
+  return {
+    name: 'classic-scripts',
+    apply: 'build',
+    config: () => ({build: {modulePreload: false}}),
+    transformIndexHtml: {
+      order: 'post',
+      handler: html =>
+        html.replace('<script type="module" crossorigin', '<script defer'),
+    },
+    generateBundle: {
+      order: 'post',
+      async handler(_, bundle) {
+        for (const chunk of Object.values(bundle)) {
+          if (chunk.type === 'chunk') {
+            const code = String(
+              await cached(['system', VERSION, chunk.code], () =>
+                toSystemFormat(chunk.code),
+              ),
+            );
+            chunk.code = chunk.isEntry ? await withLoader(code) : code;
+          }
+        }
+      },
+    },
+  };
+}
