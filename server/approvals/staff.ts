@@ -2,6 +2,7 @@ import {sql, type SqlBool} from 'kysely';
 import type {Reading} from '../context.ts';
 import type {Db} from '../db/database.ts';
 import {prepared} from '../db/prepared.ts';
+import {hasRole} from '../members/members.queries.ts';
 import type {RequestRow} from './approvals.tables.ts';
 import type {Person, Staff} from './plan.ts';
 
@@ -26,13 +27,12 @@ const findLine = prepared((db, key: {org_id: string; id: string}) =>
     .where('own.id', '=', key.id),
 );
 
-// Spelt exactly as in the partial index, so that no other member is read.
 const findAdministrators = prepared((db, {org_id}: {org_id: string}) =>
   db
     .selectFrom('memberships')
     .select(personColumns)
     .where('org_id', '=', org_id)
-    .where(sql<SqlBool>`cast(roles as varchar) like '%"admin"%'`),
+    .where(hasRole('admin')),
 );
 
 async function loadAdministrators(db: Db, org_id: string): Promise<Person[]> {

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {Absence} from '../../contract/leave-calendar.ts';
 import type {Caller, MemberReading} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
+import {isInTeam, teamOf, type Team} from '../leave/leave-filters.ts';
 
 const selectReport = prepared((db, {id}: Caller) =>
   db
@@ -19,34 +20,26 @@ export async function hasReports({
 }
 
 // The cross join makes SQLite start from the team, not from everyone's leave.
-const selectAway = prepared(
-  (db, key: {id: string; head_id: string; today: string}) =>
-    db
-      .selectFrom('memberships as m')
-      .crossJoin('leave_requests as r')
-      .select(['r.membership_id', 'r.start', 'r.end', 'r.half'])
-      .where(eb =>
-        eb('m.id', '=', key.head_id).or('m.manager_id', 'in', [
-          key.id,
-          key.head_id,
-        ]),
-      )
-      .where('m.id', '<>', key.id)
-      .where('m.active', '=', true)
-      .whereRef('r.membership_id', '=', 'm.id')
-      .whereRef('r.org_id', '=', 'm.org_id')
-      .where('r.status', '=', sql.lit('approved'))
-      .where('r.end', '>=', key.today)
-      .where('r.start', '<=', key.today)
-      .orderBy('m.sort_name')
-      .orderBy('r.half', 'desc'),
+const selectAway = prepared((db, key: Team & {today: string}) =>
+  db
+    .selectFrom('memberships as m')
+    .crossJoin('leave_requests as r')
+    .select(['r.membership_id', 'r.start', 'r.end', 'r.half'])
+    .where(isInTeam(key))
+    .where('m.id', '<>', key.own_id)
+    .where('m.active', '=', true)
+    .whereRef('r.membership_id', '=', 'm.id')
+    .whereRef('r.org_id', '=', 'm.org_id')
+    .where('r.status', '=', sql.lit('approved'))
+    .where('r.end', '>=', key.today)
+    .where('r.start', '<=', key.today)
+    .orderBy('m.sort_name')
+    .orderBy('r.half', 'desc'),
 );
 
-/** The team is the calendar's: my manager, their reports and my own. */
 export function teammatesAway(
   {db, caller}: MemberReading,
   today: string,
 ): Promise<Absence[]> {
-  const {id, manager_id} = caller;
-  return selectAway(db, {id, head_id: manager_id ?? id, today});
+  return selectAway(db, {...teamOf(caller), today});
 }

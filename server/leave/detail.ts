@@ -64,11 +64,14 @@ export async function readDetail(
   const seen = found(await findSeenRequest(context, id));
   const {row} = seen;
   const owner = await loadMemberRow(context, row.org_id, row.membership_id);
-  const account = await loadAccount(context, owner.id, row.leave_type_id);
-  const types = await loadLeaveTypes(context, row.org_id);
-  const team = await calendarEntries(context, row, owner);
+  const [request, account, types, team] = await Promise.all([
+    readRequest(context, id),
+    loadAccount(context, owner.id, row.leave_type_id),
+    loadLeaveTypes(context, row.org_id),
+    calendarEntries(context, row, owner),
+  ]);
   return {
-    ...(await readRequest(context, id)),
+    ...request,
     breakdown: row.breakdown,
     changes: row.changes,
     balances: account

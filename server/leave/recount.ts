@@ -23,7 +23,9 @@ import {
   pendingEntries,
   releasePending,
 } from './entries.ts';
+import {periodOf, touches} from './leave-filters.ts';
 import type {LeaveRow} from './leave.tables.ts';
+import {liveStatuses} from './requests.queries.ts';
 import {loadWorkCalendars} from './work-calendars.ts';
 
 /** With neither, the whole organisation's calendar changed. */
@@ -49,12 +51,11 @@ function openRequests(
     .selectAll('r')
     .select('m.work_days')
     .where('r.org_id', '=', orgId)
+    .where('status', 'in', liveStatuses)
     .where(eb =>
       eb.and([
-        eb('status', '=', 'pending').or(
-          eb('status', '=', 'approved').and('end', '>=', today),
-        ),
-        ...(date ? [eb('start', '<=', date), eb('end', '>=', date)] : []),
+        eb('status', '=', 'pending').or('end', '>=', today),
+        ...(date ? [touches(periodOf(date, date))] : []),
         ...(memberIds ? [eb('membership_id', 'in', memberIds)] : []),
       ]),
     )

@@ -2,7 +2,12 @@ import type {RequestFilters} from '../../contract/approvals.ts';
 import type {Page} from '../../contract/fields.ts';
 import type {LeaveRequest} from '../../contract/leave.ts';
 import {requestReader} from '../approvals/request-lists.ts';
-import {approves, seesRequest, viewerOf} from '../approvals/visibility.ts';
+import {
+  approves,
+  seesRequest,
+  viewerOf,
+  type Viewer,
+} from '../approvals/visibility.ts';
 import type {MemberReading, Reading} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
 import type {LeaveRow} from './leave.tables.ts';
@@ -61,6 +66,16 @@ export interface SeenRequest {
   oversees: boolean;
 }
 
+const findSeen = prepared((db, key: Viewer & {org_id: string; id: string}) =>
+  db
+    .selectFrom('leave_requests as r')
+    .selectAll()
+    .select(approves('r.id', key).as('approves'))
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id)
+    .where(seesRequest('r', key)),
+);
+
 /** Undefined when the caller may not see it. */
 export async function findSeenRequest(
   context: MemberReading,
@@ -68,14 +83,7 @@ export async function findSeenRequest(
 ): Promise<SeenRequest | undefined> {
   const {db, caller} = context;
   const viewer = viewerOf(context);
-  const seen = await db
-    .selectFrom('leave_requests as r')
-    .selectAll()
-    .select(approves('r.id', viewer).as('approves'))
-    .where('org_id', '=', caller.org_id)
-    .where('id', '=', id)
-    .where(seesRequest('r', viewer))
-    .executeTakeFirst();
+  const [seen] = await findSeen(db, {...viewer, org_id: caller.org_id, id});
   if (!seen) {
     return undefined;
   }

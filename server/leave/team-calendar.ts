@@ -4,42 +4,60 @@ import type {
   CalendarEntry,
   leaveCalendarApi,
 } from '../../contract/leave-calendar.ts';
-import {seesRequest, viewerOf} from '../approvals/visibility.ts';
+import {seesRequest, viewerOf, type Viewer} from '../approvals/visibility.ts';
 import type {Caller, MemberReading} from '../context.ts';
+import {preparedByShape} from '../db/prepared.ts';
 import {holidaysBetween} from '../holidays/holidays.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
+import {
+  isInTeam,
+  periodOf,
+  teamOf,
+  touches,
+  type Period,
+  type Team,
+} from './leave-filters.ts';
 import {liveStatuses} from './requests.queries.ts';
 
-/**
- * Leave that touches the dates, as far as the caller may know of it. A
- * person's team is their manager, their manager's reports and their own.
- */
+// A cross join makes SQLite start from the table that is named first.
+const findEntries = preparedByShape(
+  (db, ofTeam: boolean, values: Viewer & Period & Team & {org_id: string}) =>
+    (ofTeam
+      ? db
+          .selectFrom('memberships as m')
+          .crossJoin('leave_requests as r')
+          .where(isInTeam(values))
+          .whereRef('r.org_id', '=', 'm.org_id')
+      : db
+          .selectFrom('leave_requests as r')
+          .crossJoin('memberships as m')
+          .where('r.org_id', '=', values.org_id)
+    )
+      .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
+      .select(['r.id', 'r.membership_id', 'r.start', 'r.end', 'r.half'])
+      .select(['r.status', 't.names'])
+      .select(seesRequest('r', values).as('seen'))
+      .whereRef('r.membership_id', '=', 'm.id')
+      .where('r.status', 'in', liveStatuses)
+      .where(touches(values))
+      .where('m.active', '=', true)
+      .orderBy('m.sort_name')
+      .orderBy('r.start'),
+);
+
+/** Leave that touches the dates, as far as the caller may know of it. */
 export async function calendarEntries(
   context: MemberReading,
   {start, end}: {start: string; end: string},
-  teamOf?: Pick<Caller, 'id' | 'manager_id'>,
+  inTeamOf?: Pick<Caller, 'id' | 'manager_id'>,
 ): Promise<CalendarEntry[]> {
-  const heads = teamOf && [teamOf.id, teamOf.manager_id ?? teamOf.id];
-  const rows = await context.db
-    .selectFrom('leave_requests as r')
-    .innerJoin('memberships as m', 'm.id', 'r.membership_id')
-    .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
-    .select(['r.id', 'r.membership_id', 'r.start', 'r.end', 'r.half'])
-    .select(['r.status', 't.names'])
-    .select(seesRequest('r', viewerOf(context)).as('seen'))
-    .where('r.org_id', '=', context.caller.org_id)
-    .where('r.status', 'in', liveStatuses)
-    .where('r.end', '>=', start)
-    .where('r.start', '<=', end)
-    .where('m.active', '=', true)
-    .where(eb =>
-      heads
-        ? eb('m.id', 'in', heads).or('m.manager_id', 'in', heads)
-        : eb.and([]),
-    )
-    .orderBy('m.sort_name')
-    .orderBy('r.start')
-    .execute();
+  const {db, caller} = context;
+  const rows = await findEntries(db, inTeamOf !== undefined, {
+    ...viewerOf(context),
+    ...periodOf(start, end),
+    ...teamOf(inTeamOf ?? caller),
+    org_id: caller.org_id,
+  });
   return rows
     .filter(({seen, status}) => seen || status === 'approved')
     .map(({id, status, names, seen, ...absence}) => ({

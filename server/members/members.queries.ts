@@ -1,4 +1,4 @@
-import {sql, type SqlBool} from 'kysely';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {Page} from '../../contract/fields.ts';
 import type {
@@ -76,6 +76,11 @@ export function allMemberRows(
     .execute();
 }
 
+/** For administrators it is spelt as in a partial index, so no other member is read. */
+export function hasRole(role: Role): RawBuilder<SqlBool> {
+  return sql`cast(roles as varchar) like ${sql.lit(`%"${role}"%`)}`;
+}
+
 export function activeMembersWithRole(
   {db}: Reading,
   orgId: string,
@@ -86,7 +91,7 @@ export function activeMembersWithRole(
     .selectAll()
     .where('org_id', '=', orgId)
     .where('active', '=', true)
-    .where(sql<SqlBool>`cast(roles as text) like ${`%"${role}"%`}`)
+    .where(hasRole(role))
     .execute();
 }
 

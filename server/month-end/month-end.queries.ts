@@ -3,6 +3,7 @@ import {sumDays} from '../../contract/leave-count.ts';
 import type {MonthOverview} from '../../contract/month-end.ts';
 import type {OvertimeEntry} from '../../contract/overtime.ts';
 import type {MemberReading} from '../context.ts';
+import {periodOf, touches} from '../leave/leave-filters.ts';
 import type {LeaveRow} from '../leave/leave.tables.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 
@@ -45,8 +46,7 @@ async function leaveIn(
     .select(['r.days', 'r.half', 'r.breakdown'])
     .where('r.org_id', '=', caller.org_id)
     .where('r.status', 'in', standing)
-    .where('r.end', '>=', start)
-    .where('r.start', '<=', end)
+    .where(touches(periodOf(start, end)))
     .orderBy('m.sort_name')
     .orderBy('r.start')
     .execute();

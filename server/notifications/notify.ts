@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import type {Language, Phrase} from '../../contract/language.ts';
 import {
   defaultChannels,
@@ -99,7 +100,12 @@ export async function notify(
   memberIds: string[],
   notice: Notice,
 ): Promise<void> {
-  for (const batch of batches([...new Set(memberIds)])) {
+  // In order, so that each batch writes to its own part of each index.
+  const inOrder = [...new Set(memberIds)].sort();
+  for (const [index, batch] of batches(inOrder).entries()) {
+    if (index > 0) {
+      await setImmediate();
+    }
     await notifyBatch(tx, batch, notice);
   }
 }

@@ -44,7 +44,6 @@ function seenIds<Row>(
   const team = db
     .selectFrom('memberships')
     .select('id')
-    .where('org_id', '=', caller.org_id)
     .where(eb => eb.or({id: caller.id, manager_id: caller.id}));
   return db
     .selectFrom('resource_viewers')
