@@ -54,11 +54,7 @@ function ItemLine<Item>(props: LineProps<Item>): ReactNode {
   const {ref, index, gap, item, renderItem} = props;
   const content = useMemo(() => renderItem(item), [renderItem, item]);
   return (
-    // Contained, a row that only moves is neither laid out nor painted again.
-    <div
-      ref={ref}
-      data-index={index}
-      style={{contain: 'content', marginTop: gap}}>
+    <div ref={ref} data-index={index} style={{...contained, marginTop: gap}}>
       {content}
     </div>
   );
@@ -132,6 +128,9 @@ export function VirtualList<Item>({
     </div>
   );
 }
+
+/** A row that only moves is then neither laid out nor painted again. */
+const contained: CSSProperties = {contain: 'content'};
 
 const frame: CSSProperties = {
   flex: 1,

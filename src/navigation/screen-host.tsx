@@ -41,16 +41,22 @@ function LazyScreen({route, params}: Props): ReactNode {
   const isWanted =
     useDeferredValue(Boolean(Content), false) || navigation.isFocused();
   useEffect(() => {
-    if (!Content) {
-      loadScreen(route).then(
-        () => setArrived(true),
-        (error: unknown) =>
-          setArrived(() => {
-            throw error;
-          }),
-      );
+    if (Content) {
+      return undefined;
     }
-  }, [route, Content]);
+    // A tab that fails to load ahead of its visit tries again then.
+    const fail = (error: unknown): void => {
+      if (navigation.isFocused()) {
+        setArrived(() => {
+          throw error;
+        });
+      }
+    };
+    const load = (): void =>
+      void loadScreen(route).then(() => setArrived(true), fail);
+    load();
+    return navigation.addListener('focus', load);
+  }, [route, Content, navigation]);
   // A form opened again for another record must not keep the first one's text.
   const {id} = (params ?? {}) as {id?: string};
   return Content && isWanted ? <Content {...params} key={id} /> : <Arriving />;
