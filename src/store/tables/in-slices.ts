@@ -1,5 +1,5 @@
 /** Reading or writing so many takes about a frame on a slow phone. */
-const rowsPerSlice = 200;
+const rowsPerSlice = 100;
 
 /** Works through rows with pauses, in which taps and frames have their turn. */
 export async function inSlices<Item>(
@@ -7,7 +7,7 @@ export async function inSlices<Item>(
   work: (some: Item[]) => void,
 ): Promise<void> {
   for (let start = 0; start < items.length; start += rowsPerSlice) {
-    if (start > 0) {
+    if (items.length > rowsPerSlice) {
       await new Promise<void>(resolve => setTimeout(resolve));
     }
     work(items.slice(start, start + rowsPerSlice));

@@ -18,6 +18,13 @@ function placeOf(id: string): number {
   return (codeAt(1) + 17 * codeAt(2) + 289 * codeAt(3)) % shelfCount;
 }
 
+/** Keys that end in an id, so ordered that neighbours share a shelf. */
+export function inShelfOrder(keys: string[]): string[] {
+  const shelves = Array.from({length: shelfCount}, (): string[] => []);
+  keys.forEach(key => shelves[placeOf(key)]?.push(key));
+  return shelves.flat();
+}
+
 /**
  * An immutable set of records by id, in no order. They lie on shelves that
  * versions share, so changing one copies its shelf and not thousands of rows,

@@ -2,6 +2,7 @@ import {sessionVault} from '../../services/credentials';
 import {isMemberOf} from '../session/session.reducer';
 import type {AppThunk} from '../store';
 import {inSlices} from './in-slices';
+import {inShelfOrder} from './rows';
 import {
   restRead,
   type RowChange,
@@ -19,12 +20,10 @@ export function tick(): number {
   return clock;
 }
 
-/** What was asked for at one moment never replaces what became known after it. */
-function isCurrent(change: RowChange, asOf: number): boolean {
-  return (knownAt.get(keyOf(change)) ?? 0) <= asOf;
-}
-
-/** Writes changes to the device and returns those that count. */
+/**
+ * Writes changes to the device and returns those that count. What was asked
+ * for at one moment never replaces what became known after it.
+ */
 export function storeRows(
   changes: RowChange[],
   asOf = tick(),
@@ -32,7 +31,8 @@ export function storeRows(
   return (_, getState) => {
     const newer = changes.filter(
       change =>
-        isMemberOf(getState().session, change.orgId) && isCurrent(change, asOf),
+        isMemberOf(getState().session, change.orgId) &&
+        (knownAt.get(keyOf(change)) ?? 0) <= asOf,
     );
     for (const change of newer) {
       knownAt.set(keyOf(change), asOf);
@@ -42,42 +42,39 @@ export function storeRows(
   };
 }
 
-export function changeRows(changes: RowChange[]): AppThunk {
+export function changeRows(changes: RowChange[], asOf?: number): AppThunk {
   return dispatch => {
     if (changes.length > 0) {
-      dispatch(rowsChanged({changes: dispatch(storeRows(changes))}));
+      dispatch(rowsChanged({changes: dispatch(storeRows(changes, asOf))}));
     }
   };
 }
 
-/** `changeRows` for a fetch's many rows: stored in slices, then shown at once. */
+/** `changeRows` for a fetch's many rows. It stops if the session ends. */
 export function takeFetched(
   changes: RowChange[],
   asOf: number,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return (dispatch, getState) => {
     const {signInId} = getState().session;
-    const isSameSession = (): boolean =>
-      getState().session.signInId === signInId;
-    await inSlices(changes, some => {
-      if (isSameSession()) {
-        dispatch(storeRows(some, asOf));
+    return inSlices(changes, some => {
+      if (getState().session.signInId === signInId) {
+        dispatch(changeRows(some, asOf));
       }
     });
-    if (isSameSession()) {
-      const current = changes.filter(change => isCurrent(change, asOf));
-      dispatch(rowsChanged({changes: current}));
-    }
   };
 }
 
 function readRest(orgId: string, unread: Stored): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const asOf = tick();
-    const read: RowChange[] = [];
-    await inSlices(rowKeys(orgId), keys => read.push(...readRows(keys)));
-    if (getState().tables.unread === unread) {
-      dispatch(restRead({changes: read.filter(row => isCurrent(row, asOf))}));
+    const isWanted = (): boolean => getState().tables.unread === unread;
+    await inSlices(inShelfOrder(rowKeys(orgId)), keys => {
+      if (isWanted()) {
+        dispatch(rowsChanged({changes: readRows(keys)}));
+      }
+    });
+    if (isWanted()) {
+      dispatch(restRead());
     }
   };
 }

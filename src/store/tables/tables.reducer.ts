@@ -30,7 +30,7 @@ export const rowsChanged = createAction<{changes: RowChange[]}>(
   'tables/rowsChanged',
 );
 
-export const restRead = createAction<{changes: RowChange[]}>('tables/restRead');
+export const restRead = createAction('tables/restRead');
 
 /** Holds the active organisation's rows only. The others' are on the device. */
 interface TablesState {
@@ -75,7 +75,7 @@ export function tablesReducer(
     return applyChanges(state, action.payload.changes);
   }
   if (restRead.match(action)) {
-    return applyChanges({...state, unread: undefined}, action.payload.changes);
+    return {...state, unread: undefined};
   }
   return sessionClosed.match(action) ? initialState : state;
 }

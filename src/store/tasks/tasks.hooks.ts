@@ -132,10 +132,11 @@ const noTasks: ShownTask[] = [];
 /** The device's tasks that pass a memoised test, in order of due time. */
 export function useHeldTasks(matches: TaskTest = anyTask): ShownTask[] {
   const select = useMemo(() => taskListOf(matches), [matches]);
-  // A few of thousands would look like the whole list.
-  return useAppSelector(state =>
-    selectTablesRead(state) ? select(state) : noTasks,
-  );
+  return useAppSelector(state => {
+    // Built as the rows are read, but a few of thousands would look like all.
+    const list = select(state);
+    return selectTablesRead(state) ? list : noTasks;
+  });
 }
 
 export function useTasksById(): Rows<ShownTask> {

@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {compareTasks} from '../../../contract/tasks-filters.ts';
 import type {RootState} from '../store';
 import {Rows} from '../tables';
@@ -23,24 +23,22 @@ function placeIn(list: ShownTask[], task: ShownTask): number {
   return low;
 }
 
-/** With more changes than this, one sort is quicker than moving each into place. */
-const mostMoved = 50;
-
 function rearranged(
   list: ShownTask[],
   leaving: ShownTask[],
   arriving: ShownTask[],
 ): ShownTask[] {
-  if (leaving.length + arriving.length > mostMoved) {
-    const gone = new Set(leaving);
-    const staying = list.filter(task => !gone.has(task));
-    return staying.concat(arriving).sort(compareTasks);
-  }
   const next = list.slice();
   leaving.forEach(task => next.splice(placeIn(next, task), 1));
   arriving.forEach(task => next.splice(placeIn(next, task), 0, task));
   return next;
 }
+
+/** Every list on screen asks about the same two versions. */
+const differencesOf = lruMemoize(
+  (rows: Rows<ShownTask>, older: Rows<ShownTask>) =>
+    rows.differencesFrom(older),
+);
 
 /** Keeps a list in step with the tasks, looking only at those that changed. */
 function listKeeper(
@@ -53,7 +51,7 @@ function listKeeper(
   return state => {
     const rows = selectTasksById(state);
     if (rows !== seen) {
-      const differences = rows.differencesFrom(seen);
+      const differences = differencesOf(rows, seen);
       const leaving = differences.map(each => each.before).filter(listed);
       const arriving = differences.map(each => each.after).filter(listed);
       if (leaving.length + arriving.length > 0) {
@@ -74,11 +72,9 @@ const selectAll = listKeeper(() => true, Rows.none, []);
 export function taskListOf(matches: TaskTest): TaskListSelector {
   let select: TaskListSelector | undefined;
   return state => {
-    select ??= listKeeper(
-      matches,
-      selectTasksById(state),
-      selectAll(state).filter(matches),
-    );
+    // Kept in step meanwhile, so that a new list needs no sorting.
+    const all = selectAll(state);
+    select ??= listKeeper(matches, selectTasksById(state), all.filter(matches));
     return select(state);
   };
 }
