@@ -21,17 +21,23 @@ export function ListView({
   const {t} = useTranslation();
   const {groupOf} = useTaskLookups();
   const grouped = useMemo(() => {
-    const places = list.items.map(groupOf);
-    const groups = dueGroups.map(group => {
-      const tasks = list.items.filter((_, index) => places[index] === group);
-      const heading = `${t(`tasks.groups.${group}`)} · ${tasks.length}`;
-      // What was due last is what was finished last, more often than not.
-      const ordered = group === 'finished' ? tasks.reverse() : tasks;
-      return {group, heading, tasks: ordered};
-    });
-    const headings = new Map(groups.map(each => [each.group, each.heading]));
+    const groups = dueGroups.map(group => ({group, tasks: [] as ShownTask[]}));
+    for (const task of list.items) {
+      groups[dueGroups.indexOf(groupOf(task))]?.tasks.push(task);
+    }
+    const headings = new Map(
+      groups.map(({group, tasks}) => [
+        group,
+        `${t(`tasks.groups.${group}`)} · ${tasks.length}`,
+      ]),
+    );
+    // What was due last is what was finished last, more often than not.
+    const ordered = groups.map(({group, tasks}) =>
+      group === 'finished' ? tasks.reverse() : tasks,
+    );
     return {
-      items: groups.flatMap(each => each.tasks),
+      // With thousands of tasks, `flat` takes many times as long.
+      items: ([] as ShownTask[]).concat(...ordered),
       sectionOf: (task: ShownTask) => headings.get(groupOf(task)) ?? '',
     };
   }, [list.items, groupOf, t]);
