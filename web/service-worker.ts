@@ -11,7 +11,7 @@ const appPage = '/';
 const serverPaths =
   /^\/(api|health|sign-in|invite|setup|reset|forgot-password|oidc)(\/|$)/;
 /** How long a poor signal may hold up the app's start. */
-const patienceMs = 400;
+const patienceMs = 200;
 
 async function storeApp(): Promise<void> {
   const cache = await caches.open(cacheName);

@@ -44,6 +44,9 @@ test('a launch asks once, though the socket connects after the screen has opened
   expect(isSocketOpen(a.id)).toBe(false);
 
   mountHook(again, useDirectory);
+  await eventually(() =>
+    expect(backend.standIn.seen(directory)).not.toEqual([]),
+  );
   await whenFetched();
   expect(isSocketOpen(a.id)).toBe(true);
   // Fetches at once whatever the connection has outdated.

@@ -117,16 +117,20 @@ test('my open tasks download once for the background and the list, and again whe
   const {id} = await inA.call(taskApi.create, {title: 'Mine'});
   const downloads = () =>
     backend.standIn
-      .seen(/^GET \/api\/tasks\?/)
+      .seen(/^GET \/api\/tasks\?.*status=todo/)
       .filter(({headers}) => headers['x-org-id'] === a.id).length;
-  const {whenFetched} = require('../../src/store/api');
   mountHook(app, store.useTasksKeptCurrent);
-  await whenFetched();
+  await eventually(() => expect(downloads()).toBe(1));
   const list = mountHook(app, api => ({
-    ...store.useTaskList([{status: openStatuses, scope: 'mine'}]),
+    ...store.useTaskList([
+      {status: openStatuses, scope: 'mine'},
+      {status: ['done']},
+    ]),
     send: api.useWrite(taskApi.update)[0],
   }));
-  await whenFetched();
+  await eventually(() =>
+    expect(backend.standIn.seen(/status=done/)).toHaveLength(1),
+  );
   expect(list.now().items).toHaveLength(1);
   expect(downloads()).toBe(1);
 
