@@ -96,7 +96,7 @@ export function fetchUnlessFresh(source: Source): void {
 export function watch(source: Source): Unsubscribe {
   watched.add(source);
   // From a timer, so that the screen is painted before the request is built.
-  const asking = setTimeout(fetchUnlessFresh, 0, source);
+  const asking = setTimeout(() => fetchUnlessFresh(source));
   return () => {
     clearTimeout(asking);
     watched.delete(source);
