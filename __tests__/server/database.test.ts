@@ -115,3 +115,16 @@ test('reads that are asked together get their own answers, also beside one that 
     texts.map((text, index) => (index % 50 === 7 ? undefined : text)),
   );
 });
+
+test('a value that cannot be sent undoes its write', async () => {
+  await assert.rejects(
+    database.transact(async ({db}) => {
+      await insertRows(db, 'stored_files', filesNamed('unsent', 1));
+      await insertRows(db, 'stored_files', [
+        {storage_path: [1n], discard_at: null},
+      ]);
+    }),
+    TypeError,
+  );
+  assert.equal(await countOf('unsent'), 0);
+});

@@ -130,12 +130,15 @@ test('simultaneous requests, decisions and cancellations keep the books right', 
   );
 });
 
-test('of twenty requests sent at once, only as many pass as there are days', async () => {
+test('of twenty requests that a person and HR send at once, only as many pass as there are days', async () => {
   server.setClock('2027-02-01T09:00:00Z');
-  const {employee, draft, figures} = await leaveOffice(server);
+  const {employee, admin, draft, figures} = await leaveOffice(server);
   const replies = await Promise.all(
     Array.from({length: 20}, (_, week) =>
-      employee.attempt(leaveApi.create, draft(addDays('2027-06-01', 7 * week))),
+      (week % 2 ? admin : employee).attempt(leaveApi.create, {
+        ...draft(addDays('2027-06-01', 7 * week)),
+        membership_id: week % 2 ? employee.id : undefined,
+      }),
     ),
   );
   assert.equal(replies.filter(({status}) => status === 200).length, 14);

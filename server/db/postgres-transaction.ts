@@ -22,6 +22,10 @@ function runningAhead(send: RunQuery): RunQuery {
   let failure: unknown;
   let unanswered = 0;
   return async statement => {
+    // It may never have reached PostgreSQL, which would then commit the rest.
+    if (failure) {
+      throw failure;
+    }
     const answer = send(statement).catch((error: unknown) => {
       failure ??= error;
     });

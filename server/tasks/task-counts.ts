@@ -62,7 +62,7 @@ function netChanges(added: Counted[], removed: Counted[]): CountRow[] {
 
 /**
  * A whole team's writes meet at their manager's row, so the rows are changed
- * last and in one order: on PostgreSQL they then cannot deadlock.
+ * last, to be held briefly, and in one order, against deadlocks.
  */
 export function countViewers(
   {db, beforeCommit}: Transaction,
