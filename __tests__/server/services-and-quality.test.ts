@@ -106,6 +106,17 @@ test('a notification goes when its record is removed, or its reader is taken off
   assert.deepEqual(await toldAbout(admin, request.id), []);
 });
 
+test('the news of a cancellation outlasts the record', async () => {
+  const {id} = await manager.call(meetingApi.create, {
+    title: 'Review',
+    starts_at: '2027-03-01T06:00:00Z',
+    assignee_ids: [employee.id],
+  });
+  await manager.call(meetingApi.update, {id, status: 'cancelled'});
+  await manager.call(meetingApi.remove, {id});
+  assert.equal((await toldAbout(employee, id)).length, 2);
+});
+
 test('everyone but quality staff reads only the current revision', async () => {
   const draft = {code: 'TL-07', title: 'Lockout'};
   const {id} = await quality.call(qualityDocumentApi.create, draft);

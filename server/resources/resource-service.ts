@@ -140,7 +140,10 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     if (files) {
       await removeAttachmentsOf(tx, row.org_id, files.owner_type, [id]);
     }
-    await withdrawNotices(tx, id);
+    // Someone may not yet have read that it was cancelled.
+    if (valueOf(row, 'status') !== 'cancelled') {
+      await withdrawNotices(tx, id);
+    }
     await deleteRow(tx, this.rules.table, id);
     await this.tell(tx, row.org_id, [row]);
     return {};
