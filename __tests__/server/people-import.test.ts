@@ -412,3 +412,27 @@ test('a date that stands for none, or a birth after hiring, raises no leave gran
     birth_date: '2020-01-01',
   });
 });
+
+test('namesakes whom a number or an address tells apart are all entered', async () => {
+  const {admin} = await server.organisation();
+  const file = rows => `Name,Staff no,E-mail\n${rows}`;
+  const first = file('Ali Can,1,\nAli Can,2,\nEce Su,,ece@test.example');
+  assert.deepEqual(counts(await run(admin, first)), [3, 0, 0]);
+  assert.deepEqual(counts(await run(admin, first)), [0, 0, 3]);
+  const more = file('Ali Can,3,\nEce Su,,ece.su@test.example');
+  assert.deepEqual(counts(await run(admin, more)), [2, 0, 0]);
+});
+
+test('someone stored with a birth after their hiring can still be changed', async () => {
+  const {admin} = await server.organisation();
+  await run(admin, 'Name,Staff no\nAli Can,1');
+  const [{id}] = await people(admin);
+  const dates = {hire_date: '1990-01-01', birth_date: '2020-01-01'};
+  await server.services.database.transact(({db}) =>
+    db.updateTable('memberships').set(dates).where('id', '=', id).execute(),
+  );
+  const file =
+    'Name,Staff no,Position,Hire date,Birth date\nAli Can,1,Welder,01.01.1990,01.01.2020';
+  assert.deepEqual(counts(await run(admin, file)), [0, 1, 0]);
+  await admin.call(memberApi.update, {id, ...dates, active: false});
+});
