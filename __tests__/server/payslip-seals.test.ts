@@ -115,6 +115,7 @@ test('no account that an administrator has, makes or takes over can unseal them'
   await admin.call(memberApi.update, {id: second.id, roles: []});
   for (const witness of [
     second,
+    madeSince,
     await join(),
     await afterReset(admin, colleague),
   ]) {
@@ -123,8 +124,37 @@ test('no account that an administrator has, makes or takes over can unseal them'
       'witness_too_new',
     );
   }
-  await madeSince.call(payslipApi.unseal, shown);
   assert.ok(!(await opens(holder, payslip)));
+});
+
+test('a colleague unseals only what was published after they joined', async () => {
+  const {admin, join, owner, publish, opens, shownBy} = await company();
+  const newcomer = await join();
+  const later = await publish('2027-02');
+  const again = await afterReset(admin, owner);
+  await newcomer.call(payslipApi.unseal, await shownBy(again));
+  assert.deepEqual(
+    [await opens(again), await opens(again, later)],
+    [false, true],
+  );
+});
+
+test('a notice about access waits in the inbox, whatever the settings', async () => {
+  const {admin, owner} = await company();
+  const {cursor} = await owner.call(notificationApi.missed);
+  await admin.call(memberApi.update, {id: owner.id, email: null});
+  await owner.call(notificationApi.setPreferences, {
+    items: [{type: 'other', in_app: false, push: true, email: false}],
+  });
+  const again = await afterReset(admin, owner);
+  assert.match(await titlesOf(again), /reset your access\n.*changed your/);
+  // The first release's app stops at a subject that it does not know in these two.
+  for (const {items} of [
+    await again.call(notificationApi.missed, {after: cursor}),
+    await again.call(notificationApi.unreadSubjects),
+  ]) {
+    assert.ok(items.every(item => item.subject_type !== 'account'));
+  }
 });
 
 test("a link to the owner's own mailbox opens everything, also after a seal", async context => {
@@ -137,6 +167,32 @@ test("a link to the owner's own mailbox opens everything, also after a seal", as
   await admin.call(memberApi.resetAccess, {id: owner.id});
   const {body} = (await mailTo(owner.login)).at(-1);
   assert.ok(await opens(await redeem(linkIn(body), owner.login)));
+});
+
+test('a change to anything but the mailbox that a link goes to seals nothing', async context => {
+  const mailTo = withMail(server, context);
+  const {admin, owner, opens} = await company();
+  const elsewhere = await server.organisation();
+  const {id, invite_url} = await elsewhere.admin.call(memberApi.create, {
+    login: owner.login,
+    display_name: 'Test Person',
+  });
+  await postForm(invite_url, {password: testPassword});
+  const email = 'desk@test.example';
+  await elsewhere.admin.call(memberApi.update, {id, email});
+  await admin.call(memberApi.update, {id: owner.id, email});
+  const again = await afterForgetting(owner.login, () => mailTo(owner.login));
+  assert.ok(await opens(again.in(owner.org_id, owner.id)));
+
+  const home = 'home@test.example';
+  const floor = await company({login: 'misspelt', email: home});
+  await floor.admin.call(memberApi.update, {
+    id: floor.owner.id,
+    login: 'spelt',
+  });
+  assert.ok(
+    await floor.opens(await afterForgetting('spelt', () => mailTo(home))),
+  );
 });
 
 const addressChanges = {
@@ -185,7 +241,7 @@ for (const [way, change] of Object.entries(addressChanges)) {
   });
 }
 
-test('an identity provider opens only payslips that came after it, and after the login', async context => {
+test('an identity provider opens a newcomer’s payslips, and others’ that came after it and their login', async context => {
   const {id, admin, colleague, owner, publish, opens, shownBy} =
     await company();
   const provider = await startOpenIdProvider(
@@ -207,7 +263,15 @@ test('an identity provider opens only payslips that came after it, and after the
     });
     return new Client(server.url, tokens, id);
   }
+  const {id: newcomer, login} = await admin.call(memberApi.create, {
+    login: 'newcomer@test.example',
+    display_name: 'Test Newcomer',
+  });
+  const waiting = await publish('2027-01', newcomer);
   await admin.call(identityProviderApi.set, provider.settings);
+  for (const visit of ['joining', 'returning']) {
+    assert.ok(await opens(await vouchedFor(login), waiting), visit);
+  }
   const later = await publish('2027-02');
   await admin.call(identityProviderApi.set, {
     ...provider.settings,

@@ -33,11 +33,20 @@ export async function createAccount(
     id: newId(),
     created_at,
     sealed_until: '',
-    address_changed_at: '',
+    login_changed_at: '',
+    email_changed_at: '',
     witness_since: created_at,
   };
   await db.insertInto('users').values(user).execute();
   return user;
+}
+
+export function loadUser({db}: Reading, id: string): Promise<UserRow> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
 }
 
 export async function loadAccount(

@@ -18,8 +18,9 @@ export interface UserRow extends Sealed {
   password_hash: string;
   is_operator: boolean;
   created_at: string;
-  /** When an administrator last changed its login or e-mail address, or empty. */
-  address_changed_at: string;
+  /** When an administrator last changed each, or empty. */
+  login_changed_at: string;
+  email_changed_at: string;
   /** When it last joined an organisation or stopped administering one. */
   witness_since: string;
 }

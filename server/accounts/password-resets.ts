@@ -17,6 +17,7 @@ import {
   spendLink,
 } from './links.ts';
 import {hashPassword} from './passwords.ts';
+import {sealOnMail} from './standing.ts';
 import {forgiveFailures} from './throttle.ts';
 
 interface Reset {
@@ -88,7 +89,7 @@ export async function mailResetLink(tx: Writing, login: string): Promise<void> {
   await tx.lock(`reset:${login}`);
   const user = await tx.db
     .selectFrom('users')
-    .select(['id', 'login', 'language', 'address_changed_at'])
+    .select(['id', 'login', 'language'])
     .where('login', '=', login)
     .executeTakeFirst();
   const address = user && (await recoveryAddress(tx, user));
@@ -98,7 +99,7 @@ export async function mailResetLink(tx: Writing, login: string): Promise<void> {
   const url = await issueLink(tx, 'reset', {
     ...address,
     user_id: user.id,
-    sealed_until: user.address_changed_at,
+    sealed_until: await sealOnMail(tx, user.id, address.recipient),
   });
   const subject = {en: 'Reset your password', tr: 'Parolanızı sıfırlayın'};
   const body = {

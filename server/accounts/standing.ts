@@ -2,25 +2,42 @@ import type {Reading, Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import type {MemberRow} from '../members/members.tables.ts';
 import type {Revision} from '../module.ts';
+import {loadUser} from './accounts.service.ts';
 
-/** The seal on whatever is sent to the account's address, or vouched for by it. */
-export async function addressChangedAt(
-  {db}: Reading,
+// The instants in an account's past that decide which payslips are sealed.
+
+/** The seal on a link that is mailed to the account's login or contact address. */
+export async function sealOnMail(
+  context: Reading,
   userId: string,
+  recipient: string,
 ): Promise<string> {
-  const user = await db
-    .selectFrom('users')
-    .select('address_changed_at')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return user.address_changed_at;
+  const user = await loadUser(context, userId);
+  return recipient === user.login
+    ? user.login_changed_at
+    : user.email_changed_at;
 }
 
-export function changesAddress({before, after}: Revision<MemberRow>): boolean {
-  return (
-    before !== undefined &&
-    (before.login !== after.login || before.email !== after.email)
-  );
+/** For someone who joins after it was chosen, a provider is a first invitation. */
+export async function sealOnProvider(
+  context: Reading,
+  userId: string,
+  chosenAt: string,
+): Promise<string> {
+  const {created_at, login_changed_at} = await loadUser(context, userId);
+  return chosenAt > created_at && chosenAt > login_changed_at
+    ? chosenAt
+    : login_changed_at;
+}
+
+type Change = (revision: Revision<MemberRow>) => boolean;
+
+function changes(field: 'login' | 'email'): Change {
+  return ({before, after}) => !!before && before[field] !== after[field];
+}
+
+export function changesAddress(revision: Revision<MemberRow>): boolean {
+  return changes('login')(revision) || changes('email')(revision);
 }
 
 /** An account that an administrator made or held cannot vouch for earlier times. */
@@ -37,7 +54,8 @@ export async function noteStanding(
   revisions: Revision<MemberRow>[],
 ): Promise<void> {
   for (const [column, applies] of [
-    ['address_changed_at', changesAddress],
+    ['login_changed_at', changes('login')],
+    ['email_changed_at', changes('email')],
     ['witness_since', startsAsWitness],
   ] as const) {
     const userIds = revisions

@@ -6,7 +6,7 @@ import {hashPassword} from '../accounts/passwords.ts';
 import {digest, minutesFromNow, newSecret} from '../accounts/secrets.ts';
 import {endSessions} from '../accounts/sessions.ts';
 import {grantSignIn, readSignInRequest} from '../accounts/sign-in-request.ts';
-import {addressChangedAt} from '../accounts/standing.ts';
+import {sealOnProvider} from '../accounts/standing.ts';
 import {transact, transactIn, type Writing} from '../context.ts';
 import {forbidden, found, type Refusal} from '../http/refusal.ts';
 import type {MemberRow} from '../members/members.tables.ts';
@@ -130,13 +130,10 @@ export async function finishProviderSignIn(
     if (!(await belongsOnlyTo(tx, user_id, org_id))) {
       throw sharedAccount();
     }
-    const changedAt = await addressChangedAt(tx, user_id);
-    const sealed_until =
-      changedAt > provider.chosen_at ? changedAt : provider.chosen_at;
     return grantSignIn(tx, request, {
       user_id,
       via_provider: true,
-      sealed_until,
+      sealed_until: await sealOnProvider(tx, user_id, provider.chosen_at),
     });
   });
 }

@@ -3,7 +3,7 @@ import type {memberApi} from '../../contract/members.ts';
 import {belongsOnlyTo} from '../accounts/accounts.service.ts';
 import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
 import {endSessions} from '../accounts/sessions.ts';
-import {addressChangedAt} from '../accounts/standing.ts';
+import {sealOnMail} from '../accounts/standing.ts';
 import {audit} from '../audit/audit.ts';
 import {endLinks} from '../calendar-feed/links.ts';
 import {transactIn, type Caller, type MemberWriting} from '../context.ts';
@@ -122,7 +122,7 @@ export async function invitationSheet(
 async function newLinkFor(
   tx: MemberWriting,
   {id, org_id, user_id}: MemberRow,
-  mailed: boolean,
+  mailedTo: string | null,
 ): Promise<string> {
   await revokeLinks(tx, [id]);
   if (!user_id) {
@@ -140,8 +140,8 @@ async function newLinkFor(
     en: `${tx.caller.display_name} reset your access`,
     tr: `${tx.caller.display_name} erişiminizi sıfırladı`,
   });
-  const sealed_until = mailed
-    ? await addressChangedAt(tx, user_id)
+  const sealed_until = mailedTo
+    ? await sealOnMail(tx, user_id, mailedTo)
     : tx.now.toISOString();
   return issueLink(tx, 'reset', {membership_id: id, user_id, sealed_until});
 }
@@ -162,7 +162,7 @@ export function resetAccess(
     const mailed = Boolean(
       member.user_id && member.email && tx.services.settings.smtpUrl,
     );
-    const url = await newLinkFor(tx, member, mailed);
+    const url = await newLinkFor(tx, member, mailed ? member.email : null);
     if (mailed) {
       await queueMail(tx, [
         resetMail(await loadOrganisation(tx, member.org_id), member, url),

@@ -33,12 +33,14 @@ export async function listNotifications(
   return {...page, items};
 }
 
+/** A notice about the account has no record, so no screen reads it on sight. */
 const findUnreadSubjects = prepared((db, {member}: {member: string}) =>
   db
     .selectFrom('notifications')
     .select(['subject_type', 'subject_id'])
     .where('membership_id', '=', member)
     .where(isUnread)
+    .where('subject_type', '<>', 'account')
     .groupBy(['subject_id', 'subject_type'])
     .orderBy(eb => eb.fn.max('id'), 'desc')
     .limit(maxPageSize),

@@ -49,6 +49,8 @@ async function notifyBatch(
 ): Promise<void> {
   const recipients = await findRecipients(tx.db, memberIds, notice);
   const {subject_id, body: bodyOf = {en: '', tr: ''}} = notice;
+  // No setting may hide from someone what was done to their account.
+  const inboxOnly = notice.subject_type === 'account';
   const rows: NotificationRow[] = [];
   const mails: Mail[] = [];
   const inboxes: string[] = [];
@@ -62,8 +64,8 @@ async function notifyBatch(
       subject_id:
         typeof subject_id === 'string' ? subject_id : subject_id(recipient.id),
       body,
-      in_app: recipient.in_app ?? defaultChannels.in_app,
-      push: recipient.push ?? defaultChannels.push,
+      in_app: inboxOnly || (recipient.in_app ?? defaultChannels.in_app),
+      push: !inboxOnly && (recipient.push ?? defaultChannels.push),
       read: false,
       created_at: tx.now.toISOString(),
     };

@@ -1,6 +1,7 @@
 import {hash} from 'node:crypto';
 import type {ParsedInputOf} from '../../contract/endpoint.ts';
 import type {payslipApi} from '../../contract/payslips.ts';
+import {loadUser} from '../accounts/accounts.service.ts';
 import type {AccountsTables} from '../accounts/accounts.tables.ts';
 import {audit} from '../audit/audit.ts';
 import type {MemberReading, MemberWriting} from '../context.ts';
@@ -53,11 +54,7 @@ async function vouchedSince(
     });
   }
   const {until} = await ownSeal(tx);
-  const {witness_since} = await tx.db
-    .selectFrom('users')
-    .select('witness_since')
-    .where('id', '=', user_id)
-    .executeTakeFirstOrThrow();
+  const {witness_since} = await loadUser(tx, user_id);
   return until > witness_since ? until : witness_since;
 }
 
@@ -80,6 +77,26 @@ async function sealedSession(
     });
   }
   return session;
+}
+
+async function checkUnsealsAny(
+  {db}: MemberReading,
+  ownerId: string,
+  since: string,
+  until: string,
+): Promise<void> {
+  await db
+    .selectFrom('payslips')
+    .select('id')
+    .where('membership_id', '=', ownerId)
+    .where('published_at', '>', since)
+    .where('published_at', '<=', until)
+    .executeTakeFirstOrThrow(() =>
+      brokenRule('witness_too_new', {
+        en: 'Your own access is newer than these payslips. A colleague who has used the app for longer can confirm, or HR can publish them again.',
+        tr: 'Sizin erişiminiz bu bordrolardan daha yeni. Uygulamayı daha uzun süredir kullanan biri doğrulayabilir ya da İK bordroları yeniden yayımlayabilir.',
+      }),
+    );
 }
 
 /** A password is confirmed for good. A provider may be another person's next time. */
@@ -109,12 +126,7 @@ export async function unseal(
   const since = await vouchedSince(tx, membership_id);
   const owner = await namedMember(tx, membership_id, 'membership_id');
   const session = await sealedSession(tx, owner.user_id, code);
-  if (since >= session.sealed_until) {
-    throw brokenRule('witness_too_new', {
-      en: 'Your own access is newer than these payslips. A colleague who has used the app for longer must confirm.',
-      tr: 'Sizin erişiminiz bu bordrolardan daha yeni. Uygulamayı daha uzun süredir kullanan biri doğrulamalı.',
-    });
-  }
+  await checkUnsealsAny(tx, membership_id, since, session.sealed_until);
   await moveSeal(tx, session, since);
   const witness = tx.caller.display_name;
   await audit(tx, {

@@ -1,6 +1,7 @@
 export default `
 alter table users add column sealed_until text not null default '';
-alter table users add column address_changed_at text not null default '';
+alter table users add column login_changed_at text not null default '';
+alter table users add column email_changed_at text not null default '';
 alter table users add column witness_since text not null default '';
 update users set witness_since = created_at;
 alter table account_links add column sealed_until text not null default '';
