@@ -22,7 +22,7 @@ test('after a reset, a colleague enters the code and the sealed payslip opens', 
     width: 320,
   });
   await own.getByRole('button', {name: /Kilitli$/}).click();
-  const [code] = /\d{6}/.exec(await own.getByText(/Kodunuz/).innerText());
+  const code = await own.getByText(/^\d{3} \d{3}$/).innerText();
   await assertAccessible(own);
   await screenshot(own, 'payslip-sealed');
 

@@ -221,8 +221,8 @@ export async function openPayslip(
   const {pdf_path, period, size_bytes, opened_at} = payslip;
   if (presentPayslip(payslip, await ownSeal(context)).seal_code) {
     throw new Refusal(403, 'payslip_sealed', {
-      en: 'This payslip is older than the access that HR arranged for you. It opens once a colleague confirms that the account is yours.',
-      tr: 'Bu bordro, İK’nın sizin için sağladığı erişimden daha eski. Bir çalışma arkadaşınız hesabın sizde olduğunu doğrulayınca açılır.',
+      en: 'This payslip is sealed, because HR reset or changed how you sign in. It opens once a colleague confirms that the account is yours.',
+      tr: 'İK giriş bilgilerinizi sıfırladığı ya da değiştirdiği için bu bordro kilitli. Bir çalışma arkadaşınız hesabın sizde olduğunu doğrulayınca açılır.',
     });
   }
   const content = await services.files.open(pdf_path);

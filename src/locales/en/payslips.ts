@@ -12,8 +12,18 @@ export const payslips = {
   new: 'New',
   sealed: {
     mark: 'Sealed',
-    title: 'Sealed. Your code is {{code}}',
-    hint: 'This payslip is older than the access that HR arranged for you, so it stays sealed until someone confirms that it is you.\n\nShow this screen to a long-serving colleague who is not an administrator. In their own app they choose Payslips, then “Confirm a colleague” from the menu. They do not see your payslips.\n\nIf you signed in with a company account, signing in with your password may be enough. If nothing helps, HR can publish it again.',
+    title: 'This payslip is sealed',
+    why: 'HR reset or changed how you sign in. So that nobody can read your earlier payslips in your name, a colleague must confirm that this is you.',
+    code: 'Your code',
+    steps: {
+      password:
+        'If anyone else knows your password, change it in Settings first.',
+      show: 'Show the code to a colleague who has used the app for a long time and is not an administrator.',
+      enter:
+        'In their own app, they open Payslips, choose “Confirm a colleague” from the menu and type it. They do not see your payslips.',
+    },
+    otherwise:
+      'If you signed in with a company account, try your password instead. If nobody can confirm, ask HR to publish the payslip again.',
   },
   confirm: {
     title: 'Confirm a colleague',

@@ -14,8 +14,18 @@ export const payslips: typeof english = {
   new: 'Yeni',
   sealed: {
     mark: 'Kilitli',
-    title: 'Kilitli. Kodunuz: {{code}}',
-    hint: 'Bu bordro, İK’nın sizin için sağladığı erişimden daha eski. Kimliğiniz doğrulanana kadar kilitli kalır.\n\nBu ekranı, kurum yöneticisi olmayan kıdemli bir çalışma arkadaşınıza gösterin. Kendi uygulamasında Bordrolarım menüsünden “Çalışma arkadaşını doğrula”yı seçsin. Bordrolarınızı göremez.\n\nKurum hesabıyla giriş yaptıysanız parolanızla giriş yapmanız yeterli olabilir. Bunlar olmazsa İK bordroyu yeniden yayımlayabilir.',
+    title: 'Bu bordro kilitli',
+    why: 'İK, giriş bilgilerinizi sıfırladı ya da değiştirdi. Eski bordrolarınızı kimse sizin adınıza okuyamasın diye bir çalışma arkadaşınızın sizi doğrulaması gerekiyor.',
+    code: 'Kodunuz',
+    steps: {
+      password:
+        'Parolanızı bilen başka biri varsa önce Ayarlar’dan değiştirin.',
+      show: 'Kodu, uygulamayı uzun süredir kullanan ve kurum yöneticisi olmayan bir arkadaşınıza gösterin.',
+      enter:
+        'Arkadaşınız kendi uygulamasında Bordrolarım’ı açıp menüden “Çalışma arkadaşını doğrula”yı seçsin ve kodu yazsın. Bordrolarınızı göremez.',
+    },
+    otherwise:
+      'Kurum hesabıyla giriş yaptıysanız parolanızla girmeyi deneyin. Doğrulayacak kimse yoksa İK’dan bordroyu yeniden yayımlamasını isteyin.',
   },
   confirm: {
     title: 'Çalışma arkadaşını doğrula',

@@ -1,16 +1,14 @@
 import type {ReactNode} from 'react';
 import {payslipApi} from '../../../contract/payslips.ts';
-import {EmptyState} from '../../components/empty-state';
 import {FileViewer} from '../../components/files/file-viewer';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
 import {usePutAway} from '../../components/files/use-put-away';
+import {SealedPayslip} from '../../components/payslips/sealed-payslip';
 import {Screen} from '../../components/screen';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 
 export default function PayslipViewer({id}: {id: string}): ReactNode {
-  const {t} = useTranslation();
   const format = useFormat();
   const {data, error, refresh} = useRead(payslipApi.get, {id});
   // A payslip that is withdrawn while it is open leaves the screen too.
@@ -23,11 +21,7 @@ export default function PayslipViewer({id}: {id: string}): ReactNode {
   if (data?.seal_code && !withdrawn) {
     return (
       <Screen title={format.month(data.period)}>
-        <EmptyState
-          icon="lock-outline"
-          title={t('payslips.sealed.title', {code: data.seal_code})}
-          hint={t('payslips.sealed.hint')}
-        />
+        <SealedPayslip code={data.seal_code} />
       </Screen>
     );
   }
