@@ -17,8 +17,17 @@ import type {VirtualListProps} from './virtual-list.types';
 
 const usualRowHeight = (): number => 88;
 
+const heightOfContent = (line: Element): number =>
+  line.firstElementChild?.getBoundingClientRect().height ?? 0;
+
 /** Rows are drawn ahead while the list rests, so that a flick draws none. */
 const ahead = {step: 5, stepMs: 30, most: 40};
+
+/**
+ * At rest, rows further than this from the view are not painted, which halves
+ * the cost of showing or changing the list. A scroll paints them all at once.
+ */
+const paintedMargin = 6;
 
 /** Line numbers, both included. */
 interface Span {
@@ -47,14 +56,23 @@ interface LineProps<Item> extends Pick<VirtualListProps<Item>, 'renderItem'> {
   index: number;
   /** The height of the rows above it that are not drawn. */
   gap: number;
+  /** Set while the row is not painted. */
+  blankHeight: number | undefined;
   item: Item;
 }
 
 function ItemLine<Item>(props: LineProps<Item>): ReactNode {
-  const {ref, index, gap, item, renderItem} = props;
+  const {ref, index, gap, blankHeight, item, renderItem} = props;
   const content = useMemo(() => renderItem(item), [renderItem, item]);
+  const style: CSSProperties = {
+    // A row that only moves is then neither laid out nor painted again.
+    contain: 'content',
+    contentVisibility: blankHeight === undefined ? undefined : 'hidden',
+    height: blankHeight,
+    marginTop: gap,
+  };
   return (
-    <div ref={ref} data-index={index} style={{...contained, marginTop: gap}}>
+    <div ref={ref} data-index={index} style={style}>
       {content}
     </div>
   );
@@ -84,13 +102,19 @@ export function VirtualList<Item>({
       [items, keyOf],
     ),
     estimateSize: usualRowHeight,
+    measureElement: heightOfContent,
     // Bars take the rest. Rows that are missing are added before the paint.
     initialRect: {width: innerWidth, height: innerHeight * 0.7},
     rangeExtractor: useCallback(view => linesToDraw(view, ready), [ready]),
+    isScrollingResetDelay: 300,
     useFlushSync: false,
   });
   const lines = virtualizer.getVirtualItems();
   const {isScrolling, range} = virtualizer;
+  const {startIndex = 0, endIndex = 0} = range ?? {};
+  const isBlank = (line: number): boolean =>
+    !isScrolling &&
+    (line < startIndex - paintedMargin || line > endIndex + paintedMargin);
   const [from, to] = [lines[1]?.index ?? 0, lines.at(-1)?.index ?? 0];
   useEffect(() => {
     const wider = {from: from - ahead.step, to: to + ahead.step};
@@ -99,7 +123,7 @@ export function VirtualList<Item>({
     return () => clearTimeout(timer);
   }, [from, to, isScrolling]);
 
-  const isNearEnd = items.length - (range?.endIndex ?? 0) < 10;
+  const isNearEnd = items.length - endIndex < 10;
   const askForMore = useEffectEvent(() => onNearEnd?.());
   useEffect(() => {
     if (isNearEnd) {
@@ -113,13 +137,14 @@ export function VirtualList<Item>({
       <div ref={virtualizer.measureElement} data-index={0}>
         {header}
       </div>
-      {lines.map(({key, index, start}, place) => {
+      {lines.map(({key, index, start, size}, place) => {
         const item = items[index - 1];
         return item === undefined ? null : (
           <Line
             key={key}
             ref={virtualizer.measureElement}
             gap={start - (lines[place - 1]?.end ?? 0)}
+            blankHeight={isBlank(index) ? size : undefined}
             {...{index, item, renderItem}}
           />
         );
@@ -128,9 +153,6 @@ export function VirtualList<Item>({
     </div>
   );
 }
-
-/** A row that only moves is then neither laid out nor painted again. */
-const contained: CSSProperties = {contain: 'content'};
 
 const frame: CSSProperties = {
   flex: 1,

@@ -11,7 +11,15 @@ import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
 import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
-import {useReadPages} from '../../store/api';
+import {useReadAhead, useReadPages} from '../../store/api';
+
+/** A queue is worked from the top, so these open without waiting for the server. */
+const fetchedAhead = 5;
+
+function DetailAhead({id}: {id: string}): ReactNode {
+  useReadAhead(approvalApi.get, {id});
+  return null;
+}
 
 export default function ApprovalList(): ReactNode {
   const {t} = useTranslation();
@@ -86,6 +94,9 @@ export default function ApprovalList(): ReactNode {
           />
         )}
       />
+      {items.slice(0, fetchedAhead).map(item => (
+        <DetailAhead key={item.id} id={item.subject_id} />
+      ))}
     </Screen>
   );
 }

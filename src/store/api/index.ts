@@ -6,6 +6,7 @@ export {
   type ReadResult,
   skip,
   useRead,
+  useReadAhead,
   useReadPages,
 } from './use-read';
 export {type SyncResult, useSync} from './use-sync';

@@ -9,7 +9,7 @@ import type {Page} from '../../../contract/fields.ts';
 import type {ApiError} from '../../services/api-error';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {selectOrgIdFor, selectSignInId} from '../session/session.selectors';
-import {inTurn} from './freshness';
+import {fetchUnlessFresh, inTurn, type Source} from './freshness';
 import type {Read} from './reads.api';
 import {readSnapshot} from './reads.cache';
 import {
@@ -63,12 +63,12 @@ function useStableRead(
   return stable.current;
 }
 
-function useReadResult<Data>(
+function useSourceOf(
   read: Read | undefined,
   pages?: 'again',
-): ReadResult<Data> {
+): Source | undefined {
   const dispatch = useAppDispatch();
-  const source = useMemo(
+  return useMemo(
     () =>
       read && {
         key: read.key,
@@ -77,7 +77,14 @@ function useReadResult<Data>(
       },
     [read, pages, dispatch],
   );
-  const {refreshing, refresh} = useSource(source);
+}
+
+function useReadResult<Data>(
+  read: Read | undefined,
+  pages?: 'again',
+): ReadResult<Data> {
+  const dispatch = useAppDispatch();
+  const {refreshing, refresh} = useSource(useSourceOf(read, pages));
   const fetched = useAppSelector(state => selectReply(state, read));
   const failure = useAppSelector(state => selectFailure(state, read));
   const isFetched = fetched !== undefined;
@@ -109,6 +116,15 @@ export function useRead<E extends Endpoint>(
   input: InputOf<E> | typeof skip,
 ): ReadResult<ReplyOf<E>> {
   return useReadResult(useStableRead(endpoint, input, ''));
+}
+
+/** Fetches once what is likely to be opened next, so that it is on the device by then. */
+export function useReadAhead<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+): void {
+  const source = useSourceOf(useStableRead(endpoint, input, ''));
+  useEffect(() => source && fetchUnlessFresh(source), [source]);
 }
 
 type PagedEndpoint = Endpoint & {reply: {_zod: {output: Page<unknown>}}};
