@@ -12,7 +12,7 @@ export interface ScreenRoute<Params = object> {
   parse?: Record<string, (text: string) => unknown>;
   /** Who may open it. Every member, unless stated. */
   access?: Access;
-  /** Its code is loaded before it is asked for, as a tab's is. */
+  /** Its code is loaded before it is asked for. */
   everyday?: boolean;
   /** A place in the bottom bar. */
   tab?: {order: number; icon: string; activeIcon: string};
