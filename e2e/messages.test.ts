@@ -8,6 +8,8 @@ import {memberApi} from '../contract/members.ts';
 import {messageApi} from '../contract/messages.ts';
 import {notificationApi} from '../contract/notifications.ts';
 import {overtimeApi} from '../contract/overtime.ts';
+import {transact} from '../server/context.ts';
+import {notify} from '../server/notifications/notify.ts';
 import {assertAccessible, screenshot, startApp} from './support/index.ts';
 
 const app = await startApp({now: '2027-02-10T09:00:00Z'});
@@ -216,4 +218,25 @@ test('reaching a record without its notification reads that too', async () => {
   ]);
   assert.match(page.url(), new RegExp(id));
   assert.equal((await manager.call(accountApi.memberships)).items[0].unread, 0);
+});
+
+test('a notification of a kind that the app does not know is shown, and read there', async () => {
+  const {employee} = await org.team();
+  const title = 'From a newer server';
+  await transact(app.server.services, tx =>
+    notify(tx, [employee.id], {
+      org_id: org.id,
+      type: 'other',
+      subject_type: 'not_invented_yet',
+      subject_id: employee.id,
+      title: {en: title, tr: title},
+    }),
+  );
+  const page = await app.open(employee, '/notifications');
+  await page.getByRole('button', {name: new RegExp(title)}).click();
+  await mark(page, 'Unread').waitFor({state: 'detached'});
+  assert.equal(
+    (await employee.call(accountApi.memberships)).items[0].unread,
+    0,
+  );
 });

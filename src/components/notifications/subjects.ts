@@ -1,28 +1,39 @@
-import type {NotificationSubject} from '../../../contract/notifications.ts';
+import type {
+  NotificationSubject,
+  Subject,
+} from '../../../contract/notifications.ts';
 import type {Destination} from '../../navigation/go';
 
 /** The screen that shows each kind of record that a notification is about. */
-export const subjectScreens: Record<
-  NotificationSubject,
-  (id: string) => Destination
-> = {
-  task: id => ['TaskDetail', {id}],
-  approval: id => ['ApprovalDetail', {id}],
-  substitution: () => ['Substitutes'],
-  leave: id => ['LeaveDetail', {id}],
-  overtime: id => ['OvertimeDetail', {id}],
-  vehicle: id => ['VehicleRequestDetail', {id}],
-  payslip: id => ['PayslipViewer', {id}],
-  announcement: id => ['AnnouncementDetail', {id}],
-  thread: id => ['Thread', {id}],
-  idea: id => ['PortalEntry', {tab: 'ideas', id}],
-  service_request: id => ['ServiceEntry', {tab: 'requests', id}],
-  training: id => ['ServiceEntry', {tab: 'trainings', id}],
-  meeting: id => ['ServiceEntry', {tab: 'meetings', id}],
-  inventory_item: id => ['ServiceEntry', {tab: 'inventory', id}],
-  corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
-  evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
-  account: () => ['Sessions'],
-  holidays: () => ['AdminHolidays'],
-  deletion_request: () => ['DeletionRequests'],
-};
+const subjectScreens: Record<NotificationSubject, (id: string) => Destination> =
+  {
+    task: id => ['TaskDetail', {id}],
+    approval: id => ['ApprovalDetail', {id}],
+    substitution: () => ['Substitutes'],
+    leave: id => ['LeaveDetail', {id}],
+    overtime: id => ['OvertimeDetail', {id}],
+    vehicle: id => ['VehicleRequestDetail', {id}],
+    payslip: id => ['PayslipViewer', {id}],
+    announcement: id => ['AnnouncementDetail', {id}],
+    thread: id => ['Thread', {id}],
+    idea: id => ['PortalEntry', {tab: 'ideas', id}],
+    service_request: id => ['ServiceEntry', {tab: 'requests', id}],
+    training: id => ['ServiceEntry', {tab: 'trainings', id}],
+    meeting: id => ['ServiceEntry', {tab: 'meetings', id}],
+    inventory_item: id => ['ServiceEntry', {tab: 'inventory', id}],
+    corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
+    evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
+    account: () => ['Sessions'],
+    holidays: () => ['AdminHolidays'],
+    deletion_request: () => ['DeletionRequests'],
+  };
+
+/** The server may be newer than the app, and name a kind that has no screen here. */
+export function destinationOf({
+  subject_type,
+  subject_id,
+}: Subject): Destination {
+  return subject_type in subjectScreens
+    ? subjectScreens[subject_type](subject_id)
+    : ['Notifications'];
+}

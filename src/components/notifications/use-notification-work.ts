@@ -14,7 +14,7 @@ import {useOnline} from '../../store/connection';
 import {onPushOpened, pushArrivals} from '../../store/notifications';
 import {useMembership, useMemberships} from '../../store/session';
 import {useAppInFront} from '../use-app-in-front';
-import {subjectScreens} from './subjects';
+import {destinationOf} from './subjects';
 import {useOpenNotification} from './use-open-notification';
 
 const idIn = (params?: object): string | undefined =>
@@ -23,14 +23,15 @@ const idIn = (params?: object): string | undefined =>
 const shownRoute = (): Route<string> | undefined =>
   navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
 
-function isOnScreen({subject_type, subject_id}: Subject): boolean {
+function isOnScreen(subject: Subject): boolean {
   const shown = shownRoute();
   if (!shown) {
     return false;
   }
-  const [name, params] = subjectScreens[subject_type](subject_id);
+  const [name, params] = destinationOf(subject);
   // A request can also be read, and decided, on its own kind's screen.
-  const isItsScreen = shown.name === name || subject_type === 'approval';
+  const isItsScreen =
+    shown.name === name || subject.subject_type === 'approval';
   return isItsScreen && idIn(shown.params) === idIn(params);
 }
 

@@ -13,7 +13,7 @@ import {
   useMembership,
   useMemberships,
 } from '../../store/session';
-import {subjectScreens} from './subjects';
+import {destinationOf} from './subjects';
 
 function markRead({org_id: orgId, subject_id}: Notification): void {
   // Offline it stays unread, which is no reason not to open it.
@@ -30,9 +30,9 @@ export function useOpenNotification(): (of: Notification) => Promise<void> {
   const memberships = useMemberships();
 
   return async notification => {
-    const {org_id, subject_type, subject_id} = notification;
+    const {org_id} = notification;
     const name = memberships.find(each => each.org_id === org_id)?.org_name;
-    const destination = subjectScreens[subject_type](subject_id);
+    const destination = destinationOf(notification);
     if (!name) {
       toast.show(t('notifications.notAMember'));
     } else if (!routeNamed(destination[0])) {
