@@ -38,7 +38,7 @@ async function androidAt(path: string, name: string) {
 test('the first launch asks for a server, explains a wrong address and remembers the right one', async () => {
   const app = await launchWithScreens();
   const connectTo = async (address: string) => {
-    const box = await app.screen.findByPlaceholderText('hr.example.com');
+    const box = await app.screen.findByLabelText('Server address');
     app.fireEvent.changeText(box, address);
     await app.press('Connect');
   };
