@@ -18,7 +18,7 @@ test('a link survives signing in, and its back arrow leads up', async () => {
   await assertAccessible(page);
 
   await page.getByRole('button', {name: 'Back'}).click();
-  await page.getByText('Çağrı Işık').waitFor();
+  await page.getByText('Çağrı Işık').filter({visible: true}).waitFor();
   await page.getByRole('tab', {name: 'More', selected: true}).waitFor();
   await page.waitForURL('/more');
   await assertAccessible(page);
@@ -32,7 +32,7 @@ test('two memberships bring the picker, and the header switches', async () => {
   await page.getByRole('heading', {name: 'Choose an organisation'}).waitFor();
   await assertAccessible(page);
   await page.getByRole('button', {name: 'Org B'}).click();
-  await page.getByText('Name in B').waitFor();
+  await page.getByText('Name in B').filter({visible: true}).waitFor();
   assert.equal(await page.getByText('Name in A').count(), 0);
 
   await page.getByRole('button', {name: 'Switch organisation: Org B'}).click();
@@ -41,7 +41,10 @@ test('two memberships bring the picker, and the header switches', async () => {
     .getByRole('button', {name: 'Switch organisation: Org A'})
     .waitFor();
   await page.getByRole('tab', {name: 'More'}).click();
-  await page.getByText('Name in A', {exact: true}).waitFor();
+  await page
+    .getByText('Name in A', {exact: true})
+    .filter({visible: true})
+    .waitFor();
   assert.equal(await page.getByText('Name in B').count(), 0);
 
   await page.reload();
@@ -84,11 +87,17 @@ test('help opens in a sheet and closes', async () => {
 
 test('an unknown address says so, and losing the network shows a banner', async () => {
   const page = await app.open(await first.join(), '/no/such/page');
-  await page.getByText('There is nothing at this address').waitFor();
+  await page
+    .getByText('There is nothing at this address')
+    .filter({visible: true})
+    .waitFor();
   await page.context().setOffline(true);
-  await page.getByText('You are offline').waitFor();
+  await page.getByText('You are offline').filter({visible: true}).waitFor();
   await page.context().setOffline(false);
-  await page.getByText('You are offline').waitFor({state: 'detached'});
+  await page
+    .getByText('You are offline')
+    .filter({visible: true})
+    .waitFor({state: 'detached'});
 });
 
 test('signing out ends the session on the server', async () => {

@@ -66,8 +66,8 @@ test('acceptance 2: two memberships bring the picker, and Org B shows only its d
   await signIn(page, login);
   await page.getByRole('heading', {name: 'Choose an organisation'}).waitFor();
   await page.getByRole('button', {name: 'Org B'}).click();
-  await page.getByText('Task of B').waitFor();
-  await page.getByText('News of B').waitFor();
+  await page.getByText('Task of B').filter({visible: true}).waitFor();
+  await page.getByText('News of B').filter({visible: true}).waitFor();
   await button(page, '1 To do').waitFor();
   assert.equal(await page.getByText(/of A\b/).count(), 0);
 });
@@ -75,7 +75,7 @@ test('acceptance 2: two memberships bring the picker, and Org B shows only its d
 test('after a switch no frame has the other organisation, even from a late reply', async () => {
   const inA = await memberOfTwo();
   const page = await app.open(inA);
-  await page.getByText('Task of A').waitFor();
+  await page.getByText('Task of A').filter({visible: true}).waitFor();
   const release = await holdHome(page, inA.org_id);
   const asked = page.waitForRequest('**/api/home*');
   await button(page, 'Refresh').click();
@@ -92,7 +92,7 @@ test('after a switch no frame has the other organisation, even from a late reply
     .getByRole('dialog')
     .getByRole('button', {name: /Org B.*2 unread/})
     .click();
-  await page.getByText('Task of B').waitFor();
+  await page.getByText('Task of B').filter({visible: true}).waitFor();
   release();
   await (await late.response())?.finished();
   await button(page, 'Finish: Task of B').click();
@@ -108,9 +108,9 @@ test('a cached Home is drawn before any reply, and without the chart library', a
   await region(page, 'Tasks').locator('svg path').first().waitFor();
   await page.route(/\/api\/|donut-ring/, () => {});
   await page.reload({waitUntil: 'commit'});
-  await page.getByText('Seen before').waitFor();
+  await page.getByText('Seen before').filter({visible: true}).waitFor();
   await page.getByRole('img', {name: '1 task'}).waitFor();
-  await page.getByText('14 days left').waitFor();
+  await page.getByText('14 days left').filter({visible: true}).waitFor();
 });
 
 test('offline, Home says how old it is, and a finished task moves the figures', async () => {
@@ -120,26 +120,29 @@ test('offline, Home says how old it is, and a finished task moves the figures', 
     await give(org.admin, employee, `Job ${day}`, day + 1);
   }
   const page = await app.open(employee, '/tasks', {serviceWorker: true});
-  await page.getByText('Job 6').waitFor();
+  await page.getByText('Job 6').filter({visible: true}).waitFor();
   await page.getByRole('tab', {name: 'Home'}).click();
   await button(page, '6 To do').waitFor();
   await page.evaluate('navigator.serviceWorker.ready');
   await page.context().setOffline(true);
   await page.clock.setSystemTime(Date.now() + 3 * 3_600_000);
   await page.reload();
-  await page.getByText('Updated 3 hours ago').waitFor();
-  assert.equal(await page.getByText('Job 6').count(), 0);
+  await page.getByText('Updated 3 hours ago').filter({visible: true}).waitFor();
+  assert.equal(
+    await page.getByText('Job 6').filter({visible: true}).count(),
+    0,
+  );
 
   await button(page, 'Finish: Job 1').click();
   await button(page, '5 To do').waitFor();
   await button(page, '1 Done').waitFor();
-  await page.getByText('Job 6').waitFor();
+  await page.getByText('Job 6').filter({visible: true}).waitFor();
   assert.equal(await button(page, 'Finish: Job 1').count(), 0);
 
   await page.context().setOffline(false);
   await give(org.admin, employee, 'Arrived since', 0);
-  await page.getByText('Arrived since').waitFor();
-  await page.getByText('Updated just now').waitFor();
+  await page.getByText('Arrived since').filter({visible: true}).waitFor();
+  await page.getByText('Updated just now').filter({visible: true}).waitFor();
   await button(page, '6 To do').waitFor();
   await button(page, '1 Done').waitFor();
   assert.deepEqual(await titlesOf(employee, {status: ['done']}), ['Job 1']);
@@ -157,11 +160,17 @@ test('a manager approves in one tap, and each figure opens its own tasks', async
   await give(manager, manager, 'Own later', 5);
   await give(manager, employee, 'Team job', 5);
   const [page, theirs] = [await app.open(manager), await app.open(employee)];
-  await theirs.getByText('Waiting for: Test Manager').waitFor();
+  await theirs
+    .getByText('Waiting for: Test Manager')
+    .filter({visible: true})
+    .waitFor();
   await button(page, '1 approval').waitFor();
   await assertAccessible(page);
   await page.getByRole('button', {name: /^Approve: Test Employee/}).click();
-  await page.getByText('No approvals waiting').waitFor();
+  await page
+    .getByText('No approvals waiting')
+    .filter({visible: true})
+    .waitFor();
   await region(theirs, 'My waiting requests').waitFor({state: 'detached'});
 
   async function assertOpens(figure: string, title: string) {
