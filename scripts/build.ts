@@ -16,8 +16,9 @@ const commonSources = [
   'scripts/build.ts',
 ];
 
-// Each is hundreds of small modules, which Node is slow to load one by one.
-const bundledLibraries = ['kysely', 'zod'];
+// Kysely and Zod are hundreds of small modules, which Node is slow to load one
+// by one. Zod's add-on must share its copy.
+const bundledLibraries = ['kysely', 'zod', 'zod-openapi'];
 
 // The bundlers load only when there is work, which keeps a restart quick.
 const targets: Target[] = [

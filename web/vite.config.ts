@@ -42,6 +42,7 @@ export default defineConfig({
   build: {
     outDir: path.join(projectRoot, 'dist/web'),
     emptyOutDir: true,
+    license: {fileName: 'licenses.md'},
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
