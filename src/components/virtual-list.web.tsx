@@ -117,11 +117,14 @@ export function VirtualList<Item>({
     (line < startIndex - paintedMargin || line > endIndex + paintedMargin);
   const [from, to] = [lines[1]?.index ?? 0, lines.at(-1)?.index ?? 0];
   useEffect(() => {
-    const wider = {from: from - ahead.step, to: to + ahead.step};
+    const wider = {
+      from: Math.max(from - ahead.step, startIndex - ahead.most),
+      to: Math.min(to + ahead.step, endIndex + ahead.most),
+    };
     const widen = (): void => startTransition(() => setReady(wider));
     const timer = isScrolling ? undefined : setTimeout(widen, ahead.stepMs);
     return () => clearTimeout(timer);
-  }, [from, to, isScrolling]);
+  }, [from, to, startIndex, endIndex, isScrolling]);
 
   const isNearEnd = items.length - endIndex < 10;
   const askForMore = useEffectEvent(() => onNearEnd?.());
