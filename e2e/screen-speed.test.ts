@@ -56,6 +56,24 @@ test('a tab keeps its place and its view, and readers skip it while it is hidden
   await page.waitForURL('**/tasks?view=kanban');
 });
 
+test('the side rail asks before it leaves typed text, and Home’s links set the kept tab’s filters', async () => {
+  const person = await organisation.join();
+  await person.call(taskApi.create, {title: 'Only job'});
+  const page = await app.open(person, '/tasks?view=tree', {width: 1100});
+  await button(page, 'Add task').click();
+  await button(page, /^Full form/).click();
+  await page.getByRole('textbox', {name: 'Title'}).fill('Half a thought');
+  await page.getByRole('tab', {name: 'Home'}).click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await page.waitForURL('**/home');
+
+  await button(page, '1 To do').click();
+  await page.waitForURL('**/tasks?scope=mine&status=todo');
+  await card(page, 'Only job').waitFor();
+  await page.goBack();
+  await page.waitForURL('**/home');
+});
+
 test('the PDF reader and administration are stored only once they are used', async () => {
   const page = await app.open(organisation.admin, '/more', {
     serviceWorker: true,

@@ -137,7 +137,10 @@ export function VirtualList<Item>({
   const below = virtualizer.getTotalSize() - (lines.at(-1)?.end ?? 0);
   return (
     <div ref={scroller} tabIndex={0} style={frame}>
-      <div ref={virtualizer.measureElement} data-index={0}>
+      <div
+        ref={virtualizer.measureElement}
+        data-index={0}
+        style={{marginTop: lines[0]?.start}}>
         {header}
       </div>
       {lines.map(({key, index, start, size}, place) => {

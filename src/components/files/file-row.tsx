@@ -60,6 +60,7 @@ export function FileTile({
     <Touchable
       role="button"
       aria-label={name}
+      disabled={!onPress}
       style={styles.tile}
       onPress={onPress}>
       <View>{preview}</View>
