@@ -1,4 +1,4 @@
-import {readFile} from 'node:fs/promises';
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {rollup, VERSION} from 'rollup';
 import type {Plugin} from 'vite';
@@ -23,21 +23,27 @@ const start = `{
   const hooks = System.constructor.prototype;
   const {instantiate} = hooks;
   const [entry, address] = [System.getRegister(), document.currentScript.src];
+  const failures = new Set();
+  const note = error => {
+    failures.add(error);
+    throw error;
+  };
   hooks.instantiate = (url, parent) =>
-    url === address ? entry : instantiate.call(System, url, parent);
+    url === address ? entry : instantiate.call(System, url, parent).catch(note);
+  // The importer is told of a missing file, but the loader leaves a copy unhandled.
+  addEventListener('unhandledrejection', event => {
+    if (failures.has(event.reason)) event.preventDefault();
+  });
   // Vite would take this loader's import.meta.resolve for the synchronous one.
   hooks.createContext = url => ({url});
   System.import(address);
 }`;
 
-/** The entry carries its loader, so that one file starts the app. */
-async function withLoader(entry: string): Promise<string> {
-  const file = path.join(projectRoot, 'node_modules/systemjs/dist/s.min.js');
-  const loader = await readFile(file, 'utf8');
-  return [loader.replace(/\/\/# sourceMappingURL.*/, ''), entry, start].join(
-    '\n',
-  );
-}
+/** The entry carries it, so that one file starts the app. */
+const loader = readFileSync(
+  path.join(projectRoot, 'node_modules/systemjs/dist/s.min.js'),
+  'utf8',
+).replace(/\/\/# sourceMappingURL.*/, '');
 
 /**
  * Turns the build's modules into classic scripts. Chromium compiles those for
@@ -54,6 +60,8 @@ export function classicScripts(): Plugin {
       handler: html =>
         html.replace('<script type="module" crossorigin', '<script defer'),
     },
+    // Names are given before the rewriting, and browsers keep a name's file for good.
+    augmentChunkHash: () => [VERSION, loader, start].join(),
     generateBundle: {
       order: 'post',
       async handler(_, bundle) {
@@ -64,7 +72,9 @@ export function classicScripts(): Plugin {
                 toSystemFormat(chunk.code),
               ),
             );
-            chunk.code = chunk.isEntry ? await withLoader(code) : code;
+            chunk.code = chunk.isEntry
+              ? [loader, code, start].join('\n')
+              : code;
           }
         }
       },
