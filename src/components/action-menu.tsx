@@ -1,4 +1,5 @@
-import {useState, type ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Menu} from 'react-native-paper';
 import {useTranslation} from '../context/translation';
@@ -36,6 +37,12 @@ export function ActionMenu({actions, label}: Props): ReactNode {
   // Paper's own handler closes the menu and lets the screen close too.
   useBackButton(() => setOpen(false), open && items.length > 0);
   useLayer(open && items.length > 0);
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () =>
+      open ? navigation?.addListener('blur', () => setOpen(false)) : undefined,
+    [open, navigation],
+  );
   const red = {
     colors: {onSurface: colors.error, onSurfaceVariant: colors.error},
   };

@@ -10,12 +10,13 @@ import {layout} from '../styles';
 import {Coverable, useLayer} from './layers';
 import type {OverlayProps} from './overlay.types';
 import {useBackButton} from './use-back-button';
+import {useInFront} from './use-in-front';
 
 /**
- * The layer that dialogs and sheets are drawn on. It is a portal, because iOS
- * cannot show the camera or a second dialog while a native modal is closing.
+ * A portal, because iOS cannot show the camera or a second dialog while a
+ * native modal is closing.
  */
-export function Overlay({label, onDismiss, children}: OverlayProps): ReactNode {
+function Layer({label, onDismiss, children}: OverlayProps): ReactNode {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const preventRemove = useContext(PreventRemoveContext);
@@ -46,4 +47,9 @@ export function Overlay({label, onDismiss, children}: OverlayProps): ReactNode {
       </NavigationContext>
     </Portal>
   );
+}
+
+/** The layer that dialogs and sheets are drawn on. It hides with its screen. */
+export function Overlay(props: OverlayProps): ReactNode {
+  return useInFront() ? <Layer {...props} /> : null;
 }

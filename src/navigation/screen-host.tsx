@@ -44,7 +44,7 @@ function LazyScreen({route, params}: Props): ReactNode {
     if (Content) {
       return undefined;
     }
-    // A tab that fails to load ahead of its visit tries again then.
+    // A tab that fails to load ahead of its visit says so only then.
     const fail = (error: unknown): void => {
       if (navigation.isFocused()) {
         setArrived(() => {
