@@ -107,7 +107,8 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
     forgetMyOpenLoad();
     return reload();
   }, [reload]);
-  const unknown = items.length === 0 && !loadedLists.has(name);
+  const isRead = useAppSelector(selectTablesRead);
+  const unknown = items.length === 0 && !(isRead && loadedLists.has(name));
   const error = unknown ? sync.error : undefined;
   const cut = loadedLists.get(name)?.cut ?? false;
   return {...sync, refresh, items, cut, error, loading: unknown && !error};
