@@ -7,6 +7,7 @@ import {Tabs} from '../../components/tabs';
 import {AddSheet} from '../../components/tasks/add-sheet';
 import {ChosenView} from '../../components/tasks/chosen-view';
 import {FilterBar} from '../../components/tasks/filter-bar';
+import {useTaskLookups} from '../../components/tasks/task-lookups';
 import {
   filtersFrom,
   isNarrowed,
@@ -14,7 +15,6 @@ import {
   taskViews,
 } from '../../components/tasks/task-selection';
 import {useExport} from '../../components/tasks/use-export';
-import {useFormat} from '../../components/use-format';
 import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 
@@ -49,10 +49,12 @@ function ScreenWithAdding({prefill, ...screen}: AddingProps): ReactNode {
 
 export default function Tasks(params: TasksParams): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
+  const {format} = useTaskLookups();
   const go = useGo();
   const [search, setSearch] = useState('');
-  const [date, setDate] = useState(format.today);
+  const [chosenDate, setDate] = useState<string>();
+  // The tab stays mounted, so its first day would not stay today.
+  const date = chosenDate ?? format.today();
   const view = taskViews.find(each => each === params.view) ?? 'list';
   const filters = filtersFrom(params, useSettled(search));
 
