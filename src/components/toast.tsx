@@ -29,7 +29,11 @@ export function Toast({toast, clearance, onDismiss}: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, onDismiss]);
   return (
-    <View aria-live="polite" style={[styles.region, {bottom}]}>
+    // Android would flatten the view away, and its announcements with it.
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.region, {bottom}]}>
       {toast ? (
         <View style={[styles.toast, {backgroundColor: colors.inverseSurface}]}>
           <Text

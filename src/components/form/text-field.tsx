@@ -19,11 +19,14 @@ export function TextBox({
   placeholder,
   style,
   onBlur,
+  onChangeText,
   ...input
 }: TextBoxProps): ReactNode {
   const {colors} = useAppTheme();
   const [focused, setFocused] = useState(false);
-  const floats = focused || Boolean(input.value);
+  // Without a `value`, only the input knows what it holds.
+  const [isFilled, setFilled] = useState(Boolean(input.defaultValue));
+  const floats = focused || Boolean(input.value ?? isFilled);
   const labelColor = error && !floats ? colors.error : colors.onSurfaceVariant;
   return (
     <FieldFrame hint={hint} error={error}>
@@ -35,6 +38,10 @@ export function TextBox({
           placeholderTextColor={labelColor}
           cursorColor={colors.primary}
           {...input}
+          onChangeText={text => {
+            setFilled(text !== '');
+            onChangeText?.(text);
+          }}
           onFocus={() => setFocused(true)}
           onBlur={event => {
             setFocused(false);
