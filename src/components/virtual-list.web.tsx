@@ -140,7 +140,7 @@ export function VirtualList<Item>({
       <div
         ref={virtualizer.measureElement}
         data-index={0}
-        style={{marginTop: lines[0]?.start}}>
+        style={{...column, marginTop: lines[0]?.start}}>
         {header}
       </div>
       {lines.map(({key, index, start, size}, place) => {
@@ -155,10 +155,15 @@ export function VirtualList<Item>({
           />
         );
       })}
-      <div style={{paddingTop: below, paddingBottom: roomForFab}}>{footer}</div>
+      <div style={{...column, paddingTop: below, paddingBottom: roomForFab}}>
+        {footer}
+      </div>
     </div>
   );
 }
+
+/** Lays its content out as a View does, so that text fills the width. */
+const column: CSSProperties = {display: 'flex', flexDirection: 'column'};
 
 const frame: CSSProperties = {
   flex: 1,
