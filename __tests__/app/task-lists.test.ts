@@ -141,3 +141,21 @@ test('my open tasks download once for the background and the list, and again whe
   await list.now().refresh();
   expect(downloads()).toBe(2);
 });
+
+test('back in an organisation with thousands of rows, a list is loading and never empty', async () => {
+  const {app, a, b, inA} = await backend.signedIn();
+  const store = taskModules();
+  const useList = () => store.useTaskList([{status: ['todo']}]);
+  const before = mountHook(app, useList);
+  await eventually(() => expect(before.now().loading).toBe(false));
+  backend.standIn.goOffline();
+  app.dispatch(store.tasks.put(a.id, thousands(inA.id)));
+  before.unmount();
+  app.dispatch(app.session.chooseOrganisation(b.id));
+  app.dispatch(app.session.chooseOrganisation(a.id));
+
+  expect(mountHook(app, useList).frames[0]).toMatchObject({
+    items: [],
+    loading: true,
+  });
+});
