@@ -20,8 +20,8 @@ export function openSqlite(
   // A second connection keeps a long write's unfinished rows from readers.
   const reader = writer.memory ? writer : new Sqlite(file, {readonly: true});
   // The system caches the file too, and a larger cache here reads no faster.
-  writer.pragma('cache_size = -4000');
-  reader.pragma('cache_size = -4000');
+  writer.pragma('cache_size = -2000');
+  reader.pragma('cache_size = -2000');
   const transact = groupCommitter(
     writer,
     queryBuilder(statementRunner(writer)),
