@@ -105,7 +105,10 @@ export function VirtualList<Item>({
     measureElement: heightOfContent,
     // Bars take the rest. Rows that are missing are added before the paint.
     initialRect: {width: innerWidth, height: innerHeight * 0.7},
-    rangeExtractor: useCallback(view => linesToDraw(view, ready), [ready]),
+    rangeExtractor: useCallback(
+      (view: Range) => linesToDraw(view, ready),
+      [ready],
+    ),
     isScrollingResetDelay: 300,
     useFlushSync: false,
   });

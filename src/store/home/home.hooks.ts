@@ -102,7 +102,7 @@ export function useTaskOverview(
   const pending = useAppSelector(selectPending);
   const working = useHeldTasks(
     useCallback(
-      task => !task.sync && isWorking(task) && matches(task),
+      (task: ShownTask) => !task.sync && isWorking(task) && matches(task),
       [matches],
     ),
   );

@@ -145,7 +145,9 @@ export function useTasksById(): Rows<ShownTask> {
 }
 
 export function useSubtasks(id: string): ShownTask[] {
-  return useHeldTasks(useCallback(task => task.parent_id === id, [id]));
+  return useHeldTasks(
+    useCallback((task: ShownTask) => task.parent_id === id, [id]),
+  );
 }
 
 /** The parent, if I may see it, the steps of the approval, and my rights. */
