@@ -5,20 +5,16 @@ import {
   type ReactNode,
 } from 'react';
 import {Platform, View} from 'react-native';
+import {createEmitter} from '../services/emitter';
 import {layout} from '../styles';
 
 /** The open dialogs, sheets and menus, the topmost last. */
 let layers: string[] = [];
-const listeners = new Set<() => void>();
+const changes = createEmitter();
 
 function setLayers(next: string[]): void {
   layers = next;
-  listeners.forEach(listener => listener());
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  changes.emit();
 }
 
 /** Counts the caller as lying over the app while it is open. */
@@ -48,7 +44,7 @@ export function Coverable({
   children: ReactNode;
 }): ReactNode {
   const isCovered = useSyncExternalStore(
-    subscribe,
+    changes.on,
     () => layers.at(-1) !== layer,
   );
   return (
