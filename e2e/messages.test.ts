@@ -8,8 +8,8 @@ import {memberApi} from '../contract/members.ts';
 import {messageApi} from '../contract/messages.ts';
 import {notificationApi} from '../contract/notifications.ts';
 import {overtimeApi} from '../contract/overtime.ts';
-import {transact} from '../server/context.ts';
-import {notify} from '../server/notifications/notify.ts';
+import {transact} from '../server/platform/context.ts';
+import {notify} from '../server/modules/notifications/notify.ts';
 import {assertAccessible, screenshot, startApp} from './support/index.ts';
 
 const app = await startApp({now: '2027-02-10T09:00:00Z'});

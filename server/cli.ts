@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
-import {CommandError, stopWith} from './command-error.ts';
-import {version} from './package-info.ts';
-import {readSettings, type Settings} from './settings.ts';
+import {CommandError, stopWith} from './platform/command-error.ts';
+import {version} from './platform/package-info.ts';
+import {readSettings, type Settings} from './platform/settings.ts';
 
 const help = `Usage: hr-task-approval COMMAND
 

@@ -1,15 +1,15 @@
 import type {AddressInfo} from 'node:net';
 import type {FastifyInstance} from 'fastify';
-import {CommandError, stopWith} from './command-error.ts';
-import type {Services} from './context.ts';
-import {faultCode} from './db/faults.ts';
-import {migrate} from './db/migrate.ts';
-import {addRoutes, createApp} from './http/app.ts';
-import {modules} from './modules.ts';
-import {createRealtime} from './realtime/realtime.ts';
-import {acceptSockets} from './realtime/sockets.ts';
-import {localUrl, type Settings} from './settings.ts';
-import {openStore} from './store.ts';
+import {CommandError, stopWith} from './platform/command-error.ts';
+import type {Services} from './platform/context.ts';
+import {faultCode} from './platform/db/faults.ts';
+import {migrate} from './schema/migrate.ts';
+import {addRoutes, createApp} from './platform/http/app.ts';
+import {modules} from './modules/index.ts';
+import {createRealtime} from './platform/realtime/realtime.ts';
+import {acceptSockets} from './platform/realtime/sockets.ts';
+import {localUrl, type Settings} from './platform/settings.ts';
+import {openStore} from './platform/store.ts';
 
 export interface Server {
   app: FastifyInstance;
@@ -42,7 +42,7 @@ async function joinOtherNodes(
 ): Promise<(() => Promise<void>) | undefined> {
   const {databaseUrl} = services.settings;
   if (databaseUrl && services.database.engine === 'postgres') {
-    const {joinCluster} = await import('./realtime/cluster.ts');
+    const {joinCluster} = await import('./platform/realtime/cluster.ts');
     return joinCluster(services, databaseUrl);
   }
 }

@@ -5,8 +5,8 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {attachmentApi} from '../../contract/attachments.ts';
 import {taskApi} from '../../contract/tasks.ts';
-import {openStore} from '../../server/store.ts';
-import {readSettings} from '../../server/settings.ts';
+import {openStore} from '../../server/platform/store.ts';
+import {readSettings} from '../../server/platform/settings.ts';
 import {emptyPostgres} from '../support/database.ts';
 import {
   at,

@@ -6,7 +6,7 @@ import Sqlite from 'better-sqlite3';
 import {accountApi} from '../../contract/accounts.ts';
 import {memberApi} from '../../contract/members.ts';
 import {freePort} from '../../scripts/free-port.ts';
-import {version} from '../../server/package-info.ts';
+import {version} from '../../server/platform/package-info.ts';
 import {finish, scratchFolder, serve, setUp} from '../support/processes.ts';
 import {postForm, signIn, testPassword} from '../support/sign-in.ts';
 

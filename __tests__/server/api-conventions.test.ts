@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {hash, randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {allRoutes} from '../../server/http/api.ts';
+import {allRoutes} from '../../server/platform/http/api.ts';
 import {pdfOf} from '../support/payslips.ts';
 import {startTestServer} from '../support/server.ts';
 import {codeFrom, postForm, testPassword} from '../support/sign-in.ts';

@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import {assistantApi} from '../../contract/assistant.ts';
 import {wallClock} from '../../contract/dates.ts';
 import {newTask} from '../../contract/tasks.ts';
-import {readNote} from '../../server/assistant/built-in-reader.ts';
+import {readNote} from '../../server/modules/assistant/built-in-reader.ts';
 import {startTestServer} from '../support/server.ts';
 
 // Wednesday, at ten in Istanbul.

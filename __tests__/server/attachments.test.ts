@@ -9,9 +9,9 @@ import {attachmentApi, maxAttachmentBytes} from '../../contract/attachments.ts';
 import {
   attachmentsOf,
   removeAttachmentsOf,
-} from '../../server/attachments/attachments.queries.ts';
-import {attachBytes} from '../../server/attachments/attachments.service.ts';
-import {reading, transact} from '../../server/context.ts';
+} from '../../server/modules/attachments/attachments.queries.ts';
+import {attachBytes} from '../../server/modules/attachments/attachments.service.ts';
+import {reading, transact} from '../../server/platform/context.ts';
 import type {Client} from '../support/client.ts';
 import {sidewaysPhoto} from '../support/pictures.ts';
 import {startTestServer, type TestServer} from '../support/server.ts';

@@ -5,8 +5,8 @@ import {io} from 'socket.io-client';
 import {requestParts} from '../../contract/endpoint.ts';
 import {socketPath} from '../../contract/events.ts';
 import {memberApi} from '../../contract/members.ts';
-import {issueLink} from '../../server/accounts/links.ts';
-import {transact} from '../../server/context.ts';
+import {issueLink} from '../../server/modules/accounts/links.ts';
+import {transact} from '../../server/platform/context.ts';
 import {
   brokenBodies,
   brokenForms,

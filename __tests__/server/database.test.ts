@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
-import {storeFault} from '../../server/db/faults.ts';
-import {insertRows} from '../../server/db/insert-rows.ts';
-import {prepared} from '../../server/db/prepared.ts';
+import {storeFault} from '../../server/platform/db/faults.ts';
+import {insertRows} from '../../server/platform/db/insert-rows.ts';
+import {prepared} from '../../server/platform/db/prepared.ts';
 import {startTestServer} from '../support/server.ts';
 
 const server = await startTestServer();

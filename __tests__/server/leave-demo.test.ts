@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {reading} from '../../server/context.ts';
+import {reading} from '../../server/platform/context.ts';
 import {foundCompanies} from '../../server/demo/company.ts';
 import {seedLeave} from '../../server/demo/leave.demo.ts';
-import {absencesBetween} from '../../server/leave/away.ts';
+import {absencesBetween} from '../../server/modules/leave/away.ts';
 import {startTestServer} from '../support/server.ts';
 
 const awkwardDays = {

@@ -7,7 +7,7 @@ import {attachmentApi} from '../../contract/attachments.ts';
 import {memberApi} from '../../contract/members.ts';
 import {messageApi} from '../../contract/messages.ts';
 import {notificationApi} from '../../contract/notifications.ts';
-import {transact} from '../../server/context.ts';
+import {transact} from '../../server/platform/context.ts';
 import {startTestServer} from '../support/server.ts';
 
 const server = await startTestServer({now: '2027-02-01T09:00:00Z'});

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {degrees, PDFDocument} from 'pdf-lib';
-import {personInFileName} from '../../server/payslips/reading/file-names.ts';
-import {matchPages} from '../../server/payslips/reading/matching.ts';
-import {openPdf} from '../../server/payslips/reading/open-pdf.ts';
-import {evidenceOn} from '../../server/payslips/reading/page-evidence.ts';
-import {rosterOf} from '../../server/payslips/reading/roster.ts';
+import {personInFileName} from '../../server/modules/payslips/reading/file-names.ts';
+import {matchPages} from '../../server/modules/payslips/reading/matching.ts';
+import {openPdf} from '../../server/modules/payslips/reading/open-pdf.ts';
+import {evidenceOn} from '../../server/modules/payslips/reading/page-evidence.ts';
+import {rosterOf} from '../../server/modules/payslips/reading/roster.ts';
 import {pdfOf} from '../support/payslips.ts';
 
 const roster = rosterOf(

@@ -4,10 +4,10 @@ import {zipSync} from 'fflate';
 import {PDFDocument, PDFName, PDFString} from 'pdf-lib';
 import {payslipBatchApi} from '../../contract/payslip-batches.ts';
 import {payslipApi, payslipLimits} from '../../contract/payslips.ts';
-import {transact} from '../../server/context.ts';
-import {resumeBatches} from '../../server/payslips/batch-reader.ts';
-import {discardOldBatches} from '../../server/payslips/batches.service.ts';
-import {storeBytes} from '../../server/storage/stored-files.ts';
+import {transact} from '../../server/platform/context.ts';
+import {resumeBatches} from '../../server/modules/payslips/batch-reader.ts';
+import {discardOldBatches} from '../../server/modules/payslips/batches.service.ts';
+import {storeBytes} from '../../server/platform/storage/stored-files.ts';
 import {locked} from '../support/locked-pdf.ts';
 import {
   everythingIn,

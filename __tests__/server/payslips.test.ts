@@ -4,7 +4,7 @@ import {fileReply} from '../../contract/endpoint.ts';
 import {memberApi} from '../../contract/members.ts';
 import {payslipBatchApi} from '../../contract/payslip-batches.ts';
 import {payslipApi} from '../../contract/payslips.ts';
-import {allRoutes} from '../../server/http/api.ts';
+import {allRoutes} from '../../server/platform/http/api.ts';
 import {Client} from '../support/client.ts';
 import {pdfOf, uploadMonth} from '../support/payslips.ts';
 import {startTestServer} from '../support/server.ts';

@@ -9,7 +9,7 @@ import {leaveCalendarApi} from '../../contract/leave-calendar.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {memberApi} from '../../contract/members.ts';
 import {taskApi} from '../../contract/tasks.ts';
-import {scratchFolder} from '../../server/storage/scratch.ts';
+import {scratchFolder} from '../../server/platform/storage/scratch.ts';
 import {eventually} from '../support/eventually.ts';
 import {leaveOffice} from '../support/leave.ts';
 import {startTestServer} from '../support/server.ts';

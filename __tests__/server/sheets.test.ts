@@ -7,7 +7,7 @@ import {
   sheet,
   xlsxDownload,
   type Cell,
-} from '../../server/sheets/sheets.ts';
+} from '../../server/platform/sheets/sheets.ts';
 
 const title = {en: 'Value', tr: 'Değer'};
 const column = (cells: Cell[]) =>

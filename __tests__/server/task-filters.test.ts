@@ -9,10 +9,10 @@ import {
   taskStatuses,
   workingStatuses,
 } from '../../contract/tasks.ts';
-import {reading} from '../../server/context.ts';
-import {loadMemberRow} from '../../server/members/members.queries.ts';
-import {countByStatus} from '../../server/tasks/task-counts.ts';
-import {nextDue} from '../../server/tasks/task-lists.ts';
+import {reading} from '../../server/platform/context.ts';
+import {loadMemberRow} from '../../server/modules/members/members.queries.ts';
+import {countByStatus} from '../../server/modules/tasks/task-counts.ts';
+import {nextDue} from '../../server/modules/tasks/task-lists.ts';
 import {startTestServer} from '../support/server.ts';
 import {tasksOf} from '../support/tasks.ts';
 

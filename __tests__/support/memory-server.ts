@@ -1,5 +1,5 @@
-import {setUpLink} from '../../server/accounts/set-up.ts';
-import {inMemory} from '../../server/db/open.ts';
+import {setUpLink} from '../../server/modules/accounts/set-up.ts';
+import {inMemory} from '../../server/platform/db/open.ts';
 import {seedDemo} from '../../server/demo/seed.ts';
 import {startTestServer} from './server.ts';
 

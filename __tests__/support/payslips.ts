@@ -7,7 +7,7 @@ import {
 } from 'pdf-lib';
 import {extractText} from 'unpdf';
 import {payslipBatchApi} from '../../contract/payslip-batches.ts';
-import {newPdf} from '../../server/pdf-document.ts';
+import {newPdf} from '../../server/platform/pdf-document.ts';
 import type {CallOptions, Client} from './client.ts';
 
 /** A page's lines. A tab starts the next column. */

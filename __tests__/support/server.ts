@@ -1,10 +1,10 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {setUpLink} from '../../server/accounts/set-up.ts';
-import {allJobs} from '../../server/jobs.ts';
+import {setUpLink} from '../../server/modules/accounts/set-up.ts';
+import {allJobs} from '../../server/platform/jobs.ts';
 import {createServer} from '../../server/server.ts';
-import {readSettings, type Settings} from '../../server/settings.ts';
+import {readSettings, type Settings} from '../../server/platform/settings.ts';
 import type {Client} from './client.ts';
 import {emptyPostgres, onPostgres} from './database.ts';
 import {foundOrganisation, setUpOperator} from './organisation.ts';

@@ -1,5 +1,5 @@
 import {drawPayslip, type Payee} from '../../server/demo/draw-payslip.ts';
-import {newPdf} from '../../server/pdf-document.ts';
+import {newPdf} from '../../server/platform/pdf-document.ts';
 
 /** The one PDF that a payroll program prints: a fictional page for each person. */
 export async function payrollPdf(

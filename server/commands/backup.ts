@@ -1,9 +1,9 @@
 import {createWriteStream, existsSync} from 'node:fs';
 import {rename, rm} from 'node:fs/promises';
-import {writeBackup, type BackupResult} from '../backup/write-backup.ts';
-import {CommandError, stopWith} from '../command-error.ts';
-import type {Settings} from '../settings.ts';
-import type {Store} from '../store.ts';
+import {writeBackup, type BackupResult} from './backup-file/write-backup.ts';
+import {CommandError, stopWith} from '../platform/command-error.ts';
+import type {Settings} from '../platform/settings.ts';
+import type {Store} from '../platform/store.ts';
 import {describeTotals, progressPrinter} from './progress.ts';
 import {withStore} from './with-store.ts';
 

@@ -1,4 +1,4 @@
-import type {OnProgress, Totals} from '../backup/format.ts';
+import type {OnProgress, Totals} from './backup-file/format.ts';
 
 export function describeTotals({rows, files}: Totals): string {
   return `${rows} rows and ${files} files`;

@@ -1,8 +1,8 @@
-import {operatorResetLink} from '../accounts/set-up.ts';
-import {CommandError} from '../command-error.ts';
-import {transact} from '../context.ts';
+import {operatorResetLink} from '../modules/accounts/set-up.ts';
+import {CommandError} from '../platform/command-error.ts';
+import {transact} from '../platform/context.ts';
 import {createServer} from '../server.ts';
-import type {Settings} from '../settings.ts';
+import type {Settings} from '../platform/settings.ts';
 
 export async function recover(settings: Settings): Promise<void> {
   const server = await createServer(settings);

@@ -1,8 +1,8 @@
 import {createReadStream} from 'node:fs';
-import {readBackup} from '../backup/read-backup.ts';
-import {CommandError, stopWith} from '../command-error.ts';
-import type {Settings} from '../settings.ts';
-import {scratchPath} from '../storage/scratch.ts';
+import {readBackup} from './backup-file/read-backup.ts';
+import {CommandError, stopWith} from '../platform/command-error.ts';
+import type {Settings} from '../platform/settings.ts';
+import {scratchPath} from '../platform/storage/scratch.ts';
 import {describeTotals, progressPrinter} from './progress.ts';
 import {withStore} from './with-store.ts';
 

@@ -1,5 +1,5 @@
 import {setFlagsFromString} from 'node:v8';
-import {startJobs} from '../jobs.ts';
+import {startJobs} from '../platform/jobs.ts';
 import type {Server} from '../server.ts';
 
 /** Serves until the process is told to stop, then shuts down cleanly. */

@@ -1,6 +1,6 @@
-import {setUpLink} from '../accounts/set-up.ts';
+import {setUpLink} from '../modules/accounts/set-up.ts';
 import {createServer} from '../server.ts';
-import type {Settings} from '../settings.ts';
+import type {Settings} from '../platform/settings.ts';
 import {run} from './run.ts';
 
 export async function serve(settings: Settings): Promise<void> {

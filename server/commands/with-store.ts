@@ -1,6 +1,6 @@
-import {stopWith} from '../command-error.ts';
-import type {Settings} from '../settings.ts';
-import {openStore, type Store} from '../store.ts';
+import {stopWith} from '../platform/command-error.ts';
+import type {Settings} from '../platform/settings.ts';
+import {openStore, type Store} from '../platform/store.ts';
 
 async function holdsData({database: {db, whole}}: Store): Promise<boolean> {
   const tables = await whole.tableNames(db);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {memberApi} from '../../../contract/members.ts';
-import {allRoutes} from '../../../server/http/api.ts';
+import {allRoutes} from '../../../server/platform/http/api.ts';
 import {approve} from '../approvals.ts';
 import {Client} from '../client.ts';
 import {mailServer} from '../mail-server.ts';

@@ -1,8 +1,0 @@
-import {auditApi} from '../../contract/audit.ts';
-import {read} from '../http/routes.ts';
-import type {Module} from '../module.ts';
-import {listAuditEntries} from './audit.queries.ts';
-
-export const auditModule: Module = {
-  routes: [read(auditApi.list, listAuditEntries)],
-};

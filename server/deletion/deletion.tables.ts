@@ -1,5 +1,0 @@
-import type {DeletionRequest} from '../../contract/deletion.ts';
-
-export interface DeletionTables {
-  deletion_requests: DeletionRequest & {org_id: string};
-}

@@ -1,0 +1,34 @@
+import {accountApi} from '../../../contract/accounts.ts';
+import {found} from '../../platform/http/refusal.ts';
+import {read, staged, write, type Route} from '../../platform/http/routes.ts';
+import {checkHealth} from '../../platform/health.ts';
+import {
+  changePassword,
+  listMemberships,
+  loadAccount,
+  setLanguage,
+} from './accounts.service.ts';
+import {
+  listSessions,
+  redeemSignInCode,
+  refreshSession,
+  revokeSession,
+} from './sessions.ts';
+
+export const accountRoutes: Route[] = [
+  read(accountApi.health, checkHealth),
+  write(accountApi.startSession, redeemSignInCode),
+  write(accountApi.refresh, refreshSession),
+  write(accountApi.signOut, tx =>
+    revokeSession(tx, {id: tx.caller.session_id}),
+  ),
+  read(accountApi.me, context => loadAccount(context, context.caller.user_id)),
+  write(accountApi.setLanguage, setLanguage),
+  staged(accountApi.changePassword, changePassword),
+  read(accountApi.memberships, listMemberships),
+  read(accountApi.sessions, listSessions),
+  read(accountApi.session, async (context, {id}) =>
+    found((await listSessions(context, {id, limit: 1})).items[0]),
+  ),
+  write(accountApi.revokeSession, revokeSession),
+];

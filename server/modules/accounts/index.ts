@@ -1,0 +1,54 @@
+import {transact, type Services} from '../../platform/context.ts';
+import {hourly} from '../../platform/jobs.ts';
+import type {Module} from '../../platform/module.ts';
+import {hostForm} from '../../platform/pages/hosted-form.ts';
+import {closeRevokedSockets} from '../../platform/realtime/sockets.ts';
+import {accountRoutes} from './accounts.routes.ts';
+import {forgotPasswordPage} from './pages/forgot-password.page.ts';
+import {invitePage} from './pages/invite.page.ts';
+import {resetPage} from './pages/reset.page.ts';
+import {setUpPage} from './pages/set-up.page.ts';
+import {signInPage} from './pages/sign-in.page.ts';
+import {minutesFromNow, minutesPerDay} from './secrets.ts';
+import {noteStanding} from './standing.ts';
+
+const idleSessionDays = 90;
+
+function forgetExpired(services: Services): Promise<void> {
+  return transact(services, async ({db}) => {
+    const now = new Date().toISOString();
+    for (const table of [
+      'account_links',
+      'sign_in_codes',
+      'sign_in_failures',
+      'provider_sign_ins',
+    ] as const) {
+      await db.deleteFrom(table).where('expires_at', '<', now).execute();
+    }
+    const idleSince = minutesFromNow(-idleSessionDays * minutesPerDay);
+    await db
+      .deleteFrom('sessions')
+      .where('last_seen', '<', idleSince)
+      .execute();
+  });
+}
+
+export const accountsModule: Module = {
+  routes: accountRoutes,
+  pages(app, services) {
+    for (const page of [
+      signInPage,
+      forgotPasswordPage,
+      invitePage,
+      resetPage,
+      setUpPage,
+    ]) {
+      hostForm(app, services, page);
+    }
+  },
+  membersChanged: noteStanding,
+  jobs: [
+    {name: 'forget expired secrets', everyMs: hourly, run: forgetExpired},
+    closeRevokedSockets,
+  ],
+};

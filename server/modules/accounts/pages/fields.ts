@@ -1,0 +1,24 @@
+import {fieldLabels} from '../../../../contract/field-labels.ts';
+import {requiredText} from '../../../../contract/fields.ts';
+import {fold} from '../../../../contract/text.ts';
+import type {Field} from '../../../platform/pages/form-view.ts';
+
+export const typedLogin = requiredText(254).overwrite(fold);
+
+export const loginField: Field = {
+  name: 'login',
+  label: fieldLabels.login,
+  autocomplete: 'username',
+};
+
+export const passwordField: Field = {
+  name: 'password',
+  label: fieldLabels.password,
+  autocomplete: 'current-password',
+};
+
+export const newPasswordField: Field = {
+  ...passwordField,
+  hint: {en: 'At least 8 characters.', tr: 'En az 8 karakter.'},
+  autocomplete: 'new-password',
+};

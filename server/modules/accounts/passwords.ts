@@ -1,0 +1,35 @@
+import {hash, verify} from '@node-rs/argon2';
+import type {Services} from '../../platform/context.ts';
+import type {UserRow} from '../../schema/tables/accounts.ts';
+import {newSecret} from './secrets.ts';
+import {countFailure, refuseIfThrottled, type Guesser} from './throttle.ts';
+
+/** Argon2id, with the library's default of 19 MiB and two passes. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize());
+}
+
+let decoyHash: Promise<string> | undefined;
+
+/** Gives the account if the password is its own. */
+export async function checkPassword(
+  services: Services,
+  attempt: Guesser & {password: string},
+): Promise<UserRow | undefined> {
+  await refuseIfThrottled(services, attempt);
+  const user = await services.database.db
+    .selectFrom('users')
+    .selectAll()
+    .where('login', '=', attempt.login)
+    .executeTakeFirst();
+  // An unknown login takes as long as a known one.
+  const stored =
+    user?.password_hash ?? (await (decoyHash ??= hashPassword(newSecret())));
+  const matches = await verify(stored, attempt.password.normalize());
+  // Again, because a burst of guesses all pass the first check together.
+  await refuseIfThrottled(services, attempt);
+  if (!matches) {
+    await countFailure(services, attempt);
+  }
+  return matches ? user : undefined;
+}

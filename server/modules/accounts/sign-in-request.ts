@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import {appRedirectUri, webRedirectPath} from '../../../contract/accounts.ts';
+import {text} from '../../../contract/fields.ts';
+import type {Writing} from '../../platform/context.ts';
+import {Refusal} from '../../platform/http/refusal.ts';
+import type {Visit} from '../../platform/pages/hosted-form.ts';
+import type {Grant} from '../../schema/tables/accounts.ts';
+import {digest, minutesFromNow, newSecret} from './secrets.ts';
+
+const codeMinutes = 5;
+
+const signInRequest = z.object({
+  redirect_uri: z.string(),
+  state: text(500).default(''),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256').optional(),
+});
+
+/** What the app asks of the hosted page. */
+export type SignInRequest = z.output<typeof signInRequest>;
+
+export function readSignInRequest({typed, services}: Visit): SignInRequest {
+  const {publicUrl} = services.settings;
+  const {data} = signInRequest.safeParse(typed);
+  const allowed = [appRedirectUri, publicUrl + webRedirectPath];
+  if (!data || !allowed.includes(data.redirect_uri)) {
+    throw new Refusal(400, 'invalid_sign_in_request', {
+      en: `Start signing in from the phone app or from ${publicUrl}.`,
+      tr: `Girişe telefon uygulamasından ya da ${publicUrl} adresinden başlayın.`,
+    });
+  }
+  return data;
+}
+
+/** Gives the address that takes a signed-in person back to the app. */
+export async function grantSignIn(
+  {db}: Writing,
+  {redirect_uri, state, code_challenge}: SignInRequest,
+  grant: Grant,
+): Promise<string> {
+  const code = newSecret();
+  await db
+    .insertInto('sign_in_codes')
+    .values({
+      ...grant,
+      code_hash: digest(code),
+      code_challenge,
+      expires_at: minutesFromNow(codeMinutes),
+    })
+    .execute();
+  return `${redirect_uri}?${new URLSearchParams({code, state})}`;
+}

@@ -1,0 +1,34 @@
+import {announcementApi} from '../../../contract/announcements.ts';
+import {read, write} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {listAnnouncements} from './announcements.queries.ts';
+import {
+  announcementFiles,
+  changeAnnouncement,
+  createAnnouncement,
+  showAnnouncement,
+  withdrawAnnouncement,
+} from './announcements.service.ts';
+import {spreadDue} from './notices.ts';
+import {listReaders, markRead, remindReaders} from './receipts.ts';
+
+export const announcementsModule: Module = {
+  routes: [
+    read(announcementApi.list, listAnnouncements),
+    read(announcementApi.get, showAnnouncement),
+    write(announcementApi.create, createAnnouncement),
+    write(announcementApi.update, changeAnnouncement),
+    write(announcementApi.withdraw, withdrawAnnouncement),
+    write(announcementApi.markRead, markRead, {concurrent: true}),
+    read(announcementApi.readers, listReaders),
+    write(announcementApi.remind, remindReaders),
+  ],
+  jobs: [
+    {
+      name: 'notify of scheduled announcements',
+      everyMs: 15_000,
+      run: spreadDue,
+    },
+  ],
+  attachmentOwners: {announcement: announcementFiles},
+};

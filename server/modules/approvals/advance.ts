@@ -1,0 +1,203 @@
+import {isDeepStrictEqual} from 'node:util';
+import type {RequestStatus, Verdict} from '../../../contract/approvals.ts';
+import type {Writing} from '../../platform/context.ts';
+import {newId} from '../../platform/db/ids.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import type {Refusal} from '../../platform/http/refusal.ts';
+import type {ApprovalSubject} from '../../platform/module.ts';
+import {ask, notifyRequester, tellRound} from './announce.ts';
+import type {RequestRow, StepRow} from '../../schema/tables/approvals.ts';
+import {planSteps, type PlannedStep} from './plan.ts';
+import {deciders, saveSteps, type Round} from './rounds.ts';
+import {nobodyElse} from './wording.ts';
+
+export function subjectOf(
+  {services}: Writing,
+  request: RequestRow,
+): ApprovalSubject {
+  const [subject] = services.modules.flatMap(
+    module => module.approvalSubjects?.[request.subject_type] ?? [],
+  );
+  if (!subject) {
+    throw new Error(`No module settles ${request.subject_type} requests`);
+  }
+  return subject;
+}
+
+export async function obstacleTo(
+  tx: Writing,
+  request: RequestRow,
+): Promise<Refusal | undefined> {
+  return subjectOf(tx, request).obstacle?.(tx, request);
+}
+
+function newStep(
+  request: RequestRow,
+  planned: PlannedStep,
+  order: number,
+): StepRow {
+  const [first = null, second] = planned.asked_ids;
+  return {
+    ...planned,
+    id: newId(),
+    org_id: request.org_id,
+    request_id: request.id,
+    subject_type: request.subject_type,
+    subject_id: request.subject_id,
+    round: request.round,
+    order,
+    approver_id: second ? null : first,
+    state: 'upcoming',
+    decision: 'pending',
+    reason: null,
+    decided_at: null,
+    decided_by: null,
+    waiting_since: null,
+    reminded: false,
+  };
+}
+
+/** A step keeps its id, and its clock unless it passes to someone new. */
+function carriedOver(fresh: StepRow, old: StepRow | undefined): StepRow {
+  if (!old) {
+    return fresh;
+  }
+  const keepsWaiting =
+    old.state === fresh.state &&
+    old.asked_ids.some(id => fresh.asked_ids.includes(id));
+  const {id, waiting_since, reminded} = old;
+  const step = {...fresh, id, ...(keepsWaiting && {waiting_since, reminded})};
+  return isDeepStrictEqual(step, {...old}) ? old : step;
+}
+
+function remainingSteps(
+  round: Round,
+  decided: StepRow[],
+  now: Date,
+): StepRow[] {
+  const {request, staff, steps} = round;
+  return planSteps(request, decided, staff).map((planned, index) => {
+    const step = newStep(request, planned, decided.length + index + 1);
+    return carriedOver(
+      index === 0
+        ? {...step, state: 'waiting', waiting_since: now.toISOString()}
+        : step,
+      steps.find(old => old.link === planned.link),
+    );
+  });
+}
+
+const setStatus = prepared((db, key: {id: string; status: RequestStatus}) =>
+  db
+    .updateTable('approval_requests')
+    .set({status: key.status})
+    .where('id', '=', key.id),
+);
+
+/** Ends a round. Whatever was not decided by then is skipped. */
+export async function close(
+  tx: Writing,
+  round: Round,
+  status: RequestStatus,
+  steps = round.steps,
+): Promise<Round> {
+  await setStatus(tx.db, {id: round.request.id, status});
+  const closed = await saveSteps(
+    tx,
+    round,
+    steps.map(step =>
+      step.state === 'decided' ? step : {...step, state: 'skipped'},
+    ),
+  );
+  tellRound(tx, round);
+  return {...closed, request: {...round.request, status}};
+}
+
+export async function settle(
+  tx: Writing,
+  round: Round,
+  steps: StepRow[],
+  {decision, reason = null}: Verdict,
+): Promise<Round> {
+  const closed = await close(tx, round, decision, steps);
+  const {org_id, subject_id} = round.request;
+  const last = steps.filter(step => step.state === 'decided').at(-1);
+  await subjectOf(tx, round.request).settled(tx, {
+    org_id,
+    subject_id,
+    decision,
+    reason,
+    decided_by: last?.decided_by ?? null,
+  });
+  await notifyRequester(tx, round, decision, reason);
+  return closed;
+}
+
+/** Nobody is left to ask, and nobody is there to be told of an obstacle. */
+async function settleUnattended(
+  tx: Writing,
+  round: Round,
+  decided: StepRow[],
+): Promise<Round> {
+  const {request, organisation} = round;
+  const obstacle = await obstacleTo(tx, request);
+  if (!obstacle && decided.length > 0) {
+    return settle(tx, round, decided, {decision: 'approved'});
+  }
+  const verdict = {
+    decision: obstacle ? 'rejected' : 'approved',
+    reason: (obstacle?.phrase ?? nobodyElse)[organisation.locale],
+  } as const;
+  const automatic: StepRow = {
+    ...newStep(
+      request,
+      {link: request.chain.length, kind: 'automatic', asked_ids: []},
+      decided.length + 1,
+    ),
+    ...verdict,
+    state: 'decided',
+    decided_at: tx.now.toISOString(),
+  };
+  return settle(tx, round, [...decided, automatic], verdict);
+}
+
+function waitingOn(round: Round): string[] {
+  const step = round.steps.find(({state}) => state === 'waiting');
+  return step ? deciders(round, step) : [];
+}
+
+/**
+ * Brings a pending round in line with its approvals so far and with the
+ * organisation as it stands. It writes nothing when nothing has moved.
+ */
+export async function advance(
+  tx: Writing,
+  round: Round,
+  approval?: StepRow,
+): Promise<Round> {
+  const earlier = round.steps.filter(step => step.state === 'decided');
+  const decided = approval ? [...earlier, approval] : earlier;
+  const remaining = remainingSteps(round, decided, tx.now);
+  if (remaining.length === 0) {
+    return approval
+      ? settle(tx, round, decided, {
+          decision: 'approved',
+          reason: approval.reason,
+        })
+      : settleUnattended(tx, round, decided);
+  }
+  const steps = [...decided, ...remaining];
+  if (isDeepStrictEqual(steps, round.steps)) {
+    return round;
+  }
+  const next = await saveSteps(tx, round, steps);
+  await subjectOf(tx, round.request).approversChanged?.(tx, round.request);
+  const alreadyAsked = approval ? [] : waitingOn(round);
+  await ask(
+    tx,
+    next,
+    waitingOn(next).filter(id => !alreadyAsked.includes(id)),
+  );
+  tellRound(tx, {...next, steps: [...round.steps, ...steps]});
+  return next;
+}

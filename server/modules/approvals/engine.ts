@@ -1,0 +1,158 @@
+import type {ChainLink} from '../../../contract/approval-chains.ts';
+import type {Summary} from '../../../contract/approvals.ts';
+import type {Reading, Writing} from '../../platform/context.ts';
+import {batches} from '../../platform/db/batches.ts';
+import {newId} from '../../platform/db/ids.ts';
+import {insertRows} from '../../platform/db/insert-rows.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import {clash} from '../../platform/http/refusal.ts';
+import {advance, close} from './advance.ts';
+import {tellRound} from './announce.ts';
+import type {RequestRow} from '../../schema/tables/approvals.ts';
+import {chainOf} from './chains.ts';
+import {findLatestRequest, loadRound, startOf} from './rounds.ts';
+
+export {stepsOf} from './rounds.ts';
+
+interface NewRequest {
+  org_id: string;
+  subject_id: string;
+  requester_id: string;
+  summary: Summary;
+  /** A task's creator takes the manager's place, unless they are the requester. */
+  creator_id?: string;
+}
+
+function withCreator(
+  chain: ChainLink[],
+  {creator_id, requester_id}: NewRequest,
+): ChainLink[] {
+  return chain.map(link =>
+    link.kind === 'manager' && creator_id && creator_id !== requester_id
+      ? {kind: 'member', member_id: creator_id}
+      : link,
+  );
+}
+
+/**
+ * Starts a round for a subject that is already stored as pending. When nobody
+ * else could decide, the subject is settled before this returns.
+ */
+export async function requestApproval(
+  tx: Writing,
+  fields: NewRequest,
+): Promise<void> {
+  const {org_id, subject_id, requester_id, summary} = fields;
+  const [[previous], chain] = await Promise.all([
+    findLatestRequest(tx.db, fields),
+    chainOf(tx, org_id, summary.type),
+  ]);
+  if (previous?.status === 'pending') {
+    await close(tx, await loadRound(tx, previous), 'cancelled');
+  }
+  const request: RequestRow = {
+    id: newId(),
+    org_id,
+    subject_type: summary.type,
+    subject_id,
+    round: (previous?.round ?? 0) + 1,
+    requester_id,
+    chain: withCreator(chain, fields),
+    summary,
+    status: 'pending',
+    requested_at: tx.now.toISOString(),
+  };
+  await insertRows(tx.db, 'approval_requests', [request]);
+  await advance(tx, await loadRound(tx, request));
+}
+
+const findRoundOf = prepared((db, {id}: {id: string}) =>
+  db
+    .selectFrom('approval_requests')
+    .select('round')
+    .where('subject_id', '=', id)
+    .where('round', '=', 1),
+);
+
+/**
+ * Rounds are found by their subject's id alone, so a record that took another's
+ * id would get its timeline and its approvers. Check each id a client chooses.
+ */
+export async function checkUnusedId({db}: Reading, id: string): Promise<void> {
+  if ((await findRoundOf(db, {id})).length > 0) {
+    throw clash('id_in_use', {
+      en: 'Another record already has this id.',
+      tr: 'Bu kimlik başka bir kayıt için kullanılmış.',
+    });
+  }
+}
+
+/** Call when a subject is cancelled, whether or not it still waits. */
+export async function withdrawApproval(
+  tx: Writing,
+  org_id: string,
+  subject_id: string,
+): Promise<void> {
+  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
+  const standsUntilCancelled =
+    request?.status === 'approved' && request.subject_type !== 'task';
+  if (request?.status === 'pending' || standsUntilCancelled) {
+    await close(tx, await loadRound(tx, request), 'cancelled');
+  }
+}
+
+/** Keeps the approver's row true when the subject itself changes. */
+export async function updateSummary(
+  tx: Writing,
+  org_id: string,
+  subject_id: string,
+  summary: Summary,
+): Promise<void> {
+  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
+  if (request) {
+    await tx.db
+      .updateTable('approval_requests')
+      .set({summary})
+      .where('id', '=', request.id)
+      .execute();
+    const round = await loadRound(tx, request);
+    await tx.db
+      .updateTable('approvers')
+      .set({subject_start: startOf(summary)})
+      .where(
+        'step_id',
+        'in',
+        round.steps.map(({id}) => id),
+      )
+      .execute();
+    tellRound(tx, round);
+  }
+}
+
+/** The same for many subjects whose dates stay. The caller refreshes screens. */
+export async function updateSummaries(
+  {db}: Writing,
+  summaries: Map<string, Summary>,
+): Promise<void> {
+  for (const ids of batches([...summaries.keys()])) {
+    const requests = await db
+      .selectFrom('approval_requests')
+      .selectAll()
+      .where('subject_id', 'in', ids)
+      .execute();
+    await db
+      .insertInto('approval_requests')
+      .values(
+        requests.map(request => ({
+          ...request,
+          summary: summaries.get(request.subject_id) ?? request.summary,
+        })),
+      )
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(eb => ({summary: eb.ref('excluded.summary')})),
+      )
+      .execute();
+  }
+}

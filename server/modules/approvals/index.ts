@@ -1,0 +1,35 @@
+import {chainApi} from '../../../contract/approval-chains.ts';
+import {approvalApi} from '../../../contract/approvals.ts';
+import {substitutionApi} from '../../../contract/substitutions.ts';
+import {read, write} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {listChains, setChain} from './chains.ts';
+import {decide, decideMany, showApproval} from './decisions.ts';
+import {countPending, listDecisions, listPending} from './inbox.ts';
+import {reminders} from './reminders.ts';
+import {followMembers} from './reroute.ts';
+import {
+  endSubstitution,
+  listSubstitutions,
+  nameSubstitute,
+} from './substitutions.ts';
+
+export const approvalsModule: Module = {
+  routes: [
+    read(approvalApi.pending, listPending),
+    read(approvalApi.count, async context => ({
+      count: await countPending(context),
+    })),
+    read(approvalApi.history, listDecisions),
+    read(approvalApi.get, showApproval),
+    write(approvalApi.decide, decide, {concurrent: true}),
+    write(approvalApi.decideMany, decideMany),
+    read(substitutionApi.list, listSubstitutions),
+    write(substitutionApi.create, nameSubstitute),
+    write(substitutionApi.remove, endSubstitution),
+    read(chainApi.list, listChains),
+    write(chainApi.set, setChain),
+  ],
+  jobs: [reminders],
+  membersChanged: followMembers,
+};

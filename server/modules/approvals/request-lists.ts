@@ -1,0 +1,181 @@
+import {
+  sql,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type {
+  ApprovalStep,
+  RequestFilters,
+  RequestStatus,
+  SubjectType,
+} from '../../../contract/approvals.ts';
+import type {Page} from '../../../contract/fields.ts';
+import type {MemberReading} from '../../platform/context.ts';
+import type {Db} from '../../platform/db/database.ts';
+import {readCursor, toPage} from '../../platform/db/paging.ts';
+import {prepared, preparedByShape} from '../../platform/db/prepared.ts';
+import {found} from '../../platform/http/refusal.ts';
+import {stepsOf, withSteps} from './rounds.ts';
+import {
+  principalsOf,
+  seesRequest,
+  viewerOf,
+  type Viewer,
+} from './visibility.ts';
+
+interface Subject<Key> {
+  type: SubjectType;
+  table: string;
+  /** The column that lists are ordered by; `startOf` gives the same value. */
+  start: Key;
+}
+
+interface Shape {
+  whose: 'member' | 'everyone' | 'within_reach';
+  status: RequestStatus | undefined;
+  isLaterPage: boolean;
+}
+
+interface Values extends Viewer {
+  org_id: string;
+  membership_id: string;
+  last_start: string;
+  last_id: string;
+  limit: number;
+}
+
+interface Source {
+  /** Tables and a `where` clause. */
+  from: RawBuilder<unknown>;
+  start: string;
+  id: string;
+}
+
+/** Where a viewer's requests are found. Each source has an index in list order. */
+function sources(
+  {type, table, start}: Subject<string>,
+  {whose, status}: Shape,
+  values: Values,
+): Source[] {
+  const {org_id, viewer_id} = values;
+  const requests = sql`${sql.table(table)} r`;
+  const own = {start: `r.${start}`, id: 'r.id'};
+  const asked = {start: 'a.subject_start', id: 'a.subject_id'};
+  const all = sql`${requests} where r.org_id = ${org_id}`;
+  if (whose === 'everyone') {
+    // Spelt as in the partial index that finds the few among the approved.
+    const isRare = status && status !== 'approved';
+    return [
+      {...own, from: isRare ? sql`${all} and r.status <> 'approved'` : all},
+    ];
+  }
+  if (whose === 'member') {
+    const from = sql`${all} and r.membership_id = ${values.membership_id}
+      and ${seesRequest('r', values)}`;
+    return [{...own, from}];
+  }
+  // A cross join keeps SQLite from starting at the organisation's requests.
+  const team = sql`memberships m cross join ${requests}
+    where m.manager_id = ${viewer_id}
+      and r.org_id = m.org_id and r.membership_id = m.id`;
+  const steps = sql`approvers a cross join ${requests} where r.id = a.subject_id`;
+  return [
+    {...own, from: sql`${all} and r.membership_id = ${viewer_id}`},
+    {...own, from: team},
+    {
+      ...asked,
+      from: sql`${steps} and a.member_id = ${viewer_id}
+        and a.subject_type = ${sql.lit(type)} and a.subject_start is not null`,
+    },
+    {
+      ...asked,
+      from: sql`${steps} and a.waiting and a.member_id in (${principalsOf(values)})`,
+    },
+  ];
+}
+
+/** A page from each source, so the cost does not grow with the organisation. */
+function candidates(
+  subject: Subject<string>,
+  shape: Shape,
+  values: Values,
+): RawBuilder<SqlBool> {
+  // As an expression, the status cannot draw SQLite away from a person's index.
+  const status =
+    shape.whose === 'everyone' ? sql`r.status` : sql`r.status || ''`;
+  const pages = sources(subject, shape, values).map(source => {
+    const [start, id] = [sql.ref(source.start), sql.ref(source.id)];
+    return sql`select id from (
+      select distinct ${start} as start, ${id} as id from ${source.from}
+      ${shape.status ? sql`and ${status} = ${sql.lit(shape.status)}` : sql``}
+      ${shape.isLaterPage ? sql`and (${start}, ${id}) < (${values.last_start}, ${values.last_id})` : sql``}
+      order by 1 desc, 2 desc limit ${values.limit}) page`;
+  });
+  return sql`r.id in (${sql.join(pages, sql` union all `)})`;
+}
+
+interface RequestReader<Request> {
+  /** The requests that the caller may see, latest start first. */
+  list(context: MemberReading, filters: RequestFilters): Promise<Page<Request>>;
+  load(context: MemberReading, id: string): Promise<Request>;
+}
+
+/** Reads one type of request with its timeline. `select` names its table `r`. */
+export function requestReader<
+  Schema,
+  From extends keyof Schema,
+  Key extends string,
+  Row extends Record<Key | 'id', string>,
+>(
+  subject: Subject<Key>,
+  select: (db: Db) => SelectQueryBuilder<Schema, From, Row>,
+): RequestReader<Row & {steps: ApprovalStep[]}> {
+  const findPage = preparedByShape((db, shape: Shape, values: Values) =>
+    select(db)
+      .where(candidates(subject, shape, values))
+      .orderBy(sql.ref(`r.${subject.start}`), 'desc')
+      .orderBy(sql.ref('r.id'), 'desc')
+      .limit(values.limit),
+  );
+  const findOne = prepared((db, key: Viewer & {org_id: string; id: string}) =>
+    select(db)
+      .where(sql<SqlBool>`r.id = ${key.id} and r.org_id = ${key.org_id}`)
+      .where(seesRequest('r', key)),
+  );
+  return {
+    async list(context, {membership_id = '', status, cursor, limit}) {
+      const viewer = viewerOf(context);
+      const unfiltered = viewer.admin ? 'everyone' : 'within_reach';
+      const [last_start = '', last_id = ''] = cursor
+        ? readCursor(cursor, 2)
+        : [];
+      const rows = await findPage(
+        context.db,
+        {
+          whose: membership_id ? 'member' : unfiltered,
+          status,
+          isLaterPage: Boolean(cursor),
+        },
+        {
+          ...viewer,
+          org_id: context.caller.org_id,
+          membership_id,
+          last_start,
+          last_id,
+          limit: limit + 1,
+        },
+      );
+      const page = toPage(rows, limit, row => [row[subject.start], row.id]);
+      return {...page, items: await withSteps(context, page.items)};
+    },
+    async load(context, id) {
+      const key = {...viewerOf(context), org_id: context.caller.org_id, id};
+      const [rows, steps] = await Promise.all([
+        findOne(context.db, key),
+        stepsOf(context, id),
+      ]);
+      return {...found(rows[0]), steps};
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import {sql, type SqlBool} from 'kysely';
+import type {Reading} from '../../platform/context.ts';
+import type {Db} from '../../platform/db/database.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import {hasRole} from '../members/members.queries.ts';
+import type {RequestRow} from '../../schema/tables/approvals.ts';
+import type {Person, Staff} from './plan.ts';
+
+const personColumns = [
+  'id',
+  'display_name',
+  'manager_id',
+  'active',
+  'user_id',
+] as const;
+
+/** The person, their manager and that one's manager. */
+const findLine = prepared((db, key: {org_id: string; id: string}) =>
+  db
+    .selectFrom('memberships as own')
+    .leftJoin('memberships as head', 'head.id', 'own.manager_id')
+    .innerJoin('memberships as m', join =>
+      join.on(sql<SqlBool>`m.id in (own.id, head.id, head.manager_id)`),
+    )
+    .select(personColumns.map(column => `m.${column}` as const))
+    .where('own.org_id', '=', key.org_id)
+    .where('own.id', '=', key.id),
+);
+
+const findAdministrators = prepared((db, {org_id}: {org_id: string}) =>
+  db
+    .selectFrom('memberships')
+    .select(personColumns)
+    .where('org_id', '=', org_id)
+    .where(hasRole('admin')),
+);
+
+async function loadAdministrators(db: Db, org_id: string): Promise<Person[]> {
+  const administrators = await findAdministrators(db, {org_id});
+  return administrators.sort((a, b) => (a.id < b.id ? -1 : 1));
+}
+
+function byId(people: Person[]): Staff['people'] {
+  return new Map(people.map(person => [person.id, person]));
+}
+
+/** Only the people around one request. */
+export async function staffFor(
+  {db}: Reading,
+  {org_id, requester_id, chain}: RequestRow,
+): Promise<Staff> {
+  const ids = [requester_id, ...chain.flatMap(link => link.member_id ?? [])];
+  const [administrators, ...lines] = await Promise.all([
+    loadAdministrators(db, org_id),
+    ...ids.map(id => findLine(db, {org_id, id})),
+  ]);
+  return {people: byId(lines.flat()), administrators};
+}
+
+export async function wholeStaff({db}: Reading, orgId: string): Promise<Staff> {
+  const people = await db
+    .selectFrom('memberships')
+    .select(personColumns)
+    .where('org_id', '=', orgId)
+    .execute();
+  return {
+    people: byId(people),
+    administrators: await loadAdministrators(db, orgId),
+  };
+}

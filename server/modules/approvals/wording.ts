@@ -1,0 +1,56 @@
+import type {
+  SubjectType,
+  Summary,
+  Verdict,
+} from '../../../contract/approvals.ts';
+import {dayFirst, wallClock} from '../../../contract/dates.ts';
+import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
+import {daysPhrase, spanPhrase} from '../../../contract/leave-count.ts';
+
+export const subjectNames: Record<SubjectType, Phrase> = {
+  leave: {en: 'Leave request', tr: 'İzin talebi'},
+  overtime: {en: 'Overtime', tr: 'Fazla mesai'},
+  vehicle: {en: 'Vehicle request', tr: 'Araç talebi'},
+  task: {en: 'Task', tr: 'Görev'},
+};
+
+export const outcomeNames: Record<Verdict['decision'] | 'cancelled', Phrase> = {
+  approved: {en: 'approved', tr: 'onaylandı'},
+  rejected: {en: 'rejected', tr: 'reddedildi'},
+  cancelled: {en: 'cancelled', tr: 'iptal edildi'},
+};
+
+export const nobodyElse: Phrase = {
+  en: 'Approved automatically: nobody else in the organisation could decide.',
+  tr: 'Kurumda karar verebilecek başka kimse olmadığı için otomatik onaylandı.',
+};
+
+export function spanBetween(from: string, to: string, zone: string): string {
+  const [start, end] = [wallClock(from, zone), wallClock(to, zone)];
+  const until = start.date === end.date ? '' : `${dayFirst(end.date)} `;
+  return `${dayFirst(start.date)} ${start.time} – ${until}${end.time}`;
+}
+
+/** One line on what is asked for, for notifications and the audit log. */
+export function describe(summary: Summary, timeZone: string): Phrase {
+  return inEachLanguage(language => {
+    switch (summary.type) {
+      case 'leave': {
+        const days = daysPhrase(summary.days)[language];
+        return `${summary.leave_type_name[language]}, ${spanPhrase(summary)[language]} (${days})`;
+      }
+      case 'overtime':
+        return `${dayFirst(summary.date)} ${summary.start} – ${summary.end}`;
+      case 'vehicle':
+        return `${summary.vehicle_name}, ${spanBetween(summary.from_at, summary.to_at, timeZone)}`;
+      case 'task':
+        return summary.title;
+    }
+  });
+}
+
+export function joinLines(phrase: Phrase, line?: string | null): Phrase {
+  return inEachLanguage(language =>
+    line ? `${phrase[language]}\n${line}` : phrase[language],
+  );
+}

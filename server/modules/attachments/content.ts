@@ -1,0 +1,101 @@
+import {rm, stat} from 'node:fs/promises';
+import {extname} from 'node:path';
+import {
+  maxAttachmentBytes,
+  maxPhotoMegapixels,
+} from '../../../contract/attachments.ts';
+import type {Services} from '../../platform/context.ts';
+import {brokenRule, tooLarge} from '../../platform/http/refusal.ts';
+import {scratchPath} from '../../platform/storage/scratch.ts';
+import {storeBytes, storeFile} from '../../platform/storage/stored-files.ts';
+import type {AttachmentRow} from '../../schema/tables/attachments.ts';
+import {cleanPhoto, isPhoto} from './photos.ts';
+
+export type StoredContent = Pick<
+  AttachmentRow,
+  'mime' | 'size_bytes' | 'has_thumbnail' | 'storage_path' | 'thumbnail_path'
+>;
+
+const unknownMime = 'application/octet-stream';
+
+// Text has no signature. These are the kinds that can do no harm.
+const textTypes: Record<string, string> = {
+  '.txt': 'text/plain',
+  '.csv': 'text/csv',
+};
+
+const photoRefusals = {
+  damaged: brokenRule(
+    'damaged_photo',
+    {
+      en: 'This picture is damaged. Take or export it again.',
+      tr: 'Görsel bozuk. Yeniden çekin ya da yeniden dışa aktarın.',
+    },
+    'file',
+  ),
+  too_many_pixels: brokenRule(
+    'too_many_pixels',
+    {
+      en: `A picture may have at most ${maxPhotoMegapixels} megapixels.`,
+      tr: `Görsel en fazla ${maxPhotoMegapixels} megapiksel olabilir.`,
+    },
+    'file',
+  ),
+};
+
+export async function typeOf(path: string, name: string): Promise<string> {
+  const {fileTypeFromFile} = await import('file-type');
+  // It throws on some files that are cut short.
+  const found = await fileTypeFromFile(path).catch(() => undefined);
+  // A browser can run XML as a page, and SVG is XML.
+  if (found && found.mime !== 'application/xml') {
+    return found.mime;
+  }
+  return textTypes[extname(name).toLowerCase()] ?? unknownMime;
+}
+
+async function store(
+  services: Services,
+  path: string,
+  mime: string,
+  thumbnail?: Buffer,
+): Promise<StoredContent> {
+  const {size} = await stat(path);
+  if (size > maxAttachmentBytes) {
+    throw tooLarge({
+      en: 'This picture is too large to store. Send a smaller one.',
+      tr: 'Görsel, saklanamayacak kadar büyük. Daha küçüğünü gönderin.',
+    });
+  }
+  const [storage_path, thumbnail_path] = await Promise.all([
+    storeFile(services, path),
+    thumbnail ? storeBytes(services, thumbnail) : null,
+  ]);
+  const has_thumbnail = thumbnail_path !== null;
+  return {mime, size_bytes: size, has_thumbnail, storage_path, thumbnail_path};
+}
+
+/** Stores a scratch file as what its bytes say it is. Not for a transaction. */
+export async function storeContent(
+  services: Services,
+  path: string,
+  name: string,
+): Promise<StoredContent> {
+  const mime = await typeOf(path, name);
+  if (!isPhoto(mime)) {
+    return store(services, path, mime);
+  }
+  const copy = scratchPath(services.settings);
+  try {
+    const photo = await cleanPhoto(path, mime, copy);
+    if (photo.outcome === 'clean') {
+      return await store(services, photo.path, mime, photo.thumbnail);
+    }
+    if (photo.outcome === 'opaque') {
+      return await store(services, path, unknownMime);
+    }
+    throw photoRefusals[photo.outcome];
+  } finally {
+    await rm(copy, {force: true});
+  }
+}

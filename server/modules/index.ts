@@ -1,0 +1,63 @@
+import {accountsModule} from './accounts/index.ts';
+import {announcementsModule} from './announcements/index.ts';
+import {approvalsModule} from './approvals/index.ts';
+import {assistantModule} from './assistant/index.ts';
+import {attachmentsModule} from './attachments/index.ts';
+import {auditModule} from './audit/index.ts';
+import {calendarFeedModule} from './calendar-feed/index.ts';
+import {deletionModule} from './deletion/index.ts';
+import {holidaysModule} from './holidays/index.ts';
+import {homeModule} from './home/index.ts';
+import {identityProvidersModule} from './identity-providers/index.ts';
+import {leaveModule} from './leave/index.ts';
+import {mailModule} from '../platform/mail/index.ts';
+import {membersModule} from './members/index.ts';
+import {messagesModule} from './messages/index.ts';
+import {monthEndModule} from './month-end/index.ts';
+import {notificationsModule} from './notifications/index.ts';
+import {organisationsModule} from './organisations/index.ts';
+import {overtimeModule} from './overtime/index.ts';
+import {payslipsModule} from './payslips/index.ts';
+import {peopleImportModule} from './people-import/index.ts';
+import {performanceModule} from './performance/index.ts';
+import {portalModule} from './portal/index.ts';
+import {projectsModule} from './projects/index.ts';
+import {qualityModule} from './quality/index.ts';
+import {servicesModule} from './services/index.ts';
+import {storageModule} from '../platform/storage/index.ts';
+import {tasksModule} from './tasks/index.ts';
+import {vehiclesModule} from './vehicles/index.ts';
+import type {Module} from '../platform/module.ts';
+
+/** Their hooks run in this order. */
+export const modules: Module[] = [
+  accountsModule,
+  identityProvidersModule,
+  organisationsModule,
+  membersModule,
+  peopleImportModule,
+  storageModule,
+  auditModule,
+  notificationsModule,
+  mailModule,
+  attachmentsModule,
+  projectsModule,
+  tasksModule,
+  holidaysModule,
+  leaveModule,
+  calendarFeedModule,
+  overtimeModule,
+  vehiclesModule,
+  approvalsModule,
+  monthEndModule,
+  payslipsModule,
+  announcementsModule,
+  homeModule,
+  messagesModule,
+  assistantModule,
+  deletionModule,
+  portalModule,
+  servicesModule,
+  qualityModule,
+  performanceModule,
+];

@@ -1,0 +1,131 @@
+import {sql, type Compilable} from 'kysely';
+import {dateIn, yearOf} from '../../../contract/dates.ts';
+import {
+  noTotals,
+  type LeaveAccount,
+  type YearTotals,
+} from '../../../contract/leave-ledger.ts';
+import type {MemberReading} from '../../platform/context.ts';
+import type {Db} from '../../platform/db/database.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import type {EntryRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
+
+/** One person's record for one yearly type. */
+export interface HeldAccount extends LeaveAccount {
+  membership_id: string;
+  type: Pick<LeaveTypeRow, 'id' | 'names' | 'active'>;
+}
+
+const totalOf: Record<EntryRow['kind'], [keyof YearTotals, sign: number]> = {
+  opening: ['adjusted', 1],
+  adjustment: ['adjusted', 1],
+  pending: ['pending', -1],
+  taken: ['used', -1],
+  refund: ['used', -1],
+  recount: ['used', -1],
+};
+
+interface Holders {
+  org_id: string;
+  ids: string[];
+}
+
+// One person is the hot case, and only it has a fixed text that can be prepared.
+function forHolders<Row>(
+  build: (
+    db: Db,
+    holders: Holders,
+  ) => Compilable<Row> & {execute(): Promise<Row[]>},
+): (db: Db, holders: Holders) => Promise<Row[]> {
+  const forOne = prepared((db, {org_id, id}: {org_id: string; id: string}) =>
+    build(db, {org_id, ids: [id]}),
+  );
+  return (db, {org_id, ids}) =>
+    ids.length === 1 && ids[0]
+      ? forOne(db, {org_id, id: ids[0]})
+      : build(db, {org_id, ids}).execute();
+}
+
+const findHolders = forHolders((db, {org_id, ids}) =>
+  db
+    .selectFrom('memberships as m')
+    .innerJoin('leave_types as t', 't.org_id', 'm.org_id')
+    .leftJoin('service_breaks as b', 'b.membership_id', 'm.id')
+    .select(['m.id as membership_id', 'm.hire_date', 'm.birth_date'])
+    .select(['m.created_at', 'b.breaks', 't.id', 't.names', 't.terms'])
+    .select('t.active')
+    .where('m.org_id', '=', org_id)
+    .where('m.id', 'in', ids)
+    .where('t.limit', '=', 'yearly')
+    .orderBy('t.id'),
+);
+
+const findSums = forHolders((db, {org_id, ids}) =>
+  db
+    .selectFrom('leave_entries')
+    .select(['membership_id', 'leave_type_id', 'year', 'kind'])
+    .select(sql<number>`sum(days)`.as('days'))
+    .where('org_id', '=', org_id)
+    .where('membership_id', 'in', ids)
+    .groupBy(['membership_id', 'leave_type_id', 'year', 'kind']),
+);
+
+const findBookings = forHolders((db, {org_id, ids}) =>
+  db
+    .selectFrom('leave_requests')
+    .select(['membership_id', 'leave_type_id', 'breakdown'])
+    .where('org_id', '=', org_id)
+    .where('membership_id', 'in', ids)
+    .where('status', 'in', ['pending', 'approved']),
+);
+
+/** The accounts of up to a page of people, annual leave first. */
+export async function loadAccounts(
+  {db, caller}: MemberReading,
+  ids: string[],
+): Promise<HeldAccount[]> {
+  const holders = {org_id: caller.org_id, ids};
+  const accounts = new Map<string, HeldAccount>();
+  const [rows, sums] = await Promise.all([
+    findHolders(db, holders),
+    findSums(db, holders),
+  ]);
+  for (const row of rows) {
+    const {membership_id, id, names, active, hire_date, birth_date} = row;
+    const first_year = yearOf(dateIn(row.created_at, caller.time_zone));
+    accounts.set(membership_id + id, {
+      membership_id,
+      type: {id, names, active},
+      employment: {hire_date, birth_date, first_year, breaks: row.breaks ?? []},
+      terms: row.terms,
+      totals: new Map(),
+      booked: [],
+    });
+  }
+  for (const sum of sums) {
+    const years = accounts.get(sum.membership_id + sum.leave_type_id)?.totals;
+    const totals = {...(years?.get(sum.year) ?? noTotals)};
+    const [field, sign] = totalOf[sum.kind];
+    totals[field] += sign * sum.days;
+    years?.set(sum.year, totals);
+  }
+  const all = [...accounts.values()];
+  if (all.some(({terms}) => terms.some(t => t.grant_on === 'anniversary'))) {
+    for (const request of await findBookings(db, holders)) {
+      accounts
+        .get(request.membership_id + request.leave_type_id)
+        ?.booked.push(...request.breakdown);
+    }
+  }
+  return all;
+}
+
+/** Undefined for a type that has no balance. */
+export async function loadAccount(
+  context: MemberReading,
+  memberId: string,
+  typeId: string,
+): Promise<HeldAccount | undefined> {
+  const accounts = await loadAccounts(context, [memberId]);
+  return accounts.find(({type}) => type.id === typeId);
+}

@@ -1,0 +1,81 @@
+import {yearOf} from '../../../contract/dates.ts';
+import type {CountedDay} from '../../../contract/leave-count.ts';
+import type {Writing} from '../../platform/context.ts';
+import {batches} from '../../platform/db/batches.ts';
+import {newId} from '../../platform/db/ids.ts';
+import {insertRows} from '../../platform/db/insert-rows.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import type {EntryRow, LeaveRow} from '../../schema/tables/leave.ts';
+
+type NewEntry = Omit<EntryRow, 'id'>;
+
+export async function addEntries(
+  {db}: Writing,
+  entries: NewEntry[],
+): Promise<void> {
+  await insertRows(
+    db,
+    'leave_entries',
+    entries.map(entry => ({...entry, id: newId()})),
+  );
+}
+
+/** A line per year for what a request's count changed by since `before`. */
+export function entriesFor(
+  request: LeaveRow,
+  before: CountedDay[],
+  after: CountedDay[],
+  line: Pick<EntryRow, 'kind'> & Partial<Pick<EntryRow, 'reason' | 'actor_id'>>,
+): NewEntry[] {
+  const byDate = new Map(before.map(({date, days}) => [date, days]));
+  for (const {date, days} of after) {
+    byDate.set(date, (byDate.get(date) ?? 0) - days);
+  }
+  const {id: request_id, org_id, membership_id, leave_type_id} = request;
+  const shared = {org_id, membership_id, leave_type_id, request_id};
+  const byYear = new Map<number, NewEntry>();
+  for (const [date, days] of [...byDate].filter(([, change]) => change !== 0)) {
+    const year = yearOf(date);
+    const entry = byYear.get(year) ?? {
+      ...shared,
+      reason: null,
+      actor_id: null,
+      ...line,
+      year,
+      date,
+      days: 0,
+    };
+    byYear.set(year, {...entry, days: entry.days + days});
+  }
+  return [...byYear.values()].filter(({days}) => days !== 0);
+}
+
+/** Holds a pending request's days against the balance. */
+export function pendingEntries(request: LeaveRow): NewEntry[] {
+  return entriesFor(request, [], request.breakdown, {kind: 'pending'});
+}
+
+export async function releasePending(
+  {db}: Writing,
+  requestIds: string[],
+): Promise<void> {
+  for (const batch of batches(requestIds)) {
+    await db
+      .deleteFrom('leave_entries')
+      .where('request_id', 'in', batch)
+      .where('kind', '=', 'pending')
+      .execute();
+  }
+}
+
+const takePending = prepared((db, {id}: {id: string}) =>
+  db
+    .updateTable('leave_entries')
+    .set({kind: 'taken'})
+    .where('request_id', '=', id)
+    .where('kind', '=', 'pending'),
+);
+
+export async function markTaken({db}: Writing, id: string): Promise<void> {
+  await takePending(db, {id});
+}

@@ -1,0 +1,68 @@
+import {addMonths} from '../../../contract/dates.ts';
+import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
+import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
+import {leaveTypeApi} from '../../../contract/leave-types.ts';
+import {leaveApi} from '../../../contract/leave.ts';
+import {pageOfList, wholeList} from '../../platform/db/paging.ts';
+import {read, write} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {adjustBalance} from './adjustments.ts';
+import {previewLeave} from './assess.ts';
+import {absencesBetween} from './away.ts';
+import {
+  leaveBalances,
+  listEveryonesBalances,
+  readableHolder,
+  readLedger,
+} from './balances.ts';
+import {leaveAttachments, readDetail} from './detail.ts';
+import {followMembers, followOrganisation} from './follow-changes.ts';
+import {cancelLeave, shortenLeave} from './give-back.ts';
+import {printLeaveForm} from './printed-form.ts';
+import {listRequests} from './requests.queries.ts';
+import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
+import {readMonth} from './team-calendar.ts';
+import {todayOf} from './today.ts';
+import {loadLeaveTypes} from './types.queries.ts';
+import {changeType, createType, presentType} from './types.service.ts';
+
+export const leaveModule: Module = {
+  routes: [
+    read(leaveApi.list, listRequests),
+    read(leaveApi.get, readDetail),
+    read(leaveApi.form, printLeaveForm),
+    read(leaveApi.preview, previewLeave),
+    write(leaveApi.create, requestLeave, {concurrent: true}),
+    write(leaveApi.cancel, cancelLeave),
+    write(leaveApi.shorten, shortenLeave),
+    read(leaveBalanceApi.list, async (context, input) => {
+      const holder = await readableHolder(context, input.membership_id);
+      const balances = await leaveBalances(context, holder, input.year);
+      return pageOfList(balances, input, each => each.leave_type_id);
+    }),
+    read(leaveBalanceApi.ledger, readLedger),
+    read(leaveBalanceApi.everyone, listEveryonesBalances),
+    write(leaveBalanceApi.adjust, adjustBalance),
+    read(leaveTypeApi.list, async context => {
+      const types = await loadLeaveTypes(context, context.caller.org_id);
+      return wholeList(types.map(presentType));
+    }),
+    write(leaveTypeApi.create, createType),
+    write(leaveTypeApi.update, changeType),
+    read(leaveCalendarApi.away, async (context, {from = todayOf(context)}) => {
+      const {org_id} = context.caller;
+      const to = addMonths(from, 12);
+      return wholeList(await absencesBetween(context, org_id, from, to));
+    }),
+    read(leaveCalendarApi.month, readMonth),
+  ],
+  approvalSubjects: {
+    leave: {
+      lock: (tx, {requester_id}) => lockLeaveOf(tx, requester_id),
+      settled: settleLeave,
+    },
+  },
+  attachmentOwners: {leave: leaveAttachments},
+  organisationChanged: followOrganisation,
+  membersChanged: followMembers,
+};

@@ -1,0 +1,117 @@
+import type {RequestFilters} from '../../../contract/approvals.ts';
+import type {Page} from '../../../contract/fields.ts';
+import type {LeaveRequest} from '../../../contract/leave.ts';
+import {requestReader} from '../approvals/request-lists.ts';
+import {
+  approves,
+  seesRequest,
+  viewerOf,
+  type Viewer,
+} from '../approvals/visibility.ts';
+import type {MemberReading, Reading} from '../../platform/context.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import type {LeaveRow} from '../../schema/tables/leave.ts';
+
+const listedColumns = [
+  'r.id',
+  'r.membership_id',
+  'r.leave_type_id',
+  't.names as type_names',
+  'r.start',
+  'r.end',
+  'r.half',
+  'r.days',
+  'r.note',
+  'r.status',
+  'r.filed_by',
+  'r.created_at',
+] as const;
+
+/** Pending and approved leave holds its dates and its days. */
+export const liveStatuses = ['pending', 'approved'] as const;
+
+const requests = requestReader(
+  {type: 'leave', table: 'leave_requests', start: 'start'},
+  db =>
+    db
+      .selectFrom('leave_requests as r')
+      .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
+      .select(listedColumns),
+);
+
+function present(row: Omit<LeaveRequest, 'half_day'>): LeaveRequest {
+  return {...row, half_day: row.half !== null};
+}
+
+export async function listRequests(
+  context: MemberReading,
+  filters: RequestFilters,
+): Promise<Page<LeaveRequest>> {
+  const page = await requests.list(context, filters);
+  return {...page, items: page.items.map(present)};
+}
+
+export async function readRequest(
+  context: MemberReading,
+  id: string,
+): Promise<LeaveRequest> {
+  return present(await requests.load(context, id));
+}
+
+export interface SeenRequest {
+  row: LeaveRow;
+  isOwner: boolean;
+  isAdmin: boolean;
+  /** An approver or administrator, who may cancel or shorten approved leave. */
+  oversees: boolean;
+}
+
+const findSeen = prepared((db, key: Viewer & {org_id: string; id: string}) =>
+  db
+    .selectFrom('leave_requests as r')
+    .selectAll()
+    .select(approves('r.id', key).as('approves'))
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id)
+    .where(seesRequest('r', key)),
+);
+
+/** Undefined when the caller may not see it. */
+export async function findSeenRequest(
+  context: MemberReading,
+  id: string,
+): Promise<SeenRequest | undefined> {
+  const {db, caller} = context;
+  const viewer = viewerOf(context);
+  const [seen] = await findSeen(db, {...viewer, org_id: caller.org_id, id});
+  if (!seen) {
+    return undefined;
+  }
+  const {approves: isApprover, ...row} = seen;
+  const isOwner = row.membership_id === caller.id;
+  const isAdmin = viewer.admin === 1;
+  const oversees = isAdmin || (Boolean(isApprover) && !isOwner);
+  return {row, isOwner, isAdmin, oversees};
+}
+
+const findLive = prepared(
+  (db, key: Record<'org_id' | 'id' | 'from' | 'to', string>) =>
+    db
+      .selectFrom('leave_requests')
+      .select(['id', 'start', 'end', 'half', 'status'])
+      .where('org_id', '=', key.org_id)
+      .where('membership_id', '=', key.id)
+      .where('start', '<=', key.to)
+      .where('end', '>=', key.from)
+      .where('status', 'in', liveStatuses)
+      .orderBy('end'),
+);
+
+export function liveRequestsOf(
+  {db}: Reading,
+  {org_id, id}: {org_id: string; id: string},
+  from: string,
+  to: string,
+): Promise<Pick<LeaveRow, 'id' | 'start' | 'end' | 'half' | 'status'>[]> {
+  return findLive(db, {org_id, id, from, to});
+}

@@ -1,0 +1,43 @@
+import type {MemberReading, Reading} from '../../platform/context.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import {invalidField} from '../../platform/http/refusal.ts';
+import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
+
+const findTypes = prepared((db, {org_id}: {org_id: string}) =>
+  db
+    .selectFrom('leave_types')
+    .selectAll()
+    .where('org_id', '=', org_id)
+    .orderBy('id'),
+);
+
+/** Oldest first, which puts annual leave first. Retired ones are included. */
+export function loadLeaveTypes(
+  {db}: Reading,
+  org_id: string,
+): Promise<LeaveTypeRow[]> {
+  return findTypes(db, {org_id});
+}
+
+const findType = prepared((db, key: {org_id: string; id: string}) =>
+  db
+    .selectFrom('leave_types')
+    .selectAll()
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id),
+);
+
+/** The type in use that an input's `leave_type_id` names. */
+export async function chosenType(
+  {db, caller}: MemberReading,
+  id: string,
+): Promise<LeaveTypeRow> {
+  const [type] = await findType(db, {org_id: caller.org_id, id});
+  if (!type?.active) {
+    throw invalidField('leave_type_id', {
+      en: 'This leave type is not in use in this organisation.',
+      tr: 'Bu izin türü bu kurumda kullanılmıyor.',
+    });
+  }
+  return type;
+}

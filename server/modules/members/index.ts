@@ -1,0 +1,34 @@
+import {memberApi} from '../../../contract/members.ts';
+import {read, staged, write} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {
+  invitationSheet,
+  mailInvitations,
+  resetAccess,
+} from './access.service.ts';
+import {presentMember} from './member-rows.ts';
+import {
+  listColleagues,
+  listContacts,
+  listMembers,
+  loadMemberRow,
+} from './members.queries.ts';
+import {addMember, changeMember} from './members.service.ts';
+import {describeSetUp} from './set-up.queries.ts';
+
+export const membersModule: Module = {
+  routes: [
+    read(memberApi.directory, listColleagues),
+    read(memberApi.addressBook, listContacts),
+    read(memberApi.list, listMembers),
+    read(memberApi.get, async (context, {id}) =>
+      presentMember(await loadMemberRow(context, context.caller.org_id, id)),
+    ),
+    write(memberApi.create, addMember),
+    write(memberApi.update, changeMember),
+    staged(memberApi.resetAccess, resetAccess),
+    write(memberApi.mailInvitations, mailInvitations),
+    staged(memberApi.invitationSheet, invitationSheet),
+    read(memberApi.setUp, describeSetUp),
+  ],
+};

@@ -1,0 +1,80 @@
+import {isEmail} from '../../../contract/accounts.ts';
+import type {
+  Member,
+  MemberChanges,
+  NewMember,
+} from '../../../contract/members.ts';
+import {roles} from '../../../contract/roles.ts';
+import {fold, sortKey} from '../../../contract/text.ts';
+import {newId} from '../../platform/db/ids.ts';
+import type {MemberRow} from '../../schema/tables/members.ts';
+
+/** Applies changes and works the derived columns out again. */
+export function changedMemberRow(
+  row: MemberRow,
+  changes: MemberChanges,
+): MemberRow {
+  const next = {...row, ...changes};
+  const emailFollowsLogin =
+    changes.email === undefined &&
+    changes.login !== undefined &&
+    (row.email ?? row.login) === row.login;
+  const email =
+    emailFollowsLogin && isEmail(next.login) ? next.login : next.email;
+  return {
+    ...next,
+    email,
+    roles: roles.filter(
+      role => role === 'employee' || next.roles.includes(role),
+    ),
+    search_text: fold([next.display_name, next.position, email].join(' ')),
+    sort_name: sortKey(next.display_name),
+  };
+}
+
+export function newMemberRow(
+  now: Date,
+  org_id: string,
+  fields: NewMember,
+): MemberRow {
+  const blank: MemberRow = {
+    id: newId(),
+    org_id,
+    user_id: null,
+    login: '',
+    display_name: '',
+    search_text: '',
+    sort_name: '',
+    email: null,
+    phone: null,
+    position: null,
+    roles: [],
+    manager_id: null,
+    staff_no: null,
+    hire_date: null,
+    birth_date: null,
+    work_days: null,
+    active: true,
+    created_at: now.toISOString(),
+  };
+  return changedMemberRow(blank, fields);
+}
+
+export function presentMember(row: MemberRow): Member {
+  return {
+    id: row.id,
+    login: row.login,
+    display_name: row.display_name,
+    email: row.email,
+    phone: row.phone,
+    position: row.position,
+    roles: row.roles,
+    manager_id: row.manager_id,
+    staff_no: row.staff_no,
+    hire_date: row.hire_date,
+    birth_date: row.birth_date,
+    work_days: row.work_days,
+    active: row.active,
+    joined: row.user_id !== null,
+  };
+}

@@ -1,0 +1,105 @@
+import type {
+  Member,
+  MemberChanges,
+  NewMember,
+} from '../../../contract/members.ts';
+import {belongsOnlyTo} from '../accounts/accounts.service.ts';
+import {issueLink} from '../accounts/links.ts';
+import type {MemberWriting} from '../../platform/context.ts';
+import {forbidden} from '../../platform/http/refusal.ts';
+import type {Revision} from '../../platform/module.ts';
+import {tellOfAddressChanges} from './access-notices.ts';
+import {auditMembers} from './member-changes.ts';
+import {brokenMemberRules} from './member-rules.ts';
+import {changedMemberRow, newMemberRow, presentMember} from './member-rows.ts';
+import {
+  activeMembersWithRole,
+  loadMemberRow,
+  namedMember,
+} from './members.queries.ts';
+import type {MemberRow} from '../../schema/tables/members.ts';
+import {saveMember} from './save-member.ts';
+
+/** Everyone whom the rules need to see to judge a change to one person. */
+async function peopleAround(
+  tx: MemberWriting,
+  member: MemberRow,
+): Promise<Map<string, MemberRow>> {
+  const {org_id, login, staff_no} = member;
+  const inOrganisation = tx.db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('org_id', '=', org_id);
+  const others = [
+    ...(await inOrganisation.where('login', '=', login).execute()),
+    ...(await inOrganisation.where('staff_no', '=', staff_no).execute()),
+    ...(await activeMembersWithRole(tx, org_id, 'admin')),
+  ];
+  const people = new Map([...others, member].map(row => [row.id, row]));
+  const climbed = new Set([member.id]);
+  for (let id = member.manager_id; id && !climbed.has(id);) {
+    const above = await namedMember(tx, id, 'manager_id');
+    climbed.add(id);
+    people.set(id, above);
+    id = above.manager_id;
+  }
+  return people;
+}
+
+export async function checkMember(
+  tx: MemberWriting,
+  revision: Revision<MemberRow>,
+): Promise<void> {
+  const [broken] = brokenMemberRules(await peopleAround(tx, revision.after), [
+    revision,
+  ]);
+  if (broken) {
+    throw broken.refusal;
+  }
+}
+
+async function renameAccount(
+  tx: MemberWriting,
+  userId: string,
+  login: string,
+): Promise<void> {
+  if (!(await belongsOnlyTo(tx, userId, tx.caller.org_id))) {
+    throw forbidden({
+      en: 'This account is also used outside this organisation, so its login cannot be changed here.',
+      tr: 'Bu hesap kurum dışında da kullanıldığı için giriş adı buradan değiştirilemez.',
+    });
+  }
+  await tx.db
+    .updateTable('users')
+    .set({login})
+    .where('id', '=', userId)
+    .execute();
+}
+
+export async function addMember(
+  tx: MemberWriting,
+  fields: NewMember,
+): Promise<Member & {invite_url: string}> {
+  const after = newMemberRow(tx.now, tx.caller.org_id, fields);
+  await checkMember(tx, {after});
+  await saveMember(tx, {after});
+  await auditMembers(tx, [{after}]);
+  const invite_url = await issueLink(tx, 'invite', {membership_id: after.id});
+  return {...presentMember(after), invite_url};
+}
+
+export async function changeMember(
+  tx: MemberWriting,
+  {id, ...changes}: MemberChanges & {id: string},
+): Promise<Member> {
+  const before = await loadMemberRow(tx, tx.caller.org_id, id);
+  const after = changedMemberRow(before, changes);
+  await checkMember(tx, {before, after});
+  if (after.user_id && after.login !== before.login) {
+    await renameAccount(tx, after.user_id, after.login);
+  }
+  await saveMember(tx, {before, after});
+  await auditMembers(tx, [{before, after}]);
+  await tellOfAddressChanges(tx, [{before, after}]);
+  return presentMember(after);
+}

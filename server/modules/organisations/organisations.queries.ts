@@ -1,0 +1,19 @@
+import type {Reading} from '../../platform/context.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import {found} from '../../platform/http/refusal.ts';
+import type {OrganisationRow} from '../../schema/tables/organisations.ts';
+
+const findOrganisation = prepared((db, {id}: {id: string}) =>
+  db.selectFrom('organisations').selectAll().where('id', '=', id),
+);
+
+export async function loadOrganisation(
+  {db}: Reading,
+  id: string,
+): Promise<OrganisationRow> {
+  return found((await findOrganisation(db, {id}))[0]);
+}
+
+export function allOrganisations({db}: Reading): Promise<OrganisationRow[]> {
+  return db.selectFrom('organisations').selectAll().execute();
+}

@@ -1,0 +1,60 @@
+import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
+import {payslipApi} from '../../../contract/payslips.ts';
+import {read, staged, write} from '../../platform/http/routes.ts';
+import {hourly} from '../../platform/jobs.ts';
+import type {Module} from '../../platform/module.ts';
+import {publishBatch} from './batch-publishing.ts';
+import {resumeBatches} from './batch-reader.ts';
+import {describeBatch, listMissing, listParts} from './batches.queries.ts';
+import {
+  assignPart,
+  continuePages,
+  discardBatch,
+  discardOldBatches,
+  startBatch,
+  viewPart,
+} from './batches.service.ts';
+import {
+  listMonths,
+  listOwnPayslips,
+  listReceipts,
+  showOwnPayslip,
+} from './payslips.queries.ts';
+import {
+  openPayslip,
+  publishOne,
+  withdrawMonth,
+  withdrawPayslip,
+} from './payslips.service.ts';
+import {unseal} from './seals.ts';
+
+export const payslipsModule: Module = {
+  routes: [
+    read(payslipApi.list, listOwnPayslips),
+    read(payslipApi.get, showOwnPayslip),
+    read(payslipApi.pdf, openPayslip),
+    write(payslipApi.unseal, unseal),
+    read(payslipApi.months, listMonths),
+    read(payslipApi.receipts, listReceipts),
+    staged(payslipApi.publish, publishOne),
+    write(payslipApi.withdraw, withdrawPayslip),
+    write(payslipApi.withdrawMonth, withdrawMonth),
+    staged(payslipBatchApi.upload, startBatch),
+    read(payslipBatchApi.get, describeBatch),
+    read(payslipBatchApi.parts, listParts),
+    read(payslipBatchApi.missing, listMissing),
+    read(payslipBatchApi.partPdf, viewPart),
+    write(payslipBatchApi.assign, assignPart),
+    write(payslipBatchApi.continuePages, continuePages),
+    staged(payslipBatchApi.publish, publishBatch),
+    write(payslipBatchApi.discard, discardBatch),
+  ],
+  jobs: [
+    {name: 'resume payslip uploads', everyMs: 15_000, run: resumeBatches},
+    {
+      name: 'discard old payslip uploads',
+      everyMs: hourly,
+      run: discardOldBatches,
+    },
+  ],
+};

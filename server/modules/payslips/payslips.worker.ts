@@ -1,0 +1,9 @@
+import {serveTasks} from '../../platform/workers/serve-tasks.ts';
+import {checkPayslip, joinParts} from './reading/one-payslip.ts';
+import {splitUpload} from './reading/split-upload.ts';
+
+const tasks = {splitUpload, checkPayslip, joinParts};
+
+export type PdfTasks = typeof tasks;
+
+serveTasks(tasks);

@@ -1,0 +1,201 @@
+import type {
+  BatchPart,
+  PartProblem,
+} from '../../../../contract/payslip-batches.ts';
+import {wordsOf} from '../../../platform/words.ts';
+import type {Evidence} from './page-evidence.ts';
+import {showsName} from './printed-name.ts';
+import {type Person, type Roster} from './roster.ts';
+
+export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
+  /** It could carry on the payslip before it, but does not say so. */
+  mayContinue?: boolean;
+}
+
+/** More pages than this are a payroll run, not one person's payslip. */
+const longestPayslip = 6;
+const sameFormShare = 0.9;
+const pagesToTellLetterhead = 3;
+
+type Verdict = {owner: Person} | {problem: PartProblem};
+
+/** Catches a payroll whose numbers are not the ones in the personnel records. */
+function contradicts(
+  page: Evidence,
+  owner: Person,
+  byFileName = owner,
+): boolean {
+  const shown = wordsOf(owner.display_name).map(word =>
+    page.words.includes(` ${word} `),
+  );
+  const isNamed = page.nameLines
+    ? page.named.includes(owner) ||
+      showsName(page.nameLines, owner.display_name)
+    : shown[0] && shown.at(-1);
+  return (
+    !isNamed &&
+    (byFileName !== owner ||
+      page.named.some(person => person !== owner) ||
+      page.nameLines !== '')
+  );
+}
+
+/** Two names may be a person and their manager. More are a summary of the payroll. */
+function listsPeople({named}: Evidence): boolean {
+  return new Set(named.map(person => person.display_name)).size > 2;
+}
+
+function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
+  if (page.numbers.length === 0 && listsPeople(page)) {
+    return {problem: 'several_people'};
+  }
+  if (page.numbers.length === 0) {
+    return {problem: page.hasText ? 'no_number' : 'scanned'};
+  }
+  const holders = page.numbers.map(roster.withNumber);
+  const certain = new Set(holders.filter(people => people.length === 1).flat());
+  const [owner] = certain;
+  if (certain.size > 1) {
+    return {problem: 'several_people'};
+  }
+  if (!owner) {
+    return {problem: holders.flat().length > 0 ? 'unclear' : 'unknown_number'};
+  }
+  return contradicts(page, owner, byFileName) ||
+    holders.some(people => !people.includes(owner))
+    ? {problem: 'unclear'}
+    : {owner};
+}
+
+function couldBelongTo(page: Evidence, owner: Person): boolean {
+  return (
+    page.hasText &&
+    !page.standsAlone &&
+    page.numbers.length === 0 &&
+    page.named.every(person => person.display_name === owner.display_name) &&
+    !contradicts(page, owner)
+  );
+}
+
+/** The same form filled in again is the payslip of a namesake, not a second page. */
+function repeatsForm(page: Evidence, previous: Evidence): boolean {
+  const labels = wordsOf(previous.words).filter(word => !/\d/.test(word));
+  const again = labels.filter(word => page.words.includes(` ${word} `));
+  return again.length >= sameFormShare * labels.length;
+}
+
+/** Whether a page with no number itself says that it carries a payslip on. */
+function saysItContinues(
+  page: Evidence,
+  previous: Evidence,
+  pagesSoFar: number,
+): boolean {
+  const {position, named, saysContinued} = page;
+  const isNextPage =
+    position?.page === pagesSoFar + 1 && position.of <= longestPayslip;
+  return (
+    pagesSoFar < longestPayslip &&
+    (isNextPage ||
+      saysContinued ||
+      (named.length > 0 && !repeatsForm(page, previous)))
+  );
+}
+
+/** Drops a number that is nobody's and stands on every page: the employer's. */
+function withoutLetterhead(pages: Evidence[], roster: Roster): Evidence[] {
+  const numbered = pages.filter(page => page.numbers.length > 0);
+  const owners = new Set(
+    numbered.flatMap(page => page.numbers).flatMap(roster.withNumber),
+  );
+  const letterhead = (numbered[0]?.numbers ?? []).filter(
+    number =>
+      owners.size >= pagesToTellLetterhead &&
+      roster.withNumber(number).length === 0 &&
+      numbered.every(page => page.numbers.includes(number)),
+  );
+  return pages.map(page => ({
+    ...page,
+    numbers: page.numbers.filter(number => !letterhead.includes(number)),
+  }));
+}
+
+function matchOf(
+  verdict: Verdict,
+  first_page: number,
+  numbers: string[],
+): Match {
+  const place = {
+    first_page,
+    page_count: 1,
+    numbers: numbers.slice(0, 5).map(number => number.slice(0, 40)),
+  };
+  return 'owner' in verdict
+    ? {
+        ...place,
+        membership_id: verdict.owner.id,
+        matched_by: 'page',
+        problem: null,
+      }
+    : {
+        ...place,
+        membership_id: null,
+        matched_by: null,
+        problem: verdict.problem,
+      };
+}
+
+/** A short file named for a person is theirs, unless a page says otherwise. */
+function matchWholeFile(
+  pages: Evidence[],
+  roster: Roster,
+  owner: Person,
+): Match | undefined {
+  const agrees = (page: Evidence): boolean => {
+    const verdict = judge(page, roster, owner);
+    return page.numbers.length > 0
+      ? 'owner' in verdict && verdict.owner === owner
+      : !contradicts(page, owner) && !listsPeople(page);
+  };
+  if (pages.length > longestPayslip || !pages.every(agrees)) {
+    return undefined;
+  }
+  const numbers = [...new Set(pages.flatMap(page => page.numbers))];
+  return {
+    ...matchOf({owner}, 1, numbers),
+    page_count: pages.length,
+    matched_by: numbers.length > 0 ? 'page' : 'file_name',
+  };
+}
+
+/** Divides one file's pages among people, and leaves any doubt to HR. */
+export function matchPages(
+  pages: Evidence[],
+  roster: Roster,
+  byFileName?: Person,
+): Match[] {
+  const whole = byFileName && matchWholeFile(pages, roster, byFileName);
+  if (whole) {
+    return [whole];
+  }
+  const matches: Match[] = [];
+  let owner: Person | undefined;
+  for (const [index, page] of withoutLetterhead(pages, roster).entries()) {
+    const verdict = judge(page, roster, byFileName);
+    const last = matches.at(-1);
+    const mayContinue = owner !== undefined && couldBelongTo(page, owner);
+    const carriesOn =
+      last?.membership_id &&
+      ('owner' in verdict
+        ? verdict.owner === owner
+        : mayContinue &&
+          saysItContinues(page, pages[index - 1] ?? page, last.page_count));
+    if (carriesOn) {
+      last.page_count += 1;
+    } else {
+      matches.push({...matchOf(verdict, index + 1, page.numbers), mayContinue});
+      owner =
+        'owner' in verdict ? verdict.owner : mayContinue ? owner : undefined;
+    }
+  }
+  return matches;
+}

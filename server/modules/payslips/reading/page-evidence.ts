@@ -1,0 +1,94 @@
+import {wordsOf} from '../../../platform/words.ts';
+import {lineText, type PageText} from './page-text.ts';
+import {nameLines} from './printed-name.ts';
+import {printedPeriod} from './printed-period.ts';
+import type {Person, Roster} from './roster.ts';
+import {
+  hasStaffLabel,
+  labelledNumbers,
+  namesSignatory,
+} from './staff-labels.ts';
+
+/** What one page says about whose it is. */
+export interface Evidence {
+  hasText: boolean;
+  /** Labelled as a staff number, or written on a line with its owner's name. */
+  numbers: string[];
+  /** Colleagues whose full name it carries, apart from those who signed it. */
+  named: Person[];
+  /** Each of its words between spaces: one string weighs less than a set. */
+  words: string;
+  /** "Page 2 of 2". */
+  position?: {page: number; of: number};
+  period?: string;
+  saysContinued: boolean;
+  /** What stands at and under its "Name" labels. */
+  nameLines: string;
+  /** It has a place for a staff number, or sums up the whole payroll. */
+  standsAlone: boolean;
+}
+
+/** Social security and identity numbers are this long; staff numbers are not. */
+const registerDigits = 11;
+
+const pagePosition = /\b(?:sayfa|page)(?: no)?[ :]*(\d+) *(?:\/|of) *(\d+)\b/;
+const continued =
+  /\((?:devam[i]?|continued|cont\.?)\)|\bsayfadan devam|\bcontinued from/;
+const summary =
+  /\bicmal|\b(?:personel|calisan|kisi) sayisi|\bpayroll summary|\bheadcount|\bnumber of employees/;
+const wholeNumbers = /(?<![\w.,/-])[a-z-]*\d[\w/-]*(?![\w/-]|[.,]\d)/g;
+
+/** "0042 Çağrı Yıldız": a number directly beside the name of its owner. */
+function numbersBesideNames(
+  line: string,
+  named: Person[],
+  roster: Roster,
+): string[] {
+  return [...line.matchAll(wholeNumbers)].flatMap(({0: number, index}) => {
+    const owners = roster
+      .withNumber(number)
+      .filter(person => named.includes(person));
+    const neighbours = [
+      wordsOf(line.slice(0, index)).at(-1),
+      wordsOf(line.slice(index + number.length))[0],
+    ];
+    const touches = owners.some(owner =>
+      wordsOf(owner.display_name).some(word => neighbours.includes(word)),
+    );
+    return touches ? [number] : [];
+  });
+}
+
+export function evidenceOn(page: PageText, roster: Roster): Evidence {
+  const lines = page.map(lineText);
+  const numbers = labelledNumbers(page).filter(
+    number =>
+      number.replace(/\D/g, '').length < registerDigits ||
+      roster.withNumber(number).length > 0,
+  );
+  const named = new Set<Person>();
+  for (const line of lines) {
+    const [unsigned = ''] = line.split(namesSignatory);
+    const people = roster.namedIn(wordsOf(unsigned));
+    if (people.length > 0) {
+      people.forEach(person => named.add(person));
+      numbers.push(...numbersBesideNames(unsigned, people, roster));
+    }
+  }
+  const text = lines.join('\n');
+  const position = pagePosition.exec(text);
+  const words = [...new Set(wordsOf(text))].join(' ');
+  return {
+    hasText: words !== '',
+    numbers: [...new Set(numbers)],
+    named: [...named],
+    words: ` ${words} `,
+    position: position
+      ? {page: Number(position[1]), of: Number(position[2])}
+      : undefined,
+    period: printedPeriod(text),
+    saysContinued: continued.test(text),
+    nameLines: nameLines(lines),
+    standsAlone: hasStaffLabel(page) || summary.test(text),
+  };
+}

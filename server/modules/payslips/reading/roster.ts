@@ -1,0 +1,44 @@
+import {indexBy} from '../../../platform/index-by.ts';
+import {staffNumberFinder} from '../../members/staff-numbers.ts';
+import {wordsOf} from '../../../platform/words.ts';
+
+export interface Person {
+  id: string;
+  display_name: string;
+  staff_no: string | null;
+}
+
+export interface Roster {
+  withNumber(staffNo: string): Person[];
+  /** Everyone whose full name stands in these words, surname first or last. */
+  namedIn(words: string[]): Person[];
+}
+
+const nameLengths = [2, 3, 4];
+
+function nameKey(words: string[]): string {
+  return words.toSorted().join(' ');
+}
+
+export function rosterOf(people: Person[]): Roster {
+  const byName = indexBy(people, person =>
+    nameKey(wordsOf(person.display_name)),
+  );
+  const nameWords = new Set(
+    people.flatMap(person => wordsOf(person.display_name)),
+  );
+  return {
+    withNumber: staffNumberFinder(people),
+    namedIn: words =>
+      words.flatMap((word, start) =>
+        nameWords.has(word)
+          ? nameLengths
+              .filter(length => start + length <= words.length)
+              .flatMap(
+                length =>
+                  byName.get(nameKey(words.slice(start, start + length))) ?? [],
+              )
+          : [],
+      ),
+  };
+}

@@ -1,0 +1,13 @@
+import {peopleImportApi} from '../../../contract/people-import.ts';
+import {read, staged} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {exportPeople, peopleTemplate} from './export.service.ts';
+import {importPeople} from './import.service.ts';
+
+export const peopleImportModule: Module = {
+  routes: [
+    staged(peopleImportApi.import, importPeople),
+    read(peopleImportApi.template, peopleTemplate),
+    read(peopleImportApi.export, exportPeople),
+  ],
+};

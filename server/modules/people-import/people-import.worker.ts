@@ -1,0 +1,8 @@
+import {serveTasks} from '../../platform/workers/serve-tasks.ts';
+import {readPeopleSheet} from './reading/people-sheet.ts';
+
+const tasks = {readPeopleSheet};
+
+export type ImportTasks = typeof tasks;
+
+serveTasks(tasks);

@@ -1,0 +1,254 @@
+import {setImmediate} from 'node:timers/promises';
+import {dateIn, yearOf} from '../../../contract/dates.ts';
+import type {Language, Phrase} from '../../../contract/language.ts';
+import type {MemberChanges} from '../../../contract/members.ts';
+import type {
+  ImportColumn,
+  ImportProblem,
+} from '../../../contract/people-import.ts';
+import {fold} from '../../../contract/text.ts';
+import {batches} from '../../platform/db/batches.ts';
+import {indexBy} from '../../platform/index-by.ts';
+import {openingYear} from '../leave/opening-balances.ts';
+import {changedFields} from '../members/member-changes.ts';
+import {changedMemberRow, newMemberRow} from '../members/member-rows.ts';
+import {brokenMemberRules} from '../members/member-rules.ts';
+import type {MemberRow} from '../../schema/tables/members.ts';
+import type {Revision} from '../../platform/module.ts';
+import {
+  finderOf,
+  findManager,
+  identify,
+  possibleDouble,
+  userNamer,
+} from './identities.ts';
+import type {PeopleSheet, SheetRow} from './reading/people-sheet.ts';
+
+/** What is saved before the import. */
+export interface Saved {
+  org_id: string;
+  time_zone: string;
+  now: Date;
+  people: MemberRow[];
+  openingBalances: Map<string, number>;
+  /** In every organisation, since one login is one account. */
+  userNames: Set<string>;
+}
+
+export interface PlannedRow extends SheetRow, Revision<MemberRow> {
+  changes: ImportColumn[];
+}
+
+export interface Plan {
+  rows: PlannedRow[];
+  /** Everyone afterwards, by id. */
+  people: Map<string, MemberRow>;
+  /** The records to write. A manager who is not in the file may be among them. */
+  revisions: Revision<MemberRow>[];
+  problems: ImportProblem[];
+}
+
+type Complain = (row: number, column: ImportColumn, phrase: Phrase) => void;
+
+/** Without the manager and the balance, which need everyone to be placed first. */
+function ownFields(
+  fields: SheetRow['fields'],
+): MemberChanges & {display_name: string} {
+  const own = {...fields};
+  delete own.manager_id;
+  delete own.opening_balance;
+  return own;
+}
+
+function changesTo(before: MemberRow, fields: MemberChanges): MemberChanges {
+  const {staff_no, email, login} = fields;
+  const lostItsZeros =
+    staff_no && before.staff_no?.replace(/^0+/, '') === staff_no;
+  const loginFollowsEmail =
+    !login && email && !before.user_id && before.login === before.email;
+  return {
+    ...fields,
+    ...(lostItsZeros && {staff_no: before.staff_no}),
+    ...(loginFollowsEmail && {login: email}),
+  };
+}
+
+function refuseDoubles(
+  rows: PlannedRow[],
+  unclaimed: MemberRow[],
+  complain: Complain,
+): void {
+  const byName = indexBy(unclaimed, person => fold(person.display_name));
+  for (const {row, fields} of rows.filter(({before}) => !before)) {
+    const doubt = possibleDouble(
+      fields,
+      byName.get(fold(fields.display_name)) ?? [],
+    );
+    if (doubt) {
+      complain(row, doubt.column, doubt.phrase);
+    }
+  }
+}
+
+async function placeRows(
+  sheet: PeopleSheet,
+  saved: Saved,
+  complain: Complain,
+): Promise<PlannedRow[]> {
+  const find = finderOf(saved.people);
+  const given = sheet.rows.flatMap(({fields}) => fields.login ?? []);
+  const userNameFor = userNamer(new Set([...saved.userNames, ...given]));
+  const placed = new Map<string, PlannedRow>();
+  for (const batch of batches(sheet.rows)) {
+    for (const {row, fields} of batch) {
+      const own = ownFields(fields);
+      const before = identify(fields, find);
+      if (before && 'phrase' in before) {
+        complain(row, before.column, before.phrase);
+        continue;
+      }
+      const anonymous = !before && !own.staff_no && !own.email && !own.login;
+      const after = before
+        ? changedMemberRow(before, changesTo(before, own))
+        : newMemberRow(saved.now, saved.org_id, {
+            ...own,
+            login: own.login ?? own.email ?? userNameFor(own.display_name),
+          });
+      const key = anonymous ? fold(after.display_name) : after.id;
+      const earlier = placed.get(key)?.row;
+      if (earlier) {
+        complain(row, 'display_name', {
+          en: `This is the same person as in row ${earlier}. Delete one, or give each their own staff number.`,
+          tr: `${earlier}. satırdaki kişiyle aynı. Birini silin ya da her birine ayrı sicil numarası verin.`,
+        });
+      } else if (before?.user_id && before.login !== after.login) {
+        complain(row, 'login', {
+          en: `${before.display_name} signs in as ${before.login}. Change that on their own page.`,
+          tr: `${before.display_name}, ${before.login} adıyla giriş yapıyor. Giriş adını kişinin kendi sayfasından değiştirin.`,
+        });
+      } else {
+        placed.set(key, {row, fields, before, after, changes: []});
+      }
+    }
+    await setImmediate();
+  }
+  refuseDoubles(
+    [...placed.values()],
+    saved.people.filter(({id, active}) => active && !placed.has(id)),
+    complain,
+  );
+  return [...placed.values()];
+}
+
+/** Someone who gains a report becomes a manager, unless their row lists roles. */
+function linkManagers(
+  rows: PlannedRow[],
+  people: Map<string, MemberRow>,
+  sheet: PeopleSheet,
+  complain: Complain,
+): void {
+  const find = finderOf([...people.values()]);
+  const faulty = new Set(sheet.faultyNames);
+  const rolesGiven = new Set(
+    rows.filter(({fields}) => fields.roles).map(({after}) => after.id),
+  );
+  for (const {row, fields, before, after} of rows) {
+    const manager = fields.manager_id && findManager(fields.manager_id, find);
+    if (!manager) {
+      continue;
+    }
+    if ('phrase' in manager) {
+      if (!faulty.has(fold(fields.manager_id ?? ''))) {
+        complain(row, manager.column, manager.phrase);
+      }
+      continue;
+    }
+    after.manager_id = manager.id;
+    const isNewLink = before?.manager_id !== manager.id;
+    if (
+      isNewLink &&
+      !rolesGiven.has(manager.id) &&
+      !manager.roles.includes('manager')
+    ) {
+      manager.roles = changedMemberRow(manager, {
+        roles: [...manager.roles, 'manager'],
+      }).roles;
+    }
+  }
+}
+
+function changesOf(
+  {before, after, fields}: PlannedRow,
+  saved: Saved,
+): ImportColumn[] {
+  const days = fields.opening_balance;
+  const balanceChanges =
+    days !== undefined && days !== (saved.openingBalances.get(after.id) ?? 0);
+  return [
+    ...(before ? changedFields(before, after) : []),
+    ...(balanceChanges ? (['opening_balance'] as const) : []),
+  ];
+}
+
+/** A later year's carried-over figure is in the ledger already, and would count twice. */
+function refuseLateOpenings(
+  rows: PlannedRow[],
+  {now, time_zone}: Saved,
+  complain: Complain,
+): void {
+  const thisYear = yearOf(dateIn(now, time_zone));
+  for (const {row, before, changes} of rows) {
+    const year =
+      before && changes.includes('opening_balance')
+        ? openingYear(before, time_zone)
+        : thisYear;
+    if (year < thisYear) {
+      complain(row, 'opening_balance', {
+        en: `This person's ledger began in ${year} and carries days over by itself. Empty this cell, and correct a balance with an adjustment.`,
+        tr: `Bu kişinin izin kaydı ${year} yılında başladı ve devir kendiliğinden hesaplanıyor. Hücreyi boş bırakın; bakiyeyi düzeltme kaydıyla değiştirin.`,
+      });
+    }
+  }
+}
+
+/** Works out what a sheet would change, and everything that stands in its way. */
+export async function planImport(
+  sheet: PeopleSheet,
+  saved: Saved,
+  language: Language,
+): Promise<Plan> {
+  const problems = [...sheet.problems];
+  const complain: Complain = (row, column, phrase) => {
+    const title =
+      sheet.titles[column] ??
+      (column === 'login' ? sheet.titles.email : undefined);
+    problems.push({row, column: title ?? null, message: phrase[language]});
+  };
+  const rows = await placeRows(sheet, saved, complain);
+  const people = new Map(
+    [
+      ...saved.people.map(person => ({...person})),
+      ...rows.map(row => row.after),
+    ].map(person => [person.id, person]),
+  );
+  linkManagers(rows, people, sheet, complain);
+  await setImmediate();
+  const savedById = new Map(saved.people.map(person => [person.id, person]));
+  const revisions = [...people.values()]
+    .map(after => ({before: savedById.get(after.id), after}))
+    .filter(
+      ({before, after}) => !before || changedFields(before, after).length > 0,
+    );
+  const rowOf = new Map(rows.map(({after, row}) => [after.id, row]));
+  for (const {member, field, refusal} of brokenMemberRules(people, revisions)) {
+    complain(rowOf.get(member.id) ?? 0, field, refusal.phrase);
+  }
+  const planned = rows.map(row => ({...row, changes: changesOf(row, saved)}));
+  refuseLateOpenings(planned, saved, complain);
+  return {
+    rows: planned,
+    people,
+    revisions,
+    problems: problems.sort((a, b) => a.row - b.row),
+  };
+}

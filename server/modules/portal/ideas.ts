@@ -1,0 +1,30 @@
+import {ideaApi} from '../../../contract/portal.ts';
+import type {Tables} from '../../schema/tables/index.ts';
+import {answerTitle, notifierFor} from '../resources/notices.ts';
+import {serveResource} from '../resources/resource-service.ts';
+import {isAdministrator, openFirst} from '../resources/rules.ts';
+
+const tell = notifierFor<Tables['ideas']>('idea', row => row.title);
+
+export const ideas = serveResource(ideaApi, 'ideas', {
+  sortKey: row => openFirst(row, ['new', 'in_review'].includes(row.status)),
+  viewers: row => [row.author_id, 'admin'],
+  initial: tx => ({author_id: tx.caller.id}),
+  rights(caller, row) {
+    const rewords = row.author_id === caller.id && row.status === 'new';
+    const answers = isAdministrator(caller);
+    return {
+      edit: [
+        ...(rewords ? (['title', 'body'] as const) : []),
+        ...(answers ? (['status', 'response'] as const) : []),
+      ],
+      remove: rewords || answers,
+    };
+  },
+  async saved(tx, revision) {
+    const title = answerTitle({en: 'Your idea', tr: 'Öneriniz'}, revision);
+    if (title) {
+      await tell(tx, revision.after, [revision.after.author_id], title);
+    }
+  },
+});

@@ -1,0 +1,22 @@
+import {projectApi} from '../../../contract/projects.ts';
+import {read, write} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {
+  listProjectNames,
+  listProjects,
+  showProject,
+} from './projects.queries.ts';
+import {changeProject, createProject} from './projects.service.ts';
+import {exportWorkload, listWorkload} from './workload.ts';
+
+export const projectsModule: Module = {
+  routes: [
+    read(projectApi.names, listProjectNames),
+    read(projectApi.list, listProjects),
+    read(projectApi.get, showProject),
+    write(projectApi.create, createProject),
+    write(projectApi.update, changeProject),
+    read(projectApi.workload, listWorkload),
+    read(projectApi.exportWorkload, exportWorkload),
+  ],
+};

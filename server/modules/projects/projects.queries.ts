@@ -1,0 +1,166 @@
+import {sql} from 'kysely';
+import {dateIn} from '../../../contract/dates.ts';
+import type {Page} from '../../../contract/fields.ts';
+import type {
+  Project,
+  ProjectOverview,
+  ProjectSearch,
+} from '../../../contract/projects.ts';
+import {startOfDate} from '../../../contract/tasks-dates.ts';
+import {shareOfProgress} from '../../../contract/tasks-tree.ts';
+import {workingStatuses} from '../../../contract/tasks.ts';
+import type {
+  Caller,
+  MemberReading,
+  Reading,
+  Writing,
+} from '../../platform/context.ts';
+import {paged, wholeList} from '../../platform/db/paging.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import {holdsWords} from '../../platform/db/search.ts';
+import {found, invalidField} from '../../platform/http/refusal.ts';
+import {managersOf} from '../tasks/task-viewers.ts';
+import type {ProjectRow} from '../../schema/tables/tasks.ts';
+
+type Progress = ProjectOverview['progress'];
+
+const selectProject = prepared((db, key: {org_id: string; id: string}) =>
+  db
+    .selectFrom('projects')
+    .selectAll()
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id),
+);
+
+export async function findProject(
+  {db}: Reading,
+  org_id: string,
+  id: string,
+): Promise<ProjectRow | undefined> {
+  return (await selectProject(db, {org_id, id}))[0];
+}
+
+export async function checkOpenProject(
+  context: MemberReading,
+  id: string,
+): Promise<void> {
+  const project = await findProject(context, context.caller.org_id, id);
+  if (project?.status !== 'active') {
+    throw invalidField('project_id', {
+      en: 'This project is closed or does not exist. Choose another.',
+      tr: 'Bu proje kapatılmış ya da bulunamadı. Başka bir proje seçin.',
+    });
+  }
+}
+
+export async function writeProject(
+  {db}: Writing,
+  {id, org_id, ...columns}: ProjectRow,
+): Promise<void> {
+  await db
+    .insertInto('projects')
+    .values({id, org_id, ...columns})
+    .onConflict(conflict => conflict.column('id').doUpdateSet(columns))
+    .execute();
+}
+
+export function mayEditProject(
+  caller: Caller,
+  {owner_id}: Project,
+  managers: Map<string, string | null>,
+): boolean {
+  return (
+    caller.roles.includes('admin') ||
+    [owner_id, managers.get(owner_id)].includes(caller.id)
+  );
+}
+
+async function progressOf(
+  {db, caller, now}: MemberReading,
+  ids: string[],
+): Promise<Map<string | null, Progress>> {
+  const today = startOfDate(dateIn(now, caller.time_zone), caller.time_zone);
+  const groups = await db
+    .selectFrom('task_viewers')
+    .select(['project_id', 'status', sql<number>`count(*)`.as('count')])
+    .select(sql<number>`count(*) filter (where due_key < ${today})`.as('past'))
+    .where('member_id', '=', caller.id)
+    .where('project_id', 'in', ids)
+    .groupBy(['project_id', 'status'])
+    .execute();
+  const byProject = new Map<string | null, Progress>();
+  for (const group of groups) {
+    const sum = byProject.get(group.project_id) ?? noProgress;
+    const share = shareOfProgress(group);
+    byProject.set(group.project_id, {
+      done: sum.done + share.done * group.count,
+      total: sum.total + share.total * group.count,
+      overdue:
+        sum.overdue + (workingStatuses.includes(group.status) ? group.past : 0),
+    });
+  }
+  return byProject;
+}
+
+const noProgress: Progress = {done: 0, total: 0, overdue: 0};
+
+async function overviewsOf(
+  context: MemberReading,
+  rows: ProjectRow[],
+): Promise<ProjectOverview[]> {
+  if (rows.length === 0) {
+    return [];
+  }
+  const progress = await progressOf(
+    context,
+    rows.map(row => row.id),
+  );
+  const managers = await managersOf(
+    context,
+    rows.map(row => row.owner_id),
+  );
+  return rows.map(row => {
+    const {id, name, description, owner_id, status, start, end} = row;
+    const project = {id, name, description, owner_id, status, start, end};
+    return {
+      ...project,
+      progress: progress.get(id) ?? noProgress,
+      can_edit: mayEditProject(context.caller, project, managers),
+    };
+  });
+}
+
+export async function showProject(
+  context: MemberReading,
+  {id}: {id: string},
+): Promise<ProjectOverview> {
+  const row = found(await findProject(context, context.caller.org_id, id));
+  return found((await overviewsOf(context, [row]))[0]);
+}
+
+export async function listProjects(
+  context: MemberReading,
+  {q, status, ...paging}: ProjectSearch,
+): Promise<Page<ProjectOverview>> {
+  const query = context.db
+    .selectFrom('projects')
+    .selectAll()
+    .where(eb => eb.and({org_id: context.caller.org_id, status}))
+    .where(holdsWords('search_text', q));
+  const page = await paged(query, paging, ['sort_name', 'id']);
+  return {...page, items: await overviewsOf(context, page.items)};
+}
+
+export async function listProjectNames({
+  db,
+  caller,
+}: MemberReading): Promise<Page<Pick<Project, 'id' | 'name' | 'status'>>> {
+  const rows = await db
+    .selectFrom('projects')
+    .select(['id', 'name', 'status'])
+    .where('org_id', '=', caller.org_id)
+    .orderBy('sort_name')
+    .orderBy('id')
+    .execute();
+  return wholeList(rows);
+}

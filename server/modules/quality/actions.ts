@@ -1,0 +1,42 @@
+import {correctiveActionApi} from '../../../contract/quality.ts';
+import type {Tables} from '../../schema/tables/index.ts';
+import {activeMembersWithRole} from '../members/members.queries.ts';
+import {answerTitle, notifierFor} from '../resources/notices.ts';
+import {serveResource} from '../resources/resource-service.ts';
+import {openFirst} from '../resources/rules.ts';
+
+const tell = notifierFor<Tables['corrective_actions']>(
+  'corrective_action',
+  row => row.finding,
+);
+
+export const correctiveActions = serveResource(
+  correctiveActionApi,
+  'corrective_actions',
+  {
+    sortKey: row => openFirst(row, row.status !== 'closed'),
+    viewers: row => [row.owner_id, 'quality'],
+    initial: tx => ({author_id: tx.caller.id}),
+    members: ['owner_id'],
+    rights(caller) {
+      const isStaff = caller.roles.includes('quality');
+      return {edit: isStaff || ['status', 'response'], remove: isStaff};
+    },
+    async saved(tx, revision) {
+      const {before, after} = revision;
+      if (before?.owner_id !== after.owner_id) {
+        return tell(tx, after, [after.owner_id], {
+          en: 'A quality action was assigned to you',
+          tr: 'Size bir DÖF atandı',
+        });
+      }
+      const title = answerTitle({en: 'Quality action', tr: 'DÖF'}, revision);
+      if (title) {
+        // Its author may have lost the role, and with it the right to read it.
+        const staff = await activeMembersWithRole(tx, after.org_id, 'quality');
+        const author = staff.find(member => member.id === after.author_id);
+        await tell(tx, after, [after.owner_id, author?.id ?? null], title);
+      }
+    },
+  },
+);

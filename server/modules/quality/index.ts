@@ -1,0 +1,16 @@
+import {revisionApi} from '../../../contract/quality.ts';
+import {read, staged} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {correctiveActions} from './actions.ts';
+import {qualityAudits} from './audits.ts';
+import {documents, openRevision, uploadRevision} from './documents.ts';
+
+export const qualityModule: Module = {
+  routes: [
+    ...documents.routes,
+    staged(revisionApi.add, uploadRevision),
+    read(revisionApi.pdf, openRevision),
+    ...correctiveActions.routes,
+    ...qualityAudits.routes,
+  ],
+};

@@ -1,0 +1,24 @@
+import {inventoryApi} from '../../../contract/services.ts';
+import type {Tables} from '../../schema/tables/index.ts';
+import {notifierFor} from '../resources/notices.ts';
+import {serveResource} from '../resources/resource-service.ts';
+import {openFirst} from '../resources/rules.ts';
+
+const tell = notifierFor<Tables['inventory_items']>(
+  'inventory_item',
+  row => row.title,
+);
+
+export const inventory = serveResource(inventoryApi, 'inventory_items', {
+  sortKey: row => openFirst(row, row.status !== 'returned'),
+  viewers: row => [row.assignee_id, 'admin'],
+  members: ['assignee_id'],
+  async saved(tx, {before, after}) {
+    if (before?.assignee_id !== after.assignee_id) {
+      await tell(tx, after, [after.assignee_id], {
+        en: 'An item was assigned to you',
+        tr: 'Size bir demirbaş zimmetlendi',
+      });
+    }
+  },
+});

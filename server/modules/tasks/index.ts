@@ -1,0 +1,39 @@
+import {taskLogApi} from '../../../contract/tasks-log.ts';
+import {taskApi} from '../../../contract/tasks.ts';
+import {read, write} from '../../platform/http/routes.ts';
+import type {Module} from '../../platform/module.ts';
+import {addActivity, correctActivity} from './activities.service.ts';
+import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
+import {taskApproval} from './task-approval.ts';
+import {activityFiles, taskFiles} from './task-attachments.ts';
+import {exportTasks} from './task-export.ts';
+import {taskPage} from './task-lists.ts';
+import {listActivities, listLog, listRecords} from './task-log.queries.ts';
+import {followManagers} from './task-reach.ts';
+import {changeTask, createTask, showTask} from './tasks.service.ts';
+
+// Each of these writes locks a task and then its parent, so none can deadlock.
+const concurrent = {concurrent: true};
+
+export const tasksModule: Module = {
+  routes: [
+    read(taskApi.list, taskPage),
+    read(taskApi.get, showTask),
+    write(taskApi.create, createTask, concurrent),
+    write(taskApi.update, changeTask, {
+      // A move runs alone: two that are each fine could together close a circle.
+      concurrent: changes => changes.parent_id === undefined,
+    }),
+    read(taskApi.export, exportTasks),
+    read(taskApi.quickDefaults, loadQuickDefaults),
+    write(taskApi.saveQuickDefaults, saveQuickDefaults),
+    read(taskLogApi.log, listLog),
+    read(taskLogApi.records, listRecords),
+    read(taskLogApi.activities, listActivities),
+    write(taskLogApi.addActivity, addActivity, concurrent),
+    write(taskLogApi.correctActivity, correctActivity, concurrent),
+  ],
+  attachmentOwners: {task: taskFiles, activity: activityFiles},
+  approvalSubjects: {task: taskApproval},
+  membersChanged: followManagers,
+};

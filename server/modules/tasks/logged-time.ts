@@ -1,0 +1,71 @@
+import {sql, type Expression, type SqlBool} from 'kysely';
+import type {LoggedPeriod} from '../../../contract/projects.ts';
+import {endOfDate, startOfDate} from '../../../contract/tasks-dates.ts';
+import type {Caller, MemberReading} from '../../platform/context.ts';
+import {seenBy} from './task-viewers.ts';
+import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
+
+export type LoggedTime = Pick<
+  EntryRow,
+  'author_id' | 'created_at' | 'minutes' | 'body'
+> &
+  Pick<TaskRow, 'title' | 'project_id'>;
+
+function isSeenTime(caller: Caller): Expression<SqlBool> {
+  return sql`e.minutes > 0 and ${seenBy(caller.id, 'e.task_id')}`;
+}
+
+function isTeamsIn(
+  caller: Caller,
+  {from, to}: LoggedPeriod,
+): Expression<SqlBool> {
+  return sql`e.author_id in (select id from memberships where manager_id = ${caller.id})
+    and e.created_at >= ${startOfDate(from, caller.time_zone)}
+    and e.created_at <= ${endOfDate(to, caller.time_zone)}`;
+}
+
+function loggedTime(
+  {db, caller}: MemberReading,
+  condition: Expression<SqlBool>,
+  limit: number,
+): Promise<LoggedTime[]> {
+  return db
+    .selectFrom('task_entries as e')
+    .innerJoin('tasks as t', 't.id', 'e.task_id')
+    .select(['e.author_id', 'e.created_at', 'e.minutes', 'e.body'])
+    .select(['t.title', 't.project_id'])
+    .where(isSeenTime(caller))
+    .where(condition)
+    .limit(limit)
+    .execute();
+}
+
+export function timeOnTasks(
+  context: MemberReading,
+  taskIds: string[],
+  limit: number,
+): Promise<LoggedTime[]> {
+  return loggedTime(context, sql`e.task_id in (${sql.join(taskIds)})`, limit);
+}
+
+export function timeOfTeam(
+  context: MemberReading,
+  period: LoggedPeriod,
+  limit: number,
+): Promise<LoggedTime[]> {
+  return loggedTime(context, isTeamsIn(context.caller, period), limit);
+}
+
+export async function minutesByReport(
+  {db, caller}: MemberReading,
+  period: LoggedPeriod,
+): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('task_entries as e')
+    .select(eb => ['e.author_id', eb.fn.sum<number>('e.minutes').as('minutes')])
+    .where(isSeenTime(caller))
+    .where(isTeamsIn(caller, period))
+    .groupBy('e.author_id')
+    .execute();
+  return new Map(rows.map(row => [row.author_id, row.minutes]));
+}

@@ -1,0 +1,163 @@
+import type {Topic} from '../../../contract/events.ts';
+import {searchText} from '../../../contract/tasks-filters.ts';
+import {task, type Task} from '../../../contract/tasks.ts';
+import {approves, viewerOf, type Viewer} from '../approvals/visibility.ts';
+import type {
+  MemberReading,
+  MemberWriting,
+  Writing,
+} from '../../platform/context.ts';
+import {prepared, preparedByShape} from '../../platform/db/prepared.ts';
+import {found} from '../../platform/http/refusal.ts';
+import {asciiJson} from '../../platform/http/written-json.ts';
+import {tellMembers} from '../../platform/realtime/realtime.ts';
+import {addViewers, followChange, seenBy} from './task-viewers.ts';
+import type {TaskRow} from '../../schema/tables/tasks.ts';
+
+const taskColumns = task.keyof().options;
+
+const rowColumns = [
+  ...taskColumns,
+  'org_id',
+  'approver_ids',
+  'repeat_from',
+  'has_successor',
+  'search_text',
+  'reply_json',
+] as const;
+
+type Column = (typeof rowColumns)[number];
+
+export function pick<Row, Key extends keyof Row>(
+  row: Row,
+  keys: readonly Key[],
+): Pick<Row, Key> {
+  const picked = {} as Pick<Row, Key>;
+  keys.forEach(key => (picked[key] = row[key]));
+  return picked;
+}
+
+export function differingKeys<Row, Key extends keyof Row>(
+  before: Row,
+  after: Row,
+  keys: readonly Key[],
+): Key[] {
+  return keys.filter(
+    key =>
+      before[key] !== after[key] &&
+      JSON.stringify(before[key]) !== JSON.stringify(after[key]),
+  );
+}
+
+export function presentTask(row: Task): Task {
+  return pick(row, taskColumns);
+}
+
+export function taskRow(orgId: string, fields: Task): TaskRow {
+  return {
+    ...fields,
+    org_id: orgId,
+    approver_ids: [],
+    repeat_from: fields.repeat && fields.due_at,
+    has_successor: false,
+    search_text: searchText(fields),
+    reply_json: asciiJson(presentTask(fields)),
+  };
+}
+
+const selectRow = prepared((db, key: {org_id: string; id: string}) =>
+  db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('org_id', '=', key.org_id)
+    .where('id', '=', key.id),
+);
+
+const selectSeen = prepared((db, key: {member_id: string; id: string}) =>
+  db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', key.id)
+    .where(seenBy(key.member_id, 'tasks.id')),
+);
+
+export async function findSeenTask(
+  {db, caller}: MemberReading,
+  id: string,
+): Promise<TaskRow | undefined> {
+  return (await selectSeen(db, {member_id: caller.id, id}))[0];
+}
+
+/** A substitute's sight ends by the calendar, so it is not stored with the task. */
+const selectForSubstitute = prepared((db, key: Viewer & {id: string}) =>
+  db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', key.id)
+    .where(approves('tasks.id', key)),
+);
+
+/** One who stands in for a task's approver can also read it, but not change it. */
+export async function findReadableTask(
+  context: MemberReading,
+  id: string,
+): Promise<TaskRow | undefined> {
+  return (
+    (await findSeenTask(context, id)) ??
+    (await selectForSubstitute(context.db, {...viewerOf(context), id}))[0]
+  );
+}
+
+export function lockTask(tx: Writing, id: string): Promise<void> {
+  return tx.lock(`task:${id}`);
+}
+
+/** A task that the caller sees, which nobody else changes until the commit. */
+export async function holdSeenTask(
+  tx: MemberWriting,
+  id: string,
+): Promise<TaskRow> {
+  await lockTask(tx, id);
+  return found(await findSeenTask(tx, id));
+}
+
+/** The same for a change that follows from another, whoever sees the task. */
+export async function holdTask(
+  tx: Writing,
+  org_id: string,
+  id: string,
+): Promise<TaskRow> {
+  await lockTask(tx, id);
+  return found((await selectRow(tx.db, {org_id, id}))[0]);
+}
+
+const insertRow = prepared((db, row: TaskRow) =>
+  db.insertInto('tasks').values(pick(row, rowColumns)),
+);
+
+export async function insertTask(tx: Writing, row: TaskRow): Promise<TaskRow> {
+  await insertRow(tx.db, row);
+  tellMembers(tx, await addViewers(tx, row), {topics: ['tasks'], id: row.id});
+  return row;
+}
+
+const updateColumns = preparedByShape((db, columns: Column[], row: TaskRow) =>
+  db.updateTable('tasks').set(pick(row, columns)).where('id', '=', row.id),
+);
+
+/** Writes what differs, and tells those who see the task or saw it. */
+export async function saveTask(
+  tx: Writing,
+  before: TaskRow,
+  changed: TaskRow,
+  topics: Topic[] = ['tasks'],
+): Promise<TaskRow> {
+  // Phones compare this, so two changes never share a value.
+  const time = Math.max(tx.now.getTime(), Date.parse(before.updated_at) + 1);
+  const after = {...changed, updated_at: new Date(time).toISOString()};
+  after.reply_json = asciiJson(presentTask(after));
+  await updateColumns(tx.db, differingKeys(before, after, rowColumns), after);
+  const viewers = await followChange(tx, before, after);
+  tellMembers(tx, viewers, {topics, id: after.id});
+  return after;
+}

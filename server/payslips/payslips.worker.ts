@@ -1,9 +1,0 @@
-import {serveTasks} from '../workers/serve-tasks.ts';
-import {checkPayslip, joinParts} from './reading/one-payslip.ts';
-import {splitUpload} from './reading/split-upload.ts';
-
-const tasks = {splitUpload, checkPayslip, joinParts};
-
-export type PdfTasks = typeof tasks;
-
-serveTasks(tasks);

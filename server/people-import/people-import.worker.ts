@@ -1,8 +1,0 @@
-import {serveTasks} from '../workers/serve-tasks.ts';
-import {readPeopleSheet} from './reading/people-sheet.ts';
-
-const tasks = {readPeopleSheet};
-
-export type ImportTasks = typeof tasks;
-
-serveTasks(tasks);

@@ -1,0 +1,38 @@
+import type {Kysely} from 'kysely';
+import type {Tables} from '../../schema/tables/index.ts';
+
+export type Db = Kysely<Tables>;
+
+export type LockMode = 'exclusive' | 'shared';
+
+export interface Transaction {
+  db: Db;
+  /** Held until the end. SQLite has one writer, so there it costs nothing. */
+  lock(name: string, mode?: LockMode): Promise<void>;
+  /** Runs after the work: for rows that many writes change, and none should hold. */
+  beforeCommit(action: () => Promise<void>): void;
+  /** Runs once the transaction is on disk, and never if it is rolled back. */
+  afterCommit(action: () => void): void;
+}
+
+export type Row = Record<string, unknown>;
+
+/** What backing up and restoring need, and no portable SQL can say. */
+export interface WholeStore {
+  tableNames(db: Db): Promise<string[]>;
+  /** Every row as of one moment, a few at a time, while writes go on. */
+  snapshot(): AsyncIterable<{table: string; rows: Row[]}>;
+  dropTables(db: Db): Promise<void>;
+  /** Lets `load` insert in any order. The keys are checked afterwards. */
+  loadUnordered(db: Db, load: () => Promise<void>): Promise<void>;
+}
+
+export interface Database {
+  engine: 'sqlite' | 'postgres';
+  /** For reading only. It sees committed data. */
+  db: Db;
+  /** Resolves when the work is durable. The work may run more than once. */
+  transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  whole: WholeStore;
+  close(): Promise<void>;
+}

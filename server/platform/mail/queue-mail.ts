@@ -1,0 +1,21 @@
+import type {Writing} from '../context.ts';
+import {batches} from '../db/batches.ts';
+import {newId} from '../db/ids.ts';
+import type {Mail} from '../../schema/tables/mail.ts';
+
+/** Mail is a row in its cause's transaction, and is sent after the commit. */
+export async function queueMail(
+  {db, services, now}: Writing,
+  mails: Mail[],
+): Promise<void> {
+  if (!services.settings.smtpUrl) {
+    return;
+  }
+  const send_at = now.toISOString();
+  for (const batch of batches(mails)) {
+    await db
+      .insertInto('outgoing_mail')
+      .values(batch.map(mail => ({...mail, id: newId(), attempts: 0, send_at})))
+      .execute();
+  }
+}

@@ -1,0 +1,138 @@
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import type {Language, Phrase} from '../../../contract/language.ts';
+import {reading, type Reading, type Services} from '../context.ts';
+import {refusalFor} from '../http/errors.ts';
+import {apiHeaders, pageHeaders} from '../http/headers.ts';
+import {languageOf} from '../http/language.ts';
+import type {Refusal} from '../http/refusal.ts';
+import {formView, type Form} from './form-view.ts';
+import {html, type Html} from './html.ts';
+import {layOut} from './layout.ts';
+
+export interface Visit extends Reading {
+  /** The query and the posted fields. */
+  typed: Record<string, unknown>;
+  /** The path's ":token". */
+  token: string;
+  source: string;
+  language: Language;
+}
+
+export interface Notice {
+  title: Phrase;
+  text: Phrase;
+}
+
+/** A page that works without JavaScript: a form, and what posting it does. */
+export interface HostedForm {
+  path: string;
+  form(visit: Visit): Promise<Form>;
+  submit(visit: Visit): Promise<Notice | {redirect: string}>;
+}
+
+const cannotContinue: Phrase = {en: 'Cannot continue', tr: 'Devam edilemiyor'};
+const openApp: Phrase = {en: 'Open the app', tr: 'Uygulamayı aç'};
+
+function visitOf(services: Services, request: FastifyRequest): Visit {
+  const typed: Visit['typed'] = {
+    ...(request.query as object),
+    ...(request.body as object),
+  };
+  return {
+    ...reading(services),
+    typed,
+    token: (request.params as {token?: string}).token ?? '',
+    source: request.ip,
+    language: languageOf(typed.lang ?? request.headers['accept-language']),
+  };
+}
+
+function sendPage(
+  reply: FastifyReply,
+  {language, services}: Visit,
+  title: Phrase,
+  content: Html,
+): FastifyReply {
+  const other = new URL(reply.request.url, services.settings.publicUrl);
+  other.searchParams.set('lang', language === 'tr' ? 'en' : 'tr');
+  return reply.type('text/html; charset=utf-8').send(
+    layOut({
+      title: title[language],
+      content,
+      language,
+      translation: other.search,
+    }),
+  );
+}
+
+function sendNotice(
+  reply: FastifyReply,
+  visit: Visit,
+  {title, text}: Notice,
+): FastifyReply {
+  const {language, services} = visit;
+  const content = html`<p role="status">${text[language]}</p>
+    <a class="button" href="${services.settings.publicUrl}"
+      >${openApp[language]}</a
+    >`;
+  return sendPage(reply, visit, title, content);
+}
+
+async function respondWithForm(
+  page: HostedForm,
+  visit: Visit,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const {request} = reply;
+  const form = await page.form(visit);
+  let refusal: Refusal | undefined;
+  if (request.method === 'POST') {
+    try {
+      const outcome = await page.submit(visit);
+      return 'redirect' in outcome
+        ? reply.redirect(outcome.redirect, 303)
+        : sendNotice(reply, visit, outcome);
+    } catch (error) {
+      refusal = refusalFor(request, error);
+      reply.code(refusal.status);
+    }
+  }
+  const content = formView(form, {...visit, address: request.url, refusal});
+  return sendPage(reply, visit, form.title, content);
+}
+
+type Respond = (visit: Visit, reply: FastifyReply) => Promise<FastifyReply>;
+
+/** A hosted address whose refusals are shown as a page. */
+export function hostPage(
+  app: FastifyInstance,
+  services: Services,
+  url: string,
+  respond: Respond,
+): void {
+  app.route({
+    method: ['GET', 'POST'],
+    url,
+    handler(request, reply) {
+      reply.headers({...apiHeaders, ...pageHeaders});
+      const visit = visitOf(services, request);
+      return respond(visit, reply).catch((error: unknown) => {
+        const {status, phrase} = refusalFor(request, error);
+        return sendNotice(reply.code(status), visit, {
+          title: cannotContinue,
+          text: phrase,
+        });
+      });
+    },
+  });
+}
+
+export function hostForm(
+  app: FastifyInstance,
+  services: Services,
+  page: HostedForm,
+): void {
+  hostPage(app, services, page.path, (visit, reply) =>
+    respondWithForm(page, visit, reply),
+  );
+}

@@ -1,0 +1,52 @@
+import {sql} from 'kysely';
+import {CommandError} from '../platform/command-error.ts';
+import type {Database, Db} from '../platform/db/database.ts';
+import {migrations} from './migrations/index.ts';
+
+/** Both engines then order text by code point, as `sortKey` expects. */
+function statementsFor(engine: Database['engine'], script: string): string[] {
+  const portable = script.replace(/--.*/g, '');
+  const native =
+    engine === 'postgres'
+      ? portable.replace(/\btext\b/g, 'text collate "C"')
+      : portable;
+  return native.split(';').filter(statement => statement.trim());
+}
+
+export function refuseUnknownMigrations(names: string[]): void {
+  if (names.some(name => !(name in migrations))) {
+    throw new CommandError(
+      'This data was written by a newer release. Upgrade to open it.',
+    );
+  }
+}
+
+/** Applies those of the named migrations that are missing. */
+export async function applyMigrations(
+  db: Db,
+  engine: Database['engine'],
+  wanted = Object.keys(migrations),
+): Promise<void> {
+  await sql`create table if not exists migrations (name text primary key)`.execute(
+    db,
+  );
+  const rows = await db.selectFrom('migrations').select('name').execute();
+  const applied = rows.map(row => row.name);
+  refuseUnknownMigrations(applied);
+  for (const [name, script] of Object.entries(migrations)) {
+    if (wanted.includes(name) && !applied.includes(name)) {
+      for (const statement of statementsFor(engine, script)) {
+        await sql.raw(statement).execute(db);
+      }
+      await db.insertInto('migrations').values({name}).execute();
+    }
+  }
+}
+
+/** Brings the store up to date in one transaction: all of it or none. */
+export function migrate(database: Database): Promise<void> {
+  return database.transact(async ({db, lock}) => {
+    await lock('migrations');
+    await applyMigrations(db, database.engine);
+  });
+}

@@ -1,0 +1,52 @@
+import type {Chain, ChainLink} from '../../../contract/approval-chains.ts';
+import type {
+  ApprovalStep,
+  RequestStatus,
+  SubjectType,
+  Summary,
+} from '../../../contract/approvals.ts';
+import type {Substitution} from '../../../contract/substitutions.ts';
+
+/** One round of asking. Leave, overtime and vehicles only ever have one. */
+export interface RequestRow {
+  id: string;
+  org_id: string;
+  subject_type: SubjectType;
+  subject_id: string;
+  round: number;
+  requester_id: string;
+  /** As it stood when the request was made. */
+  chain: ChainLink[];
+  summary: Summary;
+  status: RequestStatus;
+  requested_at: string;
+}
+
+export interface StepRow extends ApprovalStep {
+  org_id: string;
+  request_id: string;
+  /** Its index in the request's chain. */
+  link: number;
+  waiting_since: string | null;
+  reminded: boolean;
+}
+
+/** Who is or was asked: the index behind each inbox and behind visibility. */
+export interface ApproverRow {
+  org_id: string;
+  step_id: string;
+  member_id: string;
+  subject_type: SubjectType;
+  subject_id: string;
+  /** What its list is ordered by. Null for a task. */
+  subject_start: string | null;
+  waiting: boolean;
+}
+
+export interface ApprovalsTables {
+  approval_chains: Chain & {org_id: string};
+  approval_requests: RequestRow;
+  approval_steps: StepRow;
+  approvers: ApproverRow;
+  substitutions: Substitution & {org_id: string};
+}

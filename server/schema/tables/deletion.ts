@@ -1,0 +1,5 @@
+import type {DeletionRequest} from '../../../contract/deletion.ts';
+
+export interface DeletionTables {
+  deletion_requests: DeletionRequest & {org_id: string};
+}

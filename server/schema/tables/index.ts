@@ -1,0 +1,63 @@
+import type {AccountsTables} from './accounts.ts';
+import type {AnnouncementsTables} from './announcements.ts';
+import type {ApprovalsTables} from './approvals.ts';
+import type {AttachmentsTables} from './attachments.ts';
+import type {AuditTables} from './audit.ts';
+import type {DeletionTables} from './deletion.ts';
+import type {HomeTables} from './home.ts';
+import type {IdentityProvidersTables} from './identity-providers.ts';
+import type {LeaveTables} from './leave.ts';
+import type {MailTables} from './mail.ts';
+import type {MembersTables} from './members.ts';
+import type {MessagesTables} from './messages.ts';
+import type {NotificationsTables} from './notifications.ts';
+import type {OrganisationsTables} from './organisations.ts';
+import type {OvertimeTables} from './overtime.ts';
+import type {PayslipsTables} from './payslips.ts';
+import type {PerformanceTables} from './performance.ts';
+import type {PortalTables} from './portal.ts';
+import type {QualityTables} from './quality.ts';
+import type {ResourcesTables} from './resources.ts';
+import type {ServicesTables} from './services.ts';
+import type {StorageTables} from './storage.ts';
+import type {TasksTables} from './tasks.ts';
+import type {VehiclesTables} from './vehicles.ts';
+
+interface BookkeepingTables {
+  migrations: {name: string};
+  idempotency_keys: {
+    user_id: string;
+    key: string;
+    request_hash: string;
+    reply: unknown;
+    created_at: string;
+  };
+}
+
+export interface Tables
+  extends
+    BookkeepingTables,
+    AccountsTables,
+    AnnouncementsTables,
+    ApprovalsTables,
+    AttachmentsTables,
+    AuditTables,
+    DeletionTables,
+    HomeTables,
+    IdentityProvidersTables,
+    LeaveTables,
+    MailTables,
+    MembersTables,
+    MessagesTables,
+    NotificationsTables,
+    OrganisationsTables,
+    OvertimeTables,
+    PayslipsTables,
+    PerformanceTables,
+    PortalTables,
+    QualityTables,
+    ResourcesTables,
+    ServicesTables,
+    StorageTables,
+    TasksTables,
+    VehiclesTables {}

@@ -1,0 +1,12 @@
+import type {
+  evaluationApi,
+  goalApi,
+  jobAnalysisApi,
+} from '../../../contract/performance.ts';
+import type {RowOf} from './resources.ts';
+
+export interface PerformanceTables {
+  evaluations: RowOf<typeof evaluationApi> & {evaluator_id: string};
+  goals: RowOf<typeof goalApi> & {membership_id: string};
+  job_analyses: RowOf<typeof jobAnalysisApi>;
+}
