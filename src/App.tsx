@@ -7,7 +7,6 @@ import {Spinner} from './components/loaded';
 import {FeedbackProvider} from './context/feedback';
 import {useAccountLanguage} from './context/language';
 import {ThemeProvider} from './context/theme';
-import {TranslationProvider} from './context/translation';
 import {Workspace} from './navigation/workspace';
 import {OrganisationPicker} from './screens/account/organisation-picker';
 import {SignIn} from './screens/account/sign-in';
@@ -51,11 +50,9 @@ export default function App(): ReactNode {
   return (
     <Provider store={store}>
       <SafeAreaProvider>
-        <TranslationProvider>
-          <ThemeProvider>
-            <CurrentStage />
-          </ThemeProvider>
-        </TranslationProvider>
+        <ThemeProvider>
+          <CurrentStage />
+        </ThemeProvider>
       </SafeAreaProvider>
     </Provider>
   );

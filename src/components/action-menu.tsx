@@ -1,8 +1,8 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Menu} from 'react-native-paper';
-import {useTranslation} from '../context/translation';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {useLayer} from './layers';

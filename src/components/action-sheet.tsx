@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTranslation} from '../context/translation';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';

@@ -1,6 +1,6 @@
 import {lazy, Suspense, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useScreenText} from '../context/language';
-import {useTranslation} from '../context/translation';
 import {IconButton} from './button';
 
 // The sheet brings the animation libraries, which a first visit does not need.

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useTranslation} from '../context/translation';
 import type {ApiError, ApiErrorKind} from '../services/api-error';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';

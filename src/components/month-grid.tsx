@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   addDays,
@@ -7,7 +8,6 @@ import {
   monthBounds,
   weekdayOf,
 } from '../../contract/dates.ts';
-import {useTranslation} from '../context/translation';
 import {cornerRadius, layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from '../context/translation';
+import {useTranslation} from 'react-i18next';
 import {EmptyState} from './empty-state';
 
 export function NotAuthorised(): ReactNode {

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from '../context/translation';
+import {useTranslation} from 'react-i18next';
 import {Button} from './button';
 import {describeError} from './describe-error';
 import {Dialog} from './dialog';

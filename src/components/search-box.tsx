@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {useTranslation} from '../context/translation';
 import {layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';

@@ -1,6 +1,6 @@
 import {lruMemoize} from '@reduxjs/toolkit';
+import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../context/language';
-import {useTranslation} from '../context/translation';
 import {useMembership} from '../store/session';
 import {createFormat, type Format} from './format';
 

@@ -7,6 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import {useTranslation} from 'react-i18next';
 import {Portal} from 'react-native-paper';
 import {Button} from '../components/button';
 import {describeError} from '../components/describe-error';
@@ -14,7 +15,6 @@ import {Dialog} from '../components/dialog';
 import {Coverable} from '../components/layers';
 import {Text} from '../components/text';
 import {Toast, type ToastContent} from '../components/toast';
-import {useTranslation} from './translation';
 
 interface Question {
   title: string;

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {accountApi} from '../../contract/accounts.ts';
 import {languages, type Language} from '../../contract/language.ts';
 import {screenText, showLanguage, type ScreenText} from '../locales';
@@ -9,7 +10,6 @@ import {useWrite} from '../store/api';
 import {useOnline} from '../store/connection';
 import {selectAccount} from '../store/session';
 import {page} from './page';
-import {useTranslation} from './translation';
 
 /** Each in its own language, so that it can be found from the other. */
 export const languageNames: Record<Language, string> = {

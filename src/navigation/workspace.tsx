@@ -3,10 +3,10 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TaskLookupsProvider} from '../components/tasks/task-lookups';
 import {useScreenText} from '../context/language';
-import {useTranslation} from '../context/translation';
 import {useMembership} from '../store/session';
 import {layout, useIsWide} from '../styles';
 import {useAppTheme} from '../themes';

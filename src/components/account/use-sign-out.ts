@@ -1,5 +1,5 @@
+import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {selectUnsent} from '../../store/outbox';
 import {signOut} from '../../store/session';

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   announcementApi,
   type AnnouncementSummary,
 } from '../../../contract/announcements.ts';
 import {maxPageSize} from '../../../contract/fields.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useReadPages} from '../../store/api';
 import {useDirectory, useMayCall} from '../../store/session';

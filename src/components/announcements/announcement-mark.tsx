@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   awaitsConfirmation,
   type AnnouncementSummary,
 } from '../../../contract/announcements.ts';
-import {useTranslation} from '../../context/translation';
 import {StatusChip} from '../status-chip';
 
 /** What an announcement still wants from the reader, if anything. */

@@ -1,5 +1,5 @@
+import {useTranslation} from 'react-i18next';
 import {announcementApi} from '../../../contract/announcements.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useMayCall} from '../../store/session';
 import type {Action} from '../action-menu';

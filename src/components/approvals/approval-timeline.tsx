@@ -1,7 +1,7 @@
 import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ApprovalStep} from '../../../contract/approvals.ts';
-import {useTranslation} from '../../context/translation';
 import {useDirectory} from '../../store/session';
 import {space} from '../../styles';
 import {useAppTheme, type Tone} from '../../themes';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   approvalApi,
@@ -7,7 +8,6 @@ import {
   type Verdict,
 } from '../../../contract/approvals.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {layout} from '../../styles';
 import {Button} from '../button';

@@ -1,11 +1,11 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   isExplained,
   maxReasonLength,
   type Verdict,
 } from '../../../contract/approvals.ts';
-import {useTranslation} from '../../context/translation';
 import {useOnline} from '../../store/connection';
 import {layout} from '../../styles';
 import {Button} from '../button';

@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   mayOverrule,
   type Cancelling,
   type PlainRequest,
 } from '../../../contract/approvals.ts';
-import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {Button} from '../button';
 import {Card} from '../card';

@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {PendingApproval} from '../../../contract/approvals.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory, useMembership} from '../../store/session';
 import {cornerRadius, layout, space} from '../../styles';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {RequestRecord} from '../../../contract/approvals.ts';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {Button} from '../button';
 import {Card} from '../card';

@@ -1,9 +1,9 @@
 import {useState, type ComponentProps, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {
   RequestFilters,
   RequestRecord,
 } from '../../../contract/approvals.ts';
-import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {Card} from '../card';
 import {List} from '../list';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {RequestStatus} from '../../../contract/approvals.ts';
-import {useTranslation} from '../../context/translation';
 import type {Tone} from '../../themes';
 import {StatusChip} from '../status-chip';
 

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Approval, SubjectType} from '../../../contract/approvals.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {overtimeApi} from '../../../contract/overtime.ts';
 import {taskApi} from '../../../contract/tasks.ts';
 import {vehicleRequestApi} from '../../../contract/vehicles.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {Button} from '../button';

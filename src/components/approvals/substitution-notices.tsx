@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {substitutionApi} from '../../../contract/substitutions.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
 import {Notice} from '../notice';

@@ -1,6 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import {approvalApi, type Verdict} from '../../../contract/approvals.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {useOnline} from '../../store/connection';
 import {useAction} from '../use-action';

@@ -1,6 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../contract/approvals.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useSpanText} from '../leave/use-span-text';
 import {useFormat} from '../use-format';
 

@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   assistantApi,
   assistantTimeoutMs,
   type Suggestion,
 } from '../../../contract/assistant.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useWrite} from '../../store/api';
 import {Button} from '../button';

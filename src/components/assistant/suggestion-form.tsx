@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Suggestion} from '../../../contract/assistant.ts';
 import {newTask} from '../../../contract/tasks.ts';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {Button} from '../button';
 import {

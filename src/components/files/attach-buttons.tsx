@@ -1,6 +1,6 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import type {LocalFile} from '../../services/local-file';
 import type {FileSource, PickOptions} from '../../services/pickers.types';
 import {cornerRadius, layout, space} from '../../styles';

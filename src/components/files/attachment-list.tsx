@@ -1,11 +1,11 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {
   Attachment,
   AttachmentOwner,
 } from '../../../contract/attachments.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import type {LocalFile} from '../../services/local-file';
 import {useAppDispatch} from '../../store';

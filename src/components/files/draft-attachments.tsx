@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {space} from '../../styles';
 import {IconButton} from '../button';
 import {Muted} from '../text';

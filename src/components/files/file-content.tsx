@@ -1,6 +1,6 @@
 import {type ReactNode, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import type {LocalFile} from '../../services/local-file';
 import {isPicture} from '../../services/local-file.types';
 import {layout} from '../../styles';

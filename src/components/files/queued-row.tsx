@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useAppDispatch, useAppSelector} from '../../store';
 import type {QueuedAttachment} from '../../store/attachments';
 import {useOnline} from '../../store/connection';

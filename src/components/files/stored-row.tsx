@@ -1,7 +1,7 @@
 import {type ReactNode, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {type Attachment, attachmentApi} from '../../../contract/attachments.ts';
-import {useTranslation} from '../../context/translation';
 import {type LocalFile, localFiles} from '../../services/local-file';
 import {useDownload} from '../../store/api';
 import {useDirectory} from '../../store/session';

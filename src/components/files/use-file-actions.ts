@@ -1,6 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import {type Attachment, attachmentApi} from '../../../contract/attachments.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import type {LocalFile} from '../../services/local-file';
 import type {FileLabel} from '../../services/local-file.types';
 import {fileSharing} from '../../services/share-file';

@@ -1,7 +1,7 @@
+import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {maxAttachmentBytes} from '../../../contract/attachments.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import type {LocalFile} from '../../services/local-file';
 import {pickFiles} from '../../services/pickers';
 import type {

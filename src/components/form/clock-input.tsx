@@ -3,9 +3,9 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform} from 'react-native';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
 import {Dialog} from '../dialog';

@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {instantAt, wallClock, type WallClock} from '../../../contract/dates.ts';
 import {date as dateSchema} from '../../../contract/fields.ts';
-import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {IconButton} from '../button';
 import {useFormat} from '../use-format';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {space} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';

@@ -1,8 +1,8 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {fold, searchMatcher} from '../../../contract/text.ts';
-import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';

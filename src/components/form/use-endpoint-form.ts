@@ -9,11 +9,11 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
 import type {Language} from '../../../contract/language.ts';
 import {checkInput, type FieldProblems} from '../../../contract/validation.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {toApiError} from '../../store/api';
 import {describeError} from '../describe-error';
 import {settleBlanks} from './blanks';

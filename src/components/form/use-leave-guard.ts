@@ -1,8 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, type RefObject} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../context/feedback';
 import {page} from '../../context/page';
-import {useTranslation} from '../../context/translation';
 
 /** Asks whether typed text may be thrown away. */
 export function useConfirmDiscard(): () => Promise<boolean> {

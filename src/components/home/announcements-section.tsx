@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Home} from '../../../contract/home.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {AnnouncementRow} from '../announcements/announcement-row';
 import {useWriteAnnouncement} from '../announcements/use-write-announcement';

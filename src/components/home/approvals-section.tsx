@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {SubjectType} from '../../../contract/approvals.ts';
 import type {Home} from '../../../contract/home.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory} from '../../store/session';
 import {useIsWide} from '../../styles';

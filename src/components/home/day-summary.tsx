@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {type ReactNode, useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Home} from '../../../contract/home.ts';
-import {useTranslation} from '../../context/translation';
 import type {ReadResult} from '../../store/api';
 import {layout, space} from '../../styles';
 import {IconButton} from '../button';

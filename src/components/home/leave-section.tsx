@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Home} from '../../../contract/home.ts';
 import type {LeaveBalance} from '../../../contract/leave-balances.ts';
 import type {Absence} from '../../../contract/leave-calendar.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory} from '../../store/session';
 import {layout, space} from '../../styles';

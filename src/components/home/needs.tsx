@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addDays} from '../../../contract/dates.ts';
 import type {Home} from '../../../contract/home.ts';
 import {workingStatuses} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useWorkDueBy} from '../../store/home';
 import {layout, space, touchTarget} from '../../styles';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Home} from '../../../contract/home.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';

@@ -1,6 +1,6 @@
 import {Children, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {cornerRadius, layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';

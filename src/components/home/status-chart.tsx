@@ -1,4 +1,5 @@
 import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TaskOverview} from '../../../contract/home.ts';
 import {
@@ -6,7 +7,6 @@ import {
   taskStatuses,
   type TaskStatus,
 } from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {layout, space, touchTarget} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';
 import {Icon} from '../icon';

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Home} from '../../../contract/home.ts';
 import {taskScopes, type TaskScope} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useTaskOverview} from '../../store/home';
 import {Row} from '../rows';

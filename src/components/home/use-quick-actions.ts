@@ -1,9 +1,9 @@
+import {useTranslation} from 'react-i18next';
 import {
   mayUseQuickAction,
   quickActionKeys,
   type QuickActionKey,
 } from '../../../contract/home.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo, type Destination} from '../../navigation/go';
 import {routes, type ScreenName} from '../../navigation/routes';
 import {useOpenRoutes} from '../../navigation/use-open-routes';

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   leaveBalanceApi,
   type LeaveBalance,
   type MemberBalances,
 } from '../../../contract/leave-balances.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {FormDialog, NumberField, TextField, useEndpointForm} from '../form';
 import {Muted} from '../text';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {holidayApi, type Holiday} from '../../../contract/holidays.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {
   DateField,

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {NewOrganisation} from '../../../contract/organisations.ts';
-import {useTranslation} from '../../context/translation';
 import {ChipsField, TextField} from '../form';
 import {useFormat} from '../use-format';
 

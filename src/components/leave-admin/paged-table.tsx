@@ -1,5 +1,5 @@
 import type {ComponentProps, ReactNode} from 'react';
-import {useTranslation} from '../../context/translation';
+import {useTranslation} from 'react-i18next';
 import {Button} from '../button';
 import {EmptyState, type EmptyStateProps} from '../empty-state';
 import {Loaded, type Progress} from '../loaded';

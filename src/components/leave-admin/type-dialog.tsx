@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {InputOf} from '../../../contract/endpoint.ts';
 import {
   grantDays,
@@ -7,7 +8,6 @@ import {
   leaveTypeApi,
   type LeaveType,
 } from '../../../contract/leave-types.ts';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {
   ChipsField,

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {LeaveBalance} from '../../../contract/leave-balances.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Card} from '../card';

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {passOnLink} from '../../services/pass-on-link';
 import {useRead, useWrite} from '../../store/api';
 import {Button} from '../button';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {LeavePreview} from '../../../contract/leave.ts';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {Card} from '../card';
 import {Notice} from '../notice';

@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {weekdayOf} from '../../../contract/dates.ts';
 import type {CountedDay} from '../../../contract/leave-count.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {leaveApi, type LeaveDetail} from '../../../contract/leave.ts';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';
 import {Button} from '../button';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {LeaveChange} from '../../../contract/leave.ts';
-import {useTranslation} from '../../context/translation';
 import {useDirectory} from '../../store/session';
 import {Card} from '../card';
 import {Muted, Text} from '../text';

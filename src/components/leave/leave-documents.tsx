@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {LeaveDetail} from '../../../contract/leave.ts';
-import {useTranslation} from '../../context/translation';
 import {useAttachments} from '../../store/attachments';
 import {useMembership} from '../../store/session';
 import {AttachmentList} from '../files/attachment-list';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {LeaveDetail} from '../../../contract/leave.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useDirectory} from '../../store/session';
 import {Fact} from '../rows';
 import {useFormat} from '../use-format';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {leaveApi, type LeaveRequest} from '../../../contract/leave.ts';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {FormDialog, TextField, useEndpointForm} from '../form';
 import {Muted} from '../text';

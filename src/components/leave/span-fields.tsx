@@ -1,8 +1,8 @@
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {halves, type LeaveSpan} from '../../../contract/leave-count.ts';
-import {useTranslation} from '../../context/translation';
 import {space} from '../../styles';
 import {Chips, DateField, SwitchRow} from '../form';
 

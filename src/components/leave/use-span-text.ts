@@ -1,5 +1,5 @@
+import {useTranslation} from 'react-i18next';
 import type {LeaveSpan} from '../../../contract/leave-count.ts';
-import {useTranslation} from '../../context/translation';
 import {useFormat} from '../use-format';
 
 /** "14–16 Jun 2027, last day until noon" */

@@ -1,5 +1,5 @@
+import {useTranslation} from 'react-i18next';
 import type {LeaveType} from '../../../contract/leave-types.ts';
-import {useTranslation} from '../../context/translation';
 import {useFormat} from '../use-format';
 
 /** "14 days a year", "At most 3 days per event" or "No limit". */

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {IconButton} from '../button';
 import {Text} from '../text';

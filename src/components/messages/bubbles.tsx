@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '../../../contract/messages.ts';
-import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import type {UnsentMessage} from '../../store/messages';
 import {retry} from '../../store/outbox';

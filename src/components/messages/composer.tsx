@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   Platform,
   ScrollView,
@@ -8,7 +9,6 @@ import {
   View,
 } from 'react-native';
 import {maxMessageFiles, maxMessageLength} from '../../../contract/messages.ts';
-import {useTranslation} from '../../context/translation';
 import {newId} from '../../services/ids';
 import {useAppDispatch} from '../../store';
 import {enqueueMessage} from '../../store/messages';

@@ -1,7 +1,7 @@
 import {type ReactNode, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Linking, Platform} from 'react-native';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {alerts} from '../../services/push-alerts';
 import type {Alerts} from '../../services/push.types';
 import {SwitchRow} from '../form';

@@ -1,12 +1,12 @@
 import type {Route} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   type Notification,
   notificationApi,
   type Subject,
 } from '../../../contract/notifications.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {navigationRef} from '../../navigation/go';
 import {alerts} from '../../services/push-alerts';
 import {call, useRead} from '../../store/api';

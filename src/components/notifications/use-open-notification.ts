@@ -1,9 +1,9 @@
+import {useTranslation} from 'react-i18next';
 import {
   type Notification,
   notificationApi,
 } from '../../../contract/notifications.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {go} from '../../navigation/go';
 import {routeNamed} from '../../navigation/routes';
 import {useAppDispatch} from '../../store';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {yearOf} from '../../../contract/dates.ts';
 import type {OvertimeDetail} from '../../../contract/overtime.ts';
-import {useTranslation} from '../../context/translation';
 import {Notice} from '../notice';
 import {Fact} from '../rows';
 import {useFormat} from '../use-format';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {overtimeApi, yearlyLimitMinutes} from '../../../contract/overtime.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {Notice} from '../notice';
 import {useFormat} from '../use-format';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {payslipApi} from '../../../contract/payslips.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {FormDialog, MemberField, TextField, useEndpointForm} from '../form';
 import {Muted} from '../text';

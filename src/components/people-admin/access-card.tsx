@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {memberApi, type Member} from '../../../contract/members.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {useAccount} from '../../store/session';
 import {Button} from '../button';

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   columnTitles,
@@ -7,7 +8,6 @@ import {
   type ImportReport,
 } from '../../../contract/people-import.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {Notice} from '../notice';
 import {StatusChip} from '../status-chip';

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {addDays, addMonths} from '../../../contract/dates.ts';
 import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {payslipLimits} from '../../../contract/payslips.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {localFiles, type LocalFile} from '../../services/local-file';
 import {toApiError, useWrite} from '../../store/api';

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {memberApi} from '../../../contract/members.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {Button} from '../button';
 import {Dialog} from '../dialog';

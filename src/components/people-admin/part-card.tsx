@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   canBeAssigned,
   hasPages,
@@ -6,7 +7,6 @@ import {
   type BatchPart,
 } from '../../../contract/payslip-batches.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useDirectory} from '../../store/session';
 import {ActionMenu} from '../action-menu';

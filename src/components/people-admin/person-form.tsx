@@ -1,4 +1,5 @@
 import {useCallback, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {isEmail} from '../../../contract/accounts.ts';
 import {
   newMember,
@@ -7,7 +8,6 @@ import {
   type NewMember,
 } from '../../../contract/members.ts';
 import {roles} from '../../../contract/roles.ts';
-import {useTranslation} from '../../context/translation';
 import {
   ChipsField,
   DateField,

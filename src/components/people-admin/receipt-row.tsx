@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {payslipApi, type Receipt} from '../../../contract/payslips.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {ApiError} from '../../services/api-error';
 import {localFiles, type LocalFile} from '../../services/local-file';
 import {pickFiles} from '../../services/pickers';

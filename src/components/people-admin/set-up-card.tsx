@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {memberApi, setUpSteps} from '../../../contract/members.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {routeNamed} from '../../navigation/routes';
 import {skip, useRead} from '../../store/api';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   payslipBatchApi,
@@ -6,7 +7,6 @@ import {
   type PayslipBatch,
 } from '../../../contract/payslip-batches.ts';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useReadPages, useWrite} from '../../store/api';
 import {space} from '../../styles';
 import {List} from '../list';

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, type ReactNode} from 'react';
 import {useWatch, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Colleague} from '../../../contract/members.ts';
 import {
@@ -11,7 +12,6 @@ import {
   type Scores,
 } from '../../../contract/performance.ts';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';
 import {layout} from '../../styles';

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   averageScore,
   evaluationApi,
@@ -8,7 +9,6 @@ import {
   mayEvaluate,
 } from '../../../contract/performance.ts';
 import type {ItemOf} from '../../../contract/resources.ts';
-import {useTranslation} from '../../context/translation';
 import {useMembership} from '../../store/session';
 import {NumberField} from '../form';
 import type {Area} from '../resources/area';

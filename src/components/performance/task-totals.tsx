@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {statisticsApi} from '../../../contract/performance.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {useMembership} from '../../store/session';
 import {layout} from '../../styles';

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addDays, instantAt} from '../../../contract/dates.ts';
 import {date as dateSchema} from '../../../contract/fields.ts';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {IconButton} from '../button';
 import {ClockBox, useBinding} from '../form';

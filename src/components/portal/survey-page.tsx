@@ -1,11 +1,11 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   leastAnswersForTotals,
   surveyActions,
   type Survey,
 } from '../../../contract/portal.ts';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {useMayCall} from '../../store/session';
 import {Button} from '../button';

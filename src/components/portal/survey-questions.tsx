@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {maxQuestions, type Question} from '../../../contract/portal.ts';
-import {useTranslation} from '../../context/translation';
 import {TextBox, TextField, useBinding} from '../form';
 import {RepeatedFields} from '../resources/repeated-fields';
 import type {FieldKind, InputProps} from '../resources/view';

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {projectApi} from '../../../contract/projects.ts';
 import type {Task} from '../../../contract/tasks.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {useAppDispatch} from '../../store';
 import {useDirectory} from '../../store/session';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Workload} from '../../../contract/projects.ts';
-import {useTranslation} from '../../context/translation';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Avatar} from '../avatar';

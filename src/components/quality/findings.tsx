@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   maxFindings,
   severities,
   type Finding,
 } from '../../../contract/quality.ts';
-import {useTranslation} from '../../context/translation';
 import type {Tone} from '../../themes';
 import {Card} from '../card';
 import {choice, paragraph} from '../resources/field-kinds';

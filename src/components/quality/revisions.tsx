@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {revisionApi, type QualityDocument} from '../../../contract/quality.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {localFiles, type LocalFile} from '../../services/local-file';
 import {useWrite} from '../../store/api';

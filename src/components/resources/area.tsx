@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {rolesAllow} from '../../../contract/roles.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import type {Action, Actions} from '../action-menu';
 import {EmptyState} from '../empty-state';

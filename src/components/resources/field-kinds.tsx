@@ -1,6 +1,6 @@
 import type {ParseKeys} from 'i18next';
 import type {ReactNode} from 'react';
-import {useTranslation} from '../../context/translation';
+import {useTranslation} from 'react-i18next';
 import {
   ChipsField,
   DateField,

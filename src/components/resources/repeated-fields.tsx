@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useFieldArray, useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {Button, IconButton} from '../button';
 import {FieldFrame} from '../form';

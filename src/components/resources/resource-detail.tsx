@@ -1,4 +1,5 @@
 import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   fileAccess,
@@ -6,7 +7,6 @@ import {
   type Status,
 } from '../../../contract/resources.ts';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {layout} from '../../styles';

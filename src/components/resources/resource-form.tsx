@@ -1,7 +1,7 @@
 import {useRef, useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {Entry} from '../../../contract/resources.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useWrite} from '../../store/api';
 import {useMayCall} from '../../store/session';

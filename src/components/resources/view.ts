@@ -1,6 +1,7 @@
 import type {ParseKeys, TFunction} from 'i18next';
 import type {ComponentType, ReactNode} from 'react';
 import type {Control, FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {Membership} from '../../../contract/accounts.ts';
 import type {Language} from '../../../contract/language.ts';
 import type {
@@ -9,7 +10,6 @@ import type {
   Status,
 } from '../../../contract/resources.ts';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import type {Directory} from '../../store/session/session.hooks';
 import type {Tone} from '../../themes';

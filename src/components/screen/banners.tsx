@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from '../../context/translation';
+import {useTranslation} from 'react-i18next';
 import {useGo} from '../../navigation/go';
 import {useAppSelector} from '../../store';
 import {useOnline} from '../../store/connection';

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useScreenText} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo, type Destination} from '../../navigation/go';
 import {BadgedIcon, RouteButton} from '../../navigation/route-badge';
 import {routes, type NamedRoute} from '../../navigation/routes';

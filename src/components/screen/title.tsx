@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {useMembership, useMemberships} from '../../store/session';
 import {layout, space, touchTarget} from '../../styles';
 import {useAppTheme} from '../../themes';

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 import {memberApi, type Contact} from '../../../contract/members.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useReadPages} from '../../store/api';
 import {layout, space} from '../../styles';
 import {Avatar} from '../avatar';

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {accountApi, newPassword} from '../../../contract/accounts.ts';
 import {saying} from '../../../contract/fields.ts';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useWrite} from '../../store/api';
 import {FormDialog, TextField, useEndpointForm} from '../form';
 

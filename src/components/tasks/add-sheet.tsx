@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useTranslation} from '../../context/translation';
 import {type Destination, useGo} from '../../navigation/go';
 import {layout} from '../../styles';
 import {ActionSheet} from '../action-sheet';

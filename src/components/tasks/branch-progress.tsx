@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Progress} from '../../../contract/tasks-tree.ts';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Muted} from '../text';

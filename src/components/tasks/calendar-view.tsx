@@ -1,9 +1,9 @@
 import {type ReactNode, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {eachDate, monthBounds} from '../../../contract/dates.ts';
 import {startOfDate} from '../../../contract/tasks-dates.ts';
 import {dueKey} from '../../../contract/tasks-filters.ts';
-import {useTranslation} from '../../context/translation';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space, useIsWide} from '../../styles';
 import {taskStatusTones, useAppTheme} from '../../themes';

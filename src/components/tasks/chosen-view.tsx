@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {monthBounds} from '../../../contract/dates.ts';
 import type {TaskFilters} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {mostListed, useTaskList} from '../../store/tasks';
 import {space} from '../../styles';
 import type {EmptyStateProps} from '../empty-state';

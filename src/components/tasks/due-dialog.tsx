@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addDays} from '../../../contract/dates.ts';
 import type {TaskFilters} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {layout} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';

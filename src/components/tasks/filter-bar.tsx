@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useDirectory, useMembership} from '../../store/session';
 import {layout, space, touchTarget} from '../../styles';
 import {useAppTheme} from '../../themes';

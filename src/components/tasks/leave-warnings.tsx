@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {daysBetween} from '../../../contract/dates.ts';
 import {instant} from '../../../contract/fields.ts';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import type {TaskChanges} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {Notice} from '../notice';

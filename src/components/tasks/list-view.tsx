@@ -1,6 +1,6 @@
 import {type ReactNode, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {dueGroups} from '../../../contract/tasks-dates.ts';
-import {useTranslation} from '../../context/translation';
 import type {ShownTask} from '../../store/tasks';
 import {List} from '../list';
 import {useTaskLookups} from './task-lookups';

@@ -1,5 +1,6 @@
 import {type ReactNode, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type * as z from 'zod';
 import {addDays} from '../../../contract/dates.ts';
@@ -14,7 +15,6 @@ import {
   repeats,
   type Task,
 } from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useHeldTasks, useTaskViewer} from '../../store/tasks';
 import {layout} from '../../styles';
 import {AfterFirstPaint} from '../after-first-paint';

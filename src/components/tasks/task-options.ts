@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {projectApi} from '../../../contract/projects.ts';
 import {priorities} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import type {Option} from '../tabs';
 import {priorityKey} from './task-looks';

@@ -1,7 +1,7 @@
 import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {workingStatuses} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import type {ShownTask} from '../../store/tasks';
 import {cornerRadius, layout, space, touchTarget} from '../../styles';

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
 import {normalPriority, type Task} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space} from '../../styles';
 import {taskStatusTones, type Tone, useAppTheme} from '../../themes';

@@ -1,4 +1,5 @@
 import {type ReactNode, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   type TaskNode,
@@ -6,7 +7,6 @@ import {
   treeRows,
 } from '../../../contract/tasks-tree.ts';
 import {openStatuses} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';

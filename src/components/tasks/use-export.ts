@@ -1,5 +1,5 @@
+import {useTranslation} from 'react-i18next';
 import {taskApi, type TaskFilters} from '../../../contract/tasks.ts';
-import {useTranslation} from '../../context/translation';
 import type {Action} from '../action-menu';
 import {useSaveReply} from '../files/use-save-reply';
 

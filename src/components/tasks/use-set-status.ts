@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {statusAfter} from '../../../contract/tasks-rules.ts';
 import {
   type Task,
@@ -5,7 +6,6 @@ import {
   workingStatuses,
 } from '../../../contract/tasks.ts';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import {editTask} from '../../store/tasks';
 import {useTaskLookups} from './task-lookups';

@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {maxAttachmentBytes} from '../../../contract/attachments.ts';
-import {useTranslation} from '../../context/translation';
 import {localFiles} from '../../services/local-file';
 import {sizeProblem} from '../../services/pickers.types';
 import {shareInbox} from '../../services/shared-content';

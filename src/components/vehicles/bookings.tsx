@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {instantAt} from '../../../contract/dates.ts';
 import {instant} from '../../../contract/fields.ts';
 import {vehicleApi} from '../../../contract/vehicles.ts';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {Card} from '../card';
 import {Muted, Text} from '../text';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {vehicleApi, type VehicleRequest} from '../../../contract/vehicles.ts';
-import {useTranslation} from '../../context/translation';
 import {skip, useRead} from '../../store/api';
 import {Notice} from '../notice';
 import {Fact} from '../rows';

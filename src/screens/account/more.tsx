@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/avatar';
 import {Card} from '../../components/card';
@@ -6,7 +7,6 @@ import {Icon} from '../../components/icon';
 import {Row, RowGroup} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {useScreenText} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo, type Destination} from '../../navigation/go';
 import {RouteBadge} from '../../navigation/route-badge';
 import {routes, type NamedRoute} from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/empty-state';
 import {Screen} from '../../components/screen';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {startScreen} from '../../navigation/routes';
 

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {List} from '../../components/list';
@@ -8,7 +9,6 @@ import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {fileSharing} from '../../services/share-file';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {

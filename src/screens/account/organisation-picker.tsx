@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EntryFrame} from '../../components/account/entry-frame';
 import {useSignOut} from '../../components/account/use-sign-out';
 import {Button} from '../../components/button';
 import {OrganisationList} from '../../components/organisation-list';
-import {useTranslation} from '../../context/translation';
 import {useMemberships} from '../../store/session';
 import {cornerRadius} from '../../styles';
 import {useAppTheme} from '../../themes';

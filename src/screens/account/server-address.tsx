@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {EntryFrame} from '../../components/account/entry-frame';
 import {Button} from '../../components/button';
 import {describeError} from '../../components/describe-error';
 import {TextBox} from '../../components/form/text-field';
 import {useAction} from '../../components/use-action';
-import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import {setServerAddress} from '../../store/session';
 

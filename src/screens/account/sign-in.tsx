@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {EntryFrame} from '../../components/account/entry-frame';
 import {Button} from '../../components/button';
 import {Notice} from '../../components/notice';
 import {Muted} from '../../components/text';
 import {useAction} from '../../components/use-action';
-import {useTranslation} from '../../context/translation';
 import {useAppDispatch} from '../../store';
 import {
   askForServerAddress,

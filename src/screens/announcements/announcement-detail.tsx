@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   announcementApi,
@@ -19,7 +20,6 @@ import {Muted, Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useOnline} from '../../store/connection';

@@ -1,5 +1,6 @@
 import {useRef, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
 import {
   announcementApi,
@@ -20,7 +21,6 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {SectionTitle} from '../../components/text';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useWrite} from '../../store/api';
 

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   announcementApi,
   readerStates,
@@ -13,7 +14,6 @@ import {Tabs} from '../../components/tabs';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead, useReadPages, useWrite} from '../../store/api';
 
 function ReaderRow({

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   auditApi,
@@ -14,7 +15,6 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Table, type Column} from '../../components/table';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useReadPages} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {layout} from '../../styles';

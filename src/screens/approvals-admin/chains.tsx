@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   chainApi,
@@ -24,7 +25,6 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {layout, space, useIsWide} from '../../styles';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   newVehicle,
   vehicleApi,
@@ -15,7 +16,6 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Table, type Column} from '../../components/table';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 
 interface DialogProps {

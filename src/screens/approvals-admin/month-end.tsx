@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addMonths} from '../../../contract/dates.ts';
 import type {InputOf} from '../../../contract/endpoint.ts';
@@ -12,7 +13,6 @@ import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 import {layout} from '../../styles';
 

@@ -1,4 +1,5 @@
 import {useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {approvalApi, type Approval} from '../../../contract/approvals.ts';
 import {ApprovalTimeline} from '../../components/approvals/approval-timeline';
 import {DecisionBar} from '../../components/approvals/decision-bar';
@@ -10,7 +11,6 @@ import {Card} from '../../components/card';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {approvalApi, type PastDecision} from '../../../contract/approvals.ts';
 import {RequestStatusChip} from '../../components/approvals/request-status-chip';
 import {useSummaryText} from '../../components/approvals/use-summary-text';
@@ -6,7 +7,6 @@ import {Card} from '../../components/card';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
 import {Muted, Text} from '../../components/text';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';

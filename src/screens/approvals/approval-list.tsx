@@ -1,4 +1,5 @@
 import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   approvalApi,
   maxDecisionsAtOnce,
@@ -9,7 +10,6 @@ import {PendingApprovalRow} from '../../components/approvals/pending-approval-ro
 import {SubstitutionNotices} from '../../components/approvals/substitution-notices';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadAhead, useReadPages} from '../../store/api';
 

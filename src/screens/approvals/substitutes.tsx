@@ -1,5 +1,6 @@
 import {useCallback, useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {
   substitutionApi,
   type Substitution,
@@ -18,7 +19,6 @@ import {Screen} from '../../components/screen';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
 

@@ -1,4 +1,5 @@
 import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {homeApi, type QuickActionKey} from '../../../contract/home.ts';
 import {Button, IconButton} from '../../components/button';
@@ -11,7 +12,6 @@ import {Loaded} from '../../components/loaded';
 import {Row, RowGroup} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../components/use-action';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useWrite} from '../../store/api';
 import {useHome} from '../../store/home';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {yearOf} from '../../../contract/dates.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
@@ -14,7 +15,6 @@ import {useSettled} from '../../components/search-box';
 import type {Column} from '../../components/table';
 import {useFormat} from '../../components/use-format';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {layout} from '../../styles';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {yearOf} from '../../../contract/dates.ts';
 import {holidayApi, type Holiday} from '../../../contract/holidays.ts';
@@ -15,7 +16,6 @@ import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm} from '../../context/feedback';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {layout} from '../../styles';
 

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {
   mondayToFriday,
   organisationApi,
@@ -18,7 +19,6 @@ import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useMayCall} from '../../store/session';
 

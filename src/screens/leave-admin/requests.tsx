@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   requestStatus,
@@ -13,7 +14,6 @@ import {Screen} from '../../components/screen';
 import type {Column} from '../../components/table';
 import {useFormat} from '../../components/use-format';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {useDirectory} from '../../store/session';

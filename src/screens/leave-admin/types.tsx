@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {leaveTypeApi, type LeaveType} from '../../../contract/leave-types.ts';
 import {TypeDialog} from '../../components/leave-admin/type-dialog';
 import {useTypeRules} from '../../components/leave/use-type-rules';
@@ -8,7 +9,6 @@ import {StatusChip} from '../../components/status-chip';
 import {Table, type Column} from '../../components/table';
 import {useFormat} from '../../components/use-format';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useRead} from '../../store/api';
 
 function useColumns(): Column<LeaveType>[] {

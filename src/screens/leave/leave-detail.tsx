@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {approvalApi} from '../../../contract/approvals.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {DecisionBar} from '../../components/approvals/decision-bar';
@@ -11,7 +12,6 @@ import {LeaveDocuments} from '../../components/leave/leave-documents';
 import {LeaveFacts} from '../../components/leave/leave-facts';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';

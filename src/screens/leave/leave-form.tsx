@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {InputOf} from '../../../contract/endpoint.ts';
 import {leaveTypeApi, type LeaveType} from '../../../contract/leave-types.ts';
 import {leaveApi, leaveForSomeone} from '../../../contract/leave.ts';
@@ -21,7 +22,6 @@ import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useOnline} from '../../store/connection';

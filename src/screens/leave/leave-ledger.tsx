@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {yearOf} from '../../../contract/dates.ts';
 import {
@@ -13,7 +14,6 @@ import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveApi, type LeaveRequest} from '../../../contract/leave.ts';
 import {
@@ -12,7 +13,6 @@ import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useReadPages} from '../../store/api';
 

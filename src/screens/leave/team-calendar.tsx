@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {weekdayOf} from '../../../contract/dates.ts';
 import {
@@ -19,7 +20,6 @@ import {Tabs} from '../../components/tabs';
 import {SectionTitle} from '../../components/text';
 import {useFormat} from '../../components/use-format';
 import {useLanguage} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';

@@ -1,4 +1,5 @@
 import {type ReactNode, useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Colleague} from '../../../contract/members.ts';
 import {Avatar} from '../../components/avatar';
@@ -10,7 +11,6 @@ import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {type ConversationLine, useConversations} from '../../store/messages';
 import {useDirectory, useMembership} from '../../store/session';

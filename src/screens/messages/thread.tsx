@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import type {Message} from '../../../contract/messages.ts';
 import {Button} from '../../components/button';
@@ -11,7 +12,6 @@ import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../components/use-action';
 import {useAppInFront} from '../../components/use-app-in-front';
-import {useTranslation} from '../../context/translation';
 import {type UnsentMessage, useThread} from '../../store/messages';
 import {useDirectory} from '../../store/session';
 import {space} from '../../styles';

@@ -1,4 +1,5 @@
 import {type ReactNode, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   notificationApi,
@@ -13,7 +14,6 @@ import {Screen} from '../../components/screen';
 import {Muted, Text} from '../../components/text';
 import {Touchable} from '../../components/touchable';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useAccount} from '../../store/session';
 import {layout, touchTarget} from '../../styles';

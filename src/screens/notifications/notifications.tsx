@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   type Notification,
@@ -13,7 +14,6 @@ import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';

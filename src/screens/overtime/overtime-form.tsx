@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {yearOf} from '../../../contract/dates.ts';
 import {
   minutesOf,
@@ -17,7 +18,6 @@ import {
 import {YearTotal} from '../../components/overtime/year-total';
 import {Screen} from '../../components/screen';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useWrite} from '../../store/api';
 

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {yearOf} from '../../../contract/dates.ts';
 import {overtimeApi} from '../../../contract/overtime.ts';
 import {
@@ -9,7 +10,6 @@ import {
 import {YearTotal} from '../../components/overtime/year-total';
 import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

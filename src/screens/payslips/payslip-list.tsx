@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {payslipApi, type Payslip} from '../../../contract/payslips.ts';
 import {EmptyState} from '../../components/empty-state';
 import {List} from '../../components/list';
@@ -7,7 +8,6 @@ import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {useMembership} from '../../store/session';

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {memberApi, type SetUp} from '../../../contract/members.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
@@ -10,7 +11,6 @@ import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useAccount} from '../../store/session';

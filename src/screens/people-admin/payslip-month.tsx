@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   payslipApi,
   receiptStates,
@@ -15,7 +16,6 @@ import {Tabs} from '../../components/tabs';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages, useWrite} from '../../store/api';
 

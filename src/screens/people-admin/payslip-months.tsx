@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {payslipApi, type PayslipMonth} from '../../../contract/payslips.ts';
 import {Card} from '../../components/card';
 import {Loaded} from '../../components/loaded';
@@ -8,7 +9,6 @@ import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Muted, SectionTitle} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   importLimits,
   peopleImportApi,
@@ -12,7 +13,6 @@ import {Notice} from '../../components/notice';
 import {DropZone} from '../../components/people-admin/drop-zone';
 import {ImportPreview} from '../../components/people-admin/import-preview';
 import {Screen} from '../../components/screen';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {localFiles, type LocalFile} from '../../services/local-file';
 import {toApiError, useWrite} from '../../store/api';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {memberApi, type Member} from '../../../contract/members.ts';
 import {peopleImportApi} from '../../../contract/people-import.ts';
 import {Avatar} from '../../components/avatar';
@@ -10,7 +11,6 @@ import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import {StatusChip} from '../../components/status-chip';
 import {Tabs} from '../../components/tabs';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   memberApi,
   type Member,
@@ -10,7 +11,6 @@ import {AccessCard} from '../../components/people-admin/access-card';
 import {PersonForm} from '../../components/people-admin/person-form';
 import {Screen} from '../../components/screen';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 

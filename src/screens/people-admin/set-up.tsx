@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   memberApi,
   setUpSteps,
@@ -12,7 +13,6 @@ import {Loaded} from '../../components/loaded';
 import {Meter} from '../../components/people-admin/meter';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../components/use-action';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useAppTheme} from '../../themes';

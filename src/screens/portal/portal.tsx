@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AnnouncementList} from '../../components/announcements/announcement-list';
 import {useWriteAnnouncement} from '../../components/announcements/use-write-announcement';
 import {portalArea} from '../../components/portal/portal-area';
 import {AreaTabs} from '../../components/resources/area';
-import {useTranslation} from '../../context/translation';
 
 export default function Portal({tab}: {tab?: string}): ReactNode {
   const {t} = useTranslation();

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {projectApi, type ProjectOverview} from '../../../contract/projects.ts';
 import type {Action} from '../../components/action-menu';
 import {Loaded} from '../../components/loaded';
@@ -11,7 +12,6 @@ import {useExport} from '../../components/tasks/use-export';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useTaskList} from '../../store/tasks';

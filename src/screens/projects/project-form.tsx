@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   newProject,
   projectApi,
@@ -15,7 +16,6 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {changedFields} from '../../components/tasks/changed-fields';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   projectApi,
   projectStatuses,
@@ -10,7 +11,6 @@ import {ProjectCard} from '../../components/projects/project-card';
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import {Tabs} from '../../components/tabs';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {useMayCall} from '../../store/session';

@@ -1,4 +1,5 @@
 import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {responsibleFor} from '../../../contract/tasks-rules.ts';
 import {workingStatuses, type Task} from '../../../contract/tasks.ts';
 import {IconButton} from '../../components/button';
@@ -6,7 +7,6 @@ import {List} from '../../components/list';
 import {ReassignDialog} from '../../components/projects/reassign-dialog';
 import {Screen} from '../../components/screen';
 import {TaskRow} from '../../components/tasks/task-row';
-import {useTranslation} from '../../context/translation';
 import {useDirectory} from '../../store/session';
 import {useTaskList} from '../../store/tasks';
 

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {projectApi} from '../../../contract/projects.ts';
 import {useSaveReply} from '../../components/files/use-save-reply';
 import {List} from '../../components/list';
@@ -12,7 +13,6 @@ import {Screen} from '../../components/screen';
 import {Tabs} from '../../components/tabs';
 import {Muted} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AreaTabs} from '../../components/resources/area';
 import {Contacts} from '../../components/services/contacts';
 import {servicesArea} from '../../components/services/services-area';
-import {useTranslation} from '../../context/translation';
 
 export default function Services({tab}: {tab?: string}): ReactNode {
   const {t} = useTranslation();

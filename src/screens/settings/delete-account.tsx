@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {deletionApi} from '../../../contract/deletion.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
@@ -9,7 +10,6 @@ import {Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';
 

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {deletionApi, type DeletionRequest} from '../../../contract/deletion.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
@@ -7,7 +8,6 @@ import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {useAction} from '../../components/use-action';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useReadPages, useWrite} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
 

@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {compareNames, fold, searchMatcher} from '../../../contract/text.ts';
 import {Card} from '../../components/card';
 import {List} from '../../components/list';
@@ -6,7 +7,6 @@ import {Screen} from '../../components/screen';
 import {SearchBox} from '../../components/search-box';
 import {Text} from '../../components/text';
 import {useScreenText} from '../../context/language';
-import {useTranslation} from '../../context/translation';
 import {routes} from '../../navigation/routes';
 import {useOpenRoutes} from '../../navigation/use-open-routes';
 

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   identityProviderApi,
   type ProviderSettings,
@@ -11,7 +12,6 @@ import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useAction} from '../../components/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useRead, useWrite} from '../../store/api';
 
 const blank = {label: '', issuer: '', client_id: '', client_secret: ''};

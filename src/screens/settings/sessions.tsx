@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {accountApi, type Session} from '../../../contract/accounts.ts';
 import {useSignOut} from '../../components/account/use-sign-out';
 import {Button} from '../../components/button';
@@ -9,7 +10,6 @@ import {StatusChip} from '../../components/status-chip';
 import {useAction} from '../../components/use-action';
 import {useFormat} from '../../components/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useReadPages, useWrite} from '../../store/api';
 
 function SessionCard({session}: {session: Session}): ReactNode {

@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {languages} from '../../../contract/language.ts';
 import {version} from '../../../package.json';
 import {useSignOut} from '../../components/account/use-sign-out';
@@ -13,7 +14,6 @@ import {
   useScreenText,
 } from '../../context/language';
 import {themeModes, useThemeChoice} from '../../context/theme';
-import {useTranslation} from '../../context/translation';
 import {type Destination, useGo} from '../../navigation/go';
 import type {ScreenName} from '../../navigation/routes';
 import {useAccount} from '../../store/session';

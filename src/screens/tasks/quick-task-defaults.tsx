@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   type QuickTaskDefaults as Defaults,
   taskApi,
@@ -18,7 +19,6 @@ import {
   useProjectOptions,
 } from '../../components/tasks/task-options';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 

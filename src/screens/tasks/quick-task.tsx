@@ -1,5 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {quickTaskFields} from '../../../contract/tasks-rules.ts';
 import {
   initialQuickTaskDefaults,
@@ -26,7 +27,6 @@ import {
 import {Muted} from '../../components/text';
 import {useFormat} from '../../components/use-format';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useMembership} from '../../store/session';

@@ -1,4 +1,5 @@
 import {type ReactNode, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {approvalApi} from '../../../contract/approvals.ts';
 import {mayCancel} from '../../../contract/tasks-rules.ts';
@@ -22,7 +23,6 @@ import {WorkBar, type Writing} from '../../components/tasks/detail/work-bar';
 import {useSetStatus} from '../../components/tasks/use-set-status';
 import {SectionTitle, Text} from '../../components/text';
 import {useConfirm} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {skip, useRead} from '../../store/api';
 import {useMembership} from '../../store/session';

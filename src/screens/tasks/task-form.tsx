@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   newTask,
   normalPriority,
@@ -18,7 +19,6 @@ import {TaskFields, type TaskValues} from '../../components/tasks/task-fields';
 import {useCreateTask} from '../../components/tasks/use-create-task';
 import {SectionTitle} from '../../components/text';
 import {useToast} from '../../context/feedback';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useAppDispatch} from '../../store';
 import {editTask, useTask, useTaskViewer} from '../../store/tasks';

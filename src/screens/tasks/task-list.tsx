@@ -1,4 +1,5 @@
 import {type ComponentProps, type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {dueOn} from '../../../contract/tasks-dates.ts';
 import type {EmptyStateProps} from '../../components/empty-state';
 import {Screen} from '../../components/screen';
@@ -15,7 +16,6 @@ import {
   taskViews,
 } from '../../components/tasks/task-selection';
 import {useExport} from '../../components/tasks/use-export';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 
 const noFilters: TasksParams = {

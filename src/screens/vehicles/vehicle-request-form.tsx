@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {
   vehicleApi,
   vehicleLabel,
@@ -17,7 +18,6 @@ import {
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Bookings} from '../../components/vehicles/bookings';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {vehicleLabel, vehicleRequestApi} from '../../../contract/vehicles.ts';
 import {
   RequestCard,
@@ -7,7 +8,6 @@ import {
 } from '../../components/approvals/request-list';
 import {Text} from '../../components/text';
 import {useFormat} from '../../components/use-format';
-import {useTranslation} from '../../context/translation';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

@@ -1,4 +1,5 @@
 import {memo, type ReactNode, useCallback, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {
   type ComposedGesture,
@@ -11,7 +12,6 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {statusAfter} from '../../../../contract/tasks-rules.ts';
 import type {TaskStatus} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import {useGo} from '../../../navigation/go';
 import type {ShownTask} from '../../../store/tasks';
 import {cornerRadius, space, touchTarget} from '../../../styles';

@@ -6,10 +6,10 @@ import {
   useMemo,
   useState,
 } from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {type TaskStatus, taskStatuses} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import type {ShownTask} from '../../../store/tasks';
 import {cornerRadius, layout, space} from '../../../styles';
 import {taskStatusTones, useAppTheme} from '../../../themes';

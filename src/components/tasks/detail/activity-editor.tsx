@@ -1,5 +1,6 @@
 import {type ReactNode, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type * as z from 'zod';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../../../contract/tasks-log.ts';
 import type {Task} from '../../../../contract/tasks.ts';
 import {useToast} from '../../../context/feedback';
-import {useTranslation} from '../../../context/translation';
 import {useAppDispatch} from '../../../store';
 import {correctActivity, logActivity} from '../../../store/tasks';
 import {layout, space} from '../../../styles';

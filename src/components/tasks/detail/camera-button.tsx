@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from '../../../context/translation';
+import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../button';
 import type {AttachProps} from '../../files/attach-buttons';
 import {useFilePicker} from '../../files/use-file-picker';

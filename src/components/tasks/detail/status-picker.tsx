@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Task, TaskStatus} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import {cornerRadius, layout, space} from '../../../styles';
 import {taskStatusTones, useAppTheme} from '../../../themes';
 import {Icon} from '../../icon';

@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {taskTree} from '../../../../contract/tasks-tree.ts';
 import type {Task} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import {useGo} from '../../../navigation/go';
 import {useSubtasks} from '../../../store/tasks';
 import {Button, IconButton} from '../../button';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Task} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import {layout} from '../../../styles';
 import {Card} from '../../card';
 import {Divider} from '../../divider';

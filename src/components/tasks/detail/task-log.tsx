@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   type Activity,
   editableFields,
   type TaskEdit,
 } from '../../../../contract/tasks-log.ts';
-import {useTranslation} from '../../../context/translation';
 import {useOnline} from '../../../store/connection';
 import {useDirectory, useMembership} from '../../../store/session';
 import type {ShownEntry, TaskLog} from '../../../store/tasks';

@@ -1,5 +1,5 @@
+import {useTranslation} from 'react-i18next';
 import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import {useTasksById} from '../../../store/tasks';
 import {priorityKey} from '../task-looks';
 import {useTaskLookups} from '../task-lookups';

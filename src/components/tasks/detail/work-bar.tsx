@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Activity} from '../../../../contract/tasks-log.ts';
 import {type Task, workingStatuses} from '../../../../contract/tasks.ts';
-import {useTranslation} from '../../../context/translation';
 import {layout} from '../../../styles';
 import {Button} from '../../button';
 import {useAttachmentDraft} from '../../files/use-attachment-draft';
