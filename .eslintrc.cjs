@@ -8,22 +8,6 @@ module.exports = {
   ignorePatterns: ['dist/', '.cache/', 'android/', 'ios/'],
   rules: {
     'no-void': 'off',
-    'no-restricted-imports': [
-      'error',
-      {
-        name: 'react-native-paper',
-        importNames: [
-          'Button',
-          'Card',
-          'Divider',
-          'Icon',
-          'IconButton',
-          'Text',
-          'TouchableRipple',
-        ],
-        message: 'src/components has one that is much quicker to draw.',
-      },
-    ],
     'react/no-unstable-nested-components': ['warn', {allowAsProps: true}],
   },
   overrides: [

@@ -6,7 +6,7 @@ import {Menu} from 'react-native-paper';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {useLayer} from './layers';
-import {useBackButton} from './use-back-button';
+import {useBackButton} from '../hooks/use-back-button';
 
 export interface Action {
   icon: string;

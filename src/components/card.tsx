@@ -5,7 +5,7 @@ import {useAppTheme} from '../themes';
 import {Divider} from './divider';
 import {Muted, Text} from './text';
 import {Touchable} from './touchable';
-import {useFormat} from './use-format';
+import {useFormat} from '../hooks/use-format';
 
 interface Props {
   title?: string;

@@ -13,7 +13,7 @@ import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {Muted, Text} from './text';
 import {Touchable} from './touchable';
-import {useFormat} from './use-format';
+import {useFormat} from '../hooks/use-format';
 
 export interface DayMarks {
   /** One colour per dot; the first four are drawn. */

@@ -9,8 +9,8 @@ import {Portal} from 'react-native-paper';
 import {layout} from '../styles';
 import {Coverable, useLayer} from './layers';
 import type {OverlayProps} from './overlay.types';
-import {useBackButton} from './use-back-button';
-import {useInFront} from './use-in-front';
+import {useBackButton} from '../hooks/use-back-button';
+import {useInFront} from '../hooks/use-in-front';
 
 /**
  * A portal, because iOS cannot show the camera or a second dialog while a

@@ -5,7 +5,7 @@ import {space} from '../styles';
 import {useAppTheme} from '../themes';
 import {Button} from './button';
 import {Text} from './text';
-import {useKeyboardHeight} from './use-keyboard-height';
+import {useKeyboardHeight} from '../hooks/use-keyboard-height';
 
 export interface ToastContent {
   text: string;

@@ -14,7 +14,7 @@ import {Card} from '../card';
 import {List} from '../list';
 import {Row} from '../rows';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {AnnouncementMark} from './announcement-mark';
 import {AnnouncementRow} from './announcement-row';
 

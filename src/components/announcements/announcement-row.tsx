@@ -7,7 +7,7 @@ import {useAppTheme} from '../../themes';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {AnnouncementMark} from './announcement-mark';
 
 interface Props {

@@ -7,7 +7,7 @@ import {space} from '../../styles';
 import {useAppTheme, type Tone} from '../../themes';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {statusLooks} from './request-status-chip';
 
 interface StopProps {

@@ -15,7 +15,7 @@ import {Dialog} from '../dialog';
 import {Notice} from '../notice';
 import {ReasonDialog} from '../reason-dialog';
 import {Text} from '../text';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 import {useConnectionCheck} from './use-decide';
 
 interface Props {

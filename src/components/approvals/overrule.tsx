@@ -10,7 +10,7 @@ import {Button} from '../button';
 import {Card} from '../card';
 import {ReasonDialog} from '../reason-dialog';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   request: PlainRequest;

@@ -11,7 +11,7 @@ import {IconButton} from '../button';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useDecide} from './use-decide';
 import {useSummaryText} from './use-summary-text';
 import {useTapPause} from './use-tap-pause';

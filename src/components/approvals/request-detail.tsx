@@ -5,7 +5,7 @@ import {useConfirm} from '../../context/feedback';
 import {useDirectory, useMembership} from '../../store/session';
 import {Button} from '../button';
 import {Card} from '../card';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 import {ApprovalTimeline} from './approval-timeline';
 import {RequestStatusChip} from './request-status-chip';
 

@@ -15,7 +15,7 @@ import {Notice} from '../notice';
 import {OvertimeFacts} from '../overtime/overtime-facts';
 import {Fact} from '../rows';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {VehicleFacts} from '../vehicles/vehicle-facts';
 import {useSummaryText} from './use-summary-text';
 

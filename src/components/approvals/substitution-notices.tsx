@@ -4,7 +4,7 @@ import {substitutionApi} from '../../../contract/substitutions.ts';
 import {useRead} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
 import {Notice} from '../notice';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 /** The substitutions that are in force today, in either direction. */
 export function SubstitutionNotices(): ReactNode {

@@ -3,7 +3,7 @@ import {approvalApi, type Verdict} from '../../../contract/approvals.ts';
 import {useToast} from '../../context/feedback';
 import {useWrite} from '../../store/api';
 import {useOnline} from '../../store/connection';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 
 /** Decisions are never queued. Gives a check that says so when it fails. */
 export function useConnectionCheck(): () => boolean {

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../contract/approvals.ts';
 import {useLanguage} from '../../context/language';
 import {useSpanText} from '../leave/use-span-text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface SummaryText {
   what: string;

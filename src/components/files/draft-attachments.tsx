@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../../styles';
 import {IconButton} from '../button';
 import {Muted} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {AttachButtons, type AttachProps} from './attach-buttons';
 import {FileRow, previewSizes} from './file-row';
 import {LocalImage} from './picture';

@@ -8,7 +8,7 @@ import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
 import {EmptyState} from '../empty-state';
 import {Spinner} from '../loaded';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {iconFor} from './file-kinds';
 import {PdfPages} from './pdf-pages';
 import type {PdfPagesHandle, PdfPosition, PdfProblem} from './pdf-pages.types';

@@ -12,7 +12,7 @@ import {useAppTheme} from '../../themes';
 import {IconButton} from '../button';
 import {PendingMark} from '../pending-mark';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {FileRow, previewSizes} from './file-row';
 import {LocalImage} from './picture';
 

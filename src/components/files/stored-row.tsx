@@ -7,7 +7,7 @@ import {useDownload} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {ActionMenu} from '../action-menu';
 import {Muted} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {FileRow, previewSizes} from './file-row';
 import {AttachmentImage} from './picture';
 import {useDeleteAction, useSharingActions} from './use-file-actions';

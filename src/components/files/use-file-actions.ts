@@ -6,7 +6,7 @@ import type {FileLabel} from '../../services/local-file.types';
 import {fileSharing} from '../../services/share-file';
 import {useWrite} from '../../store/api';
 import type {Action, Actions} from '../action-menu';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 
 /** Share and save. `getFile` may download it first. */
 export function useSharingActions(

@@ -9,7 +9,7 @@ import type {
   Picked,
   PickOptions,
 } from '../../services/pickers.types';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface FilePicker {
   pick(source: FileSource): Promise<void>;

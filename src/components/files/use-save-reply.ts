@@ -2,7 +2,7 @@ import type {Endpoint, InputOf} from '../../../contract/endpoint.ts';
 import {localFiles} from '../../services/local-file';
 import {fileSharing} from '../../services/share-file';
 import {useDownload} from '../../store/api';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 
 /** A large export is made before its first byte is sent. */
 const timeoutMs = 300_000;

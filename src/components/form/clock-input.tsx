@@ -9,7 +9,7 @@ import {useLanguage} from '../../context/language';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import type {ClockInputProps} from './clock-input.types';
 import {FieldButton} from './field';
 

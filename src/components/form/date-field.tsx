@@ -6,7 +6,7 @@ import {instantAt, wallClock, type WallClock} from '../../../contract/dates.ts';
 import {date as dateSchema} from '../../../contract/fields.ts';
 import {layout, space} from '../../styles';
 import {IconButton} from '../button';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {ClockInput} from './clock-input';
 import {FieldFrame, useBinding, type Bound, type InputProps} from './field';
 

@@ -7,7 +7,7 @@ import type {ReadResult} from '../../store/api';
 import {layout, space} from '../../styles';
 import {IconButton} from '../button';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {Needs} from './needs';
 
 const tickMs = 30_000;

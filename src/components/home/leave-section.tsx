@@ -12,7 +12,7 @@ import {useAppTheme} from '../../themes';
 import {Row} from '../rows';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {Panel, Section} from './section';
 
 const awayNamed = 5;

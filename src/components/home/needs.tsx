@@ -10,7 +10,7 @@ import {layout, space, touchTarget} from '../../styles';
 import {StatusChip} from '../status-chip';
 import {useTaskLookups} from '../tasks/task-lookups';
 import {Touchable} from '../touchable';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 type NeedProps = ComponentProps<typeof StatusChip> & {onPress: () => void};
 

@@ -13,7 +13,7 @@ import {Icon} from '../icon';
 import {statusIcons} from '../tasks/task-looks';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import type DonutRing from './donut-ring';
 import type {Slice} from './donut-ring';
 

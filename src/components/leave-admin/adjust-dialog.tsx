@@ -9,7 +9,7 @@ import {useLanguage} from '../../context/language';
 import {useWrite} from '../../store/api';
 import {FormDialog, NumberField, TextField, useEndpointForm} from '../form';
 import {Muted} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export type HeldBalance = MemberBalances & LeaveBalance;
 

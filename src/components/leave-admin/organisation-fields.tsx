@@ -3,7 +3,7 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {NewOrganisation} from '../../../contract/organisations.ts';
 import {ChipsField, TextField} from '../form';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 /** What both a new and an existing organisation have, inside a `FormProvider`. */
 export function OrganisationFields(): ReactNode {

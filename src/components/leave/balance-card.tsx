@@ -8,7 +8,7 @@ import {useAppTheme} from '../../themes';
 import {Card} from '../card';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   balance: LeaveBalance;

@@ -7,8 +7,8 @@ import {useRead, useWrite} from '../../store/api';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Muted, Text} from '../text';
-import {useAction} from '../use-action';
-import {useFormat} from '../use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 
 /** The private iCalendar link. The server keeps only its hash, so it shows once. */
 export function CalendarLink({onDismiss}: {onDismiss: () => void}): ReactNode {

@@ -6,7 +6,7 @@ import {layout} from '../../styles';
 import {Card} from '../card';
 import {Notice} from '../notice';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {DayByDay} from './day-by-day';
 
 /** What a request would cost, and what would be left. */

@@ -8,7 +8,7 @@ import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Button} from '../button';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 const weekdays = [1, 2, 3, 4, 5, 6, 7];
 const weeksAtFirst = 6;

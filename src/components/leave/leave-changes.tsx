@@ -5,7 +5,7 @@ import type {LeaveChange} from '../../../contract/leave.ts';
 import {useDirectory} from '../../store/session';
 import {Card} from '../card';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export function LeaveChanges({changes}: {changes: LeaveChange[]}): ReactNode {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import type {LeaveDetail} from '../../../contract/leave.ts';
 import {useLanguage} from '../../context/language';
 import {useDirectory} from '../../store/session';
 import {Fact} from '../rows';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useSpanText} from './use-span-text';
 
 /** What is asked for, with the balance and the team's absences around it. */

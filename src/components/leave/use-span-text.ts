@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {LeaveSpan} from '../../../contract/leave-count.ts';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 /** "14–16 Jun 2027, last day until noon" */
 export function useSpanText(): (span: LeaveSpan) => string {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {LeaveType} from '../../../contract/leave-types.ts';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 /** "14 days a year", "At most 3 days per event" or "No limit". */
 export function useTypeRules(): (type: LeaveType) => string {

@@ -12,7 +12,7 @@ import {AttachmentList} from '../files/attachment-list';
 import {Icon} from '../icon';
 import {PendingMark} from '../pending-mark';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props extends Pick<Message, 'id' | 'body' | 'attachments'> {
   mine: boolean;

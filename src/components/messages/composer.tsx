@@ -21,7 +21,7 @@ import {DraftFiles} from '../files/draft-attachments';
 import {useAttachmentDraft} from '../files/use-attachment-draft';
 import {useLeaveGuard} from '../form';
 import {Notice} from '../notice';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 
 /** Only a browser's key events know of Shift. On a phone, Enter starts a line. */
 function isSendKey({nativeEvent: key}: TextInputKeyPressEvent): boolean {

@@ -7,8 +7,8 @@ import type {Alerts} from '../../services/push.types';
 import {SwitchRow} from '../form';
 import {Notice} from '../notice';
 import {Muted} from '../text';
-import {useAction} from '../use-action';
-import {useAppInFront} from '../use-app-in-front';
+import {useAction} from '../../hooks/use-action';
+import {useAppInFront} from '../../hooks/use-app-in-front';
 
 function PermissionNotice(): ReactNode {
   const {t} = useTranslation();

@@ -13,7 +13,7 @@ import {call, useRead} from '../../store/api';
 import {useOnline} from '../../store/connection';
 import {onPushOpened, pushArrivals} from '../../store/notifications';
 import {useMembership, useMemberships} from '../../store/session';
-import {useAppInFront} from '../use-app-in-front';
+import {useAppInFront} from '../../hooks/use-app-in-front';
 import {destinationOf} from './subjects';
 import {useOpenNotification} from './use-open-notification';
 

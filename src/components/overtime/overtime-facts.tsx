@@ -4,7 +4,7 @@ import {yearOf} from '../../../contract/dates.ts';
 import type {OvertimeDetail} from '../../../contract/overtime.ts';
 import {Notice} from '../notice';
 import {Fact} from '../rows';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export function OvertimeFacts({entry}: {entry: OvertimeDetail}): ReactNode {
   const {t} = useTranslation();

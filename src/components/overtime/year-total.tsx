@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {overtimeApi, yearlyLimitMinutes} from '../../../contract/overtime.ts';
 import {useRead} from '../../store/api';
 import {Notice} from '../notice';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   year: number;

@@ -10,7 +10,7 @@ import {Dialog} from '../dialog';
 import {useSaveReply} from '../files/use-save-reply';
 import {TextBox} from '../form';
 import {Muted} from '../text';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 
 interface Props {
   person: Member;

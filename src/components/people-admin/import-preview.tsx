@@ -13,7 +13,7 @@ import {Notice} from '../notice';
 import {StatusChip} from '../status-chip';
 import {Table, type Column} from '../table';
 import {Muted} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 function Problems({problems}: {problems: ImportProblem[]}): ReactNode {
   const {t} = useTranslation();

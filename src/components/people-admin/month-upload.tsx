@@ -8,7 +8,7 @@ import {localFiles, type LocalFile} from '../../services/local-file';
 import {toApiError, useWrite} from '../../store/api';
 import {Select} from '../form';
 import {Notice} from '../notice';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {DropZone} from './drop-zone';
 import {Meter} from './meter';
 

@@ -16,7 +16,7 @@ import {
   TextField,
   useEndpointForm,
 } from '../form';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   person?: Member;

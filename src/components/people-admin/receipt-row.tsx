@@ -10,8 +10,8 @@ import {useAppTheme} from '../../themes';
 import {ActionMenu, type Actions} from '../action-menu';
 import {Icon} from '../icon';
 import {Row} from '../rows';
-import {useAction} from '../use-action';
-import {useFormat} from '../use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 
 /** Size and content are left to the server, which says what is wrong. */
 const onePdf = {multiple: false, types: ['.pdf'], maxBytes: Infinity};

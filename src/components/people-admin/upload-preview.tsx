@@ -13,7 +13,7 @@ import {List} from '../list';
 import {Notice} from '../notice';
 import {Row} from '../rows';
 import {Tabs} from '../tabs';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 import {OwnerDialog} from './owner-dialog';
 import {MatchedRow, UnmatchedCard} from './part-card';
 

@@ -21,7 +21,7 @@ import {Chips, FieldFrame, MemberField, useBinding} from '../form';
 import {Meter} from '../resources/meter';
 import type {FieldKind, InputProps} from '../resources/view';
 import {Muted} from '../text';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 import {TaskTotals} from './task-totals';
 
 const scale = [1, 2, 3, 4, 5].map(value => ({value, label: String(value)}));

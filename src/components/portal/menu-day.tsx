@@ -9,7 +9,7 @@ import {ClockBox, useBinding} from '../form';
 import type {Format} from '../format';
 import type {FieldKind, InputProps} from '../resources/view';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export function noonOf(date: string, {zone}: Format): string {
   return instantAt(date, '12:00', zone);

@@ -15,7 +15,7 @@ import {Notice} from '../notice';
 import {Meter} from '../resources/meter';
 import {ChoiceRow, RowGroup} from '../rows';
 import {Muted} from '../text';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 
 interface Props {
   item: Survey;

@@ -8,7 +8,7 @@ import {Card} from '../card';
 import {StatusChip} from '../status-chip';
 import {BranchProgress} from '../tasks/branch-progress';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   project: ProjectOverview;

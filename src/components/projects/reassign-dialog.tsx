@@ -10,7 +10,7 @@ import {useDirectory} from '../../store/session';
 import {editTask, useTaskViewer} from '../../store/tasks';
 import {SelectDialog} from '../form';
 import type {Option} from '../tabs';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {periodOf} from './periods';
 
 interface Props {

@@ -8,7 +8,7 @@ import {Avatar} from '../avatar';
 import {Card} from '../card';
 import {StatusChip} from '../status-chip';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface FigureProps {
   value: string | number;

@@ -12,7 +12,7 @@ import {FormDialog, TextField, useEndpointForm} from '../form';
 import {Notice} from '../notice';
 import {Row, RowGroup} from '../rows';
 import {Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   item: QualityDocument;

@@ -20,7 +20,7 @@ import {Fact} from '../rows';
 import {Screen} from '../screen';
 import {StatusChip} from '../status-chip';
 import {Muted, SectionTitle, Text} from '../text';
-import {useAction} from '../use-action';
+import {useAction} from '../../hooks/use-action';
 import {fieldsOf} from './field-list';
 import {captionOf} from './resource-list';
 import {statusMark} from './status';

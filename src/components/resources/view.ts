@@ -14,7 +14,7 @@ import {useDirectory, useMembership} from '../../store/session';
 import type {Directory} from '../../store/session/session.hooks';
 import type {Tone} from '../../themes';
 import type {Format} from '../format';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 /** What a declaration needs to put a record into words. */
 export interface Words extends Directory {

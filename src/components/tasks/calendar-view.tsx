@@ -10,7 +10,7 @@ import {taskStatusTones, useAppTheme} from '../../themes';
 import {List} from '../list';
 import {type DayMarks, MonthGrid} from '../month-grid';
 import {SectionTitle} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useTaskLookups} from './task-lookups';
 import {TaskRow} from './task-row';
 import {idOf, type ViewProps} from './view-props';

@@ -7,7 +7,7 @@ import {mostListed, useTaskList} from '../../store/tasks';
 import {space} from '../../styles';
 import type {EmptyStateProps} from '../empty-state';
 import {Notice} from '../notice';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {BoardView} from './board/board-view';
 import {CalendarView} from './calendar-view';
 import {ListView} from './list-view';

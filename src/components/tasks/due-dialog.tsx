@@ -7,7 +7,7 @@ import {layout} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Chip, ClockBox} from '../form';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export type DueRange = Pick<TaskFilters, 'due_from' | 'due_to'>;
 

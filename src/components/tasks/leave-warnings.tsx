@@ -7,7 +7,7 @@ import type {TaskChanges} from '../../../contract/tasks.ts';
 import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {Notice} from '../notice';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 /**
  * Names each assignee who is on leave on the due date, and never stops a save.

@@ -29,7 +29,7 @@ import {
   TextField,
 } from '../form';
 import type {Option} from '../tabs';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 import {LeaveWarnings} from './leave-warnings';
 import {usePriorityOptions, useProjectOptions} from './task-options';
 

@@ -13,7 +13,7 @@ import {useRead} from '../../store/api';
 import {type Directory, useDirectory} from '../../store/session';
 import {useTaskViewer} from '../../store/tasks';
 import type {Format} from '../format';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface TaskLookups extends Pick<Directory, 'nameOf'> {
   viewer: TaskViewer;

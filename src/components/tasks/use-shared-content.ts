@@ -5,7 +5,7 @@ import {localFiles} from '../../services/local-file';
 import {sizeProblem} from '../../services/pickers.types';
 import {shareInbox} from '../../services/shared-content';
 import type {SharedContent} from '../../services/shared-content.types';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export interface Shared extends SharedContent {
   /** Why something that was shared is not among the files. */

@@ -6,7 +6,7 @@ import {vehicleApi} from '../../../contract/vehicles.ts';
 import {useRead} from '../../store/api';
 import {Card} from '../card';
 import {Muted, Text} from '../text';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 interface Props {
   vehicleId: string;

@@ -4,7 +4,7 @@ import {vehicleApi, type VehicleRequest} from '../../../contract/vehicles.ts';
 import {skip, useRead} from '../../store/api';
 import {Notice} from '../notice';
 import {Fact} from '../rows';
-import {useFormat} from '../use-format';
+import {useFormat} from '../../hooks/use-format';
 
 export function VehicleFacts({request}: {request: VehicleRequest}): ReactNode {
   const {t} = useTranslation();

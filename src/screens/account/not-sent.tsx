@@ -7,7 +7,7 @@ import {Notice} from '../../components/notice';
 import {PendingMark} from '../../components/pending-mark';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useConfirm} from '../../context/feedback';
 import {fileSharing} from '../../services/share-file';
 import {useAppDispatch, useAppSelector} from '../../store';

@@ -4,7 +4,7 @@ import {EntryFrame} from '../../components/account/entry-frame';
 import {Button} from '../../components/button';
 import {describeError} from '../../components/describe-error';
 import {TextBox} from '../../components/form/text-field';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useAppDispatch} from '../../store';
 import {setServerAddress} from '../../store/session';
 

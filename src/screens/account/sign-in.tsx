@@ -4,7 +4,7 @@ import {EntryFrame} from '../../components/account/entry-frame';
 import {Button} from '../../components/button';
 import {Notice} from '../../components/notice';
 import {Muted} from '../../components/text';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useAppDispatch} from '../../store';
 import {
   askForServerAddress,

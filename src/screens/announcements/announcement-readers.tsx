@@ -11,8 +11,8 @@ import {List} from '../../components/list';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Tabs} from '../../components/tabs';
-import {useAction} from '../../components/use-action';
-import {useFormat} from '../../components/use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useRead, useReadPages, useWrite} from '../../store/api';
 

@@ -14,7 +14,7 @@ import {ClockBox, MemberSelect, Select} from '../../components/form';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Table, type Column} from '../../components/table';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useReadPages} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {layout} from '../../styles';

@@ -12,7 +12,7 @@ import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useRead} from '../../store/api';
 import {layout} from '../../styles';
 

@@ -16,8 +16,8 @@ import {
 } from '../../components/form';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
-import {useAction} from '../../components/use-action';
-import {useFormat} from '../../components/use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 import {useConfirm} from '../../context/feedback';
 import {useRead, useWrite} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';

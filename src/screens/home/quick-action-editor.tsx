@@ -11,7 +11,7 @@ import {
 import {Loaded} from '../../components/loaded';
 import {Row, RowGroup} from '../../components/rows';
 import {Screen} from '../../components/screen';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useGo} from '../../navigation/go';
 import {useWrite} from '../../store/api';
 import {useHome} from '../../store/home';

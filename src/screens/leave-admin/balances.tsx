@@ -13,7 +13,7 @@ import {YearStepper} from '../../components/leave/year-stepper';
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import type {Column} from '../../components/table';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';

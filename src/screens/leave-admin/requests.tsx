@@ -12,7 +12,7 @@ import {PagedTable} from '../../components/leave-admin/paged-table';
 import {useSpanText} from '../../components/leave/use-span-text';
 import {Screen} from '../../components/screen';
 import type {Column} from '../../components/table';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';

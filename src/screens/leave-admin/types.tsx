@@ -7,7 +7,7 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Table, type Column} from '../../components/table';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
 import {useRead} from '../../store/api';
 

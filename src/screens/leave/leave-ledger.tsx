@@ -13,7 +13,7 @@ import {Loaded} from '../../components/loaded';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';

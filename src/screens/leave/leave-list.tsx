@@ -11,7 +11,7 @@ import {useSpanText} from '../../components/leave/use-span-text';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
 import {useGo} from '../../navigation/go';
 import {useRead, useReadPages} from '../../store/api';

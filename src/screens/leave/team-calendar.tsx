@@ -18,7 +18,7 @@ import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Tabs} from '../../components/tabs';
 import {SectionTitle} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';

@@ -10,7 +10,7 @@ import {PendingMark} from '../../components/pending-mark';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {type ConversationLine, useConversations} from '../../store/messages';
 import {useDirectory, useMembership} from '../../store/session';

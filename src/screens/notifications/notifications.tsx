@@ -12,8 +12,8 @@ import {useOpenNotification} from '../../components/notifications/use-open-notif
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
-import {useAction} from '../../components/use-action';
-import {useFormat} from '../../components/use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useReadPages, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';

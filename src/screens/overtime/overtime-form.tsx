@@ -17,7 +17,7 @@ import {
 } from '../../components/form';
 import {YearTotal} from '../../components/overtime/year-total';
 import {Screen} from '../../components/screen';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useWrite} from '../../store/api';
 

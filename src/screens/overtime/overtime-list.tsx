@@ -9,7 +9,7 @@ import {
 } from '../../components/approvals/request-list';
 import {YearTotal} from '../../components/overtime/year-total';
 import {Text} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

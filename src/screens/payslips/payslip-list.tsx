@@ -7,7 +7,7 @@ import {ConfirmColleague} from '../../components/payslips/confirm-colleague';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {useMembership} from '../../store/session';

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {payslipApi} from '../../../contract/payslips.ts';
 import {FileViewer} from '../../components/files/file-viewer';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
-import {usePutAway} from '../../components/files/use-put-away';
+import {useHasLeftApp} from '../../components/files/use-has-left-app';
 import {SealedPayslip} from '../../components/payslips/sealed-payslip';
 import {Screen} from '../../components/screen';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useRead} from '../../store/api';
 
 export default function PayslipViewer({id}: {id: string}): ReactNode {
@@ -13,10 +13,10 @@ export default function PayslipViewer({id}: {id: string}): ReactNode {
   const {data, error, refresh} = useRead(payslipApi.get, {id});
   // A payslip that is withdrawn while it is open leaves the screen too.
   const withdrawn = error?.kind === 'missing';
-  const putAway = usePutAway();
+  const hasLeftApp = useHasLeftApp();
   const download = useDownloadedFile(
     payslipApi.pdf,
-    withdrawn || putAway || data?.seal_code ? undefined : id,
+    withdrawn || hasLeftApp || data?.seal_code ? undefined : id,
   );
   if (data?.seal_code && !withdrawn) {
     return (

@@ -9,7 +9,7 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';

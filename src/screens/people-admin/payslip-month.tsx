@@ -13,8 +13,8 @@ import {
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import {Tabs} from '../../components/tabs';
-import {useAction} from '../../components/use-action';
-import {useFormat} from '../../components/use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 import {useConfirm} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
 import {useReadPages, useWrite} from '../../store/api';

@@ -8,7 +8,7 @@ import {MonthUpload} from '../../components/people-admin/month-upload';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Muted, SectionTitle} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 

@@ -12,7 +12,7 @@ import {Icon} from '../../components/icon';
 import {Loaded} from '../../components/loaded';
 import {Meter} from '../../components/people-admin/meter';
 import {Screen} from '../../components/screen';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useAppTheme} from '../../themes';

@@ -15,7 +15,7 @@ import {
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {changedFields} from '../../components/tasks/changed-fields';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useRead, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';

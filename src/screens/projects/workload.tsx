@@ -12,7 +12,7 @@ import {WorkloadCard} from '../../components/projects/workload-card';
 import {Screen} from '../../components/screen';
 import {Tabs} from '../../components/tabs';
 import {Muted} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 

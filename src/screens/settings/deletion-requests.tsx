@@ -6,7 +6,7 @@ import {Card} from '../../components/card';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useConfirm} from '../../context/feedback';
 import {useReadPages, useWrite} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';

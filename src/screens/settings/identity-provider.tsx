@@ -10,7 +10,7 @@ import {Form, TextField, useEndpointForm} from '../../components/form';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useAction} from '../../components/use-action';
+import {useAction} from '../../hooks/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useRead, useWrite} from '../../store/api';
 

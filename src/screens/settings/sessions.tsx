@@ -7,8 +7,8 @@ import {Card} from '../../components/card';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
-import {useAction} from '../../components/use-action';
-import {useFormat} from '../../components/use-format';
+import {useAction} from '../../hooks/use-action';
+import {useFormat} from '../../hooks/use-format';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useReadPages, useWrite} from '../../store/api';
 

@@ -25,7 +25,7 @@ import {
   useSharedContent,
 } from '../../components/tasks/use-shared-content';
 import {Muted} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';

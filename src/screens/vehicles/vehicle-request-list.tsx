@@ -7,7 +7,7 @@ import {
   useRequestScope,
 } from '../../components/approvals/request-list';
 import {Text} from '../../components/text';
-import {useFormat} from '../../components/use-format';
+import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 

@@ -27,8 +27,8 @@ import {
 } from '../../form';
 import {useConfirmDiscard} from '../../form/use-leave-guard';
 import {Notice} from '../../notice';
-import {useAction} from '../../use-action';
-import {useFormat} from '../../use-format';
+import {useAction} from '../../../hooks/use-action';
+import {useFormat} from '../../../hooks/use-format';
 import {changedFields} from '../changed-fields';
 import {CameraButton} from './camera-button';
 

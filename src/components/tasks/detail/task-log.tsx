@@ -18,7 +18,7 @@ import {Icon} from '../../icon';
 import {PendingMark} from '../../pending-mark';
 import {StatusChip} from '../../status-chip';
 import {Muted, SectionTitle, Text} from '../../text';
-import {useFormat} from '../../use-format';
+import {useFormat} from '../../../hooks/use-format';
 import {useFieldText} from './use-field-text';
 
 const markSize = 32;

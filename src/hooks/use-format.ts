@@ -2,7 +2,7 @@ import {lruMemoize} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../context/language';
 import {useMembership} from '../store/session';
-import {createFormat, type Format} from './format';
+import {createFormat, type Format} from '../components/format';
 
 const sharedFormat = lruMemoize(createFormat);
 

@@ -1,2 +1,2 @@
 /** Whether the user has left the app, so that a private file must go. */
-export type UsePutAway = () => boolean;
+export type UseHasLeftApp = () => boolean;
