@@ -7,7 +7,7 @@ import {pagesOf, pdfOf} from '../__tests__/support/payslips.ts';
 import {testPassword} from '../__tests__/support/sign-in.ts';
 import {memberApi} from '../contract/members.ts';
 import {payslipApi} from '../contract/payslips.ts';
-import {setUpLink} from '../server/modules/accounts/set-up.ts';
+import {setUpLink} from '../server/modules/joining/set-up.ts';
 import {
   assertAccessible,
   screenshot,

@@ -5,6 +5,7 @@ import type {Services} from './platform/context.ts';
 import {faultCode} from './platform/db/faults.ts';
 import {migrate} from './schema/migrate.ts';
 import {addRoutes, createApp} from './platform/http/app.ts';
+import {admit, admitMember} from './modules/accounts/callers.ts';
 import {modules} from './modules/index.ts';
 import {createRealtime} from './platform/realtime/realtime.ts';
 import {acceptSockets} from './platform/realtime/sockets.ts';
@@ -65,6 +66,8 @@ export async function createServer(
     settings,
     realtime,
     modules,
+    admit,
+    admitMember,
     log: app.log,
     clock,
   };

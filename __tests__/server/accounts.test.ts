@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {after, test} from 'node:test';
 import {accountApi} from '../../contract/accounts.ts';
 import {memberApi} from '../../contract/members.ts';
-import {setUpLink} from '../../server/modules/accounts/set-up.ts';
+import {setUpLink} from '../../server/modules/joining/set-up.ts';
 import {transact} from '../../server/platform/context.ts';
 import {Client} from '../support/client.ts';
 import {setUpOperator} from '../support/organisation.ts';

@@ -1,4 +1,4 @@
-import {setUpLink} from '../../server/modules/accounts/set-up.ts';
+import {setUpLink} from '../../server/modules/joining/set-up.ts';
 import {inMemory} from '../../server/platform/db/open.ts';
 import {seedDemo} from '../../server/demo/seed.ts';
 import {startTestServer} from './server.ts';

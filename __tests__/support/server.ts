@@ -1,7 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {setUpLink} from '../../server/modules/accounts/set-up.ts';
+import {setUpLink} from '../../server/modules/joining/set-up.ts';
 import {allJobs} from '../../server/platform/jobs.ts';
 import {createServer} from '../../server/server.ts';
 import {readSettings, type Settings} from '../../server/platform/settings.ts';

@@ -1,4 +1,4 @@
-import {operatorResetLink} from '../modules/accounts/set-up.ts';
+import {operatorResetLink} from '../modules/joining/set-up.ts';
 import {CommandError} from '../platform/command-error.ts';
 import {transact} from '../platform/context.ts';
 import {createServer} from '../server.ts';

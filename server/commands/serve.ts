@@ -1,4 +1,4 @@
-import {setUpLink} from '../modules/accounts/set-up.ts';
+import {setUpLink} from '../modules/joining/set-up.ts';
 import {createServer} from '../server.ts';
 import type {Settings} from '../platform/settings.ts';
 import {run} from './run.ts';

@@ -9,6 +9,7 @@ import {deletionModule} from './deletion/index.ts';
 import {holidaysModule} from './holidays/index.ts';
 import {homeModule} from './home/index.ts';
 import {identityProvidersModule} from './identity-providers/index.ts';
+import {joiningModule} from './joining/index.ts';
 import {leaveModule} from './leave/index.ts';
 import {mailModule} from '../platform/mail/index.ts';
 import {membersModule} from './members/index.ts';
@@ -27,6 +28,7 @@ import {servicesModule} from './services/index.ts';
 import {storageModule} from '../platform/storage/index.ts';
 import {tasksModule} from './tasks/index.ts';
 import {vehiclesModule} from './vehicles/index.ts';
+import {workloadModule} from './workload/index.ts';
 import type {Module} from '../platform/module.ts';
 
 /** Their hooks run in this order. */
@@ -35,6 +37,7 @@ export const modules: Module[] = [
   identityProvidersModule,
   organisationsModule,
   membersModule,
+  joiningModule,
   peopleImportModule,
   storageModule,
   auditModule,
@@ -43,6 +46,7 @@ export const modules: Module[] = [
   attachmentsModule,
   projectsModule,
   tasksModule,
+  workloadModule,
   holidaysModule,
   leaveModule,
   calendarFeedModule,

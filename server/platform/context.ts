@@ -1,13 +1,31 @@
 import type {FastifyBaseLogger} from 'fastify';
 import type {Language} from '../../contract/language.ts';
-import type {Role} from '../../contract/roles.ts';
+import type {Access, Role} from '../../contract/roles.ts';
 import type {Database, Db, LockMode, Transaction} from './db/database.ts';
 import type {Module} from './module.ts';
 import type {Realtime} from './realtime/realtime.ts';
 import type {Settings} from './settings.ts';
 import type {FileStore} from './storage/file-store.ts';
 
-export interface Services {
+export interface Credentials {
+  token: unknown;
+  orgId: unknown;
+}
+
+/** Each tells who is calling, or refuses them. */
+export interface Gate {
+  admit(
+    services: Services,
+    access: Access,
+    credentials: Credentials,
+  ): Promise<Caller | AccountCaller | undefined>;
+  admitMember(
+    services: Services,
+    credentials: Credentials,
+  ): Promise<Caller & AccountCaller>;
+}
+
+export interface Services extends Gate {
   settings: Settings;
   database: Database;
   files: FileStore;

@@ -11,7 +11,7 @@ import {
   applyMigrations,
   refuseUnknownMigrations,
 } from '../../schema/migrate.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import type {Store} from '../../platform/store.ts';
 import {
   fileName,

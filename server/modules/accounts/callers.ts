@@ -4,18 +4,14 @@ import {
   transact,
   type AccountCaller,
   type Caller,
+  type Credentials,
   type Services,
 } from '../../platform/context.ts';
 import {prepared} from '../../platform/db/prepared.ts';
 import {forbidden, Refusal, unauthorised} from '../../platform/http/refusal.ts';
-import {digest} from './secrets.ts';
+import {digest} from '../../platform/secrets.ts';
 
 const lastSeenPrecisionMs = 5 * 60_000;
-
-export interface Credentials {
-  token: unknown;
-  orgId: unknown;
-}
 
 // Asked on every request and never cached, so that revoking is immediate.
 const findCaller = prepared((db, given: {hash: string; orgId: string}) =>

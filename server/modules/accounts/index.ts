@@ -2,14 +2,12 @@ import {transact, type Services} from '../../platform/context.ts';
 import {hourly} from '../../platform/jobs.ts';
 import type {Module} from '../../platform/module.ts';
 import {hostForm} from '../../platform/pages/hosted-form.ts';
-import {closeRevokedSockets} from '../../platform/realtime/sockets.ts';
 import {accountRoutes} from './accounts.routes.ts';
 import {forgotPasswordPage} from './pages/forgot-password.page.ts';
-import {invitePage} from './pages/invite.page.ts';
 import {resetPage} from './pages/reset.page.ts';
-import {setUpPage} from './pages/set-up.page.ts';
+import {closeRevokedSockets} from './revoked-sockets.ts';
 import {signInPage} from './pages/sign-in.page.ts';
-import {minutesFromNow, minutesPerDay} from './secrets.ts';
+import {minutesFromNow, minutesPerDay} from '../../platform/secrets.ts';
 import {noteStanding} from './standing.ts';
 
 const idleSessionDays = 90;
@@ -36,13 +34,7 @@ function forgetExpired(services: Services): Promise<void> {
 export const accountsModule: Module = {
   routes: accountRoutes,
   pages(app, services) {
-    for (const page of [
-      signInPage,
-      forgotPasswordPage,
-      invitePage,
-      resetPage,
-      setUpPage,
-    ]) {
+    for (const page of [signInPage, forgotPasswordPage, resetPage]) {
       hostForm(app, services, page);
     }
   },

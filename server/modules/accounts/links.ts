@@ -2,7 +2,12 @@ import type {Reading, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {Refusal} from '../../platform/http/refusal.ts';
 import type {LinkRow} from '../../schema/tables/accounts.ts';
-import {digest, minutesFromNow, minutesPerDay, newSecret} from './secrets.ts';
+import {
+  digest,
+  minutesFromNow,
+  minutesPerDay,
+  newSecret,
+} from '../../platform/secrets.ts';
 
 type Kind = LinkRow['kind'];
 

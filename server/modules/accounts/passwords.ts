@@ -1,7 +1,7 @@
 import {hash, verify} from '@node-rs/argon2';
 import type {Services} from '../../platform/context.ts';
 import type {UserRow} from '../../schema/tables/accounts.ts';
-import {newSecret} from './secrets.ts';
+import {newSecret} from '../../platform/secrets.ts';
 import {countFailure, refuseIfThrottled, type Guesser} from './throttle.ts';
 
 /** Argon2id, with the library's default of 19 MiB and two passes. */

@@ -11,7 +11,7 @@ import {paged} from '../../platform/db/paging.ts';
 import {found, unauthorised} from '../../platform/http/refusal.ts';
 import {disconnect, rooms, tellUser} from '../../platform/realtime/realtime.ts';
 import type {AccountsTables, Grant} from '../../schema/tables/accounts.ts';
-import {digest, minutesFromNow, newSecret} from './secrets.ts';
+import {digest, minutesFromNow, newSecret} from '../../platform/secrets.ts';
 
 const accessTokenMinutes = 60;
 

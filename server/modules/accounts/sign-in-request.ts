@@ -4,8 +4,8 @@ import {text} from '../../../contract/fields.ts';
 import type {Writing} from '../../platform/context.ts';
 import {Refusal} from '../../platform/http/refusal.ts';
 import type {Visit} from '../../platform/pages/hosted-form.ts';
-import type {Grant} from '../../schema/tables/accounts.ts';
-import {digest, minutesFromNow, newSecret} from './secrets.ts';
+import type {Grant, SignInRequest} from '../../schema/tables/accounts.ts';
+import {digest, minutesFromNow, newSecret} from '../../platform/secrets.ts';
 
 const codeMinutes = 5;
 
@@ -15,9 +15,6 @@ const signInRequest = z.object({
   code_challenge: z.string().regex(/^[\w-]{43}$/),
   code_challenge_method: z.literal('S256').optional(),
 });
-
-/** What the app asks of the hosted page. */
-export type SignInRequest = z.output<typeof signInRequest>;
 
 export function readSignInRequest({typed, services}: Visit): SignInRequest {
   const {publicUrl} = services.settings;

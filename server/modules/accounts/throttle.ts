@@ -1,6 +1,6 @@
 import {transact, type Services, type Writing} from '../../platform/context.ts';
 import {Refusal} from '../../platform/http/refusal.ts';
-import {digest, minutesFromNow} from './secrets.ts';
+import {digest, minutesFromNow} from '../../platform/secrets.ts';
 
 // Failures count per login, never per address alone: a whole factory shares
 // one. The wider limit stops guessing from many addresses.

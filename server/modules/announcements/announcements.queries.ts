@@ -10,7 +10,7 @@ import type {Db} from '../../platform/db/database.ts';
 import {paged} from '../../platform/db/paging.ts';
 import {prepared} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {forbidden} from '../../platform/http/refusal.ts';
 import type {AnnouncementRow} from '../../schema/tables/announcements.ts';
 

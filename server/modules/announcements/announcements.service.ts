@@ -12,7 +12,7 @@ import type {
 } from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {brokenRule, clash, found} from '../../platform/http/refusal.ts';
-import type {AttachmentOwner} from '../../platform/module.ts';
+import type {AttachmentOwner} from '../hooks.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import {
   findSeenAnnouncement,

@@ -18,7 +18,7 @@ import type {
   Reading,
 } from '../../platform/context.ts';
 import {paged} from '../../platform/db/paging.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {clash, found} from '../../platform/http/refusal.ts';
 import {tellMembers, tellUser} from '../../platform/realtime/realtime.ts';
 import {findSeenAnnouncement, isScheduled} from './announcements.queries.ts';

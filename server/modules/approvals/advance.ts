@@ -4,7 +4,7 @@ import type {Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {prepared} from '../../platform/db/prepared.ts';
 import type {Refusal} from '../../platform/http/refusal.ts';
-import type {ApprovalSubject} from '../../platform/module.ts';
+import type {ApprovalSubject} from '../hooks.ts';
 import {ask, notifyRequester, tellRound} from './announce.ts';
 import type {RequestRow, StepRow} from '../../schema/tables/approvals.ts';
 import {planSteps, type PlannedStep} from './plan.ts';

@@ -17,7 +17,7 @@ import {
 } from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import type {Job} from '../../platform/jobs.ts';
-import {loadWorkCalendars} from '../leave/work-calendars.ts';
+import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 import {allOrganisations} from '../organisations/organisations.queries.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 import {remind} from './announce.ts';

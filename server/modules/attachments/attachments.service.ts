@@ -26,7 +26,7 @@ import {
 } from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {onlyUpload} from '../../platform/http/uploads.ts';
-import type {AttachmentOwner as OwnerRule} from '../../platform/module.ts';
+import type {AttachmentOwner as OwnerRule} from '../hooks.ts';
 import {scratchPath} from '../../platform/storage/scratch.ts';
 import {
   deleteAttachment,

@@ -5,7 +5,7 @@ import {workingStatuses} from '../../../contract/tasks.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {Download} from '../../platform/http/download.ts';
 import {liveRequestsOf} from '../leave/requests.queries.ts';
-import {todayOf} from '../leave/today.ts';
+import {todayOf} from '../../platform/today.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {listTasks} from '../tasks/task-lists.ts';
 

@@ -16,6 +16,7 @@ export const calendarFeedModule: Module = {
       writeFeed({...context, ...(await holderOf(context, token))}),
     ),
   ],
+  accessReset: (tx, memberId) => endLinks(tx, [memberId]),
   membersChanged: (tx, _, revisions) =>
     endLinks(
       tx,

@@ -1,6 +1,6 @@
 import {requestParts} from '../../../contract/endpoint.ts';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
-import {digest, newSecret} from '../accounts/secrets.ts';
+import {digest, newSecret} from '../../platform/secrets.ts';
 import type {
   CalledBy,
   Caller,

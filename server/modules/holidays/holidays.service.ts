@@ -6,7 +6,6 @@ import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {found} from '../../platform/http/refusal.ts';
-import {recountLeave} from '../leave/recount.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import {countryHolidays} from './country-holidays.ts';
@@ -27,7 +26,9 @@ export async function preloadHolidays(
 }
 
 async function holidayChanged(tx: MemberWriting, date: string): Promise<void> {
-  await recountLeave(tx, tx.caller.org_id, {date});
+  for (const module of tx.services.modules) {
+    await module.holidayChanged?.(tx, tx.caller.org_id, date);
+  }
   tellOrganisation(tx, tx.caller.org_id, {topics: ['holidays']});
 }
 

@@ -2,7 +2,7 @@ import {holidayApi} from '../../../contract/holidays.ts';
 import {wholeList} from '../../platform/db/paging.ts';
 import {read, write} from '../../platform/http/routes.ts';
 import {hourly} from '../../platform/jobs.ts';
-import {thisYear} from '../leave/today.ts';
+import {thisYear} from '../../platform/today.ts';
 import type {Module} from '../../platform/module.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {needsChecking} from './country-holidays.ts';

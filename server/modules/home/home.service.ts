@@ -11,7 +11,7 @@ import {together} from '../../platform/db/together.ts';
 import {nextHoliday} from '../holidays/holidays.queries.ts';
 import {nextLeave} from '../leave/away.ts';
 import {leaveBalances} from '../leave/balances.ts';
-import {todayOf} from '../leave/today.ts';
+import {todayOf} from '../../platform/today.ts';
 import {countByStatus} from '../tasks/task-counts.ts';
 import {nextDue} from '../tasks/task-lists.ts';
 import {loadQuickActions} from './quick-actions.ts';

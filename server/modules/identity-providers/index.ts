@@ -7,7 +7,12 @@ import {
   finishProviderSignIn,
   startProviderSignIn,
 } from './provider-sign-in.ts';
-import {providerSettings, replaceProvider, setProvider} from './providers.ts';
+import {
+  providerLinks,
+  providerSettings,
+  replaceProvider,
+  setProvider,
+} from './providers.ts';
 
 export const identityProvidersModule: Module = {
   routes: [
@@ -27,5 +32,6 @@ export const identityProvidersModule: Module = {
       return reply.redirect(await finishProviderSignIn(visit, returnedTo), 303);
     });
   },
+  signInLinks: providerLinks,
   membersChanged: endProviderSessionsOnJoining,
 };

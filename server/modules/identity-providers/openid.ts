@@ -1,5 +1,5 @@
 import type {Configuration} from 'openid-client';
-import {digest} from '../accounts/secrets.ts';
+import {digest} from '../../platform/secrets.ts';
 import {brokenRule, type Refusal} from '../../platform/http/refusal.ts';
 import type {Settings} from '../../platform/settings.ts';
 import type {ProviderRow} from '../../schema/tables/identity-providers.ts';

@@ -3,7 +3,7 @@ import type {Language} from '../../../contract/language.ts';
 import {belongsOnlyTo, createAccount} from '../accounts/accounts.service.ts';
 import {deadLink} from '../accounts/links.ts';
 import {hashPassword} from '../accounts/passwords.ts';
-import {digest, minutesFromNow, newSecret} from '../accounts/secrets.ts';
+import {digest, minutesFromNow, newSecret} from '../../platform/secrets.ts';
 import {endSessions} from '../accounts/sessions.ts';
 import {grantSignIn, readSignInRequest} from '../accounts/sign-in-request.ts';
 import {sealOnProvider} from '../accounts/standing.ts';

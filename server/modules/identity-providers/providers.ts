@@ -3,7 +3,7 @@ import type {
   identityProviderApi,
   ProviderSettings,
 } from '../../../contract/identity-providers.ts';
-import type {SignInRequest} from '../accounts/sign-in-request.ts';
+import type {SignInRequest} from '../../schema/tables/accounts.ts';
 import {audit} from '../audit/audit.ts';
 import type {
   Caller,

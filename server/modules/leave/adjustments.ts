@@ -14,7 +14,7 @@ import {tellMembers} from '../../platform/realtime/realtime.ts';
 import {loadAccount} from './accounts.ts';
 import {balanceOf} from './balances.ts';
 import {addEntries} from './entries.ts';
-import {todayOf} from './today.ts';
+import {todayOf} from '../../platform/today.ts';
 
 type Adjustment = ParsedInputOf<typeof leaveBalanceApi.adjust>;
 

@@ -25,9 +25,9 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadAccount, type HeldAccount} from './accounts.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
 import {liveRequestsOf} from './requests.queries.ts';
-import {todayOf} from './today.ts';
+import {todayOf} from '../../platform/today.ts';
 import {chosenType} from './types.queries.ts';
-import {loadWorkCalendars} from './work-calendars.ts';
+import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 
 type Draft = ParsedInputOf<typeof leaveApi.preview>;
 

@@ -15,7 +15,7 @@ import type {MemberReading} from '../../platform/context.ts';
 import {found, notFound} from '../../platform/http/refusal.ts';
 import {listMembers, loadMemberRow} from '../members/members.queries.ts';
 import {loadAccount, loadAccounts, type HeldAccount} from './accounts.ts';
-import {todayOf} from './today.ts';
+import {todayOf} from '../../platform/today.ts';
 
 export function balanceOf(
   account: HeldAccount,

@@ -7,7 +7,7 @@ import {
   activeMembersWithRole,
   loadMemberRow,
 } from '../members/members.queries.ts';
-import type {AttachmentOwner} from '../../platform/module.ts';
+import type {AttachmentOwner} from '../hooks.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
 import {loadAccount} from './accounts.ts';
 import {yearsOf} from './assess.ts';
@@ -19,7 +19,7 @@ import {
   type SeenRequest,
 } from './requests.queries.ts';
 import {calendarEntries} from './team-calendar.ts';
-import {todayOf} from './today.ts';
+import {todayOf} from '../../platform/today.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
 /** A medical report often comes after the leave has been approved. */

@@ -19,10 +19,11 @@ import {leaveAttachments, readDetail} from './detail.ts';
 import {followMembers, followOrganisation} from './follow-changes.ts';
 import {cancelLeave, shortenLeave} from './give-back.ts';
 import {printLeaveForm} from './printed-form.ts';
+import {recountLeave} from './recount.ts';
 import {listRequests} from './requests.queries.ts';
 import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
 import {readMonth} from './team-calendar.ts';
-import {todayOf} from './today.ts';
+import {todayOf} from '../../platform/today.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 import {changeType, createType, presentType} from './types.service.ts';
 
@@ -65,4 +66,5 @@ export const leaveModule: Module = {
   attachmentOwners: {leave: leaveAttachments},
   organisationChanged: followOrganisation,
   membersChanged: followMembers,
+  holidayChanged: (tx, orgId, date) => recountLeave(tx, orgId, {date}),
 };

@@ -13,7 +13,7 @@ import {listColleagues, loadMemberRow} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {readDetail} from './detail.ts';
-import {loadWorkCalendars} from './work-calendars.ts';
+import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 
 const statusNames: Record<RequestStatus, Phrase> = {
   pending: {en: 'Pending', tr: 'Onay bekliyor'},

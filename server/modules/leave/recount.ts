@@ -26,7 +26,7 @@ import {
 import {periodOf, touches} from './leave-filters.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 import {liveStatuses} from './requests.queries.ts';
-import {loadWorkCalendars} from './work-calendars.ts';
+import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 
 /** With neither, the whole organisation's calendar changed. */
 interface Reach {

@@ -5,7 +5,7 @@ import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {prepared} from '../../platform/db/prepared.ts';
-import type {Outcome} from '../../platform/module.ts';
+import type {Outcome} from '../hooks.ts';
 import {announce, summaryOf, tellAbsences} from './announce.ts';
 import {assess} from './assess.ts';
 import {

@@ -12,7 +12,7 @@ import {newId} from '../../platform/db/ids.ts';
 import {clash, found, invalidField} from '../../platform/http/refusal.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
-import {thisYear} from './today.ts';
+import {thisYear} from '../../platform/today.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
 const maxTypes = 100;

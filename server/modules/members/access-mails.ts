@@ -1,5 +1,5 @@
 import {lifetimeInDays} from '../accounts/links.ts';
-import type {Mail} from '../../schema/tables/mail.ts';
+import type {Mail} from '../../platform/db/tables.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 

@@ -5,7 +5,6 @@ import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
 import {endSessions} from '../accounts/sessions.ts';
 import {sealOnMail} from '../accounts/standing.ts';
 import {audit} from '../audit/audit.ts';
-import {endLinks} from '../calendar-feed/links.ts';
 import {
   transactIn,
   type Caller,
@@ -139,7 +138,9 @@ async function newLinkFor(
     });
   }
   await endSessions(tx, user_id, {});
-  await endLinks(tx, [id]);
+  for (const module of tx.services.modules) {
+    await module.accessReset?.(tx, id);
+  }
   await tellOfAccess(tx, [id], {
     en: `${tx.caller.display_name} reset your access`,
     tr: `${tx.caller.display_name} erişiminizi sıfırladı`,

@@ -15,7 +15,7 @@ import {
   type Refusal,
 } from '../../platform/http/refusal.ts';
 import {hourly, type Job} from '../../platform/jobs.ts';
-import type {AttachmentOwner} from '../../platform/module.ts';
+import type {AttachmentOwner} from '../hooks.ts';
 import {findMessage} from './messages.queries.ts';
 import type {MessageRow} from '../../schema/tables/messages.ts';
 

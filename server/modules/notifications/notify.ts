@@ -8,7 +8,7 @@ import type {Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import type {Mail} from '../../schema/tables/mail.ts';
+import type {Mail} from '../../platform/db/tables.ts';
 import {queueMail} from '../../platform/mail/queue-mail.ts';
 import {emitTo, rooms} from '../../platform/realtime/realtime.ts';
 import {findRecipients} from './notify.queries.ts';

@@ -1,10 +1,8 @@
 import {organisationApi} from '../../../contract/organisations.ts';
-import {loadAccount} from '../accounts/accounts.service.ts';
 import {read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {loadOrganisation} from './organisations.queries.ts';
 import {
-  createOrganisation,
   presentOrganisation,
   updateOrganisation,
 } from './organisations.service.ts';
@@ -15,9 +13,6 @@ export const organisationsModule: Module = {
       presentOrganisation(
         await loadOrganisation(context, context.caller.org_id),
       ),
-    ),
-    write(organisationApi.create, async (tx, input) =>
-      createOrganisation(tx, await loadAccount(tx, tx.caller.user_id), input),
     ),
     write(organisationApi.update, updateOrganisation),
   ],

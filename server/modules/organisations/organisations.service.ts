@@ -1,14 +1,10 @@
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {
-  NewOrganisation,
   Organisation,
   organisationApi,
 } from '../../../contract/organisations.ts';
 import {audit} from '../audit/audit.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
-import {newId} from '../../platform/db/ids.ts';
-import {newMemberRow} from '../members/member-rows.ts';
-import {saveMember} from '../members/save-member.ts';
 import type {Revision} from '../../platform/module.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import {loadOrganisation} from './organisations.queries.ts';
@@ -20,7 +16,8 @@ export function presentOrganisation(row: OrganisationRow): Organisation {
   return {id, name, locale, time_zone, country, work_days, work_week_confirmed};
 }
 
-async function announce(
+/** Lets every module follow the change. */
+export async function organisationChanged(
   tx: Writing,
   revision: Revision<OrganisationRow>,
 ): Promise<void> {
@@ -28,29 +25,6 @@ async function announce(
     await module.organisationChanged?.(tx, revision);
   }
   tellOrganisation(tx, revision.after.id, {topics: ['organisation']});
-}
-
-export async function createOrganisation(
-  tx: Writing,
-  founder: {id: string; login: string; display_name: string},
-  fields: NewOrganisation & {work_week_confirmed?: boolean},
-): Promise<Organisation> {
-  const organisation: OrganisationRow = {
-    work_week_confirmed: false,
-    ...fields,
-    id: newId(),
-    created_at: tx.now.toISOString(),
-  };
-  await tx.db.insertInto('organisations').values(organisation).execute();
-  await announce(tx, {after: organisation});
-  const {login, display_name} = founder;
-  const administrator = newMemberRow(tx.now, organisation.id, {
-    login,
-    display_name,
-    roles: ['admin'],
-  });
-  await saveMember(tx, {after: {...administrator, user_id: founder.id}});
-  return presentOrganisation(organisation);
 }
 
 export async function updateOrganisation(
@@ -66,7 +40,7 @@ export async function updateOrganisation(
     .set({...changes, work_week_confirmed})
     .where('id', '=', before.id)
     .execute();
-  await announce(tx, {before, after});
+  await organisationChanged(tx, {before, after});
   const values = `${after.name}, ${after.time_zone}, ${after.work_days.join(' ')}`;
   await audit(tx, {
     area: 'organisation',

@@ -11,7 +11,7 @@ import {compareText} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {paged, wholeList} from '../../platform/db/paging.ts';
 import {holdsWords} from '../../platform/db/search.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {notFound} from '../../platform/http/refusal.ts';
 import type {PayslipRow} from '../../schema/tables/payslips.ts';
 import type {Person} from './reading/roster.ts';

@@ -3,7 +3,7 @@ import {
   evaluationApi,
   mayEvaluate,
 } from '../../../contract/performance.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {forbidden, invalidField} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {notifierFor} from '../resources/notices.ts';

@@ -9,7 +9,7 @@ import {openStatuses, workingStatuses} from '../../../contract/tasks.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {forbidden} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {scopeTies} from '../tasks/task-ties.ts';
+import {scopeRelations} from '../tasks/task-relations.ts';
 
 /** Only the person described learns anything of their other organisations. */
 async function coveredMemberships(
@@ -48,7 +48,7 @@ export async function taskStatistics(
         sql<number>`count(*) filter (where due_key < ${today})`.as('past'),
       ])
       .where('member_id', '=', memberId)
-      .where('tie', 'in', scopeTies.mine)
+      .where('tie', 'in', scopeRelations.mine)
       .groupBy('status')
       .execute();
     for (const {status, total, past} of groups) {

@@ -1,5 +1,5 @@
 import {ideaApi} from '../../../contract/portal.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {answerTitle, notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';
 import {isAdministrator, openFirst} from '../resources/rules.ts';

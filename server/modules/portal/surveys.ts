@@ -11,7 +11,7 @@ import type {
   MemberWriting,
   Reading,
 } from '../../platform/context.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {clash, invalidField} from '../../platform/http/refusal.ts';
 import {serveResource} from '../resources/resource-service.ts';
 

@@ -7,7 +7,6 @@ import {
   showProject,
 } from './projects.queries.ts';
 import {changeProject, createProject} from './projects.service.ts';
-import {exportWorkload, listWorkload} from './workload.ts';
 
 export const projectsModule: Module = {
   routes: [
@@ -16,7 +15,5 @@ export const projectsModule: Module = {
     read(projectApi.get, showProject),
     write(projectApi.create, createProject),
     write(projectApi.update, changeProject),
-    read(projectApi.workload, listWorkload),
-    read(projectApi.exportWorkload, exportWorkload),
   ],
 };

@@ -19,7 +19,7 @@ import {paged, wholeList} from '../../platform/db/paging.ts';
 import {prepared} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {found, invalidField} from '../../platform/http/refusal.ts';
-import {managersOf} from '../tasks/task-viewers.ts';
+import {managersOf} from '../members/managers.queries.ts';
 import type {ProjectRow} from '../../schema/tables/tasks.ts';
 
 type Progress = ProjectOverview['progress'];

@@ -14,8 +14,7 @@ import {newId} from '../../platform/db/ids.ts';
 import {forbidden, found, invalidField} from '../../platform/http/refusal.ts';
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
-import {followProjectOwner} from '../tasks/task-reach.ts';
-import {managersOf} from '../tasks/task-viewers.ts';
+import {managersOf} from '../members/managers.queries.ts';
 import {
   findProject,
   mayEditProject,
@@ -53,7 +52,9 @@ async function handOver(
   {id, name, owner_id}: Project,
   former: string,
 ): Promise<void> {
-  await followProjectOwner(tx, id, {former, next: owner_id});
+  for (const module of tx.services.modules) {
+    await module.projectHandedOver?.(tx, id, {former, next: owner_id});
+  }
   const {display_name} = await loadMemberRow(tx, tx.caller.org_id, owner_id);
   await audit(tx, {
     area: 'organisation',

@@ -1,5 +1,5 @@
 import {correctiveActionApi} from '../../../contract/quality.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {activeMembersWithRole} from '../members/members.queries.ts';
 import {answerTitle, notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';

@@ -8,7 +8,7 @@ import type {
   MemberWriting,
 } from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {Download} from '../../platform/http/download.ts';
 import {clash, found, invalidField} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';

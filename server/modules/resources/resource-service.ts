@@ -12,11 +12,12 @@ import type {
   Writing,
 } from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {clash, forbidden, found} from '../../platform/http/refusal.ts';
 import {read, write, type Route} from '../../platform/http/routes.ts';
 import {notAnActiveMember} from '../members/member-rules.ts';
-import type {AttachmentOwner, Revision} from '../../platform/module.ts';
+import type {Revision} from '../../platform/module.ts';
+import type {AttachmentOwner} from '../hooks.ts';
 import {
   tellMembers,
   tellOrganisation,

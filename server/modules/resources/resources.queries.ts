@@ -9,7 +9,7 @@ import type {Page, Paging} from '../../../contract/fields.ts';
 import {roles} from '../../../contract/roles.ts';
 import type {MemberReading, Reading, Writing} from '../../platform/context.ts';
 import {paged} from '../../platform/db/paging.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {indexBy} from '../../platform/index-by.ts';
 import {activeMembersWithRole} from '../members/members.queries.ts';
 import type {Revision} from '../../platform/module.ts';

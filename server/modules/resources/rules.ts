@@ -6,7 +6,7 @@ import type {
   MemberReading,
   MemberWriting,
 } from '../../platform/context.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import type {Revision} from '../../platform/module.ts';
 import type {Stored} from '../../schema/tables/resources.ts';
 

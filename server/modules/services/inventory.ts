@@ -1,5 +1,5 @@
 import {inventoryApi} from '../../../contract/services.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';
 import {openFirst} from '../resources/rules.ts';

@@ -1,6 +1,6 @@
 import {serviceRequestApi} from '../../../contract/services.ts';
 import type {MemberWriting} from '../../platform/context.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import {activeMembersWithRole} from '../members/members.queries.ts';
 import {answerTitle, notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';

@@ -9,7 +9,7 @@ import {activityFiles, taskFiles} from './task-attachments.ts';
 import {exportTasks} from './task-export.ts';
 import {taskPage} from './task-lists.ts';
 import {listActivities, listLog, listRecords} from './task-log.queries.ts';
-import {followManagers} from './task-reach.ts';
+import {followManagers, followProjectOwner} from './follow-changes.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 
 // Each of these writes locks a task and then its parent, so none can deadlock.
@@ -36,4 +36,5 @@ export const tasksModule: Module = {
   attachmentOwners: {task: taskFiles, activity: activityFiles},
   approvalSubjects: {task: taskApproval},
   membersChanged: followManagers,
+  projectHandedOver: followProjectOwner,
 };

@@ -5,7 +5,7 @@ import {
   withdrawApproval,
 } from '../approvals/engine.ts';
 import type {MemberWriting} from '../../platform/context.ts';
-import type {ApprovalSubject} from '../../platform/module.ts';
+import type {ApprovalSubject} from '../hooks.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
 import {holdTask, lockTask, saveTask} from './task-rows.ts';

@@ -1,4 +1,4 @@
-import type {AttachmentOwner} from '../../platform/module.ts';
+import type {AttachmentOwner} from '../hooks.ts';
 import {found} from '../../platform/http/refusal.ts';
 import {findActivity} from './task-log.queries.ts';
 import {

@@ -6,7 +6,7 @@ import {
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import type {Transaction} from '../../platform/db/database.ts';
 import {prepared} from '../../platform/db/prepared.ts';
-import {scopeTies, ties} from './task-ties.ts';
+import {scopeRelations, relations} from './task-relations.ts';
 import type {CountRow, ViewerRow} from '../../schema/tables/tasks.ts';
 
 type Counted = Pick<ViewerRow, 'member_id' | 'tie' | 'org_id' | 'status'>;
@@ -71,7 +71,7 @@ export function countViewers(
 ): void {
   const changes = netChanges(added, removed);
   beforeCommit(async () => {
-    for (const change of changes.filter(({tie}) => tie !== ties.other)) {
+    for (const change of changes.filter(({tie}) => tie !== relations.other)) {
       await addToCounts(db, change);
     }
   });
@@ -93,7 +93,7 @@ export async function countByStatus({
     byStatus(status =>
       rows.reduce(
         (sum, row) =>
-          sum + (scopeTies[scope].includes(row.tie) ? row[status] : 0),
+          sum + (scopeRelations[scope].includes(row.tie) ? row[status] : 0),
         0,
       ),
     );

@@ -15,13 +15,13 @@ import {readCursor, toPage} from '../../platform/db/paging.ts';
 import {preparedByShape} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {WrittenJson} from '../../platform/http/written-json.ts';
-import {assignedTies, literals, scopeTies} from './task-ties.ts';
+import {assignedRelations, literals, scopeRelations} from './task-relations.ts';
 import {seenBy} from './task-viewers.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
 /** What decides the text of a list's query. */
 interface Shape {
-  ties: number[];
+  relations: number[];
   statuses: TaskStatus[];
   /** When the index read is a colleague's: how the caller must see a task. */
   callerScope: TaskScope | 'all' | undefined;
@@ -62,15 +62,15 @@ function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
  */
 function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
   // Adding zero keeps the planner off the index that starts with the tie.
-  const ties = shape.inProject
-    ? [sql`v.tie + 0 in (${literals(shape.ties)})`]
-    : shape.ties.map(tie => sql`v.tie = ${sql.lit(tie)}`);
-  const runs = ties.flatMap(hasTie =>
+  const relations = shape.inProject
+    ? [sql`v.tie + 0 in (${literals(shape.relations)})`]
+    : shape.relations.map(tie => sql`v.tie = ${sql.lit(tie)}`);
+  const runs = relations.flatMap(hasRelation =>
     shape.statuses.map(
       status => sql`
         select * from (
           select v.due_key, v.task_id from task_viewers v
-          where ${hasTie} and v.status = ${sql.lit(status)}
+          where ${hasRelation} and v.status = ${sql.lit(status)}
             and ${conditions(shape, values)}
           order by 1, 2
         ) run`,
@@ -86,7 +86,7 @@ function sifted(shape: Shape, values: Values, q?: string): RawBuilder<unknown> {
     : sql`task_viewers v cross join tasks t where`;
   return sql`
     select v.due_key, v.task_id from ${source} v.task_id = t.id
-      and v.tie in (${literals(shape.ties)})
+      and v.tie in (${literals(shape.relations)})
       and v.status in (${literals(shape.statuses)})
       and t.updated_at >= ${values.updated_from}
       and ${conditions(shape, values)} and ${holdsWords('t.search_text', q)}`;
@@ -120,13 +120,13 @@ function shapeOf(
   caller: Caller,
 ): Shape {
   const scope = filters.scope ?? 'all';
-  const inScope = scopeTies[scope];
+  const inScope = scopeRelations[scope];
   const ofColleague = assignee !== undefined && assignee !== caller.id;
-  const ownTies = assignee
-    ? assignedTies.filter(tie => inScope.includes(tie))
+  const ownRelations = assignee
+    ? assignedRelations.filter(tie => inScope.includes(tie))
     : inScope;
   return {
-    ties: ofColleague ? assignedTies : ownTies,
+    relations: ofColleague ? assignedRelations : ownRelations,
     statuses: taskStatuses.filter(
       status => !filters.status?.length || filters.status.includes(status),
     ),

@@ -3,16 +3,12 @@ import {dueKey} from '../../../contract/tasks-filters.ts';
 import {responsibleFor} from '../../../contract/tasks-rules.ts';
 import type {TaskScope} from '../../../contract/tasks.ts';
 import type {Reading, Writing} from '../../platform/context.ts';
-import {batches} from '../../platform/db/batches.ts';
 import type {Transaction} from '../../platform/db/database.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import {
-  prepared,
-  preparedByShape,
-  slotsFor,
-} from '../../platform/db/prepared.ts';
+import {prepared} from '../../platform/db/prepared.ts';
+import {managersOf} from '../members/managers.queries.ts';
 import {countViewers} from './task-counts.ts';
-import {literals, scopeTies, ties} from './task-ties.ts';
+import {literals, scopeRelations, relations} from './task-relations.ts';
 import type {TaskRow, ViewerRow} from '../../schema/tables/tasks.ts';
 
 /** Where a task's viewers come from, besides the task itself. */
@@ -39,14 +35,16 @@ export function viewersOf(
     projectOwners.get(task.project_id ?? ''),
     ...task.approver_ids,
   ]);
-  function tieOf(id: string): number {
+  function relationOf(id: string): number {
     if (task.assignee_ids.includes(id)) {
-      return leaders.includes(id) ? ties.assignedWithTeam : ties.assigned;
+      return leaders.includes(id)
+        ? relations.assignedWithTeam
+        : relations.assigned;
     }
     if (responsible.includes(id)) {
-      return ties.ownUnassigned;
+      return relations.ownUnassigned;
     }
-    return leaders.includes(id) ? ties.team : ties.other;
+    return leaders.includes(id) ? relations.team : relations.other;
   }
   return [...everyone]
     .filter(id => typeof id === 'string')
@@ -54,7 +52,7 @@ export function viewersOf(
       task_id: task.id,
       member_id,
       org_id: task.org_id,
-      tie: tieOf(member_id),
+      tie: relationOf(member_id),
       status: task.status,
       due_key: dueKey(task),
       project_id: task.project_id,
@@ -70,7 +68,7 @@ export function seenBy(
   const inScope =
     scope === 'all'
       ? sql`true`
-      : sql`seen.tie in (${literals(scopeTies[scope])})`;
+      : sql`seen.tie in (${literals(scopeRelations[scope])})`;
   return sql`exists (
     select 1 from task_viewers seen
     where seen.task_id = ${sql.ref(taskColumn)} and seen.member_id = ${memberId}
@@ -78,29 +76,9 @@ export function seenBy(
   )`;
 }
 
-const selectPeople = preparedByShape((db, count: number, ids: string[]) =>
-  db
-    .selectFrom('memberships')
-    .select(['id', 'manager_id'])
-    .where('id', 'in', slotsFor(ids, count)),
-);
-
 const selectOwner = prepared((db, {id}: {id: string}) =>
   db.selectFrom('projects').select('owner_id').where('id', '=', id),
 );
-
-export async function managersOf(
-  {db}: Reading,
-  memberIds: string[],
-): Promise<Surroundings['managers']> {
-  const managers: Surroundings['managers'] = new Map();
-  for (const ids of batches([...new Set(memberIds)], 50)) {
-    for (const {id, manager_id} of await selectPeople(db, ids.length, ids)) {
-      managers.set(id, manager_id);
-    }
-  }
-  return managers;
-}
 
 async function surroundingsOf(
   context: Reading,

@@ -35,7 +35,7 @@ import {
   presentTask,
   taskRow,
 } from './task-rows.ts';
-import {managersOf} from './task-viewers.ts';
+import {managersOf} from '../members/managers.queries.ts';
 import {warningsFor} from './task-warnings.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 

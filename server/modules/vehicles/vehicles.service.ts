@@ -21,7 +21,7 @@ import {
   invalidField,
   type Refusal,
 } from '../../platform/http/refusal.ts';
-import type {ApprovalSubject} from '../../platform/module.ts';
+import type {ApprovalSubject} from '../hooks.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import {findVehicle} from './fleet.ts';

@@ -1,5 +1,5 @@
 import type {Kysely} from 'kysely';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from './tables.ts';
 
 export type Db = Kysely<Tables>;
 

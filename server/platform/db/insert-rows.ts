@@ -2,7 +2,7 @@ import {batches} from './batches.ts';
 import type {Db} from './database.ts';
 import {engineOf} from './dialect.ts';
 import {keepPlan} from './prepared.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from './tables.ts';
 
 const rowsPerStatement = 100;
 

@@ -1,5 +1,4 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import {admit} from '../../modules/accounts/callers.ts';
 import {
   lockOrganisation,
   reading,
@@ -35,7 +34,7 @@ async function answer(
     token: headers.authorization?.replace(/^Bearer /i, ''),
     orgId: headers['x-org-id'],
   };
-  const caller = await admit(services, endpoint.access, credentials);
+  const caller = await services.admit(services, endpoint.access, credentials);
   const calledBy = {caller, language: languageOf(headers['accept-language'])};
 
   function handle(fields: object, uploads: UploadedFile[]): Promise<unknown> {
@@ -70,7 +69,7 @@ async function answer(
   }
   return withUploads(services, request, endpoint.upload, async (...sent) => {
     // An upload can take half an hour, in which its sender may lose the right.
-    await admit(services, endpoint.access, credentials);
+    await services.admit(services, endpoint.access, credentials);
     return handle(...sent);
   });
 }

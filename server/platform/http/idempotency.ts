@@ -1,9 +1,9 @@
 import type {FastifyRequest} from 'fastify';
 import type {Endpoint} from '../../../contract/endpoint.ts';
-import {digest} from '../../modules/accounts/secrets.ts';
+import {digest} from '../secrets.ts';
 import {transact, type Writing} from '../context.ts';
 import {prepared} from '../db/prepared.ts';
-import type {Tables} from '../../schema/tables/index.ts';
+import type {Tables} from '../db/tables.ts';
 import {hourly, type Job} from '../jobs.ts';
 import {brokenRule} from './refusal.ts';
 import {seal, unseal} from './seal.ts';

@@ -1,9 +1,9 @@
 import type {Transporter} from 'nodemailer';
 import {reading, transact, type Services} from '../context.ts';
 import {hourly} from '../jobs.ts';
-import type {MailTables} from '../../schema/tables/mail.ts';
+import type {Tables} from '../db/tables.ts';
 
-type QueuedMail = MailTables['outgoing_mail'];
+type QueuedMail = Tables['outgoing_mail'];
 
 const claimSize = 10;
 // If the node that claimed a mail dies, another takes it after this long.

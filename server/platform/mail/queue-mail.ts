@@ -1,7 +1,7 @@
 import type {Writing} from '../context.ts';
 import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
-import type {Mail} from '../../schema/tables/mail.ts';
+import type {Mail} from '../db/tables.ts';
 
 /** Mail is a row in its cause's transaction, and is sent after the commit. */
 export async function queueMail(

@@ -1,16 +1,16 @@
-import {admitMember} from '../../modules/accounts/callers.ts';
 import type {Services} from '../context.ts';
-import {batches} from '../db/batches.ts';
 import {asRefusal} from '../http/errors.ts';
 import {languageOf} from '../http/language.ts';
-import type {Job} from '../jobs.ts';
 import {rooms, type MemberSocket} from './realtime.ts';
 
 function identify(
   services: Services,
   {handshake: {auth}}: MemberSocket,
-): ReturnType<typeof admitMember> {
-  return admitMember(services, {token: auth.token, orgId: auth.org_id});
+): ReturnType<Services['admitMember']> {
+  return services.admitMember(services, {
+    token: auth.token,
+    orgId: auth.org_id,
+  });
 }
 
 export function acceptSockets(services: Services): void {
@@ -39,28 +39,3 @@ export function acceptSockets(services: Services): void {
     identify(services, socket).catch(() => socket.disconnect(true));
   });
 }
-
-/** For a revocation that this node missed, while the database was away. */
-export const closeRevokedSockets: Job = {
-  name: 'close revoked sockets',
-  everyMs: 30_000,
-  async run({database, realtime}) {
-    for (const sockets of batches([...realtime.sockets.sockets.values()])) {
-      const rows = await database.db
-        .selectFrom('sessions as s')
-        .innerJoin('memberships as m', 'm.user_id', 's.user_id')
-        .select(['s.id as session_id', 'm.id'])
-        .where(
-          's.id',
-          'in',
-          sockets.map(({data}) => data.caller.session_id),
-        )
-        .where('m.active', '=', true)
-        .execute();
-      const valid = new Set(rows.map(row => row.session_id + row.id));
-      sockets
-        .filter(({data: {caller}}) => !valid.has(caller.session_id + caller.id))
-        .forEach(socket => socket.disconnect(true));
-    }
-  },
-};

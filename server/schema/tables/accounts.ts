@@ -1,5 +1,13 @@
 import type {Language} from '../../../contract/language.ts';
 
+/** What the app asks of the hosted page. */
+export type SignInRequest = {
+  redirect_uri: string;
+  state: string;
+  code_challenge: string;
+  code_challenge_method?: 'S256';
+};
+
 /**
  * A way into an account that an administrator arranged does not open the
  * payslips that were published by then. A link passes its seal on to the

@@ -1,4 +1,4 @@
-import type {SignInRequest} from '../../modules/accounts/sign-in-request.ts';
+import type {SignInRequest} from './accounts.ts';
 
 export interface ProviderRow {
   org_id: string;

@@ -7,7 +7,6 @@ import type {DeletionTables} from './deletion.ts';
 import type {HomeTables} from './home.ts';
 import type {IdentityProvidersTables} from './identity-providers.ts';
 import type {LeaveTables} from './leave.ts';
-import type {MailTables} from './mail.ts';
 import type {MembersTables} from './members.ts';
 import type {MessagesTables} from './messages.ts';
 import type {NotificationsTables} from './notifications.ts';
@@ -19,45 +18,32 @@ import type {PortalTables} from './portal.ts';
 import type {QualityTables} from './quality.ts';
 import type {ResourcesTables} from './resources.ts';
 import type {ServicesTables} from './services.ts';
-import type {StorageTables} from './storage.ts';
 import type {TasksTables} from './tasks.ts';
 import type {VehiclesTables} from './vehicles.ts';
 
-interface BookkeepingTables {
-  migrations: {name: string};
-  idempotency_keys: {
-    user_id: string;
-    key: string;
-    request_hash: string;
-    reply: unknown;
-    created_at: string;
-  };
+declare module '../../platform/db/tables.ts' {
+  interface Tables
+    extends
+      AccountsTables,
+      AnnouncementsTables,
+      ApprovalsTables,
+      AttachmentsTables,
+      AuditTables,
+      DeletionTables,
+      HomeTables,
+      IdentityProvidersTables,
+      LeaveTables,
+      MembersTables,
+      MessagesTables,
+      NotificationsTables,
+      OrganisationsTables,
+      OvertimeTables,
+      PayslipsTables,
+      PerformanceTables,
+      PortalTables,
+      QualityTables,
+      ResourcesTables,
+      ServicesTables,
+      TasksTables,
+      VehiclesTables {}
 }
-
-export interface Tables
-  extends
-    BookkeepingTables,
-    AccountsTables,
-    AnnouncementsTables,
-    ApprovalsTables,
-    AttachmentsTables,
-    AuditTables,
-    DeletionTables,
-    HomeTables,
-    IdentityProvidersTables,
-    LeaveTables,
-    MailTables,
-    MembersTables,
-    MessagesTables,
-    NotificationsTables,
-    OrganisationsTables,
-    OvertimeTables,
-    PayslipsTables,
-    PerformanceTables,
-    PortalTables,
-    QualityTables,
-    ResourcesTables,
-    ServicesTables,
-    StorageTables,
-    TasksTables,
-    VehiclesTables {}

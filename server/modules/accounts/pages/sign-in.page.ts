@@ -3,7 +3,6 @@ import {givenPassword} from '../../../../contract/accounts.ts';
 import {transact} from '../../../platform/context.ts';
 import {parseInput} from '../../../platform/http/input.ts';
 import {Refusal} from '../../../platform/http/refusal.ts';
-import {providerLinks} from '../../identity-providers/providers.ts';
 import type {HostedForm} from '../../../platform/pages/hosted-form.ts';
 import {checkPassword} from '../passwords.ts';
 import {grantSignIn, readSignInRequest} from '../sign-in-request.ts';
@@ -17,7 +16,11 @@ const signIn = {en: 'Sign in', tr: 'Giriş yap'};
 export const signInPage: HostedForm = {
   path: '/sign-in',
   async form(visit) {
-    const links = await providerLinks(visit, readSignInRequest(visit));
+    const request = readSignInRequest(visit);
+    const links = [];
+    for (const module of visit.services.modules) {
+      links.push(...((await module.signInLinks?.(visit, request)) ?? []));
+    }
     if (visit.services.settings.smtpUrl) {
       links.push({
         href: `${forgotPasswordPage.path}?lang=${visit.language}`,

@@ -1,5 +1,5 @@
-import {dateIn, yearOf} from '../../../contract/dates.ts';
-import type {MemberReading} from '../../platform/context.ts';
+import {dateIn, yearOf} from '../../contract/dates.ts';
+import type {MemberReading} from './context.ts';
 
 export function todayOf({now, caller}: MemberReading): string {
   return dateIn(now, caller.time_zone);

@@ -6,10 +6,10 @@ import {
   type Services,
   type Writing,
 } from '../../platform/context.ts';
-import {createOrganisation} from '../organisations/organisations.service.ts';
-import {createAccount} from './accounts.service.ts';
-import {deadLink, findLink, issueLink} from './links.ts';
-import {hashPassword} from './passwords.ts';
+import {createOrganisation} from './new-organisation.ts';
+import {createAccount} from '../accounts/accounts.service.ts';
+import {deadLink, findLink, issueLink} from '../accounts/links.ts';
+import {hashPassword} from '../accounts/passwords.ts';
 
 async function hasAccounts({db}: Reading): Promise<boolean> {
   return Boolean(

@@ -21,7 +21,7 @@ import {
   minutesTitle,
   taskSheets,
 } from '../tasks/task-export.ts';
-import {scopeTies} from '../tasks/task-ties.ts';
+import {scopeRelations} from '../tasks/task-relations.ts';
 
 /** Counts the member `m`'s own tasks, all of which their manager sees. */
 function countOwn(
@@ -30,7 +30,7 @@ function countOwn(
 ): RawBuilder<number> {
   return sql`(
     select count(*) from task_viewers v
-    where v.member_id = m.id and v.tie in (${sql.join(scopeTies.mine)})
+    where v.member_id = m.id and v.tie in (${sql.join(scopeRelations.mine)})
       and v.status in (${sql.join(statuses)})
       and ${dueBefore ? sql`v.due_key < ${dueBefore}` : sql`true`}
   )`;

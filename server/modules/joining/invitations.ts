@@ -12,10 +12,10 @@ import {parseInput} from '../../platform/http/input.ts';
 import {invalidField} from '../../platform/http/refusal.ts';
 import {saveMember} from '../members/save-member.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {createAccount} from './accounts.service.ts';
+import {createAccount} from '../accounts/accounts.service.ts';
 import type {LinkRow} from '../../schema/tables/accounts.ts';
-import {deadLink, findLink, spendLink} from './links.ts';
-import {checkPassword, hashPassword} from './passwords.ts';
+import {deadLink, findLink, spendLink} from '../accounts/links.ts';
+import {checkPassword, hashPassword} from '../accounts/passwords.ts';
 
 export interface Invitation {
   link: LinkRow;

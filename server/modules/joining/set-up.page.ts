@@ -1,16 +1,16 @@
-import {login, newPassword} from '../../../../contract/accounts.ts';
-import {fieldLabels} from '../../../../contract/field-labels.ts';
-import {flag, requiredText} from '../../../../contract/fields.ts';
+import {login, newPassword} from '../../../contract/accounts.ts';
+import {fieldLabels} from '../../../contract/field-labels.ts';
+import {flag, requiredText} from '../../../contract/fields.ts';
 import {
   mondayToFriday,
   newOrganisation,
-} from '../../../../contract/organisations.ts';
-import {parseInput} from '../../../platform/http/input.ts';
-import type {Field} from '../../../platform/pages/form-view.ts';
-import type {HostedForm} from '../../../platform/pages/hosted-form.ts';
-import {findLink} from '../links.ts';
-import {setUpServer} from '../set-up.ts';
-import {loginField, newPasswordField} from './fields.ts';
+} from '../../../contract/organisations.ts';
+import {parseInput} from '../../platform/http/input.ts';
+import type {Field} from '../../platform/pages/form-view.ts';
+import type {HostedForm} from '../../platform/pages/hosted-form.ts';
+import {findLink} from '../accounts/links.ts';
+import {setUpServer} from './set-up.ts';
+import {loginField, newPasswordField} from '../accounts/pages/fields.ts';
 
 const saturday = 6;
 

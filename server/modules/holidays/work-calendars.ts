@@ -3,7 +3,7 @@ import {
   type WorkCalendar,
 } from '../../../contract/leave-count.ts';
 import type {Reading} from '../../platform/context.ts';
-import {holidaysBetween} from '../holidays/holidays.queries.ts';
+import {holidaysBetween} from './holidays.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 
 /**

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import {givenPassword} from '../../../../contract/accounts.ts';
-import {parseInput} from '../../../platform/http/input.ts';
-import type {HostedForm} from '../../../platform/pages/hosted-form.ts';
-import {acceptInvitation, findInvitation} from '../invitations.ts';
-import {newPasswordField, passwordField} from './fields.ts';
+import {givenPassword} from '../../../contract/accounts.ts';
+import {parseInput} from '../../platform/http/input.ts';
+import type {HostedForm} from '../../platform/pages/hosted-form.ts';
+import {acceptInvitation, findInvitation} from './invitations.ts';
+import {newPasswordField, passwordField} from '../accounts/pages/fields.ts';
 
 const posted = z.object({password: givenPassword});
 

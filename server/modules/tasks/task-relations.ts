@@ -2,7 +2,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {TaskScope} from '../../../contract/tasks.ts';
 
 /** Why someone sees a task. Each viewer has exactly one tie to it. */
-export const ties = {
+export const relations = {
   assigned: 1,
   assignedWithTeam: 2,
   ownUnassigned: 3,
@@ -10,12 +10,15 @@ export const ties = {
   other: 5,
 };
 
-export const assignedTies = [ties.assigned, ties.assignedWithTeam];
+export const assignedRelations = [
+  relations.assigned,
+  relations.assignedWithTeam,
+];
 
-export const scopeTies: Record<TaskScope | 'all', number[]> = {
-  mine: [...assignedTies, ties.ownUnassigned],
-  team: [ties.assignedWithTeam, ties.team],
-  all: Object.values(ties),
+export const scopeRelations: Record<TaskScope | 'all', number[]> = {
+  mine: [...assignedRelations, relations.ownUnassigned],
+  team: [relations.assignedWithTeam, relations.team],
+  all: Object.values(relations),
 };
 
 export function literals(values: (string | number)[]): RawBuilder<unknown> {

@@ -1,0 +1,23 @@
+import type {Reading} from '../../platform/context.ts';
+import {batches} from '../../platform/db/batches.ts';
+import {preparedByShape, slotsFor} from '../../platform/db/prepared.ts';
+
+const selectPeople = preparedByShape((db, count: number, ids: string[]) =>
+  db
+    .selectFrom('memberships')
+    .select(['id', 'manager_id'])
+    .where('id', 'in', slotsFor(ids, count)),
+);
+
+export async function managersOf(
+  {db}: Reading,
+  memberIds: string[],
+): Promise<Map<string, string | null>> {
+  const managers: Map<string, string | null> = new Map();
+  for (const ids of batches([...new Set(memberIds)], 50)) {
+    for (const {id, manager_id} of await selectPeople(db, ids.length, ids)) {
+      managers.set(id, manager_id);
+    }
+  }
+  return managers;
+}
