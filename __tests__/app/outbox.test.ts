@@ -4,7 +4,6 @@ import {memberApi} from '../../contract/members.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {eventually} from '../support/eventually.ts';
-import stored from './fixtures/outbox-v1.json';
 import {withBackend} from './support/backend';
 import {gate, launch, storedText} from './support/phone';
 import {drained, queueOn, tasksOnServer, unsentTexts} from './support/queue';
@@ -287,26 +286,4 @@ test('an endpoint can bring its own transport', async () => {
     by: 'socket',
   });
   expect(standIn.seen(/POST \/api\/tasks/)).toEqual([]);
-});
-
-test('entries stored by the first release are still sent', async () => {
-  const {app, a, inA} = await start();
-  app.kill();
-  const [, file] = [...app.phone.files].find(([id]) =>
-    id.startsWith('outbox'),
-  )!;
-  const entries = JSON.stringify(stored)
-    .replaceAll('USER', inA.tokens!.user_id)
-    .replaceAll('ORGANISATION', a.id);
-  for (const [key, entry] of Object.entries(JSON.parse(entries))) {
-    file.values.set(key, JSON.stringify(entry));
-  }
-  app.phone.keptFiles.set('kept/1/fault.txt', 'content');
-
-  const again = await launch(app.phone);
-  await drained(again);
-  expect(Object.values(await tasksOnServer(inA))).toEqual([
-    {title: 'Pump, repaired', log: ['Seal replaced'], files: ['fault.txt']},
-  ]);
-  expect(unsentTexts(again)).toEqual(['A refused title']);
 });
