@@ -5,37 +5,63 @@ import {test} from 'node:test';
 import {gunzipSync} from 'node:zlib';
 import {emptyPostgres} from '../support/database.ts';
 import {finish, scratchFolder, serve, stopAtEnd} from '../support/processes.ts';
-import {storedWork} from '../support/stored-sample.ts';
+import {startTestServer} from '../support/server.ts';
+import {storedBalances, storedWork} from '../support/stored-sample.ts';
 
-// The fictional demo company, as the first release stored it. Every later
-// release must open these files, so they are never made again.
-const sample = name => path.join(import.meta.dirname, 'format-1', name);
-const expected = JSON.parse(await readFile(sample('expected.json'), 'utf8'));
+// The fictional demo company, as each release stored it on 6 January 2027.
+// Every later release must open these files, so they are never made again.
+const sample = (format, name) => path.join(import.meta.dirname, format, name);
 
-async function restored(DATABASE_URL?: string) {
+async function expected(format, name) {
+  return JSON.parse(await readFile(sample(format, name), 'utf8'));
+}
+
+async function restored(format, DATABASE_URL?: string) {
   const settings = {DATA_DIR: await scratchFolder(), DATABASE_URL};
   const {code, output} = await finish(
-    ['restore', sample('demo.backup')],
+    ['restore', sample(format, 'demo.backup')],
     settings,
   );
   assert.equal(code, 0, output);
   return settings;
 }
 
-async function assertWhole(settings) {
-  assert.deepEqual(await storedWork((await serve(settings)).url), expected);
+async function assertWhole(format, settings) {
+  assert.deepEqual(
+    await storedWork((await serve(settings)).url),
+    await expected(format, 'expected.json'),
+  );
 }
 
-test("the first release's backup opens whole on both databases", async () => {
-  await assertWhole(await restored());
-  await assertWhole(await restored(stopAtEnd(await emptyPostgres()).url));
-});
+for (const format of ['format-1', 'format-2']) {
+  test(`a backup of ${format} opens whole on both databases`, async () => {
+    await assertWhole(format, await restored(format));
+    const {url} = stopAtEnd(await emptyPostgres());
+    await assertWhole(format, await restored(format, url));
+  });
 
-test("the first release's SQLite file opens whole", async () => {
-  const withItsFiles = await restored();
-  await writeFile(
-    path.join(withItsFiles.DATA_DIR, 'workspace.sqlite'),
-    gunzipSync(await readFile(sample('workspace.sqlite.gz'))),
+  test(`a SQLite file of ${format} opens whole`, async () => {
+    const withItsFiles = await restored(format);
+    await writeFile(
+      path.join(withItsFiles.DATA_DIR, 'workspace.sqlite'),
+      gunzipSync(await readFile(sample(format, 'workspace.sqlite.gz'))),
+    );
+    await assertWhole(format, withItsFiles);
+  });
+}
+
+// This sample also has a leaver, unpaid and sick leave, a new hire and an adjustment.
+test('the upgrade from format-2 changes no balance', async () => {
+  const {DATA_DIR} = await restored('format-2');
+  const server = stopAtEnd(
+    await startTestServer({
+      now: '2027-01-06T14:00:00Z',
+      settings: {dataDir: DATA_DIR},
+    }),
   );
-  await assertWhole(withItsFiles);
+  await server.runJobs();
+  assert.deepEqual(
+    await storedBalances(server.url),
+    await expected('format-2', 'balances.json'),
+  );
 });

@@ -1,5 +1,6 @@
 import {hash} from 'node:crypto';
 import {attachmentApi} from '../../contract/attachments.ts';
+import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {payslipApi} from '../../contract/payslips.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
@@ -39,6 +40,25 @@ export async function storedWork(url: string) {
   }
   for (const {id, period} of await list(payslipApi.list)) {
     lines.push(`payslip ${period} ${await digest(payslipApi.pdf, id)}`);
+  }
+  return lines;
+}
+
+/** Everyone's days entitled, used, pending and remaining, in the sample's two years. */
+export async function storedBalances(url: string) {
+  const admin = await signIn(url, 'admin@demo.example', {
+    password: 'demo-password',
+  });
+  const lines: string[] = [];
+  for (const year of [2026, 2027]) {
+    const {items} = await admin.call(leaveBalanceApi.everyone, {year});
+    for (const {display_name, balances} of items) {
+      for (const {type_names, entitled, used, pending, remaining} of balances) {
+        lines.push(
+          `${year} ${display_name}, ${type_names.en}: ${entitled} ${used} ${pending} ${remaining}`,
+        );
+      }
+    }
   }
   return lines;
 }
