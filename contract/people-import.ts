@@ -43,6 +43,17 @@ const problem = z.object({
 
 export type ImportProblem = z.output<typeof problem>;
 
+const value = z.union([z.string(), z.number()]).nullable();
+
+/** A date is given as 2027-12-31, and a manager by name. */
+const difference = z.object({
+  column: z.enum(importColumns),
+  before: value,
+  after: value,
+});
+
+export type Difference = z.output<typeof difference>;
+
 const person = z.object({
   row: z.number(),
   display_name: z.string(),
@@ -53,6 +64,7 @@ const person = z.object({
   opening_balance: z.number().nullable(),
   /** Null for someone new. */
   changes: z.array(z.enum(importColumns)).nullable(),
+  differences: z.array(difference),
 });
 
 export type ImportedPerson = z.output<typeof person>;

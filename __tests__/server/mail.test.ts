@@ -3,6 +3,7 @@ import {after, test} from 'node:test';
 import {accountApi} from '../../contract/accounts.ts';
 import {mailServer} from '../support/mail-server.ts';
 import {startTestServer} from '../support/server.ts';
+import {shareUserName} from '../support/shared-user-name.ts';
 import {postForm, signIn} from '../support/sign-in.ts';
 
 const smtp = await mailServer();
@@ -47,11 +48,14 @@ test('nobody can flood an inbox with reset links', async () => {
 });
 
 test('an address that one organisation set cannot reset an account that another shares', async () => {
-  await org.join({login: 'floor.staff', email: 'set-by-hr@test.example'});
+  const person = await org.join({
+    login: 'floor.staff',
+    email: 'set-by-hr@test.example',
+  });
   await askForReset('floor.staff');
   const [mail] = await mailTo('set-by-hr@test.example');
   assert.equal((await fetch(linkIn(mail))).status, 200);
-  await (await server.organisation()).join({login: 'floor.staff'});
+  await shareUserName(server, person);
   assert.equal((await fetch(linkIn(mail))).status, 410);
   await askForReset('floor.staff');
   assert.equal((await mailTo('set-by-hr@test.example')).length, 1);

@@ -7,6 +7,7 @@ import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {memberApi} from '../../contract/members.ts';
 import {importLimits, peopleImportApi} from '../../contract/people-import.ts';
 import {peopleCsv, samplePeople} from '../../scripts/samples/people.ts';
+import {withMail} from '../support/queued-mail.ts';
 import {startTestServer} from '../support/server.ts';
 import {postForm, signIn, testPassword} from '../support/sign-in.ts';
 
@@ -435,4 +436,104 @@ test('someone stored with a birth after their hiring can still be changed', asyn
     'Name,Staff no,Position,Hire date,Birth date\nAli Can,1,Welder,01.01.1990,01.01.2020';
   assert.deepEqual(counts(await run(admin, file)), [0, 1, 0]);
   await admin.call(memberApi.update, {id, ...dates, active: false});
+});
+
+test('a newcomer with a member’s mailbox, or also their number, stops as someone else', async () => {
+  const {admin, join} = await server.organisation();
+  await join({login: 'muhasebe@test.example', display_name: 'Ayşe Kaya'});
+  await join({
+    login: 'depo@test.example',
+    display_name: 'Hakan Koç',
+    staff_no: '7',
+    hire_date: '2015-01-05',
+  });
+  const saved = await people(admin);
+  for (const row of [
+    'Burak Aksoy;muhasebe@test.example;;',
+    'Burak Aksoy;muhasebe@test.example;12;',
+    'Ayşe Demir;muhasebe@test.example;;01.02.2027',
+    'Burak Aksoy;depo@test.example;7;',
+    'Hakan Demir;depo@test.example;7;01.02.2027',
+    'Hakan Koç;depo@test.example;12;01.02.2027',
+    'Hakan Koç;;;01.02.2027',
+  ]) {
+    const file = `Name;E-mail;Staff no;Hire date\n${row}`;
+    const {message} = await admin.refused(
+      422,
+      peopleImportApi.import,
+      {},
+      upload(file),
+    );
+    assert.match(message, /seems to be someone else/, row);
+  }
+  assert.deepEqual(await people(admin), saved);
+});
+
+test('the preview gives the old and the new value of each change', async () => {
+  const {admin} = await server.organisation();
+  await run(admin, turkish);
+  const report = await preview(
+    admin,
+    'Staff no;Name;Position;Opening balance;Active\n0042;Çağrı Demir;Usta;3;No',
+  );
+  assert.deepEqual(report.people[0].differences, [
+    {column: 'display_name', before: 'Çağrı Yıldız', after: 'Çağrı Demir'},
+    {column: 'position', before: null, after: 'Usta'},
+    {column: 'active', before: 'Yes', after: 'No'},
+    {column: 'opening_balance', before: 12.5, after: 3},
+  ]);
+});
+
+for (const kind of ['list', 'export']) {
+  test(`a joined person's new address in an HR ${kind} signs in and gets their reset links`, async context => {
+    const {admin, join} = await server.organisation();
+    const [former, address] = [
+      `former.${kind}@test.example`,
+      `new.${kind}@test.example`,
+    ];
+    await join({login: former, staff_no: '7'});
+    const mailTo = withMail(server, context);
+    await run(
+      admin,
+      `Name;Staff no;E-mail;User name\nTest Person;7;${address};${kind === 'export' ? former : ''}`,
+    );
+    await signIn(server.url, address);
+    for (const login of [former, address]) {
+      await postForm(`${server.url}/forgot-password`, {login});
+    }
+    const links = async to =>
+      (await mailTo(to)).filter(({body}) => body.includes('/reset/')).length;
+    assert.deepEqual([await links(former), await links(address)], [0, 1]);
+  });
+}
+
+test('a login that reaches into another organisation is a problem of its row', async () => {
+  const [{admin, join}, other] = [
+    await server.organisation(),
+    await server.organisation(),
+  ];
+  const stranger = await other.join();
+  await other.join({login: 'held.name'});
+  await join({staff_no: '1'});
+  await other.join({login: (await join({staff_no: '2'})).login});
+  const {problems} = await preview(
+    admin,
+    [
+      'Name;Staff no;E-mail;User name',
+      `Test Person;1;${stranger.login};`,
+      'Test Person;2;moved@test.example;',
+      'New Person;3;;held.name',
+    ].join('\n'),
+  );
+  assert.equal(problems.length, 3);
+  [
+    /Another account/,
+    /outside this organisation/,
+    /such as held\.name2/,
+  ].forEach((reason, index) => assert.match(problems[index].message, reason));
+  const {fields} = await admin.refused(409, memberApi.create, {
+    login: 'held.name',
+    display_name: 'New Person',
+  });
+  assert.match(JSON.stringify(fields.login), /such as held\.name2/);
 });

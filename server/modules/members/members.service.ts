@@ -3,12 +3,11 @@ import type {
   MemberChanges,
   NewMember,
 } from '../../../contract/members.ts';
-import {belongsOnlyTo} from '../accounts/accounts.service.ts';
 import {issueLink} from '../accounts/links.ts';
 import type {MemberWriting} from '../../platform/context.ts';
-import {forbidden} from '../../platform/http/refusal.ts';
 import type {Revision} from '../../platform/module.ts';
 import {tellOfAddressChanges} from './access-notices.ts';
+import {brokenLoginRules} from './logins.ts';
 import {auditMembers} from './member-changes.ts';
 import {brokenMemberRules} from './member-rules.ts';
 import {changedMemberRow, newMemberRow, presentMember} from './member-rows.ts';
@@ -50,30 +49,13 @@ export async function checkMember(
   tx: MemberWriting,
   revision: Revision<MemberRow>,
 ): Promise<void> {
-  const [broken] = brokenMemberRules(await peopleAround(tx, revision.after), [
-    revision,
-  ]);
+  const [broken] = [
+    ...brokenMemberRules(await peopleAround(tx, revision.after), [revision]),
+    ...(await brokenLoginRules(tx, [revision], {countInvited: true})),
+  ];
   if (broken) {
     throw broken.refusal;
   }
-}
-
-async function renameAccount(
-  tx: MemberWriting,
-  userId: string,
-  login: string,
-): Promise<void> {
-  if (!(await belongsOnlyTo(tx, userId, tx.caller.org_id))) {
-    throw forbidden({
-      en: 'This account is also used outside this organisation, so its login cannot be changed here.',
-      tr: 'Bu hesap kurum dışında da kullanıldığı için giriş adı buradan değiştirilemez.',
-    });
-  }
-  await tx.db
-    .updateTable('users')
-    .set({login})
-    .where('id', '=', userId)
-    .execute();
 }
 
 export async function addMember(
@@ -95,9 +77,6 @@ export async function changeMember(
   const before = await loadMemberRow(tx, tx.caller.org_id, id);
   const after = changedMemberRow(before, changes);
   await checkMember(tx, {before, after});
-  if (after.user_id && after.login !== before.login) {
-    await renameAccount(tx, after.user_id, after.login);
-  }
   await saveMember(tx, {before, after});
   await auditMembers(tx, [{before, after}]);
   await tellOfAddressChanges(tx, [{before, after}]);

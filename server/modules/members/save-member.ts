@@ -12,6 +12,7 @@ import {
   tellUser,
 } from '../../platform/realtime/realtime.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
+import {setAccountLogin} from './logins.queries.ts';
 
 const rowsPerStatement = 200;
 
@@ -48,6 +49,9 @@ export async function saveMembers(
   for (const {before, after} of revisions) {
     if (after.user_id) {
       tellUser(tx, after.user_id, {topics: ['memberships']});
+    }
+    if (before?.user_id && before.login !== after.login && after.user_id) {
+      await setAccountLogin(tx, after.user_id, after.login);
     }
     if (before?.active && !after.active) {
       disconnect(tx, rooms.member(after.id));

@@ -1,5 +1,4 @@
 import {type Language, type Phrase} from '../../../contract/language.ts';
-import {roleNames} from '../../../contract/members.ts';
 import {
   columnTitles,
   importColumns,
@@ -17,7 +16,7 @@ import {
   type Cell,
   type Sheet,
 } from '../../platform/sheets/sheets.ts';
-import {weekdayNames} from './reading/cells.ts';
+import {valuesInWords} from './person-values.ts';
 
 const sheetName: Phrase = {en: 'People', tr: 'Personel'};
 
@@ -73,18 +72,13 @@ function peopleSheet(
   language: Language,
 ): Sheet {
   const logins = new Map(people.map(person => [person.id, person.login]));
-  const [yes, no] = language === 'tr' ? ['Evet', 'Hayır'] : ['Yes', 'No'];
   const cellsOf = (person: MemberRow): Record<ImportColumn, Cell> => ({
     ...person,
     hire_date: person.hire_date && {date: person.hire_date},
     birth_date: person.birth_date && {date: person.birth_date},
     manager_id: logins.get(person.manager_id ?? ''),
     opening_balance: openingBalances.get(person.id),
-    roles: person.roles.map(role => roleNames[role][language]).join(', '),
-    work_days: person.work_days
-      ?.map(day => weekdayNames[language][day - 1])
-      .join(', '),
-    active: person.active ? yes : no,
+    ...valuesInWords(person, language),
   });
   return sheet(
     sheetName,

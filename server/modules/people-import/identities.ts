@@ -33,18 +33,40 @@ export function finderOf(people: MemberRow[]): Finder {
   };
 }
 
-/** A marriage changes a surname, but not the dates. A namesake in one word is someone else. */
+const facts = ['staff_no', 'email', 'hire_date', 'birth_date'] as const;
+
+type Fact = (typeof facts)[number];
+
+/** Compares the facts that both the saved person and the row have. */
+function compareFacts(
+  saved: MemberRow,
+  row: SheetRow['fields'],
+): {agreeing: Fact[]; differing: Fact[]} {
+  const known = facts.filter(fact => saved[fact] && row[fact]);
+  const agreeing = known.filter(
+    fact =>
+      withoutLeadingZeros(saved[fact] ?? '') ===
+      withoutLeadingZeros(row[fact] ?? ''),
+  );
+  return {agreeing, differing: known.filter(fact => !agreeing.includes(fact))};
+}
+
+/**
+ * With the same name, a row may correct a fact as long as another one agrees.
+ * A new surname needs every fact to agree, and more than the address, since a
+ * mailbox such as muhasebe@ passes from one person to the next.
+ */
 function couldBeSame(saved: MemberRow, row: SheetRow['fields']): boolean {
   const [old, now] = [wordsOf(saved.display_name), wordsOf(row.display_name)];
-  const differs = (
-    ['email', 'hire_date', 'birth_date', 'staff_no'] as const
-  ).some(field => {
-    const [was, is] = [saved[field], row[field]];
-    return was && is && withoutLeadingZeros(was) !== withoutLeadingZeros(is);
-  });
+  const {agreeing, differing} = compareFacts(saved, row);
+  if (old.toSorted().join() === now.toSorted().join()) {
+    const support = agreeing.length + Number(row.login === saved.login);
+    return agreeing.includes('staff_no') || differing.length <= support;
+  }
   return (
-    old.toSorted().join() === now.toSorted().join() ||
-    (old[0] === now[0] && !differs)
+    old[0] === now[0] &&
+    differing.length === 0 &&
+    agreeing.some(fact => fact !== 'email')
   );
 }
 
@@ -58,6 +80,14 @@ function someoneElse(
     tr: `${value}, ${display_name} adına kayıtlı; bu satır başka birine ait görünüyor. Satırı düzeltin ya da kişiyi kendi sayfasından değiştirin.`,
   };
   return {column, phrase};
+}
+
+function otherDates({display_name}: MemberRow): Doubt {
+  const phrase = {
+    en: `${display_name} is saved with other dates, so this row seems to be someone else. Add a staff number, or change the person on their own page.`,
+    tr: `${display_name} başka tarihlerle kayıtlı; bu satır başka birine ait görünüyor. Sicil numarası ekleyin ya da kişiyi kendi sayfasından değiştirin.`,
+  };
+  return {column: 'display_name', phrase};
 }
 
 function holderOfLogin(
@@ -88,7 +118,12 @@ export function identify(
       en: `Several people are called ${display_name}. Add a staff number or an e-mail address.`,
       tr: `${display_name} adında birden fazla kişi var. Sicil numarası ya da e-posta ekleyin.`,
     };
-    return others.length > 0 ? {column: 'display_name', phrase} : namesake;
+    if (others.length > 0) {
+      return {column: 'display_name', phrase};
+    }
+    return namesake && !couldBeSame(namesake, fields)
+      ? otherDates(namesake)
+      : namesake;
   }
   const byLogin = holderOfLogin(fields, find);
   const byNumber = find
@@ -99,14 +134,13 @@ export function identify(
         fold(holder.display_name) === fold(display_name),
     );
   if (!byNumber) {
-    // An address such as muhasebe@ passes from a leaver to their successor.
-    return byLogin?.staff_no && !couldBeSame(byLogin, fields)
+    return byLogin && !couldBeSame(byLogin, fields)
       ? someoneElse(login ? 'login' : 'email', login ?? email ?? '', byLogin)
       : byLogin;
   }
   const sharesAddress = !login && byNumber.email === email;
-  return byNumber === byLogin ||
-    ((!byLogin || sharesAddress) && couldBeSame(byNumber, fields))
+  return (!byLogin || byLogin === byNumber || sharesAddress) &&
+    couldBeSame(byNumber, fields)
     ? byNumber
     : someoneElse('staff_no', staff_no ?? '', byNumber);
 }
@@ -172,23 +206,4 @@ export function findManager(written: string, find: Finder): MemberRow | Doubt {
         tr: `“${written}” dosyada da kayıtlı kişiler arasında da yok. Yöneticinin e-postasını ya da sicil numarasını yazın.`,
       };
   return {column: 'manager_id', phrase};
-}
-
-/** Makes "cagri.yildiz", then "cagri.yildiz2", avoiding the names that are taken. */
-export function userNamer(taken: Set<string>): (name: string) => string {
-  const lastSuffix = new Map<string, number>();
-  return name => {
-    const stem =
-      fold(name)
-        .match(/[a-z\d]+/g)
-        ?.join('.') ?? 'user';
-    let suffix = lastSuffix.get(stem) ?? 1;
-    let login = stem;
-    while (taken.has(login)) {
-      login = `${stem}${++suffix}`;
-    }
-    lastSuffix.set(stem, suffix);
-    taken.add(login);
-    return login;
-  };
 }

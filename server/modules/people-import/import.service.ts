@@ -1,5 +1,5 @@
 import {dateIn} from '../../../contract/dates.ts';
-import {inEachLanguage} from '../../../contract/language.ts';
+import {inEachLanguage, type Language} from '../../../contract/language.ts';
 import {
   importLimits,
   type ImportProblem,
@@ -19,12 +19,14 @@ import {
   setOpeningBalances,
 } from '../leave/opening-balances.ts';
 import {tellOfAddressChanges} from '../members/access-notices.ts';
+import {takenUserNames} from '../members/logins.queries.ts';
 import {auditMembers, changedFields} from '../members/member-changes.ts';
 import {allMemberRows} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {saveMembers} from '../members/save-member.ts';
 import type {Revision} from '../../platform/module.ts';
 import {workerPool} from '../../platform/workers/worker-pool.ts';
+import {differencesOf} from './differences.ts';
 import type {ImportTasks} from './people-import.worker.ts';
 import {planImport, type Plan} from './plan.ts';
 import type {PeopleSheet} from './reading/people-sheet.ts';
@@ -43,18 +45,6 @@ const accessFields = [
   'staff_no',
 ];
 
-async function takenUserNames({db}: MemberReading): Promise<Set<string>> {
-  const rows = await db
-    .selectFrom('memberships')
-    .select('login')
-    .where('login', 'not like', '%@%')
-    .union(
-      db.selectFrom('users').select('login').where('login', 'not like', '%@%'),
-    )
-    .execute();
-  return new Set(rows.map(row => row.login));
-}
-
 async function plan(context: MemberReading, sheet: PeopleSheet): Promise<Plan> {
   const {org_id, time_zone} = context.caller;
   const saved = {
@@ -65,14 +55,15 @@ async function plan(context: MemberReading, sheet: PeopleSheet): Promise<Plan> {
     openingBalances: await readOpeningBalances(context),
     userNames: await takenUserNames(context),
   };
-  return planImport(sheet, saved, context.language);
+  return planImport(context, sheet, saved);
 }
 
 function reportOn(
-  {rows, people, problems}: Plan,
+  planned: Plan,
   {ignored_columns}: PeopleSheet,
-  dry_run: boolean,
+  {dry_run, language}: {dry_run: boolean; language: Language},
 ): ImportReport {
+  const {rows, people, problems} = planned;
   const affected = rows.filter(
     ({before, changes}) => !before || changes.length > 0,
   );
@@ -96,6 +87,11 @@ function reportOn(
         manager_name: people.get(after.manager_id ?? '')?.display_name ?? null,
         opening_balance: fields.opening_balance ?? null,
         changes: before ? changes : null,
+        differences: differencesOf(
+          planned,
+          {before, after, fields, changes},
+          language,
+        ),
       })),
   };
 }
@@ -166,20 +162,21 @@ export async function importPeople(
   context: Staging<Caller>,
   {dry_run}: {dry_run: boolean},
 ): Promise<ImportReport> {
+  const {language} = context;
   const sheet = await runImportTask('readPeopleSheet', {
     path: onlyUpload(context.uploads).path,
     today: dateIn(context.now, context.caller.time_zone),
-    language: context.language,
+    language,
   });
   if (dry_run) {
-    return reportOn(await plan(context, sheet), sheet, dry_run);
+    return reportOn(await plan(context, sheet), sheet, {dry_run, language});
   }
   return context.commit(async tx => {
     const planned = await plan(tx, sheet);
     if (planned.problems.length > 0) {
       throw refusalOf(planned.problems);
     }
-    const report = reportOn(planned, sheet, dry_run);
+    const report = reportOn(planned, sheet, {dry_run, language});
     if (report.added + report.changed > 0) {
       await save(tx, planned, report);
     }

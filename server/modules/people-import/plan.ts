@@ -1,27 +1,23 @@
 import {setImmediate} from 'node:timers/promises';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
-import type {Language, Phrase} from '../../../contract/language.ts';
+import type {Phrase} from '../../../contract/language.ts';
 import type {MemberChanges} from '../../../contract/members.ts';
 import type {
   ImportColumn,
   ImportProblem,
 } from '../../../contract/people-import.ts';
 import {fold} from '../../../contract/text.ts';
+import type {MemberReading} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {indexBy} from '../../platform/index-by.ts';
 import {openingYear} from '../leave/opening-balances.ts';
+import {brokenLoginRules, userNamer} from '../members/logins.ts';
 import {changedFields} from '../members/member-changes.ts';
 import {changedMemberRow, newMemberRow} from '../members/member-rows.ts';
 import {brokenMemberRules} from '../members/member-rules.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import type {Revision} from '../../platform/module.ts';
-import {
-  finderOf,
-  findManager,
-  identify,
-  possibleDouble,
-  userNamer,
-} from './identities.ts';
+import {finderOf, findManager, identify, possibleDouble} from './identities.ts';
 import type {PeopleSheet, SheetRow} from './reading/people-sheet.ts';
 
 /** What is saved before the import. */
@@ -40,6 +36,7 @@ export interface PlannedRow extends SheetRow, Revision<MemberRow> {
 }
 
 export interface Plan {
+  saved: Saved;
   rows: PlannedRow[];
   /** Everyone afterwards, by id. */
   people: Map<string, MemberRow>;
@@ -64,8 +61,11 @@ function changesTo(before: MemberRow, fields: MemberChanges): MemberChanges {
   const {staff_no, email, login} = fields;
   const lostItsZeros =
     staff_no && before.staff_no?.replace(/^0+/, '') === staff_no;
+  // An edited export still has the former address in its User name column.
   const loginFollowsEmail =
-    !login && email && !before.user_id && before.login === before.email;
+    email &&
+    before.login === before.email &&
+    (!login || login === before.login);
   return {
     ...fields,
     ...(lostItsZeros && {staff_no: before.staff_no}),
@@ -121,7 +121,7 @@ async function placeRows(
           en: `This is the same person as in row ${earlier}. Delete one, or give each their own staff number.`,
           tr: `${earlier}. satırdaki kişiyle aynı. Birini silin ya da her birine ayrı sicil numarası verin.`,
         });
-      } else if (before?.user_id && before.login !== after.login) {
+      } else if (before?.user_id && own.login && own.login !== before.login) {
         complain(row, 'login', {
           en: `${before.display_name} signs in as ${before.login}. Change that on their own page.`,
           tr: `${before.display_name}, ${before.login} adıyla giriş yapıyor. Giriş adını kişinin kendi sayfasından değiştirin.`,
@@ -213,10 +213,11 @@ function refuseLateOpenings(
 
 /** Works out what a sheet would change, and everything that stands in its way. */
 export async function planImport(
+  context: MemberReading,
   sheet: PeopleSheet,
   saved: Saved,
-  language: Language,
 ): Promise<Plan> {
+  const {language} = context;
   const problems = [...sheet.problems];
   const complain: Complain = (row, column, phrase) => {
     const title =
@@ -240,12 +241,20 @@ export async function planImport(
       ({before, after}) => !before || changedFields(before, after).length > 0,
     );
   const rowOf = new Map(rows.map(({after, row}) => [after.id, row]));
-  for (const {member, field, refusal} of brokenMemberRules(people, revisions)) {
+  const broken = brokenMemberRules(people, revisions);
+  const refused = new Set(broken.map(({member}) => member.id));
+  const brokenLogins = await brokenLoginRules(
+    context,
+    revisions.filter(({after}) => !refused.has(after.id)),
+    {countInvited: false},
+  );
+  for (const {member, field, refusal} of [...broken, ...brokenLogins]) {
     complain(rowOf.get(member.id) ?? 0, field, refusal.phrase);
   }
   const planned = rows.map(row => ({...row, changes: changesOf(row, saved)}));
   refuseLateOpenings(planned, saved, complain);
   return {
+    saved,
     rows: planned,
     people,
     revisions,

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   columnTitles,
+  type Difference,
   type ImportedPerson,
   type ImportProblem,
   type ImportReport,
@@ -12,7 +13,7 @@ import {layout} from '../../styles';
 import {Notice} from '../notice';
 import {StatusChip} from '../status-chip';
 import {Table, type Column} from '../table';
-import {Muted} from '../text';
+import {Muted, Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
 
 function Problems({problems}: {problems: ImportProblem[]}): ReactNode {
@@ -40,6 +41,25 @@ function Problems({problems}: {problems: ImportProblem[]}): ReactNode {
   );
 }
 
+function DifferenceLine({column, before, after}: Difference): ReactNode {
+  const format = useFormat();
+  const language = useLanguage();
+  function written(value: Difference['before']): string {
+    if (typeof value === 'number') {
+      return format.number(value);
+    }
+    return value && column.endsWith('_date')
+      ? format.date(value)
+      : (value ?? '—');
+  }
+  return (
+    <Text variant="bodyMedium">
+      <Muted variant="bodyMedium">{columnTitles[column][language]}: </Muted>
+      {written(before)} → {written(after)}
+    </Text>
+  );
+}
+
 function People({people}: {people: ImportedPerson[]}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
@@ -55,9 +75,15 @@ function People({people}: {people: ImportedPerson[]}): ReactNode {
     },
     {
       title: t('peopleAdmin.import.change'),
-      width: 130,
-      cell: ({changes}) =>
-        changes?.map(title).join(', ') ?? (
+      width: people.some(({changes}) => changes) ? 300 : 90,
+      cell: ({changes, differences}) =>
+        changes ? (
+          <View style={styles.differences}>
+            {differences.map(difference => (
+              <DifferenceLine key={difference.column} {...difference} />
+            ))}
+          </View>
+        ) : (
           <StatusChip tone="success" label={t('peopleAdmin.import.new')} />
         ),
     },
@@ -155,3 +181,5 @@ export function ImportPreview({report}: {report: ImportReport}): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({differences: {maxWidth: '100%'}});
