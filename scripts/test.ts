@@ -18,6 +18,12 @@ const linters = [
     '--max-warnings=0',
   ],
   ['node_modules/prettier/bin/prettier.cjs', '.', '--check'],
+  [
+    'node_modules/dependency-cruiser/bin/dependency-cruise.mjs',
+    'contract',
+    'server',
+    'src',
+  ],
 ];
 
 const tsconfigs = [
