@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
@@ -131,7 +132,7 @@ export const accountApi = {
     reply: account,
     topics: ['account'],
   }),
-  setLanguage: endpoint({
+  setLanguage: editEndpoint({
     method: 'PATCH',
     path: '/me',
     summary: 'Set the language of my notifications and e-mail',

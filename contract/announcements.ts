@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
@@ -106,7 +107,7 @@ export const announcementApi = {
     topics,
     labels,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/announcements/:id',
     summary: 'Change the given fields. The time is fixed once it has come',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {linkKinds, subjectTypes} from './approvals.ts';
+import {asOneValue, editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {id, nothing, pageOf, saying} from './fields.ts';
 
@@ -31,12 +32,13 @@ export const chainApi = {
     reply: pageOf(chain),
     topics: ['approvals'],
   }),
-  set: endpoint({
+  set: editEndpoint({
     method: 'PUT',
     path: '/admin/approval-chains/:subject_type',
     summary: 'Set the chain that new requests of a type follow',
     access: ['admin'],
     input: chain,
+    merging: {steps: asOneValue},
     reply: chain,
     topics: ['approvals', 'audit'],
     labels: {steps: {en: 'Steps', tr: 'Adımlar'}},

@@ -31,11 +31,16 @@ export interface Endpoint<
   upload?: {maxBytes: number; maxFiles: number};
 }
 
+/** A PATCH is declared with `editEndpoint`. */
 export function endpoint<
   Input extends z.ZodType,
   Reply extends z.ZodType,
   const Who extends Access,
->(declaration: Endpoint<Input, Reply, Who>): Endpoint<Input, Reply, Who> {
+>(
+  declaration: Endpoint<Input, Reply, Who> & {
+    method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  },
+): Endpoint<Input, Reply, Who> {
   return declaration;
 }
 
@@ -50,6 +55,8 @@ export interface ErrorReply {
   code: string;
   message: string;
   fields?: FieldProblems;
+  /** With `changed_meanwhile`: the present value of each field that clashes. */
+  current?: Record<string, unknown>;
 }
 
 export interface RequestParts {

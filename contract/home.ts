@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {announcementSummary} from './announcements.ts';
 import {pendingApproval, requestStatus, waitingRequest} from './approvals.ts';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {flag, id} from './fields.ts';
 import {holiday} from './holidays.ts';
@@ -106,7 +107,7 @@ export const homeApi = {
       'members',
     ],
   }),
-  saveQuickActions: endpoint({
+  saveQuickActions: editEndpoint({
     method: 'PUT',
     path: '/quick-actions',
     summary: 'Set my quick actions in this organisation, in order',

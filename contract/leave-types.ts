@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {id, nothing, pageOf, phrase, saying, text} from './fields.ts';
 
@@ -94,7 +95,7 @@ export const leaveTypeApi = {
     topics: ['leave'],
     labels,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/admin/leave-types/:id',
     summary: 'Change or retire a leave type. Past years keep their terms',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {login} from './accounts.ts';
+import {editEndpoint} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
@@ -168,7 +169,7 @@ export const memberApi = {
     labels: memberLabels,
     confidential: true,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/admin/members/:id',
     summary: 'Change or deactivate a person',

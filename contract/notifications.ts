@@ -78,6 +78,10 @@ const preference = channels.extend({type: z.enum(notificationTypes)});
 
 export type Preference = z.output<typeof preference>;
 
+const preferenceChange = preference.partial().required({type: true});
+
+export type PreferenceChange = z.output<typeof preferenceChange>;
+
 export const notificationApi = {
   list: endpoint({
     method: 'GET',
@@ -128,9 +132,10 @@ export const notificationApi = {
   setPreferences: endpoint({
     method: 'PUT',
     path: '/notification-prefs',
-    summary: 'Choose the channels of some types; the others stay as they are',
+    summary:
+      'Set the given channels of the given types; the rest stay as they are',
     access: 'account',
-    input: z.object({items: z.array(preference).max(100)}),
+    input: z.object({items: z.array(preferenceChange).max(100)}),
     reply: pageOf(preference),
     topics: ['preferences'],
     labels: {items: {en: 'Preferences', tr: 'Tercihler'}},

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {isTimeZone} from './dates.ts';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {id, nothing, requiredText, saying} from './fields.ts';
 import {languages} from './language.ts';
@@ -81,7 +82,7 @@ export const organisationApi = {
     topics: ['memberships'],
     labels,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/admin/organisation',
     summary: 'Change the name, language, time zone or work week',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {editEndpoint} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {byId, flag, id, nothing, pageOf, paging, period} from './fields.ts';
 import type {Phrase} from './language.ts';
@@ -140,7 +141,7 @@ export const payslipBatchApi = {
     input: byId,
     reply: fileReply,
   }),
-  assign: endpoint({
+  assign: editEndpoint({
     ...administration,
     method: 'PATCH',
     path: '/admin/payslip-parts/:id',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {daysBetween} from './dates.ts';
+import {editEndpoint} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
@@ -146,7 +147,7 @@ export const projectApi = {
     topics: ['projects'],
     labels,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/projects/:id',
     summary: 'Change, close or reopen a project',

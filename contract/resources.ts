@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type {OwnerType} from './attachments.ts';
+import {editEndpoint, type EditEndpoint, type FieldValues} from './edits.ts';
 import {endpoint, type Endpoint} from './endpoint.ts';
 import type {Topic} from './events.ts';
 import {fieldLabels} from './field-labels.ts';
@@ -99,6 +100,11 @@ type Call<Input, Reply, Parsed = Input> = Endpoint<
   Members
 >;
 
+type Edit<T extends ResourceTypes> = Partial<T['values']> & {
+  id: string;
+  base?: FieldValues;
+};
+
 /** A plain kind of record: its five endpoints, and what a form needs. */
 export interface Resource<T extends ResourceTypes> {
   list: Call<
@@ -108,7 +114,11 @@ export interface Resource<T extends ResourceTypes> {
   >;
   get: Call<{id: string}, T['item']>;
   create: Call<T['draft'], T['item']>;
-  update: Call<Partial<T['values']> & {id: string}, T['item']>;
+  update: EditEndpoint<
+    z.ZodType<Edit<T>, Edit<T>>,
+    z.ZodType<T['item']>,
+    Members
+  >;
   remove: Call<{id: string}, object>;
   /** Checks a whole record, and fills in its defaults. */
   values: z.ZodType<T['values'], Record<string, unknown>>;
@@ -166,7 +176,7 @@ function build(
       input: z.object(fields),
       reply: item,
     }),
-    update: endpoint({
+    update: editEndpoint({
       ...one,
       method: 'PATCH',
       summary: `Change the given fields of one of the ${name}`,

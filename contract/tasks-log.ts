@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {attachment} from './attachments.ts';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {
   commaList,
@@ -125,7 +126,7 @@ export const taskLogApi = {
     topics: ['tasks'],
     labels,
   }),
-  correctActivity: endpoint({
+  correctActivity: editEndpoint({
     method: 'PATCH',
     path: '/tasks/:task_id/activities/:id',
     summary: 'Correct an activity of my own',

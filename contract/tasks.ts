@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {approvalStep} from './approvals.ts';
+import {editEndpoint, type MergeRule} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
@@ -176,6 +177,24 @@ export const taskLabels = {
   repeat: {en: 'Repeat', tr: 'Tekrar'},
 };
 
+const isWorking = (status: unknown): boolean =>
+  status === 'todo' || status === 'in_progress';
+
+const isFinished = (status: unknown): boolean =>
+  status === 'done' || status === 'awaiting_approval';
+
+/**
+ * Between To do and In progress the later arrival wins, and such a move does
+ * not stand in the way of finishing. A task that both finished stays as it is.
+ */
+const mergeStatus: MergeRule = ({base, mine, theirs}) => {
+  const finishes = isWorking(base) && isFinished(mine);
+  if (isWorking(theirs) && (isWorking(mine) || finishes)) {
+    return mine;
+  }
+  return mine === base || (finishes && isFinished(theirs)) ? theirs : undefined;
+};
+
 export const taskApi = {
   list: endpoint({
     method: 'GET',
@@ -206,12 +225,13 @@ export const taskApi = {
     topics: ['tasks'],
     labels: taskLabels,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/tasks/:id',
     summary: 'Change the given fields of a task',
     access: 'member',
     input: taskChanges.extend({id}),
+    merging: {status: mergeStatus},
     reply: savedTask,
     topics: ['tasks'],
     labels: taskLabels,
@@ -235,7 +255,7 @@ export const taskApi = {
     reply: quickTaskDefaults,
     topics: ['preferences', 'projects', 'members'],
   }),
-  saveQuickDefaults: endpoint({
+  saveQuickDefaults: editEndpoint({
     method: 'PUT',
     path: '/quick-task-defaults',
     summary: 'Set what a quick task of mine starts with',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {cancelling, plainRequest, requestFilters} from './approvals.ts';
+import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
@@ -123,7 +124,7 @@ export const vehicleApi = {
     topics: ['vehicles', 'audit'],
     labels,
   }),
-  update: endpoint({
+  update: editEndpoint({
     method: 'PATCH',
     path: '/admin/vehicles/:id',
     summary: 'Change a vehicle, or take it out of service',

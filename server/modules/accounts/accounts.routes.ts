@@ -1,6 +1,12 @@
 import {accountApi} from '../../../contract/accounts.ts';
 import {found} from '../../platform/http/refusal.ts';
-import {read, staged, write, type Route} from '../../platform/http/routes.ts';
+import {
+  edit,
+  read,
+  staged,
+  write,
+  type Route,
+} from '../../platform/http/routes.ts';
 import {checkHealth} from '../../platform/health.ts';
 import {
   changePassword,
@@ -23,7 +29,10 @@ export const accountRoutes: Route[] = [
     revokeSession(tx, {id: tx.caller.session_id}),
   ),
   read(accountApi.me, context => loadAccount(context, context.caller.user_id)),
-  write(accountApi.setLanguage, setLanguage),
+  edit(accountApi.setLanguage, {
+    current: tx => loadAccount(tx, tx.caller.user_id),
+    save: setLanguage,
+  }),
   staged(accountApi.changePassword, changePassword),
   read(accountApi.memberships, listMemberships),
   read(accountApi.sessions, listSessions),

@@ -1,5 +1,5 @@
 import {announcementApi} from '../../../contract/announcements.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {listAnnouncements} from './announcements.queries.ts';
 import {
@@ -17,7 +17,10 @@ export const announcementsModule: Module = {
     read(announcementApi.list, listAnnouncements),
     read(announcementApi.get, showAnnouncement),
     write(announcementApi.create, createAnnouncement),
-    write(announcementApi.update, changeAnnouncement),
+    edit(announcementApi.update, {
+      current: showAnnouncement,
+      save: changeAnnouncement,
+    }),
     write(announcementApi.withdraw, withdrawAnnouncement),
     write(announcementApi.markRead, markRead, {concurrent: true}),
     read(announcementApi.readers, listReaders),

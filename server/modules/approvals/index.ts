@@ -1,9 +1,9 @@
 import {chainApi} from '../../../contract/approval-chains.ts';
 import {approvalApi} from '../../../contract/approvals.ts';
 import {substitutionApi} from '../../../contract/substitutions.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {listChains, setChain} from './chains.ts';
+import {chainOf, listChains, setChain} from './chains.ts';
 import {decide, decideMany, showApproval} from './decisions.ts';
 import {countPending, listDecisions, listPending} from './inbox.ts';
 import {reminders} from './reminders.ts';
@@ -28,7 +28,13 @@ export const approvalsModule: Module = {
     write(substitutionApi.create, nameSubstitute),
     write(substitutionApi.remove, endSubstitution),
     read(chainApi.list, listChains),
-    write(chainApi.set, setChain),
+    edit(chainApi.set, {
+      current: async (tx, {subject_type}) => ({
+        subject_type,
+        steps: await chainOf(tx, tx.caller.org_id, subject_type),
+      }),
+      save: setChain,
+    }),
   ],
   jobs: [reminders],
   membersChanged: followMembers,

@@ -4,7 +4,7 @@ import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {pageOfList, wholeList} from '../../platform/db/paging.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {adjustBalance} from './adjustments.ts';
 import {previewLeave} from './assess.ts';
@@ -25,7 +25,12 @@ import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
 import {readMonth} from './team-calendar.ts';
 import {todayOf} from '../../platform/today.ts';
 import {loadLeaveTypes} from './types.queries.ts';
-import {changeType, createType, presentType} from './types.service.ts';
+import {
+  changeType,
+  createType,
+  presentType,
+  showType,
+} from './types.service.ts';
 
 export const leaveModule: Module = {
   routes: [
@@ -49,7 +54,10 @@ export const leaveModule: Module = {
       return wholeList(types.map(presentType));
     }),
     write(leaveTypeApi.create, createType),
-    write(leaveTypeApi.update, changeType),
+    edit(leaveTypeApi.update, {
+      current: (tx, {id}) => showType(tx, id),
+      save: changeType,
+    }),
     read(leaveCalendarApi.away, async (context, {from = todayOf(context)}) => {
       const {org_id} = context.caller;
       const to = addMonths(from, 12);

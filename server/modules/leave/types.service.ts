@@ -122,10 +122,21 @@ export async function createType(
   return saveType(tx, blank, fields);
 }
 
+async function loadType(tx: MemberWriting, id: string): Promise<LeaveTypeRow> {
+  const types = await loadLeaveTypes(tx, tx.caller.org_id);
+  return found(types.find(type => type.id === id));
+}
+
+export async function showType(
+  tx: MemberWriting,
+  id: string,
+): Promise<LeaveType> {
+  return presentType(await loadType(tx, id));
+}
+
 export async function changeType(
   tx: MemberWriting,
   changes: ParsedInputOf<typeof leaveTypeApi.update>,
 ): Promise<LeaveType> {
-  const types = await loadLeaveTypes(tx, tx.caller.org_id);
-  return saveType(tx, found(types.find(({id}) => id === changes.id)), changes);
+  return saveType(tx, await loadType(tx, changes.id), changes);
 }

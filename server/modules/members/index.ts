@@ -1,5 +1,5 @@
 import {memberApi} from '../../../contract/members.ts';
-import {read, staged, write} from '../../platform/http/routes.ts';
+import {edit, read, staged, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {
   invitationSheet,
@@ -25,7 +25,10 @@ export const membersModule: Module = {
       presentMember(await loadMemberRow(context, context.caller.org_id, id)),
     ),
     write(memberApi.create, addMember),
-    write(memberApi.update, changeMember),
+    edit(memberApi.update, {
+      current: (tx, {id}) => loadMemberRow(tx, tx.caller.org_id, id),
+      save: changeMember,
+    }),
     staged(memberApi.resetAccess, resetAccess),
     write(memberApi.mailInvitations, mailInvitations),
     staged(memberApi.invitationSheet, invitationSheet),

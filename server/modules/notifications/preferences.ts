@@ -3,6 +3,7 @@ import {
   defaultChannels,
   notificationTypes,
   type Preference,
+  type PreferenceChange,
 } from '../../../contract/notifications.ts';
 import type {AccountReading, AccountWriting} from '../../platform/context.ts';
 import {wholeList} from '../../platform/db/paging.ts';
@@ -27,16 +28,16 @@ export async function listPreferences({
 
 export async function setPreferences(
   tx: AccountWriting,
-  {items}: {items: Preference[]},
+  {items}: {items: PreferenceChange[]},
 ): Promise<Page<Preference>> {
   const {user_id} = tx.caller;
   await tx.lock(`preferences:${user_id}`);
   for (const {type, ...channels} of items) {
     await tx.db
       .insertInto('notification_prefs')
-      .values({user_id, type, ...channels})
+      .values({user_id, type, ...defaultChannels, ...channels})
       .onConflict(conflict =>
-        conflict.columns(['user_id', 'type']).doUpdateSet(channels),
+        conflict.columns(['user_id', 'type']).doUpdateSet({type, ...channels}),
       )
       .execute();
   }

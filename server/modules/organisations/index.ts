@@ -1,5 +1,5 @@
 import {organisationApi} from '../../../contract/organisations.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {loadOrganisation} from './organisations.queries.ts';
 import {
@@ -14,6 +14,9 @@ export const organisationsModule: Module = {
         await loadOrganisation(context, context.caller.org_id),
       ),
     ),
-    write(organisationApi.update, updateOrganisation),
+    edit(organisationApi.update, {
+      current: tx => loadOrganisation(tx, tx.caller.org_id),
+      save: updateOrganisation,
+    }),
   ],
 };

@@ -1,11 +1,16 @@
 import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {payslipApi} from '../../../contract/payslips.ts';
-import {read, staged, write} from '../../platform/http/routes.ts';
+import {edit, read, staged, write} from '../../platform/http/routes.ts';
 import {hourly} from '../../platform/jobs.ts';
 import type {Module} from '../../platform/module.ts';
 import {publishBatch} from './batch-publishing.ts';
 import {resumeBatches} from './batch-reader.ts';
-import {describeBatch, listMissing, listParts} from './batches.queries.ts';
+import {
+  describeBatch,
+  listMissing,
+  listParts,
+  loadPart,
+} from './batches.queries.ts';
 import {
   assignPart,
   continuePages,
@@ -44,7 +49,10 @@ export const payslipsModule: Module = {
     read(payslipBatchApi.parts, listParts),
     read(payslipBatchApi.missing, listMissing),
     read(payslipBatchApi.partPdf, viewPart),
-    write(payslipBatchApi.assign, assignPart),
+    edit(payslipBatchApi.assign, {
+      current: (tx, {id}) => loadPart(tx, id),
+      save: assignPart,
+    }),
     write(payslipBatchApi.continuePages, continuePages),
     staged(payslipBatchApi.publish, publishBatch),
     write(payslipBatchApi.discard, discardBatch),

@@ -1,5 +1,5 @@
 import {projectApi} from '../../../contract/projects.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {
   listProjectNames,
@@ -14,6 +14,9 @@ export const projectsModule: Module = {
     read(projectApi.list, listProjects),
     read(projectApi.get, showProject),
     write(projectApi.create, createProject),
-    write(projectApi.update, changeProject),
+    edit(projectApi.update, {
+      current: showProject,
+      save: changeProject,
+    }),
   ],
 };

@@ -14,7 +14,7 @@ import type {
 import {newId} from '../../platform/db/ids.ts';
 import type {Tables} from '../../platform/db/tables.ts';
 import {clash, forbidden, found} from '../../platform/http/refusal.ts';
-import {read, write, type Route} from '../../platform/http/routes.ts';
+import {edit, read, write, type Route} from '../../platform/http/routes.ts';
 import {notAnActiveMember} from '../members/member-rules.ts';
 import type {Revision} from '../../platform/module.ts';
 import type {AttachmentOwner} from '../hooks.ts';
@@ -61,7 +61,10 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
         this.show(context, await this.load(context, id)),
       ),
       write(api.create, (tx, draft) => this.create(tx, draft)),
-      write(api.update, (tx, changes) => this.update(tx, changes)),
+      edit<Resource<ResourceTypes>['update']>(api.update, {
+        current: (tx, {id}) => this.load(tx, id),
+        save: (tx, changes) => this.update(tx, changes),
+      }),
       write(api.remove, (tx, {id}) => this.remove(tx, id)),
     ];
   }

@@ -7,6 +7,7 @@ import {
 } from '../../../contract/tasks-log.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
+import type {ChangesOf} from '../../platform/http/edits.ts';
 import {
   forbidden,
   invalidField,
@@ -20,7 +21,7 @@ import {
   updateActivity,
 } from './task-log.queries.ts';
 import {holdSeenTask, saveTask} from './task-rows.ts';
-import type {EntryRow} from '../../schema/tables/tasks.ts';
+import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
 
 async function withFiles(tx: MemberWriting, row: EntryRow): Promise<Activity> {
   return presentActivity(row, (await filesOfEntries(tx, [row])).get(row.id));
@@ -60,21 +61,29 @@ export async function addActivity(
   return presentActivity(row);
 }
 
-export async function correctActivity(
+export async function lockOwnActivity(
   tx: MemberWriting,
-  {task_id, id, ...changes}: ParsedInputOf<typeof taskLogApi.correctActivity>,
-): Promise<Activity> {
+  {task_id, id}: {task_id: string; id: string},
+): Promise<{task: TaskRow; activity: EntryRow}> {
   const task = await holdSeenTask(tx, task_id);
-  const before = await findActivity(tx, task.org_id, id);
-  if (before?.task_id !== task.id) {
+  const activity = await findActivity(tx, task.org_id, id);
+  if (activity?.task_id !== task.id) {
     throw notFound();
   }
-  if (before.author_id !== tx.caller.id) {
+  if (activity.author_id !== tx.caller.id) {
     throw forbidden({
       en: 'Only its author can correct an activity.',
       tr: 'Bir aktiviteyi yalnızca onu yazan kişi düzeltebilir.',
     });
   }
+  return {task, activity};
+}
+
+export async function correctActivity(
+  tx: MemberWriting,
+  {task_id, id, ...changes}: ChangesOf<typeof taskLogApi.correctActivity>,
+): Promise<Activity> {
+  const {task, activity: before} = await lockOwnActivity(tx, {task_id, id});
   const after = {...before, ...changes, edited_at: tx.now.toISOString()};
   if (!hasContent(after)) {
     throw invalidField('body', emptyActivity);

@@ -1,8 +1,12 @@
 import {taskLogApi} from '../../../contract/tasks-log.ts';
 import {taskApi} from '../../../contract/tasks.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {addActivity, correctActivity} from './activities.service.ts';
+import {
+  addActivity,
+  correctActivity,
+  lockOwnActivity,
+} from './activities.service.ts';
 import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
 import {taskApproval} from './task-approval.ts';
 import {activityFiles, taskFiles} from './task-attachments.ts';
@@ -10,6 +14,7 @@ import {exportTasks} from './task-export.ts';
 import {taskPage} from './task-lists.ts';
 import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers, followProjectOwner} from './follow-changes.ts';
+import {holdSeenTask} from './task-rows.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 
 // Each of these writes locks a task and then its parent, so none can deadlock.
@@ -20,18 +25,27 @@ export const tasksModule: Module = {
     read(taskApi.list, taskPage),
     read(taskApi.get, showTask),
     write(taskApi.create, createTask, concurrent),
-    write(taskApi.update, changeTask, {
+    edit(taskApi.update, {
+      current: (tx, {id}) => holdSeenTask(tx, id),
+      save: changeTask,
       // A move runs alone: two that are each fine could together close a circle.
       concurrent: changes => changes.parent_id === undefined,
     }),
     read(taskApi.export, exportTasks),
     read(taskApi.quickDefaults, loadQuickDefaults),
-    write(taskApi.saveQuickDefaults, saveQuickDefaults),
+    edit(taskApi.saveQuickDefaults, {
+      current: loadQuickDefaults,
+      save: saveQuickDefaults,
+    }),
     read(taskLogApi.log, listLog),
     read(taskLogApi.records, listRecords),
     read(taskLogApi.activities, listActivities),
     write(taskLogApi.addActivity, addActivity, concurrent),
-    write(taskLogApi.correctActivity, correctActivity, concurrent),
+    edit(taskLogApi.correctActivity, {
+      current: async (tx, key) => (await lockOwnActivity(tx, key)).activity,
+      save: correctActivity,
+      ...concurrent,
+    }),
   ],
   attachmentOwners: {task: taskFiles, activity: activityFiles},
   approvalSubjects: {task: taskApproval},

@@ -1,7 +1,7 @@
 import {vehicleApi, vehicleRequestApi} from '../../../contract/vehicles.ts';
-import {read, write} from '../../platform/http/routes.ts';
+import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {addVehicle, changeVehicle, listVehicles} from './fleet.ts';
+import {addVehicle, changeVehicle, findVehicle, listVehicles} from './fleet.ts';
 import {
   listBookings,
   listVehicleRequests,
@@ -12,13 +12,18 @@ import {
   requestVehicle,
   vehicleSubject,
 } from './vehicles.service.ts';
+import {found} from '../../platform/http/refusal.ts';
 
 export const vehiclesModule: Module = {
   routes: [
     read(vehicleApi.list, listVehicles),
     read(vehicleApi.bookings, listBookings),
     write(vehicleApi.create, addVehicle),
-    write(vehicleApi.update, changeVehicle),
+    edit(vehicleApi.update, {
+      current: async (tx, {id}) =>
+        found(await findVehicle(tx, tx.caller.org_id, id)),
+      save: changeVehicle,
+    }),
     read(vehicleRequestApi.list, listVehicleRequests),
     read(vehicleRequestApi.get, (context, {id}) =>
       loadVehicleRequest(context, id),

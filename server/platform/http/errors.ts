@@ -60,6 +60,7 @@ export function errorReply(refusal: Refusal, language: Language): ErrorReply {
     code: refusal.code,
     message: refusal.phrase[language],
     ...(refusal.fields && {fields: Object.fromEntries(fields)}),
+    ...(refusal.current && {current: refusal.current}),
   };
 }
 

@@ -12,6 +12,7 @@ const errorReply = z
     code: z.string(),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    current: z.record(z.string(), z.unknown()).optional(),
   })
   .meta({id: 'Error'});
 

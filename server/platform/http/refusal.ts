@@ -8,6 +8,8 @@ export class Refusal extends Error {
     readonly phrase: Phrase,
     /** Messages for a form to show beside its fields. */
     readonly fields?: Record<string, Phrase>,
+    /** The present values of the fields in which an edit clashes. */
+    readonly current?: Record<string, unknown>,
   ) {
     super(phrase.en);
   }

@@ -1,3 +1,4 @@
+import type {EditEndpoint} from '../../../contract/edits.ts';
 import type {
   Endpoint,
   fileReply,
@@ -14,6 +15,7 @@ import type {
 } from '../context.ts';
 import type {LockMode} from '../db/database.ts';
 import type {Download} from './download.ts';
+import {mergedChanges, type ChangesOf, type CurrentOf} from './edits.ts';
 import type {UploadedFile} from './uploads.ts';
 import type {WrittenJson} from './written-json.ts';
 
@@ -55,8 +57,7 @@ interface WriteOptions<E extends Endpoint> {
   concurrent?: boolean | ((input: ParsedInputOf<E>) => boolean);
 }
 
-/** For a write with slow preparation: files, hashing, another server. */
-export function staged<E extends Endpoint>(
+function route<E extends Endpoint>(
   endpoint: E,
   handle: Handler<E, Staging<CallerWith<E['access']>>>,
   {concurrent = false}: WriteOptions<E> = {},
@@ -69,6 +70,18 @@ export function staged<E extends Endpoint>(
       shares(input) ? 'shared' : 'exclusive',
     handle: handle as Route['handle'],
   };
+}
+
+/** For a write with slow preparation: files, hashing, another server. */
+export function staged<E extends Endpoint>(
+  endpoint: E,
+  handle: Handler<E, Staging<CallerWith<E['access']>>>,
+  options?: WriteOptions<E>,
+): Route {
+  if ('merging' in endpoint) {
+    throw new Error(`Bind ${endpoint.path} with edit(), or it ignores base`);
+  }
+  return route(endpoint, handle, options);
 }
 
 export function read<E extends Endpoint>(
@@ -87,6 +100,37 @@ export function write<E extends Endpoint>(
   return staged(
     endpoint,
     (context, input) => context.commit(tx => handle(tx, input)),
+    options,
+  );
+}
+
+type EditStep<E extends EditEndpoint, Outcome> = (
+  tx: Writing & CalledBy<CallerWith<E['access']>>,
+  changes: ChangesOf<E>,
+) => Promise<Outcome>;
+
+interface EditSteps<E extends EditEndpoint> extends WriteOptions<E> {
+  /**
+   * The record as it is now. A clash shows its values, so this must refuse a
+   * caller who may not see it. A `concurrent` route must also lock it here.
+   */
+  current: EditStep<E, CurrentOf<E>>;
+  /** Gets the changes once they are merged with anyone else's. */
+  save: EditStep<E, Result<E>>;
+}
+
+/** A `write` that follows the input's `base`, so that it erases nobody's change. */
+export function edit<E extends EditEndpoint>(
+  endpoint: E,
+  {current, save, ...options}: EditSteps<E>,
+): Route {
+  return route(
+    endpoint,
+    (context, input) =>
+      context.commit(async tx => {
+        const load = (): Promise<object> => current(tx, input);
+        return save(tx, await mergedChanges(endpoint, input, load));
+      }),
     options,
   );
 }
