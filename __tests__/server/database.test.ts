@@ -100,8 +100,8 @@ test('the last steps of a write stand or fall with it', async () => {
 });
 
 test('reads that are asked together get their own answers, also beside one that fails', async () => {
-  const echo = prepared((db, {text}) =>
-    db.selectNoFrom(sql`cast(${text} as text)`.as('text')),
+  const echo = prepared((db, param) =>
+    db.selectNoFrom(sql`cast(${param('text')} as text)`.as('text')),
   );
   const failing = prepared(db => db.selectFrom('no_such_table').selectAll());
   const texts = Array.from({length: 200}, (_, index) => `answer ${index}`);

@@ -16,7 +16,7 @@ import type {
 } from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {pageOfList} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {invalidField} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {isUnread} from '../notifications/unread.ts';
@@ -133,7 +133,7 @@ export async function belongsOnlyTo(
   return memberships.every(row => row.org_id === orgId && !row.is_operator);
 }
 
-const findMemberships = prepared((db, {user_id}: {user_id: string}) =>
+const findMemberships = prepared((db, param: Params<{user_id: string}>) =>
   db
     .selectFrom('memberships as m')
     .innerJoin('organisations as o', 'o.id', 'm.org_id')
@@ -149,7 +149,7 @@ const findMemberships = prepared((db, {user_id}: {user_id: string}) =>
         .$notNull()
         .as('unread'),
     )
-    .where('m.user_id', '=', user_id)
+    .where('m.user_id', '=', param('user_id'))
     .where('m.active', '=', true),
 );
 

@@ -7,29 +7,30 @@ import {
   type Credentials,
   type Services,
 } from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {forbidden, Refusal, unauthorised} from '../../platform/http/refusal.ts';
 import {digest} from '../../platform/secrets.ts';
 
 const lastSeenPrecisionMs = 5 * 60_000;
 
 // Asked on every request and never cached, so that revoking is immediate.
-const findCaller = prepared((db, given: {hash: string; orgId: string}) =>
-  db
-    .selectFrom('session_tokens as t')
-    .innerJoin('sessions as s', 's.id', 't.session_id')
-    .innerJoin('users as u', 'u.id', 's.user_id')
-    .leftJoin('memberships as m', join =>
-      join
-        .onRef('m.user_id', '=', 's.user_id')
-        .on('m.org_id', '=', given.orgId)
-        .on('m.active', '=', true),
-    )
-    .leftJoin('organisations as o', 'o.id', 'm.org_id')
-    .select(['t.expires_at', 't.session_id', 's.user_id', 's.last_seen'])
-    .select(['u.is_operator', 'm.id', 'm.org_id', 'm.display_name'])
-    .select(['m.roles', 'm.manager_id', 'o.time_zone'])
-    .where('t.access_hash', '=', given.hash),
+const findCaller = prepared(
+  (db, param: Params<{hash: string; orgId: string}>) =>
+    db
+      .selectFrom('session_tokens as t')
+      .innerJoin('sessions as s', 's.id', 't.session_id')
+      .innerJoin('users as u', 'u.id', 's.user_id')
+      .leftJoin('memberships as m', join =>
+        join
+          .onRef('m.user_id', '=', 's.user_id')
+          .on('m.org_id', '=', param('orgId'))
+          .on('m.active', '=', true),
+      )
+      .leftJoin('organisations as o', 'o.id', 'm.org_id')
+      .select(['t.expires_at', 't.session_id', 's.user_id', 's.last_seen'])
+      .select(['u.is_operator', 'm.id', 'm.org_id', 'm.display_name'])
+      .select(['m.roles', 'm.manager_id', 'o.time_zone'])
+      .where('t.access_hash', '=', param('hash')),
 );
 
 type CallerRow = Awaited<ReturnType<typeof findCaller>>[number];

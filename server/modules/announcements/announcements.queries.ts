@@ -8,7 +8,7 @@ import type {Page} from '../../../contract/fields.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {paged} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {paramsOf, prepared, type Params} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import type {Tables} from '../../platform/db/tables.ts';
 import {forbidden} from '../../platform/http/refusal.ts';
@@ -34,7 +34,7 @@ export function isEditor({caller}: MemberReading): boolean {
 
 function summaries(
   db: Db,
-  viewer: Viewer,
+  param: Params<Viewer>,
   time: '<=' | '>' = '<=',
 ): SelectQueryBuilder<Tables, never, AnnouncementSummary> {
   return db
@@ -42,12 +42,12 @@ function summaries(
     .leftJoin('announcement_receipts as r', join =>
       join
         .onRef('r.announcement_id', '=', 'a.id')
-        .on('r.membership_id', '=', viewer.member_id),
+        .on('r.membership_id', '=', param('member_id')),
     )
     .select(['a.id', 'a.title', 'a.excerpt', 'a.author_id', 'a.published_at'])
     .select(['a.pinned', 'a.needs_confirmation', 'r.read_at', 'r.confirmed_at'])
-    .where('a.org_id', '=', viewer.org_id)
-    .where('a.published_at', time, viewer.now);
+    .where('a.org_id', '=', param('org_id'))
+    .where('a.published_at', time, param('now'));
 }
 
 export async function listAnnouncements(
@@ -58,14 +58,17 @@ export async function listAnnouncements(
     throw forbidden();
   }
   const time = only === 'scheduled' ? '>' : '<=';
-  const query = summaries(context.db, viewerOf(context), time)
+  const query = summaries(context.db, paramsOf(viewerOf(context)), time)
     .where(only === 'pinned' ? sql<SqlBool>`a.pinned` : sql<SqlBool>`true`)
     .where(holdsWords('a.search_text', q));
   return paged(query, paging, ['a.published_at', 'a.id'], 'desc');
 }
 
-function firstThree(db: Db, viewer: Viewer): ReturnType<typeof summaries> {
-  return summaries(db, viewer)
+function firstThree(
+  db: Db,
+  param: Params<Viewer>,
+): ReturnType<typeof summaries> {
+  return summaries(db, param)
     .orderBy(sql`a.published_at desc, a.id desc`)
     .limit(sql.lit(3));
 }
@@ -79,8 +82,8 @@ export function latestAnnouncements(
 }
 
 // The first condition is spelled as in the partial index, so that it is used.
-const selectProminent = prepared((db, viewer: Viewer) =>
-  firstThree(db, viewer).where(
+const selectProminent = prepared((db, param: Params<Viewer>) =>
+  firstThree(db, param).where(
     sql<SqlBool>`(a.pinned or a.needs_confirmation) and (a.pinned or r.confirmed_at is null)`,
   ),
 );
@@ -92,12 +95,12 @@ export function prominentAnnouncements(
   return selectProminent(context.db, viewerOf(context));
 }
 
-const selectOne = prepared((db, key: {org_id: string; id: string}) =>
+const selectOne = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
     .selectFrom('announcements')
     .selectAll()
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id),
+    .where('org_id', '=', param('org_id'))
+    .where('id', '=', param('id')),
 );
 
 export async function findAnnouncement(

@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import type {RequestStatus, Verdict} from '../../../contract/approvals.ts';
 import type {Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {Refusal} from '../../platform/http/refusal.ts';
 import type {ApprovalSubject} from '../hooks.ts';
 import {ask, notifyRequester, tellRound} from './announce.ts';
@@ -87,11 +87,12 @@ function remainingSteps(
   });
 }
 
-const setStatus = prepared((db, key: {id: string; status: RequestStatus}) =>
-  db
-    .updateTable('approval_requests')
-    .set({status: key.status})
-    .where('id', '=', key.id),
+const setStatus = prepared(
+  (db, param: Params<{id: string; status: RequestStatus}>) =>
+    db
+      .updateTable('approval_requests')
+      .set({status: param('status')})
+      .where('id', '=', param('id')),
 );
 
 /** Ends a round. Whatever was not decided by then is skipped. */

@@ -13,7 +13,7 @@ import type {
   Reading,
 } from '../../platform/context.ts';
 import {wholeList} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {chosenMember} from '../members/members.queries.ts';
 import {managerAlone} from './plan.ts';
 import {subjectNames} from './wording.ts';
@@ -25,12 +25,12 @@ const linkNames: Record<Exclude<LinkKind, 'member'>, Phrase> = {
 };
 
 const findChain = prepared(
-  (db, key: {org_id: string; subject_type: SubjectType}) =>
+  (db, param: Params<{org_id: string; subject_type: SubjectType}>) =>
     db
       .selectFrom('approval_chains')
       .select('steps')
-      .where('org_id', '=', key.org_id)
-      .where('subject_type', '=', key.subject_type),
+      .where('org_id', '=', param('org_id'))
+      .where('subject_type', '=', param('subject_type')),
 );
 
 export async function chainOf(

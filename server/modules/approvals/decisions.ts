@@ -5,7 +5,7 @@ import type {
   Verdict,
 } from '../../../contract/approvals.ts';
 import type {MemberReading, MemberWriting} from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {clash, forbidden, found, Refusal} from '../../platform/http/refusal.ts';
 import {markNotificationsRead} from '../notifications/inbox.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
@@ -16,22 +16,22 @@ import {deciders, loadRound, stepsOf, type Round} from './rounds.ts';
 import {approves, isOrManages, viewerOf, type Viewer} from './visibility.ts';
 
 const findRequest = prepared(
-  (db, values: Viewer & {org_id: string; id: string}) =>
+  (db, param: Params<Viewer & {org_id: string; id: string}>) =>
     db
       .selectFrom('approval_requests as r')
       .selectAll()
       .where(
         sql<SqlBool>`r.id = coalesce(
-          (select request_id from approval_steps where id = ${values.id}),
-          (select id from approval_requests where subject_id = ${values.id}
+          (select request_id from approval_steps where id = ${param('id')}),
+          (select id from approval_requests where subject_id = ${param('id')}
             order by round desc limit 1))`,
       )
-      .where('r.org_id', '=', values.org_id)
+      .where('r.org_id', '=', param('org_id'))
       .where(eb =>
         eb.or([
-          sql<SqlBool>`(${values.admin} = 1 and r.subject_type <> 'task')`,
-          isOrManages('r.requester_id', values),
-          approves('r.subject_id', values),
+          sql<SqlBool>`(${param('admin')} = 1 and r.subject_type <> 'task')`,
+          isOrManages('r.requester_id', param),
+          approves('r.subject_id', param),
         ]),
       ),
 );

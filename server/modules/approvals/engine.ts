@@ -4,7 +4,7 @@ import type {Reading, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {clash} from '../../platform/http/refusal.ts';
 import {advance, close} from './advance.ts';
 import {tellRound} from './announce.ts';
@@ -66,11 +66,11 @@ export async function requestApproval(
   await advance(tx, await loadRound(tx, request));
 }
 
-const findRoundOf = prepared((db, {id}: {id: string}) =>
+const findRoundOf = prepared((db, param: Params<{id: string}>) =>
   db
     .selectFrom('approval_requests')
     .select('round')
-    .where('subject_id', '=', id)
+    .where('subject_id', '=', param('id'))
     .where('round', '=', 1),
 );
 

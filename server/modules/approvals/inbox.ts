@@ -7,7 +7,7 @@ import type {
 import type {Page, Paging} from '../../../contract/fields.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {paged, readCursor, toPage} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {principalsOf, viewerOf, type Viewer} from './visibility.ts';
 
 const rowColumns = [
@@ -24,13 +24,13 @@ const rowColumns = [
 ] as const;
 
 /** The same rule as `deciders`, over the step `s` of the request `r`. */
-function waitsFor(viewer: Viewer): RawBuilder<SqlBool> {
-  const me = viewer.viewer_id;
+function waitsFor(param: Params<Viewer>): RawBuilder<SqlBool> {
+  const me = param('viewer_id');
   return sql`s.id in (
       select step_id from approvers where waiting and member_id = ${me}
       union all
       select step_id from approvers
-        where waiting and member_id in (${principalsOf(viewer)}))
+        where waiting and member_id in (${principalsOf(param)}))
     and r.requester_id <> ${me}
     and (s."order" = 1 or not exists (select 1 from approval_steps earlier
       where earlier.subject_id = s.subject_id and earlier.round = s.round
@@ -43,19 +43,19 @@ interface After {
   limit: number;
 }
 
-const findPending = prepared((db, values: Viewer & After) =>
+const findPending = prepared((db, param: Params<Viewer & After>) =>
   db
     .selectFrom('approval_steps as s')
     .innerJoin('approval_requests as r', 'r.id', 's.request_id')
     .innerJoin('memberships as m', 'm.id', 'r.requester_id')
     .select(rowColumns)
-    .where(waitsFor(values))
+    .where(waitsFor(param))
     .where(
-      sql<SqlBool>`(r.requested_at, s.id) > (${values.after_time}, ${values.after_id})`,
+      sql<SqlBool>`(r.requested_at, s.id) > (${param('after_time')}, ${param('after_id')})`,
     )
     .orderBy('r.requested_at')
     .orderBy('s.id')
-    .limit(values.limit),
+    .limit(param('limit')),
 );
 
 export async function listPending(
@@ -72,12 +72,12 @@ export async function listPending(
   return toPage(rows, limit, row => [row.requested_at, row.id]);
 }
 
-const findCount = prepared((db, viewer: Viewer) =>
+const findCount = prepared((db, param: Params<Viewer>) =>
   db
     .selectFrom('approval_steps as s')
     .innerJoin('approval_requests as r', 'r.id', 's.request_id')
     .select(eb => eb.fn.countAll<number>().as('count'))
-    .where(waitsFor(viewer)),
+    .where(waitsFor(param)),
 );
 
 export async function countPending(context: MemberReading): Promise<number> {
@@ -86,18 +86,18 @@ export async function countPending(context: MemberReading): Promise<number> {
 }
 
 const findOwnWaiting = prepared(
-  (db, values: {org_id: string; id: string; limit: number}) =>
+  (db, param: Params<{org_id: string; id: string; limit: number}>) =>
     db
       .selectFrom('approval_requests as r')
       .innerJoin('approval_steps as s', 's.subject_id', 'r.subject_id')
       .select(['r.subject_type', 'r.subject_id', 'r.summary', 'r.requested_at'])
       .select('s.asked_ids')
-      .where('r.org_id', '=', values.org_id)
-      .where('r.requester_id', '=', values.id)
+      .where('r.org_id', '=', param('org_id'))
+      .where('r.requester_id', '=', param('id'))
       .where('r.status', '=', sql.lit('pending'))
       .where('s.state', '=', sql.lit('waiting'))
       .orderBy('r.requested_at')
-      .limit(values.limit),
+      .limit(param('limit')),
 );
 
 /** The caller's own pending requests, oldest first. */

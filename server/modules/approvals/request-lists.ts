@@ -14,7 +14,11 @@ import type {Page} from '../../../contract/fields.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {readCursor, toPage} from '../../platform/db/paging.ts';
-import {prepared, preparedByShape} from '../../platform/db/prepared.ts';
+import {
+  prepared,
+  preparedByShape,
+  type Params,
+} from '../../platform/db/prepared.ts';
 import {found} from '../../platform/http/refusal.ts';
 import {stepsOf, withSteps} from './rounds.ts';
 import {
@@ -56,9 +60,10 @@ interface Source {
 function sources(
   {type, table, start}: Subject<string>,
   {whose, status}: Shape,
-  values: Values,
+  param: Params<Values>,
 ): Source[] {
-  const {org_id, viewer_id} = values;
+  const org_id = param('org_id');
+  const viewer_id = param('viewer_id');
   const requests = sql`${sql.table(table)} r`;
   const own = {start: `r.${start}`, id: 'r.id'};
   const asked = {start: 'a.subject_start', id: 'a.subject_id'};
@@ -71,8 +76,8 @@ function sources(
     ];
   }
   if (whose === 'member') {
-    const from = sql`${all} and r.membership_id = ${values.membership_id}
-      and ${seesRequest('r', values)}`;
+    const from = sql`${all} and r.membership_id = ${param('membership_id')}
+      and ${seesRequest('r', param)}`;
     return [{...own, from}];
   }
   // A cross join keeps SQLite from starting at the organisation's requests.
@@ -90,7 +95,7 @@ function sources(
     },
     {
       ...asked,
-      from: sql`${steps} and a.waiting and a.member_id in (${principalsOf(values)})`,
+      from: sql`${steps} and a.waiting and a.member_id in (${principalsOf(param)})`,
     },
   ];
 }
@@ -99,18 +104,18 @@ function sources(
 function candidates(
   subject: Subject<string>,
   shape: Shape,
-  values: Values,
+  param: Params<Values>,
 ): RawBuilder<SqlBool> {
   // As an expression, the status cannot draw SQLite away from a person's index.
   const status =
     shape.whose === 'everyone' ? sql`r.status` : sql`r.status || ''`;
-  const pages = sources(subject, shape, values).map(source => {
+  const pages = sources(subject, shape, param).map(source => {
     const [start, id] = [sql.ref(source.start), sql.ref(source.id)];
     return sql`select id from (
       select distinct ${start} as start, ${id} as id from ${source.from}
       ${shape.status ? sql`and ${status} = ${sql.lit(shape.status)}` : sql``}
-      ${shape.isLaterPage ? sql`and (${start}, ${id}) < (${values.last_start}, ${values.last_id})` : sql``}
-      order by 1 desc, 2 desc limit ${values.limit}) page`;
+      ${shape.isLaterPage ? sql`and (${start}, ${id}) < (${param('last_start')}, ${param('last_id')})` : sql``}
+      order by 1 desc, 2 desc limit ${param('limit')}) page`;
   });
   return sql`r.id in (${sql.join(pages, sql` union all `)})`;
 }
@@ -131,17 +136,20 @@ export function requestReader<
   subject: Subject<Key>,
   select: (db: Db) => SelectQueryBuilder<Schema, From, Row>,
 ): RequestReader<Row & {steps: ApprovalStep[]}> {
-  const findPage = preparedByShape((db, shape: Shape, values: Values) =>
+  const findPage = preparedByShape((db, shape: Shape, param: Params<Values>) =>
     select(db)
-      .where(candidates(subject, shape, values))
+      .where(candidates(subject, shape, param))
       .orderBy(sql.ref(`r.${subject.start}`), 'desc')
       .orderBy(sql.ref('r.id'), 'desc')
-      .limit(values.limit),
+      .limit(param('limit')),
   );
-  const findOne = prepared((db, key: Viewer & {org_id: string; id: string}) =>
-    select(db)
-      .where(sql<SqlBool>`r.id = ${key.id} and r.org_id = ${key.org_id}`)
-      .where(seesRequest('r', key)),
+  const findOne = prepared(
+    (db, param: Params<Viewer & {org_id: string; id: string}>) =>
+      select(db)
+        .where(
+          sql<SqlBool>`r.id = ${param('id')} and r.org_id = ${param('org_id')}`,
+        )
+        .where(seesRequest('r', param)),
   );
   return {
     async list(context, {membership_id = '', status, cursor, limit}) {

@@ -3,9 +3,10 @@ import {dateIn} from '../../../contract/dates.ts';
 import type {Reading, Writing} from '../../platform/context.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {
+  paramList,
   prepared,
   preparedByShape,
-  slotsFor,
+  type Params,
 } from '../../platform/db/prepared.ts';
 import {indexBy} from '../../platform/index-by.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
@@ -47,11 +48,11 @@ const stepColumns = [
   'decided_by',
 ] as const;
 
-const findTimeline = prepared((db, {subject_id}: {subject_id: string}) =>
+const findTimeline = prepared((db, param: Params<{subject_id: string}>) =>
   db
     .selectFrom('approval_steps')
     .select(stepColumns)
-    .where('subject_id', '=', subject_id)
+    .where('subject_id', '=', param('subject_id'))
     .orderBy('round')
     .orderBy('order'),
 );
@@ -64,13 +65,14 @@ export function stepsOf(
   return findTimeline(db, {subject_id});
 }
 
-const findTimelines = preparedByShape((db, count: number, ids: string[]) =>
-  db
-    .selectFrom('approval_steps')
-    .select(stepColumns)
-    .where('subject_id', 'in', slotsFor(ids, count))
-    .orderBy('round')
-    .orderBy('order'),
+const findTimelines = preparedByShape(
+  (db, count: number, param: Params<string[]>) =>
+    db
+      .selectFrom('approval_steps')
+      .select(stepColumns)
+      .where('subject_id', 'in', paramList(param, count))
+      .orderBy('round')
+      .orderBy('order'),
 );
 
 /** Adds their timelines to a page of subjects. */
@@ -90,32 +92,34 @@ export async function withSteps<Row extends {id: string}>(
 }
 
 export const findLatestRequest = prepared(
-  (db, key: {org_id: string; subject_id: string}) =>
+  (db, param: Params<{org_id: string; subject_id: string}>) =>
     db
       .selectFrom('approval_requests')
       .selectAll()
-      .where('subject_id', '=', key.subject_id)
-      .where('org_id', '=', key.org_id)
+      .where('subject_id', '=', param('subject_id'))
+      .where('org_id', '=', param('org_id'))
       .orderBy('round', 'desc')
       .limit(1),
 );
 
-const findSteps = prepared((db, key: {subject_id: string; round: number}) =>
-  db
-    .selectFrom('approval_steps')
-    .selectAll()
-    .where('subject_id', '=', key.subject_id)
-    .where('round', '=', key.round)
-    .orderBy('order'),
+const findSteps = prepared(
+  (db, param: Params<{subject_id: string; round: number}>) =>
+    db
+      .selectFrom('approval_steps')
+      .selectAll()
+      .where('subject_id', '=', param('subject_id'))
+      .where('round', '=', param('round'))
+      .orderBy('order'),
 );
 
-const findSubstitutions = prepared((db, key: {org_id: string; today: string}) =>
-  db
-    .selectFrom('substitutions')
-    .select(['member_id', 'substitute_id'])
-    .where('org_id', '=', key.org_id)
-    .where('end', '>=', key.today)
-    .where('start', '<=', key.today),
+const findSubstitutions = prepared(
+  (db, param: Params<{org_id: string; today: string}>) =>
+    db
+      .selectFrom('substitutions')
+      .select(['member_id', 'substitute_id'])
+      .where('org_id', '=', param('org_id'))
+      .where('end', '>=', param('today'))
+      .where('start', '<=', param('today')),
 );
 
 export async function loadSurroundings(
@@ -160,23 +164,23 @@ export function deciders(round: Round, step: StepRow): string[] {
   );
 }
 
-const updateStep = prepared((db, step: StepRow) =>
+const updateStep = prepared((db, param: Params<StepRow>) =>
   db
     .updateTable('approval_steps')
     .set({
-      order: step.order,
-      kind: step.kind,
-      approver_id: step.approver_id,
-      asked_ids: step.asked_ids,
-      state: step.state,
-      decision: step.decision,
-      reason: step.reason,
-      decided_at: step.decided_at,
-      decided_by: step.decided_by,
-      waiting_since: step.waiting_since,
-      reminded: step.reminded,
+      order: param('order'),
+      kind: param('kind'),
+      approver_id: param('approver_id'),
+      asked_ids: param('asked_ids'),
+      state: param('state'),
+      decision: param('decision'),
+      reason: param('reason'),
+      decided_at: param('decided_at'),
+      decided_by: param('decided_by'),
+      waiting_since: param('waiting_since'),
+      reminded: param('reminded'),
     })
-    .where('id', '=', step.id),
+    .where('id', '=', param('id')),
 );
 
 export function startOf(summary: Summary): string | null {
@@ -214,12 +218,12 @@ function approversOf(round: Round, step: StepRow): ApproverRow[] {
   );
 }
 
-const deleteApprovers = prepared((db, {id}: {id: string}) =>
-  db.deleteFrom('approvers').where('step_id', '=', id),
+const deleteApprovers = prepared((db, param: Params<{id: string}>) =>
+  db.deleteFrom('approvers').where('step_id', '=', param('id')),
 );
 
-const deleteStep = prepared((db, {id}: {id: string}) =>
-  db.deleteFrom('approval_steps').where('id', '=', id),
+const deleteStep = prepared((db, param: Params<{id: string}>) =>
+  db.deleteFrom('approval_steps').where('id', '=', param('id')),
 );
 
 /** Stores the round's new steps, but for those that are the same objects as before. */

@@ -1,7 +1,7 @@
 import {sql, type SqlBool} from 'kysely';
 import type {Reading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {hasRole} from '../members/members.queries.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
 import type {Person, Staff} from './plan.ts';
@@ -15,7 +15,7 @@ const personColumns = [
 ] as const;
 
 /** The person, their manager and that one's manager. */
-const findLine = prepared((db, key: {org_id: string; id: string}) =>
+const findLine = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
     .selectFrom('memberships as own')
     .leftJoin('memberships as head', 'head.id', 'own.manager_id')
@@ -23,15 +23,15 @@ const findLine = prepared((db, key: {org_id: string; id: string}) =>
       join.on(sql<SqlBool>`m.id in (own.id, head.id, head.manager_id)`),
     )
     .select(personColumns.map(column => `m.${column}` as const))
-    .where('own.org_id', '=', key.org_id)
-    .where('own.id', '=', key.id),
+    .where('own.org_id', '=', param('org_id'))
+    .where('own.id', '=', param('id')),
 );
 
-const findAdministrators = prepared((db, {org_id}: {org_id: string}) =>
+const findAdministrators = prepared((db, param: Params<{org_id: string}>) =>
   db
     .selectFrom('memberships')
     .select(personColumns)
-    .where('org_id', '=', org_id)
+    .where('org_id', '=', param('org_id'))
     .where(hasRole('admin')),
 );
 

@@ -1,8 +1,8 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {dateIn} from '../../../contract/dates.ts';
 import type {MemberReading} from '../../platform/context.ts';
+import type {Params} from '../../platform/db/prepared.ts';
 
-/** Plain values, so that they can fill the slots of a prepared query. */
 export interface Viewer {
   viewer_id: string;
   today: string;
@@ -18,33 +18,33 @@ export function viewerOf({caller, now}: MemberReading): Viewer {
 }
 
 /** The people for whom the viewer stands in today. */
-export function principalsOf({viewer_id, today}: Viewer): RawBuilder<string> {
+export function principalsOf(param: Params<Viewer>): RawBuilder<string> {
   return sql`select member_id from substitutions
-    where substitute_id = ${viewer_id} and "end" >= ${today} and start <= ${today}`;
+    where substitute_id = ${param('viewer_id')} and "end" >= ${param('today')} and start <= ${param('today')}`;
 }
 
 /** The viewer is or was asked, or stands in for someone who is asked now. */
 export function approves(
   subjectIdColumn: string,
-  viewer: Viewer,
+  param: Params<Viewer>,
 ): RawBuilder<SqlBool> {
   const subjectId = sql.ref(subjectIdColumn);
   return sql`(
     exists (select 1 from approvers
-      where approvers.member_id = ${viewer.viewer_id}
+      where approvers.member_id = ${param('viewer_id')}
         and approvers.subject_id = ${subjectId})
     or ${subjectId} in (select subject_id from approvers
-      where waiting and member_id in (${principalsOf(viewer)})))`;
+      where waiting and member_id in (${principalsOf(param)})))`;
 }
 
 /** The viewer is that member, or their direct manager. */
 export function isOrManages(
   memberIdColumn: string,
-  {viewer_id}: Viewer,
+  param: Params<Viewer>,
 ): RawBuilder<SqlBool> {
   const memberId = sql.ref(memberIdColumn);
-  return sql`(${memberId} = ${viewer_id}
-    or ${memberId} in (select id from memberships where manager_id = ${viewer_id}))`;
+  return sql`(${memberId} = ${param('viewer_id')}
+    or ${memberId} in (select id from memberships where manager_id = ${param('viewer_id')}))`;
 }
 
 /**
@@ -53,9 +53,9 @@ export function isOrManages(
  */
 export function seesRequest(
   table: string,
-  viewer: Viewer,
+  param: Params<Viewer>,
 ): RawBuilder<SqlBool> {
-  return sql`(${viewer.admin} = 1
-    or ${isOrManages(`${table}.membership_id`, viewer)}
-    or ${approves(`${table}.id`, viewer)})`;
+  return sql`(${param('admin')} = 1
+    or ${isOrManages(`${table}.membership_id`, param)}
+    or ${approves(`${table}.id`, param)})`;
 }

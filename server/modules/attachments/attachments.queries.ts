@@ -7,7 +7,7 @@ import type {Page, Paging} from '../../../contract/fields.ts';
 import type {Reading, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {paged} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {discardFiles, keepFiles} from '../../platform/storage/stored-files.ts';
 import type {AttachmentRow} from '../../schema/tables/attachments.ts';
 
@@ -33,12 +33,12 @@ function pathsOf({storage_path, thumbnail_path}: Paths): string[] {
   return thumbnail_path ? [storage_path, thumbnail_path] : [storage_path];
 }
 
-const selectOne = prepared((db, {org_id, id}: Key) =>
+const selectOne = prepared((db, param: Params<Key>) =>
   db
     .selectFrom('attachments')
     .selectAll()
-    .where('org_id', '=', org_id)
-    .where('id', '=', id),
+    .where('org_id', '=', param('org_id'))
+    .where('id', '=', param('id')),
 );
 
 export async function findAttachment(

@@ -1,15 +1,15 @@
 import type {Holiday} from '../../../contract/holidays.ts';
 import type {Reading} from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 
 const findBetween = prepared(
-  (db, range: {org_id: string; from: string; to: string}) =>
+  (db, param: Params<{org_id: string; from: string; to: string}>) =>
     db
       .selectFrom('holidays')
       .select(['id', 'date', 'names', 'half_day'])
-      .where('org_id', '=', range.org_id)
-      .where('date', '>=', range.from)
-      .where('date', '<=', range.to)
+      .where('org_id', '=', param('org_id'))
+      .where('date', '>=', param('from'))
+      .where('date', '<=', param('to'))
       .orderBy('date'),
 );
 
@@ -41,14 +41,15 @@ export async function yearsWithoutHolidays(
   return years.filter((_, index) => lists[index]?.length === 0);
 }
 
-const findNext = prepared((db, key: {org_id: string; today: string}) =>
-  db
-    .selectFrom('holidays')
-    .select(['id', 'date', 'names', 'half_day'])
-    .where('org_id', '=', key.org_id)
-    .where('date', '>=', key.today)
-    .orderBy('date')
-    .limit(1),
+const findNext = prepared(
+  (db, param: Params<{org_id: string; today: string}>) =>
+    db
+      .selectFrom('holidays')
+      .select(['id', 'date', 'names', 'half_day'])
+      .where('org_id', '=', param('org_id'))
+      .where('date', '>=', param('today'))
+      .orderBy('date')
+      .limit(1),
 );
 
 /** Today's holiday, or else the first to come. */

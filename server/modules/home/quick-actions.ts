@@ -11,7 +11,7 @@ import type {
   MemberReading,
   MemberWriting,
 } from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {forbidden} from '../../platform/http/refusal.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
 
@@ -19,11 +19,11 @@ function present(keys: QuickActionKey[]): Home['quick_actions'] {
   return keys.map((action_key, position) => ({action_key, position}));
 }
 
-const selectSaved = prepared((db, {id}: Caller) =>
+const selectSaved = prepared((db, param: Params<Caller>) =>
   db
     .selectFrom('quick_actions')
     .select('action_keys')
-    .where('membership_id', '=', id),
+    .where('membership_id', '=', param('id')),
 );
 
 export async function loadQuickActions({

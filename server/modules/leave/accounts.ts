@@ -1,4 +1,4 @@
-import {sql, type Compilable} from 'kysely';
+import {sql, type Compilable, type Expression} from 'kysely';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
 import {
   noTotals,
@@ -7,7 +7,7 @@ import {
 } from '../../../contract/leave-ledger.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {EntryRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
 
 /** One person's record for one yearly type. */
@@ -34,11 +34,14 @@ interface Holders {
 function forHolders<Row>(
   build: (
     db: Db,
-    holders: Holders,
+    holders: {
+      org_id: string | Expression<string>;
+      ids: (string | Expression<string>)[];
+    },
   ) => Compilable<Row> & {execute(): Promise<Row[]>},
 ): (db: Db, holders: Holders) => Promise<Row[]> {
-  const forOne = prepared((db, {org_id, id}: {org_id: string; id: string}) =>
-    build(db, {org_id, ids: [id]}),
+  const forOne = prepared((db, param: Params<{org_id: string; id: string}>) =>
+    build(db, {org_id: param('org_id'), ids: [param('id')]}),
   );
   return (db, {org_id, ids}) =>
     ids.length === 1 && ids[0]

@@ -1,19 +1,19 @@
 import {sql} from 'kysely';
 import type {Absence} from '../../../contract/leave-calendar.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 
 const findAbsences = prepared(
-  (db, range: {org_id: string; from: string; to: string}) =>
+  (db, param: Params<{org_id: string; from: string; to: string}>) =>
     db
       .selectFrom('leave_requests as r')
       .innerJoin('memberships as m', 'm.id', 'r.membership_id')
       .select(['membership_id', 'start', 'end', 'half'])
-      .where('r.org_id', '=', range.org_id)
+      .where('r.org_id', '=', param('org_id'))
       .where('m.active', '=', true)
       .where('status', '=', 'approved')
-      .where('end', '>=', range.from)
-      .where('start', '<=', range.to)
+      .where('end', '>=', param('from'))
+      .where('start', '<=', param('to'))
       .orderBy('end'),
 );
 
@@ -37,15 +37,15 @@ export async function awayOn(
 }
 
 const findLeaveOn = prepared(
-  (db, key: {org_id: string; id: string; date: string}) =>
+  (db, param: Params<{org_id: string; id: string; date: string}>) =>
     db
       .selectFrom('leave_requests')
       .select('end')
-      .where('org_id', '=', key.org_id)
-      .where('membership_id', '=', key.id)
+      .where('org_id', '=', param('org_id'))
+      .where('membership_id', '=', param('id'))
       .where('status', '=', sql.lit('approved'))
-      .where('end', '>=', key.date)
-      .where('start', '<=', key.date)
+      .where('end', '>=', param('date'))
+      .where('start', '<=', param('date'))
       .orderBy('end'),
 );
 
@@ -59,14 +59,14 @@ export async function awayUntil(
 }
 
 const findNextLeave = prepared(
-  (db, key: {org_id: string; id: string; today: string}) =>
+  (db, param: Params<{org_id: string; id: string; today: string}>) =>
     db
       .selectFrom('leave_requests')
       .select(['id', 'start', 'end', 'half', 'days', 'status'])
-      .where('org_id', '=', key.org_id)
-      .where('membership_id', '=', key.id)
+      .where('org_id', '=', param('org_id'))
+      .where('membership_id', '=', param('id'))
       .where('status', 'in', ['pending', 'approved'])
-      .where('end', '>=', key.today)
+      .where('end', '>=', param('today'))
       .orderBy('end')
       .orderBy('start')
       .limit(1),

@@ -4,7 +4,7 @@ import type {Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {EntryRow, LeaveRow} from '../../schema/tables/leave.ts';
 
 type NewEntry = Omit<EntryRow, 'id'>;
@@ -68,11 +68,11 @@ export async function releasePending(
   }
 }
 
-const takePending = prepared((db, {id}: {id: string}) =>
+const takePending = prepared((db, param: Params<{id: string}>) =>
   db
     .updateTable('leave_entries')
     .set({kind: 'taken'})
-    .where('request_id', '=', id)
+    .where('request_id', '=', param('id'))
     .where('kind', '=', 'pending'),
 );
 

@@ -2,8 +2,7 @@ import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {addDays} from '../../../contract/dates.ts';
 import {maxLeaveLength} from '../../../contract/leave.ts';
 import type {Caller} from '../../platform/context.ts';
-
-// Plain values, so that they can fill the slots of a prepared query.
+import type {Params} from '../../platform/db/prepared.ts';
 
 export interface Period {
   start: string;
@@ -20,8 +19,8 @@ export function periodOf(start: string, end: string): Period {
  * The request `r` touches the period. As an expression, its start cannot draw
  * SQLite to an index that would be read from the organisation's first day.
  */
-export function touches({start, end, latest_end}: Period): RawBuilder<SqlBool> {
-  return sql`r."end" between ${start} and ${latest_end} and r.start || '' <= ${end}`;
+export function touches(param: Params<Period>): RawBuilder<SqlBool> {
+  return sql`r."end" between ${param('start')} and ${param('latest_end')} and r.start || '' <= ${param('end')}`;
 }
 
 export interface Team {
@@ -37,6 +36,6 @@ export function teamOf({
 }
 
 /** The member `m` is in a person's team: their manager, that one's reports and their own. */
-export function isInTeam({own_id, head_id}: Team): RawBuilder<SqlBool> {
-  return sql`(m.id = ${head_id} or m.manager_id in (${own_id}, ${head_id}))`;
+export function isInTeam(param: Params<Team>): RawBuilder<SqlBool> {
+  return sql`(m.id = ${param('head_id')} or m.manager_id in (${param('own_id')}, ${param('head_id')}))`;
 }

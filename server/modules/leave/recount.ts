@@ -10,6 +10,7 @@ import {
 } from '../../../contract/leave-count.ts';
 import {updateSummaries} from '../approvals/engine.ts';
 import type {Writing} from '../../platform/context.ts';
+import {paramsOf} from '../../platform/db/prepared.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {found} from '../../platform/http/refusal.ts';
 import {indexBy} from '../../platform/index-by.ts';
@@ -55,7 +56,7 @@ function openRequests(
     .where(eb =>
       eb.and([
         eb('status', '=', 'pending').or('end', '>=', today),
-        ...(date ? [touches(periodOf(date, date))] : []),
+        ...(date ? [touches(paramsOf(periodOf(date, date)))] : []),
         ...(memberIds ? [eb('membership_id', 'in', memberIds)] : []),
       ]),
     )

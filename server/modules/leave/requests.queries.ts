@@ -9,7 +9,7 @@ import {
   type Viewer,
 } from '../approvals/visibility.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 
 const listedColumns = [
@@ -66,14 +66,15 @@ export interface SeenRequest {
   oversees: boolean;
 }
 
-const findSeen = prepared((db, key: Viewer & {org_id: string; id: string}) =>
-  db
-    .selectFrom('leave_requests as r')
-    .selectAll()
-    .select(approves('r.id', key).as('approves'))
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id)
-    .where(seesRequest('r', key)),
+const findSeen = prepared(
+  (db, param: Params<Viewer & {org_id: string; id: string}>) =>
+    db
+      .selectFrom('leave_requests as r')
+      .selectAll()
+      .select(approves('r.id', param).as('approves'))
+      .where('org_id', '=', param('org_id'))
+      .where('id', '=', param('id'))
+      .where(seesRequest('r', param)),
 );
 
 /** Undefined when the caller may not see it. */
@@ -95,14 +96,14 @@ export async function findSeenRequest(
 }
 
 const findLive = prepared(
-  (db, key: Record<'org_id' | 'id' | 'from' | 'to', string>) =>
+  (db, param: Params<Record<'org_id' | 'id' | 'from' | 'to', string>>) =>
     db
       .selectFrom('leave_requests')
       .select(['id', 'start', 'end', 'half', 'status'])
-      .where('org_id', '=', key.org_id)
-      .where('membership_id', '=', key.id)
-      .where('start', '<=', key.to)
-      .where('end', '>=', key.from)
+      .where('org_id', '=', param('org_id'))
+      .where('membership_id', '=', param('id'))
+      .where('start', '<=', param('to'))
+      .where('end', '>=', param('from'))
       .where('status', 'in', liveStatuses)
       .orderBy('end'),
 );

@@ -4,7 +4,7 @@ import {requestApproval} from '../approvals/engine.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {Outcome} from '../hooks.ts';
 import {announce, summaryOf, tellAbsences} from './announce.ts';
 import {assess} from './assess.ts';
@@ -69,12 +69,12 @@ export async function requestLeave(
 }
 
 const recordOutcome = prepared(
-  (db, outcome: Pick<Outcome, 'org_id' | 'subject_id' | 'decision'>) =>
+  (db, param: Params<Pick<Outcome, 'org_id' | 'subject_id' | 'decision'>>) =>
     db
       .updateTable('leave_requests')
-      .set({status: outcome.decision})
-      .where('org_id', '=', outcome.org_id)
-      .where('id', '=', outcome.subject_id),
+      .set({status: param('decision')})
+      .where('org_id', '=', param('org_id'))
+      .where('id', '=', param('subject_id')),
 );
 
 /** The days were held when it was sent, so approving needs no second check. */

@@ -6,7 +6,7 @@ import type {
 } from '../../../contract/leave-calendar.ts';
 import {seesRequest, viewerOf, type Viewer} from '../approvals/visibility.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
-import {preparedByShape} from '../../platform/db/prepared.ts';
+import {preparedByShape, type Params} from '../../platform/db/prepared.ts';
 import {holidaysBetween} from '../holidays/holidays.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {
@@ -21,25 +21,29 @@ import {liveStatuses} from './requests.queries.ts';
 
 // A cross join makes SQLite start from the table that is named first.
 const findEntries = preparedByShape(
-  (db, ofTeam: boolean, values: Viewer & Period & Team & {org_id: string}) =>
+  (
+    db,
+    ofTeam: boolean,
+    param: Params<Viewer & Period & Team & {org_id: string}>,
+  ) =>
     (ofTeam
       ? db
           .selectFrom('memberships as m')
           .crossJoin('leave_requests as r')
-          .where(isInTeam(values))
+          .where(isInTeam(param))
           .whereRef('r.org_id', '=', 'm.org_id')
       : db
           .selectFrom('leave_requests as r')
           .crossJoin('memberships as m')
-          .where('r.org_id', '=', values.org_id)
+          .where('r.org_id', '=', param('org_id'))
     )
       .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
       .select(['r.id', 'r.membership_id', 'r.start', 'r.end', 'r.half'])
       .select(['r.status', 't.names'])
-      .select(seesRequest('r', values).as('seen'))
+      .select(seesRequest('r', param).as('seen'))
       .whereRef('r.membership_id', '=', 'm.id')
       .where('r.status', 'in', liveStatuses)
-      .where(touches(values))
+      .where(touches(param))
       .where('m.active', '=', true)
       .orderBy('m.sort_name')
       .orderBy('r.start'),

@@ -1,13 +1,13 @@
 import type {MemberReading, Reading} from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {invalidField} from '../../platform/http/refusal.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
 
-const findTypes = prepared((db, {org_id}: {org_id: string}) =>
+const findTypes = prepared((db, param: Params<{org_id: string}>) =>
   db
     .selectFrom('leave_types')
     .selectAll()
-    .where('org_id', '=', org_id)
+    .where('org_id', '=', param('org_id'))
     .orderBy('id'),
 );
 
@@ -19,12 +19,12 @@ export function loadLeaveTypes(
   return findTypes(db, {org_id});
 }
 
-const findType = prepared((db, key: {org_id: string; id: string}) =>
+const findType = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
     .selectFrom('leave_types')
     .selectAll()
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id),
+    .where('org_id', '=', param('org_id'))
+    .where('id', '=', param('id')),
 );
 
 /** The type in use that an input's `leave_type_id` names. */

@@ -1,12 +1,17 @@
 import type {Reading} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
-import {preparedByShape, slotsFor} from '../../platform/db/prepared.ts';
+import {
+  paramList,
+  preparedByShape,
+  type Params,
+} from '../../platform/db/prepared.ts';
 
-const selectPeople = preparedByShape((db, count: number, ids: string[]) =>
-  db
-    .selectFrom('memberships')
-    .select(['id', 'manager_id'])
-    .where('id', 'in', slotsFor(ids, count)),
+const selectPeople = preparedByShape(
+  (db, count: number, param: Params<string[]>) =>
+    db
+      .selectFrom('memberships')
+      .select(['id', 'manager_id'])
+      .where('id', 'in', paramList(param, count)),
 );
 
 export async function managersOf(

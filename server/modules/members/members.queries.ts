@@ -10,19 +10,19 @@ import type {
 import type {Role} from '../../../contract/roles.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
 import {paged, wholeList} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {found, invalidField} from '../../platform/http/refusal.ts';
 import {presentMember} from './member-rows.ts';
 import {notAnActiveMember} from './member-rules.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 
-const findMember = prepared((db, key: {org_id: string; id: string}) =>
+const findMember = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
     .selectFrom('memberships')
     .selectAll()
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id),
+    .where('org_id', '=', param('org_id'))
+    .where('id', '=', param('id')),
 );
 
 export async function loadMemberRow(
@@ -95,11 +95,11 @@ export function activeMembersWithRole(
     .execute();
 }
 
-const findColleagues = prepared((db, {org_id}: {org_id: string}) =>
+const findColleagues = prepared((db, param: Params<{org_id: string}>) =>
   db
     .selectFrom('memberships')
     .select(['id', 'display_name', 'manager_id', 'active'])
-    .where('org_id', '=', org_id)
+    .where('org_id', '=', param('org_id'))
     .orderBy('sort_name')
     .orderBy('id'),
 );

@@ -8,7 +8,7 @@ import {
   type MemberWriting,
   type Reading,
 } from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {
   clash,
   invalidField,
@@ -24,13 +24,14 @@ import type {MessageRow} from '../../schema/tables/messages.ts';
 
 const draftKeptForMs = 30 * 24 * hourly;
 
-const findFilesUnder = prepared((db, owner: {org_id: string; id: string}) =>
-  db
-    .selectFrom('attachments')
-    .select(['id', 'uploaded_by'])
-    .where('org_id', '=', owner.org_id)
-    .where('owner_type', '=', 'message')
-    .where('owner_id', '=', owner.id),
+const findFilesUnder = prepared(
+  (db, param: Params<{org_id: string; id: string}>) =>
+    db
+      .selectFrom('attachments')
+      .select(['id', 'uploaded_by'])
+      .where('org_id', '=', param('org_id'))
+      .where('owner_type', '=', 'message')
+      .where('owner_id', '=', param('id')),
 );
 
 export const messageFiles: AttachmentOwner = {

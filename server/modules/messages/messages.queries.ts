@@ -3,7 +3,7 @@ import type {Conversation} from '../../../contract/messages.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {paged} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {
   ConversationRow,
   MessageRow,
@@ -15,67 +15,70 @@ export function pairOf(one: string, other: string): string {
   return [one, other].sort().join('/');
 }
 
-export const findMessage = prepared((db, {id}: {id: string}) =>
-  db.selectFrom('messages').selectAll().where('id', '=', id),
+export const findMessage = prepared((db, param: Params<{id: string}>) =>
+  db.selectFrom('messages').selectAll().where('id', '=', param('id')),
 );
 
 export const findMessagesBefore = prepared(
-  (db, page: {pair: string; before: number; limit: number}) =>
+  (db, param: Params<{pair: string; before: number; limit: number}>) =>
     db
       .selectFrom('messages')
       .selectAll()
-      .where('pair', '=', page.pair)
-      .where('position', '<', page.before)
+      .where('pair', '=', param('pair'))
+      .where('position', '<', param('before'))
       .orderBy('position', 'desc')
-      .limit(page.limit),
+      .limit(param('limit')),
 );
 
-export const insertMessage = prepared((db, row: MessageRow) =>
+export const insertMessage = prepared((db, param: Params<MessageRow>) =>
   db.insertInto('messages').values({
-    id: row.id,
-    org_id: row.org_id,
-    pair: row.pair,
-    position: row.position,
-    sender_id: row.sender_id,
-    recipient_id: row.recipient_id,
-    body: row.body,
-    has_attachments: row.has_attachments,
-    created_at: row.created_at,
+    id: param('id'),
+    org_id: param('org_id'),
+    pair: param('pair'),
+    position: param('position'),
+    sender_id: param('sender_id'),
+    recipient_id: param('recipient_id'),
+    body: param('body'),
+    has_attachments: param('has_attachments'),
+    created_at: param('created_at'),
   }),
 );
 
-export const findSide = prepared((db, side: Side) =>
+export const findSide = prepared((db, param: Params<Side>) =>
   db
     .selectFrom('conversations')
     .select(['last_position', 'read_position'])
-    .where('membership_id', '=', side.membership_id)
-    .where('peer_id', '=', side.peer_id),
+    .where('membership_id', '=', param('membership_id'))
+    .where('peer_id', '=', param('peer_id')),
 );
 
 /** Moves one side on by a message, adding `unread` to its count. */
 export const advanceSide = prepared(
-  (db, row: Omit<ConversationRow, 'last_position' | 'read_position'>) => {
+  (
+    db,
+    param: Params<Omit<ConversationRow, 'last_position' | 'read_position'>>,
+  ) => {
     const latest = {
-      last_sender_id: row.last_sender_id,
-      last_at: row.last_at,
-      preview: row.preview,
+      last_sender_id: param('last_sender_id'),
+      last_at: param('last_at'),
+      preview: param('preview'),
     };
     return db
       .insertInto('conversations')
       .values({
         ...latest,
-        org_id: row.org_id,
-        membership_id: row.membership_id,
-        peer_id: row.peer_id,
+        org_id: param('org_id'),
+        membership_id: param('membership_id'),
+        peer_id: param('peer_id'),
         last_position: 1,
         read_position: 0,
-        unread: row.unread,
+        unread: param('unread'),
       })
       .onConflict(conflict =>
         conflict.columns(['membership_id', 'peer_id']).doUpdateSet(eb => ({
           ...latest,
           last_position: eb('conversations.last_position', '+', 1),
-          unread: eb('conversations.unread', '+', row.unread),
+          unread: eb('conversations.unread', '+', param('unread')),
         })),
       )
       .returning('last_position');
@@ -100,11 +103,11 @@ export async function readUpTo(
     .execute();
 }
 
-const sumUnread = prepared((db, {member}: {member: string}) =>
+const sumUnread = prepared((db, param: Params<{member: string}>) =>
   db
     .selectFrom('conversations')
     .select(eb => eb.fn.sum<number | null>('unread').as('count'))
-    .where('membership_id', '=', member),
+    .where('membership_id', '=', param('member')),
 );
 
 export async function countUnread(

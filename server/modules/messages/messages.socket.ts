@@ -8,7 +8,7 @@ import {
   transact,
   type Services,
 } from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {asRefusal, errorReply} from '../../platform/http/errors.ts';
 import {parseInput} from '../../platform/http/input.ts';
 import {Refusal, unauthorised} from '../../platform/http/refusal.ts';
@@ -23,14 +23,15 @@ const tooMany = new Refusal(429, 'too_many_requests', {
 });
 
 // By session, not by token: a socket outlives the token that opened it.
-const findSender = prepared((db, caller: {id: string; session_id: string}) =>
-  db
-    .selectFrom('sessions as s')
-    .innerJoin('memberships as m', 'm.user_id', 's.user_id')
-    .select('m.display_name')
-    .where('s.id', '=', caller.session_id)
-    .where('m.id', '=', caller.id)
-    .where('m.active', '=', true),
+const findSender = prepared(
+  (db, param: Params<{id: string; session_id: string}>) =>
+    db
+      .selectFrom('sessions as s')
+      .innerJoin('memberships as m', 'm.user_id', 's.user_id')
+      .select('m.display_name')
+      .where('s.id', '=', param('session_id'))
+      .where('m.id', '=', param('id'))
+      .where('m.active', '=', true),
 );
 
 async function send(

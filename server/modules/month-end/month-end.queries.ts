@@ -3,6 +3,7 @@ import {sumDays} from '../../../contract/leave-count.ts';
 import type {MonthOverview} from '../../../contract/month-end.ts';
 import type {OvertimeEntry} from '../../../contract/overtime.ts';
 import type {MemberReading} from '../../platform/context.ts';
+import {paramsOf} from '../../platform/db/prepared.ts';
 import {periodOf, touches} from '../leave/leave-filters.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
@@ -46,7 +47,7 @@ async function leaveIn(
     .select(['r.days', 'r.half', 'r.breakdown'])
     .where('r.org_id', '=', caller.org_id)
     .where('r.status', 'in', standing)
-    .where(touches(periodOf(start, end)))
+    .where(touches(paramsOf(periodOf(start, end))))
     .orderBy('m.sort_name')
     .orderBy('r.start')
     .execute();

@@ -8,7 +8,11 @@ import {
 } from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {paged, wholeList} from '../../platform/db/paging.ts';
-import {prepared, preparedByShape} from '../../platform/db/prepared.ts';
+import {
+  prepared,
+  preparedByShape,
+  type Params,
+} from '../../platform/db/prepared.ts';
 import {hourly, type Job} from '../../platform/jobs.ts';
 import {tellUser} from '../../platform/realtime/realtime.ts';
 import {presentNotification} from './notify.ts';
@@ -34,11 +38,11 @@ export async function listNotifications(
 }
 
 /** A notice about the account has no record, so no screen reads it on sight. */
-const findUnreadSubjects = prepared((db, {member}: {member: string}) =>
+const findUnreadSubjects = prepared((db, param: Params<{member: string}>) =>
   db
     .selectFrom('notifications')
     .select(['subject_type', 'subject_id'])
-    .where('membership_id', '=', member)
+    .where('membership_id', '=', param('member'))
     .where(isUnread)
     .where('subject_type', '<>', 'account')
     .groupBy(['subject_id', 'subject_type'])
@@ -54,14 +58,18 @@ export async function listUnreadSubjects({
 }
 
 const markRead = preparedByShape(
-  (db, ofOneRecord: boolean, key: {member: string; subject_id?: string}) =>
+  (
+    db,
+    ofOneRecord: boolean,
+    param: Params<{member: string; subject_id?: string}>,
+  ) =>
     db
       .updateTable('notifications')
       .set({read: true})
       .where(eb =>
         eb.and({
-          membership_id: key.member,
-          subject_id: ofOneRecord ? key.subject_id : undefined,
+          membership_id: param('member'),
+          subject_id: ofOneRecord ? param('subject_id') : undefined,
         }),
       )
       .where(notRead)

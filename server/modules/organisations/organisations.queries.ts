@@ -1,10 +1,10 @@
 import type {Reading} from '../../platform/context.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {found} from '../../platform/http/refusal.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 
-const findOrganisation = prepared((db, {id}: {id: string}) =>
-  db.selectFrom('organisations').selectAll().where('id', '=', id),
+const findOrganisation = prepared((db, param: Params<{id: string}>) =>
+  db.selectFrom('organisations').selectAll().where('id', '=', param('id')),
 );
 
 export async function loadOrganisation(

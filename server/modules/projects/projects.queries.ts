@@ -16,7 +16,7 @@ import type {
   Writing,
 } from '../../platform/context.ts';
 import {paged, wholeList} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {found, invalidField} from '../../platform/http/refusal.ts';
 import {managersOf} from '../members/managers.queries.ts';
@@ -24,12 +24,13 @@ import type {ProjectRow} from '../../schema/tables/tasks.ts';
 
 type Progress = ProjectOverview['progress'];
 
-const selectProject = prepared((db, key: {org_id: string; id: string}) =>
-  db
-    .selectFrom('projects')
-    .selectAll()
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id),
+const selectProject = prepared(
+  (db, param: Params<{org_id: string; id: string}>) =>
+    db
+      .selectFrom('projects')
+      .selectAll()
+      .where('org_id', '=', param('org_id'))
+      .where('id', '=', param('id')),
 );
 
 export async function findProject(

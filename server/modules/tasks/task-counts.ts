@@ -5,7 +5,7 @@ import {
 } from '../../../contract/tasks.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import type {Transaction} from '../../platform/db/database.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {scopeRelations, relations} from './task-relations.ts';
 import type {CountRow, ViewerRow} from '../../schema/tables/tasks.ts';
 
@@ -19,14 +19,14 @@ function byStatus<Value>(
   return values;
 }
 
-const addToCounts = prepared((db, change: CountRow) =>
+const addToCounts = prepared((db, param: Params<CountRow>) =>
   db
     .insertInto('task_counts')
     .values({
-      member_id: change.member_id,
-      tie: change.tie,
-      org_id: change.org_id,
-      ...byStatus(status => change[status]),
+      member_id: param('member_id'),
+      tie: param('tie'),
+      org_id: param('org_id'),
+      ...byStatus(status => param(status)),
     })
     .onConflict(conflict =>
       conflict
@@ -77,11 +77,11 @@ export function countViewers(
   });
 }
 
-const selectCounts = prepared((db, {id}: Caller) =>
+const selectCounts = prepared((db, param: Params<Caller>) =>
   db
     .selectFrom('task_counts')
     .select(['tie', ...taskStatuses])
-    .where('member_id', '=', id),
+    .where('member_id', '=', param('id')),
 );
 
 export async function countByStatus({

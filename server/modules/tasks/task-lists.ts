@@ -12,7 +12,11 @@ import {
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {readCursor, toPage} from '../../platform/db/paging.ts';
-import {preparedByShape} from '../../platform/db/prepared.ts';
+import {
+  paramsOf,
+  preparedByShape,
+  type Params,
+} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {WrittenJson} from '../../platform/http/written-json.ts';
 import {assignedRelations, literals, scopeRelations} from './task-relations.ts';
@@ -43,14 +47,14 @@ interface Values {
   limit: number;
 }
 
-function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
+function conditions(shape: Shape, param: Params<Values>): RawBuilder<SqlBool> {
   const all = [
-    sql`v.member_id = ${values.member_id}`,
-    sql`(v.due_key, v.task_id) > (${values.after_key}, ${values.after_id})`,
-    sql`v.due_key <= ${values.last_key}`,
-    shape.inProject && sql`v.project_id = ${values.project_id}`,
+    sql`v.member_id = ${param('member_id')}`,
+    sql`(v.due_key, v.task_id) > (${param('after_key')}, ${param('after_id')})`,
+    sql`v.due_key <= ${param('last_key')}`,
+    shape.inProject && sql`v.project_id = ${param('project_id')}`,
     shape.callerScope &&
-      seenBy(values.caller_id, 'v.task_id', shape.callerScope),
+      seenBy(param('caller_id'), 'v.task_id', shape.callerScope),
   ];
   return sql`${sql.join(all.filter(Boolean), sql` and `)}`;
 }
@@ -60,7 +64,7 @@ function conditions(shape: Shape, values: Values): RawBuilder<SqlBool> {
  * that is already in due order. Merging the runs reads about a page of entries
  * and sorts nothing. PostgreSQL merges only runs that state their order.
  */
-function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
+function mergedRuns(shape: Shape, param: Params<Values>): RawBuilder<unknown> {
   // Adding zero keeps the planner off the index that starts with the tie.
   const relations = shape.inProject
     ? [sql`v.tie + 0 in (${literals(shape.relations)})`]
@@ -71,7 +75,7 @@ function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
         select * from (
           select v.due_key, v.task_id from task_viewers v
           where ${hasRelation} and v.status = ${sql.lit(status)}
-            and ${conditions(shape, values)}
+            and ${conditions(shape, param)}
           order by 1, 2
         ) run`,
     ),
@@ -80,16 +84,20 @@ function mergedRuns(shape: Shape, values: Values): RawBuilder<unknown> {
 }
 
 /** For filters on the task itself: reads the candidates and sorts what passes. */
-function sifted(shape: Shape, values: Values, q?: string): RawBuilder<unknown> {
+function sifted(
+  shape: Shape,
+  param: Params<Values>,
+  q?: string,
+): RawBuilder<unknown> {
   const source = shape.underParent
-    ? sql`tasks t cross join task_viewers v where t.parent_id = ${values.parent_id} and`
+    ? sql`tasks t cross join task_viewers v where t.parent_id = ${param('parent_id')} and`
     : sql`task_viewers v cross join tasks t where`;
   return sql`
     select v.due_key, v.task_id from ${source} v.task_id = t.id
       and v.tie in (${literals(shape.relations)})
       and v.status in (${literals(shape.statuses)})
-      and t.updated_at >= ${values.updated_from}
-      and ${conditions(shape, values)} and ${holdsWords('t.search_text', q)}`;
+      and t.updated_at >= ${param('updated_from')}
+      and ${conditions(shape, param)} and ${holdsWords('t.search_text', q)}`;
 }
 
 type Found = Pick<TaskRow, 'reply_json'>;
@@ -97,16 +105,16 @@ type Found = Pick<TaskRow, 'reply_json'>;
 function pageQuery(
   db: Db,
   shape: Shape,
-  values: Values,
+  param: Params<Values>,
   q?: string,
 ): Compilable<Found> {
   const keys =
     q || shape.underParent || shape.recent
-      ? sifted(shape, values, q)
-      : mergedRuns(shape, values);
+      ? sifted(shape, param, q)
+      : mergedRuns(shape, param);
   const query = sql<Found>`
     select reply_json
-    from (${keys} order by 1, 2 limit ${values.limit} + 0) page cross join tasks
+    from (${keys} order by 1, 2 limit ${param('limit')} + 0) page cross join tasks
     where tasks.id = page.task_id
     order by page.due_key, page.task_id`;
   return {compile: () => query.compile(db)};
@@ -158,7 +166,11 @@ export async function taskPage(
     limit: limit + 1,
   };
   const rows = q
-    ? (await db.executeQuery(pageQuery(db, shape, values, q).compile())).rows
+    ? (
+        await db.executeQuery(
+          pageQuery(db, shape, paramsOf(values), q).compile(),
+        )
+      ).rows
     : await selectPage(db, shape, values);
   const page = toPage(rows, limit, row => {
     const last: Task = JSON.parse(row.reply_json);

@@ -11,7 +11,12 @@ import {attachmentsOf} from '../attachments/attachments.queries.ts';
 import type {MemberReading, Reading, Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {paged, toPage, wholeList} from '../../platform/db/paging.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {
+  paramsOf,
+  paramRow,
+  prepared,
+  type Params,
+} from '../../platform/db/prepared.ts';
 import {found} from '../../platform/http/refusal.ts';
 import {differingKeys, findReadableTask, pick} from './task-rows.ts';
 import {seenBy} from './task-viewers.ts';
@@ -33,17 +38,18 @@ const logOrder = ['created_at', 'id'];
 
 const entriesPerRecord = 30;
 
-export const insertEntry = prepared((db, row: EntryRow) =>
-  db.insertInto('task_entries').values(pick(row, entryColumns)),
+export const insertEntry = prepared((db, param: Params<EntryRow>) =>
+  db.insertInto('task_entries').values(paramRow(param, entryColumns)),
 );
 
-const selectActivity = prepared((db, key: {org_id: string; id: string}) =>
-  db
-    .selectFrom('task_entries')
-    .selectAll()
-    .where('id', '=', key.id)
-    .where('org_id', '=', key.org_id)
-    .where('edit', 'is', null),
+const selectActivity = prepared(
+  (db, param: Params<{org_id: string; id: string}>) =>
+    db
+      .selectFrom('task_entries')
+      .selectAll()
+      .where('id', '=', param('id'))
+      .where('org_id', '=', param('org_id'))
+      .where('edit', 'is', null),
 );
 
 export async function findActivity(
@@ -173,7 +179,7 @@ export async function listRecords(
     .where(eb =>
       eb.or([
         seenBy(caller.id, 'tasks.id'),
-        approves('tasks.id', viewerOf(context)),
+        approves('tasks.id', paramsOf(viewerOf(context))),
       ]),
     )
     .execute();

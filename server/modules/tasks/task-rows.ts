@@ -7,7 +7,12 @@ import type {
   MemberWriting,
   Writing,
 } from '../../platform/context.ts';
-import {prepared, preparedByShape} from '../../platform/db/prepared.ts';
+import {
+  paramRow,
+  prepared,
+  preparedByShape,
+  type Params,
+} from '../../platform/db/prepared.ts';
 import {found} from '../../platform/http/refusal.ts';
 import {asciiJson} from '../../platform/http/written-json.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
@@ -65,20 +70,21 @@ export function taskRow(orgId: string, fields: Task): TaskRow {
   };
 }
 
-const selectRow = prepared((db, key: {org_id: string; id: string}) =>
+const selectRow = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
     .selectFrom('tasks')
     .selectAll()
-    .where('org_id', '=', key.org_id)
-    .where('id', '=', key.id),
+    .where('org_id', '=', param('org_id'))
+    .where('id', '=', param('id')),
 );
 
-const selectSeen = prepared((db, key: {member_id: string; id: string}) =>
-  db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('id', '=', key.id)
-    .where(seenBy(key.member_id, 'tasks.id')),
+const selectSeen = prepared(
+  (db, param: Params<{member_id: string; id: string}>) =>
+    db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('id', '=', param('id'))
+      .where(seenBy(param('member_id'), 'tasks.id')),
 );
 
 export async function findSeenTask(
@@ -89,12 +95,13 @@ export async function findSeenTask(
 }
 
 /** A substitute's sight ends by the calendar, so it is not stored with the task. */
-const selectForSubstitute = prepared((db, key: Viewer & {id: string}) =>
-  db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('id', '=', key.id)
-    .where(approves('tasks.id', key)),
+const selectForSubstitute = prepared(
+  (db, param: Params<Viewer & {id: string}>) =>
+    db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('id', '=', param('id'))
+      .where(approves('tasks.id', param)),
 );
 
 /** One who stands in for a task's approver can also read it, but not change it. */
@@ -131,8 +138,8 @@ export async function holdTask(
   return found((await selectRow(tx.db, {org_id, id}))[0]);
 }
 
-const insertRow = prepared((db, row: TaskRow) =>
-  db.insertInto('tasks').values(pick(row, rowColumns)),
+const insertRow = prepared((db, param: Params<TaskRow>) =>
+  db.insertInto('tasks').values(paramRow(param, rowColumns)),
 );
 
 export async function insertTask(tx: Writing, row: TaskRow): Promise<TaskRow> {
@@ -141,8 +148,12 @@ export async function insertTask(tx: Writing, row: TaskRow): Promise<TaskRow> {
   return row;
 }
 
-const updateColumns = preparedByShape((db, columns: Column[], row: TaskRow) =>
-  db.updateTable('tasks').set(pick(row, columns)).where('id', '=', row.id),
+const updateColumns = preparedByShape(
+  (db, columns: Column[], param: Params<TaskRow>) =>
+    db
+      .updateTable('tasks')
+      .set(paramRow(param, columns))
+      .where('id', '=', param('id')),
 );
 
 /** Writes what differs, and tells those who see the task or saw it. */

@@ -5,7 +5,7 @@ import type {TaskScope} from '../../../contract/tasks.ts';
 import type {Reading, Writing} from '../../platform/context.ts';
 import type {Transaction} from '../../platform/db/database.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import {prepared} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {managersOf} from '../members/managers.queries.ts';
 import {countViewers} from './task-counts.ts';
 import {literals, scopeRelations, relations} from './task-relations.ts';
@@ -61,7 +61,7 @@ export function viewersOf(
 
 /** Whether the member sees the task whose id is in that column. */
 export function seenBy(
-  memberId: string,
+  memberId: string | Expression<string>,
   taskColumn: string,
   scope: TaskScope | 'all' = 'all',
 ): Expression<SqlBool> {
@@ -76,8 +76,8 @@ export function seenBy(
   )`;
 }
 
-const selectOwner = prepared((db, {id}: {id: string}) =>
-  db.selectFrom('projects').select('owner_id').where('id', '=', id),
+const selectOwner = prepared((db, param: Params<{id: string}>) =>
+  db.selectFrom('projects').select('owner_id').where('id', '=', param('id')),
 );
 
 async function surroundingsOf(
@@ -130,19 +130,19 @@ export async function rebuildViewers(
   return [...new Set([...former, ...rows].map(row => row.member_id))];
 }
 
-const selectViewers = prepared((db, {id}: {id: string}) =>
+const selectViewers = prepared((db, param: Params<{id: string}>) =>
   db
     .selectFrom('task_viewers')
     .select(['member_id', 'tie'])
-    .where('task_id', '=', id),
+    .where('task_id', '=', param('id')),
 );
 
 const moveViewers = prepared(
-  (db, row: Pick<ViewerRow, 'task_id' | 'status' | 'due_key'>) =>
+  (db, param: Params<Pick<ViewerRow, 'task_id' | 'status' | 'due_key'>>) =>
     db
       .updateTable('task_viewers')
-      .set({status: row.status, due_key: row.due_key})
-      .where('task_id', '=', row.task_id)
+      .set({status: param('status'), due_key: param('due_key')})
+      .where('task_id', '=', param('task_id'))
       .returning(['member_id', 'tie']),
 );
 

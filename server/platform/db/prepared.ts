@@ -1,53 +1,78 @@
-import type {Compilable, CompiledQuery} from 'kysely';
+import {sql, type Compilable, type Expression} from 'kysely';
 import type {Db} from './database.ts';
 import {engineOf, type Statement} from './dialect.ts';
 
-class Slot {
-  constructor(readonly name: string | symbol) {}
+/**
+ * A parameter of an SQL statement. It is typed as a promise too, because its
+ * value comes later, and TypeScript refuses a promise as a condition.
+ */
+export type Param<Value> = Expression<Value> & PromiseLike<unknown>;
+
+/** Gives the parameter of that name. The values themselves are out of reach. */
+export type Params<Values> = <Name extends keyof Values>(
+  name: Name,
+) => Param<Values[Name]>;
+
+/** Lets a query that is not prepared use a part written for prepared ones. */
+export function paramsOf<Values>(values: Values): Params<Values> {
+  return <Name extends keyof Values>(name: Name) =>
+    sql.val(values[name]) as Expression<unknown> as Param<Values[Name]>;
 }
 
-const slots = new Proxy({}, {get: (_, name) => new Slot(name)});
+/** One parameter for each column, for `values` and `set`. */
+export function paramRow<Row, Column extends keyof Row>(
+  param: Params<Row>,
+  columns: readonly Column[],
+): {[Name in Column]: Expression<Row[Name]>} {
+  return Object.fromEntries(columns.map(name => [name, param(name)])) as never;
+}
+
+/** One parameter for each item of a list whose length is the query's shape. */
+export function paramList<Item>(
+  param: Params<Item[]>,
+  length: number,
+): Expression<Item>[] {
+  return Array.from({length}, (_, index) => param(index));
+}
+
+class Placeholder {
+  constructor(readonly name: PropertyKey) {}
+}
+
+const placeholders = ((name: PropertyKey) =>
+  sql.val(new Placeholder(name))) as unknown as Params<never>;
 
 const names = new Map<string, string>();
 
 /** Lets PostgreSQL keep the plan of a statement that recurs. */
-export function keepPlan(sql: string): void {
-  names.set(sql, names.get(sql) ?? `query_${names.size}`);
+export function keepPlan(text: string): void {
+  names.set(text, names.get(text) ?? `query_${names.size}`);
 }
 
-export function preparedName(sql: string): string | undefined {
-  return names.get(sql);
+export function preparedName(text: string): string | undefined {
+  return names.get(text);
 }
 
-const writes = ['InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode'];
-
-function keep({sql, parameters, query}: CompiledQuery): Statement {
-  keepPlan(sql);
-  return {
-    sql,
-    // The builder's own array is frozen, and several times slower to map.
-    parameters: [...parameters],
-    resultUnused: writes.includes(query.kind) && !('returning' in query),
-  };
+function keep(query: Compilable<unknown>): Statement {
+  const {sql: text, parameters} = query.compile();
+  keepPlan(text);
+  // Kysely's own array is frozen, which makes it several times slower to map.
+  return {sql: text, parameters: [...parameters]};
 }
 
-/**
- * Builds a hot query once, since building costs more than running it.
- * `build` gets stand-ins for the values: pass them on, never branch on them.
- */
+/** Builds a frequent query once, since building it costs more than running it. */
 export function prepared<Values extends object, Row>(
-  build: (db: Db, values: Values) => Compilable<Row>,
+  build: (db: Db, param: Params<Values>) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
   let built: Statement | undefined;
   return async (db, values) => {
-    built ??= keep(build(db, slots as Values).compile());
-    const {sql, resultUnused} = built;
+    built ??= keep(build(db, placeholders));
     const parameters = built.parameters.map(parameter =>
-      parameter instanceof Slot
+      parameter instanceof Placeholder
         ? values[parameter.name as keyof Values]
         : parameter,
     );
-    return (await engineOf(db)({sql, parameters, resultUnused})).rows as Row[];
+    return (await engineOf(db)({sql: built.sql, parameters})).rows as Row[];
   };
 }
 
@@ -56,21 +81,16 @@ export function prepared<Values extends object, Row>(
  * on the shape, which must have few possible values.
  */
 export function preparedByShape<Shape, Values extends object, Row>(
-  build: (db: Db, shape: Shape, values: Values) => Compilable<Row>,
+  build: (db: Db, shape: Shape, param: Params<Values>) => Compilable<Row>,
 ): (db: Db, shape: Shape, values: Values) => Promise<Row[]> {
   const forms = new Map<string, (db: Db, values: Values) => Promise<Row[]>>();
   return (db, shape, values) => {
     const key = JSON.stringify(shape);
     let form = forms.get(key);
     if (!form) {
-      form = prepared((builder, standIns) => build(builder, shape, standIns));
+      form = prepared((builder, param) => build(builder, shape, param));
       forms.set(key, form);
     }
     return form(db, values);
   };
-}
-
-/** The stand-ins for a list of values whose length is part of the shape. */
-export function slotsFor<Item>(list: Item[], length: number): Item[] {
-  return Array.from({length}, (_, index) => list[index] as Item);
 }

@@ -2,7 +2,7 @@ import type {FastifyRequest} from 'fastify';
 import type {Endpoint} from '../../../contract/endpoint.ts';
 import {digest} from '../secrets.ts';
 import {transact, type Writing} from '../context.ts';
-import {prepared} from '../db/prepared.ts';
+import {prepared, type Params} from '../db/prepared.ts';
 import type {Tables} from '../db/tables.ts';
 import {hourly, type Job} from '../jobs.ts';
 import {brokenRule} from './refusal.ts';
@@ -28,21 +28,21 @@ interface Asked {
   uploads: UploadedFile[];
 }
 
-const findReply = prepared((db, request: RequestKey) =>
+const findReply = prepared((db, param: Params<RequestKey>) =>
   db
     .selectFrom('idempotency_keys')
     .select(['request_hash', 'reply'])
-    .where('user_id', '=', request.user_id)
-    .where('key', '=', request.key),
+    .where('user_id', '=', param('user_id'))
+    .where('key', '=', param('key')),
 );
 
-const storeReply = prepared((db, row: Stored) =>
+const storeReply = prepared((db, param: Params<Stored>) =>
   db.insertInto('idempotency_keys').values({
-    user_id: row.user_id,
-    key: row.key,
-    request_hash: row.request_hash,
-    reply: row.reply,
-    created_at: row.created_at,
+    user_id: param('user_id'),
+    key: param('key'),
+    request_hash: param('request_hash'),
+    reply: param('reply'),
+    created_at: param('created_at'),
   }),
 );
 
