@@ -71,3 +71,27 @@ test('mail waits for a dead mail server, then arrives once', async () => {
   await Promise.all([server.runJobs(), server.runJobs()]);
   assert.equal((await mailTo(login)).length, 1);
 });
+
+test('a password is never sent to a mail server that offers no TLS', async context => {
+  const passwords = [];
+  const plain = await mailServer({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    onAuth({password}, _, done) {
+      passwords.push(password);
+      done(null, {user: 'hr'});
+    },
+  });
+  await plain.start();
+  context.after(() => {
+    server.services.settings.smtpUrl = smtp.url;
+    return plain.stop();
+  });
+  for (const query of ['', '?requireTLS=false']) {
+    server.services.settings.smtpUrl =
+      plain.url.replace('//', '//hr:fictional@') + query;
+    await askForReset((await org.join()).login);
+    await server.runJobs();
+  }
+  assert.deepEqual([passwords, plain.inbox], [[], []]);
+});

@@ -4,7 +4,7 @@ import {SMTPServer} from 'smtp-server';
 import {freePort} from '../../scripts/free-port.ts';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function mailServer() {
+export async function mailServer(options = {}) {
   const port = await freePort();
   const inbox: {to: string; subject: string; text: string}[] = [];
   let server;
@@ -26,6 +26,7 @@ export async function mailServer() {
             done();
           }, done);
         },
+        ...options,
       });
       // A node that a test kills drops its connection.
       server.on('error', () => {});

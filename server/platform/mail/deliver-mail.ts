@@ -100,9 +100,13 @@ function settle(
 export async function deliverMail(services: Services): Promise<void> {
   const url = services.settings.smtpUrl;
   let claimed = url ? await claimDueMail(services) : [];
-  while (claimed.length > 0) {
+  while (url && claimed.length > 0) {
     const {createTransport} = await import('nodemailer');
-    const transport = createTransport(url);
+    const transport = createTransport({
+      url,
+      // Otherwise a server that offers no STARTTLS gets the password in clear.
+      requireTLS: new URL(url).password !== '',
+    });
     const finished = await Promise.all(
       claimed.map(async mail => {
         const isFinished = await send(services, transport, mail);
