@@ -240,3 +240,31 @@ test('a scan gets its reason, and a withdrawn payslip leaves the open viewer', a
   await shown(phone, 'Not found');
   assert.equal(await phone.locator('canvas:visible').count(), 0);
 });
+
+test('the import preview stops a newcomer with a member’s mailbox, and shows old and new values', async () => {
+  const org = await app.server.organisation();
+  const {login} = await org.join({
+    display_name: 'Ayşe Kaya',
+    hire_date: '2020-03-02',
+  });
+  const hr = await app.open(org.admin, '/admin/people/import');
+  const list = row => Buffer.from(`Name;E-mail;Hire date;Position\n${row}`);
+  await choose(
+    hr,
+    button(hr, 'Choose a file'),
+    'a.csv',
+    list(`Burak Aksoy;${login};;`),
+  );
+  await shown(
+    hr,
+    /belongs to Ayşe Kaya, and this row seems to be someone else/,
+  );
+  await choose(
+    hr,
+    button(hr, 'Choose another file'),
+    'b.csv',
+    list(`Ayşe Kaya;${login};03.02.2020;Usta`),
+  );
+  await shown(hr, 'Hire date: 2 Mar 2020 → 3 Feb 2020');
+  await screenshot(hr, 'import-differences');
+});

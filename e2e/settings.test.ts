@@ -4,7 +4,7 @@ import {startOpenIdProvider} from '../__tests__/support/openid-provider.ts';
 import {signIn, testPassword} from '../__tests__/support/sign-in.ts';
 import {accountApi} from '../contract/accounts.ts';
 import {identityProviderApi} from '../contract/identity-providers.ts';
-import {assertAccessible, startApp} from './support/index.ts';
+import {assertAccessible, screenshot, startApp} from './support/index.ts';
 
 const app = await startApp();
 const org = await app.server.organisation();
@@ -81,10 +81,10 @@ test('the help page has the help of the screens that the reader may open', async
   await page.getByText('Nothing matches your search').waitFor();
 });
 
-test('an administrator sets and removes the identity provider', async t => {
+test('an administrator sets, tests and removes the identity provider', async t => {
   const stored = () => org.admin.call(identityProviderApi.get);
   const {redirect_uri} = await stored();
-  const {settings, stop} = await startOpenIdProvider(redirect_uri);
+  const {settings, authorise, stop} = await startOpenIdProvider(redirect_uri);
   t.after(stop);
   const page = await app.open(org.admin, '/admin/identity-provider');
   await page.getByText(redirect_uri).waitFor();
@@ -95,6 +95,19 @@ test('an administrator sets and removes the identity provider', async t => {
   await button(page, 'Save').click();
   await button(page, 'Remove provider').waitFor();
   assert.equal((await stored()).provider?.issuer, settings.issuer);
+  const [toProvider] = await Promise.all([
+    page
+      .context()
+      .waitForEvent('request', request =>
+        request.url().startsWith(settings.issuer),
+      ),
+    button(page, 'Test sign-in').click(),
+  ]);
+  const verdict = await fetch(
+    await authorise(toProvider.url(), 'unverified@test.example'),
+  );
+  assert.match(await verdict.text(), /as unverified/);
+  await screenshot(page, 'identity-provider');
   await button(page, 'Remove provider').click();
   await inDialog(page, 'Remove').click();
   await button(page, 'Remove provider').waitFor({state: 'detached'});

@@ -8,7 +8,12 @@ import {peopleImportApi} from '../../contract/people-import.ts';
 import {pagesOf, pdfOf} from '../support/payslips.ts';
 import {linkIn, withMail} from '../support/queued-mail.ts';
 import {startTestServer} from '../support/server.ts';
-import {postForm, signIn, testPassword} from '../support/sign-in.ts';
+import {
+  postForm,
+  signInAddress,
+  signIn,
+  testPassword,
+} from '../support/sign-in.ts';
 
 const server = await startTestServer();
 after(server.stop);
@@ -186,4 +191,19 @@ test('the set-up checklist follows what has really been done', async () => {
     'chain',
     'payslips',
   ]);
+});
+
+test('after a reset of access, neither the old password nor a link asked for earlier works', async context => {
+  const {admin, join} = await server.organisation();
+  const {id, login} = await join();
+  const mailTo = withMail(server, context);
+  await postForm(`${server.url}/forgot-password`, {login});
+  const [{body}] = await mailTo(login);
+  await admin.call(memberApi.resetAccess, {id});
+  const page = signInAddress(server.url, 'v'.repeat(43));
+  assert.equal(
+    (await postForm(page, {login, password: testPassword})).status,
+    401,
+  );
+  assert.equal((await fetch(linkIn(body))).status, 410);
 });

@@ -8,6 +8,8 @@ export async function startOpenIdProvider(redirect_uri: string) {
   await once(http, 'listening');
   const issuer = `http://127.0.0.1:${http.address().port}`;
   const client = {client_id: 'workspace', client_secret: 'fictional-secret'};
+  /** Claims by subject. Anyone else's subject is also their verified address. */
+  const people: Record<string, object> = {};
   const provider = new Provider(issuer, {
     clients: [
       {
@@ -16,13 +18,17 @@ export async function startOpenIdProvider(redirect_uri: string) {
         token_endpoint_auth_method: 'client_secret_post',
       },
     ],
-    claims: {email: ['email', 'email_verified']},
+    claims: {
+      email: ['email', 'email_verified', 'xms_edov'],
+      profile: ['upn', 'preferred_username'],
+    },
     findAccount: (_, sub) => ({
       accountId: sub,
       claims: () => ({
         sub,
         email: sub,
         email_verified: !sub.startsWith('unverified'),
+        ...people[sub],
       }),
     }),
   });
@@ -56,6 +62,7 @@ export async function startOpenIdProvider(redirect_uri: string) {
 
   return {
     settings: {label: 'Test ID', issuer, ...client},
+    people,
     authorise,
     stop: () => http.close().closeAllConnections(),
   };

@@ -90,6 +90,7 @@ export const accountExamples: Examples = {
       client_secret: 'fictional-secret',
     },
   },
+  'POST /admin/identity-provider/test': {who: admin},
   'DELETE /admin/identity-provider': {who: admin},
 
   'GET /directory': {who: members},

@@ -1,13 +1,17 @@
 import {hash, verify} from '@node-rs/argon2';
-import type {Services} from '../../platform/context.ts';
+import {reading, type Services} from '../../platform/context.ts';
 import type {UserRow} from '../../schema/tables/accounts.ts';
 import {newSecret} from '../../platform/secrets.ts';
+import {findUser} from './users.queries.ts';
 import {countFailure, refuseIfThrottled, type Guesser} from './throttle.ts';
 
 /** Argon2id, with the library's default of 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize());
 }
+
+/** Stored in place of a hash when no password opens the account. */
+export const noPassword = '';
 
 let decoyHash: Promise<string> | undefined;
 
@@ -17,14 +21,10 @@ export async function checkPassword(
   attempt: Guesser & {password: string},
 ): Promise<UserRow | undefined> {
   await refuseIfThrottled(services, attempt);
-  const user = await services.database.db
-    .selectFrom('users')
-    .selectAll()
-    .where('login', '=', attempt.login)
-    .executeTakeFirst();
+  const user = await findUser(reading(services), attempt.login);
   // An unknown login takes as long as a known one.
   const stored =
-    user?.password_hash ?? (await (decoyHash ??= hashPassword(newSecret())));
+    user?.password_hash || (await (decoyHash ??= hashPassword(newSecret())));
   const matches = await verify(stored, attempt.password.normalize());
   // Again, because a burst of guesses all pass the first check together.
   await refuseIfThrottled(services, attempt);

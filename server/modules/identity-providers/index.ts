@@ -6,6 +6,7 @@ import {
   endProviderSessionsOnJoining,
   finishProviderSignIn,
   startProviderSignIn,
+  startProviderTest,
 } from './provider-sign-in.ts';
 import {
   providerLinks,
@@ -13,25 +14,31 @@ import {
   replaceProvider,
   setProvider,
 } from './providers.ts';
+import {releaseSubjects} from './subjects.queries.ts';
 
 export const identityProvidersModule: Module = {
   routes: [
     read(identityProviderApi.get, providerSettings),
     staged(identityProviderApi.set, setProvider),
+    staged(identityProviderApi.test, startProviderTest),
     write(identityProviderApi.remove, tx => replaceProvider(tx)),
   ],
   pages(app, services) {
-    hostPage(app, services, '/oidc/:token', async (visit, reply) =>
-      reply.redirect(await startProviderSignIn(visit), 303),
-    );
-    hostPage(app, services, '/oidc/:token/callback', async (visit, reply) => {
-      const returnedTo = new URL(
-        reply.request.url,
-        services.settings.publicUrl,
-      );
-      return reply.redirect(await finishProviderSignIn(visit, returnedTo), 303);
-    });
+    hostPage(app, services, '/oidc/:token', async visit => ({
+      redirect: await startProviderSignIn(visit),
+    }));
+    hostPage(app, services, '/oidc/:token/callback', finishProviderSignIn);
   },
   signInLinks: providerLinks,
-  membersChanged: endProviderSessionsOnJoining,
+  accessReset: (tx, memberId) => releaseSubjects(tx, [memberId]),
+  async membersChanged(tx, _orgId, revisions) {
+    const renamed = revisions.filter(
+      ({before, after}) => before?.user_id && before.login !== after.login,
+    );
+    await releaseSubjects(
+      tx,
+      renamed.map(({after}) => after.id),
+    );
+    await endProviderSessionsOnJoining(tx, revisions);
+  },
 };

@@ -1,21 +1,32 @@
-import {id, text} from '../../../contract/fields.ts';
+import {appRedirectUri} from '../../../contract/accounts.ts';
+import {id} from '../../../contract/fields.ts';
 import type {Language} from '../../../contract/language.ts';
-import {belongsOnlyTo, createAccount} from '../accounts/accounts.service.ts';
-import {deadLink} from '../accounts/links.ts';
-import {hashPassword} from '../accounts/passwords.ts';
+import {
+  transact,
+  transactIn,
+  type MemberReading,
+  type Services,
+  type Writing,
+} from '../../platform/context.ts';
+import {found, Refusal} from '../../platform/http/refusal.ts';
+import type {Revision} from '../../platform/module.ts';
+import type {Notice, Outcome, Visit} from '../../platform/pages/hosted-form.ts';
 import {digest, minutesFromNow, newSecret} from '../../platform/secrets.ts';
+import type {SignInRequest} from '../../schema/tables/accounts.ts';
+import type {
+  IdentityProvidersTables,
+  ProviderRow,
+} from '../../schema/tables/identity-providers.ts';
+import type {MemberRow} from '../../schema/tables/members.ts';
+import {createAccount} from '../accounts/accounts.service.ts';
+import {deadLink} from '../accounts/links.ts';
+import {noPassword} from '../accounts/passwords.ts';
 import {endSessions} from '../accounts/sessions.ts';
 import {grantSignIn, readSignInRequest} from '../accounts/sign-in-request.ts';
-import {sealOnProvider} from '../accounts/standing.ts';
-import {transact, transactIn, type Writing} from '../../platform/context.ts';
-import {forbidden, found, type Refusal} from '../../platform/http/refusal.ts';
-import type {MemberRow} from '../../schema/tables/members.ts';
 import {saveMember} from '../members/save-member.ts';
-import type {Revision} from '../../platform/module.ts';
-import type {Visit} from '../../platform/pages/hosted-form.ts';
-import type {ProviderRow} from '../../schema/tables/identity-providers.ts';
-import {authorisationUrl, vouchedEmail} from './openid.ts';
+import {authorisationUrl, fetchClaims, type Claims} from './openid.ts';
 import {findProvider} from './providers.ts';
+import {bindSubject, matchMember, refuseSharedAccount} from './subjects.ts';
 
 const signInMinutes = 10;
 
@@ -24,11 +35,13 @@ async function visitedProvider(visit: Visit): Promise<ProviderRow> {
 }
 
 /** Gives the provider's address to send the person to. */
-export async function startProviderSignIn(visit: Visit): Promise<string> {
-  const request = readSignInRequest(visit);
-  const provider = await visitedProvider(visit);
+async function depart(
+  services: Services,
+  provider: ProviderRow,
+  request: IdentityProvidersTables['provider_sign_ins']['request'],
+): Promise<string> {
   const [state, verifier] = [newSecret(), newSecret() + newSecret()];
-  await transact(visit.services, ({db}) =>
+  await transact(services, ({db}) =>
     db
       .insertInto('provider_sign_ins')
       .values({
@@ -40,72 +53,84 @@ export async function startProviderSignIn(visit: Visit): Promise<string> {
       })
       .execute(),
   );
-  return authorisationUrl(visit.services.settings, provider, {state, verifier});
+  // Android's browser keeps the provider's cookie after the app signs out, so
+  // the next person to hold the phone would get the last one's account.
+  const authenticateAgain =
+    'test' in request || request.redirect_uri === appRedirectUri;
+  return authorisationUrl(
+    services.settings,
+    provider,
+    {state, verifier},
+    {authenticateAgain},
+  );
 }
 
-function sharedAccount(): Refusal {
-  return forbidden({
-    en: 'This account is also used outside this organisation. Sign in with its password.',
-    tr: 'Bu hesap kurum dışında da kullanılıyor. Parolasıyla giriş yapın.',
-  });
+export async function startProviderSignIn(visit: Visit): Promise<string> {
+  const request = readSignInRequest(visit);
+  return depart(visit.services, await visitedProvider(visit), request);
 }
 
-/** A first sign-in joins, with an account whose password nobody knows. */
+export async function startProviderTest(
+  context: MemberReading,
+): Promise<{url: string}> {
+  const provider = found(await findProvider(context, context.caller.org_id));
+  return {url: await depart(context.services, provider, {test: true})};
+}
+
+/** A first sign-in takes the place of the invitation. */
 async function join(
   tx: Writing,
   member: MemberRow,
   language: Language,
-  password_hash: string,
 ): Promise<string> {
-  const {login, display_name} = member;
-  if (
-    await tx.db
-      .selectFrom('users')
-      .select('id')
-      .where('login', '=', login)
-      .executeTakeFirst()
-  ) {
-    throw sharedAccount();
-  }
-  const account = await createAccount(tx, {
-    login,
-    display_name,
+  const {id: user_id} = await createAccount(tx, {
+    login: member.login,
+    display_name: member.display_name,
     language,
-    password_hash,
+    password_hash: noPassword,
     is_operator: false,
   });
-  await saveMember(tx, {
-    before: member,
-    after: {...member, user_id: account.id},
-  });
-  return account.id;
-}
-
-function memberWithLogin(
-  {db}: Writing,
-  orgId: string,
-  email = '',
-): Promise<MemberRow> {
-  return db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('org_id', '=', orgId)
-    .where('login', '=', text(254).toLowerCase().safeParse(email).data ?? '')
-    .where('active', '=', true)
-    .executeTakeFirstOrThrow(() =>
-      forbidden({
-        en: 'No member of this organisation signs in with that verified e-mail address.',
-        tr: 'Bu kurumda, bu doğrulanmış e-posta adresiyle giriş yapan bir çalışan yok.',
-      }),
-    );
+  await saveMember(tx, {before: member, after: {...member, user_id}});
+  return user_id;
 }
 
 /** Gives the address that takes the person back to the app. */
-export async function finishProviderSignIn(
-  visit: Visit,
-  returnedTo: URL,
+function signIn(
+  {services, language}: Visit,
+  provider: ProviderRow,
+  request: SignInRequest,
+  claims: Claims,
 ): Promise<string> {
-  const {services, language} = visit;
+  return transactIn(services, provider.org_id, async tx => {
+    const member = await matchMember(tx, provider, claims);
+    const user_id = member.user_id ?? (await join(tx, member, language));
+    // Another organisation may be taking this account in at this moment.
+    await tx.lock(`provider sessions:${user_id}`);
+    await refuseSharedAccount(tx, {...member, user_id});
+    return grantSignIn(tx, request, {
+      user_id,
+      via_provider: true,
+      sealed_until: await bindSubject(tx, provider, user_id, claims),
+    });
+  });
+}
+
+function testPassed({display_name, login}: MemberRow): Notice {
+  return {
+    title: {
+      en: 'The identity provider works',
+      tr: 'Kimlik sağlayıcı çalışıyor',
+    },
+    text: {
+      en: `This account would sign in as ${display_name} (${login}). It was only a test, so nobody was signed in.`,
+      tr: `Bu hesap ${display_name} (${login}) olarak giriş yapar. Bu yalnızca bir denemeydi; oturum açılmadı.`,
+    },
+  };
+}
+
+export async function finishProviderSignIn(visit: Visit): Promise<Outcome> {
+  const {services, address} = visit;
+  const returnedTo = new URL(address, services.settings.publicUrl);
   const provider = await visitedProvider(visit);
   const {org_id} = provider;
   const state = returnedTo.searchParams.get('state') ?? '';
@@ -117,31 +142,29 @@ export async function finishProviderSignIn(
       .returning(['verifier', 'request'])
       .executeTakeFirstOrThrow(deadLink),
   );
-  const email = await vouchedEmail(services.settings, provider, returnedTo, {
-    state,
-    verifier,
-  });
-  const unknownPassword = await hashPassword(newSecret());
-  return transactIn(services, org_id, async tx => {
-    const member = await memberWithLogin(tx, org_id, email);
-    const user_id =
-      member.user_id ?? (await join(tx, member, language, unknownPassword));
-    await tx.lock(`provider sessions:${user_id}`);
-    if (!(await belongsOnlyTo(tx, user_id, org_id))) {
-      throw sharedAccount();
-    }
-    return grantSignIn(tx, request, {
-      user_id,
-      via_provider: true,
-      sealed_until: await sealOnProvider(tx, user_id, provider.chosen_at),
+  try {
+    const claims = await fetchClaims(services.settings, provider, returnedTo, {
+      state,
+      verifier,
     });
-  });
+    return 'test' in request
+      ? testPassed(await matchMember(visit, provider, claims))
+      : {redirect: await signIn(visit, provider, request, claims)};
+  } catch (error) {
+    if (error instanceof Refusal) {
+      // The message is left out, because it may hold a person's address.
+      services.log.warn(
+        {org_id, reason: error.code},
+        'Refused a sign-in through an identity provider',
+      );
+    }
+    throw error;
+  }
 }
 
-/** What one organisation's provider opened must not reach a second one. */
+/** A session that one organisation's provider opened must not reach a second organisation. */
 export async function endProviderSessionsOnJoining(
   tx: Writing,
-  _orgId: string,
   revisions: Revision<MemberRow>[],
 ): Promise<void> {
   for (const {before, after} of revisions) {

@@ -31,11 +31,11 @@ export function resetMail(
   const wording = {
     en: {
       subject: `${name}: choose a new password`,
-      body: `Dear ${display_name},\n\nAn administrator has reset your access and signed you out. Choose a new password here:\n\n${url}\n\nThe link works once, for ${hours} hours.`,
+      body: `Dear ${display_name},\n\nAn administrator has reset your access. You are signed out, and your old password no longer works. Choose a new password here:\n\n${url}\n\nThe link works once, for ${hours} hours.`,
     },
     tr: {
       subject: `${name}: yeni parolanızı belirleyin`,
-      body: `Sayın ${display_name},\n\nKurum yöneticiniz erişiminizi sıfırladı ve oturumlarınızı kapattı. Yeni parolanızı buradan belirleyin:\n\n${url}\n\nBağlantı ${hours} saat geçerlidir ve bir kez kullanılabilir.`,
+      body: `Sayın ${display_name},\n\nKurum yöneticiniz erişiminizi sıfırladı. Oturumlarınız kapatıldı; eski parolanız artık geçerli değil. Yeni parolanızı buradan belirleyin:\n\n${url}\n\nBağlantı ${hours} saat geçerlidir ve bir kez kullanılabilir.`,
     },
   };
   return {recipient: email ?? '', ...wording[locale]};

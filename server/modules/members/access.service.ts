@@ -1,8 +1,8 @@
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {memberApi} from '../../../contract/members.ts';
-import {belongsOnlyTo} from '../accounts/accounts.service.ts';
+import {belongsOnlyTo, replacePassword} from '../accounts/accounts.service.ts';
 import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
-import {endSessions} from '../accounts/sessions.ts';
+import {noPassword} from '../accounts/passwords.ts';
 import {sealOnMail} from '../accounts/standing.ts';
 import {audit} from '../audit/audit.ts';
 import {
@@ -137,7 +137,7 @@ async function newLinkFor(
       tr: 'Bu hesap kurum dışında da kullanıldığı için erişimi buradan sıfırlanamaz.',
     });
   }
-  await endSessions(tx, user_id, {});
+  await replacePassword(tx, user_id, {password_hash: noPassword});
   for (const module of tx.services.modules) {
     await module.accessReset?.(tx, id);
   }

@@ -14,6 +14,9 @@ export interface Visit extends Reading {
   typed: Record<string, unknown>;
   /** The path's ":token". */
   token: string;
+  /** The path and query, as they were asked for. */
+  address: string;
+  /** The client's network address. */
   source: string;
   language: Language;
 }
@@ -23,11 +26,13 @@ export interface Notice {
   text: Phrase;
 }
 
+export type Outcome = Notice | {redirect: string};
+
 /** A page that works without JavaScript: a form, and what posting it does. */
 export interface HostedForm {
   path: string;
   form(visit: Visit): Promise<Form>;
-  submit(visit: Visit): Promise<Notice | {redirect: string}>;
+  submit(visit: Visit): Promise<Outcome>;
 }
 
 const cannotContinue: Phrase = {en: 'Cannot continue', tr: 'Devam edilemiyor'};
@@ -42,6 +47,7 @@ function visitOf(services: Services, request: FastifyRequest): Visit {
     ...reading(services),
     typed,
     token: (request.params as {token?: string}).token ?? '',
+    address: request.url,
     source: request.ip,
     language: languageOf(typed.lang ?? request.headers['accept-language']),
   };
@@ -78,6 +84,16 @@ function sendNotice(
   return sendPage(reply, visit, title, content);
 }
 
+function sendOutcome(
+  reply: FastifyReply,
+  visit: Visit,
+  outcome: Outcome,
+): FastifyReply {
+  return 'redirect' in outcome
+    ? reply.redirect(outcome.redirect, 303)
+    : sendNotice(reply, visit, outcome);
+}
+
 async function respondWithForm(
   page: HostedForm,
   visit: Visit,
@@ -88,23 +104,20 @@ async function respondWithForm(
   let refusal: Refusal | undefined;
   if (request.method === 'POST') {
     try {
-      const outcome = await page.submit(visit);
-      return 'redirect' in outcome
-        ? reply.redirect(outcome.redirect, 303)
-        : sendNotice(reply, visit, outcome);
+      return sendOutcome(reply, visit, await page.submit(visit));
     } catch (error) {
       refusal = refusalFor(request, error);
       reply.code(refusal.status);
     }
   }
-  const content = formView(form, {...visit, address: request.url, refusal});
+  const content = formView(form, {...visit, refusal});
   return sendPage(reply, visit, form.title, content);
 }
 
 type Respond = (visit: Visit, reply: FastifyReply) => Promise<FastifyReply>;
 
 /** A hosted address whose refusals are shown as a page. */
-export function hostPage(
+function host(
   app: FastifyInstance,
   services: Services,
   url: string,
@@ -127,12 +140,23 @@ export function hostPage(
   });
 }
 
+export function hostPage(
+  app: FastifyInstance,
+  services: Services,
+  url: string,
+  visited: (visit: Visit) => Promise<Outcome>,
+): void {
+  host(app, services, url, async (visit, reply) =>
+    sendOutcome(reply, visit, await visited(visit)),
+  );
+}
+
 export function hostForm(
   app: FastifyInstance,
   services: Services,
   page: HostedForm,
 ): void {
-  hostPage(app, services, page.path, (visit, reply) =>
+  host(app, services, page.path, (visit, reply) =>
     respondWithForm(page, visit, reply),
   );
 }

@@ -17,6 +17,7 @@ import quality from './16-quality.ts';
 import performance from './17-performance.ts';
 import quickReads from './18-quick-reads.ts';
 import seals from './19-seals.ts';
+import providerSubjects from './20-provider-subjects.ts';
 
 /** In order, as SQL that both engines accept. A released one never changes. */
 export const migrations: Record<string, string> = {
@@ -39,4 +40,5 @@ export const migrations: Record<string, string> = {
   '17-performance': performance,
   '18-quick-reads': quickReads,
   '19-seals': seals,
+  '20-provider-subjects': providerSubjects,
 };

@@ -121,7 +121,7 @@ export const peopleAdmin = {
     reactivate: 'Reactivate',
     reset: 'Reset access',
     resetText:
-      '{{name}} is signed out everywhere and gets a link to choose a new password. If the link is shown to you, their earlier payslips stay sealed until a colleague confirms who holds the account. This is logged.',
+      '{{name}} is signed out everywhere, their password stops working, and they get a link to choose a new one. If the link is shown to you, their earlier payslips stay sealed until a colleague confirms who holds the account. This is logged.',
     resetMailed: 'The link was e-mailed to them.',
     newLink: 'Get a new link',
     newLinkText:

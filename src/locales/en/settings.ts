@@ -72,7 +72,17 @@ export const settings = {
     issuer: 'Issuer address',
     clientId: 'Client id',
     clientSecret: 'Client secret',
-    secretHint: 'It is never shown again, so enter it with every change.',
+    secretHint: 'Leave it empty to keep the saved one.',
+    claim: 'Claim that holds the login',
+    claimHint:
+      'Usually email. Use upn for ADFS, and preferred_username for Entra accounts with no mailbox. People must not be able to change it themselves.',
+    unverified: 'Accept unverified addresses',
+    unverifiedHint:
+      'Authentik marks every address as unverified. Turn this on only if people cannot change their own address there.',
+    testTitle: 'Try the saved settings',
+    testHint:
+      'Sign in at the provider with any member’s account. A new tab shows whom it matches, or what is wrong. Nobody is signed in here.',
+    test: 'Test sign-in',
     remove: 'Remove provider',
     removeTitle: 'Remove the provider?',
     removeMessage: 'Members will then need a password to sign in.',

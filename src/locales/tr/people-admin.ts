@@ -116,7 +116,7 @@ export const peopleAdmin: typeof english = {
     reactivate: 'Yeniden etkinleştir',
     reset: 'Erişimi sıfırla',
     resetText:
-      '{{name}} için tüm oturumlar kapatılır ve yeni parola bağlantısı oluşturulur. Bağlantı size gösterilirse önceki bordrolar, bir çalışma arkadaşı kişiyi doğrulayana kadar kilitli kalır. Bu işlem kayda geçer.',
+      '{{name}} için tüm oturumlar kapatılır, eski parola geçersiz olur ve yeni parola bağlantısı oluşturulur. Bağlantı size gösterilirse önceki bordrolar, bir çalışma arkadaşı kişiyi doğrulayana kadar kilitli kalır. Bu işlem kayda geçer.',
     resetMailed: 'Bağlantı kişiye e-postayla gönderildi.',
     newLink: 'Yeni bağlantı al',
     newLinkText:

@@ -75,7 +75,17 @@ export const settings: typeof english = {
     issuer: 'Sağlayıcı adresi',
     clientId: 'İstemci kimliği',
     clientSecret: 'İstemci parolası',
-    secretHint: 'Bir daha gösterilmez; her değişiklikte yeniden girin.',
+    secretHint: 'Kayıtlı parolayı korumak için boş bırakın.',
+    claim: 'Giriş adını taşıyan alan (claim)',
+    claimHint:
+      'Genellikle email. ADFS için upn, posta kutusu olmayan Entra hesapları için preferred_username yazın. Kişiler bu alanı kendileri değiştirememeli.',
+    unverified: 'Doğrulanmamış adresleri kabul et',
+    unverifiedHint:
+      'Authentik her adresi doğrulanmamış olarak bildirir. Yalnızca kişiler orada kendi adreslerini değiştiremiyorsa açın.',
+    testTitle: 'Kayıtlı ayarları deneyin',
+    testHint:
+      'Sağlayıcıda herhangi bir çalışanın hesabıyla giriş yapın. Hesabın kiminle eşleştiği ya da sorunun ne olduğu yeni sekmede gösterilir. Burada oturum açılmaz.',
+    test: 'Girişi dene',
     remove: 'Sağlayıcıyı kaldır',
     removeTitle: 'Sağlayıcı kaldırılsın mı?',
     removeMessage:

@@ -1,12 +1,18 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
 import {
   identityProviderApi,
   type ProviderSettings,
 } from '../../../contract/identity-providers.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
-import {Form, TextField, useEndpointForm} from '../../components/form';
+import {
+  Form,
+  SwitchField,
+  TextField,
+  useEndpointForm,
+} from '../../components/form';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
@@ -14,7 +20,14 @@ import {useAction} from '../../hooks/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useRead, useWrite} from '../../store/api';
 
-const blank = {label: '', issuer: '', client_id: '', client_secret: ''};
+const blank = {
+  label: '',
+  issuer: '',
+  client_id: '',
+  client_secret: '',
+  login_claim: 'email',
+  accept_unverified: false,
+};
 const verbatim = {autoCapitalize: 'none', autoCorrect: false} as const;
 
 function ProviderForm({
@@ -59,9 +72,39 @@ function ProviderForm({
         control={control}
         name="client_secret"
         label={t('settings.provider.clientSecret')}
-        hint={t('settings.provider.secretHint')}
+        hint={provider ? t('settings.provider.secretHint') : undefined}
+      />
+      <TextField
+        {...verbatim}
+        control={control}
+        name="login_claim"
+        label={t('settings.provider.claim')}
+        hint={t('settings.provider.claimHint')}
+      />
+      <SwitchField
+        control={control}
+        name="accept_unverified"
+        label={t('settings.provider.unverified')}
+        hint={t('settings.provider.unverifiedHint')}
       />
     </Form>
+  );
+}
+
+function TestCard(): ReactNode {
+  const {t} = useTranslation();
+  const [start] = useWrite(identityProviderApi.test);
+  const [test, busy] = useAction(async () => {
+    await Linking.openURL((await start({})).url);
+  });
+  return (
+    <Card
+      title={t('settings.provider.testTitle')}
+      subtitle={t('settings.provider.testHint')}>
+      <Button busy={busy} onPress={() => test()}>
+        {t('settings.provider.test')}
+      </Button>
+    </Card>
   );
 }
 
@@ -103,6 +146,7 @@ export default function IdentityProvider(): ReactNode {
               </Text>
             </Card>
             <ProviderForm key={provider?.issuer} provider={provider} />
+            {provider ? <TestCard /> : null}
             {provider ? <RemoveButton /> : null}
           </>
         )}
