@@ -7,6 +7,10 @@ export async function accessProblems(page: Page) {
   if (!(await page.evaluate("'axe' in window"))) {
     await page.evaluate(axe.source);
   }
+  // Text that is still fading in has too little contrast.
+  await page.waitForFunction(
+    `[...document.querySelectorAll('[style*="opacity"]')].every(({style}) => !/^0\\.\\d{3}/.test(style.opacity))`,
+  );
   const violations = await page.evaluate<axe.Result[]>(
     `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'], resultTypes: ['violations']})
       .then(results => results.violations)`,

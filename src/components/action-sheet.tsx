@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {Modal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {IconButton} from './button';
-import {Backdrop} from './dialog';
+import {useFadeIn} from './dialog';
 import {Overlay} from './overlay';
 import {Text} from './text';
 
@@ -45,26 +46,34 @@ export function SheetContent({
   );
 }
 
-/** A few choices at the lower edge. It does not slide in, so the next tap need not wait. */
+function Panel(props: SheetProps): ReactNode {
+  const {t} = useTranslation();
+  const backgroundColor = useAppTheme().colors.surface;
+  return (
+    <Modal
+      visible={useFadeIn()}
+      overlayAccessibilityLabel={t('common.close')}
+      onDismiss={props.onDismiss}
+      style={styles.layer}
+      contentContainerStyle={[styles.sheet, {backgroundColor}]}>
+      <ScrollView>
+        <SheetContent {...props} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+/** A few choices at the lower edge of the screen. */
 export function ActionSheet(props: SheetProps): ReactNode {
-  const {colors} = useAppTheme();
-  const {top} = useSafeAreaInsets();
   return (
     <Overlay label={props.title} onDismiss={props.onDismiss}>
-      <View style={[styles.layer, {paddingTop: top + space.xl}]}>
-        <Backdrop onPress={props.onDismiss} />
-        <View style={[styles.sheet, {backgroundColor: colors.surface}]}>
-          <ScrollView>
-            <SheetContent {...props} />
-          </ScrollView>
-        </View>
-      </View>
+      <Panel {...props} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
+  layer: {alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0},
   sheet: {
     flexShrink: 1,
     width: '100%',

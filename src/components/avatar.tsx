@@ -1,9 +1,6 @@
 import type {ReactNode} from 'react';
-import {View, type ViewStyle} from 'react-native';
-import {layout} from '../styles';
+import {Avatar as PaperAvatar} from 'react-native-paper';
 import {useAppTheme} from '../themes';
-import {Icon} from './icon';
-import {Text} from './text';
 
 function initialsOf(name: string): string {
   const letters =
@@ -12,36 +9,32 @@ function initialsOf(name: string): string {
   return `${letters[0] ?? ''}${last}`.toUpperCase();
 }
 
-function disc(size: number, backgroundColor: string): ViewStyle {
-  return {width: size, height: size, borderRadius: size / 2, backgroundColor};
-}
-
-interface Props {
+/** Decoration: the name itself is expected beside it. */
+export function Avatar({
+  name,
+  size = 40,
+}: {
   name: string;
   size?: number;
-}
-
-/** Decoration: the name itself is expected beside it. */
-export function Avatar({name, size = 40}: Props): ReactNode {
-  const {secondaryContainer, onSecondaryContainer: color} =
-    useAppTheme().colors;
+}): ReactNode {
+  const {colors} = useAppTheme();
   return (
-    <View aria-hidden style={[layout.centred, disc(size, secondaryContainer)]}>
-      <Text
-        maxFontSizeMultiplier={1}
-        style={{color, fontSize: size * 0.4, lineHeight: size}}>
-        {initialsOf(name)}
-      </Text>
-    </View>
+    <PaperAvatar.Text
+      aria-hidden
+      label={initialsOf(name)}
+      size={size}
+      color={colors.onSecondaryContainer}
+      maxFontSizeMultiplier={1}
+      labelStyle={{fontSize: size * 0.4}}
+      style={{backgroundColor: colors.secondaryContainer}}
+    />
   );
 }
 
 /** A large icon on a disc, above a heading. */
-export function Emblem({icon, size}: {icon: string; size: number}): ReactNode {
-  const {colors} = useAppTheme();
+export function Emblem(props: {icon: string; size: number}): ReactNode {
+  const {primary, surfaceVariant: backgroundColor} = useAppTheme().colors;
   return (
-    <View style={[layout.centred, disc(size, colors.surfaceVariant)]}>
-      <Icon source={icon} size={size * 0.6} color={colors.primary} />
-    </View>
+    <PaperAvatar.Icon {...props} color={primary} style={{backgroundColor}} />
   );
 }

@@ -1,93 +1,47 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {layout, space, touchTarget} from '../styles';
+import {
+  Button as PaperButton,
+  IconButton as PaperIconButton,
+  type ButtonProps,
+} from 'react-native-paper';
+import {layout, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
-import {Icon} from './icon';
-import {Text} from './text';
-import {Touchable} from './touchable';
-import type {TouchableProps} from './touchable.types';
+import type {TouchableProps} from './touchable';
 
-interface Shared extends Pick<
-  TouchableProps,
-  'disabled' | 'style' | 'onPress'
-> {
-  icon?: string;
+/** Paper's own spinner would be announced as a progress bar without a name. */
+function spinner({size, color}: {size: number; color: string}): ReactNode {
+  return <ActivityIndicator aria-hidden size={size} color={color} />;
 }
 
-interface MarkProps {
-  icon: string | undefined;
-  spins: boolean | undefined;
-  size: number;
-  color: string;
-}
+type Shared = Pick<TouchableProps, 'disabled' | 'style' | 'onPress'>;
 
-function Mark({icon, spins, size, color}: MarkProps): ReactNode {
-  if (spins) {
-    return <ActivityIndicator aria-hidden size={size} color={color} />;
-  }
-  return icon ? <Icon source={icon} size={size} color={color} /> : null;
-}
-
-interface Props extends Shared {
-  mode?: 'text' | 'outlined' | 'contained';
-  /** Narrow margins. */
-  compact?: boolean;
+interface Props extends Shared, Omit<ButtonProps, keyof Shared> {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   danger?: boolean;
-  textColor?: string;
-  accessibilityLabel?: string;
-  children: ReactNode;
 }
 
 export function Button({
-  mode = 'text',
-  icon,
-  compact,
   busy,
   danger,
-  textColor,
-  accessibilityLabel,
   style,
   onPress,
-  children,
   ...props
 }: Props): ReactNode {
-  const {colors} = useAppTheme();
-  const disabled = busy || props.disabled;
-  const [accent, onAccent] = danger
-    ? [colors.error, colors.onError]
-    : [colors.primary, colors.onPrimary];
-  const color = disabled
-    ? colors.onSurfaceDisabled
-    : (textColor ?? (mode === 'contained' ? onAccent : accent));
-  const grounds = {
-    text: null,
-    outlined: {borderColor: disabled ? colors.surfaceDisabled : colors.outline},
-    contained: {backgroundColor: disabled ? colors.surfaceDisabled : accent},
-  };
+  const {error, onError} = useAppTheme().colors;
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={onPress}
-      style={[
-        styles.button,
-        styles[mode],
-        compact && styles.compact,
-        grounds[mode],
-        style,
-      ]}>
-      {icon || busy ? (
-        <Mark icon={icon} spins={busy} size={18} color={color} />
-      ) : null}
-      <Text
-        variant="labelLarge"
-        numberOfLines={1}
-        style={[layout.shrink, {color}]}>
-        {children}
-      </Text>
-    </Touchable>
+    <PaperButton
+      {...props}
+      theme={
+        danger ? {colors: {primary: error, onPrimary: onError}} : undefined
+      }
+      icon={busy ? spinner : props.icon}
+      disabled={busy || props.disabled}
+      style={[styles.button, style]}
+      contentStyle={layout.touchable}
+      onPress={() => onPress?.()}
+    />
   );
 }
 
@@ -101,44 +55,28 @@ interface IconButtonProps extends Shared {
 }
 
 export function IconButton({
-  icon,
   label,
-  size = 24,
   mode,
   loading,
-  disabled,
   style,
   onPress,
+  ...props
 }: IconButtonProps): ReactNode {
-  const {colors} = useAppTheme();
-  const [ink, disc] = disabled
-    ? [colors.onSurfaceDisabled, colors.surfaceDisabled]
-    : mode === 'filled'
-      ? [colors.onPrimary, colors.primary]
-      : [colors.onSurfaceVariant, colors.surfaceVariant];
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={[layout.roundTarget, mode && {backgroundColor: disc}, style]}>
-      <Mark icon={icon} spins={loading} size={size} color={ink} />
-    </Touchable>
+    <PaperIconButton
+      {...props}
+      accessibilityLabel={label}
+      icon={loading ? spinner : props.icon}
+      mode={mode && (mode === 'filled' ? 'contained' : 'contained-tonal')}
+      selected={mode === 'filled'}
+      style={[layout.roundTarget, styles.icon, style]}
+      contentStyle={StyleSheet.absoluteFill}
+      onPress={() => onPress?.()}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    minWidth: 64,
-    minHeight: touchTarget,
-    borderRadius: touchTarget / 2,
-  },
-  text: {paddingHorizontal: space.md},
-  outlined: {paddingHorizontal: space.xl, borderWidth: 1},
-  contained: {paddingHorizontal: space.xl},
-  compact: {minWidth: touchTarget, paddingHorizontal: space.sm},
+  button: {minWidth: touchTarget, borderRadius: touchTarget / 2},
+  icon: {margin: 0},
 });

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Card as PaperCard, Divider} from 'react-native-paper';
 import {cornerRadius, layout, space} from '../styles';
 import {useAppTheme} from '../themes';
-import {Divider} from './divider';
-import {Muted, Text} from './text';
 import {Touchable} from './touchable';
 import {useFormat} from '../hooks/use-format';
 
@@ -27,31 +26,37 @@ function Heading({title, subtitle, at, left, right}: Props): ReactNode {
   const format = useFormat();
   const caption = [subtitle, at && format.ago(at)].filter(Boolean).join(' · ');
   return (
-    <View style={styles.heading}>
-      {left}
-      <View style={styles.titles}>
-        <Text variant="titleMedium" style={{color: colors.primary}}>
-          {title}
-        </Text>
-        {caption ? <Muted>{caption}</Muted> : null}
-      </View>
-      {right}
-    </View>
+    <PaperCard.Title
+      title={title}
+      titleVariant="titleMedium"
+      titleNumberOfLines={0}
+      titleStyle={[styles.line, {color: colors.primary}]}
+      subtitle={caption || undefined}
+      subtitleVariant="bodySmall"
+      subtitleNumberOfLines={0}
+      subtitleStyle={[styles.line, {color: colors.onSurfaceVariant}]}
+      left={left ? () => left : undefined}
+      leftStyle={styles.left}
+      right={() => right}
+      style={styles.heading}
+    />
   );
 }
 
 export function Card(props: Props): ReactNode {
   const {title, actions, onPress, onLongPress, children} = props;
-  const {colors} = useAppTheme();
-  const content = (
-    <>
-      {title ? <Heading {...props} /> : null}
-      {title && children ? <Divider /> : null}
-      {children ? <View style={styles.body}>{children}</View> : null}
-    </>
-  );
+  const content = [
+    title ? <Heading key="heading" {...props} /> : null,
+    title && children ? <Divider key="divider" /> : null,
+    children ? (
+      <PaperCard.Content key="body" style={styles.body}>
+        {children}
+      </PaperCard.Content>
+    ) : null,
+  ];
   return (
-    <View style={[styles.rounded, {backgroundColor: colors.surfaceVariant}]}>
+    <PaperCard mode="contained">
+      {/* Paper's own `onPress` has no role and would cover the buttons too. */}
       {onPress || onLongPress ? (
         <Touchable style={styles.rounded} {...{onPress, onLongPress}}>
           {content}
@@ -62,21 +67,19 @@ export function Card(props: Props): ReactNode {
       {actions ? (
         <View style={[layout.wrap, styles.actions]}>{actions}</View>
       ) : null}
-    </View>
+    </PaperCard>
   );
 }
 
-const inset = {paddingHorizontal: space.lg, paddingVertical: space.md};
-
 const styles = StyleSheet.create({
   rounded: {borderRadius: cornerRadius},
-  heading: {
-    ...inset,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+  heading: {minHeight: 0, paddingRight: space.lg, paddingVertical: space.md},
+  line: {minHeight: 0, paddingRight: space.sm},
+  left: {width: 'auto', height: 'auto', marginRight: space.md},
+  body: {gap: space.sm, paddingTop: space.md, paddingBottom: space.md},
+  actions: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
   },
-  titles: {flex: 1, gap: 2},
-  body: {...inset, gap: space.sm},
-  actions: {...inset, paddingTop: 0, justifyContent: 'flex-end'},
 });

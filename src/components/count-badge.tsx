@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useAppTheme} from '../themes';
-import {Text} from './text';
+import {Badge} from 'react-native-paper';
 
 interface Props {
   count: number;
@@ -14,39 +13,16 @@ export function badgeText(count: number): string {
 }
 
 export function CountBadge({count, corner}: Props): ReactNode {
-  const {colors} = useAppTheme();
   return count > 0 ? (
-    <Text
-      variant="labelSmall"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1}
-      style={[
-        styles.badge,
-        corner ? styles.corner : styles.inline,
-        {color: colors.onError, backgroundColor: colors.error},
-      ]}>
+    <Badge
+      size={corner ? 18 : 22}
+      style={[styles.badge, corner && styles.corner]}>
       {badgeText(count)}
-    </Text>
+    </Badge>
   ) : null;
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    paddingHorizontal: 3,
-    borderRadius: 11,
-    overflow: 'hidden',
-    fontWeight: '700',
-    letterSpacing: 0,
-    textAlign: 'center',
-  },
-  corner: {
-    position: 'absolute',
-    top: -6,
-    left: 14,
-    minWidth: 18,
-    maxWidth: 40,
-    lineHeight: 18,
-    pointerEvents: 'none',
-  },
-  inline: {alignSelf: 'center', minWidth: 22, lineHeight: 22, fontSize: 12},
+  badge: {alignSelf: 'center', fontSize: 11, fontWeight: '700', maxWidth: 40},
+  corner: {position: 'absolute', top: -6, left: 14, pointerEvents: 'none'},
 });

@@ -1,10 +1,9 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Dialog as PaperDialog} from 'react-native-paper';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {Overlay} from './overlay';
-import {Text} from './text';
 
 interface Props {
   title: string;
@@ -15,80 +14,63 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Dims the page. Readers and keyboards have their own ways to close a layer. */
-export function Backdrop({onPress}: {onPress: () => void}): ReactNode {
-  const {colors} = useAppTheme();
-  return (
-    <View
-      style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
-    />
-  );
+/** Paper fades a dialog in only if it was first drawn hidden. */
+export function useFadeIn(): boolean {
+  const [visible, setVisible] = useState(false);
+  useEffect(() => setVisible(true), []);
+  return visible;
 }
 
-/** Shown for as long as it is mounted. */
-export function Dialog({
+function Box({
   title,
   onDismiss,
   actions,
   scroll = true,
   children,
 }: Props): ReactNode {
-  const {colors} = useAppTheme();
-  const {top, bottom} = useSafeAreaInsets();
-  const margins = {
-    paddingTop: top + space.lg,
-    paddingBottom: bottom + space.lg,
-  };
+  const {background, outlineVariant} = useAppTheme().colors;
   return (
-    <Overlay label={title} onDismiss={onDismiss}>
-      <View style={[styles.layer, margins]}>
-        <Backdrop onPress={onDismiss} />
-        <View
-          style={[
-            styles.box,
-            {backgroundColor: colors.background},
-            {borderColor: colors.outlineVariant},
-          ]}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="titleLarge"
-            style={styles.title}>
-            {title}
-          </Text>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          <View style={[layout.wrap, styles.actions]}>{actions}</View>
-        </View>
-      </View>
+    <PaperDialog
+      visible={useFadeIn()}
+      onDismiss={onDismiss}
+      style={[
+        styles.box,
+        {backgroundColor: background, borderColor: outlineVariant},
+      ]}>
+      <PaperDialog.Title aria-level={2}>{title}</PaperDialog.Title>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      <View style={[layout.wrap, styles.actions]}>{actions}</View>
+    </PaperDialog>
+  );
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog(props: Props): ReactNode {
+  return (
+    <Overlay label={props.title} onDismiss={props.onDismiss}>
+      <Box {...props} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-  },
   box: {
-    width: '100%',
-    maxWidth: 480,
+    alignSelf: 'center',
     flexShrink: 1,
-    borderRadius: 28,
+    width: '92%',
+    maxWidth: 480,
+    marginHorizontal: 0,
+    marginVertical: space.lg,
     borderWidth: 1,
   },
-  title: {padding: space.xl, paddingBottom: space.md},
   content: {
     paddingHorizontal: space.xl,
     paddingVertical: space.xs,

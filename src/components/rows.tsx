@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {layout, space, touchTarget} from '../styles';
+import {Icon, List} from 'react-native-paper';
+import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
-import {Icon} from './icon';
 import {Muted, Text} from './text';
-import {Touchable} from './touchable';
-import type {TouchableProps} from './touchable.types';
+import type {TouchableProps} from './touchable';
 
 interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -24,10 +23,11 @@ interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
 export function Row({
   title,
   description,
-  descriptionLines,
+  descriptionLines = 0,
   icon,
   left,
   right,
+  role = 'button',
   onPress,
   ...pressable
 }: RowProps): ReactNode {
@@ -35,24 +35,27 @@ export function Row({
   const chevron = onPress && (
     <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
   );
-  const content = (
-    <>
-      {icon ? <Icon source={icon} size={24} color={colors.primary} /> : left}
-      <View style={layout.fill}>
-        <Text variant="bodyLarge">{title}</Text>
-        {description ? (
-          <Muted numberOfLines={descriptionLines}>{description}</Muted>
-        ) : null}
-      </View>
-      {right ?? chevron}
-    </>
-  );
-  return onPress ? (
-    <Touchable {...pressable} style={styles.row} onPress={onPress}>
-      {content}
-    </Touchable>
+  const start = icon ? (
+    <Icon source={icon} size={24} color={colors.primary} />
   ) : (
-    <View style={styles.row}>{content}</View>
+    left
+  );
+  return (
+    <List.Item
+      {...pressable}
+      accessible={Boolean(onPress)}
+      role={onPress && role}
+      title={title}
+      titleNumberOfLines={0}
+      description={description}
+      descriptionNumberOfLines={descriptionLines}
+      left={() => start}
+      right={() => right ?? chevron}
+      style={styles.row}
+      containerStyle={styles.line}
+      contentStyle={styles.texts}
+      onPress={onPress && (() => onPress())}
+    />
   );
 }
 
@@ -98,13 +101,12 @@ export function RowGroup({title, role, children}: RowGroupProps): ReactNode {
   const {colors} = useAppTheme();
   return (
     <View style={layout.bleed}>
-      <Text
+      <List.Subheader
         role="heading"
         aria-level={2}
-        variant="labelLarge"
         style={[styles.groupTitle, {color: colors.primary}]}>
         {title}
-      </Text>
+      </List.Subheader>
       <View role={role} aria-label={role && title}>
         {children}
       </View>
@@ -141,15 +143,10 @@ export function Fact({label, children}: FactProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.lg,
-    minHeight: touchTarget + space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
-  groupTitle: {paddingHorizontal: space.lg, paddingVertical: space.xs},
+  row: {paddingLeft: space.lg, paddingRight: space.lg},
+  line: {alignItems: 'center', gap: space.lg},
+  texts: {flexBasis: 0, paddingLeft: 0},
+  groupTitle: {paddingVertical: space.xs, fontWeight: '500'},
   fact: {flexDirection: 'row', gap: space.md, paddingVertical: 2},
   label: {flex: 2},
   value: {flex: 3, alignItems: 'flex-start'},

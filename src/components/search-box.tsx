@@ -1,10 +1,8 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
-import {layout, space, touchTarget} from '../styles';
-import {useAppTheme} from '../themes';
-import {IconButton} from './button';
-import {Icon} from './icon';
+import {StyleSheet} from 'react-native';
+import {Searchbar} from 'react-native-paper';
+import {layout, touchTarget} from '../styles';
 
 export interface SearchProps {
   value: string;
@@ -19,39 +17,25 @@ export function SearchBox({
   autoFocus,
 }: SearchProps & {autoFocus?: boolean}): ReactNode {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
   const name = label ?? t('common.search');
   return (
-    <View
-      style={[
-        layout.row,
-        styles.box,
-        {backgroundColor: colors.surfaceVariant},
-      ]}>
-      <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
-      <TextInput
-        role="searchbox"
-        aria-label={name}
-        placeholder={name}
-        placeholderTextColor={colors.onSurfaceVariant}
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
-        maxLength={200}
-        value={value}
-        onChangeText={onChange}
-        style={[styles.input, {color: colors.onSurface}]}
-      />
-      {value ? (
-        <IconButton
-          icon="close-circle"
-          size={18}
-          label={t('common.clear')}
-          onPress={() => onChange('')}
-        />
-      ) : null}
-    </View>
+    <Searchbar
+      role="searchbox"
+      aria-label={name}
+      placeholder={name}
+      searchAccessibilityLabel={name}
+      clearAccessibilityLabel={t('common.clear')}
+      // Without this, an empty box keeps an invisible Clear button.
+      right={value ? undefined : () => null}
+      autoFocus={autoFocus}
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxLength={200}
+      value={value}
+      onChangeText={onChange}
+      style={styles.box}
+      inputStyle={layout.touchable}
+    />
   );
 }
 
@@ -65,14 +49,4 @@ export function useSettled<Value>(value: Value): Value {
   return settled;
 }
 
-const styles = StyleSheet.create({
-  box: {borderRadius: touchTarget / 2, paddingLeft: space.md},
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: touchTarget,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-});
+const styles = StyleSheet.create({box: {height: touchTarget + 4}});

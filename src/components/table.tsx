@@ -6,10 +6,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import {DataTable} from 'react-native-paper';
 import {cornerRadius, layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
 import {Muted, Text} from './text';
-import {Touchable} from './touchable';
 
 export interface Column<Item> {
   title: string;
@@ -52,15 +52,11 @@ function contentOf<Item>(column: Column<Item>, item: Item): ReactNode {
 }
 
 function Cells<Item>({columns, item}: CellsProps<Item>): ReactNode {
-  return (
-    <View style={styles.row}>
-      {columns.map((column, index) => (
-        <View key={index} role="cell" style={[styles.cell, sizeOf(column)]}>
-          {contentOf(column, item)}
-        </View>
-      ))}
+  return columns.map((column, index) => (
+    <View key={index} role="cell" style={[styles.cell, sizeOf(column)]}>
+      {contentOf(column, item)}
     </View>
-  );
+  ));
 }
 
 /** Screen readers take the titles from the header row, as in the wide form. */
@@ -92,20 +88,19 @@ export function Table<Item>({
   const {colors} = useAppTheme();
   const stacked = useWindowDimensions().width < leastWidthForColumns;
   const RowCells = stacked ? StackedCells : Cells;
-  const line = {borderColor: colors.outlineVariant};
   return (
     <ScrollView
       horizontal={!stacked}
       tabIndex={0}
-      style={[styles.frame, line]}
+      style={[styles.frame, {borderColor: colors.outlineVariant}]}
       contentContainerStyle={styles.grow}>
-      <View role="table" aria-label={label} style={styles.grow}>
-        <View
+      <DataTable role="table" aria-label={label} style={styles.table}>
+        <DataTable.Header
           role="row"
           style={
             stacked
               ? styles.unseen
-              : [styles.row, {backgroundColor: colors.surfaceVariant}]
+              : [styles.header, {backgroundColor: colors.surfaceVariant}]
           }>
           {columns.map((column, index) => (
             <View
@@ -115,25 +110,18 @@ export function Table<Item>({
               <Text variant="labelLarge">{column.title}</Text>
             </View>
           ))}
-        </View>
-        {items.map((item, index) => {
-          const key = keyOf(item, index);
-          const cells = <RowCells columns={columns} item={item} />;
-          return onPress ? (
-            <Touchable
-              key={key}
-              role="row"
-              style={[styles.line, line]}
-              onPress={() => onPress(item)}>
-              {cells}
-            </Touchable>
-          ) : (
-            <View key={key} role="row" style={[styles.line, line]}>
-              {cells}
-            </View>
-          );
-        })}
-      </View>
+        </DataTable.Header>
+        {items.map((item, index) => (
+          <DataTable.Row
+            key={keyOf(item, index)}
+            role="row"
+            accessible={Boolean(onPress)}
+            style={styles.row}
+            onPress={onPress && (() => onPress(item))}>
+            <RowCells columns={columns} item={item} />
+          </DataTable.Row>
+        ))}
+      </DataTable>
     </ScrollView>
   );
 }
@@ -146,10 +134,15 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius,
   },
   grow: {flexGrow: 1},
-  line: {borderTopWidth: StyleSheet.hairlineWidth},
-  row: {flexDirection: 'row', alignItems: 'center', minHeight: touchTarget},
-  cell: {paddingHorizontal: space.md, paddingVertical: space.xs},
-  stack: {gap: space.xs, padding: space.md},
+  table: {flexGrow: 1, width: 'auto'},
+  header: {minHeight: touchTarget, paddingHorizontal: 0},
+  row: {paddingHorizontal: 0},
+  cell: {
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  stack: {flex: 1, gap: space.xs, padding: space.md},
   value: {flex: 2, alignItems: 'flex-start'},
   unseen: {height: 1, marginBottom: -2, overflow: 'hidden', opacity: 0},
   text: {maxWidth: '100%'},

@@ -1,10 +1,7 @@
 import {useRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {space, touchTarget} from '../styles';
-import {useAppTheme} from '../themes';
-import {Icon} from './icon';
-import {Text} from './text';
-import {Touchable} from './touchable';
+import {SegmentedButtons} from 'react-native-paper';
+import {space} from '../styles';
 
 export interface Option<Value> {
   value: Value;
@@ -25,7 +22,6 @@ export function Tabs<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
-  const {colors} = useAppTheme();
   const scroller = useRef<ScrollView>(null);
   const {width: windowWidth} = useWindowDimensions();
   const index = options.findIndex(option => option.value === value);
@@ -43,56 +39,26 @@ export function Tabs<Value extends string>({
       onContentSizeChange={revealChosen}
       style={styles.scroller}
       contentContainerStyle={styles.content}>
-      {options.map((option, place) => {
-        const chosen = place === index;
-        const color = chosen ? colors.onSecondaryContainer : colors.onSurface;
-        return (
-          <Touchable
-            key={option.value}
-            selected={chosen}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              place === 0 && styles.first,
-              place === options.length - 1 && styles.last,
-              {borderColor: colors.outline},
-              chosen && {backgroundColor: colors.secondaryContainer},
-            ]}>
-            {option.icon ? (
-              <Icon source={option.icon} size={18} color={color} />
-            ) : null}
-            <Text variant="labelLarge" numberOfLines={1} style={{color}}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      <SegmentedButtons
+        value={value}
+        onValueChange={onChange}
+        style={styles.buttons}
+        buttons={options.map(option => ({
+          ...option,
+          style: styles.button,
+          labelStyle: styles.label,
+        }))}
+      />
     </ScrollView>
   );
 }
 
-const round = touchTarget / 2;
-
 const styles = StyleSheet.create({
-  // Tabs that run off the window's edge, not the margin, show that there are more.
+  // Reaches the window's edges, where a cut-off tab shows that there are more.
   scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg},
   content: {flexGrow: 1, paddingHorizontal: space.lg},
-  segment: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minWidth: 56,
-    minHeight: touchTarget + 2,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderRightWidth: 0,
-  },
-  first: {borderTopLeftRadius: round, borderBottomLeftRadius: round},
-  last: {
-    borderRightWidth: 1,
-    borderTopRightRadius: round,
-    borderBottomRightRadius: round,
-  },
+  buttons: {flexGrow: 1},
+  button: {flexGrow: 1, flexShrink: 0, flexBasis: 'auto', minWidth: 56},
+  // Makes a segment 44 points tall, and narrow enough for four on a phone.
+  label: {marginVertical: 3, marginHorizontal: -4, maxWidth: 320},
 });

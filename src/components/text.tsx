@@ -1,35 +1,17 @@
 import type {ReactNode} from 'react';
-import {
-  Text as NativeText,
-  StyleSheet,
-  type TextProps,
-  View,
-} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Text as PaperText, type TextProps} from 'react-native-paper';
 import {layout, space} from '../styles';
-import {typeScale, useAppTheme} from '../themes';
+import {useAppTheme} from '../themes';
 
-interface Props extends TextProps {
-  variant?: keyof typeof typeScale;
-}
-
-/** Text on Material's scale, in the theme's colour. */
-export function Text({
-  variant = 'bodyMedium',
-  style,
-  ...props
-}: Props): ReactNode {
-  const color = useAppTheme().colors.onSurface;
-  return <NativeText {...props} style={[typeScale[variant], {color}, style]} />;
+export function Text(props: TextProps<never>): ReactNode {
+  return <PaperText variant="bodyMedium" {...props} />;
 }
 
 /** Secondary text: times, hints and labels. */
-export function Muted({
-  variant = 'bodySmall',
-  style,
-  ...props
-}: Props): ReactNode {
+export function Muted({style, ...props}: TextProps<never>): ReactNode {
   const color = useAppTheme().colors.onSurfaceVariant;
-  return <NativeText {...props} style={[typeScale[variant], {color}, style]} />;
+  return <PaperText variant="bodySmall" {...props} style={[{color}, style]} />;
 }
 
 interface SectionTitleProps {

@@ -1,41 +1,36 @@
 import type {ReactNode} from 'react';
-import {Platform, Pressable, StyleSheet, View} from 'react-native';
-import type {TouchableProps} from './touchable.types';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
 
-/** Shows on light and dark grounds alike. touchable.css has the same. */
-const shade = 'rgba(110, 128, 160, 0.28)';
-const ripple = {color: shade, foreground: true};
+export interface TouchableProps {
+  role?: 'button' | 'checkbox' | 'radio' | 'row' | 'tab';
+  'aria-label'?: string;
+  'aria-checked'?: boolean;
+  /** For a tab, or a button that stays pressed. */
+  selected?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  children?: ReactNode;
+}
 
-/** Anything that can be tapped. It shows the press within its own corners. */
+/** Anything that can be tapped. The ripple stays within its corners. */
 export function Touchable({
   role = 'button',
   selected,
-  style,
   onPress,
   children,
   ...props
 }: TouchableProps): ReactNode {
   return (
-    <Pressable
+    <TouchableRipple
       {...props}
+      borderless
       role={role}
-      aria-selected={selected}
-      android_ripple={ripple}
-      style={[styles.clipped, style]}
+      accessibilityState={{selected}}
       onPress={() => onPress?.()}>
-      {({pressed}) => (
-        <>
-          {children}
-          {pressed && Platform.OS !== 'android' ? (
-            <View style={[StyleSheet.absoluteFill, styles.pressed]} />
-          ) : null}
-        </>
-      )}
-    </Pressable>
+      <>{children}</>
+    </TouchableRipple>
   );
 }
-
-const styles = StyleSheet.create({
-  clipped: {overflow: 'hidden'},
-  pressed: {backgroundColor: shade, pointerEvents: 'none'},
-});

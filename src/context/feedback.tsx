@@ -66,11 +66,11 @@ function QuestionDialog({
 
 export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   const [asked, setAsked] = useState<Asked>();
-  const [toast, setToast] = useState<ToastContent>();
+  const [toast, setToast] = useState<ToastContent & {id: number}>();
   const [clearance, keepClear] = useState(0);
-  const dismiss = useCallback(() => setToast(undefined), []);
   const feedback = useMemo((): Feedback => {
-    const show: Feedback['show'] = (text, action) => setToast({text, action});
+    const show: Feedback['show'] = (text, action) =>
+      setToast(last => ({text, action, id: (last?.id ?? 0) + 1}));
     return {
       show,
       keepClear,
@@ -81,7 +81,7 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
         ),
     };
   }, []);
-  // Portals are drawn here, so that their content can ask and tell too.
+  // Portals are drawn inside the provider, so that dialogs can use it too.
   const page = useMemo(
     () => (
       <Portal.Host>
@@ -94,7 +94,7 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   return (
     <FeedbackContext value={feedback}>
       {page}
-      <Toast toast={toast} clearance={clearance} onDismiss={dismiss} />
+      <Toast toast={toast} clearance={clearance} />
     </FeedbackContext>
   );
 }

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {badgeText, CountBadge} from '../components/count-badge';
 import {Icon} from '../components/icon';
 import {Touchable} from '../components/touchable';
-import type {TouchableProps} from '../components/touchable.types';
+import type {TouchableProps} from '../components/touchable';
 import {useScreenText} from '../context/language';
 import type {NamedRoute} from './routes';
 import type {ScreenRoute} from './screen-route';

@@ -1,6 +1,5 @@
 import {DarkTheme, DefaultTheme, type Theme} from '@react-navigation/native';
 import merge from 'deepmerge';
-import {StyleSheet} from 'react-native';
 import {
   MD3DarkTheme,
   MD3LightTheme,
@@ -36,23 +35,6 @@ export const themes = {
   light: build(DefaultTheme, MD3LightTheme, light),
   dark: build(DarkTheme, MD3DarkTheme, dark),
 };
-
-const {fonts} = MD3LightTheme;
-
-/** The steps of Material's type scale that are in use. */
-export const typeScale = StyleSheet.create({
-  headlineMedium: {...fonts.headlineMedium},
-  headlineSmall: {...fonts.headlineSmall},
-  titleLarge: {...fonts.titleLarge},
-  titleMedium: {...fonts.titleMedium},
-  titleSmall: {...fonts.titleSmall},
-  bodyLarge: {...fonts.bodyLarge},
-  bodyMedium: {...fonts.bodyMedium},
-  bodySmall: {...fonts.bodySmall},
-  labelLarge: {...fonts.labelLarge},
-  labelMedium: {...fonts.labelMedium},
-  labelSmall: {...fonts.labelSmall},
-});
 
 /** A status's colour in a chart or on a dot is its tone's `text`. */
 export const taskStatusTones = {

@@ -8,3 +8,4 @@ export {Text, View} from './plain';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+export {Pressable} from './pressable';

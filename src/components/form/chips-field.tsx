@@ -1,11 +1,9 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
+import {Chip as PaperChip} from 'react-native-paper';
 import {layout, space, touchTarget} from '../../styles';
-import {useAppTheme} from '../../themes';
-import {Icon} from '../icon';
-import {Muted, Text} from '../text';
-import {Touchable} from '../touchable';
+import {Muted} from '../text';
 import {
   chosenIn,
   toggle,
@@ -21,7 +19,8 @@ interface ChipProps {
   label: string;
   icon?: string;
   checked: boolean;
-  role?: 'checkbox' | 'radio';
+  role?: 'checkbox' | 'radio' | 'button';
+  spokenLabel?: string;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -32,30 +31,24 @@ export function Chip({
   icon,
   checked,
   role = 'checkbox',
+  spokenLabel,
   disabled,
   onPress,
 }: ChipProps): ReactNode {
-  const {colors} = useAppTheme();
-  const color = checked ? colors.onSecondaryContainer : colors.onSurfaceVariant;
-  const shownIcon = icon ?? (checked ? 'check' : undefined);
   return (
-    <Touchable
-      role={role}
-      aria-checked={checked}
+    <PaperChip
+      compact
+      mode={checked ? 'flat' : 'outlined'}
+      icon={icon}
+      selected={checked}
       disabled={disabled}
-      onPress={onPress}
-      style={[
-        styles.chip,
-        {borderColor: checked ? colors.primary : colors.outline},
-        checked && {backgroundColor: colors.secondaryContainer},
-      ]}>
-      <View style={layout.row}>
-        {shownIcon ? <Icon source={shownIcon} size={18} color={color} /> : null}
-        <Text variant="labelLarge" style={[layout.shrink, {color}]}>
-          {label}
-        </Text>
-      </View>
-    </Touchable>
+      accessibilityRole={role}
+      accessibilityLabel={spokenLabel}
+      style={styles.chip}
+      textStyle={styles.text}
+      onPress={() => onPress()}>
+      {label}
+    </PaperChip>
   );
 }
 
@@ -105,14 +98,6 @@ export function ChipsField<Values extends FieldValues, Value extends Key>({
 
 const styles = StyleSheet.create({
   label: {marginBottom: space.sm},
-  chip: {
-    minHeight: touchTarget,
-    minWidth: touchTarget,
-    maxWidth: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderRadius: 10,
-  },
+  chip: {minWidth: touchTarget, maxWidth: '100%'},
+  text: {flexShrink: 1, marginVertical: space.md},
 });

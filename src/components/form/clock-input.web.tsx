@@ -1,7 +1,8 @@
-import {type CSSProperties, type ReactNode, useState} from 'react';
+import type {CSSProperties, ReactNode} from 'react';
+import {View} from 'react-native';
 import {useAppTheme} from '../../themes';
 import type {ClockInputProps} from './clock-input.types';
-import {inputHeight, Outline} from './outline';
+import {inputHeight, Outlined} from './field';
 
 const plain: CSSProperties = {
   boxSizing: 'border-box',
@@ -14,7 +15,7 @@ const plain: CSSProperties = {
   fontSize: 16,
 };
 
-/** The browser's own date or time input, inside our outline. */
+/** The browser's own date or time input, inside Paper's outline. */
 export function ClockInput({
   mode,
   label,
@@ -25,25 +26,31 @@ export function ClockInput({
   disabled,
 }: ClockInputProps): ReactNode {
   const {colors, fonts} = useAppTheme();
-  const [focused, setFocused] = useState(false);
   return (
-    <Outline {...{label, focused, error, disabled}}>
-      <input
-        type={mode}
-        aria-label={spokenLabel}
-        aria-invalid={Boolean(error)}
-        max={mode === 'date' ? '2199-12-31' : undefined}
-        value={value}
-        disabled={disabled}
-        onChange={event => onChange(event.target.value)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={{
-          ...plain,
-          fontFamily: fonts.bodyLarge.fontFamily,
-          color: value ? colors.onSurface : colors.onSurfaceVariant,
-        }}
-      />
-    </Outline>
+    <Outlined
+      {...{label, error, disabled}}
+      // An empty input shows the browser's pattern, so the label must stay above it.
+      value={value || ' '}
+      render={({onFocus, onBlur, onLayout}) => (
+        <View onLayout={onLayout}>
+          <input
+            type={mode}
+            aria-label={spokenLabel}
+            aria-invalid={Boolean(error)}
+            max={mode === 'date' ? '2199-12-31' : undefined}
+            value={value}
+            disabled={disabled}
+            onChange={event => onChange(event.target.value)}
+            onFocus={onFocus}
+            onBlur={onBlur}
+            style={{
+              ...plain,
+              fontFamily: fonts.bodyLarge.fontFamily,
+              color: value ? colors.onSurface : colors.onSurfaceVariant,
+            }}
+          />
+        </View>
+      )}
+    />
   );
 }

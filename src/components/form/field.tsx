@@ -1,17 +1,25 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   useController,
   type Control,
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextInput as NativeInput,
+  View,
+} from 'react-native';
+import {TextInput, type TextInputProps} from 'react-native-paper';
 import {layout, space} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
-import {inputHeight, Outline} from './outline';
+
+/** The height of the room inside Paper's outline. */
+export const inputHeight = 48;
 
 /** What every input takes, inside a form or on its own. */
 export interface InputProps {
@@ -74,6 +82,29 @@ export function FieldFrame({
   );
 }
 
+export type OutlinedProps = Omit<InputProps, 'hint'> &
+  Omit<TextInputProps, keyof InputProps | 'ref'> & {ref?: Ref<NativeInput>};
+
+/** Paper's outlined input. `render` puts another control inside the outline. */
+export function Outlined({label, error, ...input}: OutlinedProps): ReactNode {
+  const {colors} = useAppTheme();
+  return (
+    <TextInput
+      mode="outlined"
+      aria-label={label}
+      // Paper draws the label twice, and the input already carries it as its name.
+      label={
+        <NativeText aria-hidden aria-disabled={input.disabled}>
+          {label}
+        </NativeText>
+      }
+      error={Boolean(error)}
+      textColor={input.disabled ? colors.onSurfaceVariant : undefined}
+      {...input}
+    />
+  );
+}
+
 interface FieldButtonProps extends Omit<InputProps, 'hint'> {
   spokenLabel?: string;
   text: string;
@@ -92,23 +123,25 @@ export function FieldButton({
   onPress,
 }: FieldButtonProps): ReactNode {
   const {colors} = useAppTheme();
-  const labelColor = error ? colors.error : colors.onSurfaceVariant;
   return (
-    <Outline label={text !== '' && label} {...{error, disabled}}>
-      <Touchable
-        aria-label={text ? `${spokenLabel}: ${text}` : spokenLabel}
-        disabled={disabled}
-        onPress={onPress}
-        style={[layout.row, styles.button]}>
-        <Text
-          variant="bodyLarge"
-          numberOfLines={3}
-          style={[layout.fill, !text && {color: labelColor}]}>
-          {text || label}
-        </Text>
-        <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
-      </Touchable>
-    </Outline>
+    <Outlined
+      {...{label, error, disabled}}
+      value={text}
+      render={({onLayout}) => (
+        <View onLayout={onLayout}>
+          <Touchable
+            aria-label={text ? `${spokenLabel}: ${text}` : spokenLabel}
+            disabled={disabled}
+            onPress={onPress}
+            style={[layout.row, styles.button]}>
+            <Text variant="bodyLarge" numberOfLines={3} style={layout.fill}>
+              {text}
+            </Text>
+            <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
+          </Touchable>
+        </View>
+      )}
+    />
   );
 }
 
@@ -116,7 +149,6 @@ const styles = StyleSheet.create({
   note: {paddingHorizontal: space.lg, paddingTop: space.xs},
   button: {
     minHeight: inputHeight,
-    borderRadius: 4,
     paddingLeft: space.lg,
     paddingRight: space.md,
     paddingVertical: space.sm,

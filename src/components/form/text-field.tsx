@@ -1,60 +1,22 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useLanguage} from '../../context/language';
-import {space} from '../../styles';
-import {typeScale, useAppTheme} from '../../themes';
-import {FieldFrame, type Bound, type InputProps} from './field';
-import {inputHeight, Outline} from './outline';
+import {
+  FieldFrame,
+  Outlined,
+  type Bound,
+  type InputProps,
+  type OutlinedProps,
+} from './field';
 
-type TextBoxProps = InputProps &
-  Omit<TextInputProps, 'onFocus'> & {ref?: Ref<TextInput>};
+type TextBoxProps = InputProps & OutlinedProps;
 
 /** An outlined text input that is not tied to a form. */
-export function TextBox({
-  label,
-  hint,
-  error,
-  disabled,
-  placeholder,
-  style,
-  onBlur,
-  onChangeText,
-  ...input
-}: TextBoxProps): ReactNode {
-  const {colors} = useAppTheme();
-  const [focused, setFocused] = useState(false);
-  // Without a `value`, only the input knows what it holds.
-  const [isFilled, setFilled] = useState(Boolean(input.defaultValue));
-  const floats = focused || Boolean(input.value ?? isFilled);
-  const labelColor = error && !floats ? colors.error : colors.onSurfaceVariant;
+export function TextBox({hint, ...input}: TextBoxProps): ReactNode {
   return (
-    <FieldFrame hint={hint} error={error}>
-      <Outline label={floats && label} {...{focused, error, disabled}}>
-        <TextInput
-          aria-label={label}
-          readOnly={disabled}
-          placeholder={floats ? placeholder : label}
-          placeholderTextColor={labelColor}
-          cursorColor={colors.primary}
-          {...input}
-          onChangeText={text => {
-            setFilled(text !== '');
-            onChangeText?.(text);
-          }}
-          onFocus={() => setFocused(true)}
-          onBlur={event => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            input.multiline && styles.multiline,
-            {color: colors.onSurface},
-            style,
-          ]}
-        />
-      </Outline>
+    <FieldFrame hint={hint} error={input.error}>
+      <Outlined contentStyle={input.multiline && styles.multiline} {...input} />
     </FieldFrame>
   );
 }
@@ -118,19 +80,4 @@ export function NumberField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({
-  input: {
-    minHeight: inputHeight,
-    paddingHorizontal: space.lg,
-    fontFamily: typeScale.bodyLarge.fontFamily,
-    fontSize: typeScale.bodyLarge.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  multiline: {
-    minHeight: 104,
-    paddingTop: space.lg,
-    paddingBottom: space.sm,
-    textAlignVertical: 'top',
-  },
-});
+const styles = StyleSheet.create({multiline: {minHeight: 104}});

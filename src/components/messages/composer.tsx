@@ -4,17 +4,16 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  TextInput,
   type TextInputKeyPressEvent,
   View,
 } from 'react-native';
+import {TextInput} from 'react-native-paper';
 import {maxMessageFiles, maxMessageLength} from '../../../contract/messages.ts';
 import {newId} from '../../services/ids';
 import {useAppDispatch} from '../../store';
 import {enqueueMessage} from '../../store/messages';
 import {useMembership} from '../../store/session';
 import {layout, space, touchTarget} from '../../styles';
-import {useAppTheme} from '../../themes';
 import {IconButton} from '../button';
 import {AttachIcon} from '../files/attach-buttons';
 import {DraftFiles} from '../files/draft-attachments';
@@ -43,7 +42,6 @@ interface Props {
 
 export function Composer({threadId, onSent}: Props): ReactNode {
   const {t} = useTranslation();
-  const {colors, fonts} = useAppTheme();
   const dispatch = useAppDispatch();
   const orgId = useMembership().org_id;
   const draft = useAttachmentDraft();
@@ -79,11 +77,12 @@ export function Composer({threadId, onSent}: Props): ReactNode {
       <View style={styles.line}>
         <AttachIcon onFiles={draft.add} />
         <TextInput
+          mode="outlined"
+          dense
           multiline
           numberOfLines={linesFor(text)}
           aria-label={t('messages.message')}
           placeholder={t('messages.message')}
-          placeholderTextColor={colors.onSurfaceVariant}
           value={text}
           onChangeText={setText}
           onKeyPress={event => {
@@ -92,11 +91,9 @@ export function Composer({threadId, onSent}: Props): ReactNode {
               void (canSend && send());
             }
           }}
-          style={[
-            fonts.bodyLarge,
-            styles.input,
-            {color: colors.onSurface, borderColor: colors.outline},
-          ]}
+          style={layout.fill}
+          contentStyle={styles.input}
+          outlineStyle={styles.outline}
         />
         <IconButton
           icon="send"
@@ -114,13 +111,10 @@ const styles = StyleSheet.create({
   files: {maxHeight: 180},
   line: {flexDirection: 'row', alignItems: 'flex-end', gap: space.sm},
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: touchTarget,
     maxHeight: 144,
-    paddingHorizontal: space.lg,
-    paddingVertical: 9,
-    borderWidth: 1,
-    borderRadius: touchTarget / 2,
+    paddingTop: space.md,
+    paddingBottom: space.md,
   },
+  outline: {borderRadius: touchTarget / 2},
 });

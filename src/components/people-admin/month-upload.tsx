@@ -10,7 +10,7 @@ import {Select} from '../form';
 import {Notice} from '../notice';
 import {useFormat} from '../../hooks/use-format';
 import {DropZone} from './drop-zone';
-import {Meter} from './meter';
+import {Meter} from '../meter';
 
 /** Until the 20th, the payroll at hand is usually last month's. */
 const daysInArrears = 20;

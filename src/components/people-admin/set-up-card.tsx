@@ -6,7 +6,7 @@ import {routeNamed} from '../../navigation/routes';
 import {skip, useRead} from '../../store/api';
 import {useMayCall} from '../../store/session';
 import {Card} from '../card';
-import {Meter} from './meter';
+import {Meter} from '../meter';
 
 /** Draws nothing but for an administrator, in the browser, with steps left. */
 export function SetUpCard(): ReactNode {

@@ -18,7 +18,7 @@ import {layout} from '../../styles';
 import {Button} from '../button';
 import {Card} from '../card';
 import {Chips, FieldFrame, MemberField, useBinding} from '../form';
-import {Meter} from '../resources/meter';
+import {Meter} from '../meter';
 import type {FieldKind, InputProps} from '../resources/view';
 import {Muted} from '../text';
 import {useAction} from '../../hooks/use-action';

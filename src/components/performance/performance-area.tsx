@@ -13,7 +13,7 @@ import {useMembership} from '../../store/session';
 import {NumberField} from '../form';
 import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
-import {Meter} from '../resources/meter';
+import {Meter} from '../meter';
 import {statusMark} from '../resources/status';
 import {resourceView, type FieldKind} from '../resources/view';
 import {EvaluationPage, scores, subject} from './evaluation-parts';

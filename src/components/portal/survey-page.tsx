@@ -12,7 +12,7 @@ import {Button} from '../button';
 import {Card} from '../card';
 import {useLeaveGuard} from '../form';
 import {Notice} from '../notice';
-import {Meter} from '../resources/meter';
+import {Meter} from '../meter';
 import {ChoiceRow, RowGroup} from '../rows';
 import {Muted} from '../text';
 import {useAction} from '../../hooks/use-action';

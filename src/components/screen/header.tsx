@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Appbar} from 'react-native-paper';
 import {useScreenText} from '../../context/language';
 import {useGo, type Destination} from '../../navigation/go';
 import {BadgedIcon, RouteButton} from '../../navigation/route-badge';
@@ -27,7 +27,6 @@ export interface HeaderProps {
 
 const withShortcut = routes.filter(route => route.shortcut);
 
-const barHeight = 64;
 const leastTitleWidth = 128;
 
 function Shortcut({route, icon}: {route: NamedRoute; icon: string}): ReactNode {
@@ -99,24 +98,14 @@ export function Header(props: Props): ReactNode {
   const textOf = useScreenText();
   const title = props.title ?? textOf(screen).title;
   const [searching, setSearching] = useState(false);
-  const {top, left, right} = useSafeAreaInsets();
-  const bar = [
-    styles.bar,
-    {
-      height: barHeight + top,
-      paddingTop: top,
-      paddingHorizontal: space.xs + Math.max(left, right),
-      backgroundColor: colors.surface,
-      borderColor: colors.outlineVariant,
-    },
-  ];
+  const bar = [styles.bar, {borderColor: colors.outlineVariant}];
   if (search && (searching || search.value)) {
     const endSearch = (): void => {
       setSearching(false);
       search.onChange('');
     };
     return (
-      <View style={bar}>
+      <Appbar.Header mode="small" style={bar}>
         <IconButton
           icon="arrow-left"
           label={t('common.close')}
@@ -132,11 +121,11 @@ export function Header(props: Props): ReactNode {
             }}
           />
         </View>
-      </View>
+      </Appbar.Header>
     );
   }
   return (
-    <View style={bar}>
+    <Appbar.Header mode="small" style={bar}>
       {topLevel ? null : (
         <IconButton
           icon="arrow-left"
@@ -144,26 +133,25 @@ export function Header(props: Props): ReactNode {
           onPress={go.back}
         />
       )}
-      <View style={[layout.fill, !topLevel && styles.afterArrow]}>
-        {topLevel ? (
-          <TitleWithSwitcher title={title} />
-        ) : (
-          <Title title={title} subtitle={subtitle} />
-        )}
-      </View>
+      <Appbar.Content
+        style={styles.title}
+        title={
+          topLevel ? (
+            <TitleWithSwitcher title={title} />
+          ) : (
+            <Title title={title} subtitle={subtitle} />
+          )
+        }
+      />
       <Tools {...props} onSearch={search && (() => setSearching(true))} />
-    </View>
+    </Appbar.Header>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  afterArrow: {marginLeft: -space.sm},
+  bar: {borderBottomWidth: StyleSheet.hairlineWidth},
+  title: {marginLeft: 0},
   search: {flex: 1, paddingRight: space.md},
-  // Its count may reach past the circle.
+  // The badge may reach past the button's circle.
   shortcut: {overflow: 'visible'},
 });

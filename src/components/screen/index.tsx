@@ -1,13 +1,13 @@
 import {useNavigationState, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToastClearance} from '../../context/feedback';
 import {layout, space, useIsWide} from '../../styles';
 import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
 import {Banners} from './banners';
-import {Fab} from './fab';
 import {Header, type HeaderProps} from './header';
 import {roomForFab, useRefreshControl, type Refreshable} from './scrolling';
 
@@ -79,7 +79,14 @@ export function Screen({
           )}
           {fab ? (
             <View style={[column, styles.fabLine]}>
-              <Fab {...fab} />
+              <FAB
+                icon={fab.icon}
+                label={fab.label}
+                disabled={fab.disabled}
+                color={fab.disabled ? undefined : colors.onPrimary}
+                style={!fab.disabled && {backgroundColor: colors.primary}}
+                onPress={() => fab.onPress()}
+              />
             </View>
           ) : null}
         </View>
@@ -115,6 +122,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: 0,
     alignItems: 'flex-end',
+    padding: space.lg,
     pointerEvents: 'box-none',
   },
   footer: {borderTopWidth: StyleSheet.hairlineWidth},

@@ -1,13 +1,10 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
 import {useDirectory, useMembership} from '../../store/session';
-import {layout, space, touchTarget} from '../../styles';
-import {useAppTheme} from '../../themes';
-import {SelectDialog, useMemberOptions} from '../form';
-import {Icon} from '../icon';
-import {Text} from '../text';
+import {layout, space} from '../../styles';
+import {Chip, SelectDialog, useMemberOptions} from '../form';
 import {DueDialog, useDueText} from './due-dialog';
 import {statusIcons} from './task-looks';
 import {useTaskLookups} from './task-lookups';
@@ -22,29 +19,17 @@ interface FilterProps {
 }
 
 function Filter({label, text, dialog}: FilterProps): ReactNode {
-  const {colors} = useAppTheme();
   const [open, setOpen] = useState(false);
-  const color = text ? colors.onSecondaryContainer : colors.onSurfaceVariant;
-  const look = text
-    ? {backgroundColor: colors.secondaryContainer}
-    : {borderColor: colors.outlineVariant};
   return (
     <>
-      <Pressable
+      <Chip
         role="button"
-        aria-label={text ? `${label}: ${text}` : label}
-        style={({pressed}) => [styles.target, pressed && styles.pressed]}
-        onPress={() => setOpen(true)}>
-        <View style={[styles.chip, look]}>
-          <Text
-            variant="labelLarge"
-            numberOfLines={1}
-            style={[layout.shrink, {color}]}>
-            {text || label}
-          </Text>
-          <Icon source="menu-down" size={18} color={color} />
-        </View>
-      </Pressable>
+        icon="menu-down"
+        label={text || label}
+        spokenLabel={text ? `${label}: ${text}` : label}
+        checked={Boolean(text)}
+        onPress={() => setOpen(true)}
+      />
       {open ? dialog({label, onDismiss: () => setOpen(false)}) : null}
     </>
   );
@@ -165,20 +150,6 @@ export function FilterBar(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0, marginVertical: -space.xs},
+  bar: {flexGrow: 0, flexShrink: 0},
   content: {gap: space.sm, paddingHorizontal: space.lg},
-  target: {minHeight: touchTarget, justifyContent: 'center'},
-  pressed: {opacity: 0.6},
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    minHeight: 34,
-    maxWidth: 220,
-    paddingLeft: space.md,
-    paddingRight: space.xs,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    borderRadius: space.sm,
-  },
 });

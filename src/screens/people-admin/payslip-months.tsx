@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {payslipApi, type PayslipMonth} from '../../../contract/payslips.ts';
 import {Card} from '../../components/card';
 import {Loaded} from '../../components/loaded';
-import {Meter} from '../../components/people-admin/meter';
+import {Meter} from '../../components/meter';
 import {MonthUpload} from '../../components/people-admin/month-upload';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';

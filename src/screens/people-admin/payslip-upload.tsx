@@ -9,7 +9,7 @@ import {Button} from '../../components/button';
 import {EmptyState} from '../../components/empty-state';
 import {NotLoaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
-import {Meter} from '../../components/people-admin/meter';
+import {Meter} from '../../components/meter';
 import {UploadPreview} from '../../components/people-admin/upload-preview';
 import {Screen} from '../../components/screen';
 import {Muted} from '../../components/text';

@@ -10,7 +10,7 @@ import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Icon} from '../../components/icon';
 import {Loaded} from '../../components/loaded';
-import {Meter} from '../../components/people-admin/meter';
+import {Meter} from '../../components/meter';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../hooks/use-action';
 import {useGo} from '../../navigation/go';
