@@ -6,7 +6,7 @@ import {faultCode} from './platform/db/faults.ts';
 import {migrate} from './schema/migrate.ts';
 import {addRoutes, createApp} from './platform/http/app.ts';
 import {admit, admitMember} from './modules/accounts/callers.ts';
-import {modules} from './modules/index.ts';
+import {modules, rebuildDerivedData} from './modules/index.ts';
 import {createRealtime} from './platform/realtime/realtime.ts';
 import {acceptSockets} from './platform/realtime/sockets.ts';
 import {localUrl, type Settings} from './platform/settings.ts';
@@ -56,10 +56,12 @@ export async function createServer(
   const store = await openStore(settings, err =>
     app.log.error({err}, 'Database fault'),
   );
-  await migrate(store.database).catch(async (error: unknown) => {
-    await store.database.close();
-    stopWith('Cannot open the database')(error);
-  });
+  await migrate(store.database, rebuildDerivedData).catch(
+    async (error: unknown) => {
+      await store.database.close();
+      stopWith('Cannot open the database')(error);
+    },
+  );
   const realtime = createRealtime(app.server);
   const services: Services = {
     ...store,

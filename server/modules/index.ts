@@ -29,6 +29,7 @@ import {storageModule} from '../platform/storage/index.ts';
 import {tasksModule} from './tasks/index.ts';
 import {vehiclesModule} from './vehicles/index.ts';
 import {workloadModule} from './workload/index.ts';
+import type {Transaction} from '../platform/db/database.ts';
 import type {Module} from '../platform/module.ts';
 
 /** Their hooks run in this order. */
@@ -65,3 +66,10 @@ export const modules: Module[] = [
   qualityModule,
   performanceModule,
 ];
+
+/** Works all derived data out again from the records that it is derived from. */
+export async function rebuildDerivedData(tx: Transaction): Promise<void> {
+  for (const module of modules) {
+    await module.rebuildDerived?.(tx);
+  }
+}

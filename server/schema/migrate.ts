@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {CommandError} from '../platform/command-error.ts';
-import type {Database, Db} from '../platform/db/database.ts';
+import type {Database, Db, Transaction} from '../platform/db/database.ts';
 import {migrations} from './migrations/index.ts';
 
 /** Both engines then order text by code point, as `sortKey` expects. */
@@ -21,12 +21,12 @@ export function refuseUnknownMigrations(names: string[]): void {
   }
 }
 
-/** Applies those of the named migrations that are missing. */
+/** Applies those of the named migrations that are missing, and says whether any was. */
 export async function applyMigrations(
   db: Db,
   engine: Database['engine'],
   wanted = Object.keys(migrations),
-): Promise<void> {
+): Promise<boolean> {
   await sql`create table if not exists migrations (name text primary key)`.execute(
     db,
   );
@@ -41,12 +41,32 @@ export async function applyMigrations(
       await db.insertInto('migrations').values({name}).execute();
     }
   }
+  return wanted.some(name => !applied.includes(name));
+}
+
+type Rebuild = (tx: Transaction) => Promise<void>;
+
+/**
+ * Applies the missing migrations. Derived data is rebuilt after them, by
+ * today's code on today's tables, so no migration has to repeat its rules in SQL.
+ */
+export async function upgrade(
+  tx: Transaction,
+  engine: Database['engine'],
+  rebuildDerivedData: Rebuild,
+): Promise<void> {
+  if (await applyMigrations(tx.db, engine)) {
+    await rebuildDerivedData(tx);
+  }
 }
 
 /** Brings the store up to date in one transaction: all of it or none. */
-export function migrate(database: Database): Promise<void> {
-  return database.transact(async ({db, lock}) => {
-    await lock('migrations');
-    await applyMigrations(db, database.engine);
+export function migrate(
+  database: Database,
+  rebuildDerivedData: Rebuild,
+): Promise<void> {
+  return database.transact(async tx => {
+    await tx.lock('migrations');
+    await upgrade(tx, database.engine, rebuildDerivedData);
   });
 }

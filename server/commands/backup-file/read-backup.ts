@@ -7,8 +7,10 @@ import tar from 'tar-stream';
 import {batches} from '../../platform/db/batches.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
+import {rebuildDerivedData} from '../../modules/index.ts';
 import {
   applyMigrations,
+  upgrade,
   refuseUnknownMigrations,
 } from '../../schema/migrate.ts';
 import type {Tables} from '../../platform/db/tables.ts';
@@ -97,7 +99,8 @@ export async function readBackup(
   const entries = archive[Symbol.asyncIterator]();
   const migrations = await readMigrations(entries);
   const totals = {rows: 0, files: 0};
-  await transact(async ({db, lock}) => {
+  await transact(async tx => {
+    const {db, lock} = tx;
     await lock('migrations');
     const discardReplaced = await noteReplacedFiles(
       db,
@@ -109,7 +112,7 @@ export async function readBackup(
       loadEntries(db, entries, target, totals),
     );
     await verified;
-    await applyMigrations(db, engine);
+    await upgrade(tx, engine, rebuildDerivedData);
     await discardReplaced();
   });
   return totals;

@@ -27,7 +27,7 @@ const excerptLength = 160;
 
 type Wording = Pick<AnnouncementRow, 'title' | 'body'>;
 
-function derivedFrom({
+export function derivedFrom({
   title,
   body,
 }: Wording): Pick<AnnouncementRow, 'excerpt' | 'search_text'> {

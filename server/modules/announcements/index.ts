@@ -8,9 +8,11 @@ import {
   createAnnouncement,
   showAnnouncement,
   withdrawAnnouncement,
+  derivedFrom,
 } from './announcements.service.ts';
 import {spreadDue} from './notices.ts';
 import {listReaders, markRead, remindReaders} from './receipts.ts';
+import {recomputeColumns} from '../../platform/db/every-row.ts';
 
 export const announcementsModule: Module = {
   routes: [
@@ -34,4 +36,5 @@ export const announcementsModule: Module = {
     },
   ],
   attachmentOwners: {announcement: announcementFiles},
+  rebuildDerived: ({db}) => recomputeColumns(db, 'announcements', derivedFrom),
 };

@@ -6,7 +6,7 @@ import {
   mailInvitations,
   resetAccess,
 } from './access.service.ts';
-import {presentMember} from './member-rows.ts';
+import {changedMemberRow, presentMember} from './member-rows.ts';
 import {
   listColleagues,
   listContacts,
@@ -15,6 +15,7 @@ import {
 } from './members.queries.ts';
 import {addMember, changeMember} from './members.service.ts';
 import {describeSetUp} from './set-up.queries.ts';
+import {recomputeColumns} from '../../platform/db/every-row.ts';
 
 export const membersModule: Module = {
   routes: [
@@ -34,4 +35,9 @@ export const membersModule: Module = {
     staged(memberApi.invitationSheet, invitationSheet),
     read(memberApi.setUp, describeSetUp),
   ],
+  rebuildDerived: ({db}) =>
+    recomputeColumns(db, 'memberships', row => {
+      const {search_text, sort_name} = changedMemberRow(row, {});
+      return {search_text, sort_name};
+    }),
 };

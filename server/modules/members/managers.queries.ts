@@ -15,7 +15,7 @@ const selectPeople = preparedByShape(
 );
 
 export async function managersOf(
-  {db}: Reading,
+  {db}: Pick<Reading, 'db'>,
   memberIds: string[],
 ): Promise<Map<string, string | null>> {
   const managers: Map<string, string | null> = new Map();

@@ -5,6 +5,7 @@ import {evaluations} from './evaluations.ts';
 import {goals} from './goals.ts';
 import {jobAnalyses} from './job-analyses.ts';
 import {taskStatistics} from './statistics.ts';
+import {rebuildResources} from '../resources/resources.queries.ts';
 
 export const performanceModule: Module = {
   routes: [
@@ -13,4 +14,5 @@ export const performanceModule: Module = {
     ...jobAnalyses.routes,
     read(statisticsApi.get, taskStatistics),
   ],
+  rebuildDerived: tx => rebuildResources(tx, [evaluations, goals, jobAnalyses]),
 };

@@ -4,6 +4,7 @@ import type {Module} from '../../platform/module.ts';
 import {ideas} from './ideas.ts';
 import {portalItems} from './items.ts';
 import {answerSurvey, closeSurvey, surveys} from './surveys.ts';
+import {rebuildResources} from '../resources/resources.queries.ts';
 
 export const portalModule: Module = {
   routes: [
@@ -14,4 +15,5 @@ export const portalModule: Module = {
     write(surveyActions.close, closeSurvey),
   ],
   attachmentOwners: {portal_item: portalItems.attachments},
+  rebuildDerived: tx => rebuildResources(tx, [portalItems, ideas, surveys]),
 };

@@ -6,7 +6,12 @@ import {
   listProjects,
   showProject,
 } from './projects.queries.ts';
-import {changeProject, createProject} from './projects.service.ts';
+import {
+  changeProject,
+  createProject,
+  searchColumns,
+} from './projects.service.ts';
+import {recomputeColumns} from '../../platform/db/every-row.ts';
 
 export const projectsModule: Module = {
   routes: [
@@ -19,4 +24,5 @@ export const projectsModule: Module = {
       save: changeProject,
     }),
   ],
+  rebuildDerived: ({db}) => recomputeColumns(db, 'projects', searchColumns),
 };

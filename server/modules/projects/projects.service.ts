@@ -22,13 +22,23 @@ import {
   writeProject,
 } from './projects.queries.ts';
 
+export function searchColumns({name, description}: Project): {
+  search_text: string;
+  sort_name: string;
+} {
+  return {
+    search_text: fold(`${name} ${description}`),
+    sort_name: sortKey(name),
+  };
+}
+
 async function saveProject(
   tx: MemberWriting,
   before: Project,
   changes: ProjectChanges,
 ): Promise<Project> {
   const after = {...before, ...changes};
-  const {name, description, owner_id} = after;
+  const {owner_id} = after;
   const {org_id} = tx.caller;
   if (!datesInOrder(after)) {
     throw invalidField('end', endsBeforeStart);
@@ -39,8 +49,7 @@ async function saveProject(
   await writeProject(tx, {
     ...after,
     org_id,
-    search_text: fold(`${name} ${description}`),
-    sort_name: sortKey(name),
+    ...searchColumns(after),
   });
   tellOrganisation(tx, org_id, {topics: ['projects']});
   return after;

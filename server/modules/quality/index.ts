@@ -4,6 +4,7 @@ import type {Module} from '../../platform/module.ts';
 import {correctiveActions} from './actions.ts';
 import {qualityAudits} from './audits.ts';
 import {documents, openRevision, uploadRevision} from './documents.ts';
+import {rebuildResources} from '../resources/resources.queries.ts';
 
 export const qualityModule: Module = {
   routes: [
@@ -13,4 +14,6 @@ export const qualityModule: Module = {
     ...correctiveActions.routes,
     ...qualityAudits.routes,
   ],
+  rebuildDerived: tx =>
+    rebuildResources(tx, [documents, correctiveActions, qualityAudits]),
 };

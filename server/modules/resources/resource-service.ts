@@ -50,7 +50,7 @@ function idsIn(row: object | undefined, field: string): string[] {
 class ResourceService<T extends ResourceTypes, Row extends Stored> {
   constructor(
     private readonly api: Resource<T>,
-    private readonly rules: Rules<T, Row>,
+    readonly rules: Rules<T, Row>,
   ) {}
 
   get routes(): Route[] {

@@ -8,6 +8,8 @@ import {
 import type {Page, Paging} from '../../../contract/fields.ts';
 import {roles} from '../../../contract/roles.ts';
 import type {MemberReading, Reading, Writing} from '../../platform/context.ts';
+import type {Transaction} from '../../platform/db/database.ts';
+import {everyRow} from '../../platform/db/every-row.ts';
 import {paged} from '../../platform/db/paging.ts';
 import type {Tables} from '../../platform/db/tables.ts';
 import {indexBy} from '../../platform/index-by.ts';
@@ -19,7 +21,7 @@ import type {Placement} from './rules.ts';
 type AnyTables = Record<string, Stored>;
 
 /** Kysely cannot type a query whose table is a parameter. */
-function anyTables({db}: Reading): Kysely<AnyTables> {
+function anyTables({db}: Pick<Reading, 'db'>): Kysely<AnyTables> {
   return db as unknown as Kysely<AnyTables>;
 }
 
@@ -114,12 +116,12 @@ export function formerViewers<Row>(
   );
 }
 
-async function forgetViewers({db}: Writing, id: string): Promise<void> {
+async function forgetViewers({db}: Transaction, id: string): Promise<void> {
   await db.deleteFrom('resource_viewers').where('record_id', '=', id).execute();
 }
 
 export async function storeRow<Row extends Stored>(
-  tx: Writing,
+  tx: Transaction,
   placement: Placement<Row>,
   row: Row,
 ): Promise<void> {
@@ -143,6 +145,20 @@ export async function storeRow<Row extends Stored>(
       .insertInto('resource_viewers')
       .values(viewers.map(viewer => ({...key, viewer})))
       .execute();
+  }
+}
+
+/** Stores every row again, and with it its sort key and its viewers. */
+export async function rebuildResources(
+  tx: Transaction,
+  resources: {rules: Placement<never>}[],
+): Promise<void> {
+  for (const {rules} of resources) {
+    for await (const rows of everyRow<never>(tx.db, rules.table)) {
+      for (const row of rows) {
+        await storeRow(tx, rules, row);
+      }
+    }
   }
 }
 

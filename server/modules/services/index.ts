@@ -3,14 +3,18 @@ import {meetings, trainings} from './gatherings.ts';
 import {inventory} from './inventory.ts';
 import {jobPostings} from './job-postings.ts';
 import {serviceRequests} from './requests.ts';
+import {rebuildResources} from '../resources/resources.queries.ts';
+
+const resources = [
+  trainings,
+  meetings,
+  serviceRequests,
+  jobPostings,
+  inventory,
+];
 
 export const servicesModule: Module = {
-  routes: [
-    trainings,
-    meetings,
-    serviceRequests,
-    jobPostings,
-    inventory,
-  ].flatMap(resource => resource.routes),
+  routes: resources.flatMap(resource => resource.routes),
   attachmentOwners: {service_request: serviceRequests.attachments},
+  rebuildDerived: tx => rebuildResources(tx, resources),
 };

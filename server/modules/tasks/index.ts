@@ -16,6 +16,7 @@ import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers, followProjectOwner} from './follow-changes.ts';
 import {holdSeenTask} from './task-rows.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
+import {rebuildTasks} from './rebuild.ts';
 
 // Each of these writes locks a task and then its parent, so none can deadlock.
 const concurrent = {concurrent: true};
@@ -51,4 +52,5 @@ export const tasksModule: Module = {
   approvalSubjects: {task: taskApproval},
   membersChanged: followManagers,
   projectHandedOver: followProjectOwner,
+  rebuildDerived: rebuildTasks,
 };

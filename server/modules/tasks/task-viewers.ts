@@ -81,7 +81,7 @@ const selectOwner = prepared((db, param: Params<{id: string}>) =>
 );
 
 async function surroundingsOf(
-  context: Reading,
+  context: Pick<Reading, 'db'>,
   tasks: TaskRow[],
 ): Promise<Surroundings> {
   const people = tasks.flatMap(task => [task.creator_id, ...task.assignee_ids]);
@@ -103,12 +103,13 @@ export async function storeViewers(
   countViewers(tx, rows, former);
 }
 
-/** For a new task. Gives those who see it. */
+/** For tasks that have no viewers yet. Gives those who see them. */
 export async function addViewers(
-  tx: Writing,
-  task: TaskRow,
+  tx: Transaction,
+  ...tasks: TaskRow[]
 ): Promise<string[]> {
-  const rows = viewersOf(task, await surroundingsOf(tx, [task]));
+  const surroundings = await surroundingsOf(tx, tasks);
+  const rows = tasks.flatMap(task => viewersOf(task, surroundings));
   await storeViewers(tx, rows);
   return rows.map(row => row.member_id);
 }
