@@ -10,7 +10,6 @@ import {
 import {useRead, type ReadResult} from '../api';
 import {useAppSelector} from '../hooks';
 import {useMembership} from '../session';
-import {selectTablesRead} from '../tables';
 import {
   useHeldTasks,
   useTaskViewer,
@@ -34,26 +33,17 @@ export function useHome(): ReadResult<Home> {
   return useRead(homeApi.get, {team: true});
 }
 
-/**
- * My work that is due by a date: as the Tasks screen lists it, and Home's own
- * until that arrives. Unknown while the device's tasks are being read.
- */
-export function useWorkDueBy(
-  {next_tasks}: Home,
-  due_to: string,
-): ShownTask[] | undefined {
+/** My work that is due by a date, from Home's reply and the device's tasks. */
+export function useWorkDueBy({next_tasks}: Home, due_to: string): ShownTask[] {
   const matches = useMatcher(
     useMemo(() => ({scope: 'mine', status: workingStatuses, due_to}), [due_to]),
   );
   const listed = useWithPending(next_tasks);
-  const held = useHeldTasks(matches);
-  const isKnown = useAppSelector(selectTablesRead);
-  return isKnown
-    ? [
-        ...held.filter(task => !listed.some(({id}) => id === task.id)),
-        ...listed.filter(matches),
-      ]
-    : undefined;
+  const stored = useHeldTasks(matches);
+  return [
+    ...stored.filter(task => !listed.some(({id}) => id === task.id)),
+    ...listed.filter(matches),
+  ];
 }
 
 interface ShownOverview extends TaskOverview {
@@ -66,16 +56,6 @@ const isWorking = (task: Task): boolean =>
   workingStatuses.includes(task.status);
 
 const selectPending = taskListOf(task => task.sync !== undefined);
-
-/** Stops at enough, since thousands may follow. */
-function firstFew(
-  sorted: ShownTask[],
-  fits: (task: ShownTask) => boolean,
-): ShownTask[] {
-  const found: ShownTask[] = [];
-  sorted.some(task => fits(task) && found.push(task) === mostNext);
-  return found;
-}
 
 function recount(
   counts: TaskOverview['task_counts'],
@@ -108,7 +88,7 @@ export function useTaskOverview(
   );
   const stored = useAppSelector(tasks.select);
   return useMemo(() => {
-    // The server's word holds while the directory, which says who reports to whom, loads.
+    // Until the directory says who reports to whom, use the server's answer.
     const inScope = (task: ShownTask): boolean =>
       matches(task) || (!task.sync && listed.includes(task));
     const listedIds = new Set(listed.map(task => task.id));
@@ -117,10 +97,11 @@ export function useTaskOverview(
     // All my open tasks are on the device, so the sixth moves up offline too.
     const last = scope === 'mine' ? next_tasks[mostNext - 1] : undefined;
     const following = last
-      ? firstFew(
-          working,
-          task => !listedIds.has(task.id) && compareTasks(task, last) > 0,
-        )
+      ? working
+          .filter(
+            task => !listedIds.has(task.id) && compareTasks(task, last) > 0,
+          )
+          .slice(0, mostNext)
       : [];
     return {
       task_counts: recount(

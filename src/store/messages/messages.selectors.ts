@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Message} from '../../../contract/messages.ts';
 import type {RootState} from '../store';
-import {defineTable, selectTablesRead} from '../tables';
+import {defineTable} from '../tables';
 
 export const messages = defineTable<Message>('messages');
 
@@ -16,13 +16,8 @@ export const selectStored = createSelector(
 );
 
 /** The same, as far back as none is missing, so that no gap is hidden. */
-export const selectUnbroken = createSelector(
-  [selectStored, selectTablesRead],
-  (stored, isRead) =>
-    // While rows are being read, an old message would pass for the latest.
-    isRead
-      ? stored.filter(
-          (message, index) => message.position + index === stored[0]?.position,
-        )
-      : [],
+export const selectUnbroken = createSelector(selectStored, stored =>
+  stored.filter(
+    (message, index) => message.position + index === stored[0]?.position,
+  ),
 );

@@ -7,7 +7,7 @@ import type {Source} from '../api/freshness';
 import {forgetSnapshots} from '../api/reads.cache';
 import {wipeCache} from '../cache';
 import type {AppThunk} from '../store';
-import {openingRows} from './opening-rows';
+import {readRows} from '../tables/tables.storage';
 import {
   isMemberOf,
   organisationEntered,
@@ -38,7 +38,7 @@ export function chooseOrganisation(orgId: string): AppThunk {
     const {session} = getState();
     if (orgId !== session.orgId && isMemberOf(session, orgId)) {
       sessionVault()?.set('organisation', orgId);
-      dispatch(organisationEntered({orgId, stored: openingRows(orgId)}));
+      dispatch(organisationEntered({orgId, rows: readRows(orgId)}));
     }
   };
 }

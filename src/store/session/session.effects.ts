@@ -22,7 +22,7 @@ import {readsApi} from '../api/reads.api';
 import {forgetSnapshots} from '../api/reads.cache';
 import {discardAll} from '../outbox/outbox.effects';
 import type {AppThunk} from '../store';
-import {openingRows} from './opening-rows';
+import {readRows} from '../tables/tables.storage';
 import {openingOrganisation, readProfile, saveProfile} from './profile.effects';
 import {serverChosen, sessionClosed, sessionOpened} from './session.reducer';
 
@@ -36,8 +36,8 @@ function showStoredSession(problem?: string): AppThunk {
     forgetSnapshots();
     if (signInId && profile) {
       const orgId = openingOrganisation(profile);
-      const stored = orgId ? openingRows(orgId) : undefined;
-      dispatch(sessionOpened({signInId, profile, orgId, stored}));
+      const rows = orgId ? readRows(orgId) : undefined;
+      dispatch(sessionOpened({signInId, profile, orgId, rows}));
     } else {
       dispatch(sessionClosed(problem));
       dispatch(readsApi.util.resetApiState());

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Account, Membership} from '../../../contract/accounts.ts';
-import type {Stored} from '../tables/tables.reducer';
+import type {RowChange} from '../tables/tables.reducer';
 
 export interface Profile {
   account: Account;
@@ -22,9 +22,9 @@ export function isMemberOf({profile}: SessionState, orgId?: string): boolean {
 }
 
 /** The organisation and its records arrive together, so no frame mixes two. */
-interface Entrance {
+interface ActiveOrganisation {
   orgId: string | undefined;
-  stored?: Stored;
+  rows?: RowChange[];
 }
 
 export const sessionSlice = createSlice({
@@ -37,7 +37,11 @@ export const sessionSlice = createSlice({
     },
     sessionOpened: (
       {serverAddress},
-      {payload}: PayloadAction<Entrance & {signInId: string; profile: Profile}>,
+      {
+        payload,
+      }: PayloadAction<
+        ActiveOrganisation & {signInId: string; profile: Profile}
+      >,
     ) => {
       const {signInId, profile, orgId} = payload;
       return {started: true, serverAddress, signInId, profile, orgId};
@@ -45,7 +49,7 @@ export const sessionSlice = createSlice({
     profileChanged(state, {payload}: PayloadAction<Profile>) {
       state.profile = payload;
     },
-    organisationEntered(state, {payload}: PayloadAction<Entrance>) {
+    organisationEntered(state, {payload}: PayloadAction<ActiveOrganisation>) {
       state.orgId = payload.orgId;
     },
     sessionClosed: (

@@ -1,19 +1,14 @@
 import type {AppThunk, RootState} from '../store';
 import {type Row, Rows} from './rows';
-import {changeRows, readStoredRows, takeFetched, tick} from './tables.effects';
+import {changeRows, tick} from './tables.effects';
 import type {RowChange} from './tables.reducer';
 
-export {readStoredRows, type Row, Rows};
-
-/** False for a moment after launch, while thousands of stored rows are read. */
-export function selectTablesRead({tables}: RootState): boolean {
-  return !tables.unread;
-}
+export {type Row, Rows};
 
 export interface Loaded<Item> {
   rows: Item[];
-  /** Says which held rows the answer would have listed. The rest of those go. */
-  covers?(held: Item): boolean;
+  /** Stored rows that pass this test and are not in `rows` are removed. */
+  covers?(stored: Item): boolean;
 }
 
 /** Records by id, as the server last gave them, kept for each organisation. */
@@ -45,19 +40,17 @@ export function defineTable<Item extends Row>(table: string): Table<Item> {
     put: (orgId, rows) => changeRows(puts(orgId, rows)),
     remove: (orgId, ids) => changeRows(removals(orgId, ids)),
     load: (orgId, fetch) => async (dispatch, getState) => {
-      if (!selectTablesRead(getState())) {
-        await dispatch(readStoredRows());
-      }
       const asOf = tick();
       const result = await fetch();
       const listed = new Set(result.rows.map(row => row.id));
       const isActive = getState().tables.orgId === orgId;
-      const held = isActive && result.covers ? select(getState()).values() : [];
-      const gone = held
+      const stored =
+        isActive && result.covers ? select(getState()).values() : [];
+      const gone = stored
         .filter(row => result.covers?.(row) && !listed.has(row.id))
         .map(row => row.id);
       const changes = [...removals(orgId, gone), ...puts(orgId, result.rows)];
-      await dispatch(takeFetched(changes, asOf));
+      dispatch(changeRows(changes, asOf));
       return result;
     },
   };

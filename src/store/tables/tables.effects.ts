@@ -1,18 +1,12 @@
 import {sessionVault} from '../../services/credentials';
 import {isMemberOf} from '../session/session.reducer';
 import type {AppThunk} from '../store';
-import {inSlices} from './in-slices';
-import {inShelfOrder} from './rows';
-import {
-  restRead,
-  type RowChange,
-  rowsChanged,
-  type Stored,
-} from './tables.reducer';
-import {keyOf, readRow, readRows, rowKeys, writeRow} from './tables.storage';
+import {type RowChange, rowsChanged} from './tables.reducer';
+import {keyOf, readRow, writeRow} from './tables.storage';
 
+/** A counter that orders fetches and changes. The time of day can go back. */
 let clock = 0;
-/** The moment that each row's present state was known to be true. */
+/** For each row, the count at which its present state was known to be true. */
 const knownAt = new Map<string, number>();
 
 export function tick(): number {
@@ -21,8 +15,8 @@ export function tick(): number {
 }
 
 /**
- * Writes changes to the device and returns those that count. What was asked
- * for at one moment never replaces what became known after it.
+ * Writes changes to the device and returns those that were written. A reply
+ * never replaces a row that changed after its request was sent.
  */
 export function storeRows(
   changes: RowChange[],
@@ -50,49 +44,6 @@ export function changeRows(changes: RowChange[], asOf?: number): AppThunk {
   };
 }
 
-/** `changeRows` for a fetch's many rows. It stops if the session ends. */
-export function takeFetched(
-  changes: RowChange[],
-  asOf: number,
-): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const {signInId} = getState().session;
-    return inSlices(changes, some => {
-      if (getState().session.signInId === signInId) {
-        dispatch(changeRows(some, asOf));
-      }
-    });
-  };
-}
-
-function readRest(orgId: string, unread: Stored): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const isWanted = (): boolean => getState().tables.unread === unread;
-    await inSlices(inShelfOrder(rowKeys(orgId)), keys => {
-      if (isWanted()) {
-        dispatch(rowsChanged({changes: readRows(keys)}));
-      }
-    });
-    if (isWanted()) {
-      dispatch(restRead());
-    }
-  };
-}
-
-const readings = new WeakMap<Stored, Promise<void>>();
-
-/** Resolves once the store has every row that the device holds. */
-export function readStoredRows(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const {orgId, unread} = getState().tables;
-    if (orgId && unread) {
-      const reading = readings.get(unread) ?? dispatch(readRest(orgId, unread));
-      readings.set(unread, reading);
-      await reading;
-    }
-  };
-}
-
 let outsideKeys = new Set<string>();
 
 /** The rows that other browser tabs have written since this was last called. */
@@ -106,7 +57,7 @@ export function takeOutsideChanges(): RowChange[] {
 export function followOtherTabs(): AppThunk {
   return dispatch => {
     sessionVault()?.onOutsideChange(key => {
-      // A missing row may only have been evicted; a refetch will tell.
+      // Removals are ignored, since the other tab may only have needed room.
       if (key && readRow(key)?.row && outsideKeys.add(key).size === 1) {
         setTimeout(
           () => dispatch(rowsChanged({changes: takeOutsideChanges()})),

@@ -15,29 +15,18 @@ export interface RowAddress {
 }
 
 export interface RowChange extends RowAddress {
-  /** None removes it. */
+  /** Undefined removes the row. */
   row: Row | undefined;
-}
-
-/** What the device holds of an organisation, as far as it has been read. */
-export interface Stored {
-  rows: RowChange[];
-  /** There are more, too many to read before the first frame. */
-  partial: boolean;
 }
 
 export const rowsChanged = createAction<{changes: RowChange[]}>(
   'tables/rowsChanged',
 );
 
-export const restRead = createAction('tables/restRead');
-
 /** Holds the active organisation's rows only. The others' are on the device. */
 interface TablesState {
   orgId?: string;
   tables: Readonly<Record<string, Rows>>;
-  /** Set until the rest is read. Each entrance has its own. */
-  unread?: Stored;
 }
 
 /** Keeps the identity of every row and table that stays the same. */
@@ -67,15 +56,11 @@ export function tablesReducer(
   action: UnknownAction,
 ): TablesState {
   if (isAnyOf(sessionOpened, organisationEntered)(action)) {
-    const {orgId, stored} = action.payload;
-    const unread = stored?.partial ? stored : undefined;
-    return applyChanges({orgId, tables: {}, unread}, stored?.rows ?? []);
+    const {orgId, rows = []} = action.payload;
+    return applyChanges({orgId, tables: {}}, rows);
   }
   if (isAnyOf(rowsChanged, outboxChanged)(action)) {
     return applyChanges(state, action.payload.changes);
-  }
-  if (restRead.match(action)) {
-    return {...state, unread: undefined};
   }
   return sessionClosed.match(action) ? initialState : state;
 }

@@ -20,15 +20,10 @@ export function readRow(key: string): RowChange | undefined {
     : undefined;
 }
 
-export function rowKeys(orgId: string, table?: string): string[] {
-  return (
-    sessionVault()?.keys(folderOf(orgId) + (table ? `${table}/` : '')) ?? []
-  );
-}
-
-/** The rows that are there, under any of these keys. */
-export function readRows(keys: string[]): RowChange[] {
-  return keys.map(readRow).filter((found): found is RowChange => !!found?.row);
+/** Every row that the device has of an organisation. */
+export function readRows(orgId: string): RowChange[] {
+  const keys = sessionVault()?.keys(folderOf(orgId)) ?? [];
+  return keys.flatMap(key => readRow(key) ?? []);
 }
 
 export function writeRow(change: RowChange): void {

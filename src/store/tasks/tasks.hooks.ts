@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting} from '../outbox';
 import {useDirectory, useMembership} from '../session';
 import {selectSignInId} from '../session/session.selectors';
-import {readStoredRows, type Rows, selectTablesRead} from '../tables';
+import type {Rows} from '../tables';
 import {taskListOf, type TaskTest} from './tasks.lists';
 import {
   followTaskChanges,
@@ -61,7 +61,6 @@ export function useTasksKeptCurrent(): void {
   useRead(projectApi.names, {});
   useRead(taskApi.quickDefaults, {});
   useRead(leaveCalendarApi.away, {});
-  useEffect(() => void dispatch(readStoredRows()), [dispatch, org_id]);
   useEffect(() => dispatch(followTaskChanges(org_id)), [dispatch, org_id]);
   useTaskSync('my open tasks', orgId => async () => {
     const matches = taskMatcher(myOpenTasks, viewer, time_zone);
@@ -107,8 +106,7 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
     forgetMyOpenLoad();
     return reload();
   }, [reload]);
-  const isRead = useAppSelector(selectTablesRead);
-  const unknown = items.length === 0 && !(isRead && loadedLists.has(name));
+  const unknown = items.length === 0 && !loadedLists.has(name);
   const error = unknown ? sync.error : undefined;
   const cut = loadedLists.get(name)?.cut ?? false;
   return {...sync, refresh, items, cut, error, loading: unknown && !error};
@@ -128,16 +126,10 @@ export function useWithPending(fetched: readonly Task[]): ShownTask[] {
 }
 
 const anyTask = (): boolean => true;
-const noTasks: ShownTask[] = [];
 
 /** The device's tasks that pass a memoised test, in order of due time. */
 export function useHeldTasks(matches: TaskTest = anyTask): ShownTask[] {
-  const select = useMemo(() => taskListOf(matches), [matches]);
-  return useAppSelector(state => {
-    // Built as the rows are read, but a few of thousands would look like all.
-    const list = select(state);
-    return selectTablesRead(state) ? list : noTasks;
-  });
+  return useAppSelector(useMemo(() => taskListOf(matches), [matches]));
 }
 
 export function useTasksById(): Rows<ShownTask> {

@@ -4,9 +4,9 @@ import {compareText} from '../../../contract/text.ts';
 import type {Unsubscribe} from '../../services/emitter';
 import {outdate} from '../api';
 import {selectOrgId} from '../session';
-import type {AppThunk} from '../store';
-import {type Row, type Rows, selectTablesRead} from '../tables';
-import {myTaskListOf} from './tasks.lists';
+import type {AppThunk, RootState} from '../store';
+import type {Row, Rows} from '../tables';
+import {selectSortedTasks} from './tasks.lists';
 import {selectMyId, selectTasksById} from './tasks.selectors';
 import {links, records, tasks} from './tasks.tables';
 
@@ -41,11 +41,10 @@ function isMineToDo(task: Task, myId: string): boolean {
   );
 }
 
-export const selectMineToDo = myTaskListOf(isMineToDo);
-
-const selectDispensable = myTaskListOf(
-  (task, myId) => !task.sync && !isMineToDo(task, myId),
-);
+export function selectMineToDo(state: RootState): Task[] {
+  const myId = selectMyId(state);
+  return selectSortedTasks(state).filter(task => isMineToDo(task, myId));
+}
 
 interface LoadedList {
   matches: (task: Task) => boolean;
@@ -69,13 +68,14 @@ function forgetListsOf(dropped: Task[]): void {
 export function prune(orgId: string): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    if (selectOrgId(state) !== orgId || !selectTablesRead(state)) {
+    if (selectOrgId(state) !== orgId) {
       return;
     }
     const myId = selectMyId(state);
     const shown = selectTasksById(state);
     const onScreen = [...claims];
-    const spare = selectDispensable(state)
+    const spare = selectSortedTasks(state)
+      .filter(task => !task.sync && !isMineToDo(task, myId))
       .filter(task => !onScreen.some(each => claimed(task, each)))
       .sort((a, b) => compareText(b.updated_at, a.updated_at));
     const surplus = spare.slice(mostSpareTasks);
