@@ -7,7 +7,7 @@ import {selectOrgId} from '../src/store/session';
 const headStartMs = 1500;
 
 async function register(): Promise<void> {
-  await whenFetched();
+  await store.dispatch(whenFetched());
   // Absent on plain HTTP, and refused in some private windows.
   navigator.serviceWorker
     ?.register('/service-worker.js')

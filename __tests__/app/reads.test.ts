@@ -47,11 +47,11 @@ test('a launch asks once, though the socket connects after the screen has opened
   await eventually(() =>
     expect(backend.standIn.seen(directory)).not.toEqual([]),
   );
-  await whenFetched();
+  await again.dispatch(whenFetched());
   expect(isSocketOpen(a.id)).toBe(true);
   // Fetches at once whatever the connection has outdated.
   require('../../src/store/api/freshness').announceOwnChange([], {});
-  await whenFetched();
+  await again.dispatch(whenFetched());
   expect(backend.standIn.seen(directory)).toHaveLength(1);
 });
 

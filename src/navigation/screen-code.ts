@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {store} from '../store';
 import {whenFetched} from '../store/api';
 import type {NamedRoute} from './routes';
 
@@ -18,7 +19,10 @@ const headStartMs = {least: 300, most: 5000};
 /** Calls `work` once the first screen has what it needs, and maybe again. */
 export function afterHeadStart(work: () => void): () => void {
   const timers = [
-    setTimeout(() => void whenFetched().then(work), headStartMs.least),
+    setTimeout(
+      () => void store.dispatch(whenFetched()).then(work),
+      headStartMs.least,
+    ),
     setTimeout(work, headStartMs.most),
   ];
   return () => timers.forEach(clearTimeout);

@@ -5,13 +5,20 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {readsApi} from './api/reads.api';
+import {connectionSlice} from './connection/connection.reducer';
 import {outboxSlice} from './outbox/outbox.reducer';
 import {sessionSlice} from './session/session.reducer';
 import {tablesReducer} from './tables/tables.reducer';
 
-const reducer = combineSlices(sessionSlice, outboxSlice, readsApi, {
-  tables: tablesReducer,
-});
+const reducer = combineSlices(
+  sessionSlice,
+  connectionSlice,
+  outboxSlice,
+  readsApi,
+  {
+    tables: tablesReducer,
+  },
+);
 
 export const store = configureStore({
   reducer,

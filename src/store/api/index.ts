@@ -1,6 +1,8 @@
+import type {AppThunk} from '../store';
+import {readsApi} from './reads.api';
+
 export {call} from '../../services/api';
 export {ApiError, toApiError} from '../../services/api-error';
-export {changes, outdate, whenFetched} from './freshness';
 export {
   type PagesResult,
   type ReadResult,
@@ -11,3 +13,9 @@ export {
 } from './use-read';
 export {type SyncResult, useSync} from './use-sync';
 export {type Send, useDownload, useWrite} from './use-write';
+
+/** Resolves once what is being fetched now has arrived or failed. */
+export function whenFetched(): AppThunk<Promise<unknown>> {
+  return dispatch =>
+    Promise.all(dispatch(readsApi.util.getRunningQueriesThunk()));
+}

@@ -1,4 +1,9 @@
-import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query';
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {
+  createApi,
+  fakeBaseQuery,
+  type InfiniteData,
+} from '@reduxjs/toolkit/query';
 import type {Endpoint} from '../../../contract/endpoint.ts';
 import type {Page} from '../../../contract/fields.ts';
 import {callRoute} from '../../services/api';
@@ -6,78 +11,127 @@ import {type ApiError, toApiError} from '../../services/api-error';
 import {isMemberOf, type SessionState} from '../session/session.reducer';
 import {removeSnapshot, saveSnapshot, type Snapshot} from './reads.cache';
 
-export interface Read {
-  /** Names the sign-in, the organisation and the address. */
+export interface Query {
+  /** Names the sign-in, the organisation and what is fetched. */
   key: string;
   orgId: string | undefined;
+  /** Its topics, or any other names by which `invalidate` finds it. */
+  tags: readonly string[];
+}
+
+/** A request whose reply is cached whole. */
+export interface Read extends Query {
   url: string;
   endpoint: Endpoint;
   input: unknown;
-  /** The pages on screen, to fetch again or, with `extend`, to add to. */
-  shown?: Page<unknown>;
-  extend?: boolean;
 }
 
+/** Requests whose replies go into tables. Only the outcome is cached. */
+export interface Load extends Query {
+  run(): Promise<unknown>;
+}
+
+/** `withdrawn` says why the user may no longer see the data. */
 export type Reply = Snapshot & {withdrawn?: ApiError};
 
-function fetchPage(read: Read, cursor?: string): Promise<Page<unknown>> {
-  const input = {...(read.input as object), cursor};
-  return callRoute(read.endpoint, input, {orgId: read.orgId}) as Promise<
-    Page<unknown>
-  >;
+/** A reply that is not a list has one page. */
+export type Pages = InfiniteData<Reply, string>;
+
+const pageOf = ({data}: Reply): Page<unknown> => data as Page<unknown>;
+
+export function joinPages({pages}: Pages): Reply {
+  return (
+    pages.find(page => page.withdrawn) ??
+    pages.reduce((list, next) => {
+      const items = [...pageOf(list).items, ...pageOf(next).items];
+      const {next_cursor} = pageOf(next);
+      return {...list, data: {...pageOf(list), items, next_cursor}};
+    })
+  );
 }
 
-/** Fetches at least as much as is shown, so that a list keeps its place. */
-async function fetchPages(
-  read: Read,
-  shown: Page<unknown>,
-): Promise<Page<unknown>> {
-  const wanted = shown.items.length + (read.extend ? 1 : 0);
-  let list = read.extend ? shown : await fetchPage(read);
-  while (list.next_cursor && list.items.length < wanted) {
-    const next = await fetchPage(read, list.next_cursor);
-    const items = [...list.items, ...next.items];
-    list = {...list, items, next_cursor: next.next_cursor};
+let pause: Promise<unknown> | undefined;
+
+/** Makes fetches wait for something that would only outdate their replies. */
+export function pauseFetches(until: Promise<unknown>): void {
+  pause = until;
+}
+
+async function attempt<Data>(
+  fetch: () => Promise<Data>,
+): Promise<{data: Data} | {error: ApiError}> {
+  try {
+    await pause;
+    return {data: await fetch()};
+  } catch (failure) {
+    return {error: toApiError(failure)};
   }
-  return list;
 }
 
-/** What the user may no longer see leaves the screen and the device. */
-function withdrawsData(error: ApiError): boolean {
-  return error.kind === 'forbidden' || error.kind === 'missing';
+async function fetchPage(read: Read, cursor: string): Promise<Reply> {
+  const {endpoint, orgId} = read;
+  const input = cursor ? {...(read.input as object), cursor} : read.input;
+  const fetchedAt = Date.now();
+  try {
+    return {data: await callRoute(endpoint, input, {orgId}), fetchedAt};
+  } catch (failure) {
+    const error = toApiError(failure);
+    if (error.kind !== 'forbidden' && error.kind !== 'missing') {
+      throw error;
+    }
+    return {data: undefined, fetchedAt, withdrawn: error};
+  }
 }
+
+/** The tag of every query that belongs to no organisation. */
+export const accountTag = 'account-wide';
+
+const asTag = (id: string) => ({type: 'data', id}) as const;
+
+const providesTags = (_: unknown, __: unknown, {key, orgId, tags}: Query) =>
+  [key, orgId ?? accountTag, ...tags].map(asTag);
 
 export const readsApi = createApi({
   reducerPath: 'reads',
   baseQuery: fakeBaseQuery<ApiError>(),
-  keepUnusedDataFor: 300,
+  tagTypes: ['data'],
+  serializeQueryArgs: ({queryArgs}) => (queryArgs as Query).key,
+  // Otherwise one slow request would hold up every other screen's update.
+  invalidationBehavior: 'immediately',
   endpoints: build => ({
-    read: build.query<Reply, Read>({
-      serializeQueryArgs: ({queryArgs}) => queryArgs.key,
-      async queryFn(read, {getState}) {
-        const {endpoint, input, orgId, url, shown} = read;
-        const fetchedAt = Date.now();
-        try {
-          const data = await (shown
-            ? fetchPages(read, shown)
-            : callRoute(endpoint, input, {orgId}));
-          const {session} = getState() as {session: SessionState};
-          if (
-            !endpoint.confidential &&
-            (!orgId || isMemberOf(session, orgId))
-          ) {
-            saveSnapshot(orgId, url, {data, fetchedAt});
-          }
-          return {data: {data, fetchedAt}};
-        } catch (failure) {
-          const error = toApiError(failure);
-          if (!withdrawsData(error)) {
-            return {error};
-          }
+    read: build.infiniteQuery<Reply, Read, string>({
+      keepUnusedDataFor: 300,
+      providesTags,
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: last => pageOf(last)?.next_cursor,
+      },
+      queryFn: ({queryArg, pageParam}) =>
+        attempt(() => fetchPage(queryArg, pageParam)),
+      async onQueryStarted({endpoint, orgId, url}, {queryFulfilled, getState}) {
+        const result = await queryFulfilled.catch(() => undefined);
+        const reply = result && joinPages(result.data);
+        const {session} = getState() as unknown as {session: SessionState};
+        const isMember = !orgId || isMemberOf(session, orgId);
+        if (reply?.withdrawn) {
           removeSnapshot(orgId, url);
-          return {data: {data: undefined, fetchedAt, withdrawn: error}};
+        } else if (reply && isMember && !endpoint.confidential) {
+          saveSnapshot(orgId, url, reply);
         }
       },
     }),
+    load: build.query<{outcome: unknown}, Load>({
+      keepUnusedDataFor: Infinity,
+      providesTags,
+      queryFn: ({run}) => attempt(async () => ({outcome: await run()})),
+    }),
   }),
 });
+
+/**
+ * Marks the queries with these tags or keys as out of date, or all of them.
+ * Those of the screen in front are fetched now, and the others when next shown.
+ */
+export function invalidate(tags?: readonly string[]): UnknownAction {
+  return readsApi.util.invalidateTags(tags?.map(asTag) ?? ['data']);
+}

@@ -2,9 +2,10 @@ import {sessionVault} from '../../services/credentials';
 import {readJson} from '../../services/storage.types';
 import {cacheRoot, writeCopy} from '../cache';
 
+/** A reply as it is kept on the device. */
 export interface Snapshot {
   data: unknown;
-  /** When it was asked for, so it holds every write finished before then. */
+  /** When it was asked for, so it includes every write finished before then. */
   fetchedAt: number;
 }
 
@@ -16,12 +17,12 @@ const folderOf = (orgId: string | undefined): string =>
   `${cacheRoot(orgId)}reads/`;
 
 /** The size of each snapshot in a folder, the least recently fetched first. */
-const ledgers = new Map<string, Map<string, number>>();
+const sizesByFolder = new Map<string, Map<string, number>>();
 
-function ledgerOf(folder: string): Map<string, number> {
+function sizesIn(folder: string): Map<string, number> {
   const vault = sessionVault();
-  const ledger =
-    ledgers.get(folder) ??
+  const sizes =
+    sizesByFolder.get(folder) ??
     new Map(
       (vault?.keys(folder) ?? [])
         .map(key => ({key, text: vault?.get(key) ?? ''}))
@@ -29,23 +30,23 @@ function ledgerOf(folder: string): Map<string, number> {
         .sort((a, b) => (a.text < b.text ? -1 : 1))
         .map(({key, text}) => [key, text.length]),
     );
-  ledgers.set(folder, ledger);
-  return ledger;
+  sizesByFolder.set(folder, sizes);
+  return sizes;
 }
 
-function evictOldest(ledger: Map<string, number>): void {
-  let total = [...ledger.values()].reduce((sum, size) => sum + size, 0);
-  for (const [key, size] of ledger) {
-    if (total <= budget && ledger.size <= mostSnapshots) {
+function evictOldest(sizes: Map<string, number>): void {
+  let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+  for (const [key, size] of sizes) {
+    if (total <= budget && sizes.size <= mostSnapshots) {
       return;
     }
     sessionVault()?.remove(key);
-    ledger.delete(key);
+    sizes.delete(key);
     total -= size;
   }
 }
 
-/** Offline, every row of a list shows the same copy of the directory. */
+/** Parsed once, because many components may show the same snapshot. */
 const parsed = new Map<string, Snapshot | undefined>();
 
 export function readSnapshot(
@@ -61,7 +62,7 @@ export function readSnapshot(
 export function removeSnapshot(orgId: string | undefined, url: string): void {
   parsed.delete(folderOf(orgId) + url);
   sessionVault()?.remove(folderOf(orgId) + url);
-  ledgers.get(folderOf(orgId))?.delete(folderOf(orgId) + url);
+  sizesByFolder.get(folderOf(orgId))?.delete(folderOf(orgId) + url);
 }
 
 export function saveSnapshot(
@@ -75,16 +76,16 @@ export function saveSnapshot(
     return;
   }
   const key = folderOf(orgId) + url;
-  const ledger = ledgerOf(folderOf(orgId));
+  const sizes = sizesIn(folderOf(orgId));
   parsed.delete(key);
-  ledger.delete(key);
-  ledger.set(key, text.length);
-  evictOldest(ledger);
+  sizes.delete(key);
+  sizes.set(key, text.length);
+  evictOldest(sizes);
   writeCopy(key, text);
 }
 
 /** Drops what is remembered of the device, once that has been wiped. */
 export function forgetSnapshots(): void {
   parsed.clear();
-  ledgers.clear();
+  sizesByFolder.clear();
 }

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {
   type Endpoint,
   type InputOf,
@@ -9,16 +9,15 @@ import type {Page} from '../../../contract/fields.ts';
 import type {ApiError} from '../../services/api-error';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {selectOrgIdFor, selectSignInId} from '../session/session.selectors';
-import {fetchUnlessFresh, inTurn, type Source} from './freshness';
-import type {Read} from './reads.api';
+import type {AppThunk} from '../store';
+import {joinPages, type Pages, type Read, readsApi} from './reads.api';
 import {readSnapshot} from './reads.cache';
 import {
-  fetchRead,
-  keepReply,
-  selectFailure,
-  selectReply,
-} from './reads.effects';
-import {type Refreshable, useSource} from './use-source';
+  type QueryKind,
+  type Refreshable,
+  useQuery,
+  useStableQuery,
+} from './use-query';
 
 /** In place of an input: there is nothing to ask for yet. */
 export const skip = Symbol('skip');
@@ -42,72 +41,48 @@ export interface PagesResult<
   loadMore(): void;
 }
 
-/** The same object for as long as it means the same request. */
+const {initiate} = readsApi.endpoints.read;
+
+const reads: QueryKind<Read, Pages> = {
+  start: (read, options, shown) => (dispatch, getState) => {
+    if (shown?.pages[1] && !getState().reads.queries[read.key]) {
+      // The cache fetches as many pages as it has, so the list keeps its place.
+      const entry = {endpointName: 'read', arg: read, value: shown} as const;
+      dispatch(readsApi.util.upsertQueryEntries([entry]));
+      return dispatch(initiate(read, {...options, forceRefetch: true}));
+    }
+    return dispatch(initiate(read, options));
+  },
+  stored({orgId, url}) {
+    const snapshot = readSnapshot(orgId, url);
+    return snapshot && {pages: [snapshot], pageParams: ['']};
+  },
+};
+
 function useStableRead(
   endpoint: Endpoint,
   input: unknown,
-  suffix: string,
+  suffix = '',
 ): Read | undefined {
   const signInId = useAppSelector(selectSignInId);
   const orgId = useAppSelector(state => selectOrgIdFor(state, endpoint));
-  const stable = useRef<Read>(undefined);
-  if (input === skip || orgId === null) {
-    return undefined;
+  let read: Read | undefined;
+  if (input !== skip && orgId !== null) {
+    const {url: address, body} = requestParts(endpoint, input);
+    const url = address + (body ? JSON.stringify(body) : '') + suffix;
+    const key = `${signInId} ${orgId} ${url}`;
+    read = {key, orgId, tags: endpoint.topics, url, endpoint, input};
   }
-  const {url: address, body} = requestParts(endpoint, input);
-  const url = address + (body ? JSON.stringify(body) : '') + suffix;
-  const key = `${signInId} ${orgId} ${url}`;
-  if (stable.current?.key !== key) {
-    stable.current = {key, orgId, url, endpoint, input};
-  }
-  return stable.current;
+  return useStableQuery(read);
 }
 
-function useSourceOf(
-  read: Read | undefined,
-  pages?: 'again',
-): Source | undefined {
-  const dispatch = useAppDispatch();
-  return useMemo(
-    () =>
-      read && {
-        key: read.key,
-        topics: read.endpoint.topics,
-        fetch: () => dispatch(fetchRead(read, pages)),
-      },
-    [read, pages, dispatch],
-  );
-}
-
-function useReadResult<Data>(
-  read: Read | undefined,
-  pages?: 'again',
-): ReadResult<Data> {
-  const dispatch = useAppDispatch();
-  const {refreshing, refresh} = useSource(useSourceOf(read, pages));
-  const fetched = useAppSelector(state => selectReply(state, read));
-  const failure = useAppSelector(state => selectFailure(state, read));
-  const isFetched = fetched !== undefined;
-  useEffect(
-    () => (read && isFetched ? dispatch(keepReply(read)) : undefined),
-    [read, isFetched, dispatch],
-  );
-  const stored = useMemo(
-    () => (read && !isFetched ? readSnapshot(read.orgId, read.url) : undefined),
-    [read, isFetched],
-  );
-
-  const {data, fetchedAt} = fetched ?? stored ?? {};
-  const error =
-    data === undefined ? (fetched?.withdrawn ?? failure) : undefined;
-  return {
-    data: data as Data | undefined,
-    error,
-    loading: read !== undefined && data === undefined && !error,
-    fetchedAt,
-    refreshing,
-    refresh,
-  };
+function useReadResult<Data>(read: Read | undefined): ReadResult<Data> {
+  const {data: pages, error: failure, ...refreshable} = useQuery(reads, read);
+  const reply = useMemo(() => pages && joinPages(pages), [pages]);
+  const data = reply?.data as Data | undefined;
+  const error = data === undefined ? (reply?.withdrawn ?? failure) : undefined;
+  const loading = read !== undefined && data === undefined && !error;
+  return {...refreshable, data, error, loading, fetchedAt: reply?.fetchedAt};
 }
 
 /** Shows the device's copy at once, and keeps it current from the server. */
@@ -115,7 +90,7 @@ export function useRead<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E> | typeof skip,
 ): ReadResult<ReplyOf<E>> {
-  return useReadResult(useStableRead(endpoint, input, ''));
+  return useReadResult(useStableRead(endpoint, input));
 }
 
 /** Fetches once what is likely to be opened next, so that it is on the device by then. */
@@ -123,11 +98,26 @@ export function useReadAhead<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
 ): void {
-  const source = useSourceOf(useStableRead(endpoint, input, ''));
-  useEffect(() => source && fetchUnlessFresh(source), [source]);
+  const dispatch = useAppDispatch();
+  const read = useStableRead(endpoint, input);
+  useEffect(() => {
+    if (read) {
+      void dispatch(initiate(read, {subscribe: false}));
+    }
+  }, [read, dispatch]);
 }
 
 type PagedEndpoint = Endpoint & {reply: {_zod: {output: Page<unknown>}}};
+
+function fetchNextPage(read: Read): AppThunk<Promise<unknown>> {
+  return async dispatch => {
+    // Asking during a refetch would only join it, and add no page.
+    const running = dispatch(readsApi.util.getRunningQueryThunk('read', read));
+    return running
+      ? running.then(() => dispatch(fetchNextPage(read)))
+      : dispatch(initiate(read, {subscribe: false, direction: 'forward'}));
+  };
+}
 
 const noItems: never[] = [];
 
@@ -138,17 +128,14 @@ export function useReadPages<E extends PagedEndpoint>(
 ): PagesResult<E['reply']['_zod']['output']> {
   const dispatch = useAppDispatch();
   const read = useStableRead(endpoint, input, '#pages');
-  const result = useReadResult<E['reply']['_zod']['output']>(read, 'again');
+  const result = useReadResult<E['reply']['_zod']['output']>(read);
   const [loadingMore, setLoadingMore] = useState(false);
   const hasMore = Boolean(result.data?.next_cursor);
 
   const loadMore = useCallback(() => {
     if (read && hasMore && !loadingMore) {
       setLoadingMore(true);
-      void inTurn(read.key, async () => {
-        await dispatch(fetchRead(read, 'more'));
-        setLoadingMore(false);
-      });
+      void dispatch(fetchNextPage(read)).then(() => setLoadingMore(false));
     }
   }, [read, hasMore, loadingMore, dispatch]);
 

@@ -7,13 +7,15 @@ import type {Unsubscribe} from '../../services/emitter';
 import {exchange} from '../../services/http';
 import {reachability} from '../../services/reachability';
 import {isSocketOpen, onSocket, openSocket} from '../../services/socket';
-import {announceChange, holdFetches, watch} from '../api/freshness';
+import {announceChange, changes} from '../api/freshness';
+import {invalidate, pauseFetches} from '../api/reads.api';
 import {type AppStore, follow} from '../follow';
-import {profileSource} from '../session/profile.effects';
+import {followProfile} from '../session/profile.effects';
 import {selectOrgId, selectSignInId} from '../session/session.selectors';
+import {onlineChanged} from './connection.reducer';
 
 const longestProbeWaitMs = 15_000;
-const longestHoldMs = 1000;
+const longestPauseMs = 1000;
 
 /** Its outcome reaches `reachability`, like that of any request. */
 function probe(): void {
@@ -21,7 +23,7 @@ function probe(): void {
 }
 
 /**
- * Asks after the server until it answers. The back-off outlasts a short spell
+ * Probes the server until it answers. The back-off outlasts a short spell
  * online, or one request that always fails would be repeated every second.
  */
 function probeWhileOffline(): Unsubscribe {
@@ -64,48 +66,61 @@ function watchServer(address: string): Unsubscribe {
 }
 
 /** Resolves once the socket has connected, has failed, or is taking long. */
-function firstWordOfSocket(): Promise<void> {
+function whenSocketSettles(): Promise<void> {
   return new Promise(resolve => {
     const end = (): void => {
       clearTimeout(timer);
       stops.forEach(stop => stop());
       resolve();
     };
-    const timer = setTimeout(end, longestHoldMs);
+    const timer = setTimeout(end, longestPauseMs);
     const stops = ['connect', 'connect_error'].map(name => onSocket(name, end));
   });
 }
 
-/** Holds the socket open, and skips its back-off when the server is back. */
-function holdSocket(orgId: string): Unsubscribe {
+/** Keeps an organisation's socket open until the result is called. */
+function keepSocketOpen(orgId: string): Unsubscribe {
   // What is fetched before the socket listens would have to be fetched again.
-  holdFetches(firstWordOfSocket());
+  let isPaused = true;
+  pauseFetches(whenSocketSettles().then(() => (isPaused = false)));
   let close = openSocket(orgId);
-  const stop = reachability.on(reachable => {
-    if (reachable && !isSocketOpen(orgId)) {
-      close();
-      close = openSocket(orgId);
-    }
-  });
-  return () => {
-    stop();
-    close();
-  };
+  const stops = [
+    onSocket('connect', () => {
+      reachability.report(true);
+      // After a gap, nobody knows what was missed.
+      if (!isPaused) {
+        announceChange();
+      }
+    }),
+    // Skips the socket's back-off when the server is back.
+    reachability.on(reachable => {
+      if (reachable && !isSocketOpen(orgId)) {
+        close();
+        close = openSocket(orgId);
+      }
+    }),
+    () => close(),
+  ];
+  return () => stops.forEach(stop => stop());
 }
 
 export function watchConnection(store: AppStore): void {
   follow(store, state => state.session.serverAddress, watchServer);
-  follow(store, selectOrgId, holdSocket);
-  follow(store, selectSignInId, id => watch(store.dispatch(profileSource(id))));
+  follow(store, selectOrgId, keepSocketOpen);
+  follow(store, selectSignInId, id => store.dispatch(followProfile(id)));
 
+  changes.on(burst => {
+    const topics = burst.flatMap(change => change?.topics ?? []);
+    store.dispatch(invalidate(burst.includes(undefined) ? undefined : topics));
+  });
   onSocket<Change>('changed', change => announceChange(change));
   onSocket('disconnect', probe);
-  // After any gap, nobody knows what was missed.
-  onSocket('connect', () => {
-    reachability.report(true);
-    announceChange();
+  reachability.on(reachable => {
+    store.dispatch(onlineChanged(reachable));
+    if (reachable) {
+      announceChange();
+    }
   });
-  reachability.on(reachable => reachable && announceChange());
   AppState.addEventListener('change', state => {
     if (state === 'active') {
       announceChange();

@@ -1,7 +1,6 @@
-import {useSyncExternalStore} from 'react';
-import {reachability} from '../../services/reachability';
+import {useAppSelector} from '../hooks';
 
 /** Whether our server answers, which having a network does not prove. */
 export function useOnline(): boolean {
-  return useSyncExternalStore(reachability.on, reachability.get);
+  return useAppSelector(state => state.connection.online);
 }

@@ -2,8 +2,9 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {accountApi} from '../../../contract/accounts.ts';
 import {call} from '../../services/api';
 import {sessionVault} from '../../services/credentials';
+import type {Unsubscribe} from '../../services/emitter';
 import {readJson} from '../../services/storage.types';
-import type {Source} from '../api/freshness';
+import {accountTag, invalidate, readsApi} from '../api/reads.api';
 import {forgetSnapshots} from '../api/reads.cache';
 import {wipeCache} from '../cache';
 import type {AppThunk} from '../store';
@@ -39,6 +40,8 @@ export function chooseOrganisation(orgId: string): AppThunk {
     if (orgId !== session.orgId && isMemberOf(session, orgId)) {
       sessionVault()?.set('organisation', orgId);
       dispatch(organisationEntered({orgId, rows: readRows(orgId)}));
+      // No socket was listening for changes to these.
+      dispatch(invalidate([orgId, accountTag]));
     }
   };
 }
@@ -64,25 +67,21 @@ function takeProfile(profile: Profile): AppThunk {
   };
 }
 
-function reloadProfile(): AppThunk<Promise<boolean>> {
-  return async dispatch => {
-    try {
-      const [account, {items}] = await Promise.all([
-        call(accountApi.me, {}, {orgId: undefined}),
-        call(accountApi.memberships, {}, {orgId: undefined}),
-      ]);
-      dispatch(takeProfile({account, memberships: items}));
-      return true;
-    } catch {
-      return false;
-    }
-  };
-}
-
-export function profileSource(signInId: string): AppThunk<Source> {
-  return dispatch => ({
-    key: `${signInId} profile`,
-    topics: [...accountApi.me.topics, ...accountApi.memberships.topics],
-    fetch: () => dispatch(reloadProfile()),
-  });
+/** Keeps the profile current until the result is called. */
+export function followProfile(signInId: string): AppThunk<Unsubscribe> {
+  return dispatch =>
+    dispatch(
+      readsApi.endpoints.load.initiate({
+        key: `${signInId} profile`,
+        orgId: undefined,
+        tags: [...accountApi.me.topics, ...accountApi.memberships.topics],
+        async run() {
+          const [account, {items}] = await Promise.all([
+            call(accountApi.me, {}, {orgId: undefined}),
+            call(accountApi.memberships, {}, {orgId: undefined}),
+          ]);
+          dispatch(takeProfile({account, memberships: items}));
+        },
+      }),
+    ).unsubscribe;
 }

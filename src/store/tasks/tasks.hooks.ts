@@ -1,27 +1,27 @@
-import {useCallback, useEffect, useMemo, useReducer, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {projectApi} from '../../../contract/projects.ts';
 import {taskMatcher} from '../../../contract/tasks-filters.ts';
 import type {TaskViewer} from '../../../contract/tasks-rules.ts';
 import {type Task, taskApi, type TaskFilters} from '../../../contract/tasks.ts';
-import {type SyncResult, useRead} from '../api';
+import {type SyncResult, useRead, useSync} from '../api';
+import {invalidate} from '../api/reads.api';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting} from '../outbox';
 import {useDirectory, useMembership} from '../session';
-import {selectSignInId} from '../session/session.selectors';
 import type {Rows} from '../tables';
 import {taskListOf, type TaskTest} from './tasks.lists';
-import {
-  followTaskChanges,
-  forgetMyOpenLoad,
-  loadList,
-  myOpenTasks,
-  useTaskSync,
-} from './tasks.live';
 import {loadTask, prefetchMyRecords, type Query} from './tasks.loading';
 import {claim, loadedLists, prune} from './tasks.retention';
 import {selectTasksById, type ShownTask} from './tasks.selectors';
+import {
+  followTaskChanges,
+  loadList,
+  myOpenTag,
+  myOpenTasks,
+  taskLoads,
+} from './tasks.sync';
 import {links, type TaskLinks} from './tasks.tables';
 
 /** Me, and who reports to whom, for the rules in the contract. */
@@ -62,7 +62,7 @@ export function useTasksKeptCurrent(): void {
   useRead(taskApi.quickDefaults, {});
   useRead(leaveCalendarApi.away, {});
   useEffect(() => dispatch(followTaskChanges(org_id)), [dispatch, org_id]);
-  useTaskSync('my open tasks', orgId => async () => {
+  useSync('tasks kept current', [taskLoads], orgId => async () => {
     const matches = taskMatcher(myOpenTasks, viewer, time_zone);
     await dispatch(loadList(orgId, {filters: myOpenTasks, matches}));
     await dispatch(prefetchMyRecords(orgId));
@@ -82,33 +82,32 @@ export interface TaskList extends SyncResult {
 /** The tasks that match any of the sets of filters: at once from the device, then from the server. */
 export function useTaskList(filterSets: TaskFilters[]): TaskList {
   const queries = useQueries(filterSets);
-  const signInId = useAppSelector(selectSignInId);
-  const name = `${signInId} ${useMembership().id} ${JSON.stringify(filterSets)}`;
+  const dispatch = useAppDispatch();
+  const name = `tasks ${JSON.stringify(filterSets)}`;
   const matches = useMemo(
     () => (task: Task) => queries.some(query => query.matches(task)),
     [queries],
   );
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
-  const sync = useTaskSync(name, orgId => async dispatch => {
+  const sync = useSync(name, [taskLoads, name], orgId => async () => {
     // In turn: a task that left one set must be able to turn up in the next.
     const ends: boolean[] = [];
     for (const query of queries) {
       ends.push(await dispatch(loadList(orgId, query)));
     }
-    loadedLists.set(name, {matches, cut: !ends.every(Boolean)});
+    loadedLists.set(name, matches);
     dispatch(prune(orgId));
-    redraw();
+    return {cut: !ends.every(Boolean)};
   });
   useEffect(() => claim({matches}), [matches]);
   const items = useHeldTasks(matches);
   const {refresh: reload} = sync;
   const refresh = useCallback(() => {
-    forgetMyOpenLoad();
+    dispatch(invalidate([myOpenTag]));
     return reload();
-  }, [reload]);
-  const unknown = items.length === 0 && !loadedLists.has(name);
+  }, [dispatch, reload]);
+  const unknown = items.length === 0 && !sync.outcome;
   const error = unknown ? sync.error : undefined;
-  const cut = loadedLists.get(name)?.cut ?? false;
+  const cut = sync.outcome?.cut ?? false;
   return {...sync, refresh, items, cut, error, loading: unknown && !error};
 }
 
@@ -117,9 +116,9 @@ export function useWithPending(fetched: readonly Task[]): ShownTask[] {
   return useAppSelector(state => {
     const shown = selectTasksById(state);
     return fetched.map(task => {
-      const held = shown.get(task.id);
-      return held && (held.sync || held.updated_at >= task.updated_at)
-        ? held
+      const stored = shown.get(task.id);
+      return stored && (stored.sync || stored.updated_at >= task.updated_at)
+        ? stored
         : task;
     });
   }, shallowEqual);
@@ -145,15 +144,15 @@ export function useSubtasks(id: string): ShownTask[] {
 /** The parent, if I may see it, the steps of the approval, and my rights. */
 export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
   const {id, parent_id} = task;
-  const held = useAppSelector(state => links.select(state).get(id));
+  const stored = useAppSelector(state => links.select(state).get(id));
   const parent = useAppSelector(state =>
     selectTasksById(state).get(parent_id ?? ''),
   );
-  const named = held?.parent?.id === parent_id ? held?.parent : null;
+  const named = stored?.parent?.id === parent_id ? stored?.parent : null;
   return {
     parent: parent ?? named ?? null,
-    steps: held?.steps ?? [],
-    read_only: held?.read_only ?? false,
+    steps: stored?.steps ?? [],
+    read_only: stored?.read_only ?? false,
   };
 }
 
@@ -169,12 +168,12 @@ export function useTask(id: string): SyncResult & {data?: ShownTask} {
   // Named for this visit: its log was not kept current while it was closed.
   const [visit] = useState(Date.now);
   // A task that vanishes is asked for again, which tells why.
-  const [wasHeld, setWasHeld] = useState(false);
-  if (data && !wasHeld) {
-    setWasHeld(true);
+  const [wasShown, setWasShown] = useState(false);
+  if (data && !wasShown) {
+    setWasShown(true);
   }
-  const name = `${id} ${visit} ${wasHeld && !data}`;
-  const sync = useTaskSync(isUnsent ? undefined : name, orgId =>
+  const name = `task ${id} ${visit} ${wasShown && !data}`;
+  const sync = useSync(isUnsent ? undefined : name, [taskLoads], orgId =>
     loadTask(orgId, id),
   );
   return {...sync, data};

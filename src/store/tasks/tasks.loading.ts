@@ -20,8 +20,8 @@ export interface Query {
 }
 
 /**
- * Page by page. A held task that its page should have listed, and did not,
- * goes. Resolves to whether it reached the end.
+ * Loads a list page by page, and removes any stored task that a page should
+ * have listed and did not. Resolves to whether it reached the end.
  */
 export function loadTasks(
   orgId: string,
@@ -68,11 +68,14 @@ function loadRecords(orgId: string, ids: string[]): AppThunk<Promise<unknown>> {
 /** Makes my open tasks readable offline, log included, though never opened. */
 export function prefetchMyRecords(orgId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const [held, logs] = [tasks.select(getState()), records.select(getState())];
+    const [stored, logs] = [
+      tasks.select(getState()),
+      records.select(getState()),
+    ];
     // By the server's rows: it knows nothing yet of what is unsent.
     const ids = selectMineToDo(getState())
       .slice(0, mostPrefetched)
-      .flatMap(({id}) => held.get(id) ?? [])
+      .flatMap(({id}) => stored.get(id) ?? [])
       .filter(task => (logs.get(task.id)?.updated_at ?? '') < task.updated_at)
       .map(task => task.id);
     while (ids.length > 0) {
@@ -89,10 +92,10 @@ export function loadTask(orgId: string, id: string): AppThunk<Promise<void>> {
         const reply = await call(taskApi.get, {id}, {orgId});
         const {parent, steps, read_only, subtasks, ...task} = reply;
         dispatch(links.put(orgId, [{id, parent, steps, read_only}]));
-        const covers = (held: Task): boolean =>
-          held.parent_id === id &&
+        const covers = (stored: Task): boolean =>
+          stored.parent_id === id &&
           subtasks.length < maxPageSize &&
-          !isOpened(held.id);
+          !isOpened(stored.id);
         return {rows: [task, ...subtasks], covers};
       }),
     );

@@ -2,11 +2,11 @@ import {responsibleFor} from '../../../contract/tasks-rules.ts';
 import {openStatuses, type Task} from '../../../contract/tasks.ts';
 import {compareText} from '../../../contract/text.ts';
 import type {Unsubscribe} from '../../services/emitter';
-import {outdate} from '../api';
+import {invalidate} from '../api/reads.api';
 import {selectOrgId} from '../session';
 import type {AppThunk, RootState} from '../store';
 import type {Row, Rows} from '../tables';
-import {selectSortedTasks} from './tasks.lists';
+import {selectSortedTasks, type TaskTest} from './tasks.lists';
 import {selectMyId, selectTasksById} from './tasks.selectors';
 import {links, records, tasks} from './tasks.tables';
 
@@ -20,6 +20,7 @@ type Claim = {id: string} | {matches: (task: Task) => boolean};
 
 const claims = new Set<Claim>();
 
+/** Keeps what a screen shows on the device until the result is called. */
 export function claim(shown: Claim): Unsubscribe {
   claims.add(shown);
   return () => void claims.delete(shown);
@@ -46,22 +47,19 @@ export function selectMineToDo(state: RootState): Task[] {
   return selectSortedTasks(state).filter(task => isMineToDo(task, myId));
 }
 
-interface LoadedList {
-  matches: (task: Task) => boolean;
-  /** More tasks match than a list holds. */
-  cut: boolean;
-}
+/** The tags of the lists that were loaded whole, each with its test. */
+export const loadedLists = new Map<string, TaskTest>();
 
-/** The lists that the device holds whole, so an empty one is known to be empty. */
-export const loadedLists = new Map<string, LoadedList>();
-
-function forgetListsOf(dropped: Task[]): void {
-  for (const [name, {matches}] of loadedLists) {
-    if (dropped.some(matches)) {
-      loadedLists.delete(name);
-      outdate(key => key.endsWith(name));
+/** A list that loses a task must be loaded again when it is next shown. */
+function invalidateListsOf(dropped: Task[]): AppThunk {
+  return dispatch => {
+    for (const [tag, matches] of loadedLists) {
+      if (dropped.some(matches)) {
+        loadedLists.delete(tag);
+        dispatch(invalidate([tag]));
+      }
     }
-  }
+  };
 }
 
 /** Drops what nobody needs, beginning with what changed longest ago. */
@@ -79,7 +77,6 @@ export function prune(orgId: string): AppThunk {
       .filter(task => !onScreen.some(each => claimed(task, each)))
       .sort((a, b) => compareText(b.updated_at, a.updated_at));
     const surplus = spare.slice(mostSpareTasks);
-    forgetListsOf(surplus);
     const dropped = new Set(surplus.map(task => task.id));
     const isKept = (id: string): boolean => !!shown.get(id) && !dropped.has(id);
     const rank = (id: string): number => {
@@ -102,6 +99,7 @@ export function prune(orgId: string): AppThunk {
         .values()
         .map(({id}) => id)
         .filter(id => !kept.has(id) && !isOpened(id));
+    dispatch(invalidateListsOf(surplus));
     dispatch(tasks.remove(orgId, [...dropped]));
     dispatch(records.remove(orgId, notKept(records.select(state))));
     dispatch(links.remove(orgId, notKept(links.select(state))));

@@ -4,13 +4,13 @@ import {defineTable} from '../tables';
 
 export const tasks = defineTable<Task>('tasks');
 
-export interface HeldRecord extends TaskRecord {
+export interface StoredRecord extends TaskRecord {
   /** When it was asked for. What was delivered since is laid over it. */
   fetchedAt: number;
 }
 
 /** The log and the files of tasks that are mine, or that were opened. */
-export const records = defineTable<HeldRecord>('task-records');
+export const records = defineTable<StoredRecord>('task-records');
 
 export type TaskLinks = Pick<
   TaskDetail,
