@@ -13,6 +13,7 @@ import {Linking} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
 import Share from 'react-native-share';
+import {Provider} from 'react-redux';
 import {attachmentApi} from '../../contract/attachments.ts';
 import {AttachButtons} from '../../src/components/files/attach-buttons';
 import {FileContent} from '../../src/components/files/file-content';
@@ -20,6 +21,7 @@ import {useDownloadedFile} from '../../src/components/files/use-downloaded-file'
 import {FeedbackProvider} from '../../src/context/feedback';
 import {chooseLanguage} from '../../src/context/language';
 import {ThemeProvider} from '../../src/context/theme';
+import {store} from '../../src/store';
 import {adoptFile} from '../../src/services/local-file';
 import {fileSharing} from '../../src/services/share-file';
 import {disk, filesOnDisk, wipeDisk} from './support/phone-disk';
@@ -62,9 +64,11 @@ const payslip = () =>
 function show(element) {
   chooseLanguage('en');
   render(
-    <ThemeProvider>
-      <FeedbackProvider>{element}</FeedbackProvider>
-    </ThemeProvider>,
+    <Provider store={store}>
+      <ThemeProvider>
+        <FeedbackProvider>{element}</FeedbackProvider>
+      </ThemeProvider>
+    </Provider>,
   );
 }
 

@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import * as z from 'zod';
+import {Provider} from 'react-redux';
 import {instant, requiredText} from '../../contract/fields.ts';
 import {
   DateTimeField,
@@ -13,6 +14,7 @@ import {
 import {FeedbackProvider} from '../../src/context/feedback';
 import {chooseLanguage} from '../../src/context/language';
 import {ThemeProvider} from '../../src/context/theme';
+import {store} from '../../src/store';
 import {ApiError} from '../../src/services/api-error';
 
 jest.mock('../../src/store/session', () => ({
@@ -46,17 +48,19 @@ function show(save) {
   }
   chooseLanguage('en');
   render(
-    <ThemeProvider>
-      <FeedbackProvider>
-        <NavigationContainer
-          initialState={{routes: [{name: 'Below'}, {name: 'Example'}]}}>
-          <Stack.Navigator>
-            <Stack.Screen name="Below">{() => null}</Stack.Screen>
-            <Stack.Screen name="Example" component={Example} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </FeedbackProvider>
-    </ThemeProvider>,
+    <Provider store={store}>
+      <ThemeProvider>
+        <FeedbackProvider>
+          <NavigationContainer
+            initialState={{routes: [{name: 'Below'}, {name: 'Example'}]}}>
+            <Stack.Navigator>
+              <Stack.Screen name="Below">{() => null}</Stack.Screen>
+              <Stack.Screen name="Example" component={Example} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </FeedbackProvider>
+      </ThemeProvider>
+    </Provider>,
   );
   return () => act(async () => goBack());
 }

@@ -164,6 +164,50 @@ test('a list grows by pages and keeps its length through a refetch', async () =>
   expect(new Set(names(hook.now())).size).toBe(3);
 });
 
+test('a covered list that goes out of date keeps its rows, and its length when it returns', async () => {
+  const {app, a, inA} = await backend.signedIn();
+  await a.join();
+  const listeners = {};
+  const list = mountHook(
+    app,
+    api => api.useReadPages(memberApi.addressBook, {limit: 1}),
+    {
+      isFocused: () => true,
+      addListener: (event, listener) => void (listeners[event] = listener),
+    },
+  );
+  const front = mountHook(app, useDirectory);
+  await eventually(() => expect(list.now().items).toHaveLength(1));
+  for (const length of [2, 3]) {
+    list.now().loadMore();
+    await eventually(() => {
+      expect(list.now().items).toHaveLength(length);
+      expect(list.now().loadingMore).toBe(false);
+    });
+  }
+  const from = list.frames.length;
+  listeners.blur();
+  await a.admin.call(memberApi.update, {id: inA.id, display_name: 'Renamed'});
+  await shows(front, 'Renamed');
+  expect(names(list.now())).not.toContain('Renamed');
+
+  listeners.focus();
+  await shows(list, 'Renamed');
+  const lengths = list.frames.slice(from).map(frame => frame.items.length);
+  expect([...new Set(lengths)]).toEqual([3]);
+});
+
+test('what changed in an organisation while another was active shows on return', async () => {
+  const {app, a, b, inA} = await backend.signedIn();
+  const hook = mountHook(app, useDirectory);
+  await shows(hook, 'Name in A');
+  app.dispatch(app.session.chooseOrganisation(b.id));
+  await shows(hook, 'Name in B');
+  await a.admin.call(memberApi.update, {id: inA.id, display_name: 'Renamed'});
+  app.dispatch(app.session.chooseOrganisation(a.id));
+  await shows(hook, 'Renamed');
+});
+
 test('a confidential reply is never stored, and a forbidden one is withdrawn', async () => {
   const {app, a, inA} = await backend.signedIn();
   await a.admin.call(memberApi.update, {

@@ -1,13 +1,14 @@
-import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {accountApi} from '../../contract/accounts.ts';
-import {languages, type Language} from '../../contract/language.ts';
+import type {Language} from '../../contract/language.ts';
 import {screenText, showLanguage, type ScreenText} from '../locales';
 import {currentLanguage} from '../services/language';
-import {deviceStorage} from '../services/storage';
-import {useAppSelector} from '../store';
+import {type RootState, store, useAppSelector} from '../store';
 import {useWrite} from '../store/api';
 import {useOnline} from '../store/connection';
+import {follow} from '../store/follow';
+import {languageChosen} from '../store/preferences/preferences.reducer';
 import {selectAccount} from '../store/session';
 import {page} from './page';
 
@@ -17,9 +18,12 @@ export const languageNames: Record<Language, string> = {
   en: 'English',
 };
 
-function chosenLanguage(): Language | undefined {
-  const stored = deviceStorage.get('language');
-  return languages.find(language => language === stored);
+/** Until a language is chosen on this device, the account's is shown. */
+function selectLanguage({
+  preferences,
+  session,
+}: RootState): Language | undefined {
+  return preferences.language ?? session.profile?.account.language;
 }
 
 function deviceLanguage(): Language {
@@ -32,11 +36,11 @@ function apply(language: Language): void {
   page.setLanguage(language);
 }
 
-apply(chosenLanguage() ?? deviceLanguage());
+apply(selectLanguage(store.getState()) ?? deviceLanguage());
+follow(store, selectLanguage, apply);
 
 export function chooseLanguage(language: Language): void {
-  deviceStorage.set('language', language);
-  apply(language);
+  store.dispatch(languageChosen(language));
 }
 
 export function useLanguage(): Language {
@@ -49,26 +53,17 @@ export function useScreenText(): (screen: string) => ScreenText {
   return screen => screenText(screen, language);
 }
 
-/**
- * A language chosen on this device is told to the account, which notifications
- * and e-mail follow. Until one is chosen, the account's is shown.
- */
+/** Tells the account of the language chosen here, for notifications and e-mail. */
 export function useAccountLanguage(): void {
-  const shown = useLanguage();
+  const language = useAppSelector(state => state.preferences.language);
   const online = useOnline();
   const accountId = useAppSelector(state => selectAccount(state)?.id);
   const [tellAccount] = useWrite(accountApi.setLanguage);
   const accountLanguage = useAppSelector(
     state => selectAccount(state)?.language,
   );
-  useLayoutEffect(() => {
-    if (accountLanguage && !chosenLanguage()) {
-      apply(accountLanguage);
-    }
-  }, [accountLanguage]);
   // Not run when the account's language changes, or two devices would fight.
   const catchUp = useEffectEvent(() => {
-    const language = chosenLanguage();
     if (language && accountLanguage && language !== accountLanguage) {
       tellAccount({language}).catch(() => undefined);
     }
@@ -77,5 +72,5 @@ export function useAccountLanguage(): void {
     if (online) {
       catchUp();
     }
-  }, [shown, online, accountId]);
+  }, [language, online, accountId]);
 }

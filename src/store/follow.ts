@@ -4,12 +4,12 @@ import type {RootState, store} from './store';
 export type AppStore = typeof store;
 
 /** Keeps an effect running for as long as the selected value stays the same. */
-export function follow(
+export function follow<Value extends string>(
   {subscribe, getState}: AppStore,
-  select: (state: RootState) => string | undefined,
-  effect: (value: string) => Unsubscribe | void,
+  select: (state: RootState) => Value | undefined,
+  effect: (value: Value) => Unsubscribe | void,
 ): void {
-  let current: string | undefined;
+  let current: Value | undefined;
   let stop: Unsubscribe | void;
   subscribe(() => {
     const value = select(getState());

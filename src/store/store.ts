@@ -4,9 +4,11 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {persistStore} from 'redux-persist';
 import {readsApi} from './api/reads.api';
 import {connectionSlice} from './connection/connection.reducer';
 import {outboxSlice} from './outbox/outbox.reducer';
+import {preferencesReducer} from './preferences/preferences.reducer';
 import {sessionSlice} from './session/session.reducer';
 import {tablesReducer} from './tables/tables.reducer';
 
@@ -16,6 +18,7 @@ const reducer = combineSlices(
   outboxSlice,
   readsApi,
   {
+    preferences: preferencesReducer,
     tables: tablesReducer,
   },
 );
@@ -29,6 +32,8 @@ export const store = configureStore({
     ),
   devTools: __DEV__,
 });
+
+persistStore(store);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = typeof store.dispatch;

@@ -27,15 +27,12 @@ const dueLooks = {
   today: {tone: 'info', icon: 'calendar-today-outline'},
 } as const;
 
-function useDueNeeds(home: Home): NeedProps[] | undefined {
+function useDueNeeds(home: Home): NeedProps[] {
   const {t} = useTranslation();
   const go = useGo();
   const today = useFormat().today();
   const {groupOf} = useTaskLookups();
-  const groups = useWorkDueBy(home, today)?.map(groupOf);
-  if (!groups) {
-    return undefined;
-  }
+  const groups = useWorkDueBy(home, today).map(groupOf);
   const dates = {
     overdue: {due_to: addDays(today, -1)},
     today: {due_from: today, due_to: today},
@@ -69,10 +66,10 @@ export function Needs({home}: {home: Home}): ReactNode {
           onPress={() => go.toTab('Approvals')}
         />
       ) : null}
-      {due?.map(need => (
+      {due.map(need => (
         <Need key={need.tone} {...need} />
       ))}
-      {count === 0 && due?.length === 0 ? (
+      {count === 0 && due.length === 0 ? (
         <StatusChip
           tone="success"
           icon="check"
