@@ -86,10 +86,12 @@ async function fetchPage(read: Read, cursor: string): Promise<Reply> {
 /** The tag of every query that belongs to no organisation. */
 export const accountTag = 'account-wide';
 
-const asTag = (id: string) => ({type: 'data', id}) as const;
+type Tag = {type: 'data'; id: string};
 
-const providesTags = (_: unknown, __: unknown, {key, orgId, tags}: Query) =>
-  [key, orgId ?? accountTag, ...tags].map(asTag);
+const asTag = (id: string): Tag => ({type: 'data', id});
+
+const providesTags = (_: unknown, __: unknown, query: Query): Tag[] =>
+  [query.key, query.orgId ?? accountTag, ...query.tags].map(asTag);
 
 export const readsApi = createApi({
   reducerPath: 'reads',
