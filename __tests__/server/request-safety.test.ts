@@ -9,6 +9,7 @@ import {leaveCalendarApi} from '../../contract/leave-calendar.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {memberApi} from '../../contract/members.ts';
 import {taskApi} from '../../contract/tasks.ts';
+import {transactIn} from '../../server/platform/context.ts';
 import {scratchFolder} from '../../server/platform/storage/scratch.ts';
 import {eventually} from '../support/eventually.ts';
 import {leaveOffice} from '../support/leave.ts';
@@ -136,3 +137,37 @@ test('half an emoji reads the same in a reply, a list and a detail', async () =>
     Array(3).fill('😀\ufffd'),
   );
 });
+
+/** Sends the requests one by one while the organisation is locked, so that all are admitted before any writes. */
+async function admittedTogether(context, requests) {
+  const admit = context.mock.method(server.services, 'admit');
+  const replies = [];
+  await transactIn(server.services, admin.org_id, async () => {
+    for (const send of requests) {
+      replies.push(send());
+      await eventually(() =>
+        assert.equal(admit.mock.callCount(), replies.length),
+      );
+      await admit.mock.calls.at(-1).result;
+    }
+  });
+  return (await Promise.all(replies)).map(({status}) => status).sort();
+}
+
+for (const [what, endpoint, change, status] of [
+  ['deactivate', memberApi.update, {active: false}, 403],
+  ['demote', memberApi.update, {roles: []}, 403],
+  ['reset', memberApi.resetAccess, {}, 401],
+]) {
+  test(`of two administrators who ${what} each other at once, one succeeds`, async context => {
+    const [first, second] = [
+      await office.join({roles: ['admin']}),
+      await office.join({roles: ['admin']}),
+    ];
+    const statuses = await admittedTogether(context, [
+      () => first.attempt(endpoint, {id: second.id, ...change}),
+      () => second.attempt(endpoint, {id: first.id, ...change}),
+    ]);
+    assert.deepEqual(statuses, [200, status]);
+  });
+}

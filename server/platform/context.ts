@@ -23,6 +23,15 @@ export interface Gate {
     services: Services,
     credentials: Credentials,
   ): Promise<Caller & AccountCaller>;
+  /**
+   * Checks a caller again once their write has its lock, since the write before
+   * it may have taken their right away.
+   */
+  readmit<Who extends Caller | AccountCaller>(
+    tx: Writing,
+    access: Access,
+    caller: Who,
+  ): Promise<Who>;
 }
 
 export interface Services extends Gate {

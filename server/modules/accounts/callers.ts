@@ -6,34 +6,13 @@ import {
   type Caller,
   type Credentials,
   type Services,
+  type Writing,
 } from '../../platform/context.ts';
-import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {forbidden, Refusal, unauthorised} from '../../platform/http/refusal.ts';
 import {digest} from '../../platform/secrets.ts';
+import {findIdentity, type Identity} from './callers.queries.ts';
 
 const lastSeenPrecisionMs = 5 * 60_000;
-
-// Asked on every request and never cached, so that revoking is immediate.
-const findCaller = prepared(
-  (db, param: Params<{hash: string; orgId: string}>) =>
-    db
-      .selectFrom('session_tokens as t')
-      .innerJoin('sessions as s', 's.id', 't.session_id')
-      .innerJoin('users as u', 'u.id', 's.user_id')
-      .leftJoin('memberships as m', join =>
-        join
-          .onRef('m.user_id', '=', 's.user_id')
-          .on('m.org_id', '=', param('orgId'))
-          .on('m.active', '=', true),
-      )
-      .leftJoin('organisations as o', 'o.id', 'm.org_id')
-      .select(['t.expires_at', 't.session_id', 's.user_id', 's.last_seen'])
-      .select(['u.is_operator', 'm.id', 'm.org_id', 'm.display_name'])
-      .select(['m.roles', 'm.manager_id', 'o.time_zone'])
-      .where('t.access_hash', '=', param('hash')),
-);
-
-type CallerRow = Awaited<ReturnType<typeof findCaller>>[number];
 
 function noteSeen(services: Services, sessionId: string): void {
   transact(services, ({db}) =>
@@ -48,15 +27,16 @@ function noteSeen(services: Services, sessionId: string): void {
 async function identify(
   services: Services,
   {token, orgId}: Credentials,
-): Promise<CallerRow> {
+): Promise<Identity> {
   if (typeof token !== 'string') {
     throw unauthorised();
   }
-  const [row] = await findCaller(services.database.db, {
-    hash: digest(token),
+  const [row] = await findIdentity(services.database.db, 'access token', {
+    key: digest(token),
+    now: new Date().toISOString(),
     orgId: id.safeParse(orgId).data ?? '',
   });
-  if (!row || Date.parse(row.expires_at) < Date.now()) {
+  if (!row) {
     throw unauthorised();
   }
   if (Date.parse(row.last_seen) < Date.now() - lastSeenPrecisionMs) {
@@ -65,15 +45,11 @@ async function identify(
   return row;
 }
 
-function isMember(row: CallerRow): row is CallerRow & Caller {
+function isMember(row: Identity): row is Identity & Caller {
   return row.id !== null;
 }
 
-export async function admitMember(
-  services: Services,
-  credentials: Credentials,
-): Promise<Caller & AccountCaller> {
-  const row = await identify(services, credentials);
+function asMember(row: Identity): Caller & AccountCaller {
   if (!isMember(row)) {
     throw new Refusal(403, 'not_a_member', {
       en: 'You are not a member of this organisation.',
@@ -84,27 +60,51 @@ export async function admitMember(
 }
 
 /** Gives the caller that an endpoint's access asks for, or refuses. */
-export async function admit(
-  services: Services,
-  access: Access,
-  credentials: Credentials,
-): Promise<Caller | AccountCaller | undefined> {
-  if (access === 'public') {
-    return undefined;
-  }
+function callerWith(access: Access, row: Identity): Caller | AccountCaller {
   if (access === 'account' || access === 'operator') {
-    const {user_id, session_id, is_operator} = await identify(
-      services,
-      credentials,
-    );
+    const {user_id, session_id, is_operator} = row;
     if (access === 'operator' && !is_operator) {
       throw forbidden();
     }
     return {user_id, session_id, is_operator};
   }
-  const caller = await admitMember(services, credentials);
+  const caller = asMember(row);
   if (!rolesAllow(access, caller.roles)) {
     throw forbidden();
   }
   return caller;
+}
+
+export async function admitMember(
+  services: Services,
+  credentials: Credentials,
+): Promise<Caller & AccountCaller> {
+  return asMember(await identify(services, credentials));
+}
+
+export async function admit(
+  services: Services,
+  access: Access,
+  credentials: Credentials,
+): Promise<Caller | AccountCaller | undefined> {
+  return access === 'public'
+    ? undefined
+    : callerWith(access, await identify(services, credentials));
+}
+
+/** Goes by the session, because a socket outlasts the token that opened it. */
+export async function readmit<Who extends Caller | AccountCaller>(
+  {db}: Writing,
+  access: Access,
+  caller: Who,
+): Promise<Who> {
+  const [row] = await findIdentity(db, 'session', {
+    now: new Date().toISOString(),
+    key: caller.session_id ?? '',
+    orgId: 'org_id' in caller ? caller.org_id : '',
+  });
+  if (!row) {
+    throw unauthorised();
+  }
+  return callerWith(access, row) as Who;
 }

@@ -5,11 +5,7 @@ import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
 import {noPassword} from '../accounts/passwords.ts';
 import {sealOnMail} from '../accounts/standing.ts';
 import {audit} from '../audit/audit.ts';
-import {
-  transactIn,
-  type Caller,
-  type MemberWriting,
-} from '../../platform/context.ts';
+import type {Caller, MemberWriting} from '../../platform/context.ts';
 import {Download} from '../../platform/http/download.ts';
 import {brokenRule, clash, forbidden} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
@@ -27,14 +23,12 @@ const runSheetTask = workerPool<SheetTasks>(
   import.meta.url,
 );
 
-/** Unlike `commit`, this keeps no copy of its result, which holds live links. */
+/** These results hold live links, so no copy is kept for a repeat of the request. */
 function commitSecretly<Result>(
-  {services, caller, language}: Staging<Caller>,
+  {commit}: Staging<Caller>,
   work: (tx: MemberWriting) => Promise<Result>,
 ): Promise<Result> {
-  return transactIn(services, caller.org_id, tx =>
-    work({...tx, caller, language}),
-  );
+  return commit(work, {keepReply: false});
 }
 
 async function invite(

@@ -8,10 +8,9 @@ import {
   transact,
   type Services,
 } from '../../platform/context.ts';
-import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {asRefusal, errorReply} from '../../platform/http/errors.ts';
 import {parseInput} from '../../platform/http/input.ts';
-import {Refusal, unauthorised} from '../../platform/http/refusal.ts';
+import {Refusal} from '../../platform/http/refusal.ts';
 import type {MemberSocket} from '../../platform/realtime/realtime.ts';
 import {sendMessage} from './messages.service.ts';
 
@@ -22,18 +21,6 @@ const tooMany = new Refusal(429, 'too_many_requests', {
   tr: 'Aynı anda çok fazla mesaj gönderildi. Biraz bekleyip yeniden deneyin.',
 });
 
-// By session, not by token: a socket outlives the token that opened it.
-const findSender = prepared(
-  (db, param: Params<{id: string; session_id: string}>) =>
-    db
-      .selectFrom('sessions as s')
-      .innerJoin('memberships as m', 'm.user_id', 's.user_id')
-      .select('m.display_name')
-      .where('s.id', '=', param('session_id'))
-      .where('m.id', '=', param('id'))
-      .where('m.active', '=', true),
-);
-
 async function send(
   services: Services,
   {data: {caller, language}}: MemberSocket,
@@ -43,11 +30,7 @@ async function send(
   const input = parseInput(schema, payload, labels);
   return transact(services, async tx => {
     await lockOrganisation(tx, caller.org_id, 'shared');
-    const [current] = await findSender(tx.db, caller);
-    if (!current) {
-      throw unauthorised();
-    }
-    const sender = {...caller, ...current};
+    const sender = await services.readmit(tx, messageApi.send.access, caller);
     return sendMessage({...tx, caller: sender, language}, input);
   });
 }

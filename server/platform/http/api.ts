@@ -45,7 +45,7 @@ async function answer(
         ...reading(services),
         ...calledBy,
         uploads,
-        commit: work =>
+        commit: (work, {keepReply = true} = {}) =>
           transact(services, async tx => {
             if (caller && 'org_id' in caller) {
               await lockOrganisation(
@@ -54,10 +54,19 @@ async function answer(
                 route.organisationLock(input),
               );
             }
+            const current =
+              caller && (await services.readmit(tx, endpoint.access, caller));
             const key =
-              caller &&
-              requestKey(request, caller.user_id, {endpoint, input, uploads});
-            return applyOnce(tx, key, () => work({...tx, ...calledBy}));
+              caller && keepReply
+                ? requestKey(request, caller.user_id, {
+                    endpoint,
+                    input,
+                    uploads,
+                  })
+                : undefined;
+            return applyOnce(tx, key, () =>
+              work({...tx, ...calledBy, caller: current}),
+            );
           }),
       },
       input,

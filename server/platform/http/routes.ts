@@ -37,9 +37,13 @@ type Handler<E extends Endpoint, Context> = (
 export interface Staging<Who> extends Reading, CalledBy<Who> {
   /** Removed from disk when the request ends. */
   uploads: UploadedFile[];
-  /** The request's one transaction. Its result must be the reply. */
+  /**
+   * The request's one transaction. Its result must be the reply, which is kept
+   * for a repeat of the request. With `keepReply: false` a repeat runs again.
+   */
   commit<Reply>(
     work: (tx: Writing & CalledBy<Who>) => Promise<Reply>,
+    options?: {keepReply?: boolean},
   ): Promise<Reply>;
 }
 
