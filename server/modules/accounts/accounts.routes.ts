@@ -11,7 +11,7 @@ import {checkHealth} from '../../platform/health.ts';
 import {
   changePassword,
   listMemberships,
-  loadAccount,
+  describeAccount,
   setLanguage,
 } from './accounts.service.ts';
 import {
@@ -28,9 +28,11 @@ export const accountRoutes: Route[] = [
   write(accountApi.signOut, tx =>
     revokeSession(tx, {id: tx.caller.session_id}),
   ),
-  read(accountApi.me, context => loadAccount(context, context.caller.user_id)),
+  read(accountApi.me, context =>
+    describeAccount(context, context.caller.user_id),
+  ),
   edit(accountApi.setLanguage, {
-    current: tx => loadAccount(tx, tx.caller.user_id),
+    current: tx => describeAccount(tx, tx.caller.user_id),
     save: setLanguage,
   }),
   staged(accountApi.changePassword, changePassword),

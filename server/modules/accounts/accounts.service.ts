@@ -24,7 +24,7 @@ import type {Sealed, UserRow} from '../../schema/tables/accounts.ts';
 import {checkPassword, hashPassword} from './passwords.ts';
 import {endSessions} from './sessions.ts';
 
-export async function createAccount(
+export async function createUser(
   {db, now}: Writing,
   fields: Pick<
     UserRow,
@@ -53,7 +53,7 @@ export function loadUser({db}: Reading, id: string): Promise<UserRow> {
     .executeTakeFirstOrThrow();
 }
 
-export async function loadAccount(
+export async function describeAccount(
   {db, services}: Reading,
   userId: string,
 ): Promise<Account> {
@@ -77,7 +77,7 @@ export async function setLanguage(
   return {};
 }
 
-/** Whoever knew the old password loses every way in that it gave them. */
+/** Also ends the user's sessions, sign-in codes and reset links. */
 export async function replacePassword(
   tx: Writing,
   userId: string,
@@ -100,7 +100,7 @@ export async function changePassword(
   input: ParsedInputOf<typeof accountApi.changePassword>,
 ): Promise<Record<string, never>> {
   const {user_id, session_id} = context.caller;
-  const {login} = await loadAccount(context, user_id);
+  const {login} = await describeAccount(context, user_id);
   const attempt = {login, password: input.current_password, source: session_id};
   if (!(await checkPassword(context.services, attempt))) {
     throw invalidField('current_password', {

@@ -8,7 +8,7 @@ import {resetPage} from './pages/reset.page.ts';
 import {closeRevokedSockets} from './revoked-sockets.ts';
 import {signInPage} from './pages/sign-in.page.ts';
 import {minutesFromNow, minutesPerDay} from '../../platform/secrets.ts';
-import {noteStanding} from './standing.ts';
+import {recordSealDates} from './payslip-seals.ts';
 
 const idleSessionDays = 90;
 
@@ -38,7 +38,7 @@ export const accountsModule: Module = {
       hostForm(app, services, page);
     }
   },
-  membersChanged: noteStanding,
+  membersChanged: recordSealDates,
   jobs: [
     {name: 'forget expired secrets', everyMs: hourly, run: forgetExpired},
     closeRevokedSockets,

@@ -17,7 +17,7 @@ import {
   spendLink,
 } from './links.ts';
 import {hashPassword} from './passwords.ts';
-import {sealOnMail} from './standing.ts';
+import {sealOnMail} from './payslip-seals.ts';
 import {forgiveFailures} from './throttle.ts';
 
 interface Reset {

@@ -15,18 +15,18 @@ export const noPassword = '';
 
 let decoyHash: Promise<string> | undefined;
 
-/** Gives the account if the password is its own. */
+/** Gives the user if the password is right. Wrong ones are throttled. */
 export async function checkPassword(
   services: Services,
   attempt: Guesser & {password: string},
 ): Promise<UserRow | undefined> {
   await refuseIfThrottled(services, attempt);
   const user = await findUser(reading(services), attempt.login);
-  // An unknown login takes as long as a known one.
+  // An unknown login is checked against a decoy, so that the time gives nothing away.
   const stored =
     user?.password_hash || (await (decoyHash ??= hashPassword(newSecret())));
   const matches = await verify(stored, attempt.password.normalize());
-  // Again, because a burst of guesses all pass the first check together.
+  // Checked again, because guesses sent at once all pass the first check.
   await refuseIfThrottled(services, attempt);
   if (!matches) {
     await countFailure(services, attempt);

@@ -71,8 +71,8 @@ export async function redeemSignInCode(
 }
 
 /**
- * A refresh token lasts until one issued for it is used, so a lost reply can
- * be asked for again and two tabs can refresh at once.
+ * A refresh token stays valid until its successor is used. So a client whose
+ * reply was lost can ask again, and two tabs can refresh at once.
  */
 export async function refreshSession(
   tx: Writing,

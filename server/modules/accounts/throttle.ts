@@ -2,8 +2,9 @@ import {transact, type Services, type Writing} from '../../platform/context.ts';
 import {Refusal} from '../../platform/http/refusal.ts';
 import {digest, minutesFromNow} from '../../platform/secrets.ts';
 
-// Failures count per login, never per address alone: a whole factory shares
-// one. The wider limit stops guessing from many addresses.
+// Failures are counted for each login, never for a network address alone,
+// because a whole factory may share one address. The second limit stops someone
+// who guesses one login's password from many addresses.
 const maxFailuresPerSource = 10;
 const maxFailuresPerLogin = 50;
 const throttleMinutes = 15;

@@ -18,7 +18,7 @@ import type {
   ProviderRow,
 } from '../../schema/tables/identity-providers.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
-import {createAccount} from '../accounts/accounts.service.ts';
+import {createUser} from '../accounts/accounts.service.ts';
 import {deadLink} from '../accounts/links.ts';
 import {noPassword} from '../accounts/passwords.ts';
 import {endSessions} from '../accounts/sessions.ts';
@@ -83,7 +83,7 @@ async function join(
   member: MemberRow,
   language: Language,
 ): Promise<string> {
-  const {id: user_id} = await createAccount(tx, {
+  const {id: user_id} = await createUser(tx, {
     login: member.login,
     display_name: member.display_name,
     language,

@@ -4,7 +4,7 @@ import type {ProviderRow} from '../../schema/tables/identity-providers.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {belongsOnlyTo} from '../accounts/accounts.service.ts';
 import {findUser} from '../accounts/users.queries.ts';
-import {sealOnProvider} from '../accounts/standing.ts';
+import {sealOnProvider} from '../accounts/payslip-seals.ts';
 import {vouchedLogin} from './claims.ts';
 import type {Claims} from './openid.ts';
 import {

@@ -2,7 +2,7 @@ import {organisationApi} from '../../../contract/organisations.ts';
 import {write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {hostForm} from '../../platform/pages/hosted-form.ts';
-import {loadAccount} from '../accounts/accounts.service.ts';
+import {describeAccount} from '../accounts/accounts.service.ts';
 import {invitePage} from './invite.page.ts';
 import {createOrganisation} from './new-organisation.ts';
 import {setUpPage} from './set-up.page.ts';
@@ -11,7 +11,11 @@ import {setUpPage} from './set-up.page.ts';
 export const joiningModule: Module = {
   routes: [
     write(organisationApi.create, async (tx, input) =>
-      createOrganisation(tx, await loadAccount(tx, tx.caller.user_id), input),
+      createOrganisation(
+        tx,
+        await describeAccount(tx, tx.caller.user_id),
+        input,
+      ),
     ),
   ],
   pages(app, services) {

@@ -12,7 +12,7 @@ import {parseInput} from '../../platform/http/input.ts';
 import {invalidField} from '../../platform/http/refusal.ts';
 import {saveMember} from '../members/save-member.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {createAccount} from '../accounts/accounts.service.ts';
+import {createUser} from '../accounts/accounts.service.ts';
 import type {LinkRow} from '../../schema/tables/accounts.ts';
 import {deadLink, findLink, spendLink} from '../accounts/links.ts';
 import {checkPassword, hashPassword} from '../accounts/passwords.ts';
@@ -24,8 +24,8 @@ export interface Invitation {
   org_name: string;
   login: string;
   display_name: string;
-  /** The account that already has this login. */
-  account_id: string | null;
+  /** The user who already has this login. */
+  user_id: string | null;
 }
 
 interface Acceptance {
@@ -44,7 +44,7 @@ export async function findInvitation(
     .innerJoin('organisations as o', 'o.id', 'm.org_id')
     .leftJoin('users as u', 'u.login', 'm.login')
     .select(['m.id as membership_id', 'm.org_id', 'o.name as org_name'])
-    .select(['m.login', 'm.display_name', 'u.id as account_id'])
+    .select(['m.login', 'm.display_name', 'u.id as user_id'])
     .where('m.id', '=', link.membership_id)
     .where('m.active', '=', true)
     .where('m.user_id', 'is', null)
@@ -52,17 +52,17 @@ export async function findInvitation(
   return {link, ...invited};
 }
 
-/** Does the slow hashing now, and gives the step that yields the account. */
-async function prepareAccount(
+/** Hashes or checks the password before the transaction, which then runs the returned step. */
+async function prepareUser(
   services: Services,
-  {login, display_name, account_id}: Invitation,
+  {login, display_name, user_id}: Invitation,
   {password, source, language}: Acceptance,
 ): Promise<(tx: Writing) => Promise<{id: string}>> {
-  if (account_id === null) {
+  if (user_id === null) {
     parseInput(z.object({password: newPassword}), {password});
     const password_hash = await hashPassword(password);
     return tx =>
-      createAccount(tx, {
+      createUser(tx, {
         login,
         display_name,
         language,
@@ -70,14 +70,14 @@ async function prepareAccount(
         is_operator: false,
       });
   }
-  const account = await checkPassword(services, {login, password, source});
-  if (!account) {
+  const user = await checkPassword(services, {login, password, source});
+  if (!user) {
     throw invalidField('password', {
       en: 'This is not the password of your existing account.',
       tr: 'Bu, mevcut hesabınızın parolası değil.',
     });
   }
-  return async () => account;
+  return async () => user;
 }
 
 export async function acceptInvitation(
@@ -87,11 +87,11 @@ export async function acceptInvitation(
 ): Promise<void> {
   const invitation = await findInvitation(reading(services), token);
   const {org_id, membership_id} = invitation;
-  const accountIn = await prepareAccount(services, invitation, acceptance);
+  const userIn = await prepareUser(services, invitation, acceptance);
   await transactIn(services, org_id, async tx => {
     await spendLink(tx, invitation.link);
-    const account = await accountIn(tx);
+    const user = await userIn(tx);
     const before = await loadMemberRow(tx, org_id, membership_id);
-    await saveMember(tx, {before, after: {...before, user_id: account.id}});
+    await saveMember(tx, {before, after: {...before, user_id: user.id}});
   });
 }

@@ -10,7 +10,7 @@ const posted = z.object({password: givenPassword});
 export const invitePage: HostedForm = {
   path: '/invite/:token',
   async form(visit) {
-    const {org_name, display_name, login, account_id} = await findInvitation(
+    const {org_name, display_name, login, user_id} = await findInvitation(
       visit,
       visit.token,
     );
@@ -24,8 +24,8 @@ export const invitePage: HostedForm = {
     };
     return {
       title: {en: `Join ${org_name}`, tr: `${org_name} daveti`},
-      intro: account_id ? existingAccount : newAccount,
-      fields: [account_id ? passwordField : newPasswordField],
+      intro: user_id ? existingAccount : newAccount,
+      fields: [user_id ? passwordField : newPasswordField],
       button: {en: 'Join', tr: 'Katıl'},
     };
   },

@@ -7,7 +7,7 @@ import {
   type Writing,
 } from '../../platform/context.ts';
 import {createOrganisation} from './new-organisation.ts';
-import {createAccount} from '../accounts/accounts.service.ts';
+import {createUser} from '../accounts/accounts.service.ts';
 import {deadLink, findLink, issueLink} from '../accounts/links.ts';
 import {hashPassword} from '../accounts/passwords.ts';
 
@@ -50,7 +50,7 @@ export async function setUpServer(
       .deleteFrom('account_links')
       .where('kind', '=', 'setup')
       .execute();
-    const operator = await createAccount(tx, {
+    const operator = await createUser(tx, {
       ...person,
       password_hash,
       language: organisation.locale,

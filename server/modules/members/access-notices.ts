@@ -1,5 +1,5 @@
 import type {Phrase} from '../../../contract/language.ts';
-import {changesAddress} from '../accounts/standing.ts';
+import {changesAddress} from '../accounts/payslip-seals.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import {queueMail} from '../../platform/mail/queue-mail.ts';
 import type {Revision} from '../../platform/module.ts';
@@ -8,7 +8,7 @@ import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {addressChangeMail} from './access-mails.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 
-/** Tells people what someone else has done about the way into their account. */
+/** Tells people that someone else changed how they sign in. */
 export function tellOfAccess(
   tx: MemberWriting,
   memberIds: string[],

@@ -3,7 +3,7 @@ import type {memberApi} from '../../../contract/members.ts';
 import {belongsOnlyTo, replacePassword} from '../accounts/accounts.service.ts';
 import {issueLink, issueLinks, revokeLinks} from '../accounts/links.ts';
 import {noPassword} from '../accounts/passwords.ts';
-import {sealOnMail} from '../accounts/standing.ts';
+import {sealOnMail} from '../accounts/payslip-seals.ts';
 import {audit} from '../audit/audit.ts';
 import type {Caller, MemberWriting} from '../../platform/context.ts';
 import {Download} from '../../platform/http/download.ts';
@@ -157,7 +157,7 @@ export function resetAccess(
         tr: 'Önce kişiyi yeniden etkinleştirin.',
       });
     }
-    // The link opens the person's account, so HR sees it only when it must.
+    // The link opens the person's account, so HR is shown it only if it cannot be e-mailed.
     const mailed = Boolean(
       member.user_id && member.email && tx.services.settings.smtpUrl,
     );

@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {revokeLinks} from '../accounts/links.ts';
-import {changesAddress} from '../accounts/standing.ts';
+import {changesAddress} from '../accounts/payslip-seals.ts';
 import type {Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import type {Revision} from '../../platform/module.ts';

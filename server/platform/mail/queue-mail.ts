@@ -3,7 +3,7 @@ import {batches} from '../db/batches.ts';
 import {newId} from '../db/ids.ts';
 import type {Mail} from '../db/tables.ts';
 
-/** Mail is a row in its cause's transaction, and is sent after the commit. */
+/** Stores mail in the current transaction. A job sends it after the commit. */
 export async function queueMail(
   {db, services, now}: Writing,
   mails: Mail[],

@@ -36,7 +36,7 @@ export interface UserRow extends Sealed {
 export interface LinkRow extends Sealed {
   token_hash: string;
   kind: 'setup' | 'invite' | 'reset';
-  /** For a reset, the membership whose administrator or address vouches. */
+  /** For a reset, the membership whose administrator issued it or whose address got it. */
   membership_id: string | null;
   user_id: string | null;
   expires_at: string;

@@ -4,9 +4,11 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import type {Revision} from '../../platform/module.ts';
 import {loadUser} from './accounts.service.ts';
 
-// The instants in an account's past that decide which payslips are sealed.
+// A seal is an instant: payslips published before it do not open. This file
+// records when administrators changed a way into an account, and derives seals
+// from those dates.
 
-/** The seal on a link that is mailed to the account's login or contact address. */
+/** A mailed link is sealed from when an administrator last changed its address. */
 export async function sealOnMail(
   context: Reading,
   userId: string,
@@ -18,7 +20,10 @@ export async function sealOnMail(
     : user.email_changed_at;
 }
 
-/** For someone who joins after it was chosen, a provider is a first invitation. */
+/**
+ * A provider is sealed from when it was chosen. Someone who joined after that
+ * gets no seal from it, just as with a first invitation.
+ */
 export async function sealOnProvider(
   context: Reading,
   userId: string,
@@ -40,7 +45,11 @@ export function changesAddress(revision: Revision<MemberRow>): boolean {
   return changes('login')(revision) || changes('email')(revision);
 }
 
-/** An account that an administrator made or held cannot vouch for earlier times. */
+/**
+ * A colleague may unseal only what was published after they joined or stopped
+ * being an administrator. Otherwise an administrator could make an account and
+ * use it to confirm their own takeover.
+ */
 function startsAsWitness({before, after}: Revision<MemberRow>): boolean {
   return (
     !before?.user_id ||
@@ -48,7 +57,7 @@ function startsAsWitness({before, after}: Revision<MemberRow>): boolean {
   );
 }
 
-export async function noteStanding(
+export async function recordSealDates(
   {db, now}: Writing,
   _orgId: string,
   revisions: Revision<MemberRow>[],
