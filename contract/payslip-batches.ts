@@ -146,7 +146,12 @@ export const payslipBatchApi = {
     method: 'PATCH',
     path: '/admin/payslip-parts/:id',
     summary: 'Give pages to a person, or with null leave them out',
-    input: z.object({id, membership_id: id.nullable()}),
+    input: z.object({
+      id,
+      membership_id: id.nullable(),
+      /** Must be true to add pages to someone who already has some in the upload. */
+      merge: z.boolean().optional(),
+    }),
     reply: batch,
   }),
   continuePages: endpoint({

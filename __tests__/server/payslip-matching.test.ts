@@ -91,7 +91,8 @@ const onePage: [string[], string][] = [
   [['Sicil No / T.C. No : 42 / 10000000146'], '42'],
   [['SGK No / Sicil No\t:\t1042 / 42'], '42'],
   [['Sicil No / Gün', '42 / 7'], '42'],
-  [['Sicil No: 42', 'Sicil No: 555'], 'unclear'],
+  [['Sicil No: 42', 'Sicil No: 555'], 'several_people'],
+  [['Sicil No: 42', 'Personel No: 555'], 'unclear'],
   [['Sicil No: 42', 'Net 1,00', 'Sicil No: 1042'], 'several_people'],
   [
     ['Sicil No\tAd Soyad', '42\tÇağrı Yıldız', '1042\tIşıl Koç'],

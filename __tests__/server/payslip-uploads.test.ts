@@ -94,6 +94,7 @@ test('a combined PDF is previewed, corrected and then published to each person',
   const corrected = await admin.call(payslipBatchApi.assign, {
     id: extra,
     membership_id: cagri.id,
+    merge: true,
   });
   await admin.refused(409, payslipBatchApi.publish, {
     id: batch.id,

@@ -34,6 +34,24 @@ export function loadPart(
     .executeTakeFirstOrThrow(notFound);
 }
 
+/** The first of the other parts that this person has in the upload. */
+export function otherPartOf(
+  {db}: MemberReading,
+  {
+    id,
+    batch_id,
+    membership_id,
+  }: Pick<PartRow, 'id' | 'batch_id' | 'membership_id'>,
+): Promise<PartRow | undefined> {
+  return db
+    .selectFrom('payslip_parts')
+    .selectAll()
+    .where(eb => eb.and({batch_id, membership_id}))
+    .where('id', '<>', id)
+    .orderBy('id')
+    .executeTakeFirst();
+}
+
 export function loadParts(
   {db}: MemberReading,
   batch: BatchRow,

@@ -27,7 +27,12 @@ import {
   storeFiles,
 } from '../../platform/storage/stored-files.ts';
 import {readBatch, removeSources} from './batch-reader.ts';
-import {describeBatch, loadBatch, loadPart} from './batches.queries.ts';
+import {
+  describeBatch,
+  loadBatch,
+  loadPart,
+  otherPartOf,
+} from './batches.queries.ts';
 import {monthName} from './month-name.ts';
 import type {BatchRow} from '../../schema/tables/payslips.ts';
 import {tellAdministrators} from './tell-administrators.ts';
@@ -148,14 +153,21 @@ async function corrected(tx: MemberWriting, id: string): Promise<PayslipBatch> {
 
 export async function assignPart(
   tx: MemberWriting,
-  {id, membership_id}: ParsedInputOf<typeof payslipBatchApi.assign>,
+  {id, membership_id, merge}: ParsedInputOf<typeof payslipBatchApi.assign>,
 ): Promise<PayslipBatch> {
   const {problem, batch_id} = await loadPart(tx, id);
   if (problem && !canBeAssigned(problem)) {
     throw brokenRule(problem, partProblems[problem]);
   }
   if (membership_id) {
-    await namedMember(tx, membership_id, 'membership_id');
+    const owner = await namedMember(tx, membership_id, 'membership_id');
+    const other = await otherPartOf(tx, {id, batch_id, membership_id});
+    if (other && !merge) {
+      throw clash('already_has_pages', {
+        en: `${owner.display_name} already has a payslip in this upload (${other.file_name}, page ${other.first_page}). These pages would be added to it, so make sure that they show nobody else’s pay.`,
+        tr: `${owner.display_name} için bu yüklemede zaten bir bordro var (${other.file_name}, sayfa ${other.first_page}). Bu sayfalar o bordroya eklenecek; başkasının ücretini göstermediklerinden emin olun.`,
+      });
+    }
   }
   await tx.db
     .updateTable('payslip_parts')

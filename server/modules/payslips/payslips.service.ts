@@ -138,7 +138,7 @@ export async function publishOne(
 ): Promise<PublishedPayslip> {
   const {services, caller} = context;
   const source = onlyUpload(context.uploads);
-  const {display_name} = await namedMember(
+  const {display_name, staff_no} = await namedMember(
     context,
     membership_id,
     'membership_id',
@@ -147,7 +147,7 @@ export async function publishOne(
   const {printed = period} = await runPdfTask('checkPayslip', {
     source,
     people,
-    ownerId: membership_id,
+    owner: {id: membership_id, display_name, staff_no},
   });
   const warning = printed === period ? undefined : otherMonth(printed, period);
   if (warning && strict) {

@@ -6,6 +6,7 @@ import {wordsOf} from '../../../platform/words.ts';
 import type {Evidence} from './page-evidence.ts';
 import {showsName} from './printed-name.ts';
 import {type Person, type Roster} from './roster.ts';
+import {showsSeveralPeople} from './several-people.ts';
 
 export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
   /** It could carry on the payslip before it, but does not say so. */
@@ -16,6 +17,9 @@ export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
 const longestPayslip = 6;
 const sameFormShare = 0.9;
 const pagesToTellLetterhead = 3;
+/** The words of a heading that belongs to one person's payslip. */
+const payslipHeadingWord =
+  /^(?:ucret|maas|hesap|bordro(?:su)?|pusula(?:si)?|kazanclar|kesintiler|odemeler|yasal|ozel|ek|diger|ve|sayfa|payslip|pay|slip|earnings|deductions|and|page|\d+)$/;
 
 type Verdict = {owner: Person} | {problem: PartProblem};
 
@@ -46,7 +50,10 @@ function listsPeople({named}: Evidence): boolean {
 }
 
 function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
-  if (page.numbers.length === 0 && listsPeople(page)) {
+  if (
+    showsSeveralPeople(page) ||
+    (page.numbers.length === 0 && listsPeople(page))
+  ) {
     return {problem: 'several_people'};
   }
   if (page.numbers.length === 0) {
@@ -61,7 +68,8 @@ function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
   if (!owner) {
     return {problem: holders.flat().length > 0 ? 'unclear' : 'unknown_number'};
   }
-  return contradicts(page, owner, byFileName) ||
+  return page.isCompanyList ||
+    contradicts(page, owner, byFileName) ||
     holders.some(people => !people.includes(owner))
     ? {problem: 'unclear'}
     : {owner};
@@ -71,6 +79,7 @@ function couldBelongTo(page: Evidence, owner: Person): boolean {
   return (
     page.hasText &&
     !page.standsAlone &&
+    !showsSeveralPeople(page) &&
     page.numbers.length === 0 &&
     page.named.every(person => person.display_name === owner.display_name) &&
     !contradicts(page, owner)
@@ -84,19 +93,30 @@ function repeatsForm(page: Evidence, previous: Evidence): boolean {
   return again.length >= sameFormShare * labels.length;
 }
 
+/** "(devam)" counts only after a payslip's heading, or one from the page before. */
+function continuesHeading(page: Evidence, previous: Evidence): boolean {
+  return (
+    page.continuedHeading !== undefined &&
+    wordsOf(page.continuedHeading).every(
+      word =>
+        payslipHeadingWord.test(word) || previous.words.includes(` ${word} `),
+    )
+  );
+}
+
 /** Whether a page with no number itself says that it carries a payslip on. */
 function saysItContinues(
   page: Evidence,
   previous: Evidence,
   pagesSoFar: number,
 ): boolean {
-  const {position, named, saysContinued} = page;
+  const {position, named} = page;
   const isNextPage =
     position?.page === pagesSoFar + 1 && position.of <= longestPayslip;
   return (
     pagesSoFar < longestPayslip &&
     (isNextPage ||
-      saysContinued ||
+      continuesHeading(page, previous) ||
       (named.length > 0 && !repeatsForm(page, previous)))
   );
 }
@@ -116,6 +136,9 @@ function withoutLetterhead(pages: Evidence[], roster: Roster): Evidence[] {
   return pages.map(page => ({
     ...page,
     numbers: page.numbers.filter(number => !letterhead.includes(number)),
+    staffFields: page.staffFields.filter(
+      ({number = ''}) => !letterhead.includes(number),
+    ),
   }));
 }
 
@@ -154,7 +177,10 @@ function matchWholeFile(
     const verdict = judge(page, roster, owner);
     return page.numbers.length > 0
       ? 'owner' in verdict && verdict.owner === owner
-      : !contradicts(page, owner) && !listsPeople(page);
+      : !contradicts(page, owner) &&
+          !listsPeople(page) &&
+          !showsSeveralPeople(page) &&
+          !page.isCompanyList;
   };
   if (pages.length > longestPayslip || !pages.every(agrees)) {
     return undefined;

@@ -44,3 +44,20 @@ export function showsName(text: string, name: string): boolean {
     (given.length === 0 || given.some(word => isPrinted(word, text, false)))
   );
 }
+
+/** Two prints of one name may differ in order, in initials or by a name left out. */
+export function isSameName(one: string, other: string): boolean {
+  const [fewer = [], more = []] = [wordsOf(one), wordsOf(other)].sort(
+    (a, b) => a.length - b.length,
+  );
+  const isCutFrom = (short: string, long: string, words: string[]): boolean =>
+    long.startsWith(short) && (short.length === 1 || short === words.at(-1));
+  return fewer.every(word =>
+    more.some(
+      match =>
+        word === match ||
+        isCutFrom(word, match, fewer) ||
+        isCutFrom(match, word, more),
+    ),
+  );
+}

@@ -1,6 +1,15 @@
+import {signatories} from './form-words.ts';
 import type {Cell, PageText} from './page-text.ts';
+import {spanOf, valuesUnder} from './table-columns.ts';
 
 // All text here is folded: lower case, without Turkish marks.
+
+/** A place for a staff number. Its label is the label's first word, such as "sicil". */
+export interface StaffField {
+  label: string;
+  /** Missing when the place is left blank. */
+  number?: string;
+}
 
 const numberWord = '(?:numarasi|numara|number|kodu|code|num|nu|no|nr|id)\\b|#';
 
@@ -8,12 +17,6 @@ const staffLabel = new RegExp(
   `\\b(?:sicili?(?:[ .]*(?:${numberWord})|\\b)|(?:personel|pers|calisan|isci|staff|employee|emp|personnel|payroll|works)[ .]*(?:${numberWord}))`,
   'g',
 );
-
-/** The people who sign a payslip, as opposed to the one it is for. */
-const signatories =
-  'yonetici|amir|duzenleyen|hazirlayan|onaylayan|manager|supervisor|approver|approved by|prepared by';
-
-export const namesSignatory = new RegExp(`\\b(?:${signatories})`);
 
 /** Words before a label that make it some other register's number. */
 const otherRegister = new RegExp(
@@ -27,58 +30,12 @@ const amountOrDate =
   /^\d+[.,]\d{1,2}$|^\d{1,3}([.,]\d{3})+([.,]\d+)?$|^\d{1,4}([./-])\d{1,2}\3\d{2,4}$/;
 /** "Sicil No (Staff No): 42". */
 const translatedLabel = /^\s*\((?:staff|employee|sicil)[a-z .]*\)/;
-/** The second line of a label that is wrapped in its cell. */
-const restOfLabel = new RegExp(`^(?:${numberWord})\\.?$`);
-const linesBelowLabel = 3;
 
 function valueAtStart(text: string): string | undefined {
   const value = leadingValue
     .exec(text.replace(separators, ''))?.[0]
     .replace(/[/.,-]+$/, '');
   return value && !amountOrDate.test(value) ? value : undefined;
-}
-
-/** Where a piece of a cell's text lies, taking its letters as equally wide. */
-function spanOf(cell: Cell, start: number, length: number): Cell {
-  const letter = (cell.to - cell.from) / cell.text.length;
-  return {
-    text: cell.text.slice(start),
-    from: cell.from + start * letter,
-    to: cell.from + (start + length) * letter,
-  };
-}
-
-/** The cell under a label, or in its column when a table aligns them apart. */
-function cellUnder(
-  label: Cell,
-  header: Cell[],
-  place: number,
-  line: Cell[],
-): Cell | undefined {
-  const under = line.filter(
-    cell => cell.from < label.to && cell.to > label.from,
-  );
-  if (under.length > 0 || line.length !== header.length || line.length < 2) {
-    return under.length === 1 ? under[0] : undefined;
-  }
-  const [left = -Infinity, right = Infinity] = [
-    header[place - 1]?.to,
-    header[place + 1]?.from,
-  ];
-  const cell = line[place];
-  return cell && cell.from > left && cell.to < right ? cell : undefined;
-}
-
-function valueBelow(
-  label: Cell,
-  header: Cell[],
-  place: number,
-  below: PageText,
-): string | undefined {
-  const cell = below
-    .map(line => cellUnder(label, header, place, line))
-    .find(under => under && !restOfLabel.test(under.text));
-  return cell && valueAtStart(cell.text);
 }
 
 /** "T.C. No / Sicil No : 123… / 42" becomes a cell for each label and value. */
@@ -102,7 +59,8 @@ function unpaired(line: Cell[]): Cell[] {
   });
 }
 
-function numbersOnLine(line: Cell[], below: PageText): string[] {
+function fieldsOnLine(page: PageText, row: number): StaffField[] {
+  const line = unpaired(page[row] ?? []);
   return line.flatMap((cell, place) =>
     [...cell.text.matchAll(staffLabel)].flatMap(({0: label, index}) => {
       const before = cell.text.slice(0, index);
@@ -122,31 +80,22 @@ function numbersOnLine(line: Cell[], below: PageText): string[] {
         return [];
       }
       const isLeftEmpty = /^\s*:/.test(after) && /\d/.test(after);
-      return (
-        beside ??
-        (isLeftEmpty
-          ? undefined
-          : valueBelow(
-              spanOf(cell, index, label.length),
-              line,
-              place,
-              below,
-            )) ??
-        []
-      );
+      const span = spanOf(cell, index, label.length);
+      const numbers =
+        beside || isLeftEmpty
+          ? [beside]
+          : valuesUnder({page, row, line, place, span}, valueAtStart);
+      return (numbers.length > 0 ? numbers : [undefined]).map(number => ({
+        label: label.replace(/[ .#].*/, ''),
+        number,
+      }));
     }),
   );
 }
 
-/** The values that a page calls a staff number, beside or under the label. */
-export function labelledNumbers(page: PageText): string[] {
-  const numbers = page.flatMap((line, row) =>
-    numbersOnLine(
-      unpaired(line),
-      page.slice(row + 1, row + 1 + linesBelowLabel),
-    ),
-  );
-  return [...new Set(numbers)];
+/** Each place for a staff number, with the value beside or under its label. */
+export function staffFields(page: PageText): StaffField[] {
+  return page.flatMap((_, row) => fieldsOnLine(page, row));
 }
 
 /** Whether it has a staff number's label, filled in or not. */

@@ -1,0 +1,31 @@
+import {indexBy} from '../../../platform/index-by.ts';
+import {withoutLeadingZeros} from '../../members/staff-numbers.ts';
+import type {Evidence} from './page-evidence.ts';
+import {isSameName} from './printed-name.ts';
+
+/**
+ * Whether a page shows more than one employee. It reads only what is printed,
+ * because the pay of someone who is not in the records is just as private.
+ */
+export function showsSeveralPeople({
+  staffFields,
+  nameFields,
+  hasSeveralNetPays,
+}: Evidence): boolean {
+  const differInNumber = [
+    ...indexBy(staffFields, field => field.label).values(),
+  ].some(fields => {
+    const numbers = fields.flatMap(({number}) => number ?? []);
+    const hasBlank = fields.length > Math.max(1, numbers.length);
+    return (
+      new Set(numbers.map(withoutLeadingZeros)).size > 1 ||
+      (hasBlank && hasSeveralNetPays)
+    );
+  });
+  const differInName = [
+    ...indexBy(nameFields, field => field.part).values(),
+  ].some(([first, ...rest]) =>
+    rest.some(({name}) => !isSameName(name, first?.name ?? '')),
+  );
+  return differInNumber || differInName;
+}
