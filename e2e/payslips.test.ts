@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {pdfOf} from '../__tests__/support/payslips.ts';
+import {pdfOf, uploadMonth} from '../__tests__/support/payslips.ts';
 import {afterReset} from '../__tests__/support/sign-in.ts';
 import {payslipApi} from '../contract/payslips.ts';
 import {assertAccessible, screenshot, startApp} from './support/index.ts';
@@ -58,4 +58,31 @@ test('HR is asked before a payslip of another month is published', async () => {
   await page.getByRole('button', {name: 'Publish anyway'}).click();
   await page.getByText('1 payslip published').waitFor();
   assert.equal((await owner.call(payslipApi.list)).items.length, 1);
+});
+
+test('HR cannot assign a page with two people, and is asked before pages are merged', async () => {
+  const {admin, join} = await app.server.organisation();
+  await join({display_name: 'Çağrı Yıldız', staff_no: '42'});
+  const own = ['Adı Soyadı: Çağrı Yıldız', 'Sicil No: 42', 'Net 30.000,00'];
+  const content = await pdfOf(
+    own,
+    ['Banka ödeme listesi (devam)', 'Toplam 9.000.000,00'],
+    [...own, 'Adı Soyadı: Örnek İki', 'Sicil No:', 'Net 52.000,00'],
+  );
+  const {id} = await uploadMonth(admin, period, [{name: 'a.pdf', content}]);
+  const page = await app.open(admin, `/admin/payslips/uploads/${id}`, {
+    language: 'en',
+  });
+  await page.getByText(/holds more than one person/).waitFor();
+  const choose = page.getByRole('button', {name: 'Choose the person'});
+  assert.equal(await choose.count(), 1);
+  await choose.click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /Çağrı Yıldız/})
+    .click();
+  await page.getByText(/already has a payslip in this upload/).waitFor();
+  await screenshot(page, 'payslip-merge');
+  await page.getByRole('button', {name: 'Add the pages'}).click();
+  await page.getByText('Unmatched 1').waitFor();
 });

@@ -112,6 +112,17 @@ const twoPeople: Record<string, Lines> = {
     '\tÖrnek İki\t52.000,00',
     ownRow,
   ],
+  'a short name that misses its centred heading': [
+    'Sicil No\t              Adı Soyadı\tNet',
+    ownRow,
+    '\tAli Su\t52.000,00',
+  ],
+  'a second table with a short name and no number': [
+    header,
+    ownRow,
+    'Sicil No\t              Adı Soyadı\tNet',
+    '\tAli Su\t52.000,00',
+  ],
   'a table of numbers alone': ['Sicil No\tNet', '42\t1,00', '999\t2,00'],
   'a table of names alone': [
     'Ad Soyad\tNet',

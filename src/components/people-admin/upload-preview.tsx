@@ -7,6 +7,7 @@ import {
   type PayslipBatch,
 } from '../../../contract/payslip-batches.ts';
 import {useConfirm} from '../../context/feedback';
+import {ApiError} from '../../services/api-error';
 import {useReadPages, useWrite} from '../../store/api';
 import {space} from '../../styles';
 import {List} from '../list';
@@ -50,15 +51,43 @@ function ContinueOffer({batch: {id, continuable: count}}: Props): ReactNode {
   );
 }
 
+/** Gives pages to a person, and asks first if that adds them to a payslip. */
+function useAssignPart(): (
+  id: string,
+  membership_id: string | null,
+) => Promise<void> {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const [send] = useWrite(payslipBatchApi.assign);
+  return async (id, membership_id) => {
+    try {
+      await send({id, membership_id});
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'already_has_pages')) {
+        throw error;
+      }
+      const isSure = await confirm({
+        title: t('peopleAdmin.upload.mergeTitle'),
+        message: error.message,
+        confirmLabel: t('peopleAdmin.upload.merge'),
+        danger: true,
+      });
+      if (isSure) {
+        await send({id, membership_id, merge: true});
+      }
+    }
+  };
+}
+
 function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
   const {t} = useTranslation();
   const read = useReadPages(payslipBatchApi.parts, {id: batch.id, matched});
   const [choosingFor, setChoosingFor] = useState<string>();
-  const [send] = useWrite(payslipBatchApi.assign);
+  const assignPart = useAssignPart();
   const [assign] = useAction(
     async (id: string, membership_id: string | null) => {
-      await send({id, membership_id});
       setChoosingFor(undefined);
+      await assignPart(id, membership_id);
     },
   );
   return (

@@ -242,6 +242,8 @@ export const peopleAdmin = {
     leaveOut: 'Leave out',
     leftOut: 'You left this out.',
     whose: 'Whose payslip is this?',
+    mergeTitle: 'Add these pages to their payslip?',
+    merge: 'Add the pages',
     findPerson: 'Name or staff number',
     misdated_one:
       '{{count}} payslip says {{printed}}, but would be published for {{month}}. If the month is wrong, discard this upload and start again.',

@@ -232,6 +232,8 @@ export const peopleAdmin: typeof english = {
     leaveOut: 'Hariç tut',
     leftOut: 'Bunu hariç tuttunuz.',
     whose: 'Bu bordro kimin?',
+    mergeTitle: 'Bu sayfalar bordrosuna eklensin mi?',
+    merge: 'Sayfaları ekle',
     findPerson: 'Ad ya da sicil no',
     misdated_one:
       '{{count}} bordroda başka bir dönem yazıyor ({{printed}}); oysa {{month}} için yayımlanacak. Ay yanlışsa bu yüklemeyi silip yeniden başlayın.',

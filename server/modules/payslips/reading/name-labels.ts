@@ -115,7 +115,7 @@ export function nameFields(page: PageText, roster: Roster): NameField[] {
     line.flatMap((cell, place) =>
       [...cell.text.matchAll(nameLabel)].flatMap(({0: text, index, groups}) => {
         const span = spanOf(cell, index, text.length);
-        const label = {page, row, line, place, span};
+        const label = {page, row, line, place, span, holdsWords: true};
         if (belongsToOtherParty(label, cell.text.slice(0, index))) {
           return [];
         }
@@ -132,7 +132,9 @@ export function nameFields(page: PageText, roster: Roster): NameField[] {
     ),
   );
   // Some forms name the employee only where they sign.
-  const isNamedOnce = fields.length === 1 && roster.namedIn(wordsOf(page.map(lineText).join(' '))).length === 0;
+  const isNamedOnce =
+    fields.length === 1 &&
+    roster.namedIn(wordsOf(page.map(lineText).join(' '))).length === 0;
   return fields
     .filter(({signs}) => !signs || isNamedOnce)
     .map(({part, name}) => ({part, name}));

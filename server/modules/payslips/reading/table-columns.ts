@@ -8,6 +8,8 @@ export interface Label {
   line: Cell[];
   place: number;
   span: Cell;
+  /** Its values are words, so they are found even in a row with an empty cell. */
+  holdsWords?: boolean;
 }
 
 /** Gives the number or name in a cell's text, if it holds one. */
@@ -34,23 +36,24 @@ export function spanOf(cell: Cell, start: number, length: number): Cell {
   };
 }
 
-/** The text under a label, or in its column when a table aligns them apart. */
-function textUnder(
-  {span, line: header, place}: Label,
-  line: Cell[] = [],
-): string | undefined {
+/** The cell under a label, or in its column when a table aligns them apart. */
+function cellUnder(
+  {span, line: header, place, holdsWords}: Label,
+  line: Cell[],
+): Cell | undefined {
   const under = line.filter(cell => overlap(cell, span));
-  if (under.length > 0 || header.length < 2) {
-    return under.length === 1 ? under[0]?.text : undefined;
+  if (under.length > 0 || line.length < 2) {
+    return under.length === 1 ? under[0] : undefined;
   }
   const [left = -Infinity, right = Infinity] = [
     header[place - 1]?.to,
     header[place + 1]?.from,
   ];
-  const inColumn = (line.length === header.length ? [line[place]] : []).find(
-    cell => cell && cell.from > left && cell.to < right,
-  );
-  return inColumn?.text;
+  const candidates =
+    line.length === header.length
+      ? line.slice(place, place + 1)
+      : line.filter(cell => holdsWords && !hasDigit(cell));
+  return candidates.find(cell => cell.from > left && cell.to < right);
 }
 
 /** A line without figures that starts another part of the form. */
@@ -82,7 +85,7 @@ function stackedHeadings(label: Label): {above: number; below: number} {
   const count = (step: number): number => {
     for (let lines = 0; ; lines++) {
       const line = label.page[label.row + step * (lines + 1)] ?? [];
-      const text = textUnder(label, line) ?? '';
+      const text = cellUnder(label, line)?.text ?? '';
       if (
         line.length < 3 ||
         line.some(hasDigit) ||
@@ -96,36 +99,40 @@ function stackedHeadings(label: Label): {above: number; below: number} {
   return {above: count(-1), below: count(1)};
 }
 
-/** The value under a label, and then that of each further row of its table. */
+/** The value under a label, and then that of each other row of its table. */
 export function valuesUnder(label: Label, read: ReadValue): string[] {
   const {above, below} = stackedHeadings(label);
   const linesPerPerson = above + 1 + below;
   const lines = label.page.slice(label.row + linesPerPerson);
-  const start = lines.slice(0, linesBelowLabel).findIndex(line => {
-    const text = textUnder(label, line);
-    return text !== undefined && !restOfLabel.test(text);
-  });
-  const valueAt = (index: number): string | undefined =>
-    read(textUnder(label, lines[index]) ?? '');
-  const first = valueAt(start);
+  const cells = lines
+    .slice(0, linesBelowLabel)
+    .map(line => cellUnder(label, line));
+  const start = cells.findIndex(cell => cell && !restOfLabel.test(cell.text));
+  const firstCell = cells[start];
+  const first = firstCell && read(firstCell.text);
   if (!first) {
     return [];
   }
+  // A short value may miss a centred heading, but lines up with the first value.
+  const inColumn = (line: Cell[] = []): Cell | undefined =>
+    cellUnder(label, line) ?? line.find(cell => overlap(cell, firstCell));
   const end = lines.findIndex(
     (line, index) => index > start && isHeading(line, label.line),
   );
-  const [firstRow, ...laterRows] = [...lines.entries()]
-    .slice(start, end < 0 ? undefined : end)
+  const rows = [...lines.entries()]
+    .slice(0, end < 0 ? undefined : end)
     .filter(([, line]) => line.some(hasDigit))
     .filter((_, index) => index % linesPerPerson === 0);
-  const later = laterRows
-    .filter(([, line]) => isSameShape(firstRow?.[1] ?? [], line))
+  const [, firstRow = []] = rows.find(([index]) => index >= start) ?? [];
+  const others = rows
+    .filter(([, line]) => line !== firstRow && isSameShape(firstRow, line))
     .flatMap(([index, line]) => {
       // A wrapped cell that is centred in its row starts on the line above.
-      const isWrapped =
-        textUnder(label, line) === undefined &&
-        !lines[index - 1]?.some(hasDigit);
-      return valueAt(isWrapped ? index - 1 : index) ?? [];
+      const lineAbove = lines[index - 1];
+      const cell =
+        inColumn(line) ??
+        (lineAbove?.some(hasDigit) ? undefined : inColumn(lineAbove));
+      return read(cell?.text ?? '') ?? [];
     });
-  return [first, ...later];
+  return [first, ...others];
 }
