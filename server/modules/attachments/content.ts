@@ -9,7 +9,7 @@ import {brokenRule, tooLarge} from '../../platform/http/refusal.ts';
 import {scratchPath} from '../../platform/storage/scratch.ts';
 import {storeBytes, storeFile} from '../../platform/storage/stored-files.ts';
 import type {AttachmentRow} from '../../schema/tables/attachments.ts';
-import {cleanPhoto, isPhoto} from './photos.ts';
+import {cleanMedia, isMedia} from './media.ts';
 
 export type StoredContent = Pick<
   AttachmentRow,
@@ -24,12 +24,12 @@ const textTypes: Record<string, string> = {
   '.csv': 'text/csv',
 };
 
-const photoRefusals = {
+const mediaRefusals = {
   damaged: brokenRule(
     'damaged_photo',
     {
-      en: 'This picture is damaged. Take or export it again.',
-      tr: 'Görsel bozuk. Yeniden çekin ya da yeniden dışa aktarın.',
+      en: 'This picture or video is damaged, so its location cannot be removed. Take or export it again.',
+      tr: 'Görsel ya da video bozuk olduğu için konum bilgisi silinemiyor. Yeniden çekin ya da yeniden dışa aktarın.',
     },
     'file',
   ),
@@ -82,19 +82,19 @@ export async function storeContent(
   name: string,
 ): Promise<StoredContent> {
   const mime = await typeOf(path, name);
-  if (!isPhoto(mime)) {
+  if (!isMedia(mime)) {
     return store(services, path, mime);
   }
   const copy = scratchPath(services.settings);
   try {
-    const photo = await cleanPhoto(path, mime, copy);
-    if (photo.outcome === 'clean') {
-      return await store(services, photo.path, mime, photo.thumbnail);
+    const media = await cleanMedia(path, mime, copy);
+    if (media.outcome === 'clean') {
+      return await store(services, copy, mime, media.thumbnail);
     }
-    if (photo.outcome === 'opaque') {
+    if (media.outcome === 'opaque') {
       return await store(services, path, unknownMime);
     }
-    throw photoRefusals[photo.outcome];
+    throw mediaRefusals[media.outcome];
   } finally {
     await rm(copy, {force: true});
   }

@@ -1,9 +1,10 @@
-import {readFile, writeFile} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import type {Metadata, Sharp, SharpOptions} from 'sharp';
 import {maxPhotoMegapixels} from '../../../contract/attachments.ts';
+import {canErasePosition, erasePosition} from './position/erase-position.ts';
 
-export type CleanedPhoto =
-  | {outcome: 'clean'; path: string; thumbnail: Buffer | undefined}
+export type CleanedMedia =
+  | {outcome: 'clean'; thumbnail?: Buffer}
   /** Not a readable picture, and with no sign of a position in it. */
   | {outcome: 'opaque'}
   | {outcome: 'damaged'}
@@ -14,9 +15,14 @@ type Open = (path: string, options?: SharpOptions) => Sharp;
 const storedPixels = 25_000_000;
 const thumbnailEdge = 640;
 
-/** Other types never reach the decoder, least of all SVG. */
-export function isPhoto(mime: string): boolean {
-  return /^image\/(jpeg|png|webp|gif|tiff|avif|hei[cf])$/.test(mime);
+/** Other types never reach the decoder: it cannot read HEIC, and must not read SVG. */
+function isDecoded(mime: string): boolean {
+  return /^image\/(jpeg|png|webp|gif|tiff|avif)$/.test(mime);
+}
+
+/** A picture or a recording, which may say where it was made. */
+export function isMedia(mime: string): boolean {
+  return isDecoded(mime) || canErasePosition(mime);
 }
 
 async function loadDecoder(): Promise<Open> {
@@ -48,42 +54,21 @@ async function encode(
   await image.toFile(target);
 }
 
-/**
- * HEIC cannot be decoded here and AVIF is slow to encode. Both keep their
- * rotation outside the metadata, so its bytes can simply be zeroed.
- */
-async function blankMetadata(
-  path: string,
-  {exif, xmp}: Metadata,
-  target: string,
-): Promise<void> {
-  const bytes = await readFile(path);
-  const bareExif = exif?.subarray(exif.indexOf('Exif\0\0') === 0 ? 6 : 0);
-  for (const block of [bareExif, xmp]) {
-    if (block?.length) {
-      const start = bytes.indexOf(block);
-      if (start < 0) {
-        throw new Error('The metadata is not stored in one piece');
-      }
-      bytes.fill(0, start, start + block.length);
-    }
-  }
-  await writeFile(target, bytes);
-}
-
-async function withoutMetadata(
+async function writeWithoutMetadata(
   open: Open,
   path: string,
+  mime: string,
   metadata: Metadata,
   target: string,
-): Promise<string> {
+): Promise<void> {
   const {format, pages = 1} = metadata;
-  // No camera writes these: they are animations and scans of several pages.
-  if (format === 'gif' || (format === 'tiff' && pages > 1)) {
-    return path;
-  }
-  if (format === 'heif') {
-    await blankMetadata(path, metadata, target);
+  // Encoding these again would be slow, or would lose frames and pages.
+  if (
+    format === 'heif' ||
+    format === 'gif' ||
+    (format === 'tiff' && pages > 1)
+  ) {
+    await erasePosition(path, mime, target);
   } else {
     const image = open(path, {
       animated: format === 'webp',
@@ -91,7 +76,6 @@ async function withoutMetadata(
     });
     await encode(image, metadata, target);
   }
-  return target;
 }
 
 function thumbnailOf(image: Sharp): Promise<Buffer> {
@@ -106,7 +90,7 @@ function thumbnailOf(image: Sharp): Promise<Buffer> {
 }
 
 async function mayHoldPosition(path: string, mime: string): Promise<boolean> {
-  if (!/jpeg|png|webp|gif/.test(mime)) {
+  if (!/\/(jpeg|png|webp|gif)/.test(mime)) {
     return true;
   }
   const bytes = await readFile(path);
@@ -119,19 +103,19 @@ async function clean(
   path: string,
   mime: string,
   target: string,
-): Promise<CleanedPhoto> {
+): Promise<CleanedMedia> {
   const open = await loadDecoder();
   try {
+    if (!isDecoded(mime)) {
+      await erasePosition(path, mime, target);
+      return {outcome: 'clean'};
+    }
     const metadata = await open(path, {limitInputPixels: false}).metadata();
     if (metadata.width * metadata.height > maxPhotoMegapixels * 1e6) {
       return {outcome: 'too_many_pixels'};
     }
-    const cleanPath = await withoutMetadata(open, path, metadata, target);
-    const thumbnail =
-      metadata.compression === 'hevc'
-        ? undefined
-        : await thumbnailOf(open(cleanPath));
-    return {outcome: 'clean', path: cleanPath, thumbnail};
+    await writeWithoutMetadata(open, path, mime, metadata, target);
+    return {outcome: 'clean', thumbnail: await thumbnailOf(open(target))};
   } catch (error) {
     if (/no space left/i.test(String(error))) {
       throw Object.assign(new Error('The disk is full'), {code: 'ENOSPC'});
@@ -144,15 +128,15 @@ async function clean(
 let previous: Promise<unknown> = Promise.resolve();
 
 /**
- * Writes an upright copy with no position or other metadata to `target`.
- * Photos take turns, which bounds memory and leaves Node's other worker
+ * Writes a copy with no position in it to `target`.
+ * Files take turns, which bounds memory and leaves Node's other worker
  * threads to the disk and to sign-ins.
  */
-export function cleanPhoto(
+export function cleanMedia(
   path: string,
   mime: string,
   target: string,
-): Promise<CleanedPhoto> {
+): Promise<CleanedMedia> {
   const result = previous.then(() => clean(path, mime, target));
   previous = result.catch(() => undefined);
   return result;
