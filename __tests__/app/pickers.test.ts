@@ -41,6 +41,13 @@ function copyOf(size: number) {
   return pathToFileURL(path).href;
 }
 
+/** The second copy that Android's gallery picker makes, and never hands over. */
+function leavePickerCopy() {
+  fs.mkdirSync(fsModule.CachesDirectoryPath, {recursive: true});
+  const name = `rn_image_picker_lib_temp_${copies++}.jpg`;
+  fs.writeFileSync(join(fsModule.CachesDirectoryPath, name), 'photo');
+}
+
 /** `actualSize` is what a copy turns out to hold; without it copying fails. */
 function offerDocuments(...documents) {
   jest.mocked(pick).mockResolvedValue(
@@ -106,6 +113,15 @@ describe('the camera and the gallery', () => {
     expect(await pickFiles('gallery')).toEqual({outcome});
   });
 
+  test("Android's own copy of a gallery photo is deleted at once", async () => {
+    leavePickerCopy();
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [{uri: copyOf(10), fileName: 'pump.jpg'}],
+    });
+    await pickFiles('gallery');
+    expect(filesOnDisk()).toEqual(['pump.jpg']);
+  });
+
   test('photos keep a name of their own, or are named by the time', async () => {
     jest.mocked(launchImageLibrary).mockResolvedValue({
       assets: [
@@ -157,6 +173,11 @@ describe('the file picker', () => {
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
+  test("iOS's own copy of such a file is deleted", async () => {
+    await pickDocuments({uri: copyOf(1), size: maxAttachmentBytes + 1});
+    expect(filesOnDisk()).toEqual([]);
+  });
+
   test('bad files are refused one by one and leave nothing behind', async () => {
     const {files, refused} = await pickDocuments(
       {name: 'unsized.zip', actualSize: maxAttachmentBytes + 1},
@@ -198,6 +219,7 @@ describe('files on the phone', () => {
         actualSize: 3,
       })),
     );
+    leavePickerCopy();
     await localFiles.cache('picture', files[1]);
     return localFiles.keep(files[0]);
   }

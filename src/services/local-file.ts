@@ -4,6 +4,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   stat,
   unlink,
   writeFile,
@@ -50,6 +51,19 @@ function nameOnDisk({name, mime}: FileLabel): string {
 
 async function removeFolder(uri: string): Promise<void> {
   await unlink(pathOf(uri)).catch(() => undefined);
+}
+
+/**
+ * Android's image picker copies each gallery photo into the cache twice, and
+ * hands over only one of the copies. The other still holds its position.
+ */
+export async function removePickerCopies(): Promise<void> {
+  const names = await readdir(CachesDirectoryPath).catch(() => []);
+  await Promise.allSettled(
+    names
+      .filter(name => name.startsWith('rn_image_picker_lib_temp_'))
+      .map(name => unlink(`${CachesDirectoryPath}/${name}`)),
+  );
 }
 
 let leftoversRemoved: Promise<void> | undefined;
@@ -135,9 +149,15 @@ export const localFiles: LocalFiles = {
 
   remove: file => removeFolder(folderOf(file.uri)),
 
-  removeLeftovers,
+  async removeLeftovers() {
+    await Promise.all([removeLeftovers(), removePickerCopies()]);
+  },
 
   async removeUnkept() {
-    await Promise.all(['temporary', 'cached'].map(removeFolder));
+    await Promise.all([
+      removeFolder('temporary'),
+      removeFolder('cached'),
+      removePickerCopies(),
+    ]);
   },
 };

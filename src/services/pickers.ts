@@ -17,7 +17,12 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
-import {adoptFile, type LocalFile, localFiles} from './local-file';
+import {
+  adoptFile,
+  type LocalFile,
+  localFiles,
+  removePickerCopies,
+} from './local-file';
 import {type FileLabel, unknownMime} from './local-file.types';
 import {
   type PickFiles,
@@ -102,10 +107,8 @@ async function fromCamera(options: PickOptions): Promise<PickResult> {
 
 async function fromGallery(options: PickOptions): Promise<PickResult> {
   const selectionLimit = options.multiple === false ? 1 : 0;
-  return takePhotos(
-    await launchImageLibrary({...photoOptions, selectionLimit}),
-    options,
-  );
+  const response = await launchImageLibrary({...photoOptions, selectionLimit});
+  return takePhotos(response, options).finally(removePickerCopies);
 }
 
 async function takeDocument(
@@ -115,6 +118,10 @@ async function takeDocument(
   const mime = type || unknownMime;
   const label = {mime, name: name || nameByTime(mime)};
   if (size && sizeProblem(size, options)) {
+    if (Platform.OS === 'ios') {
+      // iOS has already copied the file into the app's temporary folder.
+      await unlink(decodeURIComponent(uri)).catch(() => undefined);
+    }
     return {name: label.name, reason: 'too_large'};
   }
   const [copy] = await keepLocalCopy({

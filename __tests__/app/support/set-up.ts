@@ -7,6 +7,7 @@ jest.mock('react-native-inappbrowser-reborn', () => ({
   InAppBrowser: {openAuth: jest.fn()},
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  readdir: async () => [],
   unlink: async () => undefined,
 }));
 jest.mock('@react-native-community/netinfo', () =>
