@@ -4,6 +4,7 @@ import {extractText} from 'unpdf';
 import {leaveCalendarApi} from '../../contract/leave-calendar.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {memberApi} from '../../contract/members.ts';
+import {organisationApi} from '../../contract/organisations.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import type {Client} from '../support/client.ts';
 import {leaveOffice} from '../support/leave.ts';
@@ -66,6 +67,21 @@ test('the calendar link holds my leave and due tasks, and nothing private', asyn
   assert.match(feed, /DTSTART:20270210T120000Z/);
   assert.match(feed, /SUMMARY:Pump\\; check\\, then/);
   assert.doesNotMatch(feed, /Sick|Hastalık|Private/);
+});
+
+test("line breaks in the organisation's name or a title add no lines to the calendar", async () => {
+  const {employee, admin} = await leaveOffice(server);
+  const text = 'A; B\r\nBEGIN:VEVENT\nX-ADDED:1\u2028X-ADDED:2';
+  await admin.call(organisationApi.update, {name: text});
+  await employee.call(taskApi.create, {
+    title: text,
+    due_at: '2099-02-10T12:00:00.000Z',
+  });
+  const {url} = await employee.call(leaveCalendarApi.createFeed);
+  const feed = await (await fetch(url)).text();
+  assert.equal(feed.match(/^BEGIN:VEVENT/gm)?.length, 1);
+  assert.doesNotMatch(feed, /^X-ADDED/m);
+  assert.match(feed, /^X-WR-CALNAME:A\\; B BEGIN:VEVENT X-ADDED:1/m);
 });
 
 test('a calendar link ends when it is replaced, revoked or its owner leaves', async () => {

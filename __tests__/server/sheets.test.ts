@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import fc from 'fast-check';
 import {strFromU8, unzipSync} from 'fflate';
+import papa from 'papaparse';
 import {readSheet} from 'read-excel-file/node';
 import {
   csvDownload,
@@ -49,4 +51,44 @@ test('CSV opens in Turkish Excel, and no text in it is a formula', async () => {
     '08.03.2027',
     '',
   ]);
+});
+
+test('no text becomes a formula, whichever separator the CSV is opened with', async () => {
+  const unit = fc.constantFrom(...'a=+-@,;"\t\r\n ');
+  const texts = fc.string({unit, maxLength: 6});
+  await fc.assert(
+    fc.asyncProperty(
+      texts,
+      fc.constantFrom('en', 'tr'),
+      async (text, language) => {
+        const columns = ['Name', text].map(value => ({
+          title,
+          value: () => value,
+        }));
+        const {content} = await csvDownload(
+          'test',
+          sheet(title, [1], columns),
+          language,
+        );
+        for (const delimiter of [',', ';', '\t']) {
+          const cells = [
+            ...papa.parse<string[]>(String(content), {delimiter}).data.flat(),
+            ...String(content).split(new RegExp(`[${delimiter}\r\n]`)),
+          ];
+          assert.deepEqual(
+            cells.filter(cell => /^[ "]*[=+\-@]/.test(cell)),
+            [],
+          );
+        }
+      },
+    ),
+    {
+      seed: 7,
+      numRuns: 2000,
+      examples: [
+        ['a;=1+1', 'en'],
+        ['a,=1+1', 'tr'],
+      ],
+    },
+  );
 });

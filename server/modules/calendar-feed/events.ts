@@ -12,6 +12,11 @@ import {listTasks} from '../tasks/task-lists.ts';
 const maxTasks = 2000;
 const refreshSeconds = 3600;
 
+/** Control characters are not allowed in a calendar, and some readers end a line at them. */
+function oneLine(text: string): string {
+  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
+}
+
 /** A calendar gets shared and synced elsewhere, so it holds no type or note. */
 async function leaveEvents(context: MemberReading): Promise<ICalEventData[]> {
   const {caller, language, services} = context;
@@ -46,7 +51,7 @@ async function taskEvents(context: MemberReading): Promise<ICalEventData[]> {
       ? {
           id,
           start: new Date(due_at),
-          summary: title,
+          summary: oneLine(title),
           url: `${context.services.settings.publicUrl}/tasks/${id}`,
         }
       : [],
@@ -54,10 +59,11 @@ async function taskEvents(context: MemberReading): Promise<ICalEventData[]> {
 }
 
 export async function writeFeed(context: MemberReading): Promise<Download> {
-  const {default: ical} = await import('ical-generator');
+  const {default: ical, escape} = await import('ical-generator');
   const {name} = await loadOrganisation(context, context.caller.org_id);
   const calendar = ical({
-    name,
+    // The library escapes an event's text, but writes the calendar's name as it is.
+    name: escape(oneLine(name), false),
     prodId: {company: 'hr-task-approval', product: 'calendar'},
     ttl: refreshSeconds,
     events: [...(await leaveEvents(context)), ...(await taskEvents(context))],

@@ -52,6 +52,12 @@ export async function xlsxDownload(
   });
 }
 
+/**
+ * A spreadsheet that expects another separator ignores our quotation marks, and
+ * starts a new cell at each separator or line break inside a text.
+ */
+const formulaAfterSeparator = /([,;\t\r\n][ "]*)(?=[=+\-@])/g;
+
 function csvCell(cell: Cell, language: Language): string | number {
   if (typeof cell === 'number') {
     return language === 'tr' ? String(cell).replace('.', ',') : cell;
@@ -60,11 +66,11 @@ function csvCell(cell: Cell, language: Language): string | number {
     const date = language === 'tr' ? dayFirst(cell.date) : cell.date;
     return cell.time ? `${date} ${cell.time}` : date;
   }
-  return cell ?? '';
+  return cell?.replace(formulaAfterSeparator, "$1'") ?? '';
 }
 
-/** What a spreadsheet would run. A plain negative number is not that. */
-const formula = /^(?!-\d+([.,]\d+)?$)(\s*[=+\-@]|[\t\r])/;
+/** Text that a spreadsheet would run as a formula. A plain negative number is safe. */
+const formula = /^(?!-\d+([.,]\d+)?$)([\s"]*[=+\-@]|[\t\r])/;
 
 /** Turkish Excel splits at ";", and reads UTF-8 only behind a byte order mark. */
 export async function csvDownload(

@@ -19,7 +19,8 @@ export function textOf(cell: Cell | undefined): string {
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'(?=[=+\-@\d])/, '$1');
+    .replace(/^="(.*)"$|^'(?=[=+\-@\d])/, '$1')
+    .replace(/([,;][ "]*)'(?=[=+\-@])/g, '$1');
 }
 
 const blank = /^(?:[-–—]*|yok|n\/a|null)$/i;
