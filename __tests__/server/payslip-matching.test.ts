@@ -140,6 +140,7 @@ test('a second page joins the first only when it says that it belongs there', as
     ['Genel toplam 9.000,00'],
     ['Sayfa 2/300'],
     ['Sayfa 2/2', 'Ad Soyad: Kerem Aksoy'],
+    ['Sayfa 2/2', 'Personel: Kerem Aksoy'],
     ['Sayfa 3/3'],
     ['Sayfa 2/2', 'Ad Soyad: Fatma Yıldız'],
     ['Sayfa 2/2', 'Bordro icmali'],

@@ -203,6 +203,13 @@ const onePerson: Record<string, Lines> = {
     '101\tHafta Tatili\t4.000,00',
     '102\tYıllık İzin\t1.000,00',
   ],
+  'a greeting': [...own, 'Sayın çalışanımız, iyi yıllar dileriz'],
+  'earnings under the heading "Name"': [
+    ...own,
+    'Name\tQuantity\tAmount',
+    'Meal Voucher\t20\t1.00',
+    'Health Plan\t1\t2.00',
+  ],
   'two lines for one person': [
     header,
     'Gün No\tGörevi\tBrüt',

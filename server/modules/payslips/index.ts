@@ -50,7 +50,10 @@ export const payslipsModule: Module = {
     read(payslipBatchApi.missing, listMissing),
     read(payslipBatchApi.partPdf, viewPart),
     edit(payslipBatchApi.assign, {
-      current: (tx, {id}) => loadPart(tx, id),
+      current: async (tx, {id}) => ({
+        ...(await loadPart(tx, id)),
+        merge: undefined,
+      }),
       save: assignPart,
     }),
     write(payslipBatchApi.continuePages, continuePages),

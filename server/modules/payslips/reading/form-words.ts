@@ -4,7 +4,7 @@
 const pay =
   'toplam\\w*|net|brut|ucret\\w*|maas\\w*|mesai\\w*|calisma\\w*|kazanclar\\w*|kesinti\\w*|odeme\\w*|odenen|odenecek|vergi\\w*|matrah\\w*|prim|primi|tutar\\w*|yardimi|ikramiye|avans|sgk|ssk|bordro\\w*|pusula\\w*|totals?|gross|pay|payments?|payslip|salary|earnings|deductions?|overtime|tax|amount|allowance';
 const fields =
-  'adi|soyadi?|sicili?|no|numarasi|kodu?|kimlik|tc|t\\.c|gorevi?|unvani?|departman\\w*|bolumu?|birimi?|meslegi|masraf|merkezi|tarihi?|donemi?|giris|imza\\w*|kase|iban|banka\\w*|hesap|aciklama|adresi?|bilgileri|name|number|id|department|position|title|date|period|signature|description|address|details';
+  'adi|soyadi?|sicili?|no|numarasi|kodu?|kimlik|tc|t\\.c|gorevi?|unvani?|departman\\w*|bolumu?|birimi?|meslegi|calisan\\w*|personel\\w*|ilgili|masraf|merkezi|tarihi?|donemi?|giris|imza\\w*|kase|iban|banka\\w*|hesap|aciklama|adresi?|bilgileri|name|number|id|department|position|title|date|period|signature|description|address|details';
 
 /** The people who sign a payslip, as opposed to the one it is for. */
 export const signatories =

@@ -6,10 +6,10 @@ import {wordsOf} from '../../../platform/words.ts';
 import type {Evidence} from './page-evidence.ts';
 import {showsName} from './printed-name.ts';
 import {type Person, type Roster} from './roster.ts';
-import {showsSeveralPeople} from './several-people.ts';
+import {hasOtherName, showsSeveralPeople} from './several-people.ts';
 
 export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
-  /** It could carry on the payslip before it, but does not say so. */
+  /** The page could be the next page of the payslip before it, but does not say so. */
   mayContinue?: boolean;
 }
 
@@ -23,7 +23,7 @@ const payslipHeadingWord =
 
 type Verdict = {owner: Person} | {problem: PartProblem};
 
-/** Catches a payroll whose numbers are not the ones in the personnel records. */
+/** Whether the page's names disagree with its supposed owner, as when a number was reused. */
 function contradicts(
   page: Evidence,
   owner: Person,
@@ -37,14 +37,15 @@ function contradicts(
       showsName(page.nameLines, owner.display_name)
     : shown[0] && shown.at(-1);
   return (
-    !isNamed &&
-    (byFileName !== owner ||
-      page.named.some(person => person !== owner) ||
-      page.nameLines !== '')
+    hasOtherName(page, owner) ||
+    (!isNamed &&
+      (byFileName !== owner ||
+        page.named.some(person => person !== owner) ||
+        page.nameLines !== ''))
   );
 }
 
-/** Two names may be a person and their manager. More are a summary of the payroll. */
+/** Two known names may be an employee and their manager. Three or more are a list of people. */
 function listsPeople({named}: Evidence): boolean {
   return new Set(named.map(person => person.display_name)).size > 2;
 }
@@ -121,7 +122,7 @@ function saysItContinues(
   );
 }
 
-/** Drops a number that is nobody's and stands on every page: the employer's. */
+/** A number that stands on every page and belongs to nobody is the employer's, and is ignored. */
 function withoutLetterhead(pages: Evidence[], roster: Roster): Evidence[] {
   const numbered = pages.filter(page => page.numbers.length > 0);
   const owners = new Set(

@@ -33,6 +33,9 @@ const signature = /\bimza|\bkase\b|\bsignature/;
 const company = /\b(?:a\.s|ltd|sti|sanayi|ticaret|limited|inc|llc|plc|gmbh)\b/;
 /** "Adı Soyadı (Name): …" and "Adı Soyadı / Name: …". */
 const translatedLabel = /^ *[(/][a-z ]*(?:name|soyadi?)\)?/;
+/** These may also head a column of earnings, or of the employee's share of a tax. */
+const vagueLabel = /^(?:name|isim|adi?|personel|calisan|isci|employee)$/;
+const peopleTableHeading = /\b(?:net|sicil|soyadi?|staff)\b/;
 const signatureBoxLines = 3;
 const longestName = 6;
 
@@ -101,11 +104,17 @@ function namesAt(
   if (hasColon) {
     return beside ? [beside] : [];
   }
-  const under = valuesUnder(label, read);
   const isKnown = (name: string): boolean =>
     roster.namedIn(wordsOf(name)).length > 0;
+  const column = valuesUnder(label, read);
+  const holdsPeople =
+    !vagueLabel.test(label.span.text) ||
+    peopleTableHeading.test(lineText(line)) ||
+    column.some(isKnown);
+  const under = holdsPeople ? column : [];
   // Without a colon, what stands beside a label may be the next column's heading.
-  const isTable = under.some(isKnown) || (under.length > 0 && line.length > 2);
+  const isTable =
+    column.some(isKnown) || (column.length > 0 && line.length > 2);
   return beside && (isKnown(beside) || !isTable) ? [beside] : under;
 }
 

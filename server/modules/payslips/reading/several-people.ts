@@ -1,7 +1,8 @@
 import {indexBy} from '../../../platform/index-by.ts';
 import {withoutLeadingZeros} from '../../members/staff-numbers.ts';
 import type {Evidence} from './page-evidence.ts';
-import {isSameName} from './printed-name.ts';
+import {isSameName, showsName} from './printed-name.ts';
+import type {Person} from './roster.ts';
 
 /**
  * Whether a page shows more than one employee. It reads only what is printed,
@@ -28,4 +29,18 @@ export function showsSeveralPeople({
     rest.some(({name}) => !isSameName(name, first?.name ?? '')),
   );
   return differInNumber || differInName;
+}
+
+/** Whether the name that a page gives as the employee's is someone else's. */
+export function hasOtherName(
+  {nameFields}: Evidence,
+  {display_name}: Person,
+): boolean {
+  const names = nameFields.map(field => field.name);
+  const printed = [...new Set(names)].join(' ');
+  return (
+    printed !== '' &&
+    !showsName(printed, display_name) &&
+    !isSameName(printed, display_name)
+  );
 }

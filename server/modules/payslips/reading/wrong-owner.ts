@@ -1,9 +1,9 @@
 import type {Phrase} from '../../../../contract/language.ts';
 import {withoutLeadingZeros} from '../../members/staff-numbers.ts';
 import type {Evidence} from './page-evidence.ts';
-import {isSameName, showsName} from './printed-name.ts';
+import {showsName} from './printed-name.ts';
 import type {Person, Roster} from './roster.ts';
-import {showsSeveralPeople} from './several-people.ts';
+import {hasOtherName, showsSeveralPeople} from './several-people.ts';
 
 /** A colleague whose staff number is on the page, or whose name is at its name label. */
 function colleagueOn(
@@ -19,16 +19,6 @@ function colleagueOn(
         showsName(page.nameLines, display_name),
       )
     : byNumber?.[0];
-}
-
-function hasOtherName({nameFields}: Evidence, {display_name}: Person): boolean {
-  const names = nameFields.map(field => field.name);
-  const printed = [...new Set(names)].join(' ');
-  return (
-    printed !== '' &&
-    !showsName(printed, display_name) &&
-    !isSameName(printed, display_name)
-  );
 }
 
 /** An owner who has no staff number in the records is known by their name. */
