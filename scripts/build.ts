@@ -24,10 +24,9 @@ const bundledLibraries = ['kysely', 'zod', 'zod-openapi'];
 const targets: Target[] = [
   {
     name: 'server',
-    sources: ['server', 'scripts/quick-spreads.ts'],
+    sources: ['server'],
     async build(outDir) {
       const {build} = await import('tsdown');
-      const {withQuickSpreads} = await import('./quick-spreads.ts');
       const workers = filesUnder('server').filter(file =>
         file.endsWith('.worker.ts'),
       );
@@ -45,7 +44,6 @@ const targets: Target[] = [
         tsconfig: 'server/tsconfig.json',
         fixedExtension: false,
         dts: false,
-        plugins: [{name: 'quick-spreads', renderChunk: withQuickSpreads}],
         // Any other library missing from `dependencies` fails the build.
         deps: {onlyBundle: bundledLibraries},
         copy: bundledLibraries.map(name => ({
