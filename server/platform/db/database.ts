@@ -7,9 +7,9 @@ export type LockMode = 'exclusive' | 'shared';
 
 export interface Transaction {
   db: Db;
-  /** Held until the end. SQLite has one writer, so there it costs nothing. */
+  /** Held until the transaction ends. SQLite has one writer, and ignores it. */
   lock(name: string, mode?: LockMode): Promise<void>;
-  /** Runs after the work: for rows that many writes change, and none should hold. */
+  /** Runs last, so that a row which many writes change is locked only briefly. */
   beforeCommit(action: () => Promise<void>): void;
   /** Runs once the transaction is on disk, and never if it is rolled back. */
   afterCommit(action: () => void): void;
@@ -17,13 +17,13 @@ export interface Transaction {
 
 export type Row = Record<string, unknown>;
 
-/** What backing up and restoring need, and no portable SQL can say. */
+/** The steps of backing up and restoring that differ between the databases. */
 export interface WholeStore {
   tableNames(db: Db): Promise<string[]>;
   /** Every row as of one moment, a few at a time, while writes go on. */
   snapshot(): AsyncIterable<{table: string; rows: Row[]}>;
   dropTables(db: Db): Promise<void>;
-  /** Lets `load` insert in any order. The keys are checked afterwards. */
+  /** Lets `load` insert in any order. Foreign keys are checked afterwards. */
   loadUnordered(db: Db, load: () => Promise<void>): Promise<void>;
 }
 

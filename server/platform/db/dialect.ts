@@ -17,20 +17,14 @@ class PortableCompiler extends SqliteQueryCompiler {
     return `$${this.numParameters}`;
   }
 
-  /** SQLite plans a statement afresh on each run if its limit is a bare value. */
+  /** Adds zero, since SQLite plans a statement on every run if its limit is a bare parameter. */
   protected override visitLimit(node: LimitNode): void {
     super.visitLimit(node);
     this.append(' + 0');
   }
 }
 
-export interface Statement extends Pick<CompiledQuery, 'sql' | 'parameters'> {
-  /**
-   * Lets PostgreSQL's transaction go on before the answer. A failure then
-   * surfaces at a later statement, or at the commit.
-   */
-  resultUnused?: boolean;
-}
+export type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
 
 export type RunQuery = (statement: Statement) => Promise<QueryResult<unknown>>;
 

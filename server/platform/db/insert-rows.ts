@@ -6,12 +6,12 @@ import type {Tables} from './tables.ts';
 
 const rowsPerStatement = 100;
 
-/** Statements for up to this many rows recur, and are kept. */
+/** Small inserts are frequent, so their SQL text is built once and kept. */
 const mostRowsKept = 4;
 
 const kept = new Map<string, string>();
 
-/** A restore takes its names from the backup file. */
+/** Escapes a name, because a restore reads table and column names from a file. */
 function quoted(name: string): string {
   return `"${name.replaceAll('"', '""')}"`;
 }
@@ -37,7 +37,7 @@ function statementFor(table: string, columns: string[], count: number): string {
 
 /**
  * Inserts any number of rows, several times faster than the query builder.
- * Each has the columns of the first, and no other keys.
+ * Every row must have exactly the keys of the first.
  */
 export async function insertRows<Table extends keyof Tables>(
   db: Db,
@@ -52,7 +52,6 @@ export async function insertRows<Table extends keyof Tables>(
     await engineOf(db)({
       sql: statementFor(table, columns, batch.length),
       parameters,
-      resultUnused: batch.length <= mostRowsKept,
     });
   }
 }

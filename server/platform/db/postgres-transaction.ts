@@ -1,11 +1,9 @@
 import type pg from 'pg';
 import type {LockMode} from './database.ts';
 import {queryBuilder, type RunQuery} from './dialect.ts';
-import {runner, sender} from './postgres-pool.ts';
+import {runnerOn} from './postgres-pool.ts';
 import {keepPlan} from './prepared.ts';
 import {runAfterCommit, runWork, type Work} from './run-work.ts';
-
-const mostUnanswered = 100;
 
 const lockStatements: Record<LockMode, string> = {
   exclusive: 'select pg_advisory_xact_lock(hashtextextended($1, 0))',
@@ -13,66 +11,39 @@ const lockStatements: Record<LockMode, string> = {
 };
 Object.values(lockStatements).forEach(keepPlan);
 
-/**
- * Waits only for the statements whose results are used. PostgreSQL runs them
- * all in order, and refuses those after a failure, so each answer that is
- * awaited gives the first failure so far.
- */
-function runningAhead(send: RunQuery): RunQuery {
-  let failure: unknown;
-  let unanswered = 0;
-  return async statement => {
-    // It may never have reached PostgreSQL, which would then commit the rest.
-    if (failure) {
-      throw failure;
-    }
-    const answer = send(statement).catch((error: unknown) => {
-      failure ??= error;
-    });
-    if (statement.resultUnused && unanswered++ < mostUnanswered) {
-      return {rows: []};
-    }
-    unanswered = 0;
-    const result = await answer;
-    if (failure || !result) {
-      throw failure;
-    }
-    return result;
-  };
-}
-
 export async function transactOnce<Result>(
   pool: pg.Pool,
   work: Work<Result>,
   onFault: (error: unknown) => void,
 ): Promise<Result> {
   const client = await pool.connect();
-  const send = sender(client);
+  const send = runnerOn(client);
   let ended = false;
-  // Work that was started side by side may outlive a refusal.
-  const run = runningAhead(
-    runner((text, values) =>
-      ended
-        ? Promise.reject(new Error('The transaction has ended'))
-        : send(text, values),
-    ),
-  );
   let broken = false;
+  // When one branch of a Promise.all fails, the others go on running. They must
+  // not reach a connection that has gone back to the pool.
+  const run: RunQuery = statement =>
+    ended
+      ? Promise.reject(new Error('The transaction has ended'))
+      : send(statement);
   try {
-    await run({sql: 'begin', parameters: [], resultUnused: true});
+    await client.query('begin');
     const {result, followUps} = await runWork(work, {
       db: queryBuilder(run),
       async lock(name, mode = 'exclusive') {
-        const sql = lockStatements[mode];
-        await run({sql, parameters: [name], resultUnused: true});
+        await run({sql: lockStatements[mode], parameters: [name]});
       },
     });
-    await run({sql: 'commit', parameters: []});
+    ended = true;
+    // After a failed statement, PostgreSQL answers a commit by rolling back.
+    if ((await client.query('commit')).command !== 'COMMIT') {
+      throw new Error('A statement failed, so the transaction was undone');
+    }
     runAfterCommit(followUps, onFault);
     return result;
   } catch (error) {
     ended = true;
-    await send('rollback').catch(() => (broken = true));
+    await client.query('rollback').catch(() => (broken = true));
     throw error;
   } finally {
     client.release(broken);

@@ -2,9 +2,9 @@ import {sql} from 'kysely';
 import type pg from 'pg';
 import type {Db, Row, WholeStore} from './database.ts';
 import {queryBuilder} from './dialect.ts';
-import {runner, sender} from './postgres-pool.ts';
+import {runnerOn} from './postgres-pool.ts';
 
-/** Holds socket events on their way between nodes. It is no part of the data. */
+/** Holds large socket events on their way between nodes. Backups leave it out. */
 export const relayTable = 'socket_io_attachments';
 
 async function tableNames(db: Db): Promise<string[]> {
@@ -53,7 +53,7 @@ export function wholePostgres(pool: pg.Pool): WholeStore {
     async *snapshot() {
       const client = await pool.connect();
       try {
-        const db = queryBuilder(runner(sender(client)));
+        const db = queryBuilder(runnerOn(client));
         await client.query('begin isolation level repeatable read read only');
         for (const table of await tableNames(db)) {
           for await (const rows of pagesOf(db, table)) {

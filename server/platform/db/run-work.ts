@@ -2,7 +2,7 @@ import type {Transaction} from './database.ts';
 
 export type Work<Result> = (tx: Transaction) => Promise<Result>;
 
-/** Does a transaction's work up to its commit, and gives what is to follow it. */
+/** Runs the work and its `beforeCommit` actions, and returns its `afterCommit` actions. */
 export async function runWork<Result>(
   work: Work<Result>,
   {db, lock}: Pick<Transaction, 'db' | 'lock'>,

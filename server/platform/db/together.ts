@@ -1,7 +1,4 @@
-/**
- * Awaits reads that do not depend on each other. On PostgreSQL they then share
- * a round trip. Never pass a write: it could outlive another's refusal.
- */
+/** `Promise.all` with names, for reads that do not depend on each other. */
 export async function together<Reads extends object>(
   reads: Reads,
 ): Promise<{[Name in keyof Reads]: Awaited<Reads[Name]>}> {

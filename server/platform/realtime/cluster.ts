@@ -2,7 +2,7 @@ import {createAdapter} from '@socket.io/postgres-adapter';
 import {sql} from 'kysely';
 import type pg from 'pg';
 import type {Services} from '../context.ts';
-import {lease, openPool, type Lease} from '../db/postgres-pool.ts';
+import {openPool} from '../db/postgres-pool.ts';
 import {relayTable} from '../db/postgres-whole.ts';
 
 /** The adapter never gives back a listening connection that died. */
@@ -11,24 +11,38 @@ function reclaimDeadConnections(pool: pg.Pool): void {
   pool.on('acquire', client => held.add(client));
   pool.on('release', (_, client) => held.delete(client));
   pool.on('connect', client =>
-    client.once('end', () => held.has(client) && client.release(true)),
+    // Later, so that a query which was under way can give it back itself.
+    client.once('end', () =>
+      setImmediate(() => held.has(client) && client.release(true)),
+    ),
   );
 }
 
 /**
- * Lets the pool's queries follow each other down one connection without waiting
- * for answers. A round trip for each event falls behind a busy server's writes.
+ * Sends the adapter's events down one connection, without waiting for the answer
+ * to the one before. With a round trip each, they fall behind on a busy server.
  */
 function pipelineQueries(pool: pg.Pool): void {
-  let shared: Lease | undefined;
-  function query(text: string, values?: unknown[]): Promise<unknown> {
-    shared = shared?.unanswered ? shared : lease(pool);
-    return shared.send(text, values);
+  let connecting: Promise<pg.PoolClient>;
+  let unanswered = 0;
+  async function query(text: string, values?: unknown[]): Promise<unknown> {
+    if (unanswered++ === 0) {
+      connecting = pool.connect();
+    }
+    let client: pg.PoolClient | undefined;
+    try {
+      client = await connecting;
+      return await client.query(text, values);
+    } finally {
+      if (--unanswered === 0) {
+        client?.release();
+      }
+    }
   }
   Object.assign(pool, {query});
 }
 
-/** Relays socket events between the nodes. Gives the step that leaves. */
+/** Relays socket events between the nodes. Returns a function that stops it. */
 export async function joinCluster(
   {database, realtime, log}: Services,
   databaseUrl: string,
@@ -42,7 +56,7 @@ export async function joinCluster(
   const errorHandler = (err: unknown): void =>
     log.warn({err}, 'Could not relay an event');
   // One connection listens and one publishes, which keeps events in order.
-  const pool = openPool(databaseUrl, errorHandler, {max: 2});
+  const pool = openPool(databaseUrl, errorHandler, 2);
   reclaimDeadConnections(pool);
   pipelineQueries(pool);
   const listening = new Promise(resolve => pool.once('release', resolve));
