@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {execFile} from 'node:child_process';
 import {existsSync} from 'node:fs';
-import {cp, writeFile} from 'node:fs/promises';
+import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {test} from 'node:test';
 import {promisify} from 'node:util';
@@ -29,9 +29,6 @@ await npm(
   ],
   project,
 );
-// The checkout's build of the same version saves compiling SQLite again.
-const binding = 'better-sqlite3/build/Release/better_sqlite3.node';
-await cp(path.join(root, 'node_modules', binding), installed(binding));
 const cli = [process.execPath, installed('.bin/hr-task-approval')];
 
 test('the package installs without React Native', () => {

@@ -128,3 +128,48 @@ test('a value that cannot be sent undoes its write', async () => {
   );
   assert.equal(await countOf('unsent'), 0);
 });
+
+test('a write that has been awaited has been made, or has thrown', async () => {
+  const steps: string[] = [];
+  await assert.rejects(
+    database.transact(async ({db}) => {
+      for (const step of ['first', 'second']) {
+        await insertRows(db, 'stored_files', filesNamed('awaited', 1));
+        steps.push(step);
+      }
+    }),
+  );
+  assert.deepEqual(steps, ['first']);
+});
+
+test('a transaction that swallows a failure is answered only if it was saved', async () => {
+  const saved = await database
+    .transact(async ({db}) => {
+      const rows = filesNamed('swallowed', 1);
+      await insertRows(db, 'stored_files', rows);
+      await insertRows(db, 'stored_files', rows).catch(() => undefined);
+      return 1;
+    })
+    .catch(() => 0);
+  assert.equal(await countOf('swallowed'), saved);
+});
+
+test('text is never cut short at a NUL character', async () => {
+  await assert.rejects(
+    database.transact(({db}) =>
+      insertRows(db, 'stored_files', filesNamed('nul/\0', 1)),
+    ),
+  );
+  assert.equal(await countOf('nul'), 0);
+});
+
+test('a broken reference is told apart from a duplicate', async () => {
+  await assert.rejects(
+    database.transact(({db}) =>
+      insertRows(db, 'quick_actions', [
+        {org_id: 'none', membership_id: 'none', action_keys: []},
+      ]),
+    ),
+    error => storeFault(error) === 'reference',
+  );
+});

@@ -1,20 +1,29 @@
 export type StoreFault = 'duplicate' | 'reference' | 'full' | 'unreachable';
 
+// The five-character codes are PostgreSQL's, and those with E are the system's.
 const faultsByCode: [RegExp, StoreFault][] = [
-  [/^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/, 'duplicate'],
-  [/^(SQLITE_CONSTRAINT_FOREIGNKEY|23503)$/, 'reference'],
-  [/^(SQLITE_FULL|53100|ENOSPC|EDQUOT)$/, 'full'],
+  [/^(SQLITE_CONSTRAINT_(1555|2067)|23505)$/, 'duplicate'],
+  [/^(SQLITE_CONSTRAINT_787|23503)$/, 'reference'],
+  [/^(SQLITE_FULL_13|53100|ENOSPC|EDQUOT)$/, 'full'],
   [
     /^(SQLITE_(BUSY|IOERR)\w*|08\w{3}|40P01|57P0\d|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|S3_UNAVAILABLE)$/,
     'unreachable',
   ],
 ];
 
-// pg gives these no code.
+// pg gives these errors no code.
 const lostConnection =
   /^Connection terminated|is not queryable|timeout exceeded/;
 
 export function faultCode(error: unknown): string {
+  if (
+    error instanceof Error &&
+    'sqliteCodeName' in error &&
+    'errcode' in error
+  ) {
+    // The name is only the family. The number tells one constraint from another.
+    return `${error.sqliteCodeName}_${error.errcode}`;
+  }
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
 

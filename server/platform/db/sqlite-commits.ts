@@ -1,5 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
-import type Sqlite from 'better-sqlite3';
+import type {DatabaseSyncInstance} from '@photostructure/sqlite';
 import type {Database, Db} from './database.ts';
 import {runAfterCommit, runWork, type Work} from './run-work.ts';
 
@@ -7,7 +7,7 @@ const maxWritesPerCommit = 128;
 const maxGatheringTurns = 4;
 
 interface Write {
-  /** Does the work, and gives the step that reports its result. */
+  /** Does the work, and returns a function that hands its result to the caller. */
   run: Work<() => void>;
   fail(error: unknown): void;
 }
@@ -17,7 +17,7 @@ interface Write {
  * its own savepoint, and none is answered before the commit.
  */
 export function groupCommitter(
-  connection: Sqlite.Database,
+  connection: DatabaseSyncInstance,
   db: Db,
   onFault: (error: unknown) => void,
 ): Database['transact'] {
@@ -40,7 +40,7 @@ export function groupCommitter(
       return [...followUps, report];
     } catch (error) {
       // A full disk makes SQLite abandon the whole transaction by itself.
-      if (!connection.inTransaction) {
+      if (!connection.isTransaction) {
         throw error;
       }
       undo.run();
@@ -60,7 +60,7 @@ export function groupCommitter(
       runAfterCommit(followUps.flat(), onFault);
     } catch (error) {
       group.forEach(write => write.fail(error));
-      if (connection.inTransaction) {
+      if (connection.isTransaction) {
         connection.exec('rollback');
       }
     }

@@ -1,16 +1,15 @@
 import {setImmediate} from 'node:timers/promises';
-import type Sqlite from 'better-sqlite3';
+import type {DatabaseSyncInstance} from '@photostructure/sqlite';
 import type {RunQuery} from './dialect.ts';
 import {statementRunner} from './sqlite-statements.ts';
 
 /**
- * Reads committed data. Requests that arrive together are read together, in one
- * transaction: they share its file locks, and each statement runs several times
- * in a row, which costs the processor far less than running each request alone.
+ * Reads committed data. Reads that are asked in the same turn of the event loop
+ * run in one transaction, so SQLite takes its file locks once for all of them.
  */
 export function committedReader(
-  writer: Sqlite.Database,
-  spare: Sqlite.Database,
+  writer: DatabaseSyncInstance,
+  spare: DatabaseSyncInstance,
 ): RunQuery {
   const onWriter = statementRunner(writer, {readOnly: true});
   const onSpare = statementRunner(spare, {readOnly: true});
@@ -21,17 +20,17 @@ export function committedReader(
 
   function stopReading(): void {
     reading = false;
-    if (writer.inTransaction) {
+    if (writer.isTransaction) {
       commit.run();
     }
   }
 
-  // A commit empties every other connection's page cache, so reads go through
-  // the writer unless it is in the middle of a write. The transaction ends
-  // before the event loop moves on, and so before any write begins.
+  // Each commit empties the spare connection's page cache, so reads use the
+  // writer's unless a write is under way. The read transaction ends before the
+  // event loop moves on, so no write can begin inside it.
   function startReading(): void {
     gathering = undefined;
-    if (!writer.inTransaction) {
+    if (!writer.isTransaction) {
       begin.run();
       reading = true;
       process.nextTick(stopReading);

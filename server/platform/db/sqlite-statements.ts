@@ -1,15 +1,24 @@
-import type Sqlite from 'better-sqlite3';
+import type {
+  DatabaseSyncInstance,
+  StatementSyncInstance,
+} from '@photostructure/sqlite';
 import {LRUCache} from 'lru-cache';
 import type {Row} from './database.ts';
 import {storable, type RunQuery} from './dialect.ts';
 
 type Execute = (values: unknown[]) => Awaited<ReturnType<RunQuery>>;
 
+const writes = /(^|\))\s*(insert|update|delete|create|alter|drop)\s/i;
+
 function toSqlite(value: unknown): unknown {
-  return typeof value === 'boolean' ? Number(value) : storable(value);
+  // The driver would cut the text short there. PostgreSQL refuses it too.
+  if (typeof value === 'string' && value.includes('\0')) {
+    throw new TypeError('Text cannot hold a NUL character');
+  }
+  return typeof value === 'boolean' ? Number(value) : storable(value ?? null);
 }
 
-/** SQLite has no boolean or JSON values; the declared column type tells. */
+/** SQLite stores booleans as numbers and JSON as text, so convert by column type. */
 function fromSqlite(value: unknown, type?: 'json' | 'boolean'): unknown {
   if (type === 'json' && typeof value === 'string') {
     return JSON.parse(value);
@@ -17,8 +26,8 @@ function fromSqlite(value: unknown, type?: 'json' | 'boolean'): unknown {
   return type === 'boolean' && value !== null ? value === 1 : value;
 }
 
-/** The driver's own row objects cost several times as much as these. */
-function rowReader(statement: Sqlite.Statement): Execute {
+/** Reads rows as arrays, since the driver is slow to make row objects. */
+function rowReader(statement: StatementSyncInstance): Execute {
   const columns = statement.columns();
   const blank = Object.fromEntries(columns.map(({name}) => [name, null]));
   const types = columns.map(({type}) =>
@@ -31,29 +40,29 @@ function rowReader(statement: Sqlite.Statement): Execute {
     });
     return row;
   };
-  const raw = statement.raw() as Sqlite.Statement<unknown[], unknown[]>;
-  return values => ({rows: raw.all(values).map(toRow)});
+  statement.setReturnArrays(true);
+  return values => ({rows: statement.all(...values).map(toRow)});
 }
 
 function prepare(
-  connection: Sqlite.Database,
+  connection: DatabaseSyncInstance,
   sql: string,
   readOnly: boolean,
 ): Execute {
   const statement = connection.prepare(sql.replace(/\$\d+/g, '?'));
-  if (readOnly && !statement.readonly) {
+  if (readOnly && writes.test(sql)) {
     throw new Error('Write inside a transaction');
   }
-  return statement.reader
+  return statement.columns().length > 0
     ? rowReader(statement)
     : values => ({
         rows: [],
-        numAffectedRows: BigInt(statement.run(values).changes),
+        numAffectedRows: BigInt(statement.run(...values).changes),
       });
 }
 
 export function statementRunner(
-  connection: Sqlite.Database,
+  connection: DatabaseSyncInstance,
   {readOnly = false} = {},
 ): RunQuery {
   const statements = new LRUCache<string, Execute>({

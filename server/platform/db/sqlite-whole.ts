@@ -1,4 +1,4 @@
-import type Sqlite from 'better-sqlite3';
+import type {DatabaseSyncInstance} from '@photostructure/sqlite';
 import {sql} from 'kysely';
 import type {Db, Row, WholeStore} from './database.ts';
 import {queryBuilder} from './dialect.ts';
@@ -29,7 +29,7 @@ async function deferForeignKeys(db: Db): Promise<void> {
   await sql`pragma defer_foreign_keys = on`.execute(db);
 }
 
-export function wholeSqlite(reader: Sqlite.Database): WholeStore {
+export function wholeSqlite(reader: DatabaseSyncInstance): WholeStore {
   return {
     tableNames,
     async *snapshot() {

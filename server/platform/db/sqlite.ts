@@ -1,27 +1,30 @@
-import Sqlite from 'better-sqlite3';
+import {DatabaseSync} from '@photostructure/sqlite';
 import type {Database} from './database.ts';
 import {queryBuilder} from './dialect.ts';
 import {groupCommitter} from './sqlite-commits.ts';
 import {committedReader} from './sqlite-reads.ts';
-import {wholeSqlite} from './sqlite-whole.ts';
 import {statementRunner} from './sqlite-statements.ts';
+import {wholeSqlite} from './sqlite-whole.ts';
+
+/** How long to wait for another process, such as `recover`, to commit. */
+const timeout = 5000;
 
 export function openSqlite(
   file: string,
   onFault: (error: unknown) => void,
 ): Database {
-  const writer = new Sqlite(file);
-  writer.pragma('journal_mode = WAL');
-  writer.pragma('synchronous = FULL');
-  writer.pragma('foreign_keys = ON');
-  writer.pragma('temp_store = MEMORY');
-  // A checkpoint costs three syncs, and the default has one every 100 writes.
-  writer.pragma('wal_autocheckpoint = 3000');
-  // A second connection keeps a long write's unfinished rows from readers.
-  const reader = writer.memory ? writer : new Sqlite(file, {readonly: true});
-  // The system caches the file too, and a larger cache here reads no faster.
-  writer.pragma('cache_size = -2000');
-  reader.pragma('cache_size = -2000');
+  const writer = new DatabaseSync(file, {timeout});
+  writer.exec(`
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma temp_store = memory;
+    -- A checkpoint costs three syncs, and the default has one every 100 writes.
+    pragma wal_autocheckpoint = 3000;`);
+  // A second connection reads committed data while a long write is under way.
+  const reader = writer.location()
+    ? new DatabaseSync(file, {timeout, readOnly: true})
+    : writer;
   const transact = groupCommitter(
     writer,
     queryBuilder(statementRunner(writer)),
@@ -34,8 +37,13 @@ export function openSqlite(
     whole: wholeSqlite(reader),
     async close() {
       await transact(async () => undefined).catch(onFault);
-      reader.close();
-      writer.close();
+      // The driver leaves the log in place. Emptying it makes the one file whole.
+      try {
+        writer.exec('pragma busy_timeout = 0; pragma wal_checkpoint(truncate)');
+      } catch (error) {
+        onFault(error);
+      }
+      new Set([reader, writer]).forEach(connection => connection.close());
     },
   };
 }
