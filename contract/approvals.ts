@@ -84,7 +84,7 @@ export const cancelling = z.object({id, reason: text(500).nullish()});
 
 export type Cancelling = z.output<typeof cancelling>;
 
-/** An administrator can cancel what stands, and an approver what was approved. */
+/** For someone who sees the request: an administrator can cancel it, and so can an approver once it is approved. */
 export function mayOverrule(
   {membership_id, status, steps}: RequestRecord,
   member: {id: string; roles: Role[]},
@@ -99,7 +99,7 @@ export function mayOverrule(
   );
 }
 
-/** Without a filter, a list holds every request that the caller may see. */
+/** Without a filter, a list has every request that the caller may see. */
 export const requestFilters = paging.extend({
   membership_id: id.optional(),
   status: requestStatus.optional(),
@@ -171,8 +171,8 @@ export type WaitingRequest = z.output<typeof waitingRequest>;
 const pastDecision = pendingApproval.extend({
   reason: z.string().nullable(),
   decided_at: z.string().nullable(),
-  /** Where the whole request stands now. */
-  status: requestStatus,
+  /** Where the whole request stands now. Null once the reader no longer sees it. */
+  status: requestStatus.nullable(),
 });
 
 export type PastDecision = z.output<typeof pastDecision>;
@@ -185,6 +185,16 @@ const approval = request.extend({
 });
 
 export type Approval = z.output<typeof approval>;
+
+/** How far the latest round has come, as in "step 1 of 2". */
+export function progressOf(steps: Pick<ApprovalStep, 'round' | 'state'>[]): {
+  step: number;
+  steps: number;
+} {
+  const latest = steps.filter(({round}) => round === steps.at(-1)?.round);
+  const decided = latest.filter(({state}) => state === 'decided');
+  return {step: decided.length, steps: latest.length};
+}
 
 export const maxReasonLength = 1000;
 
@@ -210,6 +220,8 @@ const decisionResult = z.object({
   id,
   /** Null when the decision was recorded. */
   refusal: z.object({code: z.string(), message: z.string()}).nullable(),
+  /** Where the whole request stands after the decision. Null when it was refused. */
+  status: requestStatus.nullable(),
 });
 
 export type DecisionResult = z.output<typeof decisionResult>;

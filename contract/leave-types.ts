@@ -41,6 +41,8 @@ const leaveType = z.object({
   /** The most that one request of a per-event type may take. */
   event_days: z.number().nullable(),
   needs_document: z.boolean(),
+  /** Its notes and documents are for their owner and administrators only. */
+  health: z.boolean(),
   active: z.boolean(),
 });
 
@@ -61,6 +63,7 @@ const settings = z
     follows_law: z.boolean(),
     event_days: halfDays.min(0.5).max(366).nullable(),
     needs_document: z.boolean(),
+    health: z.boolean(),
     active: z.boolean(),
   })
   .partial();

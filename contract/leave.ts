@@ -40,7 +40,9 @@ const leaveRequest = requestRecord.extend({
   half_day: z.boolean(),
   half: z.enum(halves).nullable(),
   days: z.number(),
+  /** For a health type it is empty in lists, and for anyone but its owner and administrators. */
   note: z.string(),
+  health: z.boolean(),
   /** Someone else when an administrator filed it. */
   filed_by: id,
 });
@@ -55,6 +57,9 @@ const leaveDetail = leaveRequest.extend({
   /** The others in the owner's team who are away during it. */
   team_away: z.array(calendarEntry),
   needs_document: z.boolean(),
+  has_document: z.boolean(),
+  /** False for an approver of a health type, who gets no note either. */
+  may_read_documents: z.boolean(),
   may_attach: z.boolean(),
   may_cancel: z.boolean(),
   may_shorten: z.boolean(),

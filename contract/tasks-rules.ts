@@ -76,20 +76,17 @@ export function changedTask<Row extends Task>(
   };
 }
 
-/** Whoever required approval, or their manager, can lift it; an assignee never. */
+/**
+ * Whoever required approval can lift it. So can their manager, unless the task
+ * is that manager's to do. Cancelling also ends it, so it takes the same right.
+ */
 export function mayLiftApproval(task: Task, viewer: TaskViewer): boolean {
   const requiredBy = task.approval_required_by;
   return (
     requiredBy === null ||
-    (!task.assignee_ids.includes(viewer.id) &&
-      [requiredBy, viewer.managerOf(requiredBy)].includes(viewer.id))
-  );
-}
-
-export function mayCancel(task: Task, viewer: TaskViewer): boolean {
-  return (
-    mayLiftApproval(task, viewer) ||
-    (task.creator_id === viewer.id && !task.assignee_ids.includes(viewer.id))
+    requiredBy === viewer.id ||
+    (viewer.managerOf(requiredBy) === viewer.id &&
+      !responsibleFor(task).includes(viewer.id))
   );
 }
 
@@ -111,19 +108,19 @@ export function editProblem(
       code: 'approval_required',
       field: 'needs_approval',
       phrase: {
-        en: 'Only the person who required approval, or their manager, can lift it, and not on a task assigned to them.',
-        tr: 'Onay şartını yalnızca bu şartı koyan kişi ya da yöneticisi kaldırabilir; görevin sorumlusu kaldıramaz.',
+        en: 'Only the person who required approval can lift it, or their manager if the task is not theirs to do.',
+        tr: 'Onay şartını yalnızca bu şartı koyan kişi ya da, görevin sorumlusu değilse, onun yöneticisi kaldırabilir.',
       },
     };
   }
   const moves = next.status !== task.status;
-  if (moves && next.status === 'cancelled' && !mayCancel(task, viewer)) {
+  if (moves && next.status === 'cancelled' && !mayLiftApproval(task, viewer)) {
     return {
       code: 'approval_required',
       field: 'status',
       phrase: {
-        en: 'This task needs approval, so you cannot cancel it. Ask the person who gave it, or your manager.',
-        tr: 'Onay gerektiren bu görevi iptal edemezsiniz. Görevi veren kişiye ya da yöneticinize başvurun.',
+        en: 'This task needs approval, so you cannot cancel it. Ask the person who required approval, or their manager.',
+        tr: 'Onay gerektiren bu görevi iptal edemezsiniz. Onay şartını koyan kişiye ya da onun yöneticisine başvurun.',
       },
     };
   }

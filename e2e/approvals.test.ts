@@ -2,14 +2,17 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import type {Page} from 'playwright-core';
-import {inboxOf} from '../__tests__/support/approvals.ts';
+import {inboxOf, standIn} from '../__tests__/support/approvals.ts';
 import {decide, leaveOffice} from '../__tests__/support/leave.ts';
 import {chainApi} from '../contract/approval-chains.ts';
 import {addDays, dateIn} from '../contract/dates.ts';
 import {leaveApi} from '../contract/leave.ts';
 import {overtimeApi} from '../contract/overtime.ts';
+import {substitutionApi} from '../contract/substitutions.ts';
+import {taskApi} from '../contract/tasks.ts';
 import {vehicleApi, vehicleRequestApi} from '../contract/vehicles.ts';
 import {assertAccessible, startApp} from './support/index.ts';
+import {untilEqual} from './support/tasks.ts';
 
 const app = await startApp();
 const today = dateIn(new Date(), 'Europe/Istanbul');
@@ -55,6 +58,7 @@ test('acceptance 4: after the first of two approvals, leave stays pending and st
   await shows(page, /13 days/);
   await assertAccessible(page);
   await button(page, 'Approve').click();
+  await shows(page, 'Step 1 of 2 approved.');
   await shows(page, 'Step 1: approved');
   assert.equal((await reload(leave)).status, 'pending');
 
@@ -170,6 +174,48 @@ test('several are approved at once, and a refused one is named', async () => {
   await button(page, 'Approve').click();
   await shows(page, /Test Employee: Van \(00 T 1\) is already booked/);
   assert.equal((await inboxOf(manager)).length, 1);
+});
+
+test('a substitute approves first steps in bulk, and once removed keeps only the history', async () => {
+  const {manager, colleague, twoSteps, ask} = await office();
+  await twoSteps();
+  const {id} = await standIn(manager, colleague, today, addDays(today, 1));
+  const leave = await ask(today);
+  await ask(addDays(today, 1));
+  const page = await app.open(colleague, '/approvals');
+  await button(page, 'Select several').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Approve').click();
+  await shows(page, /^2 requests go on to their next step\.$/);
+
+  await manager.call(substitutionApi.remove, {id});
+  await page.goto('/approvals/history');
+  await shows(page, 'You no longer have access to this request.');
+  await page.goto(`/leave/${leave.id}`);
+  await shows(page, 'is not one that you can see');
+});
+
+test('a manager who finishes an employee’s task approves it, and a mistaken tick can be undone', async () => {
+  const {employee, manager} = await office();
+  const create = (title: string) =>
+    employee.call(taskApi.create, {
+      title,
+      needs_approval: true,
+      assignee_ids: [employee.id],
+    });
+  const [checked, mistaken] = [await create('Pump'), await create('Valve')];
+  const reload = ({id}: {id: string}) => employee.call(taskApi.get, {id});
+  const page = await app.open(manager, `/tasks/${checked.id}`);
+  await button(page, 'Finish').click();
+  await shows(page, 'Marked as finished');
+  await untilEqual(async () => (await reload(checked)).status, 'done');
+  assert.deepEqual(await inboxOf(employee), []);
+
+  const own = await app.open(employee, `/tasks/${mistaken.id}`);
+  await button(own, 'Edit').click();
+  await own.getByRole('switch', {name: 'Needs approval'}).click();
+  await button(own, 'Save').click();
+  await untilEqual(async () => (await reload(mistaken)).needs_approval, false);
 });
 
 test('overtime past midnight is recorded, approved and exported', async () => {

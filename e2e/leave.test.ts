@@ -76,14 +76,16 @@ test('the form counts day by day, and dates keep their place in any zone', async
   assert.deepEqual(await figures(2027), [14, 0, 0, 14]);
 });
 
-test('an afternoon of sick leave goes with its report', async () => {
-  const {employee} = await leaveOffice(app.server);
+test('an afternoon of sick leave goes with its report, which the approver cannot read', async () => {
+  const {employee, manager} = await leaveOffice(app.server);
   const page = await app.open(employee, '/leave/new', phone);
   await press(page, /Leave type/);
   await page.getByRole('radio', {name: 'Sick leave'}).click();
   await sees(page, 'This type asks for a document');
   await field(page, 'First day').fill('2027-02-10');
   await page.getByRole('radio', {name: 'Afternoon'}).click();
+  await sees(page, 'Only you and HR see this note');
+  await field(page, 'Note').fill('Fictional diagnosis');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     press(page, /File/),
@@ -104,6 +106,13 @@ test('an afternoon of sick leave goes with its report', async () => {
     owner_id: saved?.id ?? '',
   });
   assert.deepEqual([saved?.days, items[0]?.name], [0.5, 'rapor.txt']);
+  await sees(page, 'Fictional diagnosis');
+
+  for (const path of ['approvals', 'leave']) {
+    const theirs = await app.open(manager, `/${path}/${saved?.id}`, phone);
+    await sees(theirs, 'A document is attached.');
+    assert.equal(await theirs.getByText(/diagnosis|rapor/).count(), 0);
+  }
 });
 
 test('an approver shortens leave, and the ledger shows the days coming back', async () => {

@@ -3,9 +3,12 @@ import {readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {test} from 'node:test';
 import {gunzipSync} from 'node:zlib';
+import {approvalApi} from '../../contract/approvals.ts';
+import {leaveTypeApi} from '../../contract/leave-types.ts';
 import {emptyPostgres} from '../support/database.ts';
 import {finish, scratchFolder, serve, stopAtEnd} from '../support/processes.ts';
 import {startTestServer} from '../support/server.ts';
+import {signIn} from '../support/sign-in.ts';
 import {storedBalances, storedWork} from '../support/stored-sample.ts';
 
 // The fictional demo company, as each release stored it on 6 January 2027.
@@ -64,4 +67,22 @@ test('the upgrade from format-2 changes no balance', async () => {
     await storedBalances(server.url),
     await expected('format-2', 'balances.json'),
   );
+});
+
+test('the upgrade from format-2 marks the health types and keeps past decisions', async () => {
+  const {DATA_DIR} = await restored('format-2');
+  const server = stopAtEnd(
+    await startTestServer({settings: {dataDir: DATA_DIR}}),
+  );
+  const manager = await signIn(server.url, 'manager@demo.example', {
+    password: 'demo-password',
+  });
+  const types = (await manager.call(leaveTypeApi.list)).items;
+  assert.deepEqual(
+    types.filter(type => type.health).map(type => type.names.en),
+    ['Sick leave', 'Maternity leave'],
+  );
+  const history = (await manager.call(approvalApi.history)).items;
+  assert.ok(history.length > 0);
+  assert.ok(history.every(line => line.summary.type === line.subject_type));
 });

@@ -165,7 +165,7 @@ describe('a substitute', () => {
     server.setClock('2027-02-03T21:00:00Z');
     assert.deepEqual(await inboxOf(colleague), []);
     await colleague.refused(404, overtimeApi.get, {id: left.id});
-    await colleague.call(overtimeApi.get, {id: decided.id});
+    await colleague.refused(404, overtimeApi.get, {id: decided.id});
     assert.equal((await colleague.call(approvalApi.history)).items.length, 1);
   });
 

@@ -7,6 +7,7 @@ import type {InputOf} from '../../contract/endpoint.ts';
 import {memberApi} from '../../contract/members.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi, type TaskStatus} from '../../contract/tasks.ts';
+import {standIn} from '../support/approvals.ts';
 import type {Client} from '../support/client.ts';
 import {startTestServer} from '../support/server.ts';
 import {titlesOf} from '../support/tasks.ts';
@@ -78,7 +79,7 @@ test('the assignee is told of the assignment and of the decision', async () => {
     assignee_ids: [t.employee.id, t.colleague.id],
   });
   await t.move('done');
-  await decide(t.colleague, 'approved');
+  await decide(t.manager, 'approved');
   const items = await server.services.database.db
     .selectFrom('notifications')
     .selectAll()
@@ -101,37 +102,133 @@ test('a creator who finishes their own task asks their manager', async () => {
   assert.equal(await t.status(), 'done');
 });
 
-for (const by of ['colleague', 'employee'] as const) {
-  test(`an assignee cannot get round approval that the ${by} required`, async () => {
-    const t = await guardedTask(by);
-    const tricks = [
-      {needs_approval: false},
-      {needs_approval: false, status: 'done'},
-      {needs_approval: false, assignee_ids: []},
-      {status: 'cancelled'},
-    ];
-    for (const status of ['todo', 'awaiting_approval'] as const) {
-      await t.move(status);
-      for (const trick of tricks) {
-        await t.employee.refused(403, taskApi.update, {id: t.id, ...trick});
-      }
+test('an assignee cannot get round approval that someone else required', async () => {
+  const t = await guardedTask();
+  const tricks = [
+    {needs_approval: false},
+    {needs_approval: false, status: 'done'},
+    {needs_approval: false, assignee_ids: []},
+    {status: 'cancelled'},
+  ];
+  for (const status of ['todo', 'awaiting_approval'] as const) {
+    await t.move(status);
+    for (const trick of tricks) {
+      await t.employee.refused(403, taskApi.update, {id: t.id, ...trick});
     }
-    assert.equal(await t.move('done'), 'awaiting_approval');
-    assert.equal(
-      (await pending(by === 'employee' ? t.manager : t.colleague)).length,
-      1,
-    );
-  });
-}
+  }
+  assert.equal(await t.move('done'), 'awaiting_approval');
+  assert.equal((await pending(t.colleague)).length, 1);
+});
+
+test('whoever ticked Needs approval on their own task can untick it, or cancel', async () => {
+  const t = await guardedTask('employee');
+  assert.equal(await t.move('cancelled'), 'cancelled');
+  await t.employee.call(taskApi.update, {id: t.id, needs_approval: false});
+  assert.equal(await t.move('done'), 'done');
+});
 
 test('a creator cannot shed their manager’s requirement by first leaving the task', async () => {
   const t = await guardedTask('employee', {needs_approval: false});
-  await t.manager.call(taskApi.update, {id: t.id, needs_approval: true});
-  await t.employee.call(taskApi.update, {id: t.id, assignee_ids: []});
-  await t.employee.refused(403, taskApi.update, {
-    id: t.id,
-    needs_approval: false,
+  const {id} = t;
+  await t.manager.call(taskApi.update, {id, needs_approval: true});
+  for (const assignee_ids of [[], [t.colleague.id], [t.manager.id]]) {
+    await t.employee.call(taskApi.update, {id, assignee_ids});
+    await t.employee.refused(403, taskApi.update, {id, needs_approval: false});
+    await t.employee.refused(403, taskApi.update, {id, status: 'cancelled'});
+    assert.equal(await t.move('done'), 'awaiting_approval');
+    await t.move('todo');
+  }
+});
+
+test('a manager who finishes an employee’s task has approved it', async () => {
+  for (const assignee_ids of [undefined, []]) {
+    const t = await guardedTask('employee', assignee_ids && {assignee_ids});
+    const task = await t.manager.call(taskApi.update, {
+      id: t.id,
+      status: 'done',
+    });
+    assert.equal(task.status, 'done');
+    assert.deepEqual(await pending(t.employee), []);
+    const {steps} = await t.employee.call(taskApi.get, {id: t.id});
+    assert.deepEqual(
+      steps.map(step => step.decided_by),
+      [t.manager.id],
+    );
+    const log = await t.employee.call(taskLogApi.log, {task_id: t.id});
+    assert.equal(log.items.length, 1);
+  }
+});
+
+test('finishing approves only one’s own step, wherever it is in the chain', async () => {
+  for (const steps of [
+    [{kind: 'manager'}, {kind: 'admin'}],
+    [{kind: 'admin'}, {kind: 'manager'}],
+  ] as const) {
+    const t = await guardedTask('employee');
+    await t.org.admin.call(chainApi.set, {
+      subject_type: 'task',
+      steps: [...steps],
+    });
+    await t.manager.call(taskApi.update, {id: t.id, status: 'done'});
+    assert.equal(await t.status(), 'awaiting_approval');
+    assert.deepEqual(await pending(t.manager), []);
+    await decide(t.org.admin, 'approved');
+    assert.equal(await t.status(), 'done');
+  }
+});
+
+test('nobody is asked to approve a task that is assigned to them', async () => {
+  const t = await guardedTask();
+  const {id, employee, colleague, manager} = t;
+  await employee.call(taskApi.update, {
+    id,
+    assignee_ids: [employee.id, colleague.id],
   });
+  await t.move('done');
+  assert.deepEqual(await pending(colleague), []);
+  const [step] = await pending(manager);
+  await employee.call(taskApi.update, {
+    id,
+    assignee_ids: [employee.id, manager.id],
+  });
+  assert.deepEqual(await pending(manager), []);
+  await manager.refused(403, approvalApi.decide, {
+    id: step?.id,
+    decision: 'approved',
+  });
+  await standIn(t.org.admin, manager);
+  assert.deepEqual(await pending(manager), []);
+  await decide(t.org.admin, 'approved');
+  assert.equal(await t.status(), 'done');
+});
+
+test('an approver who has decided only reads the task, while they keep the role', async () => {
+  const t = await guardedTask();
+  const {id} = t;
+  const director = await t.org.join();
+  const reportTo = (manager_id: string | null) =>
+    t.org.admin.call(memberApi.update, {id: t.manager.id, manager_id});
+  await reportTo(director.id);
+  await t.org.admin.call(chainApi.set, {
+    subject_type: 'task',
+    steps: [{kind: 'managers_manager'}],
+  });
+  await t.move('done');
+  await decide(director, 'approved');
+  assert.ok((await director.call(taskApi.get, {id})).read_only);
+  await reportTo(null);
+  await director.refused(404, taskApi.get, {id});
+  await director.refused(404, taskLogApi.log, {task_id: id});
+  await director.refused(404, approvalApi.get, {id});
+  assert.deepEqual(await titlesOf(director), []);
+});
+
+test('someone who finished a task and was taken off it no longer sees its approval', async () => {
+  const t = await guardedTask();
+  await t.move('done');
+  await decide(t.colleague, 'rejected', 'Still leaks');
+  await t.colleague.call(taskApi.update, {id: t.id, assignee_ids: []});
+  await t.employee.refused(404, approvalApi.get, {id: t.id});
 });
 
 test('reopening a task or lifting the requirement withdraws the request', async () => {

@@ -26,7 +26,7 @@ export interface SubjectKey {
 export interface Outcome extends SubjectKey {
   decision: Verdict['decision'];
   reason: string | null;
-  /** Null when nobody else could decide. */
+  /** Null when it was settled at once, or when nobody else could decide. */
   decided_by: string | null;
 }
 

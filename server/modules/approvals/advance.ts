@@ -54,6 +54,7 @@ function newStep(
     decided_by: null,
     waiting_since: null,
     reminded: false,
+    decided_summary: null,
   };
 }
 
@@ -75,8 +76,8 @@ function remainingSteps(
   decided: StepRow[],
   now: Date,
 ): StepRow[] {
-  const {request, staff, steps} = round;
-  return planSteps(request, decided, staff).map((planned, index) => {
+  const {request, steps} = round;
+  return planSteps(request, decided, round).map((planned, index) => {
     const step = newStep(request, planned, decided.length + index + 1);
     return carriedOver(
       index === 0
@@ -110,7 +111,8 @@ export async function close(
       step.state === 'decided' ? step : {...step, state: 'skipped'},
     ),
   );
-  tellRound(tx, round);
+  await subjectOf(tx, round.request).approversChanged?.(tx, round.request);
+  await tellRound(tx, round);
   return {...closed, request: {...round.request, status}};
 }
 
@@ -123,18 +125,19 @@ export async function settle(
   const closed = await close(tx, round, decision, steps);
   const {org_id, subject_id} = round.request;
   const last = steps.filter(step => step.state === 'decided').at(-1);
+  const hasWaited = round.steps.length > 0;
   await subjectOf(tx, round.request).settled(tx, {
     org_id,
     subject_id,
     decision,
     reason,
-    decided_by: last?.decided_by ?? null,
+    decided_by: (hasWaited && last?.decided_by) || null,
   });
-  await notifyRequester(tx, round, decision, reason);
+  await notifyRequester(tx, closed, decision, reason);
   return closed;
 }
 
-/** Nobody is left to ask, and nobody is there to be told of an obstacle. */
+/** Settles a round that has nobody left to ask. An obstacle then rejects it. */
 async function settleUnattended(
   tx: Writing,
   round: Round,
@@ -162,6 +165,29 @@ async function settleUnattended(
   return settle(tx, round, [...decided, automatic], verdict);
 }
 
+/** The step as it is stored once one of its deciders has decided it. */
+export function decidedStep(
+  round: Round,
+  step: StepRow,
+  {decision, reason}: Verdict,
+  {by, at}: {by: string; at: Date},
+): StepRow {
+  const principal = step.asked_ids.find(id => round.substitutes.get(id) === by);
+  const approver_id = step.asked_ids.includes(by) ? by : (principal ?? null);
+  return {
+    ...step,
+    // Everyone after the first person asked was asked as an administrator.
+    kind: approver_id === step.asked_ids[0] ? step.kind : 'admin',
+    state: 'decided',
+    decision,
+    reason: reason || null,
+    decided_at: at.toISOString(),
+    decided_by: by,
+    decided_summary: round.request.summary,
+    approver_id,
+  };
+}
+
 function waitingOn(round: Round): string[] {
   const step = round.steps.find(({state}) => state === 'waiting');
   return step ? deciders(round, step) : [];
@@ -174,12 +200,14 @@ function waitingOn(round: Round): string[] {
 export async function advance(
   tx: Writing,
   round: Round,
-  approval?: StepRow,
+  approvals: StepRow[] = [],
 ): Promise<Round> {
   const earlier = round.steps.filter(step => step.state === 'decided');
-  const decided = approval ? [...earlier, approval] : earlier;
+  const decided = [...earlier, ...approvals];
+  const approval = approvals.at(-1);
   const remaining = remainingSteps(round, decided, tx.now);
-  if (remaining.length === 0) {
+  const [current] = remaining;
+  if (!current) {
     return approval
       ? settle(tx, round, decided, {
           decision: 'approved',
@@ -188,6 +216,16 @@ export async function advance(
       : settleUnattended(tx, round, decided);
   }
   const steps = [...decided, ...remaining];
+  const by = round.request.finished_by;
+  if (by && deciders({...round, steps}, current).includes(by)) {
+    const own = decidedStep(
+      round,
+      current,
+      {decision: 'approved'},
+      {by, at: tx.now},
+    );
+    return advance(tx, round, [...approvals, own]);
+  }
   if (isDeepStrictEqual(steps, round.steps)) {
     return round;
   }
@@ -199,6 +237,6 @@ export async function advance(
     next,
     waitingOn(next).filter(id => !alreadyAsked.includes(id)),
   );
-  tellRound(tx, {...next, steps: [...round.steps, ...steps]});
+  await tellRound(tx, {...next, steps: [...round.steps, ...steps]});
   return next;
 }

@@ -1,4 +1,5 @@
-import type {SubjectType} from '../../../contract/approvals.ts';
+import {progressOf, type SubjectType} from '../../../contract/approvals.ts';
+import {dateIn} from '../../../contract/dates.ts';
 import type {Topic} from '../../../contract/events.ts';
 import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
 import {audit} from '../audit/audit.ts';
@@ -6,8 +7,15 @@ import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
 import type {StepRow} from '../../schema/tables/approvals.ts';
-import {deciders, type Round} from './rounds.ts';
-import {describe, joinLines, outcomeNames, subjectNames} from './wording.ts';
+import {deciders, isOpen, type Round} from './rounds.ts';
+import {findApprovers} from './visibility.ts';
+import {
+  describe,
+  joinLines,
+  outcomeNames,
+  stepApproved,
+  subjectNames,
+} from './wording.ts';
 
 const topicOf: Record<SubjectType, Topic> = {
   leave: 'leave',
@@ -25,22 +33,27 @@ function described({request, organisation}: Round): Phrase {
 }
 
 /** Refreshes the open screens of everyone who sees the request. */
-export function tellRound(tx: Writing, round: Round): void {
-  const {request, staff, steps, substitutes} = round;
-  const asked = steps.flatMap(step => [...step.asked_ids, step.decided_by]);
+export async function tellRound(
+  tx: Writing,
+  round: Round,
+  topics: Topic[] = ['approvals', topicOf[round.request.subject_type]],
+): Promise<void> {
+  const {request, organisation, staff, steps, substitutes} = round;
+  const asked = steps.filter(isOpen).flatMap(step => step.asked_ids);
+  const approvers = await findApprovers(tx.db, {
+    subject_id: request.subject_id,
+    today: dateIn(tx.now, organisation.time_zone),
+  });
   const administrators =
     request.subject_type === 'task' ? [] : staff.administrators;
   const viewers = [
     request.requester_id,
     staff.people.get(request.requester_id)?.manager_id,
     ...asked,
-    ...asked.map(id => substitutes.get(id ?? '')),
-    ...administrators.map(person => person.id),
+    ...asked.map(id => substitutes.get(id)),
+    ...[...approvers, ...administrators].map(person => person.id),
   ];
-  tellMembers(tx, viewers, {
-    topics: ['approvals', topicOf[request.subject_type]],
-    id: request.subject_id,
-  });
+  tellMembers(tx, viewers, {topics, id: request.subject_id});
 }
 
 function notifyDeciders(
@@ -89,30 +102,40 @@ export function notifyRequester(
   reason?: string | null,
 ): Promise<void> {
   const {org_id, subject_type, subject_id, requester_id} = round.request;
-  return notify(tx, [requester_id], {
-    org_id,
-    type: subject_type,
-    subject_type,
-    subject_id,
-    title: inEachLanguage(
-      language =>
-        `${subjectNames[subject_type][language]} ${outcomeNames[outcome][language]}`,
-    ),
-    body: joinLines(described(round), reason),
-  });
+  const {finished_by} = round.request;
+  const isWaitingToo =
+    finished_by && round.steps.every(step => step.decided_by !== finished_by);
+  return notify(
+    tx,
+    isWaitingToo ? [requester_id, finished_by] : [requester_id],
+    {
+      org_id,
+      type: subject_type,
+      subject_type,
+      subject_id,
+      title: inEachLanguage(
+        language =>
+          `${subjectNames[subject_type][language]} ${outcomeNames[outcome][language]}`,
+      ),
+      body: joinLines(described(round), reason),
+    },
+  );
 }
 
 /** Administrators read the log but not other people's tasks, so none is named. */
 export function auditOutcome(
   tx: MemberWriting,
   round: Round,
-  outcome: keyof typeof outcomeNames,
   reason?: string | null,
 ): Promise<void> {
-  const {subject_type, subject_id} = round.request;
+  const {subject_type, subject_id, status} = round.request;
   const details = described(round);
+  const outcome =
+    status === 'pending'
+      ? stepApproved(progressOf(round.steps))
+      : outcomeNames[status];
   const summary = inEachLanguage(language => {
-    const headline = `${requesterName(round)}: ${subjectNames[subject_type][language]} ${outcomeNames[outcome][language]}`;
+    const headline = `${requesterName(round)}: ${subjectNames[subject_type][language]}${status === 'pending' ? ',' : ''} ${outcome[language]}`;
     return subject_type === 'task'
       ? headline
       : [headline, details[language], reason].filter(Boolean).join(' · ');

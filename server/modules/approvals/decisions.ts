@@ -9,11 +9,18 @@ import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {clash, forbidden, found, Refusal} from '../../platform/http/refusal.ts';
 import {markNotificationsRead} from '../notifications/inbox.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {advance, obstacleTo, settle, subjectOf} from './advance.ts';
+import {
+  advance,
+  decidedStep,
+  obstacleTo,
+  settle,
+  subjectOf,
+} from './advance.ts';
 import {auditOutcome} from './announce.ts';
 import type {RequestRow, StepRow} from '../../schema/tables/approvals.ts';
+import {ownersOf} from './plan.ts';
 import {deciders, loadRound, stepsOf, type Round} from './rounds.ts';
-import {approves, isOrManages, viewerOf, type Viewer} from './visibility.ts';
+import {seesRound, viewerOf, type Viewer} from './visibility.ts';
 
 const findRequest = prepared(
   (db, param: Params<Viewer & {org_id: string; id: string}>) =>
@@ -27,13 +34,7 @@ const findRequest = prepared(
             order by round desc limit 1))`,
       )
       .where('r.org_id', '=', param('org_id'))
-      .where(eb =>
-        eb.or([
-          sql<SqlBool>`(${param('admin')} = 1 and r.subject_type <> 'task')`,
-          isOrManages('r.requester_id', param),
-          approves('r.subject_id', param),
-        ]),
-      ),
+      .where(seesRound(param)),
 );
 
 /** By the id of one of its steps, or the latest round of a subject. */
@@ -120,10 +121,10 @@ async function checkDecision(
   await subjectOf(tx, request).lock(tx, request);
   const round = await loadRound(tx, request);
   const step = found(round.steps.find(candidate => candidate.id === id));
-  if (round.request.requester_id === tx.caller.id) {
+  if (ownersOf(round.request).includes(tx.caller.id)) {
     throw forbidden({
-      en: 'You cannot decide your own request.',
-      tr: 'Kendi talebiniz hakkında karar veremezsiniz.',
+      en: 'You cannot decide your own request, or a task assigned to you.',
+      tr: 'Kendi talebiniz ya da size atanmış bir görev hakkında karar veremezsiniz.',
     });
   }
   if (step.state !== 'waiting') {
@@ -148,23 +149,18 @@ async function recordDecision(
   {round, step}: Decision,
   {decision, reason}: Verdict,
 ): Promise<Round> {
-  const me = tx.caller.id;
-  const principal = step.asked_ids.find(id => round.substitutes.get(id) === me);
-  const decided: StepRow = {
-    ...step,
-    state: 'decided',
-    decision,
-    reason: reason || null,
-    decided_at: tx.now.toISOString(),
-    decided_by: me,
-    approver_id: step.asked_ids.includes(me) ? me : (principal ?? null),
-  };
+  const decided = decidedStep(
+    round,
+    step,
+    {decision, reason},
+    {by: tx.caller.id, at: tx.now},
+  );
   await markNotificationsRead(tx, {subject_id: round.request.subject_id});
   const steps = round.steps.map(other => (other === step ? decided : other));
   const after = await (decision === 'approved'
-    ? advance(tx, round, decided)
+    ? advance(tx, round, [decided])
     : settle(tx, round, steps, {decision, reason}));
-  await auditOutcome(tx, round, decision, reason);
+  await auditOutcome(tx, after, reason);
   return after;
 }
 
@@ -190,10 +186,10 @@ export async function decideMany(
     });
     if (checked instanceof Refusal) {
       const message = checked.phrase[tx.language];
-      results.push({id, refusal: {code: checked.code, message}});
+      results.push({id, refusal: {code: checked.code, message}, status: null});
     } else {
-      await recordDecision(tx, checked, verdict);
-      results.push({id, refusal: null});
+      const {request} = await recordDecision(tx, checked, verdict);
+      results.push({id, refusal: null, status: request.status});
     }
   }
   return {results};

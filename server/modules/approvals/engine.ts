@@ -1,34 +1,35 @@
 import type {ChainLink} from '../../../contract/approval-chains.ts';
 import type {Summary} from '../../../contract/approvals.ts';
-import type {Reading, Writing} from '../../platform/context.ts';
+import type {Topic} from '../../../contract/events.ts';
+import type {MemberWriting, Reading, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
-import {clash} from '../../platform/http/refusal.ts';
+import {clash, found} from '../../platform/http/refusal.ts';
+import type {SubjectKey} from '../hooks.ts';
 import {advance, close} from './advance.ts';
-import {tellRound} from './announce.ts';
+import {auditOutcome, tellRound} from './announce.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
 import {chainOf} from './chains.ts';
 import {findLatestRequest, loadRound, startOf} from './rounds.ts';
 
-export {stepsOf} from './rounds.ts';
+export {isOpen, stepsOf} from './rounds.ts';
 
-interface NewRequest {
-  org_id: string;
-  subject_id: string;
-  requester_id: string;
-  summary: Summary;
-  /** A task's creator takes the manager's place, unless they are the requester. */
+export interface NewRequest
+  extends
+    Pick<RequestRow, 'org_id' | 'subject_id' | 'requester_id' | 'summary'>,
+    Partial<Pick<RequestRow, 'assignee_ids' | 'finished_by'>> {
+  /** A task's creator, who takes the manager's place in the chain. */
   creator_id?: string;
 }
 
 function withCreator(
   chain: ChainLink[],
-  {creator_id, requester_id}: NewRequest,
+  {creator_id}: NewRequest,
 ): ChainLink[] {
   return chain.map(link =>
-    link.kind === 'manager' && creator_id && creator_id !== requester_id
+    link.kind === 'manager' && creator_id
       ? {kind: 'member', member_id: creator_id}
       : link,
   );
@@ -39,7 +40,7 @@ function withCreator(
  * else could decide, the subject is settled before this returns.
  */
 export async function requestApproval(
-  tx: Writing,
+  tx: MemberWriting,
   fields: NewRequest,
 ): Promise<void> {
   const {org_id, subject_id, requester_id, summary} = fields;
@@ -57,13 +58,44 @@ export async function requestApproval(
     subject_id,
     round: (previous?.round ?? 0) + 1,
     requester_id,
+    assignee_ids: fields.assignee_ids ?? [],
+    finished_by: fields.finished_by ?? null,
     chain: withCreator(chain, fields),
     summary,
     status: 'pending',
     requested_at: tx.now.toISOString(),
   };
   await insertRows(tx.db, 'approval_requests', [request]);
-  await advance(tx, await loadRound(tx, request));
+  const round = await advance(tx, await loadRound(tx, request));
+  if (round.steps.some(step => step.decided_by === tx.caller.id)) {
+    await auditOutcome(tx, round);
+  }
+}
+
+/** Moves a waiting task's steps away from people who were just assigned to it. */
+export async function addAssignees(
+  tx: Writing,
+  key: SubjectKey,
+  ids: string[],
+): Promise<void> {
+  const request = found((await findLatestRequest(tx.db, key))[0]);
+  const assignee_ids = [...new Set([...request.assignee_ids, ...ids])];
+  await tx.db
+    .updateTable('approval_requests')
+    .set({assignee_ids})
+    .where('id', '=', request.id)
+    .execute();
+  await advance(tx, await loadRound(tx, {...request, assignee_ids}));
+}
+
+/** Refreshes the open screens of those who see the subject's request. */
+export async function tellViewers(
+  tx: Writing,
+  key: SubjectKey,
+  topics: Topic[],
+): Promise<void> {
+  const request = found((await findLatestRequest(tx.db, key))[0]);
+  await tellRound(tx, await loadRound(tx, request), topics);
 }
 
 const findRoundOf = prepared((db, param: Params<{id: string}>) =>
@@ -101,7 +133,7 @@ export async function withdrawApproval(
   }
 }
 
-/** Keeps the approver's row true when the subject itself changes. */
+/** Updates what approvers' lists show when the subject itself changes. */
 export async function updateSummary(
   tx: Writing,
   org_id: string,
@@ -125,7 +157,7 @@ export async function updateSummary(
         round.steps.map(({id}) => id),
       )
       .execute();
-    tellRound(tx, round);
+    await tellRound(tx, round);
   }
 }
 

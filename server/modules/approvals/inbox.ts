@@ -1,14 +1,15 @@
-import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {sql, type NotNull, type RawBuilder, type SqlBool} from 'kysely';
 import type {
   PastDecision,
   PendingApproval,
+  RequestStatus,
   WaitingRequest,
 } from '../../../contract/approvals.ts';
 import type {Page, Paging} from '../../../contract/fields.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {paged, readCursor, toPage} from '../../platform/db/paging.ts';
-import {prepared, type Params} from '../../platform/db/prepared.ts';
-import {principalsOf, viewerOf, type Viewer} from './visibility.ts';
+import {paramsOf, prepared, type Params} from '../../platform/db/prepared.ts';
+import {principalsOf, seesRound, viewerOf, type Viewer} from './visibility.ts';
 
 const rowColumns = [
   's.id',
@@ -19,7 +20,6 @@ const rowColumns = [
   's.decision',
   'r.requester_id',
   'm.display_name as requester_name',
-  'r.summary',
   'r.requested_at',
 ] as const;
 
@@ -32,6 +32,7 @@ function waitsFor(param: Params<Viewer>): RawBuilder<SqlBool> {
       select step_id from approvers
         where waiting and member_id in (${principalsOf(param)}))
     and r.requester_id <> ${me}
+    and cast(r.assignee_ids as varchar) not like '%' || ${me} || '%'
     and (s."order" = 1 or not exists (select 1 from approval_steps earlier
       where earlier.subject_id = s.subject_id and earlier.round = s.round
         and coalesce(earlier.decided_by, '') = ${me}))`;
@@ -48,7 +49,7 @@ const findPending = prepared((db, param: Params<Viewer & After>) =>
     .selectFrom('approval_steps as s')
     .innerJoin('approval_requests as r', 'r.id', 's.request_id')
     .innerJoin('memberships as m', 'm.id', 'r.requester_id')
-    .select(rowColumns)
+    .select([...rowColumns, 'r.summary'])
     .where(waitsFor(param))
     .where(
       sql<SqlBool>`(r.requested_at, s.id) > (${param('after_time')}, ${param('after_id')})`,
@@ -108,15 +109,24 @@ export function listOwnWaiting(
   return findOwnWaiting(db, {org_id: caller.org_id, id: caller.id, limit});
 }
 
+/** What the caller decided, as it was then. Only those who still see it learn more. */
 export function listDecisions(
-  {db, caller}: MemberReading,
+  context: MemberReading,
   paging: Paging,
 ): Promise<Page<PastDecision>> {
-  const query = db
+  const isSeen = seesRound(paramsOf(viewerOf(context)));
+  const query = context.db
     .selectFrom('approval_steps as s')
     .innerJoin('approval_requests as r', 'r.id', 's.request_id')
     .innerJoin('memberships as m', 'm.id', 'r.requester_id')
-    .select([...rowColumns, 's.reason', 's.decided_at', 'r.status'])
-    .where('s.decided_by', '=', caller.id);
+    .select([...rowColumns, 's.reason', 's.decided_at'])
+    .select('s.decided_summary as summary')
+    .$narrowType<{summary: NotNull}>()
+    .select(
+      sql<RequestStatus | null>`case when ${isSeen} then r.status end`.as(
+        'status',
+      ),
+    )
+    .where('s.decided_by', '=', context.caller.id);
   return paged(query, paging, ['s.decided_at', 's.id'], 'desc');
 }

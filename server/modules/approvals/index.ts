@@ -5,9 +5,10 @@ import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {chainOf, listChains, setChain} from './chains.ts';
 import {decide, decideMany, showApproval} from './decisions.ts';
+import {followMembers} from './follow-members.ts';
 import {countPending, listDecisions, listPending} from './inbox.ts';
 import {reminders} from './reminders.ts';
-import {followMembers} from './reroute.ts';
+import {rerouting} from './reroute.ts';
 import {
   endSubstitution,
   listSubstitutions,
@@ -36,6 +37,6 @@ export const approvalsModule: Module = {
       save: setChain,
     }),
   ],
-  jobs: [reminders],
+  jobs: [rerouting, reminders],
   membersChanged: followMembers,
 };

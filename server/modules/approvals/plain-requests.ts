@@ -48,7 +48,7 @@ function whyNotCancellable(request: RequestRecord, isOwner: boolean): Refusal {
     : forbidden();
 }
 
-/** Its owner withdraws it while that is open to them. Anyone else says why. */
+/** Its owner needs no reason while they may still withdraw it. Anyone else must give one. */
 export async function cancelPlainRequest(
   tx: MemberWriting,
   table: PlainTable,
@@ -79,8 +79,7 @@ export async function cancelPlainRequest(
     subject_id: request.id,
   });
   const round = await loadRound(tx, found(latest));
-  await close(tx, round, 'cancelled');
-  await auditOutcome(tx, round, 'cancelled', reason);
+  await auditOutcome(tx, await close(tx, round, 'cancelled'), reason);
   if (!isOwner) {
     await notifyRequester(tx, round, 'cancelled', reason);
   }

@@ -13,9 +13,16 @@ export interface Staff {
   administrators: Person[];
 }
 
+/** The people who could decide today. */
+export interface Deciding {
+  staff: Staff;
+  /** Today's substitute of each member who has one. */
+  substitutes: Map<string, string>;
+}
+
 export type PlannedStep = Pick<StepRow, 'link' | 'kind' | 'asked_ids'>;
 
-type Asking = Pick<RequestRow, 'requester_id' | 'chain'>;
+type Asking = Pick<RequestRow, 'requester_id' | 'assignee_ids' | 'chain'>;
 
 type DecidedStep = Pick<StepRow, 'link' | 'approver_id' | 'decided_by'>;
 
@@ -25,7 +32,7 @@ function managerOf({people}: Staff, person?: Person): Person | undefined {
   return people.get(person?.manager_id ?? '');
 }
 
-function holderOf(
+function approverOf(
   {kind, member_id}: ChainLink,
   requesterId: string,
   staff: Staff,
@@ -39,31 +46,56 @@ function holderOf(
   }[kind];
 }
 
+/** Nobody decides their own request, or a task that is assigned to them. */
+export function ownersOf({requester_id, assignee_ids}: Asking): string[] {
+  return [requester_id, ...assignee_ids];
+}
+
 function walk(
-  {requester_id, chain}: Asking,
+  request: Asking,
   decided: DecidedStep[],
-  staff: Staff,
+  {staff, substitutes}: Deciding,
   isPresent: (person: Person) => boolean,
 ): PlannedStep[] {
+  const owners = ownersOf(request);
   const canDecide = (person: Person): boolean =>
-    person.id !== requester_id && isPresent(person);
+    !owners.includes(person.id) && isPresent(person);
   const asked = new Set(
     decided.flatMap(step => [step.approver_id, step.decided_by]),
   );
+  const isAwayWithoutCover = ({id}: Person): boolean => {
+    const substitute = substitutes.get(id);
+    return (
+      substitute !== undefined &&
+      (owners.includes(substitute) || asked.has(substitute))
+    );
+  };
   const steps: PlannedStep[] = [];
   const first = (decided.at(-1)?.link ?? -1) + 1;
-  for (const [link, chainLink] of [...chain.entries()].slice(first)) {
-    const holder = holderOf(chainLink, requester_id, staff);
-    const isFilled = holder !== undefined && canDecide(holder);
-    const asked_ids = (isFilled ? [holder] : staff.administrators)
+  for (const [link, chainLink] of [...request.chain.entries()].slice(first)) {
+    const approver = approverOf(chainLink, request.requester_id, staff);
+    const isFilled = approver !== undefined && canDecide(approver);
+    if (isFilled && asked.has(approver.id)) {
+      continue;
+    }
+    const administrators = staff.administrators
       .filter(person => canDecide(person) && !asked.has(person.id))
-      .map(person => person.id);
-    // Each earlier step that is open to several will use one of them up.
-    const usedUp = steps.filter(step => step.asked_ids.length > 1).length;
-    if (asked_ids.length > (isFilled ? 0 : usedUp)) {
-      steps.push({link, kind: isFilled ? chainLink.kind : 'admin', asked_ids});
-      if (asked_ids.length === 1) {
-        asked_ids.forEach(id => asked.add(id));
+      .map(person => person.id)
+      .filter(id => id !== approver?.id);
+    // Each earlier step that is open to several administrators takes one of them.
+    const taken = steps.filter(step => step.asked_ids.length > 1).length;
+    if (isFilled) {
+      const cover = isAwayWithoutCover(approver) ? administrators : [];
+      steps.push({
+        link,
+        kind: chainLink.kind,
+        asked_ids: [approver.id, ...cover],
+      });
+      asked.add(approver.id);
+    } else if (administrators.length > taken) {
+      steps.push({link, kind: 'admin', asked_ids: administrators});
+      if (administrators.length === 1) {
+        administrators.forEach(id => asked.add(id));
       }
     }
   }
@@ -83,14 +115,14 @@ const isInvited = (person: Person): boolean => person.active;
 export function planSteps(
   request: Asking,
   decided: DecidedStep[],
-  staff: Staff,
+  people: Deciding,
 ): PlannedStep[] {
   if (decided.length > 0) {
-    return walk(request, decided, staff, hasJoined);
+    return walk(request, decided, people, hasJoined);
   }
   for (const isPresent of [hasJoined, isInvited]) {
     for (const chain of [request.chain, managerAlone]) {
-      const steps = walk({...request, chain}, [], staff, isPresent);
+      const steps = walk({...request, chain}, [], people, isPresent);
       if (steps.length > 0) {
         return steps;
       }

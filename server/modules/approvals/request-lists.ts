@@ -22,6 +22,7 @@ import {
 import {found} from '../../platform/http/refusal.ts';
 import {stepsOf, withSteps} from './rounds.ts';
 import {
+  isStillApprover,
   principalsOf,
   seesRequest,
   viewerOf,
@@ -91,7 +92,8 @@ function sources(
     {
       ...asked,
       from: sql`${steps} and a.member_id = ${viewer_id}
-        and a.subject_type = ${sql.lit(type)} and a.subject_start is not null`,
+        and a.subject_type = ${sql.lit(type)} and a.subject_start is not null
+        and ${isStillApprover(param)}`,
     },
     {
       ...asked,

@@ -1,12 +1,18 @@
+import {isDeepStrictEqual} from 'node:util';
 import {sql} from 'kysely';
-import type {Reading, Writing} from '../../platform/context.ts';
+import {
+  reading,
+  transactIn,
+  type Reading,
+  type Writing,
+} from '../../platform/context.ts';
 import {indexBy} from '../../platform/index-by.ts';
-import type {MemberRow} from '../../schema/tables/members.ts';
-import type {Revision} from '../../platform/module.ts';
+import type {Job} from '../../platform/jobs.ts';
+import {allOrganisations} from '../organisations/organisations.queries.ts';
 import {advance} from './advance.ts';
-import {loadSurroundings, type Round} from './rounds.ts';
+import {planSteps} from './plan.ts';
+import {isOpen, loadSurroundings, type Round} from './rounds.ts';
 import {wholeStaff} from './staff.ts';
-import {endSubstitutionsOf} from './substitutions.ts';
 
 /** Every pending round of an organisation, in a fixed number of queries. */
 export async function pendingRounds(
@@ -36,32 +42,31 @@ export async function pendingRounds(
   }));
 }
 
-function affectsRouting({before, after}: Revision<MemberRow>): boolean {
-  const isAdmin = after.roles.includes('admin');
-  return before
-    ? before.manager_id !== after.manager_id ||
-        before.active !== after.active ||
-        before.user_id !== after.user_id ||
-        before.roles.includes('admin') !== isAdmin
-    : isAdmin;
-}
-
-export async function followMembers(
-  tx: Writing,
-  orgId: string,
-  revisions: Revision<MemberRow>[],
-): Promise<void> {
-  const leavers = revisions.filter(
-    ({before, after}) => before?.active && !after.active,
-  );
-  await endSubstitutionsOf(
-    tx,
-    orgId,
-    leavers.map(({after}) => after.id),
-  );
-  if (revisions.some(affectsRouting)) {
-    for (const round of await pendingRounds(tx, orgId)) {
-      await advance(tx, round);
-    }
+/** Gives each undecided step to whoever should have it now. */
+export async function reroute(tx: Writing, orgId: string): Promise<void> {
+  for (const round of await pendingRounds(tx, orgId)) {
+    await advance(tx, round);
   }
 }
+
+function needsRerouting(round: Round): boolean {
+  const decided = round.steps.filter(step => !isOpen(step));
+  return !isDeepStrictEqual(
+    planSteps(round.request, decided, round).map(step => step.asked_ids),
+    round.steps.filter(isOpen).map(step => step.asked_ids),
+  );
+}
+
+/** A substitution begins and ends by the calendar, with no write to set this off. */
+export const rerouting: Job = {
+  name: 'approval rerouting',
+  everyMs: 15 * 60_000,
+  async run(services) {
+    const context = reading(services);
+    for (const {id} of await allOrganisations(context)) {
+      if ((await pendingRounds(context, id)).some(needsRerouting)) {
+        await transactIn(services, id, tx => reroute(tx, id));
+      }
+    }
+  },
+};

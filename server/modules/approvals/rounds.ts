@@ -16,15 +16,12 @@ import type {
   RequestRow,
   StepRow,
 } from '../../schema/tables/approvals.ts';
-import type {Staff} from './plan.ts';
+import {ownersOf, type Deciding, type Staff} from './plan.ts';
 import {staffFor} from './staff.ts';
 
 /** What routing needs to know of an organisation at this moment. */
-export interface Surroundings {
+export interface Surroundings extends Deciding {
   organisation: OrganisationRow;
-  staff: Staff;
-  /** Today's substitute of each member who has one. */
-  substitutes: Map<string, string>;
 }
 
 export interface Round extends Surroundings {
@@ -150,10 +147,14 @@ export async function loadRound(
   return {...surroundings, request, steps};
 }
 
-/** Those asked and their substitutes, less anyone who has had their say. */
+export function isOpen({state}: Pick<StepRow, 'state'>): boolean {
+  return state === 'waiting' || state === 'upcoming';
+}
+
+/** Those asked and their substitutes, without the request's owners and earlier deciders. */
 export function deciders(round: Round, step: StepRow): string[] {
   const barred = [
-    round.request.requester_id,
+    ...ownersOf(round.request),
     ...round.steps.map(other => other.decided_by),
   ];
   const substitutes = step.asked_ids.flatMap(
@@ -177,6 +178,7 @@ const updateStep = prepared((db, param: Params<StepRow>) =>
       reason: param('reason'),
       decided_at: param('decided_at'),
       decided_by: param('decided_by'),
+      decided_summary: param('decided_summary'),
       waiting_since: param('waiting_since'),
       reminded: param('reminded'),
     })
@@ -197,8 +199,8 @@ export function startOf(summary: Summary): string | null {
 }
 
 /**
- * A step that stops waiting keeps the substitutes who were asked, so they can
- * still see how it ended.
+ * A step that stops waiting records the substitutes who were asked, so that
+ * they see how it ended for the rest of their period.
  */
 function approversOf(round: Round, step: StepRow): ApproverRow[] {
   const {id: step_id, org_id, subject_type, subject_id} = step;
@@ -226,7 +228,7 @@ const deleteStep = prepared((db, param: Params<{id: string}>) =>
   db.deleteFrom('approval_steps').where('id', '=', param('id')),
 );
 
-/** Stores the round's new steps, but for those that are the same objects as before. */
+/** Stores the round's steps. One that is the same object as before is not written again. */
 export async function saveSteps(
   {db}: Writing,
   round: Round,

@@ -24,6 +24,7 @@ import {
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
+import {reroute} from './reroute.ts';
 
 type NewSubstitution = ParsedInputOf<typeof substitutionApi.create>;
 
@@ -32,7 +33,16 @@ function periodOf({start, end}: NewSubstitution): string {
 }
 
 function tellBoth(tx: Writing, {member_id, substitute_id}: Substitution): void {
-  tellMembers(tx, [member_id, substitute_id], {topics: ['approvals', 'tasks']});
+  tellMembers(tx, [member_id, substitute_id], {
+    topics: [
+      'approvals',
+      'tasks',
+      'leave',
+      'overtime',
+      'vehicles',
+      'attachments',
+    ],
+  });
 }
 
 export async function listSubstitutions({
@@ -132,6 +142,7 @@ export async function nameSubstitute(
     principal.display_name,
     person.display_name,
   ]);
+  await reroute(tx, org_id);
   return substitution;
 }
 
@@ -159,6 +170,7 @@ export async function endSubstitution(
     },
   });
   tellBoth(tx, ended);
+  await reroute(tx, org_id);
   return {};
 }
 

@@ -1,7 +1,8 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {dateIn} from '../../../contract/dates.ts';
 import type {MemberReading} from '../../platform/context.ts';
-import type {Params} from '../../platform/db/prepared.ts';
+import {prepared, type Params} from '../../platform/db/prepared.ts';
+import {hasRole} from '../members/members.queries.ts';
 
 export interface Viewer {
   viewer_id: string;
@@ -23,22 +24,71 @@ export function principalsOf(param: Params<Viewer>): RawBuilder<string> {
     where substitute_id = ${param('viewer_id')} and "end" >= ${param('today')} and start <= ${param('today')}`;
 }
 
-/** The viewer is or was asked, or stands in for someone who is asked now. */
+function isAdministrator(idColumn: string): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from memberships
+    where id = ${sql.ref(idColumn)} and ${hasRole('admin')})`;
+}
+
+/** The approver of `step` still has the role for which they were asked. */
+const approverKeepsRole = sql<SqlBool>`case step.kind
+  when 'manager' then step.approver_id = requester.manager_id
+  when 'managers_manager' then step.approver_id =
+    (select manager_id from memberships where id = requester.manager_id)
+  when 'admin' then ${isAdministrator('step.approver_id')}
+  when 'member' then
+    exists (select 1 from approval_chains
+      where org_id = step.org_id and subject_type = step.subject_type
+        and cast(steps as varchar) like '%' || step.approver_id || '%')
+    or exists (select 1 from tasks
+      where id = step.subject_id and creator_id = step.approver_id)
+  end`;
+
+/**
+ * Whether the row `a` of approvers still gives a right. Once a step is over it
+ * does so only while the member has the role, or stands in for the one who has.
+ */
+export function isStillApprover(
+  param: Params<{today: string}>,
+): RawBuilder<SqlBool> {
+  const standsIn = sql`exists (select 1 from substitutions
+    where substitute_id = a.member_id and member_id = step.approver_id
+      and "end" >= ${param('today')} and start <= ${param('today')})`;
+  return sql`(a.waiting or exists (
+    select 1 from approval_steps step
+      join approval_requests request on request.id = step.request_id
+      join memberships requester on requester.id = request.requester_id
+    where step.id = a.step_id and (
+      step.state = 'upcoming'
+      or (step.kind = 'admin' and ${isAdministrator('a.member_id')})
+      or ((step.approver_id = a.member_id or ${standsIn}) and ${approverKeepsRole}))))`;
+}
+
+export const findApprovers = prepared(
+  (db, param: Params<{subject_id: string; today: string}>) =>
+    db
+      .selectFrom('approval_steps as s')
+      .innerJoin('approvers as a', 'a.step_id', 's.id')
+      .select('a.member_id as id')
+      .where('s.subject_id', '=', param('subject_id'))
+      .where(isStillApprover(param)),
+);
+
+/** The viewer is one of its approvers, or stands in for someone who is asked now. */
 export function approves(
   subjectIdColumn: string,
   param: Params<Viewer>,
 ): RawBuilder<SqlBool> {
   const subjectId = sql.ref(subjectIdColumn);
   return sql`(
-    exists (select 1 from approvers
-      where approvers.member_id = ${param('viewer_id')}
-        and approvers.subject_id = ${subjectId})
+    exists (select 1 from approvers a
+      where a.member_id = ${param('viewer_id')} and a.subject_id = ${subjectId}
+        and ${isStillApprover(param)})
     or ${subjectId} in (select subject_id from approvers
       where waiting and member_id in (${principalsOf(param)})))`;
 }
 
 /** The viewer is that member, or their direct manager. */
-export function isOrManages(
+function isOrManages(
   memberIdColumn: string,
   param: Params<Viewer>,
 ): RawBuilder<SqlBool> {
@@ -58,4 +108,13 @@ export function seesRequest(
   return sql`(${param('admin')} = 1
     or ${isOrManages(`${table}.membership_id`, param)}
     or ${approves(`${table}.id`, param)})`;
+}
+
+/** The same for the round `r` of any subject. A task's round follows the task. */
+export function seesRound(param: Params<Viewer>): RawBuilder<SqlBool> {
+  return sql`(case when r.subject_type = 'task'
+      then exists (select 1 from task_viewers
+        where task_id = r.subject_id and member_id = ${param('viewer_id')})
+      else ${param('admin')} = 1 or ${isOrManages('r.requester_id', param)} end
+    or ${approves('r.subject_id', param)})`;
 }

@@ -20,6 +20,19 @@ export const outcomeNames: Record<Verdict['decision'] | 'cancelled', Phrase> = {
   cancelled: {en: 'cancelled', tr: 'iptal edildi'},
 };
 
+export function stepApproved({
+  step,
+  steps,
+}: {
+  step: number;
+  steps: number;
+}): Phrase {
+  return {
+    en: `step ${step} of ${steps} approved`,
+    tr: `${steps} adımdan ${step}. adım onaylandı`,
+  };
+}
+
 export const nobodyElse: Phrase = {
   en: 'Approved automatically: nobody else in the organisation could decide.',
   tr: 'Kurumda karar verebilecek başka kimse olmadığı için otomatik onaylandı.',

@@ -4,14 +4,16 @@ import {newId} from '../../platform/db/ids.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
 
+const medical = {needs_document: true, health: true};
+
 /** From secondary sources on Turkish law; HR confirms and edits them. */
 const otherTypes: (Partial<LeaveTypeRow> & {names: Phrase})[] = [
-  {names: {tr: 'Hastalık izni', en: 'Sick leave'}, needs_document: true},
+  {names: {tr: 'Hastalık izni', en: 'Sick leave'}, ...medical},
   {names: {tr: 'Ücretsiz izin', en: 'Unpaid leave'}},
   {names: {tr: 'Evlilik izni', en: 'Marriage leave'}, event_days: 3},
   {names: {tr: 'Ölüm izni', en: 'Bereavement leave'}, event_days: 3},
   {names: {tr: 'Babalık izni', en: 'Paternity leave'}, event_days: 10},
-  {names: {tr: 'Doğum izni', en: 'Maternity leave'}, needs_document: true},
+  {names: {tr: 'Doğum izni', en: 'Maternity leave'}, ...medical},
 ];
 
 export async function addDefaultTypes(
@@ -38,6 +40,7 @@ export async function addDefaultTypes(
     terms: [],
     event_days: null,
     needs_document: false,
+    health: false,
     active: true,
     ...type,
   }));

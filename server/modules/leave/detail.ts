@@ -1,20 +1,18 @@
 import {spansOverlap} from '../../../contract/leave-count.ts';
 import type {LeaveDetail} from '../../../contract/leave.ts';
-import {stepsOf} from '../approvals/engine.ts';
+import {tellViewers} from '../approvals/engine.ts';
+import {attachmentsOf} from '../attachments/attachments.queries.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {found} from '../../platform/http/refusal.ts';
-import {
-  activeMembersWithRole,
-  loadMemberRow,
-} from '../members/members.queries.ts';
+import {loadMemberRow} from '../members/members.queries.ts';
 import type {AttachmentOwner} from '../hooks.ts';
-import {tellMembers} from '../../platform/realtime/realtime.ts';
 import {loadAccount} from './accounts.ts';
 import {yearsOf} from './assess.ts';
 import {balanceOf} from './balances.ts';
 import {obstacleToCancelling, obstacleToShortening} from './give-back.ts';
 import {
   findSeenRequest,
+  mayReadDocuments,
   readRequest,
   type SeenRequest,
 } from './requests.queries.ts';
@@ -33,28 +31,19 @@ export const leaveAttachments: AttachmentOwner = {
     if (!seen) {
       return 'none';
     }
+    const {org_id, membership_id, leave_type_id} = seen.row;
+    const types = await loadLeaveTypes(context, org_id);
+    const {health} = found(types.find(type => type.id === leave_type_id));
+    if (!mayReadDocuments(context.caller, {health, membership_id})) {
+      return 'none';
+    }
     if (seen.isAdmin) {
       return 'manage';
     }
     return mayAttach(seen) ? 'attach' : 'read';
   },
-  async changed(tx, orgId, id) {
-    const owner = await tx.db
-      .selectFrom('leave_requests as r')
-      .innerJoin('memberships as m', 'm.id', 'r.membership_id')
-      .select(['m.id', 'm.manager_id'])
-      .where('r.id', '=', id)
-      .executeTakeFirstOrThrow();
-    const steps = await stepsOf(tx, id);
-    const administrators = await activeMembersWithRole(tx, orgId, 'admin');
-    const viewers = [
-      owner.id,
-      owner.manager_id,
-      ...steps.flatMap(step => [...step.asked_ids, step.decided_by]),
-      ...administrators.map(administrator => administrator.id),
-    ];
-    tellMembers(tx, viewers, {topics: ['attachments']});
-  },
+  changed: (tx, org_id, subject_id) =>
+    tellViewers(tx, {org_id, subject_id}, ['attachments', 'leave']),
 };
 
 export async function readDetail(
@@ -64,11 +53,12 @@ export async function readDetail(
   const seen = found(await findSeenRequest(context, id));
   const {row} = seen;
   const owner = await loadMemberRow(context, row.org_id, row.membership_id);
-  const [request, account, types, team] = await Promise.all([
+  const [request, account, types, team, files] = await Promise.all([
     readRequest(context, id),
     loadAccount(context, owner.id, row.leave_type_id),
     loadLeaveTypes(context, row.org_id),
     calendarEntries(context, row, owner),
+    attachmentsOf(context, row.org_id, 'leave', [id]),
   ]);
   return {
     ...request,
@@ -83,6 +73,8 @@ export async function readDetail(
     needs_document: types.some(
       type => type.id === row.leave_type_id && type.needs_document,
     ),
+    has_document: Boolean(files.get(id)?.length),
+    may_read_documents: mayReadDocuments(context.caller, request),
     may_attach: mayAttach(seen),
     may_cancel: !obstacleToCancelling(seen),
     may_shorten: !obstacleToShortening(seen),

@@ -103,7 +103,8 @@ export async function printLeaveForm(
       {en: 'Balance when printed', tr: 'Güncel kalan izin'},
       describeBalances(leave, language),
     ],
-    [{en: 'Note', tr: 'Açıklama'}, leave.note],
+    // The form is passed round to be signed, so it has no note about health.
+    [{en: 'Note', tr: 'Açıklama'}, leave.health ? null : leave.note],
     [
       {en: 'Requested on', tr: 'Talep tarihi'},
       dayFirst(dateIn(leave.created_at, caller.time_zone)),

@@ -8,7 +8,7 @@ import {
   viewerOf,
   type Viewer,
 } from '../approvals/visibility.ts';
-import type {MemberReading, Reading} from '../../platform/context.ts';
+import type {Caller, MemberReading, Reading} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 
@@ -22,6 +22,7 @@ const listedColumns = [
   'r.half',
   'r.days',
   'r.note',
+  't.health',
   'r.status',
   'r.filed_by',
   'r.created_at',
@@ -39,8 +40,21 @@ const requests = requestReader(
       .select(listedColumns),
 );
 
-function present(row: Omit<LeaveRequest, 'half_day'>): LeaveRequest {
-  return {...row, half_day: row.half !== null};
+/** The note and documents of health leave are for its owner and administrators. */
+export function mayReadDocuments(
+  caller: Caller,
+  {health, membership_id}: Pick<LeaveRequest, 'health' | 'membership_id'>,
+): boolean {
+  return (
+    !health || membership_id === caller.id || caller.roles.includes('admin')
+  );
+}
+
+function present(
+  row: Omit<LeaveRequest, 'half_day'>,
+  withNote: boolean,
+): LeaveRequest {
+  return {...row, half_day: row.half !== null, note: withNote ? row.note : ''};
 }
 
 export async function listRequests(
@@ -48,14 +62,15 @@ export async function listRequests(
   filters: RequestFilters,
 ): Promise<Page<LeaveRequest>> {
   const page = await requests.list(context, filters);
-  return {...page, items: page.items.map(present)};
+  return {...page, items: page.items.map(row => present(row, !row.health))};
 }
 
 export async function readRequest(
   context: MemberReading,
   id: string,
 ): Promise<LeaveRequest> {
-  return present(await requests.load(context, id));
+  const row = await requests.load(context, id);
+  return present(row, mayReadDocuments(context.caller, row));
 }
 
 export interface SeenRequest {

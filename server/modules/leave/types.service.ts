@@ -25,11 +25,20 @@ const noTerms: YearlyTerms = {
 };
 
 export function presentType(row: LeaveTypeRow): LeaveType {
-  const {id, names, limit, event_days, needs_document, active} = row;
+  const {id, names, limit, event_days, needs_document, health, active} = row;
   const {annual_days, grant_on, carry_cap, follows_law} =
     row.terms.at(-1) ?? noTerms;
   const terms = {annual_days, grant_on, carry_cap, follows_law};
-  return {id, names, limit, event_days, needs_document, active, ...terms};
+  return {
+    id,
+    names,
+    limit,
+    event_days,
+    needs_document,
+    health,
+    active,
+    ...terms,
+  };
 }
 
 function describeRules(type: LeaveType, language: Language): string {
@@ -51,6 +60,7 @@ function describeRules(type: LeaveType, language: Language): string {
     },
     type.limit === 'unlimited' && {en: 'no limit', tr: 'sınırsız'},
     type.needs_document && {en: 'asks for a document', tr: 'belge ister'},
+    type.health && {en: 'health data', tr: 'sağlık verisi'},
     !type.active && {en: 'retired', tr: 'kullanım dışı'},
   ]
     .flatMap(rule => (rule ? [rule[language]] : []))
@@ -62,7 +72,16 @@ async function saveType(
   before: LeaveTypeRow,
   changes: Partial<LeaveType>,
 ): Promise<LeaveType> {
-  const {id, names, limit, event_days, needs_document, active, ...terms} = {
+  const {
+    id,
+    names,
+    limit,
+    event_days,
+    needs_document,
+    health,
+    active,
+    ...terms
+  } = {
     ...presentType(before),
     ...changes,
   };
@@ -77,6 +96,7 @@ async function saveType(
   const columns = {
     names,
     needs_document,
+    health,
     active,
     event_days: limit === 'per_event' ? event_days : null,
     terms: limit === 'yearly' ? [...earlier, {...terms, from_year}] : [],
@@ -95,7 +115,7 @@ async function saveType(
       tr: `${names.tr} türü kaydedildi: ${describeRules(type, 'tr')}`,
     },
   });
-  tellOrganisation(tx, before.org_id, {topics: ['leave']});
+  tellOrganisation(tx, before.org_id, {topics: ['leave', 'attachments']});
   return type;
 }
 
@@ -117,6 +137,7 @@ export async function createType(
     terms: [],
     event_days: null,
     needs_document: false,
+    health: false,
     active: true,
   };
   return saveType(tx, blank, fields);

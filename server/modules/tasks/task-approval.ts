@@ -1,15 +1,47 @@
 import {
+  mayLiftApproval,
+  responsibleFor,
+} from '../../../contract/tasks-rules.ts';
+import {
+  addAssignees,
+  isOpen,
   requestApproval,
   stepsOf,
   updateSummary,
   withdrawApproval,
+  type NewRequest,
 } from '../approvals/engine.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import type {ApprovalSubject} from '../hooks.ts';
+import {managersOf} from '../members/managers.queries.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
 import {holdTask, lockTask, saveTask} from './task-rows.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
+
+type People = Omit<NewRequest, 'org_id' | 'subject_id' | 'summary'>;
+
+/** The request is made for the people whose task it is, whoever finishes it. */
+async function peopleOf(tx: MemberWriting, task: TaskRow): Promise<People> {
+  const {creator_id, assignee_ids, approval_required_by} = task;
+  const finisherId = tx.caller.id;
+  const responsible = responsibleFor(task);
+  const managers = await managersOf(tx, [approval_required_by ?? creator_id]);
+  // Otherwise a creator could pass the task to a colleague, finish it, and so
+  // approve what somebody else wanted to check.
+  const isCheckedCreator =
+    finisherId === creator_id &&
+    !mayLiftApproval(task, {id: creator_id, managerOf: id => managers.get(id)});
+  const isOwn = responsible.includes(finisherId) || isCheckedCreator;
+  const requester_id = isOwn ? finisherId : (responsible[0] ?? creator_id);
+  const creatorDecides = ![requester_id, ...responsible].includes(creator_id);
+  return {
+    requester_id,
+    assignee_ids,
+    finished_by: isOwn ? null : finisherId,
+    creator_id: creatorDecides ? creator_id : undefined,
+  };
+}
 
 /** Asks for approval or withdraws the request, as a stored change calls for. */
 export async function followApproval(
@@ -17,7 +49,7 @@ export async function followApproval(
   before: TaskRow | undefined,
   after: TaskRow,
 ): Promise<TaskRow> {
-  const {org_id, id, creator_id, title} = after;
+  const {org_id, id, assignee_ids, title} = after;
   const summary = {type: 'task', title} as const;
   const waited = before?.status === 'awaiting_approval';
   const waits = after.status === 'awaiting_approval';
@@ -25,14 +57,19 @@ export async function followApproval(
     return after;
   }
   if (!waited) {
-    const people = {requester_id: tx.caller.id, creator_id};
+    const people = await peopleOf(tx, after);
     await requestApproval(tx, {org_id, subject_id: id, summary, ...people});
   } else if (!waits) {
     await withdrawApproval(tx, org_id, id);
-  } else if (before.title !== title) {
-    await updateSummary(tx, org_id, id, summary);
+  } else {
+    if (before.title !== title) {
+      await updateSummary(tx, org_id, id, summary);
+    }
+    if (assignee_ids.some(each => !before.assignee_ids.includes(each))) {
+      await addAssignees(tx, {org_id, subject_id: id}, assignee_ids);
+    }
   }
-  // The engine may have named approvers, or settled the matter at once.
+  // The engine may have named approvers, or decided it at once.
   return holdTask(tx, org_id, id);
 }
 
@@ -52,7 +89,7 @@ export const taskApproval: ApprovalSubject = {
   async approversChanged(tx, {org_id, subject_id}) {
     const task = await holdTask(tx, org_id, subject_id);
     const steps = await stepsOf(tx, subject_id);
-    const approver_ids = [...new Set(steps.flatMap(step => step.asked_ids))];
-    await saveTask(tx, task, {...task, approver_ids});
+    const asked = steps.filter(isOpen).flatMap(step => step.asked_ids);
+    await saveTask(tx, task, {...task, approver_ids: [...new Set(asked)]});
   },
 };

@@ -94,24 +94,23 @@ export async function findSeenTask(
   return (await selectSeen(db, {member_id: caller.id, id}))[0];
 }
 
-/** A substitute's sight ends by the calendar, so it is not stored with the task. */
-const selectForSubstitute = prepared(
-  (db, param: Params<Viewer & {id: string}>) =>
-    db
-      .selectFrom('tasks')
-      .selectAll()
-      .where('id', '=', param('id'))
-      .where(approves('tasks.id', param)),
+/** These rights end with a role or on a date, so they are not stored with the task. */
+const selectForApprover = prepared((db, param: Params<Viewer & {id: string}>) =>
+  db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', param('id'))
+    .where(approves('tasks.id', param)),
 );
 
-/** One who stands in for a task's approver can also read it, but not change it. */
+/** A substitute, and an approver who has decided, can read the task but not change it. */
 export async function findReadableTask(
   context: MemberReading,
   id: string,
 ): Promise<TaskRow | undefined> {
   return (
     (await findSeenTask(context, id)) ??
-    (await selectForSubstitute(context.db, {...viewerOf(context), id}))[0]
+    (await selectForApprover(context.db, {...viewerOf(context), id}))[0]
   );
 }
 

@@ -18,6 +18,8 @@ import performance from './17-performance.ts';
 import quickReads from './18-quick-reads.ts';
 import seals from './19-seals.ts';
 import providerSubjects from './20-provider-subjects.ts';
+import approvalRights from './21-approval-rights.ts';
+import healthLeave from './22-health-leave.ts';
 
 /** In order, as SQL that both engines accept. A released one never changes. */
 export const migrations: Record<string, string> = {
@@ -41,4 +43,6 @@ export const migrations: Record<string, string> = {
   '18-quick-reads': quickReads,
   '19-seals': seals,
   '20-provider-subjects': providerSubjects,
+  '21-approval-rights': approvalRights,
+  '22-health-leave': healthLeave,
 };

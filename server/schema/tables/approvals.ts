@@ -15,6 +15,10 @@ export interface RequestRow {
   subject_id: string;
   round: number;
   requester_id: string;
+  /** Everyone who was assigned the task during this round. None of them may decide. */
+  assignee_ids: string[];
+  /** Someone other than the requester who finished the task, and so approves their own step. */
+  finished_by: string | null;
   /** As it stood when the request was made. */
   chain: ChainLink[];
   summary: Summary;
@@ -29,9 +33,11 @@ export interface StepRow extends ApprovalStep {
   link: number;
   waiting_since: string | null;
   reminded: boolean;
+  /** The request as it was when this step was decided, for the decider's history. */
+  decided_summary: Summary | null;
 }
 
-/** Who is or was asked: the index behind each inbox and behind visibility. */
+/** Who is or was asked. Whether that still gives a right is checked at each reading. */
 export interface ApproverRow {
   org_id: string;
   step_id: string;

@@ -11,7 +11,13 @@ import type {LeaveChange} from '../../../contract/leave.ts';
 
 export interface LeaveTypeRow extends Pick<
   LeaveType,
-  'id' | 'names' | 'limit' | 'event_days' | 'needs_document' | 'active'
+  | 'id'
+  | 'names'
+  | 'limit'
+  | 'event_days'
+  | 'needs_document'
+  | 'health'
+  | 'active'
 > {
   org_id: string;
   /** Oldest first. Empty unless the type is yearly. */

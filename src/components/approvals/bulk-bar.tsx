@@ -47,9 +47,16 @@ export function BulkBar({
       refusal ? `${chosen[index]?.requester_name}: ${refusal.message}` : [],
     );
     setRefusals(refused);
-    if (refused.length < count) {
-      const decided = {count: count - refused.length};
-      toast.show(t(`approvals.bulk.${verdict.decision}`, decided));
+    const outcomes = (['approved', 'rejected', 'pending'] as const).flatMap(
+      status => {
+        const those = results.filter(result => result.status === status);
+        return those.length > 0
+          ? t(`approvals.bulk.${status}`, {count: those.length})
+          : [];
+      },
+    );
+    if (outcomes.length > 0) {
+      toast.show(outcomes.join(' '));
     }
     if (refused.length === 0) {
       onClose();

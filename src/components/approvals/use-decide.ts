@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {approvalApi, type Verdict} from '../../../contract/approvals.ts';
+import {
+  approvalApi,
+  progressOf,
+  type Verdict,
+} from '../../../contract/approvals.ts';
 import {useToast} from '../../context/feedback';
 import {useWrite} from '../../store/api';
 import {useOnline} from '../../store/connection';
@@ -28,9 +32,13 @@ export function useDecide(
   const [send] = useWrite(approvalApi.decide);
   return useAction(async (id: string, verdict: Verdict) => {
     if (isConnected()) {
-      const {status, requester_name: name} = await send({id, ...verdict});
+      const {
+        status,
+        steps,
+        requester_name: name,
+      } = await send({id, ...verdict});
       const outcome = status === 'pending' ? 'passedOn' : verdict.decision;
-      toast.show(t(`approvals.done.${outcome}`, {name}));
+      toast.show(t(`approvals.done.${outcome}`, {name, ...progressOf(steps)}));
       onDecided?.();
     }
   });

@@ -29,6 +29,7 @@ const blank: Values = {
   follows_law: false,
   event_days: null,
   needs_document: false,
+  health: false,
   active: true,
 };
 
@@ -122,6 +123,12 @@ export function TypeDialog({type, onDismiss}: Props): ReactNode {
         control={control}
         name="needs_document"
         label={t('leaveAdmin.types.document')}
+      />
+      <SwitchField
+        control={control}
+        name="health"
+        label={t('leaveAdmin.types.health')}
+        hint={t('leaveAdmin.types.healthHint')}
       />
       <SwitchField
         control={control}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {statusAfter} from '../../../contract/tasks-rules.ts';
+import {responsibleFor, statusAfter} from '../../../contract/tasks-rules.ts';
 import {
   type Task,
   type TaskStatus,
@@ -33,8 +33,12 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
         label: t('common.undo'),
         onPress: () => move({...task, status}, task.status),
       };
+      // Finishing another's task may approve it too, which only the server knows.
+      const mayApprove =
+        status === 'awaiting_approval' &&
+        !responsibleFor(task).includes(viewer.id);
       toast.show(
-        t(`tasks.moved.${status}`),
+        t(`tasks.moved.${mayApprove ? 'finished' : status}`),
         workingStatuses.includes(task.status) ? undo : undefined,
       );
     }

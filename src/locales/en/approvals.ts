@@ -10,11 +10,11 @@ export const approvals = {
     },
     ApprovalHistory: {
       title: 'My decisions',
-      help: 'Everything that you approved or rejected, also as a substitute, latest first. Open one to see where the request stands now.',
+      help: 'Everything that you approved or rejected, also as a substitute, latest first. While you are still its approver, open one to see where the request stands now.',
     },
     Substitutes: {
       title: 'Substitute',
-      help: 'Before you go away, name a colleague to decide for you. From the first day to the last they see what waits for you, and the chain shows that they decided on your behalf. You can still decide yourself.\n\nA substitute cannot decide their own request, or a second step of the same request. An administrator can name one for an approver who is away unexpectedly.',
+      help: 'Before you go away, name a colleague to decide for you. From the first day to the last they see what waits for you, and the chain shows that they decided on your behalf. You can still decide yourself.\n\nA substitute cannot decide their own request, a task assigned to them, or a second step of the same request; those go to the administrators. An administrator can name one for an approver who is away unexpectedly.',
     },
   },
   types: {
@@ -67,13 +67,15 @@ export const approvals = {
   onBehalf: 'for {{name}}',
   waitingFor: 'Waiting for: {{name}}',
   statusNow: 'The request now: {{status}}',
+  noLongerApprover: 'You no longer have access to this request.',
   empty: 'No approvals waiting',
   emptyHint: 'Requests that need your decision appear here.',
   noDecisions: 'You have not decided anything yet',
   done: {
     approved: 'Approved the request of {{name}}.',
     rejected: 'Rejected the request of {{name}}.',
-    passedOn: 'Approved. The request goes on to its next step.',
+    passedOn:
+      'Step {{step}} of {{steps}} approved. The request goes on to its next step.',
   },
   decidedFirst: {
     approved: '{{name}} has already approved this step.',
@@ -88,6 +90,8 @@ export const approvals = {
     rejectTitle_other: 'Reject {{count}} requests',
     approved_one: '{{count}} request approved.',
     approved_other: '{{count}} requests approved.',
+    pending_one: '{{count}} request goes on to its next step.',
+    pending_other: '{{count}} requests go on to their next step.',
     rejected_one: '{{count}} request rejected.',
     rejected_other: '{{count}} requests rejected.',
     refused_one: '{{count}} request was not decided',

@@ -66,6 +66,9 @@ export const leaveAdmin = {
     lawHint:
       'Turkish Labour Law 4857, article 53: 14 days, 20 above five years of service, 26 from fifteen; at least 20 at 18 or under and 50 or over.',
     document: 'Asks for a document',
+    health: 'Health data',
+    healthHint:
+      'Only the employee and administrators see the note and documents. Turning this off shows earlier ones to approvers too.',
     active: 'In use',
     retired: 'Retired',
   },

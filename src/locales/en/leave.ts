@@ -86,6 +86,10 @@ export const leave = {
       'No holidays are entered for {{year}}. If HR adds some, the leave is counted again.',
   },
   document: {
+    attached: 'A document is attached.',
+    private:
+      'The note and documents of this leave are for the employee and HR only.',
+    yoursOnly: 'Only you and HR see this note and your documents.',
     title: 'Documents',
     optional: 'Document (optional)',
     asked: 'This type asks for a document. Attach it now or later.',

@@ -50,6 +50,7 @@ export const tasks = {
   moved: {
     done: 'Task done',
     awaiting_approval: 'Sent for approval',
+    finished: 'Marked as finished',
     cancelled: 'Task cancelled',
   },
   unsent: {

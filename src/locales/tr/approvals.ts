@@ -12,11 +12,11 @@ export const approvals: typeof english = {
     },
     ApprovalHistory: {
       title: 'Kararlarım',
-      help: 'Vekâleten verdikleriniz dahil bütün onay ve ret kararlarınız, yeniden eskiye sıralanır. Talebin güncel durumunu görmek için üzerine dokunun.',
+      help: 'Vekâleten verdikleriniz dahil bütün onay ve ret kararlarınız, yeniden eskiye sıralanır. Onay yetkiniz sürdükçe, üzerine dokunarak talebin güncel durumunu görebilirsiniz.',
     },
     Substitutes: {
       title: 'Vekâlet',
-      help: 'İşten uzak kalacağınız günler için bir çalışma arkadaşınıza vekâlet verin. Vekiliniz ilk günden son güne kadar sizi bekleyen talepleri görür; onay zincirinde sizin adınıza karar verdiği yazar. Siz de karar vermeyi sürdürebilirsiniz.\n\nVekil, kendi talebinde ya da aynı talebin ikinci bir adımında karar veremez. Beklenmedik bir yoklukta kurum yöneticisi de kişinin yerine vekil atayabilir.',
+      help: 'İşten uzak kalacağınız günler için bir çalışma arkadaşınıza vekâlet verin. Vekiliniz ilk günden son güne kadar sizi bekleyen talepleri görür; onay zincirinde sizin adınıza karar verdiği yazar. Siz de karar vermeyi sürdürebilirsiniz.\n\nVekil, kendi talebinde, kendisine atanmış görevde ya da aynı talebin ikinci bir adımında karar veremez; bunlar kurum yöneticilerine gider. Beklenmedik bir yoklukta kurum yöneticisi de kişinin yerine vekil atayabilir.',
     },
   },
   types: {
@@ -68,6 +68,7 @@ export const approvals: typeof english = {
   needsConnection: 'Onaylamak ya da reddetmek için bağlantı gerekir.',
   onBehalf: '{{name}} adına',
   waitingFor: 'Beklenen onay: {{name}}',
+  noLongerApprover: 'Bu talebe artık erişiminiz yok.',
   statusNow: 'Talebin güncel durumu: {{status}}',
   empty: 'Bekleyen onay yok',
   emptyHint: 'Kararınızı bekleyen talepler burada görünür.',
@@ -75,7 +76,8 @@ export const approvals: typeof english = {
   done: {
     approved: 'Talep onaylandı: {{name}}.',
     rejected: 'Talep reddedildi: {{name}}.',
-    passedOn: 'Onayladınız. Talep bir sonraki adıma geçti.',
+    passedOn:
+      '{{steps}} adımdan {{step}}. adım onaylandı. Talep bir sonraki adıma geçti.',
   },
   decidedFirst: {
     approved: '{{name}} bu adımı daha önce onayladı.',
@@ -90,6 +92,8 @@ export const approvals: typeof english = {
     rejectTitle_other: '{{count}} talebi reddet',
     approved_one: '{{count}} talep onaylandı.',
     approved_other: '{{count}} talep onaylandı.',
+    pending_one: '{{count}} talep bir sonraki adıma geçti.',
+    pending_other: '{{count}} talep bir sonraki adıma geçti.',
     rejected_one: '{{count}} talep reddedildi.',
     rejected_other: '{{count}} talep reddedildi.',
     refused_one: '{{count}} talep sonuçlandırılamadı',

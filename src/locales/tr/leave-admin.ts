@@ -69,6 +69,9 @@ export const leaveAdmin: typeof english = {
     lawHint:
       '4857 sayılı İş Kanunu, madde 53: 14 gün; beş yıldan fazla kıdemde 20, on beş yıl ve üzerinde 26 gün. 18 yaş ve altı ile 50 yaş ve üzeri için en az 20 gün.',
     document: 'Belge istenir',
+    health: 'Sağlık verisi',
+    healthHint:
+      'Açıklamayı ve belgeleri yalnızca çalışan ile kurum yöneticileri görür. Kapatırsanız onaylayanlar öncekileri de görür.',
     active: 'Kullanımda',
     retired: 'Kullanım dışı',
   },

@@ -89,6 +89,10 @@ export const leave: typeof english = {
       '{{year}} yılı için resmî tatil tanımlı değil. İK tatil eklerse izin yeniden hesaplanır.',
   },
   document: {
+    attached: 'Belge eklendi.',
+    private:
+      'Bu iznin açıklamasını ve belgelerini yalnızca çalışan ile İK görür.',
+    yoursOnly: 'Açıklamanızı ve belgelerinizi yalnızca siz ve İK görürsünüz.',
     title: 'Belgeler',
     optional: 'Belge (isteğe bağlı)',
     asked:

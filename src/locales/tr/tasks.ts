@@ -50,6 +50,7 @@ export const tasks: typeof english = {
   overdueSince: '{{due}} · gecikti',
   finishNamed: 'Tamamla: {{title}}',
   moved: {
+    finished: 'Bitti olarak işaretlendi',
     done: 'Görev tamamlandı',
     awaiting_approval: 'Onaya gönderildi',
     cancelled: 'Görev iptal edildi',

@@ -25,10 +25,15 @@ function DecisionCard({item}: {item: PastDecision}): ReactNode {
       }
       at={item.decided_at ?? undefined}
       right={<RequestStatusChip status={item.decision} />}
-      onPress={() => go.to('ApprovalDetail', {id: item.id})}>
+      onPress={
+        item.status ? () => go.to('ApprovalDetail', {id: item.id}) : undefined
+      }>
       <Text variant="bodyMedium">{when ? `${what}\n${when}` : what}</Text>
       {item.reason ? <Muted variant="bodyMedium">{item.reason}</Muted> : null}
-      {item.status === item.decision ? null : (
+      {item.status === null ? (
+        <Muted>{t('approvals.noLongerApprover')}</Muted>
+      ) : null}
+      {!item.status || item.status === item.decision ? null : (
         <Muted>
           {t('approvals.statusNow', {
             status: t(`approvals.status.${item.status}`),

@@ -33,6 +33,7 @@ function useColumns(): Column<LeaveType>[] {
         [
           ...(type.limit === 'yearly' ? yearlyRules(type) : []),
           type.needs_document && t('leaveAdmin.types.document'),
+          type.health && t('leaveAdmin.types.health'),
         ]
           .filter(Boolean)
           .join(' · '),

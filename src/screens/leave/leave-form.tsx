@@ -101,6 +101,7 @@ function Fields({by, types}: Props & {types: LeaveType[]}): ReactNode {
         control={control}
         name="note"
         label={t('leave.note')}
+        hint={type?.health ? t('leave.document.yoursOnly') : undefined}
       />
       <Muted variant="labelLarge">
         {t(

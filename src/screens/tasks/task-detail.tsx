@@ -2,7 +2,7 @@ import {type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {approvalApi} from '../../../contract/approvals.ts';
-import {mayCancel} from '../../../contract/tasks-rules.ts';
+import {mayLiftApproval} from '../../../contract/tasks-rules.ts';
 import {openStatuses, type Task} from '../../../contract/tasks.ts';
 import type {Actions} from '../../components/action-menu';
 import {AfterFirstPaint} from '../../components/after-first-paint';
@@ -54,7 +54,7 @@ function useCancelAction(task: Task): Actions[number] {
   };
   return (
     openStatuses.includes(task.status) &&
-    mayCancel(task, viewer) && {
+    mayLiftApproval(task, viewer) && {
       icon: 'close-circle-outline',
       label: t('tasks.detail.cancel'),
       danger: true,
