@@ -42,7 +42,7 @@ export function sizeProblem(
   return size > maxBytes ? 'too_large' : undefined;
 }
 
-/** One bad file does not spoil the others that were picked with it. */
+/** Files that are refused are listed apart, and the others are still taken. */
 export function sortPicked(results: (LocalFile | RefusedFile)[]): Picked {
   return {
     outcome: 'picked',

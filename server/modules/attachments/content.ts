@@ -18,7 +18,7 @@ export type StoredContent = Pick<
 
 const unknownMime = 'application/octet-stream';
 
-// Text has no signature. These are the kinds that can do no harm.
+// Text cannot be recognised by its bytes, so these harmless kinds go by the file's name.
 const textTypes: Record<string, string> = {
   '.txt': 'text/plain',
   '.csv': 'text/csv',
@@ -75,7 +75,7 @@ async function store(
   return {mime, size_bytes: size, has_thumbnail, storage_path, thumbnail_path};
 }
 
-/** Stores a scratch file as what its bytes say it is. Not for a transaction. */
+/** Stores a scratch file under the type that its bytes show. Call it outside a transaction. */
 export async function storeContent(
   services: Services,
   path: string,

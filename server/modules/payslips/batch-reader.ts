@@ -21,12 +21,13 @@ import type {ReadPart} from './reading/split-upload.ts';
 import {tellAdministrators} from './tell-administrators.ts';
 
 // An upload is read by whichever node claims it. The claim is renewed with
-// each report of progress, so one that a stopped server held runs out.
+// each report of progress. If that node stops, the claim expires and another
+// node takes over.
 
 const claimMs = 30_000;
 const reportEveryMs = 500;
 const maxAttempts = 3;
-/** The rest of the bar is storing the parts. */
+/** The share of the progress bar for splitting. The rest is for storing the parts. */
 const splittingShare = 0.8;
 
 const keepsStopping = new Refusal(422, 'unreadable', {
@@ -163,7 +164,7 @@ export async function readBatch(services: Services, id: string): Promise<void> {
   }
   let progress = 0;
   const reporting = setInterval(() => {
-    // A missed report costs nothing; a lasting fault fails the last write too.
+    // A failed progress report is ignored. If the fault lasts, the final write reports it.
     transact(services, tx => update(tx, batch, {progress})).catch(
       () => undefined,
     );

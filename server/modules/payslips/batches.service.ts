@@ -57,7 +57,7 @@ export async function removeBatch(
   await tellAdministrators(tx, org_id);
 }
 
-/** A failed upload gives way to the next; one with corrections in it does not. */
+/** Removes the month's failed upload. Any other may hold HR's corrections, so the new one is refused. */
 async function makeRoom(tx: MemberWriting, period: string): Promise<void> {
   const earlier = await tx.db
     .selectFrom('payslip_batches')

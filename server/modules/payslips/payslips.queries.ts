@@ -31,7 +31,7 @@ export function presentPayslip(row: PayslipRow, seal?: Seal): Payslip {
   };
 }
 
-/** The only way to a published PDF, and it takes no role into account. */
+/** Every read of a published PDF goes through this query, so only its owner can open it. */
 function ownPayslips({
   db,
   caller,
@@ -70,7 +70,7 @@ export async function listOwnPayslips(
   return {...page, items: page.items.map(row => presentPayslip(row, seal))};
 }
 
-/** Leavers too: their last payslip must not pass for someone else's. */
+/** Includes people who have left, so that their last payslip is matched to them. */
 export function loadPeople(
   {db}: Pick<MemberReading, 'db'>,
   orgId: string,

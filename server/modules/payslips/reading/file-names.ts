@@ -5,7 +5,7 @@ import type {Person, Roster} from './roster.ts';
 
 const months = monthNames.join('|');
 
-/** What a payslip's name may say besides a person. "scan_0042" is a counter. */
+/** Words that a payslip's file name may hold. In "scan_0042" the number only counts scans. */
 const expectedWord = new RegExp(
   `^(?:bordro(?:su)?|ucret|maas|hesap|pusula(?:si)?|payslip|pay|slip|salary|sicil|personel|staff|employee|no|${months})$`,
 );
@@ -24,7 +24,7 @@ function withoutPeriod(name: string, period: string): string {
   );
 }
 
-/** The one person whose staff number is in a file's name, if it is plain. */
+/** The one person whose staff number is in a file's name, if the name can mean nothing else. */
 export function personInFileName(
   fileName: string,
   period: string,

@@ -35,7 +35,7 @@ async function* textsOf(bytes: Uint8Array): AsyncIterable<PageText> {
 }
 
 /**
- * Reads the very copies that people would get, with their edges taken off:
+ * Reads the copies that people would get, ignoring the page's edges, because
  * text that a page merely crops away would still be in the file.
  */
 async function* textsOfCopies(pages: PDFPage[]): AsyncIterable<PageText> {

@@ -18,7 +18,7 @@ export interface Evidence {
   hasSeveralNetPays: boolean;
   /** Colleagues whose full name it carries, apart from those who signed it. */
   named: Person[];
-  /** Each of its words between spaces: one string weighs less than a set. */
+  /** Its distinct words, each between spaces. One string takes less memory than a set. */
   words: string;
   /** "Page 2 of 2". */
   position?: {page: number; of: number};

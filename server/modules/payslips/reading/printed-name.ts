@@ -35,7 +35,7 @@ function isPrinted(word: string, text: string, isSurname: boolean): boolean {
   );
 }
 
-/** The surname and a given name: either alone fits too many people. */
+/** Whether the text has the surname and a given name. Either alone fits too many people. */
 export function showsName(text: string, name: string): boolean {
   const given = name.replace(/\(.*\)/, '').match(/[\p{L}\d]+/gu) ?? [];
   const surname = given.pop() ?? '';

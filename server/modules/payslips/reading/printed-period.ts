@@ -21,7 +21,7 @@ const spellings = [
   `(?<![./-])\\b${number}${apart}${year}${labelAfter}`,
   `\\b${year}${apart}${number}${labelAfter}`,
   `\\byili?[ :]+${year} +ayi?[ :]+${number}`,
-  // A span is named by its first day only when it is a calendar month.
+  // A range of dates counts only if it starts on the 1st and ends in the same month.
   `${label}0?1[./]${number}[./]${year} ?[-–] ?\\d\\d[./]\\k<month>[./]\\k<year>`,
 ].map(pattern => new RegExp(`${pattern}\\b`));
 

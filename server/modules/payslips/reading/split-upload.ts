@@ -41,7 +41,7 @@ interface Run extends Upload {
   bytesLeft: number;
 }
 
-/** Each part repeats the fonts and logo, so parts outweigh their source. */
+/** Each part repeats the fonts and logo, so the parts together are larger than their source. */
 const maxWrittenBytes = 4 * payslipLimits.unpackedBytes;
 /** Reading a page's text takes about this share of the time spent on it. */
 const readingShare = 0.7;

@@ -67,7 +67,7 @@ function nameOf(entry: Entry): string {
     .slice(-255);
 }
 
-/** Sizes come from the ZIP's index, and yauzl stops an entry that outgrows its own. */
+/** Sizes come from the ZIP's index, and yauzl stops an entry that is larger than the index says. */
 async function filesIn(zip: ZipFile): Promise<UploadedPdf[]> {
   const files: UploadedPdf[] = [];
   for await (const entry of zip.eachEntry()) {
