@@ -80,7 +80,7 @@ const memberBalances = z.object({
 
 export type MemberBalances = z.output<typeof memberBalances>;
 
-/** Another person's are open to their manager and to administrators. */
+/** A person's manager and administrators may read their balances too. */
 const whoseAndWhen = z.object({
   year: year.optional(),
   membership_id: id.optional(),

@@ -35,7 +35,7 @@ interface BookedDay {
 }
 
 /** One person's record for one yearly type. */
-export interface LeaveAccount {
+export interface BalanceRecord {
   employment: Employment;
   /** Oldest first. */
   terms: DatedTerms[];
@@ -63,7 +63,7 @@ function termsIn(terms: DatedTerms[], year: number): DatedTerms | undefined {
   return terms.filter(({from_year}) => from_year <= year).pop();
 }
 
-function grantIn({employment, terms}: LeaveAccount, year: number): Grant {
+function grantIn({employment, terms}: BalanceRecord, year: number): Grant {
   const none = {date: `${year}-01-01`, days: 0};
   const current = termsIn(terms, year);
   if (!current || year < employment.first_year) {
@@ -77,41 +77,41 @@ function grantIn({employment, terms}: LeaveAccount, year: number): Grant {
 }
 
 function figuresIn(
-  account: LeaveAccount,
+  record: BalanceRecord,
   year: number,
   carried: number,
 ): YearFigures {
-  const totals = account.totals.get(year) ?? noTotals;
-  const grant = grantIn(account, year);
+  const totals = record.totals.get(year) ?? noTotals;
+  const grant = grantIn(record, year);
   const early = sumDays(
-    account.booked.filter(
+    record.booked.filter(
       ({date}) => date < grant.date && yearOf(date) === year,
     ),
   );
-  const cap = termsIn(account.terms, year - 1)?.carry_cap ?? Infinity;
+  const cap = termsIn(record.terms, year - 1)?.carry_cap ?? Infinity;
   const lapsed = Math.max(0, carried - early - cap);
-  const held = carried + totals.adjusted;
+  const opening = carried + totals.adjusted;
   return {
     ...totals,
     year,
     grant,
     carried,
     lapsed,
-    beforeGrant: early > 0 ? held - early : 0,
-    closing: held - lapsed + grant.days - totals.used - totals.pending,
+    beforeGrant: early > 0 ? opening - early : 0,
+    closing: opening - lapsed + grant.days - totals.used - totals.pending,
   };
 }
 
-/** Every year from the account's first to `lastYear`. */
-function yearsUpTo(account: LeaveAccount, lastYear: number): YearFigures[] {
+/** Every year from the record's first to `lastYear`. */
+function yearsUpTo(record: BalanceRecord, lastYear: number): YearFigures[] {
   const years: YearFigures[] = [];
   const first = Math.min(
-    account.employment.first_year,
+    record.employment.first_year,
     lastYear,
-    ...account.totals.keys(),
+    ...record.totals.keys(),
   );
   for (let year = first, carried = 0; year <= lastYear; year++) {
-    const figures = figuresIn(account, year, carried);
+    const figures = figuresIn(record, year, carried);
     years.push(figures);
     carried = figures.closing;
   }
@@ -132,11 +132,11 @@ export interface Statement {
 
 /** A year as it stands today. A later year is shown as it would begin. */
 export function statementOf(
-  account: LeaveAccount,
+  record: BalanceRecord,
   year: number,
   today: string,
 ): Statement {
-  const [last] = yearsUpTo(account, year).slice(-1) as [YearFigures];
+  const [last] = yearsUpTo(record, year).slice(-1) as [YearFigures];
   const {carried, adjusted, used, pending} = last;
   const awaited = year === yearOf(today) && last.grant.date > today;
   const grant = awaited ? {...last.grant, days: 0} : last.grant;
@@ -149,42 +149,42 @@ export function statementOf(
   return {
     figures: {year, entitled, used, pending, remaining, advance, next_grant},
     grant,
-    raisedByLaw: grant.days > (termsIn(account.terms, year)?.annual_days ?? 0),
+    raisedByLaw: grant.days > (termsIn(record.terms, year)?.annual_days ?? 0),
     carried,
     lapsed,
   };
 }
 
 function withChange(
-  account: LeaveAccount,
+  record: BalanceRecord,
   year: number,
   field: keyof YearTotals,
   days: number,
-): LeaveAccount {
-  const totals = account.totals.get(year) ?? noTotals;
+): BalanceRecord {
+  const totals = record.totals.get(year) ?? noTotals;
   return {
-    ...account,
-    totals: new Map(account.totals).set(year, {
+    ...record,
+    totals: new Map(record.totals).set(year, {
       ...totals,
       [field]: totals[field] + days,
     }),
   };
 }
 
-function withBooking(account: LeaveAccount, day: BookedDay): LeaveAccount {
+function withBooking(record: BalanceRecord, day: BookedDay): BalanceRecord {
   return {
-    ...withChange(account, yearOf(day.date), 'pending', day.days),
-    booked: [...account.booked, day],
+    ...withChange(record, yearOf(day.date), 'pending', day.days),
+    booked: [...record.booked, day],
   };
 }
 
-/** The most that `take` can take without any year going further short. */
+/** The most days that `take` can remove without any year's shortfall growing. */
 function mostThatFits(
-  account: LeaveAccount,
+  record: BalanceRecord,
   year: number,
-  take: (days: number) => LeaveAccount,
+  take: (days: number) => BalanceRecord,
 ): number {
-  const lastYear = Math.max(year, ...account.totals.keys());
+  const lastYear = Math.max(year, ...record.totals.keys());
   const before = yearsUpTo(take(0), lastYear);
   const fits = (days: number): boolean =>
     yearsUpTo(take(days), lastYear).every((after, index) =>
@@ -194,7 +194,7 @@ function mostThatFits(
     );
   const own = before.find(figures => figures.year === year);
   let low = 0;
-  // Days that would lapse anyway can be taken without touching the closing.
+  // Days that would lapse anyway can be taken without lowering the closing balance.
   let high = own ? 2 * Math.max(0, own.closing + own.lapsed) : 0;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
@@ -204,26 +204,26 @@ function mostThatFits(
 }
 
 /** The most that an adjustment can take from a year. */
-export function roomToDeduct(account: LeaveAccount, year: number): number {
-  return mostThatFits(account, year, days =>
-    withChange(account, year, 'adjusted', -days),
+export function roomToDeduct(record: BalanceRecord, year: number): number {
+  return mostThatFits(record, year, days =>
+    withChange(record, year, 'adjusted', -days),
   );
 }
 
-/** Splits a request by year and grant date. It fits if each part does. */
+/** Splits a request by year and grant date. The balance covers it if it covers each part. */
 export function chargesFor(
-  account: LeaveAccount,
+  record: BalanceRecord,
   breakdown: BookedDay[],
 ): Charge[] {
   const parts = new Map<string, BookedDay & {grant: string | null}>();
   for (const {date, days} of breakdown.filter(day => day.days > 0)) {
-    const due = grantIn(account, yearOf(date)).date;
+    const due = grantIn(record, yearOf(date)).date;
     const grant = date < due ? due : null;
     const key = `${yearOf(date)} ${grant}`;
     const part = parts.get(key) ?? {date, days: 0, grant};
     parts.set(key, {...part, days: part.days + days});
   }
-  let charged = account;
+  let charged = record;
   return [...parts.values()].map(({date, days, grant}) => {
     const year = yearOf(date);
     const left = mostThatFits(charged, year, taken =>

@@ -20,7 +20,7 @@ export const leaveLimits = ['yearly', 'per_event', 'unlimited'] as const;
 
 export const grantDays = ['new_year', 'anniversary'] as const;
 
-/** How a yearly type grants days. A change holds from its year onwards. */
+/** How a yearly type grants days. A change applies from its year onwards. */
 export interface YearlyTerms {
   annual_days: number;
   grant_on: (typeof grantDays)[number];

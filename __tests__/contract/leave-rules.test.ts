@@ -12,7 +12,7 @@ import {
   chargesFor,
   noTotals,
   statementOf,
-  type LeaveAccount,
+  type BalanceRecord,
 } from '../../contract/leave-ledger.ts';
 import {grantDays} from '../../contract/leave-types.ts';
 
@@ -106,7 +106,7 @@ test('splitting leave at any noon costs the same as taking it whole', () => {
 });
 
 /** Lives through the years a date at a time, as a clerk with a card would. */
-function staysCovered({terms: [terms], employment, booked}: LeaveAccount) {
+function staysCovered({terms: [terms], employment, booked}: BalanceRecord) {
   assert.ok(terms);
   const grants = [2027, 2028, 2029].map(year =>
     grantFor(terms, employment, year),
@@ -141,7 +141,7 @@ test('a booking fits exactly when living through the years never runs short', ()
       dateFrom('2010-01-01', 6400),
       fc.array(booking, {minLength: 8, maxLength: 20}),
       (terms, hire_date, bookings) => {
-        const account: LeaveAccount = {
+        const record: BalanceRecord = {
           employment: {
             hire_date,
             birth_date: null,
@@ -153,23 +153,23 @@ test('a booking fits exactly when living through the years never runs short', ()
           booked: [],
         };
         for (const day of bookings) {
-          const fits = chargesFor(account, [day]).every(
+          const fits = chargesFor(record, [day]).every(
             ({days, left}) => days <= left,
           );
           assert.equal(
             fits,
-            staysCovered({...account, booked: [...account.booked, day]}),
+            staysCovered({...record, booked: [...record.booked, day]}),
           );
           if (fits) {
             const year = yearOf(day.date);
-            const used = (account.totals.get(year)?.used ?? 0) + day.days;
-            account.totals.set(year, {...noTotals, used});
-            account.booked.push(day);
+            const used = (record.totals.get(year)?.used ?? 0) + day.days;
+            record.totals.set(year, {...noTotals, used});
+            record.booked.push(day);
           }
         }
         for (const year of [2027, 2028, 2029]) {
           assert.equal(
-            statementOf(account, year, '2030-01-01').figures.advance,
+            statementOf(record, year, '2030-01-01').figures.advance,
             0,
           );
         }

@@ -5,7 +5,7 @@ import {newId} from '../../platform/db/ids.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {Refusal} from '../../platform/http/refusal.ts';
 import type {ApprovalSubject} from '../hooks.ts';
-import {ask, notifyRequester, tellRound} from './announce.ts';
+import {notifyAsked, notifyRequester, tellRound} from './notify-and-audit.ts';
 import type {RequestRow, StepRow} from '../../schema/tables/approvals.ts';
 import {planSteps, type PlannedStep} from './plan.ts';
 import {deciders, saveSteps, type Round} from './rounds.ts';
@@ -58,7 +58,7 @@ function newStep(
   };
 }
 
-/** A step keeps its id, and its clock unless it passes to someone new. */
+/** A step keeps its id. It keeps its waiting time too, unless it passes to someone new. */
 function carriedOver(fresh: StepRow, old: StepRow | undefined): StepRow {
   if (!old) {
     return fresh;
@@ -232,7 +232,7 @@ export async function advance(
   const next = await saveSteps(tx, round, steps);
   await subjectOf(tx, round.request).approversChanged?.(tx, round.request);
   const alreadyAsked = approval ? [] : waitingOn(round);
-  await ask(
+  await notifyAsked(
     tx,
     next,
     waitingOn(next).filter(id => !alreadyAsked.includes(id)),

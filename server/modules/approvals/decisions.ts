@@ -16,7 +16,7 @@ import {
   settle,
   subjectOf,
 } from './advance.ts';
-import {auditOutcome} from './announce.ts';
+import {auditOutcome} from './notify-and-audit.ts';
 import type {RequestRow, StepRow} from '../../schema/tables/approvals.ts';
 import {ownersOf} from './plan.ts';
 import {deciders, loadRound, stepsOf, type Round} from './rounds.ts';

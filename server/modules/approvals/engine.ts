@@ -9,7 +9,7 @@ import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {clash, found} from '../../platform/http/refusal.ts';
 import type {SubjectKey} from '../hooks.ts';
 import {advance, close} from './advance.ts';
-import {auditOutcome, tellRound} from './announce.ts';
+import {auditOutcome, tellRound} from './notify-and-audit.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
 import {chainOf} from './chains.ts';
 import {findLatestRequest, loadRound, startOf} from './rounds.ts';
@@ -161,7 +161,7 @@ export async function updateSummary(
   }
 }
 
-/** The same for many subjects whose dates stay. The caller refreshes screens. */
+/** Updates the summaries of many subjects whose dates have not changed. The caller refreshes screens. */
 export async function updateSummaries(
   {db}: Writing,
   summaries: Map<string, Summary>,

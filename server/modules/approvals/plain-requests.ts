@@ -12,7 +12,7 @@ import {
   type Refusal,
 } from '../../platform/http/refusal.ts';
 import {close} from './advance.ts';
-import {auditOutcome, notifyRequester} from './announce.ts';
+import {auditOutcome, notifyRequester} from './notify-and-audit.ts';
 import {findLatestRequest, loadRound} from './rounds.ts';
 
 /** Subjects whose status simply mirrors their request's. */

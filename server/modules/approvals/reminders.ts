@@ -20,7 +20,7 @@ import type {Job} from '../../platform/jobs.ts';
 import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 import {allOrganisations} from '../organisations/organisations.queries.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
-import {remind} from './announce.ts';
+import {remind} from './notify-and-audit.ts';
 import {pendingRounds} from './reroute.ts';
 
 const patienceInWorkingDays = 2;

@@ -70,7 +70,7 @@ function sources(
   const asked = {start: 'a.subject_start', id: 'a.subject_id'};
   const all = sql`${requests} where r.org_id = ${org_id}`;
   if (whose === 'everyone') {
-    // Spelt as in the partial index that finds the few among the approved.
+    // The condition repeats that of the partial index, so that the database uses the index.
     const isRare = status && status !== 'approved';
     return [
       {...own, from: isRare ? sql`${all} and r.status <> 'approved'` : all},
@@ -108,7 +108,7 @@ function candidates(
   shape: Shape,
   param: Params<Values>,
 ): RawBuilder<SqlBool> {
-  // As an expression, the status cannot draw SQLite away from a person's index.
+  // Written as an expression, so that SQLite uses the person's index and not the one on status.
   const status =
     shape.whose === 'everyone' ? sql`r.status` : sql`r.status || ''`;
   const pages = sources(subject, shape, param).map(source => {

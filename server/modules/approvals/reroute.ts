@@ -11,7 +11,7 @@ import type {Job} from '../../platform/jobs.ts';
 import {allOrganisations} from '../organisations/organisations.queries.ts';
 import {advance} from './advance.ts';
 import {planSteps} from './plan.ts';
-import {isOpen, loadSurroundings, type Round} from './rounds.ts';
+import {isOpen, loadRoutingFacts, type Round} from './rounds.ts';
 import {wholeStaff} from './staff.ts';
 
 /** Every pending round of an organisation, in a fixed number of queries. */
@@ -34,9 +34,9 @@ export async function pendingRounds(
     .execute();
   const stepsByRequest = indexBy(allSteps, step => step.request_id);
   const staff = wholeStaff(context, orgId);
-  const surroundings = await loadSurroundings(context, orgId, staff);
+  const routingFacts = await loadRoutingFacts(context, orgId, staff);
   return requests.map(request => ({
-    ...surroundings,
+    ...routingFacts,
     request,
     steps: stepsByRequest.get(request.id) ?? [],
   }));

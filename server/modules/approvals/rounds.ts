@@ -20,11 +20,11 @@ import {ownersOf, type Deciding, type Staff} from './plan.ts';
 import {staffFor} from './staff.ts';
 
 /** What routing needs to know of an organisation at this moment. */
-export interface Surroundings extends Deciding {
+export interface RoutingFacts extends Deciding {
   organisation: OrganisationRow;
 }
 
-export interface Round extends Surroundings {
+export interface Round extends RoutingFacts {
   request: RequestRow;
   steps: StepRow[];
 }
@@ -119,11 +119,11 @@ const findSubstitutions = prepared(
       .where('start', '<=', param('today')),
 );
 
-export async function loadSurroundings(
+export async function loadRoutingFacts(
   context: Reading,
   org_id: string,
   loadingStaff: Promise<Staff>,
-): Promise<Surroundings> {
+): Promise<RoutingFacts> {
   const [organisation, staff] = await Promise.all([
     loadOrganisation(context, org_id),
     loadingStaff,
@@ -140,11 +140,11 @@ export async function loadRound(
   context: Reading,
   request: RequestRow,
 ): Promise<Round> {
-  const [surroundings, steps] = await Promise.all([
-    loadSurroundings(context, request.org_id, staffFor(context, request)),
+  const [routingFacts, steps] = await Promise.all([
+    loadRoutingFacts(context, request.org_id, staffFor(context, request)),
     findSteps(context.db, request),
   ]);
-  return {...surroundings, request, steps};
+  return {...routingFacts, request, steps};
 }
 
 export function isOpen({state}: Pick<StepRow, 'state'>): boolean {

@@ -83,7 +83,7 @@ async function checkPeriod(
   }
 }
 
-async function announceSubstitute(
+async function auditAndNotifyBoth(
   tx: MemberWriting,
   substitution: Substitution,
   [principal, substitute]: [string, string],
@@ -138,7 +138,7 @@ export async function nameSubstitute(
     .insertInto('substitutions')
     .values({...substitution, org_id})
     .execute();
-  await announceSubstitute(tx, substitution, [
+  await auditAndNotifyBoth(tx, substitution, [
     principal.display_name,
     person.display_name,
   ]);

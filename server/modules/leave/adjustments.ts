@@ -11,7 +11,7 @@ import type {MemberWriting} from '../../platform/context.ts';
 import {brokenRule, found, invalidField} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
-import {loadAccount} from './accounts.ts';
+import {loadBalanceRecord} from './balance-records.ts';
 import {balanceOf} from './balances.ts';
 import {addEntries} from './entries.ts';
 import {todayOf} from '../../platform/today.ts';
@@ -22,14 +22,14 @@ async function checkAdjustment(
   tx: MemberWriting,
   {membership_id, leave_type_id, year, days}: Adjustment,
 ): Promise<void> {
-  const account = await loadAccount(tx, membership_id, leave_type_id);
-  if (!account) {
+  const record = await loadBalanceRecord(tx, membership_id, leave_type_id);
+  if (!record) {
     throw invalidField('leave_type_id', {
       en: 'Choose a leave type that has a yearly balance.',
       tr: 'Yıllık bakiyesi olan bir izin türü seçin.',
     });
   }
-  const room = roomToDeduct(account, year);
+  const room = roomToDeduct(record, year);
   if (-days > room) {
     const [asked, left] = [daysPhrase(-days), daysPhrase(room)];
     const phrase = {
@@ -52,10 +52,12 @@ export async function adjustBalance(
   await addEntries(tx, [
     {...input, org_id, actor_id, date, kind: 'adjustment', request_id: null},
   ]);
-  const account = found(await loadAccount(tx, membership_id, leave_type_id));
+  const record = found(
+    await loadBalanceRecord(tx, membership_id, leave_type_id),
+  );
   const change = inEachLanguage(
     language =>
-      `${account.type.names[language]} ${year}: ${days > 0 ? '+' : ''}${daysPhrase(days)[language]} (${reason})`,
+      `${record.type.names[language]} ${year}: ${days > 0 ? '+' : ''}${daysPhrase(days)[language]} (${reason})`,
   );
   await audit(tx, {
     area: 'leave',
@@ -66,5 +68,5 @@ export async function adjustBalance(
     },
   });
   tellMembers(tx, [membership_id, member.manager_id], {topics: ['leave']});
-  return balanceOf(account, date, year);
+  return balanceOf(record, date, year);
 }

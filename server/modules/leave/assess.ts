@@ -22,7 +22,10 @@ import {
 } from '../../platform/http/refusal.ts';
 import {chosenMember} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
-import {loadAccount, type HeldAccount} from './accounts.ts';
+import {
+  loadBalanceRecord,
+  type MemberBalanceRecord,
+} from './balance-records.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
 import {liveRequestsOf} from './requests.queries.ts';
 import {todayOf} from '../../platform/today.ts';
@@ -94,7 +97,7 @@ function whyLess(charge: Charge, remaining: number): Phrase {
 }
 
 function overBalance(
-  account: HeldAccount,
+  record: MemberBalanceRecord,
   charges: Charge[],
   today: string,
 ): Refusal | undefined {
@@ -106,7 +109,7 @@ function overBalance(
   const asked = daysPhrase(days);
   const why = whyLess(
     short,
-    statementOf(account, year, today).figures.remaining,
+    statementOf(record, year, today).figures.remaining,
   );
   const named = charges.length > 1 || year !== yearOf(today);
   return brokenRule('insufficient_balance', {
@@ -126,7 +129,7 @@ function requester(
   return chosenMember(context, memberId, 'membership_id');
 }
 
-/** Counts a draft and checks it. The preview and the request both go by this. */
+/** Counts a draft and checks it. The preview and the request both use it. */
 export async function assess(
   context: MemberReading,
   draft: Draft,
@@ -134,19 +137,19 @@ export async function assess(
 ): Promise<Assessment> {
   const member = await requester(context, draft.membership_id);
   const span = spanOf(draft);
-  const [calendarOf, account, overlapping] = await Promise.all([
+  const [calendarOf, record, overlapping] = await Promise.all([
     loadWorkCalendars(context, member.org_id, span.start, span.end),
-    type && loadAccount(context, member.id, type.id),
+    type && loadBalanceRecord(context, member.id, type.id),
     overlap(context, member, span),
   ]);
   const count = countLeave(span, calendarOf(member.work_days));
-  const charges = account ? chargesFor(account, count.breakdown) : [];
+  const charges = record ? chargesFor(record, count.breakdown) : [];
   const refusal =
     count.days === 0
       ? noWorkingTime()
       : (overlapping ??
         overEventLimit(type, count.days) ??
-        (account && overBalance(account, charges, todayOf(context))));
+        (record && overBalance(record, charges, todayOf(context))));
   return {...count, member, span, charges, refusal};
 }
 

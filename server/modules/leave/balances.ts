@@ -14,18 +14,22 @@ import {statementOf, type Statement} from '../../../contract/leave-ledger.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {found, notFound} from '../../platform/http/refusal.ts';
 import {listMembers, loadMemberRow} from '../members/members.queries.ts';
-import {loadAccount, loadAccounts, type HeldAccount} from './accounts.ts';
+import {
+  loadBalanceRecord,
+  loadBalanceRecords,
+  type MemberBalanceRecord,
+} from './balance-records.ts';
 import {todayOf} from '../../platform/today.ts';
 
 export function balanceOf(
-  account: HeldAccount,
+  record: MemberBalanceRecord,
   today: string,
   year: number = yearOf(today),
 ): LeaveBalance {
   return {
-    leave_type_id: account.type.id,
-    type_names: account.type.names,
-    ...statementOf(account, year, today).figures,
+    leave_type_id: record.type.id,
+    type_names: record.type.names,
+    ...statementOf(record, year, today).figures,
   };
 }
 
@@ -36,13 +40,13 @@ export async function leaveBalances(
   year?: number,
 ): Promise<LeaveBalance[]> {
   const today = todayOf(context);
-  return (await loadAccounts(context, [memberId]))
+  return (await loadBalanceRecords(context, [memberId]))
     .filter(({type}) => type.active)
-    .map(account => balanceOf(account, today, year));
+    .map(record => balanceOf(record, today, year));
 }
 
 /** The caller, or someone whose balances the caller may read. */
-export async function readableHolder(
+export async function readableMemberId(
   context: MemberReading,
   memberId: string = context.caller.id,
 ): Promise<string> {
@@ -57,7 +61,7 @@ export async function readableHolder(
 }
 
 function lawBehind(
-  {employment: {hire_date}}: HeldAccount,
+  {employment: {hire_date}}: MemberBalanceRecord,
   {grant}: Statement,
 ): Phrase {
   const year = yearOf(grant.date);
@@ -108,9 +112,9 @@ export async function readLedger(
 ): Promise<Ledger> {
   const today = todayOf(context);
   const {leave_type_id, year = yearOf(today)} = input;
-  const membership_id = await readableHolder(context, input.membership_id);
-  const account = found(
-    await loadAccount(context, membership_id, leave_type_id),
+  const membership_id = await readableMemberId(context, input.membership_id);
+  const record = found(
+    await loadBalanceRecord(context, membership_id, leave_type_id),
   );
   const {org_id} = context.caller;
   const recorded = await context.db
@@ -119,15 +123,15 @@ export async function readLedger(
     .where(eb => eb.and({org_id, membership_id, leave_type_id, year}))
     .orderBy('id')
     .execute();
-  const statement = statementOf(account, year, today);
+  const statement = statementOf(record, year, today);
   const derived = derivedLines(
     statement,
     statement.raisedByLaw
-      ? lawBehind(account, statement)[context.language]
+      ? lawBehind(record, statement)[context.language]
       : null,
   );
   return {
-    balance: balanceOf(account, today, year),
+    balance: balanceOf(record, today, year),
     lines: [...derived, ...recorded].sort((a, b) =>
       a.date.localeCompare(b.date),
     ),
@@ -153,12 +157,14 @@ export async function listEveryonesBalances(
     ]),
   );
   const today = todayOf(context);
-  const accounts =
-    items.length > 0 ? await loadAccounts(context, [...people.keys()]) : [];
-  for (const account of accounts.filter(({type}) => type.active)) {
+  const records =
+    items.length > 0
+      ? await loadBalanceRecords(context, [...people.keys()])
+      : [];
+  for (const record of records.filter(({type}) => type.active)) {
     people
-      .get(account.membership_id)
-      ?.balances.push(balanceOf(account, today, year));
+      .get(record.membership_id)
+      ?.balances.push(balanceOf(record, today, year));
   }
   return {items: [...people.values()], next_cursor};
 }

@@ -6,7 +6,7 @@ import type {MemberReading} from '../../platform/context.ts';
 import {found} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import type {AttachmentOwner} from '../hooks.ts';
-import {loadAccount} from './accounts.ts';
+import {loadBalanceRecord} from './balance-records.ts';
 import {yearsOf} from './assess.ts';
 import {balanceOf} from './balances.ts';
 import {obstacleToCancelling, obstacleToShortening} from './give-back.ts';
@@ -53,9 +53,9 @@ export async function readDetail(
   const seen = found(await findSeenRequest(context, id));
   const {row} = seen;
   const owner = await loadMemberRow(context, row.org_id, row.membership_id);
-  const [request, account, types, team, files] = await Promise.all([
+  const [request, record, types, team, files] = await Promise.all([
     readRequest(context, id),
-    loadAccount(context, owner.id, row.leave_type_id),
+    loadBalanceRecord(context, owner.id, row.leave_type_id),
     loadLeaveTypes(context, row.org_id),
     calendarEntries(context, row, owner),
     attachmentsOf(context, row.org_id, 'leave', [id]),
@@ -64,8 +64,8 @@ export async function readDetail(
     ...request,
     breakdown: row.breakdown,
     changes: row.changes,
-    balances: account
-      ? yearsOf(row).map(year => balanceOf(account, todayOf(context), year))
+    balances: record
+      ? yearsOf(row).map(year => balanceOf(record, todayOf(context), year))
       : [],
     team_away: team.filter(
       entry => entry.membership_id !== owner.id && spansOverlap(entry, row),

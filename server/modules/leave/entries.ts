@@ -20,7 +20,7 @@ export async function addEntries(
   );
 }
 
-/** A line per year for what a request's count changed by since `before`. */
+/** One ledger line for each year in which a request's count differs from `before`. */
 export function entriesFor(
   request: LeaveRow,
   before: CountedDay[],
@@ -50,7 +50,7 @@ export function entriesFor(
   return [...byYear.values()].filter(({days}) => days !== 0);
 }
 
-/** Holds a pending request's days against the balance. */
+/** Reserves a pending request's days in the balance. */
 export function pendingEntries(request: LeaveRow): NewEntry[] {
   return entriesFor(request, [], request.breakdown, {kind: 'pending'});
 }

@@ -22,7 +22,8 @@ import {
   found,
   type Refusal,
 } from '../../platform/http/refusal.ts';
-import {announce, summariser, tellAbsences} from './announce.ts';
+import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
+import {summariser} from './summary.ts';
 import {noWorkingTime} from './assess.ts';
 import {addEntries, entriesFor, releasePending} from './entries.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
@@ -117,7 +118,7 @@ export async function cancelLeave(
   );
   await withdrawApproval(tx, row.org_id, row.id);
   const title = {en: 'Leave cancelled', tr: 'İzin iptal edildi'};
-  await announce(tx, row, title, reason);
+  await auditAndNotifyOwner(tx, row, title, reason);
   return readRequest(tx, row.id);
 }
 
@@ -152,6 +153,6 @@ export async function shortenLeave(
   const summarise = await summariser(tx, row.org_id);
   await updateSummary(tx, row.org_id, row.id, summarise(shortened));
   const title = {en: 'Leave shortened', tr: 'İzin kısaltıldı'};
-  await announce(tx, shortened, title, reason);
+  await auditAndNotifyOwner(tx, shortened, title, reason);
   return readRequest(tx, row.id);
 }

@@ -12,7 +12,7 @@ import {absencesBetween} from './away.ts';
 import {
   leaveBalances,
   listEveryonesBalances,
-  readableHolder,
+  readableMemberId,
   readLedger,
 } from './balances.ts';
 import {leaveAttachments, readDetail} from './detail.ts';
@@ -42,8 +42,8 @@ export const leaveModule: Module = {
     write(leaveApi.cancel, cancelLeave),
     write(leaveApi.shorten, shortenLeave),
     read(leaveBalanceApi.list, async (context, input) => {
-      const holder = await readableHolder(context, input.membership_id);
-      const balances = await leaveBalances(context, holder, input.year);
+      const memberId = await readableMemberId(context, input.membership_id);
+      const balances = await leaveBalances(context, memberId, input.year);
       return pageOfList(balances, input, each => each.leave_type_id);
     }),
     read(leaveBalanceApi.ledger, readLedger),

@@ -16,8 +16,8 @@ export function periodOf(start: string, end: string): Period {
 }
 
 /**
- * The request `r` touches the period. As an expression, its start cannot draw
- * SQLite to an index that would be read from the organisation's first day.
+ * The request `r` touches the period. Its start is written as an expression, so
+ * that SQLite does not read the index on start from the organisation's first day.
  */
 export function touches(param: Params<Period>): RawBuilder<SqlBool> {
   return sql`r."end" between ${param('start')} and ${param('latest_end')} and r.start || '' <= ${param('end')}`;

@@ -7,7 +7,7 @@ import {tellMembers} from '../../platform/realtime/realtime.ts';
 import {addEntries} from './entries.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
-/** The year that an opening balance opens: the person's first in the system. */
+/** An opening balance belongs to the person's first year in the system. */
 export function openingYear(
   member: Pick<MemberRow, 'created_at'>,
   timeZone: string,

@@ -81,7 +81,7 @@ export async function printLeaveForm(
     caller.org_id,
     leave.membership_id,
   );
-  // The personnel record is not an approver's to read.
+  // Only the owner and administrators may read the staff number and hire date.
   const isInsider = owner.id === caller.id || caller.roles.includes('admin');
   const record = isInsider ? owner : undefined;
   const rows: [Phrase, string | null | undefined][] = [

@@ -17,7 +17,7 @@ import {indexBy} from '../../platform/index-by.ts';
 import {notify} from '../notifications/notify.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
-import {summariser} from './announce.ts';
+import {summariser} from './summary.ts';
 import {
   addEntries,
   entriesFor,
@@ -29,7 +29,7 @@ import type {LeaveRow} from '../../schema/tables/leave.ts';
 import {liveStatuses} from './requests.queries.ts';
 import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 
-/** With neither, the whole organisation's calendar changed. */
+/** When neither field is given, the whole organisation's calendar changed. */
 interface Reach {
   date?: string;
   memberIds?: string[];

@@ -28,7 +28,7 @@ const listedColumns = [
   'r.created_at',
 ] as const;
 
-/** Pending and approved leave holds its dates and its days. */
+/** Leave in these statuses blocks its dates and counts against the balance. */
 export const liveStatuses = ['pending', 'approved'] as const;
 
 const requests = requestReader(

@@ -6,7 +6,8 @@ import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {Outcome} from '../hooks.ts';
-import {announce, summaryOf, tellAbsences} from './announce.ts';
+import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
+import {summaryOf} from './summary.ts';
 import {assess} from './assess.ts';
 import {
   addEntries,
@@ -54,7 +55,7 @@ export async function requestLeave(
   await insertRows(tx.db, 'leave_requests', [row]);
   await addEntries(tx, pendingEntries(row));
   if (member.id !== tx.caller.id) {
-    await announce(tx, row, {
+    await auditAndNotifyOwner(tx, row, {
       en: `Leave filed by ${tx.caller.display_name}`,
       tr: `${tx.caller.display_name} izin talebi girdi`,
     });
@@ -77,7 +78,7 @@ const recordOutcome = prepared(
       .where('id', '=', param('subject_id')),
 );
 
-/** The days were held when it was sent, so approving needs no second check. */
+/** Its days were reserved when it was sent, so approving needs no second check of the balance. */
 export async function settleLeave(
   tx: Writing,
   {org_id, subject_id, decision}: Outcome,

@@ -4,7 +4,7 @@ import {batches} from '../../platform/db/batches.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 
-/** Notes who left or came back today, so that no grant falls in between. */
+/** Records who left or came back today, so that they earn no leave while they are away. */
 export async function recordServiceBreaks(
   tx: Writing,
   org_id: string,

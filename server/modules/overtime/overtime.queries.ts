@@ -3,7 +3,7 @@ import type {Shift} from '../../../contract/overtime.ts';
 import {requestReader} from '../approvals/request-lists.ts';
 import type {MemberReading} from '../../platform/context.ts';
 
-const standing = ['pending', 'approved'] as const;
+const liveStatuses = ['pending', 'approved'] as const;
 
 export const {list: listOvertime, load: loadOvertime} = requestReader(
   {type: 'overtime', table: 'overtime_entries', start: 'date'},
@@ -14,7 +14,7 @@ export const {list: listOvertime, load: loadOvertime} = requestReader(
       .select(['date', 'start', 'end', 'ends_next_day', 'minutes', 'reason']),
 );
 
-/** The member's standing entries that could touch one on that date. */
+/** The member's pending and approved entries that could touch one on that date. */
 export function shiftsAround(
   {db, caller}: MemberReading,
   memberId: string,
@@ -26,7 +26,7 @@ export function shiftsAround(
     .where('org_id', '=', caller.org_id)
     .where('membership_id', '=', memberId)
     .where(eb => eb.between('date', addDays(date, -1), addDays(date, 1)))
-    .where('status', 'in', standing)
+    .where('status', 'in', liveStatuses)
     .execute();
 }
 
@@ -41,7 +41,7 @@ export async function minutesInYear(
     .where('org_id', '=', caller.org_id)
     .where('membership_id', '=', memberId)
     .where(eb => eb.between('date', `${year}-01-01`, `${year}-12-31`))
-    .where('status', 'in', standing)
+    .where('status', 'in', liveStatuses)
     .executeTakeFirst();
   return row?.minutes ?? 0;
 }

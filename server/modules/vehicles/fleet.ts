@@ -43,7 +43,7 @@ export async function listVehicles({
   return wholeList(vehicles.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1)));
 }
 
-/** Two records of one car could be booked for the same hour. */
+/** A plate must be unique, or one car could be booked twice for the same hour. */
 async function checkPlate(tx: MemberWriting, vehicle: Vehicle): Promise<void> {
   const bare = (plate: string): string => fold(plate).replace(/[\s-]/g, '');
   const twin = (await listVehicles(tx)).items.find(

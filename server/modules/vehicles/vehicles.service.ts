@@ -92,7 +92,7 @@ export async function requestVehicle(
   return loadVehicleRequest(tx, id);
 }
 
-/** Anyone's request form may be showing when the vehicle is taken. */
+/** Everyone is told, because anyone's open request form shows the vehicle's bookings. */
 function tellOfBooking(tx: Writing, orgId: string): void {
   tellOrganisation(tx, orgId, {topics: ['vehicles']});
 }

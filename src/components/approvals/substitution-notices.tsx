@@ -23,10 +23,13 @@ export function SubstitutionNotices(): ReactNode {
           key={id}
           tone="info"
           icon="account-switch-outline"
-          text={t(`approvals.substitute.${isGiven ? 'givenNow' : 'heldNow'}`, {
-            name: nameOf(isGiven ? substitute_id : member_id),
-            date: format.date(end),
-          })}
+          text={t(
+            `approvals.substitute.${isGiven ? 'givenNow' : 'receivedNow'}`,
+            {
+              name: nameOf(isGiven ? substitute_id : member_id),
+              date: format.date(end),
+            },
+          )}
         />
       );
     });

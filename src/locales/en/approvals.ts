@@ -2,7 +2,7 @@ export const approvals = {
   screens: {
     Approvals: {
       title: 'Approvals',
-      help: 'These requests wait for your decision, oldest first within each type. Tap the tick to approve at once, or open a request to see its details or reject it.\n\nTo decide several together, use “Select several” in the top bar. The menu holds your past decisions and your substitute.\n\nDeciding needs a connection. You are reminded of anything that has waited two working days.',
+      help: 'These requests wait for your decision, oldest first within each type. Tap the tick to approve at once, or open a request to see its details or reject it.\n\nTo decide several together, use “Select several” in the top bar. The menu has your past decisions and your substitute.\n\nDeciding needs a connection. You are reminded of anything that has waited two working days.',
     },
     ApprovalDetail: {
       title: 'Approval',
@@ -117,9 +117,9 @@ export const approvals = {
     away: 'Approver who is away',
     others: 'Others in the organisation',
     pair: '{{name}} for {{principal}}',
-    held: 'I decide for',
+    received: 'I decide for',
     givenNow: '{{name}} can decide for you until {{date}}.',
-    heldNow: 'You stand in for {{name}} until {{date}}.',
+    receivedNow: 'You stand in for {{name}} until {{date}}.',
     remove: 'Remove {{name}} as substitute',
     removeMessage:
       'They will no longer see or decide what waits for the approver.',

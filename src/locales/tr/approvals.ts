@@ -120,10 +120,10 @@ export const approvals: typeof english = {
     away: 'Yerine vekil atanan kişi',
     others: 'Kurumdaki diğer vekâletler',
     pair: '{{principal}} yerine {{name}}',
-    held: 'Vekâlet ettiklerim',
+    received: 'Vekâlet ettiklerim',
     givenNow:
       '{{name}}, {{date}} tarihine kadar sizin adınıza karar verebilir.',
-    heldNow: '{{date}} tarihine kadar {{name}} adına karar verebilirsiniz.',
+    receivedNow: '{{date}} tarihine kadar {{name}} adına karar verebilirsiniz.',
     remove: 'Vekâleti kaldır: {{name}}',
     removeMessage:
       'Vekil, bekleyen talepleri artık göremez ve sonuçlandıramaz.',

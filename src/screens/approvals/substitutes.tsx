@@ -68,13 +68,13 @@ function SubstituteDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
   );
 }
 
-const sides = ['given', 'held', 'others'] as const;
+const sides = ['given', 'received', 'others'] as const;
 
 function sideOf(item: Substitution, me: string): (typeof sides)[number] {
   if (item.member_id === me) {
     return 'given';
   }
-  return item.substitute_id === me ? 'held' : 'others';
+  return item.substitute_id === me ? 'received' : 'others';
 }
 
 function SubstitutionCard({item}: {item: Substitution}): ReactNode {
@@ -90,7 +90,7 @@ function SubstitutionCard({item}: {item: Substitution}): ReactNode {
   const side = sideOf(item, me.id);
   const titles = {
     given: name,
-    held: principal,
+    received: principal,
     others: t('approvals.substitute.pair', {name, principal}),
   };
   const label = t('approvals.substitute.remove', {name});

@@ -77,7 +77,11 @@ function notifyDeciders(
   });
 }
 
-export function ask(tx: Writing, round: Round, ids: string[]): Promise<void> {
+export function notifyAsked(
+  tx: Writing,
+  round: Round,
+  ids: string[],
+): Promise<void> {
   return notifyDeciders(tx, round, ids, {
     en: 'awaits your approval',
     tr: 'onayınızı bekliyor',

@@ -1,33 +1,12 @@
-import type {Summary} from '../../../contract/approvals.ts';
 import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
 import {daysPhrase, spanPhrase} from '../../../contract/leave-count.ts';
 import {joinLines} from '../approvals/wording.ts';
 import {audit} from '../audit/audit.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
-import {found} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
-import type {LeaveRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
-import {loadLeaveTypes} from './types.queries.ts';
-
-/** The line that approvers see. */
-export function summaryOf(
-  {start, end, half, days}: LeaveRow,
-  type: LeaveTypeRow,
-): Summary {
-  return {type: 'leave', leave_type_name: type.names, start, end, half, days};
-}
-
-/** The same for any request of an organisation. */
-export async function summariser(
-  tx: Writing,
-  orgId: string,
-): Promise<(row: LeaveRow) => Summary> {
-  const types = await loadLeaveTypes(tx, orgId);
-  return row =>
-    summaryOf(row, found(types.find(({id}) => id === row.leave_type_id)));
-}
+import type {LeaveRow} from '../../schema/tables/leave.ts';
 
 /** Everyone's calendar shows approved leave. */
 export function tellAbsences(tx: Writing, orgId: string): void {
@@ -35,7 +14,7 @@ export function tellAbsences(tx: Writing, orgId: string): void {
 }
 
 /** Audits what the caller did to a request, and tells its owner if not them. */
-export async function announce(
+export async function auditAndNotifyOwner(
   tx: MemberWriting,
   row: LeaveRow,
   title: Phrase,

@@ -2,7 +2,7 @@ import {sql, type Compilable, type Expression} from 'kysely';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
 import {
   noTotals,
-  type LeaveAccount,
+  type BalanceRecord,
   type YearTotals,
 } from '../../../contract/leave-ledger.ts';
 import type {MemberReading} from '../../platform/context.ts';
@@ -11,7 +11,7 @@ import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {EntryRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
 
 /** One person's record for one yearly type. */
-export interface HeldAccount extends LeaveAccount {
+export interface MemberBalanceRecord extends BalanceRecord {
   membership_id: string;
   type: Pick<LeaveTypeRow, 'id' | 'names' | 'active'>;
 }
@@ -25,21 +25,21 @@ const totalOf: Record<EntryRow['kind'], [keyof YearTotals, sign: number]> = {
   recount: ['used', -1],
 };
 
-interface Holders {
+interface Members {
   org_id: string;
   ids: string[];
 }
 
-// One person is the hot case, and only it has a fixed text that can be prepared.
-function forHolders<Row>(
+// Most calls are for one person. Only that query has fixed SQL, so only it is prepared.
+function forMembers<Row>(
   build: (
     db: Db,
-    holders: {
+    members: {
       org_id: string | Expression<string>;
       ids: (string | Expression<string>)[];
     },
   ) => Compilable<Row> & {execute(): Promise<Row[]>},
-): (db: Db, holders: Holders) => Promise<Row[]> {
+): (db: Db, members: Members) => Promise<Row[]> {
   const forOne = prepared((db, param: Params<{org_id: string; id: string}>) =>
     build(db, {org_id: param('org_id'), ids: [param('id')]}),
   );
@@ -49,7 +49,7 @@ function forHolders<Row>(
       : build(db, {org_id, ids}).execute();
 }
 
-const findHolders = forHolders((db, {org_id, ids}) =>
+const findMembers = forMembers((db, {org_id, ids}) =>
   db
     .selectFrom('memberships as m')
     .innerJoin('leave_types as t', 't.org_id', 'm.org_id')
@@ -63,7 +63,7 @@ const findHolders = forHolders((db, {org_id, ids}) =>
     .orderBy('t.id'),
 );
 
-const findSums = forHolders((db, {org_id, ids}) =>
+const findSums = forMembers((db, {org_id, ids}) =>
   db
     .selectFrom('leave_entries')
     .select(['membership_id', 'leave_type_id', 'year', 'kind'])
@@ -73,7 +73,7 @@ const findSums = forHolders((db, {org_id, ids}) =>
     .groupBy(['membership_id', 'leave_type_id', 'year', 'kind']),
 );
 
-const findBookings = forHolders((db, {org_id, ids}) =>
+const findBookings = forMembers((db, {org_id, ids}) =>
   db
     .selectFrom('leave_requests')
     .select(['membership_id', 'leave_type_id', 'breakdown'])
@@ -82,21 +82,21 @@ const findBookings = forHolders((db, {org_id, ids}) =>
     .where('status', 'in', ['pending', 'approved']),
 );
 
-/** The accounts of up to a page of people, annual leave first. */
-export async function loadAccounts(
+/** The records of up to a page of people, annual leave first. */
+export async function loadBalanceRecords(
   {db, caller}: MemberReading,
   ids: string[],
-): Promise<HeldAccount[]> {
-  const holders = {org_id: caller.org_id, ids};
-  const accounts = new Map<string, HeldAccount>();
+): Promise<MemberBalanceRecord[]> {
+  const members = {org_id: caller.org_id, ids};
+  const records = new Map<string, MemberBalanceRecord>();
   const [rows, sums] = await Promise.all([
-    findHolders(db, holders),
-    findSums(db, holders),
+    findMembers(db, members),
+    findSums(db, members),
   ]);
   for (const row of rows) {
     const {membership_id, id, names, active, hire_date, birth_date} = row;
     const first_year = yearOf(dateIn(row.created_at, caller.time_zone));
-    accounts.set(membership_id + id, {
+    records.set(membership_id + id, {
       membership_id,
       type: {id, names, active},
       employment: {hire_date, birth_date, first_year, breaks: row.breaks ?? []},
@@ -106,16 +106,16 @@ export async function loadAccounts(
     });
   }
   for (const sum of sums) {
-    const years = accounts.get(sum.membership_id + sum.leave_type_id)?.totals;
+    const years = records.get(sum.membership_id + sum.leave_type_id)?.totals;
     const totals = {...(years?.get(sum.year) ?? noTotals)};
     const [field, sign] = totalOf[sum.kind];
     totals[field] += sign * sum.days;
     years?.set(sum.year, totals);
   }
-  const all = [...accounts.values()];
+  const all = [...records.values()];
   if (all.some(({terms}) => terms.some(t => t.grant_on === 'anniversary'))) {
-    for (const request of await findBookings(db, holders)) {
-      accounts
+    for (const request of await findBookings(db, members)) {
+      records
         .get(request.membership_id + request.leave_type_id)
         ?.booked.push(...request.breakdown);
     }
@@ -124,11 +124,11 @@ export async function loadAccounts(
 }
 
 /** Undefined for a type that has no balance. */
-export async function loadAccount(
+export async function loadBalanceRecord(
   context: MemberReading,
   memberId: string,
   typeId: string,
-): Promise<HeldAccount | undefined> {
-  const accounts = await loadAccounts(context, [memberId]);
-  return accounts.find(({type}) => type.id === typeId);
+): Promise<MemberBalanceRecord | undefined> {
+  const records = await loadBalanceRecords(context, [memberId]);
+  return records.find(({type}) => type.id === typeId);
 }
