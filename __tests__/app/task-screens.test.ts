@@ -62,3 +62,34 @@ test('a phone killed with no signal still delivers the photo, the time and the c
   const {items} = await person.inA.call(taskLogApi.activities, {task_id: id});
   expect(items.map(each => each.attachments.length)).toEqual([1]);
 });
+
+test('on a phone, the second half of a double tap is taken from the controls', async () => {
+  const person = await backend.person();
+  await person.inA.call(taskApi.create, {title: 'Pump'});
+  const app = await launchWithScreens();
+  await app.signIn(backend.standIn.url, person);
+  app.dispatch(app.session.chooseOrganisation(person.a.id));
+  app.fireEvent.press(await app.screen.findByLabelText('Tasks'));
+  const circle = await app.screen.findByRole('button', {name: 'Finish: Pump'});
+  const touch = (timestamp: number, pageY: number) => ({
+    nativeEvent: {timestamp, pageX: 40, pageY},
+  });
+  // React Native asks each view above the touched one whether it takes the touch.
+  const captures: ((event: object) => boolean)[] = [];
+  for (let view = circle; view; view = view.parent) {
+    if (
+      view.type === 'View' &&
+      view.props.onStartShouldSetResponderCapture &&
+      view.props.style === require('../../src/styles').layout.fill
+    ) {
+      captures.push(view.props.onStartShouldSetResponderCapture);
+    }
+  }
+  const isTaken = (event: object) => captures.some(capture => capture(event));
+  expect(isTaken(touch(1000, 200))).toBe(false);
+  app.fireEvent.press(circle, touch(1000, 200));
+  expect(isTaken(touch(1100, 203))).toBe(true);
+  expect(isTaken(touch(1300, 197))).toBe(true);
+  expect(isTaken(touch(1100, 244))).toBe(false);
+  expect(isTaken(touch(1500, 200))).toBe(false);
+});

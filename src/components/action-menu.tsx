@@ -7,6 +7,7 @@ import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {useLayer} from './layers';
 import {useBackButton} from '../hooks/use-back-button';
+import {singleTap} from './single-tap';
 
 export interface Action {
   icon: string;
@@ -65,7 +66,7 @@ export function ActionMenu({actions, label}: Props): ReactNode {
       // Edge to edge, Android's measurements already include the status bar.
       statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
-      onDismiss={() => setOpen(false)}>
+      onDismiss={singleTap(() => setOpen(false))}>
       <View role="menu">
         {items.map(item => (
           <Menu.Item
@@ -74,10 +75,10 @@ export function ActionMenu({actions, label}: Props): ReactNode {
             leadingIcon={item.icon}
             disabled={item.disabled}
             theme={item.danger ? red : undefined}
-            onPress={() => {
+            onPress={singleTap(() => {
               setOpen(false);
               item.onPress();
-            }}
+            })}
           />
         ))}
       </View>

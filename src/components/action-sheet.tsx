@@ -8,6 +8,7 @@ import {useAppTheme} from '../themes';
 import {IconButton} from './button';
 import {useFadeIn} from './dialog';
 import {Overlay} from './overlay';
+import {singleTap} from './single-tap';
 import {Text} from './text';
 
 export const sheetWidth = 640;
@@ -53,7 +54,7 @@ function Panel(props: SheetProps): ReactNode {
     <Modal
       visible={useFadeIn()}
       overlayAccessibilityLabel={t('common.close')}
-      onDismiss={props.onDismiss}
+      onDismiss={singleTap(props.onDismiss)}
       style={styles.layer}
       contentContainerStyle={[styles.sheet, {backgroundColor}]}>
       <ScrollView>

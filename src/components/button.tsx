@@ -7,6 +7,7 @@ import {
 } from 'react-native-paper';
 import {layout, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
+import {singleTap} from './single-tap';
 import type {TouchableProps} from './touchable';
 
 /** Paper's own spinner would be announced as a progress bar without a name. */
@@ -40,7 +41,7 @@ export function Button({
       disabled={busy || props.disabled}
       style={[styles.button, style]}
       contentStyle={layout.touchable}
-      onPress={() => onPress?.()}
+      onPress={singleTap(onPress)}
     />
   );
 }
@@ -52,12 +53,15 @@ interface IconButtonProps extends Shared {
   /** On a disc: in the primary colour, or in a card's. */
   mode?: 'filled' | 'tonal';
   loading?: boolean;
+  /** For a stepper, which takes quick taps one after another. */
+  repeatable?: boolean;
 }
 
 export function IconButton({
   label,
   mode,
   loading,
+  repeatable,
   style,
   onPress,
   ...props
@@ -71,7 +75,7 @@ export function IconButton({
       selected={mode === 'filled'}
       style={[layout.roundTarget, styles.icon, style]}
       contentStyle={StyleSheet.absoluteFill}
-      onPress={() => onPress?.()}
+      onPress={singleTap(onPress, repeatable)}
     />
   );
 }

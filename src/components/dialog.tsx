@@ -4,6 +4,7 @@ import {Dialog as PaperDialog} from 'react-native-paper';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {Overlay} from './overlay';
+import {singleTap} from './single-tap';
 
 interface Props {
   title: string;
@@ -32,7 +33,7 @@ function Box({
   return (
     <PaperDialog
       visible={useFadeIn()}
-      onDismiss={onDismiss}
+      onDismiss={singleTap(onDismiss)}
       style={[
         styles.box,
         {backgroundColor: background, borderColor: outlineVariant},

@@ -88,6 +88,7 @@ export function MonthGrid(props: Props): ReactNode {
     <View style={styles.grid}>
       <View style={layout.row}>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t('common.previousMonth')}
           onPress={() => turn(-1)}
@@ -99,6 +100,7 @@ export function MonthGrid(props: Props): ReactNode {
           {format.month(month)}
         </Text>
         <IconButton
+          repeatable
           icon="chevron-right"
           label={t('common.nextMonth')}
           onPress={() => turn(1)}

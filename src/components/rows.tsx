@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, List} from 'react-native-paper';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
+import {singleTap} from './single-tap';
 import {Muted, Text} from './text';
 import type {TouchableProps} from './touchable';
 
@@ -54,7 +55,7 @@ export function Row({
       style={styles.row}
       containerStyle={styles.line}
       contentStyle={styles.texts}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && singleTap(onPress, role === 'checkbox')}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
 import {DataTable} from 'react-native-paper';
 import {cornerRadius, layout, space, touchTarget} from '../styles';
 import {useAppTheme} from '../themes';
+import {singleTap} from './single-tap';
 import {Muted, Text} from './text';
 
 export interface Column<Item> {
@@ -117,7 +118,7 @@ export function Table<Item>({
             role="row"
             accessible={Boolean(onPress)}
             style={styles.row}
-            onPress={onPress && (() => onPress(item))}>
+            onPress={onPress && singleTap(() => onPress(item))}>
             <RowCells columns={columns} item={item} />
           </DataTable.Row>
         ))}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useKeyboardHeight} from '../hooks/use-keyboard-height';
 import {layout} from '../styles';
+import {singleTap} from './single-tap';
 
 export interface ToastContent {
   text: string;
@@ -32,7 +33,13 @@ export function Toast({toast, clearance}: Props): ReactNode {
           key={toast.id}
           visible={toast.id !== dismissedId}
           duration={action ? 8000 : 5000}
-          action={action && {...action, contentStyle: layout.touchable}}
+          action={
+            action && {
+              label: action.label,
+              onPress: singleTap(action.onPress),
+              contentStyle: layout.touchable,
+            }
+          }
           accessibilityLiveRegion="none"
           wrapperStyle={styles.wrapper}
           onDismiss={() => setDismissedId(toast.id)}>

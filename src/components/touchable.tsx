@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
+import {singleTap} from './single-tap';
 
 export interface TouchableProps {
   role?: 'button' | 'checkbox' | 'radio' | 'row' | 'tab';
@@ -29,7 +30,7 @@ export function Touchable({
       borderless
       role={role}
       accessibilityState={{selected}}
-      onPress={() => onPress?.()}>
+      onPress={singleTap(onPress, role === 'checkbox')}>
       <>{children}</>
     </TouchableRipple>
   );

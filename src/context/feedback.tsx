@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {Button} from '../components/button';
 import {describeError} from '../components/describe-error';
@@ -15,6 +16,8 @@ import {Dialog} from '../components/dialog';
 import {Coverable} from '../components/layers';
 import {Text} from '../components/text';
 import {Toast, type ToastContent} from '../components/toast';
+import {secondTaps} from '../services/second-tap';
+import {layout} from '../styles';
 
 interface Question {
   title: string;
@@ -93,8 +96,12 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   );
   return (
     <FeedbackContext value={feedback}>
-      {page}
-      <Toast toast={toast} clearance={clearance} />
+      <View
+        style={layout.fill}
+        onStartShouldSetResponderCapture={secondTaps.shouldCapture}>
+        {page}
+        <Toast toast={toast} clearance={clearance} />
+      </View>
     </FeedbackContext>
   );
 }

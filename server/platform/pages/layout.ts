@@ -50,6 +50,7 @@ export function layOut({
         <link rel="icon" href="/icon.svg" />
         <title>${title} · Hr Task Approval</title>
         ${styles}
+        <script src="/send-once.js"></script>
       </head>
       <body>
         <header>

@@ -14,7 +14,6 @@ import {Touchable} from '../touchable';
 import {useFormat} from '../../hooks/use-format';
 import {useDecide} from './use-decide';
 import {useSummaryText} from './use-summary-text';
-import {useTapPause} from './use-tap-pause';
 
 interface Props {
   approval: PendingApproval;
@@ -32,7 +31,6 @@ interface ApproveProps {
 
 function ApproveButton({id, label, onApproved}: ApproveProps): ReactNode {
   const [decide, busy] = useDecide(onApproved);
-  const [paused, pause] = useTapPause();
   return (
     <IconButton
       icon="check"
@@ -40,11 +38,7 @@ function ApproveButton({id, label, onApproved}: ApproveProps): ReactNode {
       mode="filled"
       loading={busy}
       style={styles.approve}
-      disabled={paused}
-      onPress={() => {
-        pause();
-        decide(id, {decision: 'approved'});
-      }}
+      onPress={() => decide(id, {decision: 'approved'})}
     />
   );
 }

@@ -30,6 +30,7 @@ function Stepper({
   return (
     <View style={styles.group}>
       <IconButton
+        repeatable
         icon={arrows[kind].previous}
         label={t(`files.${kind}.previous`)}
         disabled={current <= 1}
@@ -39,6 +40,7 @@ function Stepper({
         {t(`files.${kind}.position`, {current, total})}
       </Text>
       <IconButton
+        repeatable
         icon={arrows[kind].next}
         label={t(`files.${kind}.next`)}
         disabled={current >= total}
@@ -65,11 +67,13 @@ export function ViewerBar({files, pages, zoomable}: Props): ReactNode {
       {zoomable ? (
         <View style={styles.group}>
           <IconButton
+            repeatable
             icon="magnify-minus-outline"
             label={t('files.zoomOut')}
             onPress={() => zoomable.current?.zoomBy(1 / zoomStep)}
           />
           <IconButton
+            repeatable
             icon="magnify-plus-outline"
             label={t('files.zoomIn')}
             onPress={() => zoomable.current?.zoomBy(zoomStep)}

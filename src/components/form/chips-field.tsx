@@ -3,6 +3,7 @@ import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Chip as PaperChip} from 'react-native-paper';
 import {layout, space, touchTarget} from '../../styles';
+import {singleTap} from '../single-tap';
 import {Muted} from '../text';
 import {
   chosenIn,
@@ -46,7 +47,7 @@ export function Chip({
       accessibilityLabel={spokenLabel}
       style={styles.chip}
       textStyle={styles.text}
-      onPress={() => onPress()}>
+      onPress={singleTap(onPress, role === 'checkbox')}>
       {label}
     </PaperChip>
   );

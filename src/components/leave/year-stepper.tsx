@@ -15,6 +15,7 @@ export function YearStepper({year, onChange}: Props): ReactNode {
   return (
     <View style={[layout.row, layout.centred]}>
       <IconButton
+        repeatable
         icon="chevron-left"
         label={t('leave.previousYear')}
         onPress={() => onChange(year - 1)}
@@ -23,6 +24,7 @@ export function YearStepper({year, onChange}: Props): ReactNode {
         {year}
       </Text>
       <IconButton
+        repeatable
         icon="chevron-right"
         label={t('leave.nextYear')}
         onPress={() => onChange(year + 1)}

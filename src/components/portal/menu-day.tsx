@@ -48,6 +48,7 @@ export function useMenuDay(): {
   const header = (
     <View style={layout.row}>
       <IconButton
+        repeatable
         icon="chevron-left"
         label={t('portal.previousDay')}
         onPress={() => setDay(addDays(day, -1))}
@@ -59,6 +60,7 @@ export function useMenuDay(): {
         {format.longDate(day)}
       </Text>
       <IconButton
+        repeatable
         icon="chevron-right"
         label={t('portal.nextDay')}
         onPress={() => setDay(addDays(day, 1))}

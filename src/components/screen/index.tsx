@@ -7,6 +7,7 @@ import {useToastClearance} from '../../context/feedback';
 import {layout, space, useIsWide} from '../../styles';
 import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
+import {singleTap} from '../single-tap';
 import {Banners} from './banners';
 import {Header, type HeaderProps} from './header';
 import {roomForFab, useRefreshControl, type Refreshable} from './scrolling';
@@ -85,7 +86,7 @@ export function Screen({
                 disabled={fab.disabled}
                 color={fab.disabled ? undefined : colors.onPrimary}
                 style={!fab.disabled && {backgroundColor: colors.primary}}
-                onPress={() => fab.onPress()}
+                onPress={singleTap(fab.onPress)}
               />
             </View>
           ) : null}

@@ -48,6 +48,7 @@ export default function MonthEnd(): ReactNode {
     <Screen read={read}>
       <View style={layout.row}>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t('common.previousMonth')}
           onPress={() => setOffset(offset - 1)}
@@ -56,6 +57,7 @@ export default function MonthEnd(): ReactNode {
           {format.month(period)}
         </Text>
         <IconButton
+          repeatable
           icon="chevron-right"
           label={t('common.nextMonth')}
           onPress={() => setOffset(offset + 1)}

@@ -17,6 +17,7 @@ import type {ShownTask} from '../../../store/tasks';
 import {cornerRadius, space, touchTarget} from '../../../styles';
 import {useAppTheme} from '../../../themes';
 import {ActionMenu} from '../../action-menu';
+import {singleTap} from '../../single-tap';
 import {statusIcons} from '../task-looks';
 import {TaskSummary} from '../task-summary';
 import {useSetStatus} from '../use-set-status';
@@ -110,7 +111,7 @@ function DraggableCard({task, handle, isLifted}: Props): ReactNode {
           <Pressable
             role="button"
             style={({pressed}) => [styles.body, pressed && styles.pressed]}
-            onPress={open}>
+            onPress={singleTap(open)}>
             <TaskSummary task={task} omit="status" />
           </Pressable>
         </View>
