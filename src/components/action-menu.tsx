@@ -35,7 +35,7 @@ export function ActionMenu({actions, label}: Props): ReactNode {
   const {colors} = useAppTheme();
   const [open, setOpen] = useState(false);
   const items = present(actions);
-  // Paper's own handler closes the menu and lets the screen close too.
+  // With only Paper's handler, Back would close both the menu and the screen.
   useBackButton(() => setOpen(false), open && items.length > 0);
   useLayer(open && items.length > 0);
   const navigation = useContext(NavigationContext);

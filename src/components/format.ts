@@ -31,7 +31,7 @@ export interface Format extends DayWording {
   weekday: (weekday: number) => string;
   /** 14:30 */
   time: (instant: string) => string;
-  /** The same wordings for the middle of a sentence: today 14:30 */
+  /** The same formats for the middle of a sentence: today 14:30 */
   inline: DayWording;
   /** 2 hours ago */
   ago: (instant: string) => string;

@@ -17,7 +17,7 @@ function setLayers(next: string[]): void {
   changes.emit();
 }
 
-/** Counts the caller as lying over the app while it is open. */
+/** Registers a dialog, sheet or menu as covering the app while it is open. */
 export function useLayer(isOpen = true): string {
   const id = useId();
   useLayoutEffect(() => {

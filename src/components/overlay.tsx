@@ -22,7 +22,7 @@ function Layer({label, onDismiss, children}: OverlayProps): ReactNode {
   const preventRemove = useContext(PreventRemoveContext);
   const layer = useLayer();
   useBackButton(onDismiss);
-  // A keyboard that is already up would cover the layer, which cannot tell.
+  // KeyboardAvoidingView does not notice a keyboard that was already open.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>

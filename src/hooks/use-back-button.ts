@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Takes Android's back button from the screen, and from what opened earlier. */
+/** Handles Android's back button ahead of the screen and of dialogs opened earlier. */
 export function useBackButton(onBack: () => void, isOpen = true): void {
   // Listening again at each render would jump ahead of a later dialog.
   const goBack = useEffectEvent(onBack);

@@ -65,7 +65,10 @@ function RowsOnTop(): ReactNode {
   );
 }
 
-/** Pinned and scheduled rows over every announcement. It scrolls by itself. */
+/**
+ * All announcements, with the pinned and scheduled ones on top. It scrolls by
+ * itself.
+ */
 export function AnnouncementList({q = ''}: {q?: string}): ReactNode {
   const {t} = useTranslation();
   const read = useReadPages(announcementApi.list, {q});

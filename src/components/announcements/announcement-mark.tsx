@@ -6,7 +6,7 @@ import {
 } from '../../../contract/announcements.ts';
 import {StatusChip} from '../status-chip';
 
-/** What an announcement still wants from the reader, if anything. */
+/** Marks an announcement that is unread or still has to be acknowledged. */
 export function AnnouncementMark({
   item,
 }: {

@@ -100,7 +100,7 @@ function StepStop({
 
 interface Props {
   steps: ApprovalStep[];
-  /** Adds a first stop for the request itself. */
+  /** Adds a first entry for when the request was made. */
   requestedAt?: string;
 }
 

@@ -57,7 +57,7 @@ export function PendingApprovalRow({
   const me = useMembership().id;
   const {nameOf} = useDirectory();
   const {what, when} = useSummaryText()(approval.summary);
-  // The row leaves with the server's answer, ahead of the list's new reply.
+  // Hides the row as soon as the server confirms, before the list is fetched again.
   const [approvedId, setApprovedId] = useState<string>();
   if (approvedId === id) {
     return null;

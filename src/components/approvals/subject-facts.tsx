@@ -105,7 +105,7 @@ const factsOf: Record<SubjectType, (props: Props) => ReactNode> = {
   task: Task,
 };
 
-/** What an approver needs to know, so that nobody approves blind. */
+/** The details of a request that an approver needs in order to decide. */
 export function SubjectFacts({approval}: Props): ReactNode {
   const Facts = factsOf[approval.subject_type];
   return <Facts approval={approval} />;

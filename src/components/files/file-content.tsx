@@ -19,7 +19,7 @@ import {ZoomableImage} from './zoomable-image';
 
 interface Props {
   file: LocalFile;
-  /** The way out when it cannot be shown here. */
+  /** Offered when the file cannot be shown in the app. */
   save: Action;
   siblings?: Steps;
 }

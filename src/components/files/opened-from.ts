@@ -3,8 +3,8 @@ import type {Attachment} from '../../../contract/attachments.ts';
 let last: {memberId: string; attachments: Attachment[]} | undefined;
 
 /**
- * A route carries only ids, and a list that came inside its owner's reply is
- * in no cache of its own. This lends it to the viewer, which may be offline.
+ * Passes a record's list of files to the viewer, so that it works offline. A
+ * route carries only ids, and the list may not be cached by itself.
  */
 export const openedFrom = {
   set(memberId: string, attachments: Attachment[]): void {

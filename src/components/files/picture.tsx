@@ -18,7 +18,7 @@ import {Icon} from '../icon';
 import {iconFor} from './file-kinds';
 import {useDisplayedUri} from './use-displayed-uri';
 
-/** From the device if it was ever seen, and otherwise once there is a signal. */
+/** Loads a picture from the device's cache, or else from the server once online. */
 export function useThumbnail(id: string | undefined): LocalFile | undefined {
   const dispatch = useAppDispatch();
   const online = useOnline();

@@ -16,7 +16,8 @@ export interface AttachmentDraft {
 export function useAttachmentDraft(): AttachmentDraft {
   const dispatch = useAppDispatch();
   const [files, setFiles] = useState<LocalFile[]>([]);
-  // What closing the screen may delete: not a file that is being queued.
+  // The files to delete when the screen closes. One that is being queued is not
+  // among them.
   const unclaimed = useRef(new Set<LocalFile>()).current;
   useEffect(
     () => () => unclaimed.forEach(file => void localFiles.remove(file)),

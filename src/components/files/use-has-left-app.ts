@@ -3,8 +3,8 @@ import {AppState} from 'react-native';
 import {isHandingOver} from '../../services/share-file';
 import type {UseHasLeftApp} from './use-has-left-app.types';
 
-// A killed app cannot tidy up, but it leaves the front before it is killed. It
-// also leaves it for Android's share sheet, which still needs the file.
+// A killed app cannot delete its files, so they go when it moves to the
+// background. Android's share sheet does not count, as it still needs the file.
 export const useHasLeftApp: UseHasLeftApp = () => {
   const [hasLeft, setHasLeft] = useState(false);
   useEffect(() => {

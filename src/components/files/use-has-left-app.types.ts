@@ -1,2 +1,2 @@
-/** Whether the user has left the app, so that a private file must go. */
+/** Whether the user has left the app, so that a private file must be deleted. */
 export type UseHasLeftApp = () => boolean;

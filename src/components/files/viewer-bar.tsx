@@ -91,7 +91,7 @@ export function ViewerBar({files, pages, zoomable}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {justifyContent: 'space-between', rowGap: 0, padding: space.xs},
-  // Stays under the thumb whatever kind of file comes next.
+  // Keeps the buttons in the same place for every kind of file.
   files: {marginLeft: 'auto'},
   group: {flexDirection: 'row', alignItems: 'center'},
 });

@@ -54,7 +54,10 @@ export type BoundChoice<Values extends FieldValues> = Bound<Values> & {
   multiple?: boolean;
 };
 
-/** The form's schema, not the input, knows whether the value is a list. */
+/**
+ * Ties a choice to a form. Only the form's schema checks that `multiple`
+ * matches the value's type.
+ */
 export function useSelection<Values extends FieldValues, Value extends Key>(
   props: BoundChoice<Values>,
 ): Selection<Value> & Pick<InputProps, 'error'> {

@@ -86,7 +86,10 @@ export function TimeField<Values extends FieldValues>(
   return <ClockBox {...props} {...useBinding(props)} mode="time" />;
 }
 
-/** A half-typed reading gives text that the schema refuses, not an empty value. */
+/**
+ * A half-typed date or time gives text that the schema refuses, so it is not
+ * saved as empty.
+ */
 function instantOf({date, time}: WallClock, zone: string): string | null {
   if (!date) {
     return null;

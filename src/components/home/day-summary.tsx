@@ -30,7 +30,7 @@ interface Props {
   read: ReadResult<Home>;
 }
 
-/** Today's date, how old the page is, and in a few words what needs the user. */
+/** Today's date, when the page was last updated, and what needs attention. */
 export function DaySummary({home, read}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();

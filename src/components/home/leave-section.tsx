@@ -129,7 +129,7 @@ export function LeaveSection({home}: {home: Home}): ReactNode {
             )}
           />
         ) : null}
-        {/* A copy from an earlier day may name people who are back. */}
+        {/* Data cached on an earlier day may list people whose leave has ended. */}
         <AwayRow away={home.away_today.filter(({end}) => end >= today)} />
       </Panel>
     </Section>

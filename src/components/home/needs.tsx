@@ -50,7 +50,7 @@ function useDueNeeds(home: Home): NeedProps[] {
     });
 }
 
-/** What needs the user today, in a few words. Each figure opens its list. */
+/** Counts of what needs the user's attention today. Each figure opens its list. */
 export function Needs({home}: {home: Home}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();

@@ -37,7 +37,7 @@ export interface QuickAction {
   open: () => void;
 }
 
-/** Those of the actions, in their order, whose screen this user can open here. */
+/** The given actions in order, without those that this user cannot open. */
 export function useQuickActions(
   keys: readonly QuickActionKey[] = quickActionKeys,
 ): QuickAction[] {

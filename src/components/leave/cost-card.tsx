@@ -14,7 +14,8 @@ export function CostCard({preview}: {preview: LeavePreview}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {days, breakdown, charges, years_without_holidays, problem} = preview;
-  // A year that is split at its grant ends with its later part.
+  // A year can have two parts, before and after leave is granted. The later one
+  // has the final balance.
   const yearEnds = charges.filter(
     (charge, index) => charges[index + 1]?.year !== charge.year,
   );

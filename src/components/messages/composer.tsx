@@ -61,7 +61,7 @@ export function Composer({threadId, onSent}: Props): ReactNode {
     const owner = {owner_type: 'message', owner_id: id} as const;
     const attachmentIds = await draft.attachTo(owner);
     dispatch(enqueueMessage(orgId, {id, threadId, body, attachmentIds}));
-    // Keeps what was typed while the files were being put away.
+    // Keeps what was typed while the files were being queued.
     setText(now => (now.startsWith(text) ? now.slice(text.length) : now));
     onSent();
   });

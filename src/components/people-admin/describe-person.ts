@@ -1,6 +1,6 @@
 import type {Member} from '../../../contract/members.ts';
 
-/** Enough to tell namesakes apart. */
+/** Details that tell two people with the same name apart. */
 export function describePerson({staff_no, position, login}: Member): string {
   return [staff_no, position ?? login].filter(Boolean).join(' · ');
 }

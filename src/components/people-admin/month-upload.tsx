@@ -15,7 +15,7 @@ import {Meter} from '../meter';
 /** Until the 20th, the payroll at hand is usually last month's. */
 const daysInArrears = 20;
 const monthsOffered = 61;
-/** The server stores every file before it answers. */
+/** A long time limit, because the server stores every file before it answers. */
 const timeoutMs = 600_000;
 
 export function MonthUpload(): ReactNode {

@@ -30,7 +30,7 @@ function startingValues(person?: Member): NewMember {
   return {
     display_name: person?.display_name ?? '',
     login: person?.login ?? '',
-    // An address that is the login follows it.
+    // If the e-mail address was also the login, the two change together.
     email: person?.email === person?.login ? null : (person?.email ?? null),
     staff_no: person?.staff_no ?? null,
     position: person?.position ?? null,
@@ -43,7 +43,7 @@ function startingValues(person?: Member): NewMember {
   };
 }
 
-/** In the form, no day chosen stands for the organisation's week. */
+/** With no day chosen, the person works the organisation's week. */
 const schema = newMember.extend({
   work_days: newMember.shape.work_days.catch(null),
 });

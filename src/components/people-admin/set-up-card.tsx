@@ -8,7 +8,7 @@ import {useMayCall} from '../../store/session';
 import {Card} from '../card';
 import {Meter} from '../meter';
 
-/** Draws nothing but for an administrator, in the browser, with steps left. */
+/** Shown only to an administrator in the browser, while set-up steps remain. */
 export function SetUpCard(): ReactNode {
   const {t} = useTranslation();
   const go = useGo();

@@ -34,7 +34,7 @@ function MenuDateInput(props: InputProps): ReactNode {
   );
 }
 
-/** A menu belongs to a date, which is kept as its noon. */
+/** A menu's date is stored as noon on that day. */
 export const menuDate: FieldKind<string | null> = {Input: MenuDateInput};
 
 /** The day whose menus are listed, and the arrows that change it. */

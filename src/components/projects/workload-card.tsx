@@ -29,7 +29,7 @@ function Figure({value, label, color}: FigureProps): ReactNode {
 
 interface Props {
   person: Workload;
-  /** The open tasks of the busiest person, whose bar is full. */
+  /** How many open tasks the busiest person has. That many fill the bar. */
   most: number;
   onPress: () => void;
 }

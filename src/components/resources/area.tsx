@@ -20,7 +20,7 @@ export interface Area {
 interface TabsProps {
   area: Area;
   tab?: string;
-  /** A first tab that is no resource. */
+  /** An extra first tab with content of its own. */
   first?: {label: string; content: ReactNode; fab?: Action | false};
   actions?: Actions;
 }

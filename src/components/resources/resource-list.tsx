@@ -20,7 +20,10 @@ function Preview({preview}: Summary): ReactNode {
   );
 }
 
-/** Dated lists arrive latest first, which is right only for what is past. */
+/**
+ * The server sends dated records latest first, but upcoming ones should show
+ * soonest first.
+ */
 function soonestFirst<Item extends Summary>(
   cards: Item[],
   upcoming: string,

@@ -15,7 +15,10 @@ import {useTaskLookups} from './task-lookups';
 import {TaskRow} from './task-row';
 import {idOf, type ViewProps} from './view-props';
 
-/** Compares with each day's first instant: asking the zone about every task is slow. */
+/**
+ * Compares with each day's first instant, because converting every task to the
+ * time zone is slow.
+ */
 function byDate(
   tasks: ShownTask[],
   month: string,

@@ -23,7 +23,10 @@ interface Props {
   onSelectDate: (date: string) => void;
 }
 
-/** The tasks that pass the filters. A change to one redraws nothing around this. */
+/**
+ * Reads the filtered tasks here, so that a changed task does not redraw the
+ * whole screen.
+ */
 export function ChosenView({
   view,
   filters,

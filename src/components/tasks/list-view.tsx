@@ -31,7 +31,7 @@ export function ListView({
         `${t(`tasks.groups.${group}`)} · ${tasks.length}`,
       ]),
     );
-    // What was due last is what was finished last, more often than not.
+    // Latest due date first, which is usually also the most recently finished.
     const ordered = groups.map(({group, tasks}) =>
       group === 'finished' ? tasks.reverse() : tasks,
     );

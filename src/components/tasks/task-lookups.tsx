@@ -24,7 +24,7 @@ interface TaskLookups extends Pick<Directory, 'nameOf'> {
 
 const LookupsContext = createContext<TaskLookups | undefined>(undefined);
 
-/** A list may stay drawn past midnight. */
+/** Keeps today's date current, since a list may stay open past midnight. */
 function useToday({today}: Format): string {
   const [, setSeen] = useState(today);
   useEffect(() => {
@@ -57,7 +57,10 @@ export function TaskLookupsProvider({
   return <LookupsContext value={lookups}>{children}</LookupsContext>;
 }
 
-/** What it takes to word a task, read from the store once for all rows. */
+/**
+ * The names, projects and dates that task rows show, read from the store once
+ * for all rows.
+ */
 export function useTaskLookups(): TaskLookups {
   const lookups = useContext(LookupsContext);
   if (!lookups) {

@@ -27,12 +27,12 @@ export interface TasksParams {
 
 const recentDays = 14;
 
-/** What an address gets wrong is ignored. */
+/** Invalid values in the address are ignored. */
 function valid<Value>(
   schema: z.ZodType<Value>,
   text: unknown,
 ): Value | undefined {
-  // Refusing costs a message in each case, and most filters are absent.
+  // Most filters are absent. Skipping them saves building an error message for each.
   return text === undefined ? undefined : schema.safeParse(text).data;
 }
 
@@ -58,7 +58,10 @@ export function isNarrowed(filters: TaskFilters): boolean {
   return Object.values({...filters, scope: undefined}).some(Boolean);
 }
 
-/** Years of finished work stay out of view until a status or a search asks for them. */
+/**
+ * Tasks finished long ago are hidden, unless the user filters by status or
+ * searches.
+ */
 export function currentWork(
   filters: TaskFilters,
   today: string,

@@ -49,7 +49,7 @@ function useDueTag(task: Task): TagProps | null {
     : {icon, text: due};
 }
 
-/** Says nothing of a task that is mine alone. */
+/** The assignees, left out when the user is the only one. */
 function usePeopleTag({assignee_ids}: Task): TagProps | null {
   const {nameOf, viewer} = useTaskLookups();
   const name = nameOf(assignee_ids.find(id => id !== viewer.id));
@@ -64,11 +64,14 @@ function usePeopleTag({assignee_ids}: Task): TagProps | null {
 
 export interface SummaryProps {
   task: ShownTask;
-  /** Where something else says it already: a board's column, a branch's bar, a parent. */
+  /**
+   * A detail to leave out because the list already shows it, as a board's
+   * column shows the status.
+   */
   omit?: 'status' | 'subtasks' | 'project';
 }
 
-/** A task's title over what is worth knowing of it at a glance. */
+/** A task's title, with its main details underneath. */
 export function TaskSummary({task, omit}: SummaryProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useAppTheme();

@@ -59,7 +59,7 @@ function Branch({node, folded, onToggle}: BranchProps): ReactNode {
 
 const keyOf = (node: TaskNode): string => node.task.id;
 
-/** Branches are what this view is for, so they come first, and closed work last. */
+/** Tasks with subtasks come first, and closed tasks last. */
 function rankOf({task, progress}: TaskNode): number {
   return openStatuses.includes(task.status) ? Number(progress.total === 0) : 2;
 }

@@ -25,7 +25,10 @@ import type {DragHandle, Lifted, Point} from './use-board-drag';
 
 const holdMs = 250;
 
-/** A finger holds first, so that it can still scroll. A mouse drags at once. */
+/**
+ * By touch a drag starts after a long press, so that swiping still scrolls. By
+ * mouse it starts at once.
+ */
 function useDragGesture(task: ShownTask, handle: DragHandle): ComposedGesture {
   // Cards are recycled, and the gesture outlives the task that it was made for.
   const current = useRef(task);

@@ -25,7 +25,10 @@ export interface Point {
   y: number;
 }
 
-/** What a card's gesture drives. It stays the same, so no card is drawn again. */
+/**
+ * What a card calls while it is dragged. Its identity never changes, so cards
+ * are not drawn again.
+ */
 export interface DragHandle {
   /** In the window. */
   pointer: SharedValue<Point>;
@@ -120,7 +123,8 @@ export function useBoardDrag(board: Board): BoardDrag {
       release(dropped, x) {
         const {task} = drag;
         Object.assign(drag, {task: undefined, isEnding: true});
-        // A timer, since on a slow device the drop itself outlasts any delay.
+        // A timer and not a comparison of times, since the drop can take long
+        // on a slow device.
         setTimeout(() => (drag.isEnding = false), 200);
         setLifted(undefined);
         setOver(undefined);

@@ -1,4 +1,4 @@
 import type {UsePageHeld} from './use-page-held.types';
 
-/** On a phone, a gesture that has begun keeps the touch from the scroll views. */
+/** Not needed on a phone, where a drag already stops the lists from scrolling. */
 export const usePageHeld: UsePageHeld = () => undefined;

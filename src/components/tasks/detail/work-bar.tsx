@@ -19,7 +19,7 @@ interface Props {
   onWrite: (writing: Writing) => void;
 }
 
-/** What is done on site, under one thumb: photograph, log and finish. */
+/** The buttons at the foot of a task: take a photo, log work and finish. */
 export function WorkBar({task, writing, onWrite}: Props): ReactNode {
   const {t} = useTranslation();
   const setStatus = useSetStatus();
