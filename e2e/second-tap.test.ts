@@ -33,7 +33,7 @@ async function doubleTap(target: Locator, arrived: Locator) {
 }
 
 for (const path of ['/tasks', '/home']) {
-  test(`a double tap on a circle at ${path} finishes one task`, async () => {
+  test(`a double tap on a circle at ${path} finishes one task, which Undo names`, async () => {
     const {employee} = await newTeam();
     const due_at = new Date(Date.now() - 3_600_000).toISOString();
     for (const title of ['Pump', 'Valve', 'Crane']) {
@@ -42,7 +42,7 @@ for (const path of ['/tasks', '/home']) {
     const page = await app.open(employee, path);
     const circle = button(page, /^Finish: /).first();
     const title = (await circle.getAttribute('aria-label'))?.split(': ')[1];
-    const toast = text(page, /^Task done/);
+    const toast = text(page, `Task done: ${title}`);
     const finished = async () =>
       (await tasksOf(employee))
         .filter(task => task.status === 'done')

@@ -48,10 +48,10 @@ export const tasks = {
   overdueSince: '{{due}} · overdue',
   finishNamed: 'Finish: {{title}}',
   moved: {
-    done: 'Task done',
-    awaiting_approval: 'Sent for approval',
-    finished: 'Marked as finished',
-    cancelled: 'Task cancelled',
+    done: 'Task done: {{title}}',
+    awaiting_approval: 'Sent for approval: {{title}}',
+    finished: 'Marked as finished: {{title}}',
+    cancelled: 'Task cancelled: {{title}}',
   },
   unsent: {
     task: 'New task',

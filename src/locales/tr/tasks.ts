@@ -50,10 +50,10 @@ export const tasks: typeof english = {
   overdueSince: '{{due}} · gecikti',
   finishNamed: 'Tamamla: {{title}}',
   moved: {
-    finished: 'Bitti olarak işaretlendi',
-    done: 'Görev tamamlandı',
-    awaiting_approval: 'Onaya gönderildi',
-    cancelled: 'Görev iptal edildi',
+    finished: 'Bitti olarak işaretlendi: {{title}}',
+    done: 'Görev tamamlandı: {{title}}',
+    awaiting_approval: 'Onaya gönderildi: {{title}}',
+    cancelled: 'Görev iptal edildi: {{title}}',
   },
   unsent: {
     task: 'Yeni görev',
