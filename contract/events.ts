@@ -6,6 +6,7 @@ export type Topic =
   | 'approvals'
   | 'attachments'
   | 'audit'
+  | 'departments'
   | 'holidays'
   | 'leave'
   | 'members'

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import {login} from './accounts.ts';
+import {siteName, workplaceFilter} from './departments.ts';
 import {editEndpoint} from './edits.ts';
+import {spell} from './employment.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
@@ -13,6 +15,7 @@ import {
   requiredText,
   text,
 } from './fields.ts';
+import {nationalId} from './national-id.ts';
 import {workDays} from './organisations.ts';
 import {roles, type Role} from './roles.ts';
 import type {Phrase} from './language.ts';
@@ -22,6 +25,8 @@ const colleague = z.object({
   id,
   display_name: z.string(),
   manager_id: id.nullable(),
+  department_id: id.nullable(),
+  site: z.string().nullable(),
   active: z.boolean(),
 });
 
@@ -40,7 +45,9 @@ const member = contact.extend({
   login: z.string(),
   roles: z.array(z.enum(roles)),
   staff_no: z.string().nullable(),
-  hire_date: z.string().nullable(),
+  national_id: z.string().nullable(),
+  ...spell.shape,
+  earlier_spells: z.array(spell),
   birth_date: z.string().nullable(),
   /** Null follows the organisation's week. */
   work_days: z.array(z.number()).nullable(),
@@ -60,7 +67,10 @@ export const memberChanges = z
     position: requiredText(120).nullable(),
     roles: z.array(z.enum(roles)).max(roles.length),
     manager_id: id.nullable(),
+    department_id: id.nullable(),
+    site: siteName.nullable(),
     staff_no: requiredText(40).nullable(),
+    national_id: nationalId.nullable(),
     hire_date: date.nullable(),
     birth_date: date.nullable(),
     work_days: workDays.nullable(),
@@ -82,6 +92,9 @@ export const memberLabels = {
   position: {en: 'Position', tr: 'Unvan'},
   roles: {en: 'Roles', tr: 'Roller'},
   manager_id: {en: 'Manager', tr: 'Yönetici'},
+  department_id: {en: 'Department', tr: 'Departman'},
+  site: {en: 'Site', tr: 'İşyeri'},
+  national_id: {en: 'National id', tr: 'T.C. kimlik no'},
   staff_no: {en: 'Staff no', tr: 'Sicil no'},
   hire_date: {en: 'Hire date', tr: 'İşe giriş tarihi'},
   birth_date: {en: 'Birth date', tr: 'Doğum tarihi'},
@@ -117,7 +130,10 @@ export type SetUp = z.output<typeof setUp>;
 /** With no `id`, everyone who has not yet joined. */
 const invitees = z.object({id: id.optional()});
 
-const search = paging.extend({q: text(200).optional()});
+const search = paging.extend({
+  q: text(200).optional(),
+  ...workplaceFilter.shape,
+});
 
 export const memberApi = {
   directory: endpoint({

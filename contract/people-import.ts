@@ -33,6 +33,12 @@ export type ImportColumn = keyof typeof columnTitles;
 
 export const importColumns = Object.keys(columnTitles) as ImportColumn[];
 
+export function isImportColumn<Name extends string>(
+  name: Name,
+): name is Name & ImportColumn {
+  return name in columnTitles;
+}
+
 const problem = z.object({
   /** As the spreadsheet numbers it. */
   row: z.number(),

@@ -6,6 +6,7 @@ import {attachmentsModule} from './attachments/index.ts';
 import {auditModule} from './audit/index.ts';
 import {calendarFeedModule} from './calendar-feed/index.ts';
 import {deletionModule} from './deletion/index.ts';
+import {departmentsModule} from './departments/index.ts';
 import {holidaysModule} from './holidays/index.ts';
 import {homeModule} from './home/index.ts';
 import {identityProvidersModule} from './identity-providers/index.ts';
@@ -38,6 +39,7 @@ export const modules: Module[] = [
   identityProvidersModule,
   organisationsModule,
   membersModule,
+  departmentsModule,
   joiningModule,
   peopleImportModule,
   storageModule,

@@ -10,6 +10,7 @@ import {sidewaysPhoto} from '../pictures.ts';
 import {startTestServer} from '../server.ts';
 import {accountExamples, accountRecords} from './accounts.ts';
 import {communicationExamples, communicationRecords} from './communication.ts';
+import {departmentExamples, departmentRecords} from './departments.ts';
 import {payslipExamples, payslipRecords} from './payslips.ts';
 import {requestExamples, requestRecords} from './requests.ts';
 import {resourceExamples, resourceRecords} from './resources.ts';
@@ -17,6 +18,7 @@ import {taskExamples, taskRecords} from './tasks.ts';
 
 export const examples = {
   ...accountExamples,
+  ...departmentExamples,
   ...taskExamples,
   ...requestExamples,
   ...payslipExamples,
@@ -26,6 +28,7 @@ export const examples = {
 
 export const recordKinds = {
   ...accountRecords,
+  ...departmentRecords,
   ...taskRecords,
   ...requestRecords,
   ...payslipRecords,

@@ -14,7 +14,13 @@ type People = ReadonlyMap<string, MemberRow>;
 export interface BrokenRule {
   member: MemberRow;
   field:
-    'login' | 'staff_no' | 'manager_id' | 'roles' | 'active' | 'birth_date';
+    | 'login'
+    | 'staff_no'
+    | 'national_id'
+    | 'manager_id'
+    | 'roles'
+    | 'active'
+    | 'birth_date';
   refusal: Refusal;
 }
 
@@ -27,7 +33,7 @@ export function notAnActiveMember(field: string): Refusal {
   });
 }
 
-function unique(field: 'login' | 'staff_no'): Rule {
+function unique(field: 'login' | 'staff_no' | 'national_id'): Rule {
   return (people, revisions) => {
     const holders = indexBy(people.values(), member => member[field]);
     return revisions.flatMap(({before, after: member}) => {
@@ -125,6 +131,7 @@ const administratorRemains: Rule = (people, revisions) => {
 const rules = [
   unique('login'),
   unique('staff_no'),
+  unique('national_id'),
   soundManager,
   bornBeforeHired,
   administratorRemains,

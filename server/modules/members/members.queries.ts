@@ -15,6 +15,7 @@ import {holdsWords} from '../../platform/db/search.ts';
 import {found, invalidField} from '../../platform/http/refusal.ts';
 import {presentMember} from './member-rows.ts';
 import {notAnActiveMember} from './member-rules.ts';
+import {worksIn} from './workplace.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 
 const findMember = prepared((db, param: Params<{org_id: string; id: string}>) =>
@@ -99,6 +100,7 @@ const findColleagues = prepared((db, param: Params<{org_id: string}>) =>
   db
     .selectFrom('memberships')
     .select(['id', 'display_name', 'manager_id', 'active'])
+    .select(['department_id', 'site'])
     .where('org_id', '=', param('org_id'))
     .orderBy('sort_name')
     .orderBy('id'),
@@ -118,20 +120,24 @@ export function listContacts(
   const query = db
     .selectFrom('memberships')
     .select(['id', 'display_name', 'manager_id', 'position', 'email', 'phone'])
+    .select(['department_id', 'site'])
     .where('org_id', '=', caller.org_id)
     .where('active', '=', true)
+    .where(worksIn('memberships', input))
     .where(holdsWords('search_text', input.q));
   return paged(query, input, ['sort_name', 'id']);
 }
 
 export async function listMembers(
   {db, caller}: MemberReading,
-  {q = '', active, joined, ...paging}: ParsedInputOf<typeof memberApi.list>,
+  input: ParsedInputOf<typeof memberApi.list>,
 ): Promise<Page<Member>> {
+  const {q = '', active, joined} = input;
   const query = db
     .selectFrom('memberships')
     .selectAll()
     .where(eb => eb.and({org_id: caller.org_id, active}))
+    .where(worksIn('memberships', input))
     .where(eb =>
       eb.or([
         holdsWords('search_text', q),
@@ -142,6 +148,6 @@ export async function listMembers(
     .$if(joined !== undefined, rows =>
       rows.where('user_id', joined ? 'is not' : 'is', null),
     );
-  const page = await paged(query, paging, ['sort_name', 'id']);
+  const page = await paged(query, input, ['sort_name', 'id']);
   return {...page, items: page.items.map(presentMember)};
 }

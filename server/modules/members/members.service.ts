@@ -18,13 +18,14 @@ import {
 } from './members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {saveMember} from './save-member.ts';
+import {withKnownWorkplace} from './workplace.queries.ts';
 
 /** Everyone whom the rules need to see to judge a change to one person. */
 async function peopleAround(
   tx: MemberWriting,
   member: MemberRow,
 ): Promise<Map<string, MemberRow>> {
-  const {org_id, login, staff_no} = member;
+  const {org_id, login, staff_no, national_id} = member;
   const inOrganisation = tx.db
     .selectFrom('memberships')
     .selectAll()
@@ -32,6 +33,7 @@ async function peopleAround(
   const others = [
     ...(await inOrganisation.where('login', '=', login).execute()),
     ...(await inOrganisation.where('staff_no', '=', staff_no).execute()),
+    ...(await inOrganisation.where('national_id', '=', national_id).execute()),
     ...(await activeMembersWithRole(tx, org_id, 'admin')),
   ];
   const people = new Map([...others, member].map(row => [row.id, row]));
@@ -62,7 +64,11 @@ export async function addMember(
   tx: MemberWriting,
   fields: NewMember,
 ): Promise<Member & {invite_url: string}> {
-  const after = newMemberRow(tx.now, tx.caller.org_id, fields);
+  const after = newMemberRow(
+    tx.now,
+    tx.caller.org_id,
+    await withKnownWorkplace(tx, fields),
+  );
   await checkMember(tx, {after});
   await saveMember(tx, {after});
   await auditMembers(tx, [{after}]);
@@ -75,7 +81,7 @@ export async function changeMember(
   {id, ...changes}: MemberChanges & {id: string},
 ): Promise<Member> {
   const before = await loadMemberRow(tx, tx.caller.org_id, id);
-  const after = changedMemberRow(before, changes);
+  const after = changedMemberRow(before, await withKnownWorkplace(tx, changes));
   await checkMember(tx, {before, after});
   await saveMember(tx, {before, after});
   await auditMembers(tx, [{before, after}]);

@@ -2,9 +2,10 @@ import {setImmediate} from 'node:timers/promises';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
 import type {Phrase} from '../../../contract/language.ts';
 import type {MemberChanges} from '../../../contract/members.ts';
-import type {
-  ImportColumn,
-  ImportProblem,
+import {
+  isImportColumn,
+  type ImportColumn,
+  type ImportProblem,
 } from '../../../contract/people-import.ts';
 import {fold} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
@@ -185,7 +186,7 @@ function changesOf(
   const balanceChanges =
     days !== undefined && days !== (saved.openingBalances.get(after.id) ?? 0);
   return [
-    ...(before ? changedFields(before, after) : []),
+    ...(before ? changedFields(before, after).filter(isImportColumn) : []),
     ...(balanceChanges ? (['opening_balance'] as const) : []),
   ];
 }
@@ -249,7 +250,11 @@ export async function planImport(
     {countInvited: false},
   );
   for (const {member, field, refusal} of [...broken, ...brokenLogins]) {
-    complain(rowOf.get(member.id) ?? 0, field, refusal.phrase);
+    complain(
+      rowOf.get(member.id) ?? 0,
+      isImportColumn(field) ? field : 'display_name',
+      refusal.phrase,
+    );
   }
   const planned = rows.map(row => ({...row, changes: changesOf(row, saved)}));
   refuseLateOpenings(planned, saved, complain);

@@ -20,6 +20,7 @@ import seals from './19-seals.ts';
 import providerSubjects from './20-provider-subjects.ts';
 import approvalRights from './21-approval-rights.ts';
 import healthLeave from './22-health-leave.ts';
+import departments from './23-departments.ts';
 
 /** In order, as SQL that both engines accept. A released one never changes. */
 export const migrations: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, string> = {
   '20-provider-subjects': providerSubjects,
   '21-approval-rights': approvalRights,
   '22-health-leave': healthLeave,
+  '23-departments': departments,
 };

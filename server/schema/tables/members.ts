@@ -1,3 +1,4 @@
+import type {Department} from '../../../contract/departments.ts';
 import type {Member} from '../../../contract/members.ts';
 
 export interface MemberRow extends Omit<Member, 'joined'> {
@@ -11,4 +12,7 @@ export interface MemberRow extends Omit<Member, 'joined'> {
 
 export interface MembersTables {
   memberships: MemberRow;
+  departments: Department & {org_id: string};
+  /** Derived: each department with itself and with every department above it. */
+  department_tree: {above_id: string; department_id: string; org_id: string};
 }
