@@ -38,7 +38,9 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
         status === 'awaiting_approval' &&
         !responsibleFor(task).includes(viewer.id);
       toast.show(
-        t(`tasks.moved.${mayApprove ? 'finished' : status}`),
+        t(`tasks.moved.${mayApprove ? 'finished' : status}`, {
+          title: task.title,
+        }),
         workingStatuses.includes(task.status) ? undo : undefined,
       );
     }
