@@ -105,7 +105,8 @@ test('each figure equals the list that it opens, for every role', async () => {
       index % 9
     ];
     if (status) {
-      await creator.call(taskApi.update, {id, status});
+      const doer = status === 'done' && index % 11 ? assignee : creator;
+      await doer.call(taskApi.update, {id, status});
     }
   }
   const taken = await office.take(today, '2027-03-03');
