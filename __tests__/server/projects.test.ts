@@ -169,12 +169,12 @@ async function busyTeam() {
     title: 'Unassigned',
     due_at: earlyToday,
   });
-  await colleague.call(taskApi.create, {
+  const waiting = await colleague.call(taskApi.create, {
     title: 'Waiting',
     assignee_ids,
     needs_approval: true,
-    status: 'done',
   });
+  await employee.call(taskApi.update, {id: waiting.id, status: 'done'});
   await colleague.call(taskApi.create, {title: 'Unseen'});
   for (const [minutes, created_at] of [
     [45, '2027-02-07T21:00:00Z'],

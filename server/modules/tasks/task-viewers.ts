@@ -19,7 +19,7 @@ export interface Surroundings {
 
 /**
  * The one rule of who sees a task: its creator, its assignees, their direct
- * managers, its project's owner and its approvers.
+ * managers, its project's owner and the approvers for whom it still waits.
  */
 export function viewersOf(
   task: TaskRow,
