@@ -1,12 +1,12 @@
 import {sessionVault} from '../services/credentials';
 import {cachePrefix} from '../services/storage.types';
 
-/** Where an organisation's copies lie, or the account's when there is none. */
+/** The key prefix of an organisation's cache, or without one the account's. */
 export function cacheRoot(orgId: string | undefined): string {
   return `${cachePrefix}${orgId ?? 'account'}/`;
 }
 
-/** A copy that does not fit is dropped, along with the older one. */
+/** If the device has no room, the outdated copy is removed instead. */
 export function writeCopy(key: string, text: string): void {
   try {
     sessionVault()?.set(key, text);

@@ -51,7 +51,7 @@ export function useWrite<E extends Endpoint>(
           unanswered.delete(request);
         }
         if (error.status === 409 || error.status === 404) {
-          // The screen was behind the server.
+          // The screen showed outdated data, so fetch it again.
           announceOwnChange(topics, {accepted: false});
         }
         throw error;

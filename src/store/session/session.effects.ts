@@ -26,7 +26,7 @@ import {readRows} from '../tables/tables.storage';
 import {openingOrganisation, readProfile, saveProfile} from './profile.effects';
 import {serverChosen, sessionClosed, sessionOpened} from './session.reducer';
 
-const farewellTimeoutMs = 3000;
+const signOutTimeoutMs = 3000;
 
 /** Shows the session that is on the device, or else the sign-in screen. */
 function showStoredSession(problem?: string): AppThunk {
@@ -45,7 +45,7 @@ function showStoredSession(problem?: string): AppThunk {
   };
 }
 
-/** The one way that a session ends. The outbox is not the session's. */
+/** Every session ends here. The outbox has its own storage, and is kept. */
 function endSession(problem?: string): AppThunk<Promise<void>> {
   return async dispatch => {
     const destroyed = destroySessionVault();
@@ -89,7 +89,7 @@ export function signIn(): AppThunk<Promise<void>> {
 /** Discards the user's unsent entries, so warn of them first. Works offline. */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
-    const options = {orgId: undefined, timeoutMs: farewellTimeoutMs};
+    const options = {orgId: undefined, timeoutMs: signOutTimeoutMs};
     dispatch(discardAll());
     await call(accountApi.signOut, {}, options).catch(() => undefined);
     await dispatch(endSession());

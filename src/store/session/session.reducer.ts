@@ -21,7 +21,7 @@ export function isMemberOf({profile}: SessionState, orgId?: string): boolean {
   return profile?.memberships.some(each => each.org_id === orgId) ?? false;
 }
 
-/** The organisation and its records arrive together, so no frame mixes two. */
+/** The organisation and its records arrive together, so no frame shows another's rows. */
 interface ActiveOrganisation {
   orgId: string | undefined;
   rows?: RowChange[];

@@ -23,7 +23,7 @@ export const rowsChanged = createAction<{changes: RowChange[]}>(
   'tables/rowsChanged',
 );
 
-/** Holds the active organisation's rows only. The others' are on the device. */
+/** Only the active organisation's rows. Those of the others stay in storage. */
 interface TablesState {
   orgId?: string;
   tables: Readonly<Record<string, Rows>>;

@@ -12,7 +12,7 @@ export function keyOf({orgId, table, id}: RowAddress): string {
   return `${folderOf(orgId)}${table}/${id}`;
 }
 
-/** What the device holds under a key now, if that is a row's key. */
+/** Reads the row under a storage key. Undefined if the key is not a row's. */
 export function readRow(key: string): RowChange | undefined {
   const [, orgId, table, id] = keyPattern.exec(key) ?? [];
   return orgId && table && id

@@ -31,7 +31,7 @@ export function useTaskViewer(): TaskViewer {
   return useMemo(() => {
     let managers: Map<string, string | null> | undefined;
     const managerOf: TaskViewer['managerOf'] = memberId => {
-      // Every row has a viewer, and few of them ever ask.
+      // Built on first use, because most callers never need it.
       managers ??= new Map(colleagues.map(each => [each.id, each.manager_id]));
       return managers.get(memberId);
     };
@@ -89,7 +89,7 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
     [queries],
   );
   const sync = useSync(name, [taskLoads, name], orgId => async () => {
-    // In turn: a task that left one set must be able to turn up in the next.
+    // One after another, so a task removed from one set can arrive with the next.
     const ends: boolean[] = [];
     for (const query of queries) {
       ends.push(await dispatch(loadList(orgId, query)));
@@ -165,9 +165,9 @@ export function useTask(id: string): SyncResult & {data?: ShownTask} {
       entry => entry.record === id,
     ),
   );
-  // Named for this visit: its log was not kept current while it was closed.
+  // Each visit loads again, because the log of a closed task is not followed.
   const [visit] = useState(Date.now);
-  // A task that vanishes is asked for again, which tells why.
+  // A task that disappears is asked for again, so that the error can say why.
   const [wasShown, setWasShown] = useState(false);
   if (data && !wasShown) {
     setWasShown(true);

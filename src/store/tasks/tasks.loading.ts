@@ -7,9 +7,9 @@ import type {AppThunk} from '../store';
 import {isOpened, prune, selectMineToDo} from './tasks.retention';
 import {links, records, tasks} from './tasks.tables';
 
-/** A list stops here, and asks for narrower filters. */
+/** A longer list is cut, and the user is asked to narrow the filters. */
 export const mostListed = 5000;
-/** So many of my open tasks, those due first, have their log fetched unasked. */
+/** How many of my open tasks, those due first, have their log fetched in advance. */
 const mostPrefetched = 200;
 const recordsPerRequest = 50;
 
@@ -43,7 +43,7 @@ export function loadTasks(
             (!after || compareTasks(task, after) > 0) &&
             (!last || compareTasks(task, last) <= 0) &&
             matches(task) &&
-            // Its own screen finds out what became of it.
+            // An open task is left to its screen, which says why it has gone.
             !isOpened(task.id);
           return {rows: items, covers, last, next_cursor};
         }),
@@ -72,7 +72,7 @@ export function prefetchMyRecords(orgId: string): AppThunk<Promise<void>> {
       tasks.select(getState()),
       records.select(getState()),
     ];
-    // By the server's rows: it knows nothing yet of what is unsent.
+    // Compares the stored rows, since the server has not seen unsent changes.
     const ids = selectMineToDo(getState())
       .slice(0, mostPrefetched)
       .flatMap(({id}) => stored.get(id) ?? [])

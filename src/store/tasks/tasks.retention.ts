@@ -10,7 +10,7 @@ import {selectSortedTasks, type TaskTest} from './tasks.lists';
 import {selectMyId, selectTasksById} from './tasks.selectors';
 import {links, records, tasks} from './tasks.tables';
 
-/** How many tasks stay that are not mine to do, on screen or unsent. */
+/** How many tasks are kept besides mine, those on screen and those unsent. */
 export const mostSpareTasks = 500;
 /** How many tasks keep their log and their list of files. */
 const mostRecords = 300;
@@ -62,7 +62,7 @@ function invalidateListsOf(dropped: Task[]): AppThunk {
   };
 }
 
-/** Drops what nobody needs, beginning with what changed longest ago. */
+/** Removes tasks and logs beyond the limits, the oldest first. */
 export function prune(orgId: string): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
