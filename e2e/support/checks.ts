@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
+import {setTimeout as pause} from 'node:timers/promises';
 import axe from 'axe-core';
 import type {Page} from 'playwright-core';
+
+// An opacity in motion has many decimals; one that is meant to stay has few.
+const isFading = `[...document.querySelectorAll('[style*="opacity"]')]
+  .some(({style}) => /^0[.][0-9]{3}/.test(style.opacity))`;
 
 /** What axe finds against WCAG 2.1 A and AA. */
 export async function accessProblems(page: Page) {
@@ -8,9 +13,9 @@ export async function accessProblems(page: Page) {
     await page.evaluate(axe.source);
   }
   // Text that is still fading in has too little contrast.
-  await page.waitForFunction(
-    `[...document.querySelectorAll('[style*="opacity"]')].every(({style}) => !/^0\\.\\d{3}/.test(style.opacity))`,
-  );
+  for (let tries = 0; tries < 100 && (await page.evaluate(isFading)); tries++) {
+    await pause(50);
+  }
   const violations = await page.evaluate<axe.Result[]>(
     `axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'], resultTypes: ['violations']})
       .then(results => results.violations)`,
