@@ -45,8 +45,10 @@ async function unprivilegedUser(): Promise<
   return {uid: await idOf('-u'), gid: await idOf('-g')};
 }
 
-/** Starts a throwaway cluster on loopback, with the default durability. */
-export async function startPostgres(): Promise<PostgresCluster> {
+/** Starts a throwaway cluster on loopback. Only timings and crashes need it `synced`. */
+export async function startPostgres({
+  synced = false,
+} = {}): Promise<PostgresCluster> {
   const programs = findPostgres();
   if (!programs) {
     throw new Error(
@@ -65,7 +67,7 @@ export async function startPostgres(): Promise<PostgresCluster> {
     });
   };
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k '' -N 300`;
+  const options = `-p ${port} -h 127.0.0.1 -k '' -N 300 -c fsync=${synced}`;
   const control = (action: 'start' | 'stop'): Promise<void> =>
     call('pg_ctl', [
       action,

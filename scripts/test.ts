@@ -1,14 +1,20 @@
-import {availableParallelism} from 'node:os';
+import {parseArgs} from 'node:util';
+import {isTestOf, nodeTests} from './checks/node-tests.ts';
 import {checkPhoneBundles} from './checks/phone-bundles.ts';
 import {requireProgram} from './checks/programs.ts';
 import {runSteps} from './checks/run-steps.ts';
-import {runEach, type Step, type StepLog} from './checks/step.ts';
+import {runTogether, type Step, type StepLog} from './checks/step.ts';
 import {installSeaweedIfAble} from './checks/seaweed.ts';
 import {startPostgres} from './postgres.ts';
 import {filesUnder, runMain} from './project.ts';
 
-// Each step keeps up to two cores busy.
-const lanes = Math.min(4, Math.max(1, Math.floor(availableParallelism() / 2)));
+const {
+  positionals,
+  values: {only},
+} = parseArgs({
+  allowPositionals: true,
+  options: {only: {type: 'string', default: ''}},
+});
 
 const linters = [
   [
@@ -16,8 +22,17 @@ const linters = [
     '.',
     '--ext=.ts,.tsx,.js,.cjs,.mjs',
     '--max-warnings=0',
+    '--cache',
+    '--cache-strategy=content',
+    '--cache-location=.cache/eslint',
   ],
-  ['node_modules/prettier/bin/prettier.cjs', '.', '--check'],
+  [
+    'node_modules/prettier/bin/prettier.cjs',
+    '.',
+    '--check',
+    '--cache',
+    '--cache-location=.cache/prettier',
+  ],
   [
     'node_modules/dependency-cruiser/bin/dependency-cruise.mjs',
     'contract',
@@ -39,22 +54,6 @@ function buildOnce(log: StepLog): Promise<string> {
   return built;
 }
 
-async function nodeTests(
-  folder: string,
-  log: StepLog,
-  env?: NodeJS.ProcessEnv,
-): Promise<void> {
-  const files = filesUnder(folder).filter(file => file.endsWith('.test.ts'));
-  if (files.length === 0) {
-    throw new Error(`There are no tests in ${folder}`);
-  }
-  const options = ['--test', '--test-concurrency=2', '--test-reporter=spec'];
-  const report = await log.node(['--import', 'tsx', ...options, ...files], env);
-  log.notes.push(
-    ...(report.match(/(?<=ℹ )(pass|skipped|todo) [1-9]\d*/g) ?? []),
-  );
-}
-
 async function withPostgres(
   log: StepLog,
   work: (env: NodeJS.ProcessEnv) => Promise<void>,
@@ -68,38 +67,62 @@ async function withPostgres(
   }
 }
 
-// The slowest first, so that the lanes finish together.
+// The slowest first, so that the cores finish together.
 const steps: Record<string, Step> = {
   async e2e(log) {
     const browser = await requireProgram('chromium', log);
     await buildOnce(log);
-    await nodeTests('e2e', log, {CHROMIUM_PATH: browser});
+    await nodeTests('e2e', only, log, {CHROMIUM_PATH: browser});
   },
   bundles: checkPhoneBundles,
   async operations(log) {
     await requireProgram('postgresql', log);
     await installSeaweedIfAble(log);
     await buildOnce(log);
-    await nodeTests('__tests__/operations', log);
+    await nodeTests('__tests__/operations', only, log);
   },
   postgres: log =>
-    withPostgres(log, env => nodeTests('__tests__/server', log, env)),
-  server: log => nodeTests('__tests__/server', log, {TEST_DATABASE: undefined}),
+    withPostgres(log, env => nodeTests('__tests__/server', only, log, env)),
+  server: log =>
+    nodeTests('__tests__/server', only, log, {TEST_DATABASE: undefined}),
   async app(log) {
-    await log.node(['node_modules/jest/bin/jest.js', '--ci', '--maxWorkers=2']);
+    await log.node([
+      'node_modules/jest/bin/jest.js',
+      '--ci',
+      '--maxWorkers=2',
+      `__tests__/app/.*${only}`,
+    ]);
     log.notes.push(...(log.output.match(/(?<=^Tests: +)\S.*/m) ?? []));
   },
   types: log =>
-    runEach(tsconfigs, file =>
-      log.node(['node_modules/typescript/bin/tsc', '-p', file]),
+    runTogether(tsconfigs, file =>
+      log.node([
+        'node_modules/typescript/bin/tsc',
+        '-p',
+        file,
+        '--incremental',
+        `--tsBuildInfoFile`,
+        `.cache/types/${file}`,
+      ]),
     ),
-  lint: log => runEach(linters, args => log.node(args)),
-  contract: log => nodeTests('__tests__/contract', log),
-  native: log => nodeTests('__tests__/native', log),
+  lint: log => runTogether(linters, args => log.node(args)),
+  contract: log => nodeTests('__tests__/contract', only, log),
+  native: log => nodeTests('__tests__/native', only, log),
 };
 
+/** The quick steps that have a test file of the area. */
+function stepsOfArea(): string[] {
+  const quick = ['contract', 'server', 'app'].filter(step =>
+    filesUnder(`__tests__/${step}`).some(file => isTestOf(only, file)),
+  );
+  if (quick.length === 0) {
+    throw new Error(`No test file has "${only}" in its name`);
+  }
+  return quick;
+}
+
 await runMain(async () => {
-  const names = process.argv.slice(2);
-  const passed = await runSteps(steps, {names, lanes, print: console.log});
+  const names = only && positionals.length === 0 ? stepsOfArea() : positionals;
+  const passed = await runSteps(steps, {names, print: console.log});
   process.exitCode = passed ? 0 : 1;
 });

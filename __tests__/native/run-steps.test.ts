@@ -12,7 +12,6 @@ async function run(...names) {
   const lines = [];
   const passed = await runSteps(steps, {
     names,
-    lanes: 1,
     print: line => lines.push(line),
   });
   return {passed, printed: lines.join('\n')};

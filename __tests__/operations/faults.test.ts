@@ -23,7 +23,9 @@ const kills = Number(process.env.KILLS ?? 3);
 for (const engine of ['SQLite', 'PostgreSQL']) {
   test(`${engine}: ${kills} kills in mid-write lose nothing acknowledged`, async t => {
     const cluster =
-      engine === 'PostgreSQL' ? stopAtEnd(await startPostgres()) : undefined;
+      engine === 'PostgreSQL'
+        ? stopAtEnd(await startPostgres({synced: true}))
+        : undefined;
     const settings = {
       DATA_DIR: await scratchFolder(),
       DATABASE_URL: cluster?.url,
@@ -49,7 +51,7 @@ for (const engine of ['SQLite', 'PostgreSQL']) {
 }
 
 test('a restarted database gives a clear error, then everything works again', async () => {
-  const cluster = stopAtEnd(await startPostgres());
+  const cluster = stopAtEnd(await startPostgres({synced: true}));
   const server = await serve({
     DATA_DIR: await scratchFolder(),
     DATABASE_URL: cluster.url,

@@ -8,32 +8,30 @@ interface Outcome {
 type Print = (text: string) => void;
 
 async function runStep(
-  name: string,
   step: Step,
+  log: StepLog,
   print: Print,
 ): Promise<Outcome> {
-  print(`… ${name}`);
-  const log = new StepLog();
-  const start = Date.now();
+  const {name} = log;
   let passed = true;
   try {
     await step(log);
   } catch (error) {
     passed = false;
     log.notes.push(error instanceof Error ? error.message : String(error));
-    print(`\n──── ${name} ────\n${log.output}`);
+    print(`\n──── ${name} ────\n${log.failedOutput}`);
   }
-  const seconds = `${Math.round((Date.now() - start) / 1000)} s`.padStart(6);
+  const seconds = `${Math.round(log.busyMs / 1000)} s`.padStart(6);
   const verdict = passed ? 'pass' : 'FAIL';
   const line = `${verdict}  ${name.padEnd(10)} ${seconds}  ${log.notes.join('; ')}`;
   print(line);
   return {passed, line};
 }
 
-/** Runs the named steps, or all, and tells whether every one of them passed. */
+/** Runs the named steps, or all, side by side, and tells whether every one of them passed. */
 export async function runSteps(
   steps: Record<string, Step>,
-  {names, lanes, print}: {names: string[]; lanes: number; print: Print},
+  {names, print}: {names: string[]; print: Print},
 ): Promise<boolean> {
   const known = Object.keys(steps);
   const unknown = names.find(name => !known.includes(name));
@@ -42,16 +40,17 @@ export async function runSteps(
       `No step is named "${unknown}". Choose from: ${known.join(' ')}`,
     );
   }
-  const queue = Object.entries(steps).filter(
+  const chosen = Object.entries(steps).filter(
     ([name]) => names.length === 0 || names.includes(name),
   );
-  const outcomes: Outcome[] = [];
-  const lane = async (): Promise<void> => {
-    for (let next = queue.shift(); next; next = queue.shift()) {
-      outcomes.push(await runStep(...next, print));
-    }
-  };
-  await Promise.all(Array.from({length: lanes}, lane));
+  print(`… ${chosen.map(([name]) => name).join(' ')}`);
+  const start = Date.now();
+  const outcomes = await Promise.all(
+    chosen.map(([name, step], rank) =>
+      runStep(step, new StepLog(name, rank), print),
+    ),
+  );
   print(`\nSummary\n${outcomes.map(({line}) => line).join('\n')}`);
+  print(`${Math.round((Date.now() - start) / 1000)} s in all, side by side`);
   return outcomes.every(({passed}) => passed);
 }
