@@ -5,6 +5,7 @@ import {attachmentApi} from '../../contract/attachments.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {startTestServer} from '../support/server.ts';
+import {signIn} from '../support/sign-in.ts';
 
 const server = await startTestServer({now: '2027-02-01T09:00:00Z'});
 after(() => server.stop());
@@ -156,4 +157,46 @@ test('a record holds the latest log and the files, and shows when it is stale', 
     rest.items.map(entry => entry.body),
     ['Step 3', 'Step 2', 'Step 1'],
   );
+});
+
+test("a former assignee's work is accepted for 30 days, though they no longer see the task", async () => {
+  const {employee, colleague, manager, task_id, load} = await assignedTask();
+  const photo = {files: [{name: 'rope.txt', content: 'Frayed'}]};
+  const toTask = {owner_type: 'task', owner_id: task_id} as const;
+  const work = {task_id, minutes: 60};
+  const others = await manager.call(taskLogApi.addActivity, {
+    task_id,
+    body: 'Mine',
+  });
+  await colleague.refused(404, taskLogApi.addActivity, work);
+  await manager.call(taskApi.update, {id: task_id, assignee_ids: [manager.id]});
+
+  const {id} = await employee.call(taskLogApi.addActivity, work);
+  const toActivity = {owner_type: 'activity', owner_id: id} as const;
+  const file = await employee.call(attachmentApi.upload, toActivity, photo);
+  await employee.call(attachmentApi.upload, toTask, photo);
+  await employee.call(taskLogApi.correctActivity, {task_id, id, minutes: 75});
+  assert.equal((await load()).total_minutes, 75);
+
+  await employee.refused(404, taskApi.get, {id: task_id});
+  await employee.refused(404, taskApi.update, {id: task_id, status: 'done'});
+  await employee.refused(404, taskLogApi.log, {task_id});
+  await employee.refused(404, attachmentApi.list, toTask);
+  await employee.refused(404, attachmentApi.file, {id: file.id});
+  await employee.refused(
+    404,
+    attachmentApi.upload,
+    {...toActivity, owner_id: others.id},
+    photo,
+  );
+  await colleague.refused(404, attachmentApi.upload, toTask, photo);
+
+  server.setClock('2027-03-03T08:00:00Z');
+  const later = await signIn(server.url, employee.login);
+  await later.call(taskLogApi.addActivity, work);
+  server.setClock('2027-03-03T10:00:00Z');
+  const tooLate = await signIn(server.url, employee.login);
+  await tooLate.refused(404, taskLogApi.addActivity, work);
+  await tooLate.refused(404, attachmentApi.upload, toActivity, photo);
+  await tooLate.refused(404, attachmentApi.upload, toTask, photo);
 });

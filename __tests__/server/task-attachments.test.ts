@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {attachmentApi} from '../../contract/attachments.ts';
 import {taskApi} from '../../contract/tasks.ts';
@@ -49,4 +50,29 @@ test('those who see the task are told of a new file', async t => {
     report,
   );
   assert.equal((await told).id, task.id);
+});
+
+test('a key that comes again with other bytes of the same size is refused', async () => {
+  const task = await employee.call(taskApi.create, {title: 'Tank'});
+  for (const id of [undefined, randomUUID()]) {
+    const input = {owner_type: 'task', owner_id: task.id, id} as const;
+    const headers = {'idempotency-key': randomUUID()};
+    const sending = content => ({headers, files: [{name: 'a.txt', content}]});
+    const first = await employee.call(
+      attachmentApi.upload,
+      input,
+      sending('one'),
+    );
+    const {code} = await employee.refused(
+      422,
+      attachmentApi.upload,
+      input,
+      sending('two'),
+    );
+    assert.equal(code, 'idempotency_key_reused');
+    assert.deepEqual(
+      await employee.call(attachmentApi.upload, input, sending('one')),
+      first,
+    );
+  }
 });

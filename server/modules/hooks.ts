@@ -14,6 +14,8 @@ export interface AttachmentOwner {
     context: MemberReading,
     ownerId: string,
   ): Promise<'none' | 'read' | 'attach' | 'manage'>;
+  /** Whether the caller may still upload, although `access` no longer allows it. */
+  acceptsLateFiles?(context: MemberReading, ownerId: string): Promise<boolean>;
   /** Tells those who see the record that its files changed. */
   changed(tx: Writing, orgId: string, ownerId: string): Promise<void>;
 }

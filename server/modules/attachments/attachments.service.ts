@@ -59,6 +59,19 @@ async function accessTo(
   return access;
 }
 
+async function accessToUpload(
+  context: MemberReading,
+  owner: AttachmentOwner,
+): Promise<Access> {
+  const rule = ruleFor(context, owner);
+  const access = await rule.access(context, owner.owner_id);
+  const isBarred = access === 'none' || access === 'read';
+  if (isBarred && (await rule.acceptsLateFiles?.(context, owner.owner_id))) {
+    return 'attach';
+  }
+  return found(access === 'none' ? undefined : access);
+}
+
 async function loadVisible(
   context: MemberReading,
   id: string,
@@ -73,7 +86,7 @@ async function admit(
   upload: Upload,
 ): Promise<Attachment | undefined> {
   const {caller} = context;
-  const access = await accessTo(context, upload);
+  const access = await accessToUpload(context, upload);
   const earlier = await findAttachment(context, caller.org_id, upload.id);
   if (!earlier) {
     if (access === 'read') {
@@ -113,7 +126,8 @@ export async function uploadAttachment(
   const upload = {...input, id: input.id ?? newId(), name};
   const earlier = await admit(context, upload);
   if (earlier) {
-    return earlier;
+    // Committed all the same, so that a key sent with other bytes is refused.
+    return context.commit(async () => earlier);
   }
   const content = await storeContent(services, file.path, name);
   const uploader = {org_id: caller.org_id, uploaded_by: caller.id};

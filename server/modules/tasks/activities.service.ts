@@ -13,6 +13,7 @@ import {
   invalidField,
   notFound,
 } from '../../platform/http/refusal.ts';
+import {wasLatelyAssigned} from './former-assignees.ts';
 import {
   filesOfEntries,
   findActivity,
@@ -20,11 +21,24 @@ import {
   presentActivity,
   updateActivity,
 } from './task-log.queries.ts';
-import {holdSeenTask, saveTask} from './task-rows.ts';
+import {findSeenTask, holdTask, lockTask, saveTask} from './task-rows.ts';
 import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
 
 async function withFiles(tx: MemberWriting, row: EntryRow): Promise<Activity> {
   return presentActivity(row, (await filesOfEntries(tx, [row])).get(row.id));
+}
+
+/** A task that the caller may log work on, although they may no longer see it. */
+async function lockTaskForWork(
+  tx: MemberWriting,
+  id: string,
+): Promise<TaskRow> {
+  await lockTask(tx, id);
+  const seen = await findSeenTask(tx, id);
+  if (!seen && !(await wasLatelyAssigned(tx, id))) {
+    throw notFound();
+  }
+  return seen ?? holdTask(tx, tx.caller.org_id, id);
 }
 
 export async function addActivity(
@@ -32,7 +46,7 @@ export async function addActivity(
   input: ParsedInputOf<typeof taskLogApi.addActivity>,
 ): Promise<Activity> {
   const {caller} = tx;
-  const task = await holdSeenTask(tx, input.task_id);
+  const task = await lockTaskForWork(tx, input.task_id);
   const earlier = input.id && (await findActivity(tx, caller.org_id, input.id));
   if (
     earlier &&
@@ -65,7 +79,7 @@ export async function lockOwnActivity(
   tx: MemberWriting,
   {task_id, id}: {task_id: string; id: string},
 ): Promise<{task: TaskRow; activity: EntryRow}> {
-  const task = await holdSeenTask(tx, task_id);
+  const task = await lockTaskForWork(tx, task_id);
   const activity = await findActivity(tx, task.org_id, id);
   if (activity?.task_id !== task.id) {
     throw notFound();

@@ -1,5 +1,6 @@
 import type {AttachmentOwner} from '../hooks.ts';
 import {found} from '../../platform/http/refusal.ts';
+import {wasLatelyAssigned} from './former-assignees.ts';
 import {findActivity} from './task-log.queries.ts';
 import {
   findReadableTask,
@@ -16,6 +17,7 @@ export const taskFiles: AttachmentOwner = {
     }
     return task.creator_id === context.caller.id ? 'manage' : 'attach';
   },
+  acceptsLateFiles: wasLatelyAssigned,
   async changed(tx, orgId, id) {
     const task = await holdTask(tx, orgId, id);
     await saveTask(tx, task, task, ['tasks', 'attachments']);
@@ -29,6 +31,13 @@ export const activityFiles: AttachmentOwner = {
       return 'none';
     }
     return activity.author_id === context.caller.id ? 'attach' : 'read';
+  },
+  async acceptsLateFiles(context, id) {
+    const activity = await findActivity(context, context.caller.org_id, id);
+    return (
+      activity?.author_id === context.caller.id &&
+      wasLatelyAssigned(context, activity.task_id)
+    );
   },
   async changed(tx, orgId, id) {
     const {task_id} = found(await findActivity(tx, orgId, id));

@@ -90,6 +90,21 @@ export async function logEdit(
   });
 }
 
+export function editsSince(
+  {db, caller}: MemberReading,
+  taskId: string,
+  since: string,
+): Promise<Pick<EntryRow, 'edit'>[]> {
+  return db
+    .selectFrom('task_entries')
+    .select('edit')
+    .where('org_id', '=', caller.org_id)
+    .where('task_id', '=', taskId)
+    .where('created_at', '>=', since)
+    .where('edit', 'is not', null)
+    .execute();
+}
+
 export function presentActivity(
   row: EntryRow,
   attachments: Activity['attachments'] = [],

@@ -20,6 +20,8 @@ export interface RequestKey extends Pick<
 > {
   /** What a confidential reply is sealed with. It is never stored. */
   secret?: string;
+  /** Keys stored before uploads were hashed have this hash, which leaves out the files' bytes. */
+  hashWithoutBytes: string;
 }
 
 interface Asked {
@@ -70,7 +72,10 @@ export function requestKey(
   return {
     user_id: userId,
     key: confidential ? digest(key) : key,
-    request_hash: digest(JSON.stringify(request)),
+    request_hash: digest(
+      JSON.stringify([...request, ...uploads.map(file => file.sha256)]),
+    ),
+    hashWithoutBytes: digest(JSON.stringify(request)),
     secret: confidential && key,
   };
 }
@@ -86,7 +91,8 @@ export async function applyOnce<Reply>(
   }
   await tx.lock(`request:${request.user_id}:${request.key}`);
   const [earlier] = await findReply(tx.db, request);
-  if (earlier && earlier.request_hash !== request.request_hash) {
+  const hashes = [request.request_hash, request.hashWithoutBytes];
+  if (earlier && !hashes.includes(earlier.request_hash)) {
     throw brokenRule('idempotency_key_reused', {
       en: 'This Idempotency-Key was already used for another request.',
       tr: 'Bu Idempotency-Key başka bir istek için kullanılmış.',

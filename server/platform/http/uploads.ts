@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {createWriteStream} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import {pipeline} from 'node:stream/promises';
@@ -15,6 +16,8 @@ export interface UploadedFile {
   path: string;
   name: string;
   size: number;
+  /** Of the bytes as they were sent. */
+  sha256: string;
 }
 
 /** `maxBytes` covers all of a request's files together. */
@@ -56,7 +59,13 @@ async function receive(
 
   async function save(part: MultipartFile): Promise<void> {
     const name = (part.filename ?? '').replaceAll('\0', '').slice(-255);
-    const file = {path: scratchPath(services.settings), name, size: 0};
+    const file = {
+      path: scratchPath(services.settings),
+      name,
+      size: 0,
+      sha256: '',
+    };
+    const hash = createHash('sha256');
     files.push(file);
     async function* counted(
       source: AsyncIterable<Buffer>,
@@ -67,10 +76,12 @@ async function receive(
         if (totalBytes > limits.maxBytes) {
           throw pastByteLimit(limits);
         }
+        hash.update(chunk);
         yield chunk;
       }
     }
     await pipeline(part.file, counted, createWriteStream(file.path));
+    file.sha256 = hash.digest('hex');
   }
 
   const parts = request.parts({
