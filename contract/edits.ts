@@ -2,6 +2,11 @@ import * as z from 'zod';
 import type {Endpoint} from './endpoint.ts';
 import type {Access} from './roles.ts';
 
+export const changedMeanwhile = {
+  en: 'Someone else changed this meanwhile, so your change was not saved.',
+  tr: 'Bu arada başka biri kaydı değiştirdiği için değişikliğiniz kaydedilmedi.',
+};
+
 export type FieldValues = Record<string, unknown>;
 
 /** One field, as an edit's author saw it, as they want it, and as it is now. */
@@ -168,4 +173,18 @@ export function baseFor(changes: object, seen: object): FieldValues {
       ([name]) => name !== 'id' && Reflect.get(changes, name) !== undefined,
     ),
   );
+}
+
+/** What differs from the values that a form began with. */
+export function changedFields<Values extends object>(
+  before: Partial<Values>,
+  after: Values,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const field of Object.keys(after) as (keyof Values)[]) {
+    if (!isSameValue(before[field], after[field])) {
+      changes[field] = after[field];
+    }
+  }
+  return changes;
 }

@@ -109,6 +109,11 @@ const projectSearch = paging.extend({
 
 export type ProjectSearch = z.output<typeof projectSearch>;
 
+export const closedProject = {
+  en: 'This project is closed or does not exist. Choose another.',
+  tr: 'Bu proje kapatılmış ya da bulunamadı. Başka bir proje seçin.',
+};
+
 export const projectApi = {
   names: endpoint({
     method: 'GET',

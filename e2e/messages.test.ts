@@ -37,6 +37,25 @@ async function openListening(person, path) {
   return page;
 }
 
+test('cancelling the only file of a message leaves no empty message', async () => {
+  const {employee, manager} = await org.team();
+  const page = await app.open(employee, `/messages/${manager.id}`);
+  await page.route('**/api/attachments', () => undefined);
+  await page.getByRole('button', {name: /^Attach/}).click();
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'File').click();
+  const buffer = Buffer.from('Pump 3');
+  await (
+    await choosing
+  ).setFiles({name: 'a.txt', mimeType: 'text/plain', buffer});
+  await text(page, 'a.txt').waitFor();
+  await button(page, 'Send').click();
+  await button(page, 'Cancel upload: a.txt').click();
+  await button(page, 'Cancel upload').click();
+  await page.goto('/not-sent');
+  await text(page, 'Everything has been sent').waitFor();
+});
+
 test('two browsers chat through a lost connection', async () => {
   const {employee, manager} = await org.team();
   const [field, office] = await Promise.all([

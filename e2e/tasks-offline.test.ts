@@ -160,7 +160,7 @@ test('a task, its subtask and an entry made offline arrive in order', async () =
   );
 });
 
-test('an entry for a task that was taken away meanwhile is kept under "not sent"', async () => {
+test('work logged offline is recorded although the task was reassigned meanwhile', async () => {
   const {manager, employee, colleague} = await newTeam();
   const {id} = await manager.call(taskApi.create, {
     title: 'Check the crane',
@@ -176,7 +176,8 @@ test('an entry for a task that was taken away meanwhile is kept under "not sent"
 
   await page.context().setOffline(false);
   await text(page, 'Not found').waitFor();
-  await button(page, 'Review').click();
-  await text(page, 'Activity on “Check the crane”').waitFor();
-  await text(page, 'The rope is frayed.').waitFor();
+  await untilEqual(async () => {
+    const {items} = await manager.call(taskLogApi.activities, {task_id: id});
+    return items.map(activity => activity.body);
+  }, ['The rope is frayed.']);
 });

@@ -4,6 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {ErrorBoundary} from './components/error-boundary';
 import {Spinner} from './components/loaded';
+import {ClashProvider} from './context/clashes';
 import {FeedbackProvider} from './context/feedback';
 import {useAccountLanguage} from './context/language';
 import {ThemeProvider} from './context/theme';
@@ -36,9 +37,11 @@ function CurrentStage(): ReactNode {
       <ErrorBoundary>
         {/* Nothing on screen outlives the organisation that it came from. */}
         <FeedbackProvider key={orgId}>
-          <Suspense>
-            <Stage />
-          </Suspense>
+          <ClashProvider>
+            <Suspense>
+              <Stage />
+            </Suspense>
+          </ClashProvider>
         </FeedbackProvider>
       </ErrorBoundary>
     </View>

@@ -94,6 +94,35 @@ test('a later text waits for an earlier message, which goes without its cancelle
   ]);
 });
 
+test.each([
+  ['its only file', '', 0, []],
+  ['the file of a message with words', 'Look', 0, ['Look']],
+  ['a message', 'Look', 1, []],
+])('discarding %s leaves nothing behind', async (_, body, place, arrives) => {
+  const {a, app, effects, send, received} = await chatting();
+  backend.standIn.goOffline();
+  const [id, record] = [randomUUID(), randomUUID()];
+  app.phone.keptFiles.set('a.txt', 'content');
+  const upload = app.dispatch(
+    app.outbox.enqueue({
+      endpoint: attachmentApi.upload,
+      input: {owner_type: 'message', owner_id: id, id: record},
+      orgId: a.id,
+      record,
+      needs: [id],
+      file: {uri: 'a.txt', name: 'a.txt', mime: 'text/plain', size: 7},
+    }),
+  );
+  const entries = [upload, send(body, {id, attachmentIds: [record]})];
+  app.dispatch(effects.discardWithMessageParts(entries[place]));
+  expect(app.select(app.outbox.selectUnsent)).toHaveLength(arrives.length);
+  backend.standIn.reset();
+  await eventually(() =>
+    expect(app.select(app.outbox.selectUnsent)).toEqual([]),
+  );
+  expect(bodies(await received())).toEqual(arrives);
+});
+
 test('a thread hides no gap, and loading the earlier messages closes it', async () => {
   const {a, app, effects, inA, peer, shown} = await chatting();
   for (const body of ['1', '2', '3']) {

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import {accountApi} from '../../contract/accounts.ts';
+import {taskLogApi} from '../../contract/tasks-log.ts';
+import {taskApi} from '../../contract/tasks.ts';
 import {eventually} from '../support/eventually.ts';
 import {withBackend} from './support/backend';
 import {launch} from './support/phone';
@@ -7,6 +9,73 @@ import {drained, queueOn, tasksOnServer, unsentTexts} from './support/queue';
 
 const backend = withBackend();
 const writes = /^(POST|PATCH) \/api\/(tasks|attachments)/;
+
+/** Two people who describe and assign the same tasks, each from what they last saw. */
+async function sharedEditing(org, me) {
+  const colleague = await org.join();
+  const spare = [await org.join(), await org.join(), await org.join()];
+  const descriptions: {id: string; from: string; to: string}[] = [];
+  const assigned: {id: string; member: string}[] = [];
+
+  /** The edit of one field, and what to note once it has been made. */
+  function editOf(field: string, task, pick: number, to: string) {
+    const {id, description, assignee_ids} = task;
+    const member = spare[pick % spare.length].id;
+    return field === 'description'
+      ? [
+          {description: to},
+          () => descriptions.push({id, from: description, to}),
+        ]
+      : [
+          {assignee_ids: [...new Set([...assignee_ids, member])]},
+          () => assigned.push({id, member}),
+        ];
+  }
+
+  return {
+    colleague,
+    onPhone(app, field: string, id: string, pick: number, to: string) {
+      require('../../src/locales');
+      const {editTask} = require('../../src/store/tasks');
+      const {
+        selectTasksById,
+      } = require('../../src/store/tasks/tasks.selectors');
+      const task = app.select(selectTasksById).get(id);
+      if (task) {
+        const [changes, note] = editOf(field, task, pick, to);
+        app.dispatch(
+          editTask(task, changes, {id: me.id, managerOf: () => null}),
+        );
+        note();
+      }
+    },
+    async byColleague(field: string, id: string, pick: number, to: string) {
+      const {status, body: task} = await colleague.attempt(taskApi.get, {id});
+      if (status === 200) {
+        const [changes, note] = editOf(field, task, pick, to);
+        const input = {id, ...changes, base: {[field]: task[field]}};
+        if ((await colleague.attempt(taskApi.update, input)).status === 200) {
+          note();
+        }
+      }
+    },
+    /** A text replaced only the one that its author saw, or is in "not sent". */
+    async check(clashing: string[]) {
+      for (const {id, from, to} of descriptions) {
+        const log = await me.call(taskLogApi.log, {task_id: id, limit: 500});
+        const replaced = log.items
+          .filter(entry => entry.to?.description === to)
+          .map(entry => entry.from.description);
+        expect(replaced).toEqual(clashing.includes(to) ? [] : [from]);
+      }
+      for (const {id, member} of assigned) {
+        expect((await me.call(taskApi.get, {id})).assignee_ids).toContain(
+          member,
+        );
+      }
+    },
+  };
+}
 
 /** Uses the app, and notes what the server and the "not sent" list must end with. */
 async function startStory() {
@@ -19,13 +88,18 @@ async function startStory() {
     [person.a.id]: [] as string[],
     [person.b.id]: [] as string[],
   };
+  const shared = {
+    [person.a.id]: await sharedEditing(person.a, person.inA),
+    [person.b.id]: await sharedEditing(person.b, person.inB),
+  };
   const notSent: string[] = [];
   const orgId = () => app.select(app.session.selectOrgId);
   const text = (valid = true) => `${count++}`.padStart(valid ? 3 : 201, '0');
 
   function create(valid: boolean) {
     const title = text(valid);
-    const {record} = queueOn(app).create(title);
+    const assignee_ids = [shared[orgId()].colleague.id];
+    const {record} = queueOn(app).create(title, {assignee_ids});
     created[orgId()].push(record);
     if (valid) {
       expected[orgId()][record] = {title, log: [], files: []};
@@ -48,6 +122,20 @@ async function startStory() {
     };
   const rename = (task, title) => (task.title = title);
 
+  /** One or both of the two edit a field, the phone first. */
+  const editShared =
+    (field: string, ...editors: string[]) =>
+    async (pick: number) => {
+      const ids = Object.keys(expected[orgId()]);
+      const id = ids[pick % ids.length];
+      if (id && editors.includes('phone')) {
+        shared[orgId()].onPhone(app, field, id, pick, text());
+      }
+      if (id && editors.includes('colleague')) {
+        await shared[orgId()].byColleague(field, id, pick + 1, text());
+      }
+    };
+
   const steps = {
     create: () => create(true),
     createInvalid: () => create(false),
@@ -55,6 +143,10 @@ async function startStory() {
     renameInvalid: onTask('rename', rename, false),
     log: onTask('log', (task, body) => task.log.push(body)),
     attach: onTask('attach', (task, name) => task.files.push(name)),
+    describe: editShared('description', 'phone'),
+    colleagueDescribes: editShared('description', 'colleague'),
+    bothDescribe: editShared('description', 'phone', 'colleague'),
+    bothAssign: editShared('assignee_ids', 'phone', 'colleague'),
     loseReplies: n => standIn.set(writes, 'lost-reply', 1 + (n % 3)),
     loseRefresh: () => standIn.set(/auth\/refresh/, 'lost-reply'),
     expireToken: () => standIn.set(writes, 'unauthorised'),
@@ -91,7 +183,16 @@ async function startStory() {
 
   async function check() {
     await drained(app);
-    expect(unsentTexts(app)).toEqual(notSent);
+    const clashing = app
+      .select(app.outbox.selectRefused)
+      .filter(entry => entry.refusal.code === 'changed_meanwhile')
+      .map(entry => entry.text);
+    expect(unsentTexts(app).filter(each => !clashing.includes(each))).toEqual(
+      notSent,
+    );
+    for (const editing of Object.values(shared)) {
+      await editing.check(clashing);
+    }
     expect(await tasksOnServer(person.inA)).toEqual(expected[person.a.id]);
     expect(await tasksOnServer(person.inB)).toEqual(expected[person.b.id]);
   }
@@ -111,6 +212,10 @@ const weights = {
   renameInvalid: 1,
   log: 4,
   attach: 3,
+  describe: 2,
+  colleagueDescribes: 2,
+  bothDescribe: 3,
+  bothAssign: 3,
   loseReplies: 3,
   loseRefresh: 1,
   expireToken: 2,
@@ -131,7 +236,7 @@ const step = fc.tuple(
   fc.nat(5),
 );
 
-test('every entry is applied exactly once, or is in the "not sent" list', async () => {
+test('every entry is applied exactly once, or is in the "not sent" list, and erases no colleague’s edit', async () => {
   const story = fc.array(step, {minLength: 20, maxLength: 40, size: 'max'});
   await fc.assert(
     fc.asyncProperty(story, async chosen => {

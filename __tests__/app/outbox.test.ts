@@ -206,6 +206,22 @@ test('a slow upload holds up only its own task, and can be cancelled', async () 
   expect([unsentTexts(app), app.phone.keptFiles.size]).toEqual([[], 0]);
 });
 
+test.each([{error: 500}, {page: 502}] as const)(
+  'an upload that keeps meeting %j says why, holds nothing up, and still arrives',
+  async fault => {
+    const {app, queue, inA, standIn} = await start();
+    standIn.set(uploads, fault, Infinity);
+    const {record} = queue.create('Pump');
+    const upload = queue.attach(record, 'photo.txt');
+    await app.outbox.whenDelivered(queue.rename(record, 'Finished'));
+    const [failing] = app.select(app.outbox.selectUnsent);
+    expect(app.outbox.problemOf(failing)).toBeTruthy();
+    standIn.reset();
+    await app.outbox.whenDelivered(upload);
+    expect((await tasksOnServer(inA))[record].files).toEqual(['photo.txt']);
+  },
+);
+
 test('an upload whose file is gone is refused, not tried for ever', async () => {
   const {app, queue} = await start();
   const upload = queue.attach(queue.create('Pump').record, 'gone.txt');

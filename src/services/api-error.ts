@@ -1,3 +1,4 @@
+import {changedMeanwhile} from '../../contract/edits.ts';
 import type {ErrorReply} from '../../contract/endpoint.ts';
 import type {Phrase} from '../../contract/language.ts';
 import type {FieldProblems} from '../../contract/validation.ts';
@@ -22,6 +23,7 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields: FieldProblems;
+  readonly current: ErrorReply['current'];
 
   constructor(kind: ApiErrorKind, reply: ErrorReply, status = 0) {
     super(reply.message);
@@ -30,6 +32,7 @@ export class ApiError extends Error {
     this.status = status;
     this.code = reply.code;
     this.fields = reply.fields ?? {};
+    this.current = reply.current;
   }
 }
 
@@ -70,6 +73,7 @@ const localErrors = {
     en: 'This could not be saved because the device has no room left.',
     tr: 'Cihazda yer kalmadığı için kaydedilemedi.',
   },
+  changed_meanwhile: {kind: 'refused', ...changedMeanwhile},
   depends_on_unsent: {
     kind: 'refused',
     en: 'The record that this belongs to was not sent.',

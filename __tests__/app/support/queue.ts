@@ -23,8 +23,10 @@ export function queueOn(app: App) {
   const table = {name: 'tasks'};
 
   return {
-    create: (title: string) =>
-      enqueue(taskApi.create, {id: randomUUID(), title}, title, {table}),
+    create: (title: string, fields = {}) =>
+      enqueue(taskApi.create, {id: randomUUID(), title, ...fields}, title, {
+        table,
+      }),
     rename: (id: string, title: string) =>
       enqueue(taskApi.update, {id, title}, title, {table}),
     log: (task_id: string, body: string) =>

@@ -1,10 +1,11 @@
 import {sql} from 'kysely';
 import {dateIn} from '../../../contract/dates.ts';
 import type {Page} from '../../../contract/fields.ts';
-import type {
-  Project,
-  ProjectOverview,
-  ProjectSearch,
+import {
+  closedProject,
+  type Project,
+  type ProjectOverview,
+  type ProjectSearch,
 } from '../../../contract/projects.ts';
 import {startOfDate} from '../../../contract/tasks-dates.ts';
 import {shareOfProgress} from '../../../contract/tasks-tree.ts';
@@ -47,10 +48,7 @@ export async function checkOpenProject(
 ): Promise<void> {
   const project = await findProject(context, context.caller.org_id, id);
   if (project?.status !== 'active') {
-    throw invalidField('project_id', {
-      en: 'This project is closed or does not exist. Choose another.',
-      tr: 'Bu proje kapatılmış ya da bulunamadı. Başka bir proje seçin.',
-    });
+    throw invalidField('project_id', closedProject);
   }
 }
 

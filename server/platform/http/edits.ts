@@ -1,4 +1,5 @@
 import {
+  changedMeanwhile,
   mergeEdit,
   type EditEndpoint,
   type FieldValues,
@@ -19,14 +20,11 @@ const changedByAnother = {
   tr: 'Bu arada başka biri bu alanı değiştirdi.',
 };
 
-function changedMeanwhile(clashes: FieldValues): Refusal {
+function refusalOf(clashes: FieldValues): Refusal {
   return new Refusal(
     409,
     'changed_meanwhile',
-    {
-      en: 'Someone else changed this meanwhile, so your change was not saved.',
-      tr: 'Bu arada başka biri kaydı değiştirdiği için değişikliğiniz kaydedilmedi.',
-    },
+    changedMeanwhile,
     Object.fromEntries(
       Object.keys(clashes).map(name => [name, changedByAnother]),
     ),
@@ -44,7 +42,7 @@ export async function mergedChanges<E extends EditEndpoint>(
   const current = given.base ? await loadCurrent() : {};
   const {changes, clashes} = mergeEdit(endpoint, given, current);
   if (Object.keys(clashes).length > 0) {
-    throw changedMeanwhile(clashes);
+    throw refusalOf(clashes);
   }
   return changes as ChangesOf<E>;
 }

@@ -10,14 +10,16 @@ import {useWrite} from '../../store/api';
 import {Button} from '../button';
 import {Form, TextField, useEndpointForm} from '../form';
 import {Notice} from '../notice';
+import type {TaskPlace} from '../tasks/add-sheet';
 import {Muted} from '../text';
 
 interface Props {
   note: string;
+  place: TaskPlace;
   onSuggested: (note: string, suggestion: Suggestion) => void;
 }
 
-export function NoteForm({note, onSuggested}: Props): ReactNode {
+export function NoteForm({note, place, onSuggested}: Props): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const [ask] = useWrite(assistantApi.suggest);
@@ -32,7 +34,9 @@ export function NoteForm({note, onSuggested}: Props): ReactNode {
     );
   };
   const writeByHand = (): Promise<void> =>
-    form.submit(values => go.replace('TaskForm', {description: values.note}));
+    form.submit(values =>
+      go.replace('TaskForm', {...place, description: values.note}),
+    );
 
   return (
     <>

@@ -17,6 +17,7 @@ import {SectionTitle} from '../text';
 
 interface Props {
   suggestion: Suggestion;
+  projectId?: string;
   onBack: () => void;
 }
 
@@ -27,7 +28,11 @@ const suggested = newTask.pick({
   priority: true,
 });
 
-export function SuggestionForm({suggestion, onBack}: Props): ReactNode {
+export function SuggestionForm({
+  suggestion,
+  projectId,
+  onBack,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const form = useEndpointForm(suggested, suggestion);
@@ -38,7 +43,9 @@ export function SuggestionForm({suggestion, onBack}: Props): ReactNode {
       <Form
         form={form}
         submitLabel={t('assistant.accept')}
-        onSubmit={values => go.replace('TaskForm', values)}>
+        onSubmit={values =>
+          go.replace('TaskForm', {...values, project_id: projectId})
+        }>
         <TextField
           control={control}
           name="title"

@@ -6,7 +6,8 @@ import {useConfirm} from '../../context/feedback';
 import {useAppDispatch, useAppSelector} from '../../store';
 import type {QueuedAttachment} from '../../store/attachments';
 import {useOnline} from '../../store/connection';
-import {discard, retry, selectProgress} from '../../store/outbox';
+import {discardWithMessageParts} from '../../store/messages';
+import {problemOf, retry, selectProgress} from '../../store/outbox';
 import {layout} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {IconButton} from '../button';
@@ -46,7 +47,7 @@ function Progress({entry: {id, file}}: {entry: QueuedAttachment}): ReactNode {
   );
 }
 
-function Refusal({message}: {message: string}): ReactNode {
+function Problem({message}: {message: string}): ReactNode {
   const {colors} = useAppTheme();
   return (
     <View style={layout.row}>
@@ -66,12 +67,13 @@ interface Props {
   onOpen: () => void;
 }
 
-/** A file on its way to the server, or one that the server refused. */
+/** A file on its way to the server, or one that did not get there. */
 export function QueuedRow({entry, onOpen}: Props): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const {file, refusal} = entry;
+  const {file} = entry;
+  const problem = problemOf(entry);
   const {name} = file;
 
   // A photo from the camera exists nowhere else.
@@ -84,7 +86,7 @@ export function QueuedRow({entry, onOpen}: Props): ReactNode {
       danger: true,
     });
     if (isSure) {
-      dispatch(discard(entry.id));
+      dispatch(discardWithMessageParts(entry));
     }
   };
 
@@ -96,7 +98,7 @@ export function QueuedRow({entry, onOpen}: Props): ReactNode {
         onPress={onOpen}
         right={
           <>
-            {refusal ? (
+            {problem ? (
               <IconButton
                 icon="refresh"
                 label={t('files.retry', {name})}
@@ -110,13 +112,13 @@ export function QueuedRow({entry, onOpen}: Props): ReactNode {
             />
           </>
         }>
-        {refusal ? (
+        {problem ? (
           <Muted>{t('common.sync.failed')}</Muted>
         ) : (
           <Progress entry={entry} />
         )}
       </FileRow>
-      {refusal ? <Refusal message={refusal.message} /> : null}
+      {problem ? <Problem message={problem} /> : null}
     </>
   );
 }

@@ -6,13 +6,13 @@ import {space} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Notice} from '../notice';
-import type {EndpointForm} from './use-endpoint-form';
+import type {EndpointForm, Save} from './use-endpoint-form';
 import {useConfirmDiscard} from './use-leave-guard';
 
 interface Props<Values extends FieldValues> {
   form: EndpointForm<Values>;
   /** Whatever it throws is shown, and the input is kept. */
-  onSubmit: (values: Values) => unknown;
+  onSubmit: Save<Values>;
   submitLabel?: string;
   disabled?: boolean;
   children: ReactNode;
@@ -73,8 +73,8 @@ export function FormDialog<Values extends FieldValues>(
       onDismiss();
     }
   };
-  const saveAndClose = async (values: Values): Promise<void> => {
-    await onSubmit(values);
+  const saveAndClose: Save<Values> = async (values, began) => {
+    await onSubmit(values, began);
     onDismiss();
   };
   return (

@@ -19,9 +19,12 @@ import {describeError} from '../describe-error';
 import {settleBlanks} from './blanks';
 import {useLeaveGuard} from './use-leave-guard';
 
+/** `began` is what the form held when it opened or was last saved: an edit's `base`. */
+export type Save<Values> = (values: Values, began: Values) => unknown;
+
 export type EndpointForm<Values extends FieldValues> = UseFormReturn<Values> & {
   /** Validates, runs `save`, and shows whatever it throws. */
-  submit: (save: (values: Values) => unknown) => Promise<void>;
+  submit: (save: Save<Values>) => Promise<void>;
   /** Why the last attempt failed, for the place above the button. */
   refusal: string | undefined;
 };
@@ -88,7 +91,8 @@ export function useEndpointForm<Values extends FieldValues>(
     try {
       await form.handleSubmit(
         async values => {
-          await save(values);
+          const began = form.formState.defaultValues as Values;
+          await save(values, settleBlanks(schema, began));
           form.reset(form.getValues());
         },
         () => {

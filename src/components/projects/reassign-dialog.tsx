@@ -63,16 +63,17 @@ export function ReassignDialog(props: Props): ReactNode {
   const toast = useToast();
   const viewer = useTaskViewer();
   const {nameOf} = useDirectory();
-  const assign = (assignee_ids: string[]): void =>
-    dispatch(editTask(task, {assignee_ids}, viewer));
+  const assign = (before: string[], assignee_ids: string[]): void =>
+    dispatch(editTask({...task, assignee_ids: before}, {assignee_ids}, viewer));
   const handTo = (id: string): void => {
     const staying = task.assignee_ids.filter(
       each => each !== from && each !== id,
     );
-    assign([...staying, id]);
+    const handed = [...staying, id];
+    assign(task.assignee_ids, handed);
     toast.show(t('projects.reassigned', {name: nameOf(id)}), {
       label: t('common.undo'),
-      onPress: () => assign(task.assignee_ids),
+      onPress: () => assign(handed, task.assignee_ids),
     });
   };
   return (

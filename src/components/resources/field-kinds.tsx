@@ -63,10 +63,14 @@ export function choice<Value extends string>(
       const options = values.map(value => ({value, label: t(keyOf(value))}));
       return <ChipsField {...props} options={options} />;
     },
+    inWords: (value, {t}) => t(keyOf(value)),
   };
 }
 
 /** For a field whose value the summary shows. */
-export function inputOnly<Value>({Input}: FieldKind<Value>): FieldKind<Value> {
-  return {Input};
+export function inputOnly<Value>({
+  Input,
+  fact,
+}: FieldKind<Value>): FieldKind<Value> {
+  return {Input, inWords: fact};
 }

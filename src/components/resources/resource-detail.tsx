@@ -24,6 +24,7 @@ import {useAction} from '../../hooks/use-action';
 import {fieldsOf} from './field-list';
 import {captionOf} from './resource-list';
 import {statusMark} from './status';
+import {useRecordEdit} from './use-record-edit';
 import {useWords, type Summary, type ResourceView} from './view';
 
 interface Shown {
@@ -54,11 +55,12 @@ function Heading({summary}: {summary: Summary}): ReactNode {
   );
 }
 
-function StatusChooser({view: {api, statuses}, item}: Shown): ReactNode {
+function StatusChooser({view, item}: Shown): ReactNode {
+  const {statuses} = view;
   const words = useWords();
-  const [update] = useWrite(api.update);
+  const update = useRecordEdit(view);
   const [move, busy] = useAction((status: Status | null) =>
-    update({status, id: item.id}),
+    update({status, id: item.id}, item),
   );
   if (!statuses || !item.may_edit.includes('status')) {
     return null;

@@ -1,6 +1,7 @@
 import {useRef, useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {changedFields} from '../../../contract/edits.ts';
 import type {Entry} from '../../../contract/resources.ts';
 import {useGo} from '../../navigation/go';
 import {skip, useRead, useWrite} from '../../store/api';
@@ -13,6 +14,7 @@ import {NotAuthorised} from '../not-authorised';
 import {Screen} from '../screen';
 import {SectionTitle} from '../text';
 import {fieldsOf} from './field-list';
+import {useRecordEdit} from './use-record-edit';
 import {useWords, type ResourceView} from './view';
 
 interface EditorProps {
@@ -100,16 +102,10 @@ function ExistingRecord({
   item,
 }: Pick<Props, 'view'> & {item: Entry}): ReactNode {
   const go = useGo();
-  const [update] = useWrite(view.api.update);
+  const update = useRecordEdit(view);
   const [initial] = useState<Entry & FieldValues>(item);
-  // Only what was changed is sent, so that someone else's change survives.
   const save = async (values: FieldValues): Promise<void> => {
-    const changed = Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initial[name]),
-    );
-    const changes = Object.fromEntries(changed);
-    await update({...changes, id: item.id});
+    await update({...changedFields(initial, values), id: item.id}, initial);
     go.back();
   };
   if (initial.may_edit.length === 0) {

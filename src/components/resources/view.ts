@@ -42,6 +42,8 @@ export interface FieldKind<Value> {
   Input: (props: InputProps) => ReactNode;
   /** A line of the page's facts. */
   fact?: (value: Value, words: Words) => string | null;
+  /** The value in words where there is no `fact`, for choosing between two versions. */
+  inWords?: (value: Value, words: Words) => string | null;
   /** A section of its own, under the field's name. */
   section?: (value: Value) => ReactNode;
 }

@@ -6,9 +6,14 @@ import {layout} from '../../styles';
 import {ActionSheet} from '../action-sheet';
 import {Row} from '../rows';
 
+/** The project or the calendar day in which a new task was started. */
+export interface TaskPlace {
+  project_id?: string;
+  due_at?: string;
+}
+
 interface Props {
-  /** What the full form starts with. */
-  prefill: {project_id?: string; due_at?: string};
+  prefill: TaskPlace;
   onDismiss: () => void;
 }
 
@@ -27,7 +32,7 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
           icon="lightning-bolt-outline"
           title={t('tasks.add.quick')}
           description={t('tasks.add.quickHint')}
-          onPress={() => open('QuickTask')}
+          onPress={() => open('QuickTask', prefill)}
         />
         <Row
           icon="form-select"
@@ -39,7 +44,7 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
           icon="creation-outline"
           title={t('assistant.screens.Assistant.title')}
           description={t('assistant.hint')}
-          onPress={() => open('Assistant')}
+          onPress={() => open('Assistant', prefill)}
         />
       </View>
     </ActionSheet>

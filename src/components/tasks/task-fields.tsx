@@ -10,7 +10,7 @@ import {compareTasks} from '../../../contract/tasks-filters.ts';
 import {mayLiftApproval} from '../../../contract/tasks-rules.ts';
 import {taskTree, treeRows} from '../../../contract/tasks-tree.ts';
 import {
-  type newTask,
+  newTask,
   openStatuses,
   repeats,
   type Task,
@@ -34,6 +34,12 @@ import {LeaveWarnings} from './leave-warnings';
 import {usePriorityOptions, useProjectOptions} from './task-options';
 
 export type TaskValues = z.input<typeof newTask>;
+
+const inForm = newTask.omit({id: true, status: true});
+
+export function formValuesOf(task: Task): z.output<typeof inForm> {
+  return inForm.parse(task);
+}
 
 interface Props {
   form: EndpointForm<TaskValues>;
@@ -139,7 +145,7 @@ export function TaskFields({form, task}: Props): ReactNode {
       <SelectField
         {...field('project_id')}
         optional
-        options={useProjectOptions(task?.project_id)}
+        options={useProjectOptions(form.formState.defaultValues?.project_id)}
       />
       <AfterFirstPaint>
         <ParentField form={form} task={task} />

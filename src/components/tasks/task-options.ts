@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {projectApi} from '../../../contract/projects.ts';
+import {closedProject, projectApi} from '../../../contract/projects.ts';
 import {priorities} from '../../../contract/tasks.ts';
-import {useRead} from '../../store/api';
+import {useLanguage} from '../../context/language';
+import {ApiError, useRead} from '../../store/api';
 import type {Option} from '../tabs';
 import {priorityKey} from './task-looks';
 
@@ -21,4 +22,16 @@ export function useProjectOptions(chosen?: string | null): Option<string>[] {
         .map(({id, name}) => ({value: id, label: name})),
     [projects, chosen],
   );
+}
+
+/** Refuses at once, offline too, a project that the server would refuse later. */
+export function useProjectCheck(): (id: string | null | undefined) => void {
+  const projects = useRead(projectApi.names, {}).data?.items;
+  const message = closedProject[useLanguage()];
+  return id => {
+    if (projects?.find(project => project.id === id)?.status === 'closed') {
+      const fields = {project_id: message};
+      throw new ApiError('refused', {code: 'invalid_input', message, fields});
+    }
+  };
 }

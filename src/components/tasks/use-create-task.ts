@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import {changedFields} from '../../../contract/edits.ts';
 import {type NewTask, taskChanges} from '../../../contract/tasks.ts';
 import {useAppDispatch} from '../../store';
 import {
@@ -8,7 +9,7 @@ import {
   useTaskViewer,
 } from '../../store/tasks';
 import type {AttachmentDraft} from '../files/use-attachment-draft';
-import {changedFields} from './changed-fields';
+import {useProjectCheck} from './task-options';
 
 /** Queues a task and then its files, and gives its id. */
 export function useCreateTask(
@@ -19,7 +20,9 @@ export function useCreateTask(
   const held = useTasksById();
   // If a file could not be kept, saving again must not make a second task.
   const created = useRef<string>(undefined);
+  const checkProject = useProjectCheck();
   return async fields => {
+    checkProject(fields.project_id);
     const earlier = held.get(created.current ?? '');
     if (earlier) {
       const changes = changedFields(earlier, taskChanges.parse(fields));

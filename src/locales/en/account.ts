@@ -18,7 +18,7 @@ export const account = {
     },
     NotSent: {
       title: 'Not sent',
-      help: 'Tasks, activities, attachments and messages are kept on this device until the server has them. They go by themselves when there is a connection.\n\nA change that the server refused stays here with the reason and your text. Try it again once the cause is gone, or copy the text and discard it.',
+      help: 'Tasks, activities, attachments and messages are kept on this device until the server has them. They go by themselves when there is a connection.\n\nA change that the server refused stays here with the reason and your text. Edit it and send it again, try again once the cause is gone, or discard it. If someone else changed the same thing meanwhile, Compare shows both values and lets you keep one.',
     },
     NotFound: {
       title: 'Page not found',
@@ -62,6 +62,9 @@ export const account = {
   },
   notSent: {
     refused: 'Refused by the server',
+    compare: 'Compare',
+    task: 'Task',
+    recipient: 'Recipient',
     empty: 'Everything has been sent',
     discardTitle: 'Discard this change?',
     discardMessage: 'It exists only on this device and cannot be brought back.',

@@ -71,6 +71,14 @@ export const common = {
     crashed: 'This screen could not be shown',
     crashedHint: 'What you have saved is safe.',
   },
+  clash: {
+    title: 'Changed meanwhile',
+    intro: 'Someone else changed this too. Choose which to keep.',
+    mine: 'Yours',
+    theirs: 'Saved now',
+    empty: '(empty)',
+    keep: 'Save choice',
+  },
   form: {
     checkFields: 'Check the marked fields.',
     leaveTitle: 'Discard your changes?',

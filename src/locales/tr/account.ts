@@ -20,7 +20,7 @@ export const account: typeof english = {
     },
     NotSent: {
       title: 'Gönderilmeyenler',
-      help: 'Görevler, aktiviteler, ekler ve mesajlar sunucuya ulaşana kadar bu cihazda saklanır; bağlantı geldiğinde kendiliğinden gönderilir.\n\nSunucunun kabul etmediği değişiklikler, nedeni ve yazdığınız metinle birlikte burada kalır. Sorun giderildiğinde yeniden deneyebilir ya da metni kopyalayıp kaydı silebilirsiniz.',
+      help: 'Görevler, aktiviteler, ekler ve mesajlar sunucuya ulaşana kadar bu cihazda saklanır; bağlantı geldiğinde kendiliğinden gönderilir.\n\nSunucunun kabul etmediği değişiklikler, nedeni ve yazdığınız metinle birlikte burada kalır. Düzenleyip yeniden gönderebilir, sorun giderildiğinde yeniden deneyebilir ya da silebilirsiniz. Bu arada başka biri aynı şeyi değiştirdiyse Karşılaştır iki değeri de gösterir; hangisinin kalacağını siz seçersiniz.',
     },
     NotFound: {
       title: 'Sayfa bulunamadı',
@@ -64,6 +64,9 @@ export const account: typeof english = {
   },
   notSent: {
     refused: 'Sunucunun kabul etmedikleri',
+    compare: 'Karşılaştır',
+    task: 'Görev',
+    recipient: 'Alıcı',
     empty: 'Tüm değişiklikler gönderildi',
     discardTitle: 'Bu değişiklik silinsin mi?',
     discardMessage:

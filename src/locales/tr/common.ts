@@ -73,6 +73,14 @@ export const common: typeof english = {
     crashed: 'Bu ekran gösterilemedi',
     crashedHint: 'Kaydettiğiniz bilgiler güvende.',
   },
+  clash: {
+    title: 'Bu arada değişmiş',
+    intro: 'Bunu başka biri de değiştirdi. Hangisinin kalacağını seçin.',
+    mine: 'Sizinki',
+    theirs: 'Şu an kayıtlı olan',
+    empty: '(boş)',
+    keep: 'Seçileni kaydet',
+  },
   form: {
     checkFields: 'İşaretli alanları kontrol edin.',
     leaveTitle: 'Değişiklikler silinsin mi?',

@@ -8,12 +8,13 @@ import {PendingMark} from '../../components/pending-mark';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
 import {useAction} from '../../hooks/use-action';
+import {ResendButtons} from '../../components/unsent/resend-buttons';
 import {useConfirm} from '../../context/feedback';
 import {fileSharing} from '../../services/share-file';
 import {useAppDispatch, useAppSelector} from '../../store';
+import {discardWithMessageParts} from '../../store/messages';
 import {
-  discard,
-  retry,
+  problemOf,
   selectRefused,
   selectUnsent,
   type OutboxEntry,
@@ -26,7 +27,8 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
   const confirm = useConfirm();
   const memberships = useMemberships();
   const organisation = memberships.find(each => each.org_id === entry.orgId);
-  const {id, text, refusal, file} = entry;
+  const {text, file} = entry;
+  const problem = problemOf(entry);
   // A photo from the camera exists nowhere else.
   const [saveCopy] = useAction(async () => file && fileSharing.save(file));
   const confirmDiscard = async (): Promise<void> => {
@@ -37,7 +39,7 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
       danger: true,
     });
     if (sure) {
-      dispatch(discard(id));
+      dispatch(discardWithMessageParts(entry));
     }
   };
   return (
@@ -45,9 +47,9 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
       title={entry.label}
       subtitle={memberships.length > 1 ? organisation?.org_name : undefined}
       at={entry.createdAt}
-      right={<PendingMark state={refusal ? 'failed' : 'pending'} />}
+      right={<PendingMark state={problem ? 'failed' : 'pending'} />}
       actions={
-        refusal && (
+        problem && (
           <>
             {file ? (
               <Button onPress={() => saveCopy()}>{t('files.save')}</Button>
@@ -55,20 +57,18 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
             <Button danger onPress={confirmDiscard}>
               {t('common.discard')}
             </Button>
-            <Button mode="contained" onPress={() => dispatch(retry(id))}>
-              {t('common.retry')}
-            </Button>
+            <ResendButtons entry={entry} />
           </>
         )
       }>
-      {text || refusal ? (
+      {text || problem ? (
         <>
           {text ? (
             <Text selectable variant="bodyMedium">
               {text}
             </Text>
           ) : null}
-          {refusal ? <Notice tone="danger" text={refusal.message} /> : null}
+          {problem ? <Notice tone="danger" text={problem} /> : null}
         </>
       ) : null}
     </Card>

@@ -22,6 +22,7 @@ import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {SectionTitle} from '../../components/text';
 import {useGo} from '../../navigation/go';
+import {useEdit} from '../../hooks/use-edit';
 import {skip, useRead, useWrite} from '../../store/api';
 
 type Values = z.input<typeof newAnnouncement>;
@@ -31,7 +32,7 @@ function Editor({existing}: {existing?: Announcement}): ReactNode {
   const go = useGo();
   const draft = useAttachmentDraft();
   const [create] = useWrite(announcementApi.create);
-  const [update] = useWrite(announcementApi.update);
+  const update = useEdit(announcementApi.update);
   const form = useEndpointForm(newAnnouncement, {
     title: existing?.title ?? '',
     body: existing?.body ?? '',
@@ -45,10 +46,10 @@ function Editor({existing}: {existing?: Announcement}): ReactNode {
   // If its files cannot be queued, saving again must not publish a second one.
   const createdId = useRef<string>(undefined);
 
-  const save = async (values: Values): Promise<void> => {
+  const save = async (values: Values, began: Values): Promise<void> => {
     if (existing) {
       const published_at = isOut ? undefined : values.published_at;
-      await update({...values, published_at, id: existing.id});
+      await update({...values, published_at, id: existing.id}, began);
       return go.back();
     }
     const id = (createdId.current ??= (await create(values)).id);

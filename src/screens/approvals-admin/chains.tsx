@@ -25,7 +25,8 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {Text} from '../../components/text';
-import {useRead, useWrite} from '../../store/api';
+import {useEdit} from '../../hooks/use-edit';
+import {useRead} from '../../store/api';
 import {useDirectory} from '../../store/session';
 import {layout, space, useIsWide} from '../../styles';
 
@@ -37,6 +38,20 @@ function useKindName(type: SubjectType): (kind: LinkKind) => string {
       : t(`approvals.links.${kind}`);
 }
 
+function useHolderName(type: SubjectType): (link: ChainLink) => string {
+  const {t} = useTranslation();
+  const {nameOf, colleagues} = useDirectory();
+  const kindName = useKindName(type);
+  return ({kind, member_id}) => {
+    if (kind !== 'member') {
+      return kindName(kind);
+    }
+    const name = nameOf(member_id);
+    const hasLeft = name && !colleagues.some(({id}) => id === member_id);
+    return hasLeft ? t('approvalsAdmin.chains.left', {name}) : name;
+  };
+}
+
 function ChainDialog({
   chain,
   onDismiss,
@@ -46,7 +61,10 @@ function ChainDialog({
 }): ReactNode {
   const {t} = useTranslation();
   const kindName = useKindName(chain.subject_type);
-  const [send] = useWrite(chainApi.set);
+  const holderOf = useHolderName(chain.subject_type);
+  const send = useEdit(chainApi.set, (_, steps) =>
+    (steps as ChainLink[]).map(holderOf).join(' → '),
+  );
   const form = useEndpointForm(chainApi.set, chain);
   const {control} = form;
   const {fields, append, remove} = useFieldArray({control, name: 'steps'});
@@ -55,7 +73,7 @@ function ChainDialog({
     <FormDialog
       form={form}
       title={t(`approvals.types.${chain.subject_type}`)}
-      onSubmit={values => send(values)}
+      onSubmit={send}
       onDismiss={onDismiss}>
       {fields.map(({id}, index) => (
         <View key={id} style={layout.row}>
@@ -97,18 +115,9 @@ function ChainDialog({
 
 function ChainCard({chain}: {chain: Chain}): ReactNode {
   const {t} = useTranslation();
-  const {nameOf, colleagues} = useDirectory();
-  const kindName = useKindName(chain.subject_type);
+  const holderOf = useHolderName(chain.subject_type);
   const [editing, setEditing] = useState(false);
   const title = t(`approvals.types.${chain.subject_type}`);
-  const holderOf = ({kind, member_id}: ChainLink): string => {
-    if (kind !== 'member') {
-      return kindName(kind);
-    }
-    const name = nameOf(member_id);
-    const hasLeft = name && !colleagues.some(({id}) => id === member_id);
-    return hasLeft ? t('approvalsAdmin.chains.left', {name}) : name;
-  };
   return (
     <>
       <Card

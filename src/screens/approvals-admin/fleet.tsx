@@ -16,6 +16,7 @@ import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
 import {Table, type Column} from '../../components/table';
+import {useEdit} from '../../hooks/use-edit';
 import {useRead, useWrite} from '../../store/api';
 
 interface DialogProps {
@@ -28,14 +29,16 @@ function VehicleDialog({vehicle, onDismiss}: DialogProps): ReactNode {
   const {id, name = '', plate = '', active = true} = vehicle;
   const {t} = useTranslation();
   const [create] = useWrite(vehicleApi.create);
-  const [update] = useWrite(vehicleApi.update);
+  const update = useEdit(vehicleApi.update);
   const form = useEndpointForm(newVehicle, {name, plate, active});
   const {control} = form;
   return (
     <FormDialog
       form={form}
       title={id ? name : t('approvalsAdmin.fleet.add')}
-      onSubmit={values => (id ? update({...values, id}) : create(values))}
+      onSubmit={(values, began) =>
+        id ? update({...values, id}, began) : create(values)
+      }
       onDismiss={onDismiss}>
       <TextField control={control} name="name" label={t('vehicles.vehicle')} />
       <TextField

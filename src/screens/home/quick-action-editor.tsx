@@ -13,7 +13,7 @@ import {Row, RowGroup} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../hooks/use-action';
 import {useGo} from '../../navigation/go';
-import {useWrite} from '../../store/api';
+import {useEdit} from '../../hooks/use-edit';
 import {useHome} from '../../store/home';
 import {space} from '../../styles';
 
@@ -95,15 +95,18 @@ export default function QuickActionEditor(): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const read = useHome();
-  const [send] = useWrite(homeApi.saveQuickActions);
-  const [edited, setEdited] = useState<QuickActionKey[]>();
+  const send = useEdit(homeApi.saveQuickActions);
+  const [edit, setEdit] = useState<Record<'began' | 'now', QuickActionKey[]>>();
+  const edited = edit?.now;
   const saved = read.data?.quick_actions.map(action => action.action_key) ?? [];
+  const began = edit?.began ?? saved;
+  const setEdited = (now: QuickActionKey[]): void => setEdit({began, now});
   const chosen = useQuickActions(edited ?? saved);
   const isSaved = useRef(false);
   const changed = edited !== undefined && edited.join() !== saved.join();
   useLeaveGuard(changed, isSaved);
   const [save, busy] = useAction(async () => {
-    await send({action_keys: edited ?? saved});
+    await send({action_keys: edited ?? saved}, {action_keys: began});
     isSaved.current = true;
     go.back();
   });

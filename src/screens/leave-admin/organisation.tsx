@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -19,13 +19,19 @@ import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {useToast} from '../../context/feedback';
+import {useEdit} from '../../hooks/use-edit';
 import {useRead, useWrite} from '../../store/api';
 import {useMayCall} from '../../store/session';
 
-function Settings({organisation}: {organisation: Organisation}): ReactNode {
+interface SettingsProps {
+  organisation: Organisation;
+  refresh: () => unknown;
+}
+
+function Settings({organisation, refresh}: SettingsProps): ReactNode {
   const {t} = useTranslation();
   const toast = useToast();
-  const [update] = useWrite(organisationApi.update);
+  const update = useEdit(organisationApi.update);
   const {name, locale, time_zone, work_days, country} = organisation;
   const form = useEndpointForm(organisationApi.update, {
     name,
@@ -33,11 +39,19 @@ function Settings({organisation}: {organisation: Organisation}): ReactNode {
     time_zone,
     work_days,
   });
+  const {reset, formState} = form;
+  // A newer copy replaces the form's values, unless something has been typed.
+  useEffect(() => {
+    if (!formState.isDirty) {
+      reset({name, locale, time_zone, work_days});
+    }
+  }, [reset, formState.isDirty, name, locale, time_zone, work_days]);
   return (
     <Form
       form={form}
-      onSubmit={async values => {
-        await update(values);
+      onSubmit={async (values, began) => {
+        await update(values, began);
+        await refresh();
         toast.show(t('common.saved'));
       }}>
       {country === 'TR' && !organisation.work_week_confirmed ? (
@@ -94,11 +108,7 @@ export default function AdminOrganisation(): ReactNode {
     <Screen read={read}>
       <Loaded read={read}>
         {organisation => (
-          // The cached copy shows first; a newer one must replace the form's values.
-          <Settings
-            key={JSON.stringify(organisation)}
-            organisation={organisation}
-          />
+          <Settings organisation={organisation} refresh={read.refresh} />
         )}
       </Loaded>
       {isOperator ? (

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   notificationApi,
   type Preference,
+  type PreferenceChange,
 } from '../../../contract/notifications.ts';
 import {Divider} from '../../components/divider';
 import {Icon} from '../../components/icon';
@@ -21,29 +22,41 @@ import {useAppTheme} from '../../themes';
 
 const channels = ['in_app', 'push', 'email'] as const;
 
-/** Shows a change at once, saves changes in order, and takes back one that fails. */
-function useChoice(stored: Preference): [Preference, (to: Preference) => void] {
-  const {showError} = useToast();
-  const [save] = useWrite(notificationApi.setPreferences);
-  const [chosen, setChosen] = useState<Preference>();
-  const turn = useRef<Promise<unknown>>(Promise.resolve());
-  const choose = (to: Preference): void => {
-    setChosen(to);
-    turn.current = turn.current
-      .then(() => save({items: [to]}))
-      .catch((error: unknown) => {
-        setChosen(now => (now === to ? undefined : now));
-        showError(error);
-      });
-  };
-  return [chosen ?? stored, choose];
+type Channel = (typeof channels)[number];
+
+interface RowProps {
+  stored: Preference;
+  refresh: () => unknown;
 }
 
-function TypeRow({stored}: {stored: Preference}): ReactNode {
+/**
+ * Shows a tick at once and sends only that tick, in order. Once it has been
+ * answered the server's settings show again, with any change made elsewhere.
+ */
+function useChoice({
+  stored,
+  refresh,
+}: RowProps): [Preference, (channel: Channel, on: boolean) => void] {
+  const {showError} = useToast();
+  const [save] = useWrite(notificationApi.setPreferences);
+  const [unanswered, setUnanswered] = useState<PreferenceChange[]>([]);
+  const turn = useRef<Promise<unknown>>(Promise.resolve());
+  const choose = (channel: Channel, on: boolean): void => {
+    const change = {type: stored.type, [channel]: on};
+    setUnanswered(changes => [...changes, change]);
+    turn.current = turn.current
+      .then(() => save({items: [change]}))
+      .then(() => refresh(), showError)
+      .then(() => setUnanswered(changes => changes.slice(1)));
+  };
+  return [Object.assign({...stored}, ...unanswered), choose];
+}
+
+function TypeRow({stored, refresh}: RowProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {mail_available} = useAccount();
-  const [preference, choose] = useChoice(stored);
+  const [preference, choose] = useChoice({stored, refresh});
   const name = t(`notifications.types.${stored.type}`);
   return (
     <>
@@ -64,7 +77,7 @@ function TypeRow({stored}: {stored: Preference}): ReactNode {
               aria-checked={checked}
               disabled={disabled}
               style={[styles.column, styles.box]}
-              onPress={() => choose({...preference, [channel]: !checked})}>
+              onPress={() => choose(channel, !checked)}>
               <Icon
                 source={checked ? 'checkbox-marked' : unchecked}
                 size={24}
@@ -97,7 +110,7 @@ export default function NotificationSettings(): ReactNode {
               ))}
             </View>
             {items.map(item => (
-              <TypeRow key={item.type} stored={item} />
+              <TypeRow key={item.type} stored={item} refresh={read.refresh} />
             ))}
           </View>
         )}

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   memberApi,
@@ -12,15 +12,15 @@ import {PersonForm} from '../../components/people-admin/person-form';
 import {Screen} from '../../components/screen';
 import {useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
-import {useRead, useWrite} from '../../store/api';
+import {useEdit} from '../../hooks/use-edit';
+import {useRead} from '../../store/api';
 
-export default function Person({id}: {id: string}): ReactNode {
+function Editor({person}: {person: Member}): ReactNode {
   const {t} = useTranslation();
   const toast = useToast();
   const go = useGo();
-  const read = useRead(memberApi.get, {id});
-  const [update] = useWrite(memberApi.update);
-  // Only what was edited is sent, so a colleague's edit of another field survives.
+  const update = useEdit(memberApi.update);
+  const [seen] = useState(person);
   const save = async (
     values: NewMember,
     edited: (keyof Member)[],
@@ -30,17 +30,22 @@ export default function Person({id}: {id: string}): ReactNode {
         edited.some(name => name === field),
       ),
     );
-    await update({...changes, id});
+    await update({...changes, id: person.id}, seen);
     toast.show(t('common.saved'));
     go.back();
   };
+  return <PersonForm person={person} onSubmit={save} />;
+}
+
+export default function Person({id}: {id: string}): ReactNode {
+  const read = useRead(memberApi.get, {id});
   return (
     <Screen title={read.data?.display_name}>
       <Loaded read={read}>
         {person => (
           <>
             <AccessCard person={person} />
-            <PersonForm person={person} onSubmit={save} />
+            <Editor person={person} />
           </>
         )}
       </Loaded>

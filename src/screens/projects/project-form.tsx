@@ -1,5 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {changedFields} from '../../../contract/edits.ts';
 import {
   newProject,
   projectApi,
@@ -14,9 +15,9 @@ import {
 } from '../../components/form';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
-import {changedFields} from '../../components/tasks/changed-fields';
 import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
+import {useEdit} from '../../hooks/use-edit';
 import {useRead, useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';
 
@@ -28,11 +29,16 @@ interface FieldsProps {
 function Fields({project, onSubmit}: FieldsProps): ReactNode {
   const {t} = useTranslation();
   const {name, description, owner_id, start, end} = project;
-  const [began] = useState({name, description, owner_id, start, end});
-  const form = useEndpointForm(newProject, began);
+  const form = useEndpointForm(newProject, {
+    name,
+    description,
+    owner_id,
+    start,
+    end,
+  });
   const {control} = form;
   return (
-    <Form form={form} onSubmit={values => onSubmit(values, began)}>
+    <Form form={form} onSubmit={onSubmit}>
       <TextField control={control} name="name" label={t('projects.name')} />
       <TextField
         control={control}
@@ -83,9 +89,9 @@ function EditProject({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const read = useRead(projectApi.get, {id});
-  const [send] = useWrite(projectApi.update);
+  const update = useEdit(projectApi.update);
   const save: FieldsProps['onSubmit'] = async (values, began) => {
-    await send({...changedFields(began, values), id});
+    await update({...changedFields(began, values), id}, began);
     go.back();
   };
   return (

@@ -14,26 +14,28 @@ import {
 } from '../../components/form';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
+import {useTaskValueText} from '../../components/tasks/detail/use-field-text';
 import {
   usePriorityOptions,
   useProjectOptions,
 } from '../../components/tasks/task-options';
 import {useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
-import {useRead, useWrite} from '../../store/api';
+import {useEdit} from '../../hooks/use-edit';
+import {useRead} from '../../store/api';
 
 function DefaultsForm({defaults}: {defaults: Defaults}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const toast = useToast();
-  const [send] = useWrite(taskApi.saveQuickDefaults);
+  const send = useEdit(taskApi.saveQuickDefaults, useTaskValueText());
   const form = useEndpointForm(taskApi.saveQuickDefaults, defaults);
   const {control} = form;
   return (
     <Form
       form={form}
-      onSubmit={async values => {
-        await send(values);
+      onSubmit={async (values, began) => {
+        await send(values, began);
         toast.show(t('common.saved'));
         go.back();
       }}>

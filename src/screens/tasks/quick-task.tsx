@@ -16,6 +16,7 @@ import {TextField, useEndpointForm, useLeaveGuard} from '../../components/form';
 import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
+import type {TaskPlace} from '../../components/tasks/add-sheet';
 import {useFieldText} from '../../components/tasks/detail/use-field-text';
 import {LeaveWarnings} from '../../components/tasks/leave-warnings';
 import type {TaskValues} from '../../components/tasks/task-fields';
@@ -31,7 +32,7 @@ import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
 import {useMembership} from '../../store/session';
 
-interface Params {
+interface Params extends TaskPlace {
   /** The id of a share from another app, to start from. */
   id?: string;
   description?: string;
@@ -94,6 +95,8 @@ function Uploads({taskId}: {taskId: string}): ReactNode {
 function Composer({
   id: shareId,
   description = '',
+  project_id,
+  due_at,
   onUploading,
 }: Params & {onUploading: (taskId: string) => void}): ReactNode {
   const {t} = useTranslation();
@@ -102,11 +105,16 @@ function Composer({
   const draft = useAttachmentDraft();
   const create = useCreateTask(draft);
   const defaults = useRead(taskApi.quickDefaults, {}).data;
-  const fields = quickTaskFields(
+  const usual = quickTaskFields(
     defaults ?? initialQuickTaskDefaults,
     useMembership(),
     useFormat().today(),
   );
+  const fields = {
+    ...usual,
+    project_id: project_id ?? usual.project_id,
+    due_at: due_at ?? usual.due_at,
+  };
   const form = useEndpointForm(newTask, {title: '', description});
   const {control, formState} = form;
   const [problems, setProblems] = useState<string[]>([]);

@@ -1,5 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {changedFields} from '../../../contract/edits.ts';
 import {
   newTask,
   normalPriority,
@@ -14,14 +15,17 @@ import {Button} from '../../components/button';
 import {NotLoaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
-import {changedFields} from '../../components/tasks/changed-fields';
-import {TaskFields, type TaskValues} from '../../components/tasks/task-fields';
+import {
+  formValuesOf,
+  TaskFields,
+  type TaskValues,
+} from '../../components/tasks/task-fields';
 import {useCreateTask} from '../../components/tasks/use-create-task';
+import {useSaveTaskEdit} from '../../components/tasks/use-save-task-edit';
 import {SectionTitle} from '../../components/text';
 import {useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
-import {useAppDispatch} from '../../store';
-import {editTask, useTask, useTaskViewer} from '../../store/tasks';
+import {useTask, useTaskViewer} from '../../store/tasks';
 
 /** What a new task starts with. */
 interface Prefill {
@@ -48,19 +52,16 @@ function startingValues(prefill: Prefill, myId: string): TaskValues {
   };
 }
 
-const editable = newTask.omit({id: true, status: true});
-
 function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const go = useGo();
   const toast = useToast();
   const viewer = useTaskViewer();
   const draft = useAttachmentDraft();
   const create = useCreateTask(draft);
-  // Compared with how the form began, a colleague's change meanwhile is not undone.
+  const saveEdit = useSaveTaskEdit();
   const [initial] = useState(() =>
-    task ? editable.parse(task) : startingValues(prefill, viewer.id),
+    task ? formValuesOf(task) : startingValues(prefill, viewer.id),
   );
   const form = useEndpointForm(newTask, initial);
   const {isDirty, isSubmitting} = form.formState;
@@ -69,9 +70,7 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
   const save = async (values: TaskValues): Promise<void> => {
     if (task) {
       const changes = changedFields(initial, taskChanges.parse(values));
-      if (Object.keys(changes).length > 0) {
-        dispatch(editTask(task, changes, viewer));
-      }
+      await saveEdit(task, changes, initial);
       await draft.attachTo({owner_type: 'task', owner_id: task.id});
       go.back();
       return;

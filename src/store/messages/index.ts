@@ -1,4 +1,4 @@
-export {enqueueMessage} from './messages.effects';
+export {discardWithMessageParts, enqueueMessage} from './messages.effects';
 export {
   type ConversationLine,
   type UnsentMessage,

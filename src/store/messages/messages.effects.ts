@@ -10,7 +10,14 @@ import type {ChatChannel} from '../../services/chat';
 import {newId} from '../../services/ids';
 import {announceChange} from '../api/freshness';
 import type {AppStore} from '../follow';
-import {enqueue, type OutboxEntry, setTransport} from '../outbox';
+import {
+  discard,
+  enqueue,
+  entriesFor,
+  selectUnsent,
+  setTransport,
+  type OutboxEntry,
+} from '../outbox';
 import type {AppThunk} from '../store';
 import {messages, selectStored} from './messages.selectors';
 
@@ -19,6 +26,7 @@ const pageSize = 50;
 export function enqueueMessage(
   orgId: string,
   {id = newId(), ...message}: NewMessage,
+  replaces?: OutboxEntry,
 ): AppThunk<OutboxEntry<NewMessage>> {
   return enqueue({
     endpoint: messageApi.send,
@@ -30,7 +38,34 @@ export function enqueueMessage(
     table: messages,
     label: i18next.t('messages.message'),
     text: message.body ?? '',
+    replaces,
   });
+}
+
+/** Discards an entry, and leaves neither an empty message nor a message's stray files. */
+export function discardWithMessageParts({id, record}: OutboxEntry): AppThunk {
+  return (dispatch, getState) => {
+    const unsent = selectUnsent(getState());
+    const fileIdsOf = ({input}: OutboxEntry<NewMessage>): string[] =>
+      input.attachmentIds ?? [];
+    const message = entriesFor(unsent, messageApi.send).find(
+      each => each.id === id || fileIdsOf(each).includes(record),
+    );
+    const fileIds = message ? fileIdsOf(message) : [];
+    const left = fileIds.filter(fileId => fileId !== record);
+    if (message?.id === id) {
+      const files = unsent.filter(each => fileIds.includes(each.record));
+      [message, ...files].forEach(each => dispatch(discard(each.id)));
+      return;
+    }
+    if (message && (message.input.body || left.length > 0)) {
+      const input = {...message.input, attachmentIds: left};
+      dispatch(enqueueMessage(message.orgId, input, message));
+    } else if (message) {
+      dispatch(discard(message.id));
+    }
+    dispatch(discard(id));
+  };
 }
 
 /** Loads a thread's latest messages, or those before a position. */
@@ -54,7 +89,7 @@ export function forgetEarlier(orgId: string, threadId: string): AppThunk {
   };
 }
 
-/** The user may have cancelled an upload while its message waited for it. */
+/** A stored queue may hold a message that still names a cancelled upload. */
 async function withUploadedFiles({
   input,
   record,
@@ -65,7 +100,10 @@ async function withUploadedFiles({
   }
   const owner = {owner_type: 'message', owner_id: record} as const;
   const {items} = await call(attachmentApi.list, owner, {orgId});
-  return {...input, attachmentIds: items.map(file => file.id)};
+  const attachmentIds = input.attachmentIds.filter(id =>
+    items.some(file => file.id === id),
+  );
+  return {...input, attachmentIds};
 }
 
 /**

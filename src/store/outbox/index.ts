@@ -3,10 +3,11 @@ export {
   discard,
   enqueue,
   type QueuedWrite,
+  resend,
   retry,
   whenDelivered,
 } from './outbox.effects';
-export type {OutboxEntry} from './outbox.entry';
+export {type OutboxEntry, problemOf} from './outbox.entry';
 export {useDeliveredSince, useUnsent} from './outbox.hooks';
 export {
   entriesFor,

@@ -3,6 +3,7 @@ import {callRoute} from '../../services/api';
 import {type ApiError, localError, toApiError} from '../../services/api-error';
 import {readCredentials} from '../../services/credentials';
 import {localFiles} from '../../services/local-file';
+import {reachability} from '../../services/reachability';
 import {announceChange} from '../api/freshness';
 import type {AppThunk} from '../store';
 import type {Row} from '../tables';
@@ -21,7 +22,7 @@ import {receipts} from './outbox.selectors';
 import {isStored, readEntries, removeEntry, writeEntry} from './outbox.storage';
 
 const mostReceipts = 100;
-const mostCrashes = 4;
+const mostBrokenUploads = 3;
 
 type Transport<Input = unknown, Reply = unknown> = (
   entry: OutboxEntry<Input>,
@@ -121,9 +122,13 @@ function settle(entry: OutboxEntry, reply: unknown): AppThunk {
 }
 
 /** Moves an entry, and all that cannot succeed without it, to "not sent". */
-function refuse(entry: OutboxEntry, {code, message}: ApiError): void {
+function refuse(entry: OutboxEntry, {code, message, current}: ApiError): void {
   if (isStored(entry)) {
-    writeEntry({...entry, refusal: {code, message}});
+    writeEntry({
+      ...entry,
+      refusal: {code, message, current},
+      failures: undefined,
+    });
     refuseDependants();
   }
 }
@@ -141,14 +146,34 @@ export function refuseDependants(): void {
   }
 }
 
-const crashes = new Map<string, number>();
+/** For each upload, how often the line broke under it and then came back. */
+const breaks = new Map<string, number>();
 
-/** An entry that keeps breaking the server lets unrelated ones go first. */
-function nextToSend(lane: Lane): OutboxEntry | undefined {
-  const entries = ownEntries();
-  const keepsCrashing = ({id}: OutboxEntry): boolean =>
-    (crashes.get(id) ?? 0) >= mostCrashes;
-  return nextInLane(entries, lane, keepsCrashing) ?? nextInLane(entries, lane);
+/**
+ * Whether a failure lies with this entry and not with the connection. A gateway
+ * that cuts one large file off looks like a lost signal, until it has done so
+ * several times.
+ */
+function isOwnFailure(
+  {id, file}: OutboxEntry,
+  error: ApiError,
+  wasOnline: boolean,
+): boolean {
+  if (!file) {
+    return error.status === 500;
+  }
+  if (error.kind === 'offline' && wasOnline) {
+    breaks.set(id, (breaks.get(id) ?? 0) + 1);
+    return (breaks.get(id) ?? 0) >= mostBrokenUploads;
+  }
+  return error.kind === 'failed';
+}
+
+function noteFailure(entry: OutboxEntry, {message}: ApiError): void {
+  if (isStored(entry)) {
+    const count = (entry.failures?.count ?? 0) + 1;
+    writeEntry({...entry, failures: {count, message}});
+  }
 }
 
 export type Outcome = 'idle' | 'moved-on' | 'try-later';
@@ -156,16 +181,18 @@ export type Outcome = 'idle' | 'moved-on' | 'try-later';
 /** Sends a lane's next entry, if it has one. */
 export function deliverNext(lane: Lane): AppThunk<Promise<Outcome>> {
   return async dispatch => {
-    const entry = nextToSend(lane);
+    const entry = nextInLane(ownEntries(), lane);
     if (!entry) {
       return 'idle';
     }
+    const wasOnline = reachability.get();
     try {
       dispatch(settle(entry, await dispatch(send(entry))));
     } catch (failure) {
       const error = toApiError(failure);
-      if (error.status === 500) {
-        crashes.set(entry.id, (crashes.get(entry.id) ?? 0) + 1);
+      if (isOwnFailure(entry, error, wasOnline)) {
+        noteFailure(entry, error);
+        dispatch(showEntries());
       }
       if (['offline', 'failed', 'signed-out'].includes(error.kind)) {
         return 'try-later';

@@ -18,6 +18,7 @@ import {
 } from './outbox.entry';
 import {sendNow} from './outbox.lanes';
 import {
+  isStored,
   onOutboxChangedElsewhere,
   readEntries,
   removeEntry,
@@ -36,6 +37,8 @@ export interface QueuedWrite<E extends Endpoint> extends Pick<
   file?: LocalFile;
   /** The table that takes the reply as a row. */
   table?: {name: string};
+  /** An unsent entry that this one is a changed version of. It takes its place. */
+  replaces?: OutboxEntry;
 }
 
 function carryOn(): AppThunk {
@@ -46,12 +49,24 @@ function carryOn(): AppThunk {
   };
 }
 
+/** When an activity is moved to another task, its files go with it. */
+function passOnNeeds(before: OutboxEntry, after: OutboxEntry): void {
+  const isGone = (id: string): boolean =>
+    before.needs.includes(id) && !after.needs.includes(id);
+  for (const entry of ownEntries()) {
+    if (entry.needs.includes(after.record) && entry.needs.some(isGone)) {
+      const kept = entry.needs.filter(id => !isGone(id));
+      writeEntry({...entry, needs: [...kept, ...after.needs]});
+    }
+  }
+}
+
 /** The entry is on the device when this returns. If not, it throws. */
 export function enqueue<E extends Endpoint>(
   write: QueuedWrite<E>,
 ): AppThunk<OutboxEntry<InputOf<E>>> {
   return dispatch => {
-    const {endpoint, needs = [], table, ...rest} = write;
+    const {endpoint, needs = [], table, replaces, ...rest} = write;
     const userId = readCredentials()?.user_id;
     if (!userId) {
       throw localError('signed_out');
@@ -64,8 +79,10 @@ export function enqueue<E extends Endpoint>(
       version: 1,
       id: newId(),
       // The clock orders two tabs' entries, but may itself be set back.
-      order: Math.max(Date.now(), (ownEntries().pop()?.order ?? 0) + 1),
-      createdAt: new Date().toISOString(),
+      order:
+        replaces?.order ??
+        Math.max(Date.now(), (ownEntries().pop()?.order ?? 0) + 1),
+      createdAt: replaces?.createdAt ?? new Date().toISOString(),
       userId,
       method: endpoint.method,
       path: endpoint.path,
@@ -74,6 +91,11 @@ export function enqueue<E extends Endpoint>(
       table: table?.name,
     };
     writeEntry(entry);
+    if (replaces) {
+      removeEntry(replaces);
+      passOnNeeds(replaces, entry);
+      requeue(entry.id);
+    }
     dispatch(carryOn());
     return entry;
   };
@@ -90,19 +112,38 @@ function withPrerequisites(entries: OutboxEntry[], id: string): OutboxEntry[] {
   return chain;
 }
 
-/** Queues a refused entry again, with what it needs and what it held up. */
+function requeue(entryId: string): void {
+  const stopped = ownEntries().filter(
+    entry => entry.refusal || entry.id === entryId,
+  );
+  const again = new Set(withPrerequisites(stopped, entryId));
+  for (const entry of stopped) {
+    const heldUp = entry.refusal?.code === 'depends_on_unsent';
+    if (heldUp && [...again].some(other => dependsOn(entry, other))) {
+      again.add(entry);
+    }
+  }
+  for (const entry of again) {
+    writeEntry({...entry, refusal: undefined, failures: undefined});
+  }
+}
+
+/** Sends a refused or failing entry again now, with what it needs and what it held up. */
 export function retry(entryId: string): AppThunk {
   return dispatch => {
-    const refused = ownEntries().filter(entry => entry.refusal);
-    const again = new Set(withPrerequisites(refused, entryId));
-    for (const entry of refused) {
-      const heldUp = entry.refusal?.code === 'depends_on_unsent';
-      if (heldUp && [...again].some(other => dependsOn(entry, other))) {
-        again.add(entry);
-      }
-    }
-    again.forEach(entry => writeEntry({...entry, refusal: undefined}));
+    requeue(entryId);
     dispatch(carryOn());
+  };
+}
+
+/** Queues a refused edit again, once the user has chosen between its clashing values. */
+export function resend(entry: OutboxEntry, input: unknown): AppThunk {
+  return dispatch => {
+    if (isStored(entry)) {
+      // The server keeps no key of a request that it refused, so the id can stay.
+      writeEntry({...entry, input});
+      dispatch(retry(entry.id));
+    }
   };
 }
 

@@ -1,11 +1,8 @@
-import type {Endpoint} from '../../../contract/endpoint.ts';
+import type {Endpoint, ErrorReply} from '../../../contract/endpoint.ts';
 import type {Topic} from '../../../contract/events.ts';
 import type {LocalFile} from '../../services/local-file.types';
 
-export interface Refusal {
-  code: string;
-  message: string;
-}
+export type Refusal = Omit<ErrorReply, 'fields'>;
 
 /**
  * A write that waits to be sent. Entries outlive updates of the app: only add
@@ -37,6 +34,8 @@ export interface OutboxEntry<Input = unknown> {
   table?: string;
   /** Set while it is in the "not sent" list. */
   refusal?: Refusal;
+  /** How many attempts failed although there was a connection, and why the last did. */
+  failures?: {count: number; message: string};
 }
 
 /** A delivered entry, remembered until reads have caught up with it. */
@@ -82,23 +81,42 @@ export function dependsOn(entry: OutboxEntry, other: OutboxEntry): boolean {
   );
 }
 
+const failuresToStepAside: Record<Lane, number> = {writes: 4, uploads: 1};
+
+const failureCount = (entry: OutboxEntry): number => entry.failures?.count ?? 0;
+
+/** Whether it is still tried by itself, but no longer expected to arrive soon. */
+export function keepsFailing(entry: OutboxEntry): boolean {
+  return failureCount(entry) >= failuresToStepAside[laneOf(entry)];
+}
+
+/** Why an entry has not arrived, unless it is simply waiting for its turn. */
+export function problemOf(entry: OutboxEntry): string | undefined {
+  const failure = keepsFailing(entry) ? entry.failures : undefined;
+  return (entry.refusal ?? failure)?.message;
+}
+
 /**
- * The entry that a lane sends next. Each lane goes in order, and an entry
- * also waits for everything earlier, in either lane, that touches its records.
+ * The entry that a lane sends next. Each lane goes in order, and an entry also
+ * waits for everything earlier, in either lane, that touches its records. One
+ * that keeps failing goes last, and a failing upload holds up only what needs it.
  */
 export function nextInLane(
   entries: OutboxEntry[],
   lane: Lane,
-  passOver: (entry: OutboxEntry) => boolean = () => false,
 ): OutboxEntry | undefined {
   const busy = new Set<string>();
+  const failing: OutboxEntry[] = [];
   for (const entry of entries.filter(each => !each.refusal)) {
     const records = recordsOf(entry);
-    const isFree = !records.some(id => busy.has(id));
-    if (laneOf(entry) === lane && isFree && !passOver(entry)) {
-      return entry;
+    if (laneOf(entry) === lane && !records.some(id => busy.has(id))) {
+      if (!keepsFailing(entry)) {
+        return entry;
+      }
+      failing.push(entry);
     }
-    records.forEach(id => busy.add(id));
+    const stepsAside = entry.file && keepsFailing(entry);
+    (stepsAside ? [entry.record] : records).forEach(id => busy.add(id));
   }
-  return undefined;
+  return failing.sort((a, b) => failureCount(a) - failureCount(b))[0];
 }

@@ -39,6 +39,8 @@ function advance(name: Lane): AppThunk<Promise<void>> {
         },
         backoffMs(lane.failures++, longestWaitMs),
       );
+      // A failing upload no longer holds up the other lane.
+      dispatch(sendWaiting());
     } else if (outcome === 'moved-on') {
       lane.failures = 0;
       dispatch(sendWaiting());

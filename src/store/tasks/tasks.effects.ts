@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {baseFor} from '../../../contract/edits.ts';
 import type {Endpoint} from '../../../contract/endpoint.ts';
 import {type Activity, taskLogApi} from '../../../contract/tasks-log.ts';
 import {
@@ -15,7 +16,7 @@ import {
 import {ApiError, localError} from '../../services/api-error';
 import {newId} from '../../services/ids';
 import {currentLanguage} from '../../services/language';
-import {enqueue, type QueuedWrite} from '../outbox';
+import {enqueue, type OutboxEntry, type QueuedWrite} from '../outbox';
 import {selectOrgId} from '../session';
 import type {AppThunk, RootState} from '../store';
 import {selectTasksById} from './tasks.selectors';
@@ -53,9 +54,10 @@ const lines = (...parts: (string | false | undefined)[]): string =>
 export function createTask(
   fields: NewTask,
   viewer: TaskViewer,
+  replaces?: OutboxEntry,
 ): AppThunk<string> {
   return dispatch => {
-    const id = newId();
+    const id = replaces?.record ?? newId();
     check(blankTask(id, viewer.id, ''), fields, viewer);
     dispatch(
       queue({
@@ -66,17 +68,19 @@ export function createTask(
         table: tasks,
         label: i18next.t('tasks.unsent.task'),
         text: lines(fields.title, fields.description),
+        replaces,
       }),
     );
     return id;
   };
 }
 
-/** Queues an edit. Pass only the fields that the user changed. */
+/** Queues an edit of `task` as the user saw it. Pass only the fields that they changed. */
 export function editTask(
   task: Task,
   changes: TaskChanges,
   viewer: TaskViewer,
+  replaces?: OutboxEntry,
 ): AppThunk {
   return (dispatch, getState) => {
     const {id, title} = task;
@@ -92,7 +96,7 @@ export function editTask(
     dispatch(
       queue({
         endpoint: taskApi.update,
-        input: {...changes, id},
+        input: {...changes, id, base: baseFor(changes, task)},
         record: id,
         needs: [changes.parent_id],
         table: tasks,
@@ -102,6 +106,7 @@ export function editTask(
           changes.description,
           status && i18next.t(`tasks.statuses.${status}`),
         ),
+        replaces,
       }),
     );
   };
@@ -126,10 +131,11 @@ function describeActivity(
 export function logActivity(
   task: Task,
   fields: ActivityFields,
+  replaces?: OutboxEntry,
 ): AppThunk<string> {
   return dispatch => {
-    const id = newId();
-    const created_at = new Date().toISOString();
+    const id = replaces?.record ?? newId();
+    const created_at = replaces?.createdAt ?? new Date().toISOString();
     dispatch(
       queue({
         endpoint: taskLogApi.addActivity,
@@ -137,6 +143,7 @@ export function logActivity(
         record: id,
         needs: [task.id],
         ...describeActivity(task, fields),
+        replaces,
       }),
     );
     return id;
@@ -145,12 +152,12 @@ export function logActivity(
 
 export function correctActivity(
   task: Task,
-  id: string,
+  {id, ...seen}: ActivityFields & {id: string},
   changes: ActivityFields,
 ): AppThunk {
   return queue({
     endpoint: taskLogApi.correctActivity,
-    input: {...changes, id, task_id: task.id},
+    input: {...changes, id, task_id: task.id, base: baseFor(changes, seen)},
     record: id,
     needs: [task.id],
     ...describeActivity(task, changes),

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {mergeEdit} from '../../../contract/edits.ts';
 import {blankTask, changedTask} from '../../../contract/tasks-rules.ts';
 import {taskApi, type Task} from '../../../contract/tasks.ts';
 import {
@@ -44,9 +45,10 @@ function withEdits(
   )) {
     const task = edited.get(record) ?? held.get(record);
     if (task) {
+      const {changes} = mergeEdit(taskApi.update, input, task);
       // Dated anew, or an old task would not count as recently finished.
       edited.set(record, {
-        ...changedTask(task, input, myId),
+        ...changedTask(task, changes, myId),
         updated_at: createdAt,
       });
     }

@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type * as z from 'zod';
+import {changedFields} from '../../../../contract/edits.ts';
 import {
   type Activity,
   hasContent,
@@ -29,7 +30,6 @@ import {useConfirmDiscard} from '../../form/use-leave-guard';
 import {Notice} from '../../notice';
 import {useAction} from '../../../hooks/use-action';
 import {useFormat} from '../../../hooks/use-format';
-import {changedFields} from '../changed-fields';
 import {CameraButton} from './camera-button';
 
 const schema = taskLogApi.addActivity.input;
@@ -124,7 +124,7 @@ export function ActivityEditor(props: Props): ReactNode {
     if (!id) {
       id = dispatch(logActivity(task, fields));
     } else if (Object.keys(changes).length > 0) {
-      dispatch(correctActivity(task, id, changes));
+      dispatch(correctActivity(task, {id, ...saved.current.fields}, changes));
     }
     saved.current = {id, fields};
     await draft.attachTo({owner_type: 'activity', owner_id: id}, [task.id]);

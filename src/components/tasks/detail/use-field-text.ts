@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {editableFields} from '../../../../contract/tasks-log.ts';
 import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
+import type {ValueText} from '../../../hooks/use-settle-clash';
 import {useTasksById} from '../../../store/tasks';
 import {priorityKey} from '../task-looks';
 import {useTaskLookups} from '../task-lookups';
@@ -29,4 +31,13 @@ export function useFieldText(): FieldText {
     repeat: ({repeat}) => repeat && t(`tasks.repeats.${repeat}`),
   };
   return (field, values) => writers[field](values) ?? '';
+}
+
+/** The same for the two values of a clash. */
+export function useTaskValueText(): ValueText {
+  const textOf = useFieldText();
+  return (name, value) => {
+    const field = editableFields.find(each => each === name);
+    return field && textOf(field, {[field]: value});
+  };
 }
