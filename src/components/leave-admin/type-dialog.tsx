@@ -8,6 +8,7 @@ import {
   leaveTypeApi,
   type LeaveType,
 } from '../../../contract/leave-types.ts';
+import {useEdit} from '../../hooks/use-edit';
 import {useWrite} from '../../store/api';
 import {
   ChipsField,
@@ -78,7 +79,7 @@ interface Props {
 export function TypeDialog({type, onDismiss}: Props): ReactNode {
   const {t} = useTranslation();
   const [create] = useWrite(leaveTypeApi.create);
-  const [update] = useWrite(leaveTypeApi.update);
+  const update = useEdit(leaveTypeApi.update);
   const form = useEndpointForm(leaveTypeApi.create, type ?? blank);
   const {control} = form;
   const limit = useWatch({control, name: 'limit'});
@@ -86,8 +87,8 @@ export function TypeDialog({type, onDismiss}: Props): ReactNode {
     <FormDialog
       form={form}
       title={t(type ? 'leaveAdmin.types.edit' : 'leaveAdmin.types.add')}
-      onSubmit={values =>
-        type ? update({...values, id: type.id}) : create(values)
+      onSubmit={(values, began) =>
+        type ? update({...values, id: type.id}, began) : create(values)
       }
       onDismiss={onDismiss}>
       <TextField
