@@ -151,7 +151,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     if (files) {
       await removeAttachmentsOf(tx, row.org_id, files.owner_type, [id]);
     }
-    // Someone may not yet have read that it was cancelled.
+    // The notice of a cancellation stays, since someone may not have read it yet.
     if (valueOf(row, 'status') !== 'cancelled') {
       await withdrawNotices(tx, id);
     }
@@ -228,7 +228,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
   }
 }
 
-/** No list stands for every field. */
+/** A missing list means every field. */
 function isAmong(fields: string[] | undefined, name: string): boolean {
   return fields?.includes(name) ?? true;
 }

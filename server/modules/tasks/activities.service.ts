@@ -21,7 +21,7 @@ import {
   presentActivity,
   updateActivity,
 } from './task-log.queries.ts';
-import {findSeenTask, holdTask, lockTask, saveTask} from './task-rows.ts';
+import {findSeenTask, lockAnyTask, lockTask, saveTask} from './task-rows.ts';
 import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
 
 async function withFiles(tx: MemberWriting, row: EntryRow): Promise<Activity> {
@@ -38,7 +38,7 @@ async function lockTaskForWork(
   if (!seen && !(await wasLatelyAssigned(tx, id))) {
     throw notFound();
   }
-  return seen ?? holdTask(tx, tx.caller.org_id, id);
+  return seen ?? lockAnyTask(tx, tx.caller.org_id, id);
 }
 
 export async function addActivity(

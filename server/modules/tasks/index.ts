@@ -14,7 +14,7 @@ import {exportTasks} from './task-export.ts';
 import {taskPage} from './task-lists.ts';
 import {listActivities, listLog, listRecords} from './task-log.queries.ts';
 import {followManagers, followProjectOwner} from './follow-changes.ts';
-import {holdSeenTask} from './task-rows.ts';
+import {lockSeenTask} from './task-rows.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 import {rebuildTasks} from './rebuild.ts';
 
@@ -27,9 +27,9 @@ export const tasksModule: Module = {
     read(taskApi.get, showTask),
     write(taskApi.create, createTask, concurrent),
     edit(taskApi.update, {
-      current: (tx, {id}) => holdSeenTask(tx, id),
+      current: (tx, {id}) => lockSeenTask(tx, id),
       save: changeTask,
-      // A move runs alone: two that are each fine could together close a circle.
+      // Moves run one at a time, or two could make tasks each other's parent.
       concurrent: changes => changes.parent_id === undefined,
     }),
     read(taskApi.export, exportTasks),

@@ -16,7 +16,7 @@ import type {ApprovalSubject} from '../hooks.ts';
 import {managersOf} from '../members/managers.queries.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
-import {holdTask, lockTask, saveTask} from './task-rows.ts';
+import {lockAnyTask, lockTask, saveTask} from './task-rows.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
 type People = Omit<NewRequest, 'org_id' | 'subject_id' | 'summary'>;
@@ -70,14 +70,14 @@ export async function followApproval(
     }
   }
   // The engine may have named approvers, or decided it at once.
-  return holdTask(tx, org_id, id);
+  return lockAnyTask(tx, org_id, id);
 }
 
 export const taskApproval: ApprovalSubject = {
   lock: (tx, {subject_id}) => lockTask(tx, subject_id),
 
   async settled(tx, {org_id, subject_id, decision, decided_by, reason}) {
-    const before = await holdTask(tx, org_id, subject_id);
+    const before = await lockAnyTask(tx, org_id, subject_id);
     const status = decision === 'approved' ? 'done' : 'in_progress';
     const after = await storeTask(tx, before, {...before, status});
     if (decided_by) {
@@ -87,7 +87,7 @@ export const taskApproval: ApprovalSubject = {
   },
 
   async approversChanged(tx, {org_id, subject_id}) {
-    const task = await holdTask(tx, org_id, subject_id);
+    const task = await lockAnyTask(tx, org_id, subject_id);
     const steps = await stepsOf(tx, subject_id);
     const asked = steps.filter(isOpen).flatMap(step => step.asked_ids);
     await saveTask(tx, task, {...task, approver_ids: [...new Set(asked)]});

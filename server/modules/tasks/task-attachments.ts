@@ -5,7 +5,7 @@ import {findActivity} from './task-log.queries.ts';
 import {
   findReadableTask,
   findSeenTask,
-  holdTask,
+  lockAnyTask,
   saveTask,
 } from './task-rows.ts';
 
@@ -19,7 +19,7 @@ export const taskFiles: AttachmentOwner = {
   },
   acceptsLateFiles: wasLatelyAssigned,
   async changed(tx, orgId, id) {
-    const task = await holdTask(tx, orgId, id);
+    const task = await lockAnyTask(tx, orgId, id);
     await saveTask(tx, task, task, ['tasks', 'attachments']);
   },
 };

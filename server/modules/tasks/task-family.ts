@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {maxTaskDepth, shareOfProgress} from '../../../contract/tasks-tree.ts';
 import type {MemberWriting, Reading, Writing} from '../../platform/context.ts';
 import {brokenRule, invalidField} from '../../platform/http/refusal.ts';
-import {findSeenTask, holdTask, saveTask} from './task-rows.ts';
+import {findSeenTask, lockAnyTask, saveTask} from './task-rows.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
 /** The task and those above it. */
@@ -76,7 +76,7 @@ export async function updateParents(
     const done = shareOf(after).done - shareOf(before).done;
     const total = shareOf(after).total - shareOf(before).total;
     if (done !== 0 || total !== 0) {
-      const parent = await holdTask(tx, after.org_id, parentId);
+      const parent = await lockAnyTask(tx, after.org_id, parentId);
       await saveTask(tx, parent, {
         ...parent,
         subtasks_done: parent.subtasks_done + done,

@@ -118,8 +118,8 @@ export function lockTask(tx: Writing, id: string): Promise<void> {
   return tx.lock(`task:${id}`);
 }
 
-/** A task that the caller sees, which nobody else changes until the commit. */
-export async function holdSeenTask(
+/** Locks and loads a task that the caller sees. Nobody else changes it until the commit. */
+export async function lockSeenTask(
   tx: MemberWriting,
   id: string,
 ): Promise<TaskRow> {
@@ -127,8 +127,8 @@ export async function holdSeenTask(
   return found(await findSeenTask(tx, id));
 }
 
-/** The same for a change that follows from another, whoever sees the task. */
-export async function holdTask(
+/** Locks and loads a task without checking that the caller sees it. */
+export async function lockAnyTask(
   tx: Writing,
   org_id: string,
   id: string,

@@ -30,7 +30,7 @@ import {
   differingKeys,
   findReadableTask,
   findSeenTask,
-  holdSeenTask,
+  lockSeenTask,
   lockTask,
   presentTask,
   taskRow,
@@ -97,7 +97,7 @@ async function apply(
   return followApproval(tx, before, stored);
 }
 
-/** Only a write that names people or a due time can bring a warning. */
+/** Warns of assignees on leave, if the write changed assignees or the due time. */
 async function saved(
   tx: MemberWriting,
   row: TaskRow,
@@ -130,7 +130,7 @@ export async function changeTask(
   tx: MemberWriting,
   {id, ...changes}: TaskChanges & {id: string},
 ): Promise<SavedTask> {
-  const before = await holdSeenTask(tx, id);
+  const before = await lockSeenTask(tx, id);
   const changed = await checkedChange(tx, before, changes);
   const fields = differingKeys(before, changed, editableFields);
   if (fields.length === 0) {

@@ -6,7 +6,7 @@ import {prepared, type Params} from '../db/prepared.ts';
 import type {Tables} from '../db/tables.ts';
 import {hourly, type Job} from '../jobs.ts';
 import {brokenRule} from './refusal.ts';
-import {seal, unseal} from './seal.ts';
+import {encryptJson, decryptJson} from './encrypted-json.ts';
 import type {UploadedFile} from './uploads.ts';
 
 const keptForMs = 90 * 24 * hourly;
@@ -18,7 +18,7 @@ export interface RequestKey extends Pick<
   Stored,
   'user_id' | 'key' | 'request_hash'
 > {
-  /** What a confidential reply is sealed with. It is never stored. */
+  /** What a confidential reply is encrypted with. It is never stored. */
   secret?: string;
   /** Keys stored before uploads were hashed have this hash, which leaves out the files' bytes. */
   hashWithoutBytes: string;
@@ -100,12 +100,14 @@ export async function applyOnce<Reply>(
   }
   const {secret} = request;
   if (earlier) {
-    return (secret ? unseal(earlier.reply, secret) : earlier.reply) as Reply;
+    return (
+      secret ? decryptJson(earlier.reply, secret) : earlier.reply
+    ) as Reply;
   }
   const reply = await apply();
   await storeReply(tx.db, {
     ...request,
-    reply: secret ? seal(reply, secret) : reply,
+    reply: secret ? encryptJson(reply, secret) : reply,
     created_at: tx.now.toISOString(),
   });
   return reply;

@@ -33,7 +33,7 @@ export function enqueueMessage(
     input: {id, ...message},
     orgId,
     record: id,
-    // Sharing the thread keeps a later text behind this message's uploads.
+    // Naming the thread makes later messages in it wait for this one's uploads.
     needs: [message.threadId, ...(message.attachmentIds ?? [])],
     table: messages,
     label: i18next.t('messages.message'),

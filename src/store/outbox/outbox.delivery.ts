@@ -70,7 +70,7 @@ function send(entry: OutboxEntry): AppThunk<Promise<unknown>> {
       callRoute(entry, input, {
         orgId,
         idempotencyKey: id,
-        // Only an upload is cut short: a write's reply is worth waiting for.
+        // Discarding aborts only an upload. Another write may already be applied.
         ...(file && {files: [file], onProgress, signal: request.signal}),
       });
     underWay.set(entry, request);

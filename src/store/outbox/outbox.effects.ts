@@ -41,7 +41,7 @@ export interface QueuedWrite<E extends Endpoint> extends Pick<
   replaces?: OutboxEntry;
 }
 
-function carryOn(): AppThunk {
+function refreshAndSend(): AppThunk {
   return dispatch => {
     refuseDependants();
     dispatch(showEntries());
@@ -78,7 +78,7 @@ export function enqueue<E extends Endpoint>(
       ...rest,
       version: 1,
       id: newId(),
-      // The clock orders two tabs' entries, but may itself be set back.
+      // The time orders entries across tabs; the + 1 guards against a clock set back.
       order:
         replaces?.order ??
         Math.max(Date.now(), (ownEntries().pop()?.order ?? 0) + 1),
@@ -96,7 +96,7 @@ export function enqueue<E extends Endpoint>(
       passOnNeeds(replaces, entry);
       requeue(entry.id);
     }
-    dispatch(carryOn());
+    dispatch(refreshAndSend());
     return entry;
   };
 }
@@ -132,7 +132,7 @@ function requeue(entryId: string): void {
 export function retry(entryId: string): AppThunk {
   return dispatch => {
     requeue(entryId);
-    dispatch(carryOn());
+    dispatch(refreshAndSend());
   };
 }
 
@@ -160,7 +160,7 @@ export function discard(entryId: string): AppThunk {
     ownEntries()
       .filter(entry => entry.id === entryId)
       .forEach(drop);
-    dispatch(carryOn());
+    dispatch(refreshAndSend());
   };
 }
 
@@ -202,7 +202,7 @@ export function whenDelivered<E extends Endpoint>({
 }
 
 export function startOutbox(store: AppStore): void {
-  const resume = (): void => store.dispatch(carryOn());
+  const resume = (): void => store.dispatch(refreshAndSend());
   follow(store, state => state.session.signInId ?? 'nobody', resume);
   store.subscribe(queueChanges.emit);
   onOutboxChangedElsewhere(resume);

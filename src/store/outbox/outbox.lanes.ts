@@ -8,7 +8,7 @@ const longestWaitMs = 60_000;
 
 interface LaneState {
   sending: boolean;
-  /** Woken while sending, so that an idle outcome may be out of date. */
+  /** Something was queued while it was sending, so it must look again. */
   woken: boolean;
   failures: number;
   wait?: ReturnType<typeof setTimeout>;

@@ -13,7 +13,7 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: (): OutboxState => ({entries: []}),
   reducers: {
-    /** Carries a delivered entry's rows too, so no frame shows neither. */
+    /** Also carries a delivered entry's rows, so that its record never leaves the screen. */
     outboxChanged(
       state,
       {payload}: PayloadAction<{entries: OutboxEntry[]; changes: RowChange[]}>,

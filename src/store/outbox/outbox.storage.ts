@@ -6,7 +6,7 @@ import type {OutboxEntry} from './outbox.entry';
 
 let vault: KeyValueStore | undefined;
 
-/** Has a key of its own, because it must outlive the session's. */
+/** The outbox has its own encryption key, because it must outlive the session. */
 export async function openOutbox(): Promise<void> {
   vault =
     (await vaults.open('outbox')) ??
