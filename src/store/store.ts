@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {readsApi} from './api/reads.api';
+import {attachmentsSlice} from './attachments/attachments.reducer';
 import {connectionSlice} from './connection/connection.reducer';
 import {outboxSlice} from './outbox/outbox.reducer';
 import {preferencesReducer} from './preferences/preferences.reducer';
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   sessionSlice,
   connectionSlice,
   outboxSlice,
+  attachmentsSlice,
   readsApi,
   {
     preferences: preferencesReducer,

@@ -13,6 +13,7 @@ import {
   enqueueAttachments,
   type KnownAttachments,
   useAttachments,
+  viewerOpened,
 } from '../../store/attachments';
 import {useMembership} from '../../store/session';
 import {layout, space} from '../../styles';
@@ -21,7 +22,6 @@ import {Notice} from '../notice';
 import {Muted} from '../text';
 import {AttachButtons} from './attach-buttons';
 import {FileTile, previewSizes} from './file-row';
-import {openedFrom} from './opened-from';
 import {AttachmentImage} from './picture';
 import {QueuedRow} from './queued-row';
 import {StoredRow} from './stored-row';
@@ -53,6 +53,7 @@ export function AttachmentList({
   ...known
 }: Props): ReactNode {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const go = useGo();
   const me = useMembership().id;
   const list = useAttachments(owner, known);
@@ -66,7 +67,7 @@ export function AttachmentList({
   }
 
   const open = (id: string): void => {
-    openedFrom.set(me, list.stored);
+    dispatch(viewerOpened(list.stored));
     go.to('AttachmentViewer', {id, ...owner});
   };
   const isTile = (each: Attachment): boolean => strip && each.has_thumbnail;

@@ -4,11 +4,11 @@ import {
   type AttachmentOwner,
 } from '../../../contract/attachments.ts';
 import {FileViewer} from '../../components/files/file-viewer';
-import {openedFrom} from '../../components/files/opened-from';
 import {useThumbnail} from '../../components/files/picture';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
 import {useDeleteAction} from '../../components/files/use-file-actions';
 import {useGo} from '../../navigation/go';
+import {useAppSelector} from '../../store';
 import {useOnline} from '../../store/connection';
 import {useAttachments} from '../../store/attachments';
 import {useMembership} from '../../store/session';
@@ -29,9 +29,12 @@ export default function AttachmentViewer({
   const list = useAttachments(
     owner_type && owner_id ? {owner_type, owner_id} : undefined,
   );
+  const opened = useAppSelector(state => state.attachments.opened);
   const {queued} = list;
   const isUnknown = list.loading || list.error?.kind === 'offline';
-  const stored = isUnknown ? openedFrom.get(me, owner_id) : list.stored;
+  const stored = isUnknown
+    ? opened.filter(each => each.owner_id === owner_id)
+    : list.stored;
   const attachment = stored.find(each => each.id === id);
   const unsent = queued.find(entry => entry.record === id)?.file;
   const download = useDownloadedFile(

@@ -8,3 +8,4 @@ export {
   type QueuedAttachment,
   useAttachments,
 } from './attachments.hooks';
+export {viewerOpened} from './attachments.reducer';
