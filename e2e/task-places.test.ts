@@ -24,8 +24,8 @@ const ways = {
 
 for (const [way, create] of Object.entries(ways)) {
   test(`${way} keeps the project and the calendar day that it was started in`, async () => {
-    const person = await org.join();
-    const {id} = await person.call(projectApi.create, {name: way});
+    const person = await org.join({roles: ['manager']});
+    const {id} = await person.call(projectApi.create, {name: 'Yard'});
     const page = await app.open(
       person,
       `/tasks?view=calendar&project_id=${id}`,
@@ -42,7 +42,7 @@ for (const [way, create] of Object.entries(ways)) {
 }
 
 test('a subtask in a closed project is refused in its form, and can go without the project', async () => {
-  const person = await org.join();
+  const person = await org.join({roles: ['manager']});
   const project = await person.call(projectApi.create, {name: 'Yard'});
   const {id} = await person.call(taskApi.create, {
     title: 'Crane',
@@ -57,7 +57,7 @@ test('a subtask in a closed project is refused in its form, and can go without t
   await text(page, /^This project is closed/).waitFor();
   assert.equal(await text(page, 'Task created').count(), 0);
   await button(page, 'Project: Yard').click();
-  await page.getByRole('radio', {name: 'None'}).click();
+  await button(page, 'Clear').click();
   await button(page, 'Create task').click();
   await untilEqual(
     async () => (await tasksOf(person, {parent_id: id})).length,

@@ -174,24 +174,24 @@ test('refused work is edited, moved to another task and sent again', async () =>
 });
 
 test('a task refused for its closed project is edited, and its log follows it', async () => {
-  const {employee} = await newTeam();
-  const {id} = await employee.call(projectApi.create, {name: 'Yard'});
-  const page = await app.open(employee, `/tasks/form?project_id=${id}`);
+  const {manager} = await newTeam();
+  const {id} = await manager.call(projectApi.create, {name: 'Yard'});
+  const page = await app.open(manager, `/tasks/form?project_id=${id}`);
   await page.route('**/api/tasks', route => route.abort());
   await page.getByRole('textbox', {name: 'Title'}).fill('Check the crane');
   await button(page, 'Create task').click();
   await logWork(page, 'The rope is frayed.');
-  await employee.call(projectApi.update, {id, status: 'closed'});
+  await manager.call(projectApi.update, {id, status: 'closed'});
   await page.unrouteAll();
   await page.goto('/not-sent');
   await button(page, 'Edit').first().click();
   await button(page, 'Project: Yard').click();
-  await page.getByRole('radio', {name: 'None'}).click();
+  await button(page, 'Clear').click();
   await screenshot(page, 'not-sent-edit');
   await button(page, 'Send').click();
   await text(page, 'Everything has been sent').waitFor();
-  const [task] = (await employee.call(taskApi.list)).items;
-  const {items} = await employee.call(taskLogApi.activities, {
+  const [task] = (await manager.call(taskApi.list)).items;
+  const {items} = await manager.call(taskLogApi.activities, {
     task_id: task.id,
   });
   assert.deepEqual([task.project_id, items.length], [null, 1]);

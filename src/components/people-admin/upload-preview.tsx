@@ -8,6 +8,7 @@ import {
 } from '../../../contract/payslip-batches.ts';
 import {useConfirm} from '../../context/feedback';
 import {ApiError} from '../../services/api-error';
+import {useEdit} from '../../hooks/use-edit';
 import {useReadPages, useWrite} from '../../store/api';
 import {space} from '../../styles';
 import {List} from '../list';
@@ -53,15 +54,16 @@ function ContinueOffer({batch: {id, continuable: count}}: Props): ReactNode {
 
 /** Gives pages to a person, and asks first if that adds them to a payslip. */
 function useAssignPart(): (
-  id: string,
+  part: BatchPart,
   membership_id: string | null,
 ) => Promise<void> {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const [send] = useWrite(payslipBatchApi.assign);
-  return async (id, membership_id) => {
+  const send = useEdit(payslipBatchApi.assign);
+  return async (part, membership_id) => {
+    const {id} = part;
     try {
-      await send({id, membership_id});
+      await send({id, membership_id}, part);
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'already_has_pages')) {
         throw error;
@@ -73,7 +75,7 @@ function useAssignPart(): (
         danger: true,
       });
       if (isSure) {
-        await send({id, membership_id, merge: true});
+        await send({id, membership_id, merge: true}, part);
       }
     }
   };
@@ -82,12 +84,12 @@ function useAssignPart(): (
 function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
   const {t} = useTranslation();
   const read = useReadPages(payslipBatchApi.parts, {id: batch.id, matched});
-  const [choosingFor, setChoosingFor] = useState<string>();
+  const [choosingFor, setChoosingFor] = useState<BatchPart>();
   const assignPart = useAssignPart();
   const [assign] = useAction(
-    async (id: string, membership_id: string | null) => {
+    async (part: BatchPart, membership_id: string | null) => {
       setChoosingFor(undefined);
-      await assignPart(id, membership_id);
+      await assignPart(part, membership_id);
     },
   );
   return (
@@ -113,9 +115,9 @@ function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
               }
         }
         renderItem={part => {
-          const props = {part, onAssign: () => setChoosingFor(part.id)};
+          const props = {part, onAssign: () => setChoosingFor(part)};
           return matched ? (
-            <MatchedRow {...props} onLeaveOut={() => assign(part.id, null)} />
+            <MatchedRow {...props} onLeaveOut={() => assign(part, null)} />
           ) : (
             <UnmatchedCard {...props} />
           );

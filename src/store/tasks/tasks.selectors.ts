@@ -6,6 +6,7 @@ import {taskApi, type Task} from '../../../contract/tasks.ts';
 import {
   entriesFor,
   type OutboxEntry,
+  problemOf,
   selectUnsent,
   selectWaiting,
 } from '../outbox';
@@ -62,11 +63,15 @@ function markedTasks(
   unsent: OutboxEntry[],
 ): Map<string, ShownTask> {
   const marked = new Map<string, ShownTask>();
-  for (const {table, record, needs, refusal} of unsent) {
+  for (const entry of unsent) {
+    const {table, record, needs} = entry;
     for (const id of table === tasks.name ? [record] : needs) {
       const task = rows.get(id);
       if (task && marked.get(id)?.sync !== 'failed') {
-        marked.set(id, {...task, sync: refusal ? 'failed' : 'pending'});
+        marked.set(id, {
+          ...task,
+          sync: problemOf(entry) ? 'failed' : 'pending',
+        });
       }
     }
   }
