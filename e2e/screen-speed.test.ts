@@ -63,7 +63,7 @@ test('the side rail asks before it leaves typed text, and Home’s links set the
   await button(page, 'Add task').click();
   await button(page, /^Full form/).click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Half a thought');
-  await page.getByRole('tab', {name: 'Home'}).click();
+  await button(page.getByRole('navigation'), 'Home').click();
   await button(page.getByRole('dialog'), 'Discard').click();
   await page.waitForURL('**/home');
 

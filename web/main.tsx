@@ -4,7 +4,7 @@ import App from '../src/App';
 import {linking} from '../src/navigation/linking';
 import {routeNamed} from '../src/navigation/routes';
 import {loadScreen} from '../src/navigation/screen-code';
-// Most visits open on Home, which then need not wait for files of its own.
+// Most visits start on Home, so its code is part of the first download.
 import '../src/screens/home/home';
 import {pushChannel} from '../src/services/push';
 import {startStore} from '../src/store';
@@ -17,7 +17,8 @@ function draw(): void {
 
 followPush(pushChannel);
 
-// The device is read while the addressed screen loads, so it is drawn only once.
+// Draw once the code of the screen in the address bar has loaded. Meanwhile the
+// store reads what the browser has saved.
 const addressed = linking.getStateFromPath?.(location.pathname, linking.config);
 const route = addressed && routeNamed(findFocusedRoute(addressed)?.name ?? '');
 void Promise.allSettled([route && loadScreen(route)]).then(draw);

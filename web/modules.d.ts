@@ -15,8 +15,8 @@ declare module 'subset-font' {
   ): Promise<Buffer>;
 }
 
-// Shared modules lead the type checker to the phone's twins as well, which
-// append a file by its address.
+// The type checker also follows imports into the phone's modules, where a
+// file is appended to a form by its address.
 interface FormData {
   append(name: string, file: {uri: string; name: string; type: string}): void;
 }

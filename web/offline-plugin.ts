@@ -11,7 +11,7 @@ import {
 /** What most people never open: the PDF reader, and administration. */
 const seldomUsed = /\/pdf-engine\.|\/screens\/[\w-]+-admin\//;
 
-/** The files that the entry leads to, other than through a seldom used part. */
+/** Every file that the app can load without opening a seldom used part. */
 function everydayFiles(bundle: Rolldown.OutputBundle): Set<string> {
   const chunks = Object.values(bundle).filter(file => file.type === 'chunk');
   const isSeldomUsed = (name: string): boolean =>

@@ -1,17 +1,15 @@
 import {store} from '../src/store';
-import {whenFetched} from '../src/store/api';
 import {follow} from '../src/store/follow';
 import {selectOrgId} from '../src/store/session';
 
-/** Storing the rest of the app must not hold up the first screen. */
-const headStartMs = 1500;
+/** The worker downloads the whole app, so the first screen loads before it. */
+const delayMs = 2000;
 
-async function register(): Promise<void> {
-  await store.dispatch(whenFetched());
-  // Absent on plain HTTP, and refused in some private windows.
+function register(): void {
+  // Browsers have no service workers on plain HTTP or in some private windows.
   navigator.serviceWorker
     ?.register('/service-worker.js')
     .catch(() => undefined);
 }
 
-follow(store, selectOrgId, () => void setTimeout(register, headStartMs));
+follow(store, selectOrgId, () => void setTimeout(register, delayMs));

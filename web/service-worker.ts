@@ -1,6 +1,6 @@
 /// <reference lib="webworker" />
 
-/** Written ahead of this file by offline-plugin.ts. */
+/** offline-plugin.ts adds this to the top of the built file. */
 declare const appBuild: {version: string; atOnce: string[]; onDemand: string[]};
 
 const worker = self as unknown as ServiceWorkerGlobalScope;
@@ -10,8 +10,8 @@ const appPage = '/';
 /** The API and the pages that the server draws itself. */
 const serverPaths =
   /^\/(api|health|sign-in|invite|setup|reset|forgot-password|oidc)(\/|$)/;
-/** How long a poor signal may hold up the app's start. */
-const patienceMs = 200;
+/** After this long without an answer, the app starts from its stored page. */
+const networkWaitMs = 200;
 
 async function storeApp(): Promise<void> {
   const cache = await caches.open(cacheName);
@@ -49,7 +49,7 @@ async function openPage(request: Request): Promise<Response> {
   const fresh = fetch(request);
   const answer = await Promise.race([
     fresh.catch(() => undefined),
-    new Promise<undefined>(resolve => setTimeout(resolve, patienceMs)),
+    new Promise<undefined>(resolve => setTimeout(resolve, networkWaitMs)),
   ]);
   return answer && answer.status < 500
     ? answer

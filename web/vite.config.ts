@@ -2,7 +2,6 @@ import path from 'node:path';
 import {defineConfig} from 'vite';
 import {offlinePlugin} from './offline-plugin.ts';
 import {projectRoot} from './plugins/cache.ts';
-import {classicScripts} from './plugins/classic-scripts.ts';
 import {icons} from './plugins/icons.ts';
 import {precompress} from './plugins/precompress.ts';
 import {worklets} from './plugins/worklets.ts';
@@ -12,13 +11,7 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
   root,
-  plugins: [
-    worklets(),
-    icons(),
-    classicScripts(),
-    offlinePlugin(),
-    precompress(),
-  ],
+  plugins: [worklets(), icons(), offlinePlugin(), precompress()],
   define: {__DEV__: 'false', global: 'globalThis'},
   resolve: {
     extensions: [

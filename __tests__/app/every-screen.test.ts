@@ -43,7 +43,7 @@ async function enter(app, part: string) {
   await app.dispatch(app.session.signOut());
   await app.signIn(demo.url, {login, password});
   app.dispatch(app.session.chooseOrganisation(client.org_id));
-  await app.screen.findByRole('tab', {name: /^Home/});
+  await app.screen.findByLabelText('Home');
   return client;
 }
 

@@ -16,7 +16,7 @@ import {
   withinTabs,
 } from './routes';
 
-/** A screen's name, and its params unless it can do without. */
+/** A screen's name, and its params if it needs any. */
 export type Destination = {
   [Name in ScreenName]: Record<never, never> extends ParamsOf<Name>
     ? [name: Name, params?: ParamsOf<Name>]
@@ -25,9 +25,9 @@ export type Destination = {
 
 interface Go {
   to: (...destination: Destination) => void;
-  /** Opens a screen in place of this one, as a form does with what it made. */
+  /** Opens a screen in place of this one: a form opens the record that it saved. */
   replace: (...destination: Destination) => void;
-  /** Goes to the screen above when this one was opened by its address. */
+  /** Goes back, or to the parent screen if this one was opened by its address. */
   back: () => void;
   /** Changes this screen's params, and with them its address. */
   setParams: (params: Record<string, unknown>) => void;
@@ -39,40 +39,44 @@ interface Go {
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
-let parked: NavigationAction | undefined;
+/** An action that was asked for before the navigator was ready. */
+let waiting: NavigationAction | undefined;
 
-export function openParked(): void {
-  if (parked) {
-    navigationRef.dispatch(parked);
-    parked = undefined;
+export function openWaiting(): void {
+  if (waiting) {
+    navigationRef.dispatch(waiting);
+    waiting = undefined;
   }
 }
 
-function dispatchOrPark(action: NavigationAction): void {
-  parked = action;
+function dispatchWhenReady(action: NavigationAction): void {
+  waiting = action;
   if (navigationRef.isReady()) {
-    openParked();
+    openWaiting();
   }
 }
 
 const recordOf = (params?: {id?: unknown}): string => String(params?.id);
 
-/** A subtask opens above its parent, but a double tap opens one screen. */
-function opening(name: string, params?: object): NavigationAction {
+/**
+ * Another record is pushed even on the same screen, as a subtask is on its
+ * parent. The same record is not, so that a double tap opens one screen.
+ */
+function openAction(name: string, params?: object): NavigationAction {
   const top = navigationRef.isReady() && navigationRef.getCurrentRoute();
   return top && recordOf(top.params) !== recordOf(params)
     ? StackActions.push(name, params)
     : CommonActions.navigate(name, params);
 }
 
-function showingTab(name: ScreenName): NavigationAction {
+function showTabAction(name: ScreenName): NavigationAction {
   const stack = navigationRef.getRootState();
   const host = stack?.routes[0];
   if (!stack || host?.state?.stale !== false) {
     return CommonActions.reset(withinTabs({name}));
   }
-  // The start screen stays underneath, for the system's or the browser's back
-  // button. The browser's history follows only if the states keep their keys.
+  // Home stays in the history, so that the back button leads there. The states
+  // keep their keys, or the browser's history would not follow.
   const {routes} = host.state;
   const state = {
     ...host.state,
@@ -89,7 +93,7 @@ function backAction(): NavigationAction {
     return CommonActions.goBack();
   }
   const parent = parentOf(navigationRef.getCurrentRoute()?.name ?? '');
-  return isTab(parent) ? showingTab(parent) : StackActions.replace(parent);
+  return isTab(parent) ? showTabAction(parent) : StackActions.replace(parent);
 }
 
 function goFrom(source?: string): Go {
@@ -101,15 +105,15 @@ function goFrom(source?: string): Go {
     }
   };
   return {
-    to: (...[name, params]) => dispatchOrPark(opening(name, params)),
+    to: (...[name, params]) => dispatchWhenReady(openAction(name, params)),
     replace: (...[name, params]) =>
       whileOnTop(() => StackActions.replace(name, params)),
     back: () => whileOnTop(backAction),
     setParams: params =>
       navigationRef.dispatch({...CommonActions.setParams(params), source}),
-    toTab: name => navigationRef.dispatch(showingTab(name)),
+    toTab: name => navigationRef.dispatch(showTabAction(name)),
     afterSwitch: (...[name, params]) => {
-      parked = CommonActions.navigate(name, params);
+      waiting = CommonActions.navigate(name, params);
     },
   };
 }

@@ -4,7 +4,7 @@ import type {LinkSource} from './links.types';
 
 const scheme = 'hrtaskapproval://';
 
-/** These end a sign-in and announce a share; neither names a screen. */
+/** These links finish a sign-in or announce a share, and name no screen. */
 const notForScreens = [appRedirectUri, `${scheme}shared`];
 
 const namesScreen = (url: string): boolean =>
@@ -25,8 +25,8 @@ Linking.addEventListener('url', ({url}) => {
 let launched: Promise<void> | undefined;
 
 /**
- * Call it for each new window. Android can keep the code running with none, and
- * sends no event for the link that then opens one.
+ * Call this for each new window. Android can keep the app running without a
+ * window, and sends no event for a link that then opens one.
  */
 export function readLaunchLink(): void {
   launched = Linking.getInitialURL().then(url => {

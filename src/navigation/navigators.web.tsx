@@ -1,5 +1,9 @@
+// React Navigation's views hide a covered screen with `display: none`, which
+// makes a long list lose its place, and leave a hidden tab within reach of the
+// keyboard. These navigators use the library's routers with a view of our own.
 import {
   createNavigatorFactory,
+  type NavigationState,
   StackRouter,
   TabRouter,
   useNavigationBuilder,
@@ -9,33 +13,33 @@ import {View} from 'react-native';
 import {layout} from '../styles';
 import type * as phone from './navigators.ts';
 
-const scene: CSSProperties = {
+const shown: CSSProperties = {
   position: 'absolute',
   inset: 0,
   display: 'flex',
-  contain: 'strict',
+  flexDirection: 'column',
 };
 
-// The libraries hide a screen with `display: none`, which throws its layout
-// away. A long list then measures its rows as zero and loses its place.
-const covered: CSSProperties = CSS.supports('content-visibility', 'hidden')
-  ? {...scene, contentVisibility: 'hidden', zIndex: -1}
-  : {...scene, visibility: 'hidden'};
+const hidden: CSSProperties = {
+  ...shown,
+  visibility: 'hidden',
+  contentVisibility: 'hidden',
+};
 
 interface SceneProps {
   inFront: boolean;
-  /** Not drawn until it has been in front. */
+  /** Draw nothing until the scene has been in front. */
   lazy?: boolean;
   children: ReactNode;
 }
 
 function Scene({inFront, lazy, children}: SceneProps): ReactNode {
   const [isDrawn, setDrawn] = useState(inFront || !lazy);
-  if (!isDrawn && (inFront || !lazy)) {
+  if (inFront && !isDrawn) {
     setDrawn(true);
   }
   return (
-    <div aria-hidden={!inFront} style={inFront ? scene : covered}>
+    <div aria-hidden={!inFront} style={inFront ? shown : hidden}>
       {isDrawn ? children : null}
     </div>
   );
@@ -43,8 +47,12 @@ function Scene({inFront, lazy, children}: SceneProps): ReactNode {
 
 type Builder = Parameters<typeof useNavigationBuilder>;
 
+type Props = Builder[1] & {
+  tabBar?: (props: {state: NavigationState}) => ReactNode;
+};
+
 function navigatorOn(router: typeof StackRouter | typeof TabRouter): never {
-  function Navigator(props: Builder[1]): ReactNode {
+  function Navigator({tabBar, ...props}: Props): ReactNode {
     const {state, descriptors, NavigationContent} = useNavigationBuilder(
       router as Builder[0],
       props,
@@ -53,18 +61,15 @@ function navigatorOn(router: typeof StackRouter | typeof TabRouter): never {
       <NavigationContent>
         <View style={layout.fill}>
           {state.routes.map(({key}, place) => {
-            const options: Partial<SceneProps> =
-              descriptors[key]?.options ?? {};
+            const {lazy}: Partial<SceneProps> = descriptors[key]?.options ?? {};
             return (
-              <Scene
-                key={key}
-                inFront={place === state.index}
-                lazy={options.lazy}>
+              <Scene key={key} inFront={place === state.index} lazy={lazy}>
                 {descriptors[key]?.render()}
               </Scene>
             );
           })}
         </View>
+        {tabBar?.({state})}
       </NavigationContent>
     );
   }

@@ -1,11 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {
-  memo,
-  type ReactNode,
-  useDeferredValue,
-  useEffect,
-  useState,
-} from 'react';
+import {memo, type ReactNode, useEffect, useState} from 'react';
 import {ErrorBoundary} from '../components/error-boundary';
 import {Spinner} from '../components/loaded';
 import {NotAuthorised} from '../components/not-authorised';
@@ -13,15 +6,14 @@ import {Screen} from '../components/screen';
 import {useMayCall} from '../store/session';
 import type {NamedRoute} from './routes';
 import {loadedScreen, loadScreen} from './screen-code';
-import {ScreenStore} from './screen-store';
 
-/** Code that is on the device arrives well within this. */
-const patienceMs = 1000;
+/** Code that is already on the device loads sooner, and shows no spinner. */
+const spinnerDelayMs = 1000;
 
-function Arriving(): ReactNode {
+function Loading(): ReactNode {
   const [isLate, setLate] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setLate(true), patienceMs);
+    const timer = setTimeout(() => setLate(true), spinnerDelayMs);
     return () => clearTimeout(timer);
   }, []);
   return <Screen>{isLate ? <Spinner /> : null}</Screen>;
@@ -32,34 +24,22 @@ interface Props {
   params: object | undefined;
 }
 
-// React's own lazy() holds every new screen back for 300 ms.
+// React's own lazy() would show its fallback for at least 300 ms.
 function LazyScreen({route, params}: Props): ReactNode {
-  const [, setArrived] = useState(false);
-  const navigation = useNavigation();
-  const Content = loadedScreen(route);
-  // Out of sight it is drawn in slices, between which a tap is answered.
-  const isWanted =
-    useDeferredValue(Boolean(Content), false) || navigation.isFocused();
+  const [Content, setContent] = useState(() => loadedScreen(route));
   useEffect(() => {
-    if (Content) {
-      return undefined;
-    }
-    // A tab that fails to load ahead of its visit says so only then.
-    const fail = (error: unknown): void => {
-      if (navigation.isFocused()) {
-        setArrived(() => {
+    loadScreen(route).then(
+      () => setContent(() => loadedScreen(route)),
+      // Thrown while React updates the state, it reaches the error boundary.
+      (error: unknown) =>
+        setContent(() => {
           throw error;
-        });
-      }
-    };
-    const load = (): void =>
-      void loadScreen(route).then(() => setArrived(true), fail);
-    load();
-    return navigation.addListener('focus', load);
-  }, [route, Content, navigation]);
+        }),
+    );
+  }, [route]);
   // A form opened again for another record must not keep the first one's text.
   const {id} = (params ?? {}) as {id?: string};
-  return Content && isWanted ? <Content {...params} key={id} /> : <Arriving />;
+  return Content ? <Content {...params} key={id} /> : <Loading />;
 }
 
 function Host({route, params}: Props): ReactNode {
@@ -72,9 +52,7 @@ function Host({route, params}: Props): ReactNode {
   }
   return (
     <ErrorBoundary frame={Screen}>
-      <ScreenStore>
-        <LazyScreen route={route} params={params} />
-      </ScreenStore>
+      <LazyScreen route={route} params={params} />
     </ErrorBoundary>
   );
 }

@@ -12,7 +12,7 @@ export interface ScreenRoute<Params = object> {
   parse?: Record<string, (text: string) => unknown>;
   /** Who may open it. Every member, unless stated. */
   access?: Access;
-  /** Its code is loaded before it is asked for. */
+  /** Its code is loaded soon after launch, so that the first tap does not wait. */
   everyday?: boolean;
   /** A place in the bottom bar. */
   tab?: {order: number; icon: string; activeIcon: string};
@@ -20,10 +20,8 @@ export interface ScreenRoute<Params = object> {
   menu?: {group: (typeof menuGroups)[number]; icon: string; order?: number};
   /** An icon in the app bar of the top-level screens. */
   shortcut?: {icon: string};
-  /** A count to show on the tab, row or shortcut. */
+  /** A count to show on the row or shortcut. */
   useBadge?: () => number;
-  /** Runs for as long as an organisation is open, whichever screen shows. */
-  useInBackground?: () => void;
 }
 
 /** Declares a screen, taking the type of its params from its props. */

@@ -1,76 +1,76 @@
-import {type ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  BottomNavigation,
+  Divider,
+  Drawer,
+  TouchableRipple,
+} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Text} from '../components/text';
+import {badgeText} from '../components/count-badge';
 import {useScreenText} from '../context/language';
-import {layout, space} from '../styles';
+import {usePendingCount} from '../screens/approvals/routes';
+import {space} from '../styles';
 import {useAppTheme} from '../themes';
 import {go} from './go';
-import {BadgedIcon, RouteButton} from './route-badge';
-import {isTab, parentOf, startScreen, tabs} from './routes';
-import {useOpenRoutes} from './use-open-routes';
+import {isTab, parentOf, type ScreenName, startScreen, tabs} from './routes';
 
-interface ItemsProps {
-  current: string;
-  style: StyleProp<ViewStyle>;
+interface TabItem {
+  key: ScreenName;
+  title: string;
+  focusedIcon: string;
+  unfocusedIcon: string;
+  badge?: string;
+  accessibilityLabel: string;
 }
 
-function TabItems({current, style}: ItemsProps): ReactNode {
-  const {colors} = useAppTheme();
+function useTabItems(): TabItem[] {
   const textOf = useScreenText();
-  return useOpenRoutes(tabs).map(tab => {
-    const active = tab.name === current;
-    const color = active ? colors.onSurface : colors.onSurfaceVariant;
-    return (
-      <RouteButton
-        key={tab.name}
-        route={tab}
-        role="tab"
-        selected={active}
-        style={[styles.item, style]}
-        onPress={() => go.toTab(tab.name)}>
-        <View
-          style={[
-            layout.centred,
-            styles.pill,
-            active && {backgroundColor: colors.secondaryContainer},
-          ]}>
-          <BadgedIcon
-            route={tab}
-            icon={active ? tab.activeIcon : tab.icon}
-            color={active ? colors.onSecondaryContainer : color}
-          />
-        </View>
-        <Text
-          variant="labelMedium"
-          maxFontSizeMultiplier={1}
-          style={[styles.label, {color}]}>
-          {textOf(tab.name).title}
-        </Text>
-      </RouteButton>
-    );
+  const pending = usePendingCount();
+  return tabs.map(({name, icon, activeIcon}) => {
+    const {title} = textOf(name);
+    const badge =
+      name === 'Approvals' && pending > 0 ? badgeText(pending) : undefined;
+    return {
+      key: name,
+      title,
+      focusedIcon: activeIcon,
+      unfocusedIcon: icon,
+      badge,
+      accessibilityLabel: badge ? `${badge} ${title}` : title,
+    };
   });
 }
 
-export function BottomBar({current}: {current: string}): ReactNode {
+// Five labels fit a width of 320 points only without Material's letter spacing.
+const tightLabels = {fonts: {labelMedium: {letterSpacing: 0}}};
+
+export function BottomBar({index}: {index: number}): ReactNode {
   const {colors} = useAppTheme();
-  const {bottom, left, right} = useSafeAreaInsets();
-  const ground = {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-    paddingBottom: bottom,
-    paddingHorizontal: Math.max(left, right),
-  };
   return (
-    <View role="navigation" style={[styles.bar, ground]}>
-      <View role="tablist" style={styles.line}>
-        <TabItems current={current} style={styles.inBar} />
-      </View>
+    <View role="navigation">
+      <Divider />
+      <BottomNavigation.Bar
+        navigationState={{index, routes: useTabItems()}}
+        onTabPress={({route}) => go.toTab(route.key)}
+        keyboardHidesNavigationBar={false}
+        theme={tightLabels}
+        style={{backgroundColor: colors.surface}}
+        // Paper's own shows no press, and lacks the browser's `aria-selected`.
+        renderTouchable={({key, ...props}) => (
+          <TouchableRipple
+            key={key}
+            {...props}
+            rippleColor={undefined}
+            aria-selected={props.accessibilityState?.selected}
+          />
+        )}
+      />
     </View>
   );
 }
 
-/** The last tab in the stack, or the tab that its first screen belongs under. */
+/** The last tab in the stack, or else the tab above its first screen. */
 function tabOf(stack: string[]): string {
   let name = stack.filter(isTab).at(-1) ?? stack[0] ?? startScreen;
   while (!isTab(name)) {
@@ -82,29 +82,33 @@ function tabOf(stack: string[]): string {
 export function SideRail({stack}: {stack: string[]}): ReactNode {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const current = tabOf(stack);
   const ground = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
-    paddingTop: insets.top + space.md,
+    paddingTop: insets.top + space.lg,
     paddingLeft: insets.left,
   };
   return (
     <View role="navigation" style={[styles.rail, ground]}>
-      <View role="tablist">
-        <TabItems current={tabOf(stack)} style={styles.inRail} />
-      </View>
+      {useTabItems().map(({key, title, ...item}) => (
+        <Drawer.CollapsedItem
+          key={key}
+          {...item}
+          label={title}
+          active={key === current}
+          aria-current={key === current && 'page'}
+          onPress={() => go.toTab(key)}
+          theme={tightLabels}
+          style={styles.pill}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {borderTopWidth: StyleSheet.hairlineWidth},
   rail: {borderRightWidth: StyleSheet.hairlineWidth},
-  line: {flexDirection: 'row'},
-  item: {alignItems: 'center', gap: space.xs},
-  inBar: {flex: 1, paddingTop: space.md, paddingBottom: space.lg},
-  inRail: {width: 88, paddingVertical: space.sm},
-  // Five Turkish labels fit 320 points only without Material's letter spacing.
-  label: {letterSpacing: 0, textAlign: 'center'},
-  pill: {width: 56, height: 32, borderRadius: 16},
+  // Paper widens the pill only after a press, but links change the tab too.
+  pill: {transform: []},
 });

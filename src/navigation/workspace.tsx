@@ -5,42 +5,48 @@ import {
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useNotificationWork} from '../components/notifications/use-notification-work';
 import {TaskLookupsProvider} from '../components/tasks/task-lookups';
 import {useScreenText} from '../context/language';
+import {useTasksInBackground} from '../screens/tasks/use-tasks-in-background';
 import {useMembership} from '../store/session';
 import {layout, useIsWide} from '../styles';
 import {useAppTheme} from '../themes';
-import {navigationRef, openParked} from './go';
+import {navigationRef, openWaiting} from './go';
 import {linking} from './linking';
 import {Stack} from './navigators';
 import {routes, startScreen, tabHost, withinTabs} from './routes';
-import {loadAhead} from './screen-code';
+import {preloadScreens} from './screen-code';
 import {ScreenHost} from './screen-host';
 import {SideRail} from './tab-bars';
 import {TabScreens} from './tab-screens';
 import {useOpenRoutes} from './use-open-routes';
 
-// A tab's screen is here too: a deeper screen that links to it pushes it.
+// The tabs' screens are in the stack too, so that a deeper screen can push one.
 const screens = routes.map(declared => (
   <Stack.Screen key={declared.name} name={declared.name}>
     {({route}) => <ScreenHost route={declared} params={route.params} />}
   </Stack.Screen>
 ));
 
-function Background({useWork}: {useWork: () => void}): ReactNode {
-  useWork();
+/** Work that goes on whichever screen is in front. */
+function BackgroundWork(): ReactNode {
+  useTasksInBackground();
+  useNotificationWork();
   return null;
 }
 
 let lastOrgId: string | undefined;
 
-/** After a switch, the address still names a record of the other organisation. */
-function useStartsAfresh(orgId: string): boolean {
-  const [afresh] = useState(lastOrgId !== undefined && lastOrgId !== orgId);
+/** After a switch the address still names the other organisation's record, so the app starts on Home. */
+function useHasSwitched(orgId: string): boolean {
+  const [hasSwitched] = useState(
+    lastOrgId !== undefined && lastOrgId !== orgId,
+  );
   useEffect(() => {
     lastOrgId = orgId;
   }, [orgId]);
-  return afresh;
+  return hasSwitched;
 }
 
 /** Everything behind the sign-in, for one organisation. */
@@ -49,16 +55,16 @@ export function Workspace(): ReactNode {
   const theme = useAppTheme();
   const textOf = useScreenText();
   const wide = useIsWide();
-  const afresh = useStartsAfresh(useMembership().org_id);
+  const hasSwitched = useHasSwitched(useMembership().org_id);
   const open = useOpenRoutes(routes);
-  useEffect(() => loadAhead(open), [open]);
+  useEffect(() => preloadScreens(open), [open]);
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      initialState={afresh ? withinTabs({name: startScreen}) : undefined}
-      onReady={openParked}
+      initialState={hasSwitched ? withinTabs({name: startScreen}) : undefined}
+      onReady={openWaiting}
       documentTitle={{
         formatter: (_, route) =>
           `${textOf(route?.name ?? startScreen).title} · ${t('common.appName')}`,
@@ -83,11 +89,7 @@ export function Workspace(): ReactNode {
           {screens}
         </Stack.Navigator>
       </TaskLookupsProvider>
-      {open.map(({name, useInBackground}) =>
-        useInBackground ? (
-          <Background key={name} useWork={useInBackground} />
-        ) : null,
-      )}
+      <BackgroundWork />
     </NavigationContainer>
   );
 }

@@ -9,7 +9,7 @@ const candidates =
 const hasWorklets =
   /['"]worklet['"]|\b(use(Animated\w+|DerivedValue|FrameCallback)|with(Timing|Spring|Decay|Repeat)|runOnUI\w*|scheduleOnUI)\(|\bGesture\./;
 
-/** Without the worklets plugin nothing fails, but nothing animated moves. */
+/** Reanimated needs this Babel plugin. Without it, animations silently stay still. */
 export function worklets(): Plugin {
   return {
     name: 'worklets',

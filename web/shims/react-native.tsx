@@ -2,7 +2,6 @@
 import {TextInput} from 'react-native-web';
 
 export * from 'react-native-web';
-export {Text, View} from './plain';
 
 // The bottom sheet calls this by its current name.
 Object.assign(TextInput.State, {

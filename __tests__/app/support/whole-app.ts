@@ -17,9 +17,8 @@ jest.mock('../../../src/services/push', () => ({
   pushChannel: require('./scripted-push').scriptedPush().channel,
 }));
 
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: require('react-native').FlatList,
-}));
+// Jest lays nothing out, so this gives FlashList fixed sizes.
+require('@shopify/flash-list/jestSetup');
 
 /** Loaded once, so that the disk outlasts a restart. */
 const mockDisk = require('./phone-disk');

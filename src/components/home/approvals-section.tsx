@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {SubjectType} from '../../../contract/approvals.ts';
 import type {Home} from '../../../contract/home.ts';
 import {useGo} from '../../navigation/go';
+import {destinationOf} from '../../navigation/subjects';
 import {useDirectory} from '../../store/session';
 import {useIsWide} from '../../styles';
 import {PendingApprovalRow} from '../approvals/pending-approval-row';
@@ -39,12 +40,12 @@ export function ApprovalsSection({home}: {home: Home}): ReactNode {
   );
 }
 
-const kinds = {
-  leave: {icon: 'calendar-clock-outline', screen: 'LeaveDetail'},
-  overtime: {icon: 'clock-plus-outline', screen: 'OvertimeDetail'},
-  vehicle: {icon: 'car-outline', screen: 'VehicleRequestDetail'},
-  task: {icon: 'clipboard-clock-outline', screen: 'TaskDetail'},
-} as const satisfies Record<SubjectType, object>;
+const icons: Record<SubjectType, string> = {
+  leave: 'calendar-clock-outline',
+  overtime: 'clock-plus-outline',
+  vehicle: 'car-outline',
+  task: 'clipboard-clock-outline',
+};
 
 /** The user's own requests, and whom each waits for. */
 export function OwnRequestsSection({home}: {home: Home}): ReactNode {
@@ -61,17 +62,18 @@ export function OwnRequestsSection({home}: {home: Home}): ReactNode {
         {home.waiting_requests.map(
           ({subject_type, subject_id, summary, asked_ids}) => {
             const {what, when} = textOf(summary);
-            const {icon, screen} = kinds[subject_type];
             const whom = t('approvals.waitingFor', {
               name: asked_ids.map(nameOf).join(', '),
             });
             return (
               <Row
                 key={subject_id}
-                icon={icon}
+                icon={icons[subject_type]}
                 title={what}
                 description={when ? `${when}\n${whom}` : whom}
-                onPress={() => go.to(screen, {id: subject_id})}
+                onPress={() =>
+                  go.to(...destinationOf({subject_type, subject_id}))
+                }
               />
             );
           },

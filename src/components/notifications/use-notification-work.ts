@@ -8,13 +8,13 @@ import {
 } from '../../../contract/notifications.ts';
 import {useToast} from '../../context/feedback';
 import {navigationRef} from '../../navigation/go';
+import {destinationOf} from '../../navigation/subjects';
 import {alerts} from '../../services/push-alerts';
 import {call, useRead} from '../../store/api';
 import {useOnline} from '../../store/connection';
 import {onPushOpened, pushArrivals} from '../../store/notifications';
 import {useMembership, useMemberships} from '../../store/session';
 import {useAppInFront} from '../../hooks/use-app-in-front';
-import {destinationOf} from './subjects';
 import {useOpenNotification} from './use-open-notification';
 
 const idIn = (params?: object): string | undefined =>

@@ -6,6 +6,7 @@ import {
 import {useConfirm, useToast} from '../../context/feedback';
 import {go} from '../../navigation/go';
 import {routeNamed} from '../../navigation/routes';
+import {destinationOf} from '../../navigation/subjects';
 import {useAppDispatch} from '../../store';
 import {call} from '../../store/api';
 import {
@@ -13,7 +14,6 @@ import {
   useMembership,
   useMemberships,
 } from '../../store/session';
-import {destinationOf} from './subjects';
 
 function markRead({org_id: orgId, subject_id}: Notification): void {
   // Offline it stays unread, which is no reason not to open it.

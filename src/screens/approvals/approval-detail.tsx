@@ -12,6 +12,7 @@ import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {useGo} from '../../navigation/go';
+import {destinationOf} from '../../navigation/subjects';
 import {useRead} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
 
@@ -43,21 +44,15 @@ function DecidedFirst({approval}: {approval: Approval}): ReactNode {
   );
 }
 
-const requestScreens = {
-  leave: 'LeaveDetail',
-  overtime: 'OvertimeDetail',
-  vehicle: 'VehicleRequestDetail',
-} as const;
-
 /** An approval is corrected on the request's own page. */
 function RequestLink({approval}: {approval: Approval}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
-  const {subject_type, subject_id: id, status} = approval;
+  const {subject_type, status} = approval;
   return subject_type !== 'task' && status === 'approved' ? (
     <Button
       icon="open-in-app"
-      onPress={() => go.to(requestScreens[subject_type], {id})}>
+      onPress={() => go.to(...destinationOf(approval))}>
       {t('approvals.facts.openRequest')}
     </Button>
   ) : null;

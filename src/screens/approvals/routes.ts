@@ -2,7 +2,7 @@ import {approvalApi} from '../../../contract/approvals.ts';
 import {screen} from '../../navigation/screen-route';
 import {useRead} from '../../store/api';
 
-function usePendingCount(): number {
+export function usePendingCount(): number {
   return useRead(approvalApi.count, {}).data?.count ?? 0;
 }
 
@@ -15,7 +15,6 @@ export const approvalsRoutes = {
       icon: 'check-decagram-outline',
       activeIcon: 'check-decagram',
     },
-    useBadge: usePendingCount,
   }),
   ApprovalHistory: screen({
     path: 'approvals/history',

@@ -1,4 +1,3 @@
-import {useNotificationWork} from '../../components/notifications/use-notification-work';
 import {screen} from '../../navigation/screen-route';
 import {useMembership} from '../../store/session';
 
@@ -13,7 +12,6 @@ export const notificationsRoutes = {
     menu: {group: 'me', icon: 'bell-outline', order: 2},
     shortcut: {icon: 'bell-outline'},
     useBadge: useUnreadNotifications,
-    useInBackground: useNotificationWork,
   }),
   NotificationSettings: screen({
     path: 'settings/notifications',

@@ -1,5 +1,4 @@
 import {screen} from '../../navigation/screen-route';
-import {useTasksInBackground} from './use-tasks-in-background';
 
 export const tasksRoutes = {
   Tasks: screen({
@@ -10,7 +9,6 @@ export const tasksRoutes = {
       icon: 'checkbox-marked-circle-outline',
       activeIcon: 'checkbox-marked-circle',
     },
-    useInBackground: useTasksInBackground,
   }),
   TaskForm: screen({
     path: 'tasks/form',

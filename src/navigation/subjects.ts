@@ -1,10 +1,10 @@
 import type {
   NotificationSubject,
   Subject,
-} from '../../../contract/notifications.ts';
-import type {Destination} from '../../navigation/go';
+} from '../../contract/notifications.ts';
+import type {Destination} from './go';
 
-/** The screen that shows each kind of record that a notification is about. */
+/** The screen that shows each kind of record that a notification or an approval is about. */
 const subjectScreens: Record<NotificationSubject, (id: string) => Destination> =
   {
     task: id => ['TaskDetail', {id}],
