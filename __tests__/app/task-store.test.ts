@@ -19,7 +19,7 @@ async function withTasks(titles: string[]) {
   const store = require('../../src/store/tasks');
   const list = mountHook(app, () => {
     store.useTasksKeptCurrent();
-    return store.useHeldTasks();
+    return store.useStoredTasks();
   });
   await eventually(() => expect(list.now()).toHaveLength(titles.length));
   const shown = id => list.now().find(task => task.id === id);

@@ -15,7 +15,7 @@ import {
   repeats,
   type Task,
 } from '../../../contract/tasks.ts';
-import {useHeldTasks, useTaskViewer} from '../../store/tasks';
+import {useStoredTasks, useTaskViewer} from '../../store/tasks';
 import {layout} from '../../styles';
 import {AfterFirstPaint} from '../after-first-paint';
 import {
@@ -53,13 +53,13 @@ function useParentOptions(
   chosen: string | null | undefined,
 ): Option<string>[] {
   const {t} = useTranslation();
-  const held = useHeldTasks();
+  const stored = useStoredTasks();
   return useMemo(() => {
     const branch = taskId
-      ? treeRows(taskTree(held)).filter(node => node.task.id === taskId)
+      ? treeRows(taskTree(stored)).filter(node => node.task.id === taskId)
       : [];
     const barred = new Set(treeRows(branch).map(node => node.task.id));
-    const options = held
+    const options = stored
       .filter(({id}) => !barred.has(id))
       .filter(({id, status}) => id === chosen || openStatuses.includes(status))
       .sort(compareTasks)
@@ -67,7 +67,7 @@ function useParentOptions(
     return chosen && !options.some(option => option.value === chosen)
       ? [{value: chosen, label: t('tasks.form.hiddenParent')}, ...options]
       : options;
-  }, [held, taskId, chosen, t]);
+  }, [stored, taskId, chosen, t]);
 }
 
 function ParentField({form: {control}, task}: Props): ReactNode {

@@ -20,7 +20,7 @@ import type {OutboxEntry} from '../../store/outbox';
 import {
   createTask,
   logActivity,
-  useHeldTasks,
+  useStoredTasks,
   useTaskViewer,
 } from '../../store/tasks';
 import {
@@ -101,7 +101,7 @@ export function ActivityDialog(
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {task_id, body = '', minutes = null} = entry.input;
-  const tasks = useHeldTasks()
+  const tasks = useStoredTasks()
     .filter(task => task.id === task_id || openStatuses.includes(task.status))
     .sort(compareTasks);
   const form = useEndpointForm(taskLogApi.addActivity, {

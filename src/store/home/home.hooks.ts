@@ -11,7 +11,7 @@ import {useRead, type ReadResult} from '../api';
 import {useAppSelector} from '../hooks';
 import {useMembership} from '../session';
 import {
-  useHeldTasks,
+  useStoredTasks,
   useTaskViewer,
   useWithPending,
   type ShownTask,
@@ -39,7 +39,7 @@ export function useWorkDueBy({next_tasks}: Home, due_to: string): ShownTask[] {
     useMemo(() => ({scope: 'mine', status: workingStatuses, due_to}), [due_to]),
   );
   const listed = useWithPending(next_tasks);
-  const stored = useHeldTasks(matches);
+  const stored = useStoredTasks(matches);
   return [
     ...stored.filter(task => !listed.some(({id}) => id === task.id)),
     ...listed.filter(matches),
@@ -80,7 +80,7 @@ export function useTaskOverview(
   const matches = useMatcher(useMemo(() => ({scope}), [scope]));
   const listed = useWithPending(next_tasks);
   const pending = useAppSelector(selectPending);
-  const working = useHeldTasks(
+  const working = useStoredTasks(
     useCallback(
       (task: ShownTask) => !task.sync && isWorking(task) && matches(task),
       [matches],

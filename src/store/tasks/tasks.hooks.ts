@@ -99,7 +99,7 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
     return {cut: !ends.every(Boolean)};
   });
   useEffect(() => claim({matches}), [matches]);
-  const items = useHeldTasks(matches);
+  const items = useStoredTasks(matches);
   const {refresh: reload} = sync;
   const refresh = useCallback(() => {
     dispatch(invalidate([myOpenTag]));
@@ -127,7 +127,7 @@ export function useWithPending(fetched: readonly Task[]): ShownTask[] {
 const anyTask = (): boolean => true;
 
 /** The device's tasks that pass a memoised test, in order of due time. */
-export function useHeldTasks(matches: TaskTest = anyTask): ShownTask[] {
+export function useStoredTasks(matches: TaskTest = anyTask): ShownTask[] {
   return useAppSelector(useMemo(() => taskListOf(matches), [matches]));
 }
 
@@ -136,7 +136,7 @@ export function useTasksById(): Rows<ShownTask> {
 }
 
 export function useSubtasks(id: string): ShownTask[] {
-  return useHeldTasks(
+  return useStoredTasks(
     useCallback((task: ShownTask) => task.parent_id === id, [id]),
   );
 }

@@ -25,7 +25,7 @@ export function selectMyId(state: RootState): string {
 }
 
 function withEdits(
-  held: Rows<ShownTask>,
+  stored: Rows<ShownTask>,
   waiting: OutboxEntry[],
   myId: string,
 ): Rows<ShownTask> {
@@ -35,7 +35,7 @@ function withEdits(
     taskApi.create,
   )) {
     // The server's row is here already if only the reply was lost.
-    if (!held.get(record)) {
+    if (!stored.get(record)) {
       const blank = blankTask(record, myId, createdAt);
       edited.set(record, changedTask(blank, input, myId));
     }
@@ -44,7 +44,7 @@ function withEdits(
     waiting,
     taskApi.update,
   )) {
-    const task = edited.get(record) ?? held.get(record);
+    const task = edited.get(record) ?? stored.get(record);
     if (task) {
       const {changes} = mergeEdit(taskApi.update, input, task);
       // Dated anew, or an old task would not count as recently finished.
@@ -54,7 +54,7 @@ function withEdits(
       });
     }
   }
-  return held.with(edited);
+  return stored.with(edited);
 }
 
 /** The tasks that have something unsent, each with its mark. */
@@ -86,8 +86,8 @@ let shownLast: Rows<ShownTask> = Rows.none;
  */
 export const selectTasksById = createSelector(
   [tasks.select, selectWaiting, selectUnsent, selectMyId],
-  (held, waiting, unsent, myId): Rows<ShownTask> => {
-    const rows = withEdits(held, waiting, myId);
+  (stored, waiting, unsent, myId): Rows<ShownTask> => {
+    const rows = withEdits(stored, waiting, myId);
     const marked = markedTasks(rows, unsent);
     for (const [id, task] of marked) {
       marked.set(id, copyWithStructuralSharing(shownLast.get(id), task));
