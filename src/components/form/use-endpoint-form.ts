@@ -32,8 +32,10 @@ export type EndpointForm<Values extends FieldValues> = UseFormReturn<Values> & {
 function resolverFor<Values extends FieldValues>(
   schema: z.ZodType,
   language: Language,
+  fieldNames: Set<string>,
 ): Resolver<Values> {
-  return typed => {
+  return (typed, _context, {names = []}) => {
+    names.forEach(name => fieldNames.add(name));
     const values = settleBlanks(schema, typed);
     const checked = checkInput(schema, values, language);
     if (checked.ok) {
@@ -57,24 +59,24 @@ export function useEndpointForm<Values extends FieldValues>(
   const language = useLanguage();
   const [refusal, setRefusal] = useState<string>();
   const saving = useRef(false);
+  // The fields on the screen. The form names them to its resolver at each submit.
+  const [fieldNames] = useState(() => new Set<string>());
   const form = useForm<Values>({
     defaultValues: defaults,
-    resolver: resolverFor(schema, language),
+    resolver: resolverFor(schema, language, fieldNames),
   });
   useLeaveGuard(form.formState.isDirty, saving);
 
   // A problem with a field that the screen does not show is spelt out.
   const summarise = (problems: FieldProblems): string =>
     Object.entries(problems)
-      .filter(([name]) => !form.control._names.mount.has(name))
+      .filter(([name]) => !fieldNames.has(name))
       .map(([, message]) => message)
       .join(' ') || t('common.form.checkFields');
 
   const showRefusal = (error: unknown): void => {
     const problems = Object.entries(toApiError(error).fields);
-    const shown = problems.filter(([name]) =>
-      form.control._names.mount.has(name),
-    );
+    const shown = problems.filter(([name]) => fieldNames.has(name));
     for (const [name, message] of shown) {
       form.setError(name as Path<Values>, {type: 'server', message});
     }
