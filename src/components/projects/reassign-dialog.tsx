@@ -15,7 +15,7 @@ import {periodOf} from './periods';
 
 interface Props {
   task: Task;
-  /** The person who is relieved. Other assignees stay. */
+  /** The assignee who is replaced. Other assignees stay. */
   from: string;
   onDismiss: () => void;
 }
@@ -71,10 +71,13 @@ export function ReassignDialog(props: Props): ReactNode {
     );
     const handed = [...staying, id];
     assign(task.assignee_ids, handed);
-    toast.show(t('projects.reassigned', {name: nameOf(id)}), {
-      label: t('common.undo'),
-      onPress: () => assign(handed, task.assignee_ids),
-    });
+    toast.show(
+      t('projects.reassigned', {name: nameOf(id), title: task.title}),
+      {
+        label: t('common.undo'),
+        onPress: () => assign(handed, task.assignee_ids),
+      },
+    );
   };
   return (
     <SelectDialog

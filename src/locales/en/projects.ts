@@ -71,5 +71,5 @@ export const projects = {
   nothingOpen: 'No open tasks',
   reassign: 'Reassign to',
   reassignNamed: 'Reassign: {{title}}',
-  reassigned: 'Reassigned to {{name}}',
+  reassigned: 'Reassigned to {{name}}: {{title}}',
 };

@@ -69,5 +69,5 @@ export const projects: typeof english = {
   nothingOpen: 'Açık görev yok',
   reassign: 'Görevi devret',
   reassignNamed: 'Devret: {{title}}',
-  reassigned: 'Görev devredildi: {{name}}',
+  reassigned: 'Görev {{name}} adlı kişiye devredildi: {{title}}',
 };
