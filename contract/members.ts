@@ -72,6 +72,8 @@ export const memberChanges = z
     staff_no: requiredText(40).nullable(),
     national_id: nationalId.nullable(),
     hire_date: date.nullable(),
+    /** The last day of employment. */
+    leaving_date: date.nullable(),
     birth_date: date.nullable(),
     work_days: workDays.nullable(),
     active: z.boolean(),
@@ -97,6 +99,7 @@ export const memberLabels = {
   national_id: {en: 'National id', tr: 'T.C. kimlik no'},
   staff_no: {en: 'Staff no', tr: 'Sicil no'},
   hire_date: {en: 'Hire date', tr: 'İşe giriş tarihi'},
+  leaving_date: {en: 'Leaving date', tr: 'İşten ayrılış tarihi'},
   birth_date: {en: 'Birth date', tr: 'Doğum tarihi'},
 };
 

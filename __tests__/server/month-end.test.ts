@@ -33,6 +33,7 @@ await decide(manager, await work('2027-03-31', '=1+1'));
 await decide(manager, await work('2027-02-28', 'February'));
 await decide(manager, await work('2027-03-02', 'Refused'), 'rejected');
 await work('2027-03-03', 'Undecided');
+server.setClock('2027-04-30T09:00:00Z');
 await admin.call(memberApi.update, {
   id: employee.id,
   staff_no: '0042',

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {CommandError} from '../platform/command-error.ts';
 import type {Database, Db, Transaction} from '../platform/db/database.ts';
-import {migrations} from './migrations/index.ts';
+import {migrations, type Migration} from './migrations/index.ts';
 
 /** Both engines then order text by code point, as `sortKey` expects. */
 function statementsFor(engine: Database['engine'], script: string): string[] {
@@ -11,6 +11,19 @@ function statementsFor(engine: Database['engine'], script: string): string[] {
       ? portable.replace(/\btext\b/g, 'text collate "C"')
       : portable;
   return native.split(';').filter(statement => statement.trim());
+}
+
+async function apply(
+  db: Db,
+  engine: Database['engine'],
+  migration: Migration,
+): Promise<void> {
+  if (typeof migration !== 'string') {
+    return migration(db);
+  }
+  for (const statement of statementsFor(engine, migration)) {
+    await sql.raw(statement).execute(db);
+  }
 }
 
 export function refuseUnknownMigrations(names: string[]): void {
@@ -33,11 +46,9 @@ export async function applyMigrations(
   const rows = await db.selectFrom('migrations').select('name').execute();
   const applied = rows.map(row => row.name);
   refuseUnknownMigrations(applied);
-  for (const [name, script] of Object.entries(migrations)) {
+  for (const [name, migration] of Object.entries(migrations)) {
     if (wanted.includes(name) && !applied.includes(name)) {
-      for (const statement of statementsFor(engine, script)) {
-        await sql.raw(statement).execute(db);
-      }
+      await apply(db, engine, migration);
       await db.insertInto('migrations').values({name}).execute();
     }
   }

@@ -1,11 +1,12 @@
 import {endSessions} from '../accounts/sessions.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {clash} from '../../platform/http/refusal.ts';
-import {changedMemberRow} from '../members/member-rows.ts';
+import {revisedMemberRow} from '../members/member-rows.ts';
 import {checkMember} from '../members/members.service.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {saveMember} from '../members/save-member.ts';
 import {tellUser} from '../../platform/realtime/realtime.ts';
+import {todayOf} from '../../platform/today.ts';
 
 export async function checkMayBeErased(
   tx: MemberWriting,
@@ -69,12 +70,13 @@ async function deleteAccountIfUnused(
 
 /** The name and staff record stay, for the leave and payroll that must be kept. */
 export async function eraseMember(
-  tx: Writing,
+  tx: MemberWriting,
   before: MemberRow,
 ): Promise<void> {
-  const after = changedMemberRow(
+  const after = revisedMemberRow(
     {...before, user_id: null},
     {active: false, login: `deleted-${before.id}`, email: null, phone: null},
+    todayOf(tx),
   );
   await saveMember(tx, {before, after});
   await closePayslips(tx, {id: before.id});

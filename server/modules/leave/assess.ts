@@ -20,6 +20,7 @@ import {
   forbidden,
   type Refusal,
 } from '../../platform/http/refusal.ts';
+import {outsideEmployment} from '../members/employment.ts';
 import {chosenMember} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {
@@ -147,7 +148,8 @@ export async function assess(
   const refusal =
     count.days === 0
       ? noWorkingTime()
-      : (overlapping ??
+      : (outsideEmployment(member, span.start, span.end) ??
+        overlapping ??
         overEventLimit(type, count.days) ??
         (record && overBalance(record, charges, todayOf(context))));
   return {...count, member, span, charges, refusal};

@@ -55,7 +55,14 @@ const findMembers = forMembers((db, {org_id, ids}) =>
     .innerJoin('leave_types as t', 't.org_id', 'm.org_id')
     .leftJoin('service_breaks as b', 'b.membership_id', 'm.id')
     .select(['m.id as membership_id', 'm.hire_date', 'm.birth_date'])
-    .select(['m.created_at', 'b.breaks', 't.id', 't.names', 't.terms'])
+    .select([
+      'm.earlier_spells',
+      'm.created_at',
+      'b.breaks',
+      't.id',
+      't.names',
+      't.terms',
+    ])
     .select('t.active')
     .where('m.org_id', '=', org_id)
     .where('m.id', 'in', ids)
@@ -94,7 +101,8 @@ export async function loadBalanceRecords(
     findSums(db, members),
   ]);
   for (const row of rows) {
-    const {membership_id, id, names, active, hire_date, birth_date} = row;
+    const {membership_id, id, names, active, birth_date} = row;
+    const {hire_date} = row.earlier_spells[0] ?? row;
     const first_year = yearOf(dateIn(row.created_at, caller.time_zone));
     records.set(membership_id + id, {
       membership_id,

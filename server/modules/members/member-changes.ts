@@ -1,3 +1,4 @@
+import {dayFirst} from '../../../contract/dates.ts';
 import {fieldLabels} from '../../../contract/field-labels.ts';
 import {
   inEachLanguage,
@@ -31,6 +32,10 @@ function rolesOf(member: MemberRow, language: Language): string {
   return member.roles.map(role => roleNames[role][language]).join(', ');
 }
 
+function dateOf({leaving_date}: MemberRow): string {
+  return leaving_date ? dayFirst(leaving_date) : '–';
+}
+
 /** Rights are spelled out. Personal details are only named. */
 function describeField(
   field: MemberField,
@@ -42,6 +47,11 @@ function describeField(
       return after.active
         ? {en: 'reactivated', tr: 'yeniden etkinleştirildi'}
         : {en: 'deactivated', tr: 'pasife alındı'};
+    case 'leaving_date':
+      return inEachLanguage(
+        language =>
+          `${labels.leaving_date[language]} ${dateOf(before)} → ${dateOf(after)}`,
+      );
     case 'roles':
       return inEachLanguage(
         language =>

@@ -7,13 +7,13 @@ import type {
 import {roles} from '../../../contract/roles.ts';
 import {fold, sortKey} from '../../../contract/text.ts';
 import {newId} from '../../platform/db/ids.ts';
+import {standingAfter} from './employment.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 
+type Details = Omit<MemberChanges, 'active' | 'leaving_date'>;
+
 /** Applies changes and works the derived columns out again. */
-export function changedMemberRow(
-  row: MemberRow,
-  changes: MemberChanges,
-): MemberRow {
+export function changedMemberRow(row: MemberRow, changes: Details): MemberRow {
   const next = {...row, ...changes};
   const emailFollowsLogin =
     changes.email === undefined &&
@@ -32,10 +32,23 @@ export function changedMemberRow(
   };
 }
 
+/** As `changedMemberRow`, for changes that may also end or restart the employment. */
+export function revisedMemberRow(
+  row: MemberRow,
+  changes: MemberChanges,
+  today: string,
+): MemberRow {
+  return {
+    ...changedMemberRow(row, changes),
+    ...standingAfter(row, changes, today),
+  };
+}
+
 export function newMemberRow(
   now: Date,
   org_id: string,
   fields: NewMember,
+  today = now.toISOString().slice(0, 10),
 ): MemberRow {
   const blank: MemberRow = {
     id: newId(),
@@ -62,7 +75,7 @@ export function newMemberRow(
     active: true,
     created_at: now.toISOString(),
   };
-  return changedMemberRow(blank, fields);
+  return revisedMemberRow(blank, fields, today);
 }
 
 export function presentMember(row: MemberRow): Member {

@@ -1,3 +1,5 @@
+import {dayFirst} from '../../../contract/dates.ts';
+import type {Phrase} from '../../../contract/language.ts';
 import {
   brokenRule,
   clash,
@@ -20,11 +22,17 @@ export interface BrokenRule {
     | 'manager_id'
     | 'roles'
     | 'active'
+    | 'hire_date'
+    | 'leaving_date'
     | 'birth_date';
   refusal: Refusal;
 }
 
-type Rule = (people: People, revisions: Revision<MemberRow>[]) => BrokenRule[];
+type Rule = (
+  people: People,
+  revisions: Revision<MemberRow>[],
+  today: string,
+) => BrokenRule[];
 
 export function notAnActiveMember(field: string): Refusal {
   return invalidField(field, {
@@ -108,9 +116,61 @@ const bornBeforeHired: Rule = (_, revisions) =>
     return [{member, field, refusal}];
   });
 
+function faultInDates(
+  {active, hire_date, leaving_date, earlier_spells}: MemberRow,
+  today: string,
+): [BrokenRule['field'], Phrase] | undefined {
+  const leftBefore = earlier_spells.at(-1)?.leaving_date;
+  if (leftBefore && (hire_date ?? '') < leftBefore) {
+    const date = dayFirst(leftBefore);
+    return [
+      'hire_date',
+      {
+        en: `The earlier employment ended on ${date}. The new one cannot start before that.`,
+        tr: `Önceki çalışma dönemi ${date} tarihinde bitti. Yenisi bundan önce başlayamaz.`,
+      },
+    ];
+  }
+  if (!active && leaving_date && leaving_date > today) {
+    return [
+      'leaving_date',
+      {
+        en: 'A person stays active until their leaving date. Give the date or deactivate them, not both.',
+        tr: 'Kişi ayrılış tarihine kadar aktif kalır. Ya ileri bir tarih girin ya da kişiyi pasife alın.',
+      },
+    ];
+  }
+  // Someone who never started can be deactivated before their hire date.
+  const endsNow = !active && leaving_date === today;
+  return hire_date && leaving_date && leaving_date < hire_date && !endsNow
+    ? [
+        'leaving_date',
+        {
+          en: 'The leaving date cannot be before the hire date.',
+          tr: 'İşten ayrılış tarihi, işe giriş tarihinden önce olamaz.',
+        },
+      ]
+    : undefined;
+}
+
+const soundDates: Rule = (_, revisions, today) =>
+  revisions.flatMap(({before, after: member}) => {
+    const isNew =
+      member.hire_date !== before?.hire_date ||
+      member.leaving_date !== before?.leaving_date;
+    const fault = isNew && faultInDates(member, today);
+    return fault
+      ? [{member, field: fault[0], refusal: invalidField(...fault)}]
+      : [];
+  });
+
+/** One who is due to leave does not count, or their leaving would leave nobody. */
 function canAdminister(member: MemberRow): boolean {
   return (
-    member.active && member.user_id !== null && member.roles.includes('admin')
+    member.active &&
+    member.leaving_date === null &&
+    member.user_id !== null &&
+    member.roles.includes('admin')
   );
 }
 
@@ -125,7 +185,13 @@ const administratorRemains: Rule = (people, revisions) => {
     en: 'The last administrator cannot be removed. Appoint another first.',
     tr: 'Son kurum yöneticisi kaldırılamaz. Önce başka birini atayın.',
   });
-  return [{member, field: member.active ? 'roles' : 'active', refusal}];
+  return [
+    {
+      member,
+      field: member.roles.includes('admin') ? 'active' : 'roles',
+      refusal,
+    },
+  ];
 };
 
 const rules = [
@@ -134,6 +200,7 @@ const rules = [
   unique('national_id'),
   soundManager,
   bornBeforeHired,
+  soundDates,
   administratorRemains,
 ];
 
@@ -141,6 +208,7 @@ const rules = [
 export function brokenMemberRules(
   people: People,
   revisions: Revision<MemberRow>[],
+  today: string,
 ): BrokenRule[] {
-  return rules.flatMap(rule => rule(people, revisions));
+  return rules.flatMap(rule => rule(people, revisions, today));
 }

@@ -77,6 +77,20 @@ export function allMemberRows(
     .execute();
 }
 
+/** Those still active though their leaving date is before the given day. */
+export function activePastLeaving(
+  {db}: Reading,
+  day: string,
+  org_id?: string,
+): Promise<MemberRow[]> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('leaving_date', '<', day)
+    .where(eb => eb.and({org_id, active: true}))
+    .execute();
+}
+
 /** For administrators it is spelt as in a partial index, so no other member is read. */
 export function hasRole(role: Role): RawBuilder<SqlBool> {
   return sql`cast(roles as varchar) like ${sql.lit(`%"${role}"%`)}`;

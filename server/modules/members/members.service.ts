@@ -6,11 +6,12 @@ import type {
 import {issueLink} from '../accounts/links.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import type {Revision} from '../../platform/module.ts';
+import {todayOf} from '../../platform/today.ts';
 import {tellOfAddressChanges} from './access-notices.ts';
 import {brokenLoginRules} from './logins.ts';
 import {auditMembers} from './member-changes.ts';
 import {brokenMemberRules} from './member-rules.ts';
-import {changedMemberRow, newMemberRow, presentMember} from './member-rows.ts';
+import {newMemberRow, presentMember, revisedMemberRow} from './member-rows.ts';
 import {
   activeMembersWithRole,
   loadMemberRow,
@@ -52,7 +53,11 @@ export async function checkMember(
   revision: Revision<MemberRow>,
 ): Promise<void> {
   const [broken] = [
-    ...brokenMemberRules(await peopleAround(tx, revision.after), [revision]),
+    ...brokenMemberRules(
+      await peopleAround(tx, revision.after),
+      [revision],
+      todayOf(tx),
+    ),
     ...(await brokenLoginRules(tx, [revision], {countInvited: true})),
   ];
   if (broken) {
@@ -68,6 +73,7 @@ export async function addMember(
     tx.now,
     tx.caller.org_id,
     await withKnownWorkplace(tx, fields),
+    todayOf(tx),
   );
   await checkMember(tx, {after});
   await saveMember(tx, {after});
@@ -81,7 +87,11 @@ export async function changeMember(
   {id, ...changes}: MemberChanges & {id: string},
 ): Promise<Member> {
   const before = await loadMemberRow(tx, tx.caller.org_id, id);
-  const after = changedMemberRow(before, await withKnownWorkplace(tx, changes));
+  const after = revisedMemberRow(
+    before,
+    await withKnownWorkplace(tx, changes),
+    todayOf(tx),
+  );
   await checkMember(tx, {before, after});
   await saveMember(tx, {before, after});
   await auditMembers(tx, [{before, after}]);

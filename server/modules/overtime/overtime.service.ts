@@ -13,6 +13,8 @@ import {cancelPlainRequest} from '../approvals/plain-requests.ts';
 import type {MemberReading, MemberWriting} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {clash} from '../../platform/http/refusal.ts';
+import {outsideEmployment} from '../members/employment.ts';
+import {loadMemberRow} from '../members/members.queries.ts';
 import {loadOvertime, minutesInYear, shiftsAround} from './overtime.queries.ts';
 
 export async function showOvertime(
@@ -44,6 +46,11 @@ export async function recordOvertime(
 ): Promise<OvertimeDetail> {
   const {org_id, id: membership_id} = tx.caller;
   const {date, start, end} = fields;
+  const member = await loadMemberRow(tx, org_id, membership_id);
+  const outside = outsideEmployment(member, date);
+  if (outside) {
+    throw outside;
+  }
   const nearby = await shiftsAround(tx, membership_id, date);
   const other = nearby.find(shift => shiftsOverlap(shift, fields));
   if (other) {

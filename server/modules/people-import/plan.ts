@@ -14,7 +14,11 @@ import {indexBy} from '../../platform/index-by.ts';
 import {openingYear} from '../leave/opening-balances.ts';
 import {brokenLoginRules, userNamer} from '../members/logins.ts';
 import {changedFields} from '../members/member-changes.ts';
-import {changedMemberRow, newMemberRow} from '../members/member-rows.ts';
+import {
+  changedMemberRow,
+  newMemberRow,
+  revisedMemberRow,
+} from '../members/member-rows.ts';
 import {brokenMemberRules} from '../members/member-rules.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import type {Revision} from '../../platform/module.ts';
@@ -99,6 +103,7 @@ async function placeRows(
   const find = finderOf(saved.people);
   const given = sheet.rows.flatMap(({fields}) => fields.login ?? []);
   const userNameFor = userNamer(new Set([...saved.userNames, ...given]));
+  const today = dateIn(saved.now, saved.time_zone);
   const placed = new Map<string, PlannedRow>();
   for (const batch of batches(sheet.rows)) {
     for (const {row, fields} of batch) {
@@ -110,11 +115,16 @@ async function placeRows(
       }
       const anonymous = !before && !own.staff_no && !own.email && !own.login;
       const after = before
-        ? changedMemberRow(before, changesTo(before, own))
-        : newMemberRow(saved.now, saved.org_id, {
-            ...own,
-            login: own.login ?? own.email ?? userNameFor(own.display_name),
-          });
+        ? revisedMemberRow(before, changesTo(before, own), today)
+        : newMemberRow(
+            saved.now,
+            saved.org_id,
+            {
+              ...own,
+              login: own.login ?? own.email ?? userNameFor(own.display_name),
+            },
+            today,
+          );
       const key = anonymous ? fold(after.display_name) : after.id;
       const earlier = placed.get(key)?.row;
       if (earlier) {
@@ -242,7 +252,11 @@ export async function planImport(
       ({before, after}) => !before || changedFields(before, after).length > 0,
     );
   const rowOf = new Map(rows.map(({after, row}) => [after.id, row]));
-  const broken = brokenMemberRules(people, revisions);
+  const broken = brokenMemberRules(
+    people,
+    revisions,
+    dateIn(saved.now, saved.time_zone),
+  );
   const refused = new Set(broken.map(({member}) => member.id));
   const brokenLogins = await brokenLoginRules(
     context,

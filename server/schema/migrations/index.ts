@@ -1,3 +1,4 @@
+import type {Db} from '../../platform/db/database.ts';
 import accounts from './01-accounts.ts';
 import records from './02-records.ts';
 import notifications from './03-notifications.ts';
@@ -21,9 +22,13 @@ import providerSubjects from './20-provider-subjects.ts';
 import approvalRights from './21-approval-rights.ts';
 import healthLeave from './22-health-leave.ts';
 import departments from './23-departments.ts';
+import spells from './24-spells.ts';
 
-/** In order, as SQL that both engines accept. A released one never changes. */
-export const migrations: Record<string, string> = {
+/** SQL that both engines accept, or a function where they share none, as for JSON. */
+export type Migration = string | ((db: Db) => Promise<void>);
+
+/** In order. A released one never changes. */
+export const migrations: Record<string, Migration> = {
   '01-accounts': accounts,
   '02-records': records,
   '03-notifications': notifications,
@@ -47,4 +52,5 @@ export const migrations: Record<string, string> = {
   '21-approval-rights': approvalRights,
   '22-health-leave': healthLeave,
   '23-departments': departments,
+  '24-spells': spells,
 };

@@ -160,15 +160,11 @@ function fullName({
 }
 
 /** Lists keep the old leaving date of someone who was hired again. */
-function hasLeft(
-  {leaving_date, hire_date = '1950'}: Record<string, unknown>,
-  today: string,
-): boolean {
-  return (
-    typeof leaving_date === 'string' &&
-    leaving_date < today &&
-    leaving_date >= String(hire_date)
-  );
+function isOutdated({
+  leaving_date,
+  hire_date = '1950',
+}: Record<string, unknown>): boolean {
+  return String(leaving_date) < String(hire_date);
 }
 
 /** Gives the row's fields, or else its problems by heading ("" for the row). */
@@ -194,8 +190,8 @@ function readRow(
       values[heading] = value;
     }
   }
-  if (hasLeft(values, today)) {
-    values.active ??= false;
+  if (isOutdated(values)) {
+    delete values.leaving_date;
   }
   const display_name = fullName(values);
   if (
