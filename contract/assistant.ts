@@ -3,12 +3,17 @@ import {endpoint} from './endpoint.ts';
 import {requiredText} from './fields.ts';
 import {task} from './tasks.ts';
 
-const suggestion = task.pick({
-  title: true,
-  description: true,
-  due_at: true,
-  priority: true,
-});
+const suggestion = task
+  .pick({
+    title: true,
+    description: true,
+    due_at: true,
+    priority: true,
+  })
+  .extend({
+    /** The words of the note that gave the date. Null from a model server. */
+    due_words: z.string().nullable(),
+  });
 
 export type Suggestion = z.output<typeof suggestion>;
 

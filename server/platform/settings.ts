@@ -13,6 +13,8 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom?: string;
   assistantUrl?: string;
+  assistantModel?: string;
+  assistantKey?: string;
   logLevel: string;
 }
 
@@ -50,6 +52,8 @@ const environment = z.object({
     .url({protocol: /^smtps?$/, error: 'an smtp:// or smtps:// address'})
     .optional(),
   MAIL_FROM: z.string().includes('@', 'an e-mail address').optional(),
+  ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_URL: z
     .url({protocol: /^https?$/, error: 'an http:// or https:// address'})
     .optional(),
@@ -79,5 +83,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     assistantUrl: data.ASSISTANT_URL,
+    assistantModel: data.ASSISTANT_MODEL,
+    assistantKey: data.ASSISTANT_KEY,
   };
 }

@@ -5,9 +5,12 @@ import {readPriority} from './read-priority.ts';
 
 const longestTitle = 120;
 
+// The full stops of "2. kat", "Dr. Ahmet" and "A. Yılmaz" end no sentence.
+const sentenceEnd =
+  /\n|[!?]+(?: |$)|(?<!\d|(?<!\p{L})(?:\p{L}|dr|prof|doç|av|sn|müh|mr|mrs|ms|no|nr|st|vb|vs|bkz|ltd|şti|mah|cad|sok|tel))\.+(?: |$)/iu;
+
 function titleFrom(text: string, locale: string): string {
-  // "2. kat" is no end of a sentence.
-  const [sentence = ''] = text.split(/\n|(?<!\d)[.!?]+(?: |$)/);
+  const [sentence = ''] = text.split(sentenceEnd);
   const whole = sentence.replace(/[\s,;:.–-]+$/, '');
   const title =
     whole.length > longestTitle
@@ -33,6 +36,7 @@ export function readNote(typed: string, reader: Reader): Suggestion {
     title,
     description: note.text,
     due_at: due.due_at,
+    due_words: due.due_words,
     priority: urgency.priority,
   };
 }

@@ -7,6 +7,8 @@ import {instantAt, wallClock} from '../../../contract/dates.ts';
 import {date, time} from '../../../contract/fields.ts';
 import {newTask} from '../../../contract/tasks.ts';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
+import {faultCode} from '../../platform/db/faults.ts';
+import type {Settings} from '../../platform/settings.ts';
 import type {Reader} from './read-due.ts';
 
 const modelReply = newTask
@@ -48,22 +50,49 @@ function instructions({now, timeZone}: Reader): string {
   ].join('\n');
 }
 
-/** Asks the operator's own model server, through llama.cpp's chat API. */
+class ModelRefusal extends Error {}
+
+const adviceByStatus: Record<number, string> = {
+  400: 'Check that ASSISTANT_MODEL names one of its models.',
+  401: 'Check ASSISTANT_KEY.',
+  403: 'Check ASSISTANT_KEY.',
+  404: 'Check ASSISTANT_URL and ASSISTANT_MODEL.',
+  503: 'It may still be loading the model.',
+};
+
+/** For the log. Other errors' own messages are left out, since they can quote the note. */
+export function whyItFailed(error: Error): string {
+  if (error instanceof ModelRefusal) {
+    return error.message;
+  }
+  if (error.name === 'TimeoutError') {
+    return 'It did not answer in time.';
+  }
+  return error instanceof TypeError
+    ? `It cannot be reached at ASSISTANT_URL (${faultCode(error.cause) || 'no connection'}).`
+    : 'Its reply was not a task in the form asked for.';
+}
+
+/** Asks the operator's own model server, through the chat API of llama.cpp and Ollama. */
 export async function askModel(
-  serverUrl: string,
+  {assistantUrl = '', assistantModel, assistantKey}: Settings,
   note: string,
   reader: Reader,
 ): Promise<Suggestion> {
   const response = await fetch(
-    `${serverUrl.replace(/(\/v1)?\/?$/, '')}/v1/chat/completions`,
+    `${assistantUrl.replace(/(\/v1)?\/?$/, '')}/v1/chat/completions`,
     {
       method: 'POST',
-      headers: {'content-type': 'application/json'},
+      headers: {
+        'content-type': 'application/json',
+        ...(assistantKey && {authorization: `Bearer ${assistantKey}`}),
+      },
       // A redirect could take the note to somebody else's server.
       redirect: 'error',
       // A little before the app gives up, so that it hears why.
       signal: AbortSignal.timeout(assistantTimeoutMs - 500),
       body: JSON.stringify({
+        model: assistantModel,
         messages: [
           {role: 'system', content: instructions(reader)},
           {role: 'user', content: note},
@@ -77,12 +106,19 @@ export async function askModel(
       }),
     },
   );
+  if (!response.ok) {
+    await response.body?.cancel();
+    throw new ModelRefusal(
+      `It answered ${response.status}. ${adviceByStatus[response.status] ?? 'See its own log.'}`,
+    );
+  }
   const [{message}] = completion.parse(await response.json()).choices;
   const {due_date, due_time, ...task} = modelReply.parse(
     JSON.parse(message.content),
   );
   return {
     ...task,
+    due_words: null,
     due_at:
       due_date &&
       instantAt(due_date, due_time ?? defaultDueTime, reader.timeZone),

@@ -32,7 +32,10 @@ export function words(pattern: string): RegExp {
   );
 }
 
-export function findAll({folded}: Note, pattern: RegExp): Found[] {
+export function findAll(
+  {folded}: Pick<Note, 'folded'>,
+  pattern: RegExp,
+): Found[] {
   return [...folded.matchAll(pattern)].map(match => ({
     start: match.index,
     end: match.index + match[0].length,
@@ -44,14 +47,18 @@ export function overlaps(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
 }
 
+/** The text with spaces in place of those spans, so that the rest keeps its place. */
+export function blanked(text: string, spans: Span[]): string {
+  return text.replace(/[^]/g, (character, index: number) =>
+    spans.some(({start, end}) => start <= index && index < end)
+      ? ' '
+      : character,
+  );
+}
+
 /** The note without those spans, and without the punctuation they leave behind. */
 export function without({text}: Note, spans: Span[]): string {
-  return text
-    .replace(/[^]/g, (character, index: number) =>
-      spans.some(({start, end}) => start <= index && index < end)
-        ? ' '
-        : character,
-    )
+  return blanked(text, spans)
     .replace(/[^\S\n]+/g, ' ')
     .replace(/\( ?\)/g, '')
     .replace(/( ?[,;:])+ ?(?=[,;:.!?](?:\s|$))| (?=[,;:.!?](?:\s|$))/g, '')

@@ -1,122 +1,134 @@
 import {addDays, instantAt, wallClock} from '../../../contract/dates.ts';
 import type {Language} from '../../../contract/language.ts';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
-import {compareText} from '../../../contract/text.ts';
-import {datePhrases} from './date-phrases.ts';
+import type {Calendar} from './dates/calendar.ts';
+import {englishDates} from './dates/english.ts';
+import {numericDates} from './dates/numeric.ts';
 import {
+  isDeadline,
+  isPartOfMore,
+  isRuledOut,
+  tellsOfThePast,
+  withSurroundings,
+} from './dates/surroundings.ts';
+import {clockTime, timePatterns} from './dates/times.ts';
+import {turkishDates} from './dates/turkish.ts';
+import {
+  blanked,
   findAll,
   overlaps,
-  words,
   type Found,
   type Note,
   type Span,
 } from './note.ts';
 
-export interface Reader {
+export interface Reader extends Omit<Calendar, 'today'> {
   now: Date;
   timeZone: string;
   language: Language;
 }
 
-// "Yarınki toplantı" and "Friday's audit" give a date and belong in the title.
-const ending =
-  "(?:(?<describes>'s|'?(?:[dt][ae])?k[iu])|'?(?:y?[aeiu]|[dt][ae]n?))?";
-const partOfDay =
-  '(?: gunu(?:ne)?)?(?: (?:sabah|aksam|gece)(?:s?[iu]n?)?[ae]?| (?:morning|afternoon|evening|night))?';
-
-function withSurroundings(pattern: string): RegExp {
-  return words(
-    `(?:(?<by>by|before|until|till|due(?: on| by)?|no later than|en gec) |(?:on|for|at) )?(?:${pattern})` +
-      `${ending}${partOfDay}(?: (?<until>kadar|dek|once|icinde)| icin)?`,
-  );
+interface Due {
+  due_at: string | null;
+  /** The words that gave it. */
+  due_words: string | null;
+  /** Those of them that the title does not need. */
+  spans: Span[];
 }
 
-const dates = datePhrases.map(phrase => ({
-  ...phrase,
-  regex: withSurroundings(phrase.pattern),
-}));
+type FoundDate = Found & {date?: string};
 
-const times = [
-  '(?:saat )?(?<hour>[01]?\\d|2[0-3]):(?<minute>[0-5]\\d)(?: )?(?<half>am|pm)?',
-  '(?<hour>1[0-2]|0?[1-9])(?: )?(?<half>am|pm)',
-  'saat (?<hour>[01]?\\d|2[0-3])(?:\\.(?<minute>[0-5]\\d))?',
-  "(?<hour>[01]?\\d|2[0-3])\\.(?<minute>[0-5]\\d)(?='[dty]?[ae])",
-  'oglen|ogleye|noon',
-].map(withSurroundings);
+const none: Due = {due_at: null, due_words: null, spans: []};
 
-/** "Not tomorrow", "geçen cuma" and "pazartesiden beri" set no due date. */
-function isRuledOut({folded}: Note, {start, end}: Span): boolean {
-  return (
-    /\b(not|last|since|every|instead of|gecen|her) +$/.test(
-      folded.slice(0, start),
-    ) || /^ +(degil|olmaz|yerine|beri|bu yana)\b/.test(folded.slice(end))
-  );
-}
+const times = timePatterns.map(withSurroundings);
 
-function findDate(
-  note: Note,
-  today: string,
-  language: Language,
-): (Found & {date: string}) | undefined {
-  const taken: (Found & {date?: string})[] = [];
-  for (const {regex, dateOf} of dates) {
-    const fresh = findAll(note, regex).filter(
-      found => !taken.some(other => overlaps(found, other)),
-    );
-    taken.push(
-      ...fresh.map(found => ({
-        ...found,
-        date: dateOf(today, found.parts, language),
-      })),
-    );
+/** Of phrases that share words, the longest holds. */
+function longest<Each extends Span>(all: Each[]): Each[] {
+  const kept: Each[] = [];
+  for (const each of all.sort((a, b) => b.end - b.start - (a.end - a.start))) {
+    if (!kept.some(other => overlaps(each, other))) {
+      kept.push(each);
+    }
   }
-  const possible = taken.flatMap(({date, ...found}) =>
-    date && date >= today && !isRuledOut(note, found) ? [{...found, date}] : [],
+  return kept;
+}
+
+function findDates(folded: string, calendar: Calendar): FoundDate[] {
+  const phrases = [
+    ...numericDates,
+    ...turkishDates,
+    ...englishDates(folded, calendar),
+  ];
+  return longest(
+    [...new Map(phrases.map(each => [each.pattern, each.dateOf]))].flatMap(
+      ([pattern, dateOf]) =>
+        findAll({folded}, withSurroundings(pattern)).map(found => ({
+          ...found,
+          date: isPartOfMore(folded, found)
+            ? undefined
+            : dateOf(calendar, found.parts),
+        })),
+    ),
   );
-  // "Bugün bozuldu, cumaya kadar bakın": a deadline word wins, else the last date.
-  const deadlines = possible.filter(({parts}) => parts.by ?? parts.until);
-  return (deadlines.length > 0 ? deadlines : possible).sort((a, b) =>
-    compareText(b.date, a.date),
-  )[0];
 }
 
-function clockTime(
-  {hour = '12', minute, half}: Found['parts'],
-  dayWords: string,
-): string {
-  // "Saat 3'te" is in the afternoon unless the note says morning.
-  const isLate = half
-    ? half === 'pm'
-    : /aksam|evening|tonight|afternoon/.test(dayWords) ||
-      (/^[1-6]$/.test(hour) && !/sabah|morning/.test(dayWords));
-  const hours =
-    half || isLate ? (Number(hour) % 12) + (isLate ? 12 : 0) : Number(hour);
-  return `${String(hours).padStart(2, '0')}:${minute ?? '00'}`;
+/** In "bugün bozuldu, cumaya kadar bakın" the deadline wins. Two that disagree give nothing. */
+function chooseDate(dates: FoundDate[]): FoundDate | undefined {
+  const [first, ...others] =
+    [
+      dates.filter(isDeadline),
+      dates.filter(({parts}) => !parts.describes),
+      dates,
+    ].find(each => each.length > 0) ?? [];
+  return others.every(({date}) => date === first?.date) ? first : undefined;
 }
 
-/** The due time that a note names, and the words that name it. */
-export function readDue(
-  note: Note,
-  {now, timeZone, language}: Reader,
-): {due_at: string | null; spans: Span[]} {
-  const clock = wallClock(now, timeZone);
-  const day = findDate(note, clock.date, language);
-  const hour = times
-    .flatMap(regex => findAll(note, regex))
-    .find(found => !isRuledOut(note, found) && !(day && overlaps(found, day)));
-  const dayWords = day ? note.folded.slice(day.start, day.end) : '';
-  const usualTime = /sabah|morning/.test(dayWords) ? '09:00' : defaultDueTime;
-  const time = hour ? clockTime(hour.parts, dayWords) : usualTime;
+/** The due time that a note names. A phrase that is only partly understood gives none. */
+export function readDue(note: Note, reader: Reader): Due {
+  const clock = wallClock(reader.now, reader.timeZone);
+  const applies = (found: Found): boolean =>
+    !isRuledOut(note.folded, found) && !tellsOfThePast(note.folded, found);
+  const hours = longest(times.flatMap(regex => findAll(note, regex)));
+  const named = findDates(blanked(note.folded, hours), {
+    ...reader,
+    today: clock.date,
+  });
+  const day = chooseDate(
+    named.filter(
+      found => applies(found) && !(found.date && found.date < clock.date),
+    ),
+  );
+  const [hour, secondHour] = hours.filter(applies);
+  if (secondHour || (named.length > 0 && !day?.date)) {
+    return none;
+  }
+  const used = [day, hour]
+    .filter(found => found !== undefined)
+    .sort((a, b) => a.start - b.start);
+  const wordsIn = (text: string): string =>
+    used.map(({start, end}) => text.slice(start, end)).join(' ');
+  const usualTime = /sabah|morning/.test(wordsIn(note.folded))
+    ? '09:00'
+    : defaultDueTime;
+  const time = hour ? clockTime(hour.parts, wordsIn(note.folded)) : usualTime;
   // With no date, a time that has passed tells of the past unless it is a deadline.
-  const isDeadline = hour?.parts.by ?? hour?.parts.until;
-  const impliedDate =
-    time > clock.time ? clock.date : isDeadline && addDays(clock.date, 1);
-  const date = day?.date ?? (hour && impliedDate);
-  if (!date) {
-    return {due_at: null, spans: []};
+  const date =
+    day?.date ??
+    (hour &&
+      time &&
+      (time > clock.time
+        ? clock.date
+        : isDeadline(hour) && addDays(clock.date, 1)));
+  if (
+    !date ||
+    !time ||
+    (date === clock.date && time !== defaultDueTime && time <= clock.time)
+  ) {
+    return none;
   }
-  const spans = [day, hour].flatMap(found =>
-    found && !found.parts.describes ? [found] : [],
-  );
-  return {due_at: instantAt(date, time, timeZone), spans};
+  return {
+    due_at: instantAt(date, time, reader.timeZone),
+    due_words: wordsIn(note.text),
+    spans: used.filter(({parts}) => !parts.describes),
+  };
 }
