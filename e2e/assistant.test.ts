@@ -20,6 +20,7 @@ test('a note becomes a suggestion that is edited and accepted into the form', as
   const page = await ask(person, 'replace the seal tomorrow, urgent');
   const title = page.getByRole('textbox', {name: 'Title'});
   assert.equal(await title.inputValue(), 'Replace the seal');
+  await page.getByText('The date was read from “tomorrow”.').waitFor();
   await assertAccessible(page);
   await title.fill('Replace the pump seal');
   await page.getByRole('button', {name: 'Use the suggestion'}).click();

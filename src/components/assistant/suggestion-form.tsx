@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Suggestion} from '../../../contract/assistant.ts';
 import {newTask} from '../../../contract/tasks.ts';
@@ -13,7 +14,7 @@ import {
   useEndpointForm,
 } from '../form';
 import {usePriorityOptions} from '../tasks/task-options';
-import {SectionTitle} from '../text';
+import {Muted, SectionTitle} from '../text';
 
 interface Props {
   suggestion: Suggestion;
@@ -29,7 +30,7 @@ const suggested = newTask.pick({
 });
 
 export function SuggestionForm({
-  suggestion,
+  suggestion: {due_words, ...suggestion},
   projectId,
   onBack,
 }: Props): ReactNode {
@@ -37,6 +38,7 @@ export function SuggestionForm({
   const go = useGo();
   const form = useEndpointForm(suggested, suggestion);
   const {control} = form;
+  const isDueAsRead = useWatch({control, name: 'due_at'}) === suggestion.due_at;
   return (
     <>
       <SectionTitle title={t('assistant.suggestion')} />
@@ -64,6 +66,9 @@ export function SuggestionForm({
           label={t('tasks.fields.due_at')}
           defaultTime={defaultDueTime}
         />
+        {due_words && isDueAsRead ? (
+          <Muted>{t('assistant.dueWords', {words: due_words})}</Muted>
+        ) : null}
         <ChipsField
           control={control}
           name="priority"

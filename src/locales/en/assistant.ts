@@ -12,6 +12,7 @@ export const assistant = {
   unavailable: 'Assistant unavailable. You can take your note to the form.',
   byHand: 'Fill in the form myself',
   suggestion: 'Suggested task',
+  dueWords: 'The date was read from “{{words}}”.',
   accept: 'Use the suggestion',
   editNote: 'Back to the note',
 };

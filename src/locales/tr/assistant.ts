@@ -14,6 +14,7 @@ export const assistant: typeof english = {
   unavailable: 'Asistan kullanılamıyor. Notunuzla forma geçebilirsiniz.',
   byHand: 'Formu kendim doldurayım',
   suggestion: 'Önerilen görev',
+  dueWords: 'Tarih, nottaki “{{words}}” ifadesinden alındı.',
   accept: 'Öneriyi kullan',
   editNote: 'Nota dön',
 };
