@@ -19,6 +19,14 @@ import {fold} from './text.ts';
 export const appRedirectUri = 'hrtaskapproval://signed-in';
 export const webRedirectPath = '/signed-in';
 
+/** Added to that path, it has the browser app sign in whoever has just joined. */
+export const joinedQuery = '?joined';
+/** The hosted page that the app then opens in place of the sign-in page. */
+export const joinedPath = '/sign-in/joined';
+
+/** A session on a shared computer ends after this long without use. */
+export const sharedIdleMinutes = 15;
+
 export const isEmail = (value: string): boolean => z.regexes.email.test(value);
 
 /** Folded, because a Turkish keyboard capitalises "i" as "İ". */
@@ -44,6 +52,8 @@ const tokens = z.object({
   /** 32 characters, fixed for the session, to encrypt the device's store. */
   storage_key: z.string(),
   user_id: id,
+  /** The person asked that nothing be kept on this device. */
+  shared_computer: z.boolean(),
 });
 
 export type Tokens = z.output<typeof tokens>;

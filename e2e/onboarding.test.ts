@@ -141,9 +141,8 @@ test('from an empty server to an invited employee opening their own payslip', as
   const phone = await empty.visit(invitation, {language: 'tr'});
   await phone.locator('[name=password]').fill(testPassword);
   await button(phone, 'Katıl').click();
-  await phone.getByRole('heading', {name: 'Katıldınız'}).waitFor();
+  await button(phone, 'Yardım').waitFor();
   await phone.goto('/payslips');
-  await signIn(phone, 'cagri.yildiz');
   await button(phone, /Yeni$/).waitFor();
   await look(phone, 'payslips');
   await button(phone, /Yeni$/).click();

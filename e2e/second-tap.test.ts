@@ -115,5 +115,5 @@ test("a double tap on an invitation's Join joins", async () => {
     {times: 1},
   );
   await page.mouse.click(x, y);
-  await page.getByRole('heading', {name: 'You have joined'}).waitFor();
+  await page.getByRole('button', {name: 'Help', exact: true}).waitFor();
 });

@@ -11,6 +11,7 @@ const help = `Usage: hr-task-approval COMMAND
   backup FILE    Save the database and files, also while the server runs
   restore FILE   Load a backup into an empty store
   recover        Print a link that sets a new password for the operator
+  recover LOGIN  The same for anyone else; their earlier payslips are sealed
 
   --replace      Let backup overwrite FILE, or restore delete existing data
   --version      Print the version
@@ -21,7 +22,7 @@ DATABASE_URL, S3_URL, SMTP_URL, MAIL_FROM, ASSISTANT_URL and LOG_LEVEL.`;
 
 type Command = (
   settings: Settings,
-  file: string,
+  argument: string,
   replace: boolean,
 ) => Promise<void>;
 
@@ -32,6 +33,10 @@ const commands = new Map<string, () => Promise<Command>>([
   ['backup FILE', async () => (await import('./commands/backup.ts')).backup],
   ['restore FILE', async () => (await import('./commands/restore.ts')).restore],
   ['recover', async () => (await import('./commands/recover.ts')).recover],
+  [
+    'recover LOGIN',
+    async () => (await import('./commands/recover.ts')).recover,
+  ],
 ]);
 
 const options = {
@@ -44,12 +49,16 @@ async function main(): Promise<void> {
   const {values, positionals} = await Promise.resolve()
     .then(() => parseArgs({options, allowPositionals: true}))
     .catch(stopWith('Cannot read the command'));
-  const [name, ...files] = positionals;
+  const [name, ...given] = positionals;
   if (values.version || values.help || !name) {
     console.log(values.version ? version : help);
     return;
   }
-  const load = commands.get([name, ...files.map(() => 'FILE')].join(' '));
+  const [, load] =
+    [...commands].find(([usage]) => {
+      const [word, ...wanted] = usage.split(' ');
+      return word === name && wanted.length === given.length;
+    }) ?? [];
   if (!load) {
     throw new CommandError(
       `Usage: hr-task-approval ${[...commands.keys()].join(' | ')}`,
@@ -57,7 +66,7 @@ async function main(): Promise<void> {
   }
   const settings = readSettings(process.env);
   const command = await load();
-  await command(settings, files.join(), values.replace);
+  await command(settings, given.join(), values.replace);
 }
 
 await main().catch((error: unknown) => {

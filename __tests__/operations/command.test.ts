@@ -84,6 +84,9 @@ test('recover gives the operator a new password while the server runs', async ()
   );
   await admin.refused(401, accountApi.me);
   await signIn(server.url, admin.login, {password: 'recovered-password'});
+  const {output} = await finish(['recover', admin.login], settings);
+  assert.equal((await fetch(output.match(/http\S+/)[0])).status, 200);
+  await assertStops(['recover', 'nobody'], settings, /Nobody signs in as/);
 });
 
 test('the log is JSON without tokens or personal text, and a signal stops the server cleanly', async () => {

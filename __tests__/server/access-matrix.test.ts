@@ -186,11 +186,11 @@ function testAll(isWanted: (example: string) => boolean) {
   }
 }
 
-const endsOtherSessions = 'PUT /me/password';
+const endOtherSessions = ['PUT /me/password', 'POST /me/second-factor'];
 
 // Reads go first, while each list is short enough to show its record.
 testAll(isRead);
-testAll(example => !isRead(example) && example !== endsOtherSessions);
+testAll(example => !isRead(example) && !endOtherSessions.includes(example));
 
 test('no socket event told anyone a secret', () => {
   for (const [name, {events}] of heard) {
@@ -209,4 +209,4 @@ test('nor does any list, after all that was written and decided', async () => {
   }
 });
 
-testAll(example => example === endsOtherSessions);
+testAll(example => endOtherSessions.includes(example));

@@ -74,10 +74,11 @@ async function sendBody(endpoint, client, input, {type, body}) {
 
 async function checkExample(example: string) {
   const endpoint = endpointOf(example);
-  const {who, disruptive} = examples[example];
+  const {who, disruptive, changesSignIn} = examples[example];
   const isRead = endpoint.method === 'GET';
   const prepare = async () => {
-    const client = disruptive ? await ours.join() : ours.people[who[0]];
+    const client =
+      disruptive || changesSignIn ? await ours.join() : ours.people[who[0]];
     return [client, await ours.fill(example, client)];
   };
   let [client, request] = await prepare();

@@ -11,6 +11,13 @@ function isBookkeeping(table: string, row) {
   );
 }
 
+/** Columns that count use and wrong guesses. */
+const counters = {
+  last_seen: undefined,
+  failures: undefined,
+  locked_until: undefined,
+};
+
 /** Gives the function that reads every row of the store, once it is at rest. */
 export async function snapshotsOf({services: {database}}: TestServer) {
   const {db} = database;
@@ -18,7 +25,7 @@ export async function snapshotsOf({services: {database}}: TestServer) {
   const rowsOf = async table =>
     (await db.selectFrom(table).selectAll().execute())
       .filter(row => !isBookkeeping(table, row))
-      .map(row => `${table} ${JSON.stringify({...row, last_seen: undefined})}`);
+      .map(row => `${table} ${JSON.stringify({...row, ...counters})}`);
   return async () => {
     await eventually(async () =>
       assert.doesNotMatch(String(await rowsOf('payslip_batches')), /"reading"/),

@@ -3,7 +3,7 @@ import type {OwnerType} from '../../contract/attachments.ts';
 import type {MemberReading, Reading, Writing} from '../platform/context.ts';
 import type {Refusal} from '../platform/http/refusal.ts';
 import type {Form} from '../platform/pages/form-view.ts';
-import type {SignInRequest} from '../schema/tables/accounts.ts';
+import type {Grant, LinkRow, SignInRequest} from '../schema/tables/accounts.ts';
 import type {MemberRow} from '../schema/tables/members.ts';
 import type {OrganisationRow} from '../schema/tables/organisations.ts';
 
@@ -71,6 +71,14 @@ declare module '../platform/module.ts' {
       projectId: string,
       owners: {former: string; next: string},
     ): Promise<void>;
+    /** A reset link has set a new password. */
+    passwordReset?(tx: Writing, userId: string, link: LinkRow): Promise<void>;
+    /** The address of a page that this person must pass before they are signed in. */
+    furtherSignInStep?(
+      tx: Writing,
+      request: SignInRequest,
+      grant: Grant,
+    ): Promise<string | undefined>;
     /** Other ways to sign in, which the sign-in page offers. */
     signInLinks?(
       context: Reading,

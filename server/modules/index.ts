@@ -25,6 +25,7 @@ import {performanceModule} from './performance/index.ts';
 import {portalModule} from './portal/index.ts';
 import {projectsModule} from './projects/index.ts';
 import {qualityModule} from './quality/index.ts';
+import {secondFactorModule} from './second-factor/index.ts';
 import {servicesModule} from './services/index.ts';
 import {storageModule} from '../platform/storage/index.ts';
 import {tasksModule} from './tasks/index.ts';
@@ -37,6 +38,7 @@ import type {Module} from '../platform/module.ts';
 export const modules: Module[] = [
   accountsModule,
   identityProvidersModule,
+  secondFactorModule,
   organisationsModule,
   membersModule,
   departmentsModule,

@@ -3,7 +3,10 @@ import {vaults} from './storage';
 import {type KeyValueStore, readJson} from './storage.types';
 
 /** The storage key is left out: it must not lie beside the data. */
-export interface Credentials extends Omit<Tokens, 'storage_key'> {
+export interface Credentials extends Omit<
+  Tokens,
+  'storage_key' | 'shared_computer'
+> {
   /** Tells this sign-in from any earlier or later one on the device. */
   sign_in_id: string;
 }

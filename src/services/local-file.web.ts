@@ -15,6 +15,13 @@ const temporary = new Map<string, Blob>();
 const kept = createStore('kept-files', 'files');
 const cached = createStore('cached-files', 'files');
 
+let memoryOnly = false;
+
+/** For a shared computer: from now on no file is written to disk. */
+export function keepFilesInMemory(): void {
+  memoryOnly = true;
+}
+
 function storeOf(uri: string): UseStore {
   return uri.startsWith('kept/') ? kept : cached;
 }
@@ -39,8 +46,15 @@ async function move(file: LocalFile, uri: string): Promise<LocalFile> {
   // A picked File only points at the disk, where the original may change or
   // be deleted while the copy waits. Its bytes do not.
   const bytes = await (await contentOf(file)).arrayBuffer();
-  await set(uri, new Blob([bytes], {type: file.mime}), storeOf(uri));
-  temporary.delete(file.uri);
+  const copy = new Blob([bytes], {type: file.mime});
+  if (memoryOnly) {
+    temporary.set(uri, copy);
+  } else {
+    await set(uri, copy, storeOf(uri));
+  }
+  if (file.uri !== uri) {
+    temporary.delete(file.uri);
+  }
   return {...file, uri};
 }
 
@@ -60,7 +74,7 @@ export const localFiles: LocalFiles = {
 
   async findCached(key, {name, mime}) {
     const uri = `cached/${key}`;
-    const content = await get<Blob>(uri, cached);
+    const content = temporary.get(uri) ?? (await get<Blob>(uri, cached));
     return content && {uri, name, mime, size: content.size};
   },
 

@@ -13,11 +13,11 @@ export interface Attempt {
   verifier: string;
 }
 
-export function beginAttempt(redirectUri: string): Attempt {
+export function beginAttempt(redirectUri: string, path = '/sign-in'): Attempt {
   const state = newSecret(24);
   const verifier = newSecret(64);
   const {url} = requestParts(
-    {method: 'GET', path: '/sign-in'},
+    {method: 'GET', path},
     {
       redirect_uri: redirectUri,
       state,

@@ -1,4 +1,8 @@
-import {webRedirectPath} from '../../contract/accounts.ts';
+import {
+  joinedPath,
+  joinedQuery,
+  webRedirectPath,
+} from '../../contract/accounts.ts';
 import {type Attempt, beginAttempt, finishAttempt} from './pkce';
 import type {SignInPage} from './sign-in.types';
 
@@ -34,21 +38,28 @@ function deviceName(): string {
     .join(' · ');
 }
 
+function depart(returnTo: string, path?: string): string {
+  const departure: Departure = {
+    ...beginAttempt(window.location.origin + webRedirectPath, path),
+    returnTo,
+  };
+  sessionStorage.setItem(departureKey, JSON.stringify(departure));
+  return departure.url;
+}
+
 export const signInPage: SignInPage = {
   async open() {
-    const {origin, href} = window.location;
-    const departure: Departure = {
-      ...beginAttempt(origin + webRedirectPath),
-      returnTo: href,
-    };
-    sessionStorage.setItem(departureKey, JSON.stringify(departure));
-    window.location.assign(departure.url);
+    window.location.assign(depart(window.location.href));
     return undefined;
   },
 
   resume() {
-    const {pathname, href} = window.location;
+    const {pathname, search, href} = window.location;
     if (pathname !== webRedirectPath) {
+      return undefined;
+    }
+    if (search === joinedQuery) {
+      window.location.replace(depart('/', joinedPath));
       return undefined;
     }
     const saved = sessionStorage.getItem(departureKey);

@@ -3,6 +3,15 @@ import {cachePrefix, type KeyValueStore, type Vaults} from './storage.types';
 /** Keys by folder. Listing thousands is slow, so it lasts until another tab writes. */
 let folders: Map<string, Set<string>> | undefined;
 
+/** On a shared computer this holds everything, and nothing is written to disk. */
+let memory: Map<string, string> | undefined;
+
+/** For the rest of this page's life. The device's settings are still read. */
+export function storeInMemory(): void {
+  const settings = keysFrom('device/');
+  memory = new Map(settings.map(key => [key, localStorage.getItem(key) ?? '']));
+}
+
 function forgetKeys(): void {
   folders = undefined;
 }
@@ -22,6 +31,9 @@ function note(key: string): void {
 }
 
 function keysFrom(prefix: string): string[] {
+  if (memory) {
+    return [...memory.keys()].filter(key => key.startsWith(prefix));
+  }
   if (!folders) {
     folders = new Map();
     Object.keys(localStorage).forEach(note);
@@ -38,6 +50,10 @@ function keysFrom(prefix: string): string[] {
 }
 
 function erase(key: string): void {
+  if (memory) {
+    memory.delete(key);
+    return;
+  }
   localStorage.removeItem(key);
   folders?.get(folderOf(key))?.delete(key);
 }
@@ -62,7 +78,7 @@ function fits(key: string, value: string): boolean {
 
 /** Everything shares one small quota, in which the cache has the last claim. */
 function write(key: string, value: string): void {
-  if (fits(key, value)) {
+  if (memory?.set(key, value) ?? fits(key, value)) {
     return;
   }
   // No more than is needed: the user may be offline, and reading the rest.
@@ -78,14 +94,17 @@ function write(key: string, value: string): void {
 function storeNamed(name: string): KeyValueStore {
   const root = `${name}/`;
   return {
-    get: key => localStorage.getItem(root + key) ?? undefined,
+    get: key =>
+      memory
+        ? memory.get(root + key)
+        : (localStorage.getItem(root + key) ?? undefined),
     set: (key, value) => write(root + key, value),
     remove: key => erase(root + key),
     keys: (prefix = '') =>
       keysFrom(root + prefix).map(key => key.slice(root.length)),
     onOutsideChange(listener) {
       const report = ({key}: StorageEvent): void => {
-        if (key === null || key.startsWith(root)) {
+        if (!memory && (key === null || key.startsWith(root))) {
           listener(key?.slice(root.length));
         }
       };

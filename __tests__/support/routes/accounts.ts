@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {accountApi} from '../../../contract/accounts.ts';
 import {deletionApi} from '../../../contract/deletion.ts';
+import {codeOf} from '../second-factor.ts';
 import {
   codeFrom,
   postForm,
@@ -41,6 +42,31 @@ async function deletionRequest({office}) {
   return (await (await office.join()).call(deletionApi.ask)).id;
 }
 
+const secret32 = 'FICTIONALSECRETFICTIONALSECRET23';
+
+/** Gives the caller a second factor without ending their sessions, and one of its codes. */
+async function plantedCode({office, me}) {
+  const user_id = me.tokens.user_id;
+  await office.database.transact(async ({db}) => {
+    await db
+      .deleteFrom('second_factors')
+      .where('user_id', '=', user_id)
+      .execute();
+    await db
+      .insertInto('second_factors')
+      .values({
+        user_id,
+        secret: secret32,
+        last_period: 0,
+        recovery_hashes: [],
+        failures: 0,
+        locked_until: '',
+      })
+      .execute();
+  });
+  return codeOf(secret32, 1);
+}
+
 export const accountRecords: RecordKinds = {
   'personnel record': {from: 'POST /admin/members', seenBy: admin},
   invitee: {from: 'POST /admin/members', with: {staff_no: null}},
@@ -71,6 +97,30 @@ export const accountExamples: Examples = {
     input: {current_password: testPassword, password: testPassword},
     disruptive: true,
   },
+  'GET /me/second-factor': {who: accounts},
+  'POST /me/second-factor/key': {who: accounts},
+  'POST /me/second-factor': {
+    who: accounts,
+    input: {
+      secret: secret32,
+      code: () => codeOf(secret32, 1),
+      password: testPassword,
+    },
+    disruptive: true,
+  },
+  // Turning off comes second, so that everyone can sign in again afterwards.
+  'POST /me/second-factor/recovery-codes': {
+    who: accounts,
+    input: {code: plantedCode},
+    changesSignIn: true,
+  },
+  'POST /me/second-factor/turn-off': {
+    who: accounts,
+    input: {code: plantedCode},
+    changesSignIn: true,
+  },
+  'GET /admin/second-factor': {who: admin},
+  'PUT /admin/second-factor': {who: admin, input: {required: false}},
 
   'GET /organisation': {who: members},
   'POST /admin/organisations': {

@@ -21,6 +21,8 @@ export interface Example {
   shows?: string;
   /** The call can end its session, or stand in the way of its caller's next. */
   disruptive?: true;
+  /** A refused call leaves its caller with a second factor. */
+  changesSignIn?: true;
 }
 
 /** By "METHOD /path", which a word or two may follow to tell variants apart. */

@@ -78,6 +78,7 @@ async function openOffice(server, props) {
     ...props,
     id: org.id,
     url: server.url,
+    database: server.services.database,
     join: org.join,
     people: await cast(org),
     secretOf: (kind: string) =>

@@ -22,7 +22,7 @@ import type {Staging} from '../../platform/http/routes.ts';
 import {isUnread} from '../notifications/unread.ts';
 import type {Sealed, UserRow} from '../../schema/tables/accounts.ts';
 import {checkPassword, hashPassword} from './passwords.ts';
-import {endSessions} from './sessions.ts';
+import {signOutEverywhere} from './sessions.ts';
 
 export async function createUser(
   {db, now}: Writing,
@@ -90,9 +90,8 @@ export async function replacePassword(
     .set(password)
     .where('id', '=', userId)
     .execute();
-  await db.deleteFrom('sign_in_codes').where('user_id', '=', userId).execute();
   await db.deleteFrom('account_links').where('user_id', '=', userId).execute();
-  await endSessions(tx, userId, {except: keptSessionId});
+  await signOutEverywhere(tx, userId, {except: keptSessionId});
 }
 
 export async function changePassword(

@@ -20,7 +20,12 @@ export const findIdentity = preparedByShape(
           .on('m.active', '=', true),
       )
       .leftJoin('organisations as o', 'o.id', 'm.org_id')
-      .select(['s.id as session_id', 's.user_id', 's.last_seen'])
+      .select([
+        's.id as session_id',
+        's.user_id',
+        's.last_seen',
+        's.shared_computer',
+      ])
       .select(['u.is_operator', 'm.id', 'm.org_id', 'm.display_name'])
       .select(['m.roles', 'm.manager_id', 'o.time_zone'])
       .where(

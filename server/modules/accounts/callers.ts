@@ -11,8 +11,10 @@ import {
 import {forbidden, Refusal, unauthorised} from '../../platform/http/refusal.ts';
 import {digest} from '../../platform/secrets.ts';
 import {findIdentity, type Identity} from './callers.queries.ts';
+import {sharedIdleSince} from './sessions.ts';
 
-const lastSeenPrecisionMs = 5 * 60_000;
+// A shared computer's idle time is measured by it, so there it is more exact.
+const lastSeenPrecisionMs = {own: 5 * 60_000, shared: 10_000};
 
 function noteSeen(services: Services, sessionId: string): void {
   transact(services, ({db}) =>
@@ -36,10 +38,12 @@ async function identify(
     now: new Date().toISOString(),
     orgId: id.safeParse(orgId).data ?? '',
   });
-  if (!row) {
+  if (!row || (row.shared_computer && row.last_seen <= sharedIdleSince())) {
     throw unauthorised();
   }
-  if (Date.parse(row.last_seen) < Date.now() - lastSeenPrecisionMs) {
+  const precisionMs =
+    lastSeenPrecisionMs[row.shared_computer ? 'shared' : 'own'];
+  if (Date.parse(row.last_seen) < Date.now() - precisionMs) {
     noteSeen(services, row.session_id);
   }
   return row;

@@ -6,6 +6,7 @@ import {accountRoutes} from './accounts.routes.ts';
 import {forgotPasswordPage} from './pages/forgot-password.page.ts';
 import {resetPage} from './pages/reset.page.ts';
 import {closeRevokedSockets} from './revoked-sockets.ts';
+import {endIdleSharedSessions} from './sessions.ts';
 import {signInPage} from './pages/sign-in.page.ts';
 import {minutesFromNow, minutesPerDay} from '../../platform/secrets.ts';
 import {recordSealDates} from './payslip-seals.ts';
@@ -18,6 +19,7 @@ function forgetExpired(services: Services): Promise<void> {
     for (const table of [
       'account_links',
       'sign_in_codes',
+      'pending_sign_ins',
       'sign_in_failures',
       'provider_sign_ins',
     ] as const) {
@@ -41,6 +43,7 @@ export const accountsModule: Module = {
   membersChanged: recordSealDates,
   jobs: [
     {name: 'forget expired secrets', everyMs: hourly, run: forgetExpired},
+    endIdleSharedSessions,
     closeRevokedSockets,
   ],
 };

@@ -12,7 +12,10 @@ import {
 type Kind = LinkRow['kind'];
 
 type Target = Partial<
-  Pick<LinkRow, 'membership_id' | 'user_id' | 'sealed_until'>
+  Pick<
+    LinkRow,
+    'membership_id' | 'user_id' | 'sealed_until' | 'ends_second_factor'
+  >
 >;
 
 export const lifetimeInDays: Record<Kind, number> = {
@@ -48,6 +51,7 @@ export async function issueLinks<Given extends Target>(
       membership_id: target.membership_id ?? null,
       user_id: target.user_id ?? null,
       sealed_until: target.sealed_until ?? '',
+      ends_second_factor: target.ends_second_factor ?? false,
       expires_at,
     }));
     await db.insertInto('account_links').values(rows).execute();

@@ -8,7 +8,7 @@ import {
 } from '../../platform/context.ts';
 import {queueMail} from '../../platform/mail/queue-mail.ts';
 import {belongsOnlyTo, replacePassword} from './accounts.service.ts';
-import type {LinkRow} from '../../schema/tables/accounts.ts';
+import type {LinkRow, UserRow} from '../../schema/tables/accounts.ts';
 import {
   deadLink,
   findLink,
@@ -19,6 +19,7 @@ import {
 import {hashPassword} from './passwords.ts';
 import {sealOnMail} from './payslip-seals.ts';
 import {forgiveFailures} from './throttle.ts';
+import {usersKnownAs} from './users.queries.ts';
 
 interface Reset {
   link: LinkRow;
@@ -61,6 +62,9 @@ export async function resetPassword(
       password_hash,
       sealed_until: link.sealed_until,
     });
+    for (const module of services.modules) {
+      await module.passwordReset?.(tx, user_id, link);
+    }
   });
 }
 
@@ -84,15 +88,10 @@ async function recoveryAddress(
     : undefined;
 }
 
-/** Says nothing about whether the login exists. */
-export async function mailResetLink(tx: Writing, login: string): Promise<void> {
+async function mailResetLink(tx: Writing, user: UserRow): Promise<void> {
+  const {login} = user;
   await tx.lock(`reset:${login}`);
-  const user = await tx.db
-    .selectFrom('users')
-    .select(['id', 'login', 'language'])
-    .where('login', '=', login)
-    .executeTakeFirst();
-  const address = user && (await recoveryAddress(tx, user));
+  const address = await recoveryAddress(tx, user);
   if (!address || (await liveLinkCount(tx, user.id)) >= maxLiveResetLinks) {
     return;
   }
@@ -113,4 +112,14 @@ export async function mailResetLink(tx: Writing, login: string): Promise<void> {
       body: body[user.language],
     },
   ]);
+}
+
+/** Takes a login or a recorded address, and does not tell whether anyone has it. */
+export async function mailResetLinks(
+  tx: Writing,
+  typed: string,
+): Promise<void> {
+  for (const user of await usersKnownAs(tx, typed)) {
+    await mailResetLink(tx, user);
+  }
 }

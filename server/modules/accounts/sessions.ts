@@ -1,14 +1,21 @@
-import type {accountApi, Session, Tokens} from '../../../contract/accounts.ts';
+import {
+  sharedIdleMinutes,
+  type accountApi,
+  type Session,
+  type Tokens,
+} from '../../../contract/accounts.ts';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {Page, Paging} from '../../../contract/fields.ts';
-import type {
-  AccountReading,
-  AccountWriting,
-  Writing,
+import {
+  transact,
+  type AccountReading,
+  type AccountWriting,
+  type Writing,
 } from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {paged} from '../../platform/db/paging.ts';
 import {found, unauthorised} from '../../platform/http/refusal.ts';
+import type {Job} from '../../platform/jobs.ts';
 import {disconnect, rooms, tellUser} from '../../platform/realtime/realtime.ts';
 import type {AccountsTables, Grant} from '../../schema/tables/accounts.ts';
 import {digest, minutesFromNow, newSecret} from '../../platform/secrets.ts';
@@ -17,9 +24,14 @@ const accessTokenMinutes = 60;
 
 type SessionRow = AccountsTables['sessions'];
 
+/** A shared computer's session that was last used before this instant has ended. */
+export function sharedIdleSince(): string {
+  return minutesFromNow(-sharedIdleMinutes);
+}
+
 async function issueTokens(
   {db}: Writing,
-  {id, user_id, storage_key}: SessionRow,
+  {id, user_id, storage_key, shared_computer}: SessionRow,
   parent_hash: string | null,
 ): Promise<Tokens> {
   const [access_token, refresh_token] = [newSecret(), newSecret()];
@@ -33,12 +45,12 @@ async function issueTokens(
       expires_at: minutesFromNow(accessTokenMinutes),
     })
     .execute();
-  return {access_token, refresh_token, storage_key, user_id};
+  return {access_token, refresh_token, storage_key, user_id, shared_computer};
 }
 
 async function openSession(
   tx: Writing,
-  grant: Grant,
+  grant: Grant & Pick<SessionRow, 'shared_computer'>,
   device_name: string,
 ): Promise<Tokens> {
   const session = {
@@ -62,7 +74,7 @@ export async function redeemSignInCode(
     .where('code_hash', '=', digest(input.code))
     .where('code_challenge', '=', digest(input.code_verifier))
     .where('expires_at', '>', new Date().toISOString())
-    .returning(['user_id', 'via_provider', 'sealed_until'])
+    .returning(['user_id', 'via_provider', 'sealed_until', 'shared_computer'])
     .executeTakeFirst();
   if (!code) {
     throw unauthorised();
@@ -87,6 +99,12 @@ export async function refreshSession(
         .selectFrom('session_tokens')
         .select('session_id')
         .where('refresh_hash', '=', used),
+    )
+    .where(eb =>
+      eb.or([
+        eb('shared_computer', '=', false),
+        eb('last_seen', '>', sharedIdleSince()),
+      ]),
     )
     .returningAll()
     .executeTakeFirst();
@@ -124,6 +142,38 @@ export async function endSessions(
   tellUser(tx, userId, {topics: ['sessions']});
   return ended.map(({id}) => id);
 }
+
+/** Also ends the sign-ins that have not yet become sessions. */
+export async function signOutEverywhere(
+  tx: Writing,
+  userId: string,
+  {except, ...choice}: Omit<SessionChoice, 'id'> = {},
+): Promise<void> {
+  for (const table of ['pending_sign_ins', 'sign_in_codes'] as const) {
+    await tx.db
+      .deleteFrom(table)
+      .where(eb => eb.and({user_id: userId, ...choice}))
+      .execute();
+  }
+  await endSessions(tx, userId, {except, ...choice});
+}
+
+/** Requests refuse these sessions already. This closes their sockets and tidies the list. */
+export const endIdleSharedSessions: Job = {
+  name: 'end idle sessions on shared computers',
+  everyMs: 60_000,
+  async run(services) {
+    const idle = await services.database.db
+      .selectFrom('sessions')
+      .select(['id', 'user_id'])
+      .where('shared_computer', '=', true)
+      .where('last_seen', '<=', sharedIdleSince())
+      .execute();
+    for (const {id, user_id} of idle) {
+      await transact(services, tx => endSessions(tx, user_id, {id}));
+    }
+  },
+};
 
 export async function revokeSession(
   tx: AccountWriting,

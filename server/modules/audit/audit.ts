@@ -1,21 +1,39 @@
-import type {MemberWriting} from '../../platform/context.ts';
+import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import type {AuditRow} from '../../schema/tables/audit.ts';
 
 type Entry = Pick<AuditRow, 'area' | 'subject_id' | 'summary'>;
 
-/** Records what the caller decided or changed, for administrators to read. */
-export async function audit(
-  {db, caller, now}: MemberWriting,
-  entries: Entry | Entry[],
+async function record(
+  {db, now}: Writing,
+  by: Pick<AuditRow, 'org_id' | 'actor_id'>,
+  entries: Entry[],
 ): Promise<void> {
-  const rows = [entries].flat().map(entry => ({
+  const created_at = now.toISOString();
+  const rows = entries.map(entry => ({
     ...entry,
+    ...by,
     id: newId(),
-    org_id: caller.org_id,
-    actor_id: caller.id,
-    created_at: now.toISOString(),
+    created_at,
   }));
   await insertRows(db, 'audit_entries', rows);
+}
+
+/** Records what the caller decided or changed, for administrators to read. */
+export function audit(
+  tx: MemberWriting,
+  entries: Entry | Entry[],
+): Promise<void> {
+  const {org_id, id} = tx.caller;
+  return record(tx, {org_id, actor_id: id}, [entries].flat());
+}
+
+/** Records what was done on the server's command line, where no member acts. */
+export function auditOperator(
+  tx: Writing,
+  org_id: string,
+  entry: Entry,
+): Promise<void> {
+  return record(tx, {org_id, actor_id: null}, [entry]);
 }

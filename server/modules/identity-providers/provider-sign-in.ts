@@ -21,7 +21,7 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import {createUser} from '../accounts/accounts.service.ts';
 import {deadLink} from '../accounts/links.ts';
 import {noPassword} from '../accounts/passwords.ts';
-import {endSessions} from '../accounts/sessions.ts';
+import {signOutEverywhere} from '../accounts/sessions.ts';
 import {grantSignIn, readSignInRequest} from '../accounts/sign-in-request.ts';
 import {saveMember} from '../members/save-member.ts';
 import {authorisationUrl, fetchClaims, type Claims} from './openid.ts';
@@ -54,9 +54,12 @@ async function depart(
       .execute(),
   );
   // Android's browser keeps the provider's cookie after the app signs out, so
-  // the next person to hold the phone would get the last one's account.
+  // the next person to hold the phone would get the last one's account. The
+  // same holds on a shared computer.
   const authenticateAgain =
-    'test' in request || request.redirect_uri === appRedirectUri;
+    'test' in request ||
+    request.redirect_uri === appRedirectUri ||
+    Boolean(request.shared_computer);
   return authorisationUrl(
     services.settings,
     provider,
@@ -169,13 +172,8 @@ export async function endProviderSessionsOnJoining(
 ): Promise<void> {
   for (const {before, after} of revisions) {
     if (after.user_id && !before?.user_id) {
-      const opened = {user_id: after.user_id, via_provider: true};
       await tx.lock(`provider sessions:${after.user_id}`);
-      await tx.db
-        .deleteFrom('sign_in_codes')
-        .where(eb => eb.and(opened))
-        .execute();
-      await endSessions(tx, after.user_id, {via_provider: true});
+      await signOutEverywhere(tx, after.user_id, {via_provider: true});
     }
   }
 }

@@ -1,11 +1,8 @@
 import * as z from 'zod';
 import {newPassword} from '../../../contract/accounts.ts';
-import type {Language} from '../../../contract/language.ts';
 import {
-  reading,
   transactIn,
   type Reading,
-  type Services,
   type Writing,
 } from '../../platform/context.ts';
 import {parseInput} from '../../platform/http/input.ts';
@@ -13,9 +10,11 @@ import {invalidField} from '../../platform/http/refusal.ts';
 import {saveMember} from '../members/save-member.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {createUser} from '../accounts/accounts.service.ts';
-import type {LinkRow} from '../../schema/tables/accounts.ts';
+import type {LinkRow, UserRow} from '../../schema/tables/accounts.ts';
 import {deadLink, findLink, spendLink} from '../accounts/links.ts';
 import {checkPassword, hashPassword} from '../accounts/passwords.ts';
+import type {Visit} from '../../platform/pages/hosted-form.ts';
+import {handOverToApp} from './sign-in-after-joining.ts';
 
 export interface Invitation {
   link: LinkRow;
@@ -26,12 +25,6 @@ export interface Invitation {
   display_name: string;
   /** The user who already has this login. */
   user_id: string | null;
-}
-
-interface Acceptance {
-  password: string;
-  source: string;
-  language: Language;
 }
 
 export async function findInvitation(
@@ -54,10 +47,10 @@ export async function findInvitation(
 
 /** Hashes or checks the password before the transaction, which then runs the returned step. */
 async function prepareUser(
-  services: Services,
+  {services, source, language}: Visit,
   {login, display_name, user_id}: Invitation,
-  {password, source, language}: Acceptance,
-): Promise<(tx: Writing) => Promise<{id: string}>> {
+  password: string,
+): Promise<(tx: Writing) => Promise<UserRow>> {
   if (user_id === null) {
     parseInput(z.object({password: newPassword}), {password});
     const password_hash = await hashPassword(password);
@@ -81,17 +74,17 @@ async function prepareUser(
 }
 
 export async function acceptInvitation(
-  services: Services,
-  token: string,
-  acceptance: Acceptance,
-): Promise<void> {
-  const invitation = await findInvitation(reading(services), token);
+  visit: Visit,
+  password: string,
+): ReturnType<typeof handOverToApp> {
+  const invitation = await findInvitation(visit, visit.token);
   const {org_id, membership_id} = invitation;
-  const userIn = await prepareUser(services, invitation, acceptance);
-  await transactIn(services, org_id, async tx => {
+  const userIn = await prepareUser(visit, invitation, password);
+  return transactIn(visit.services, org_id, async tx => {
     await spendLink(tx, invitation.link);
     const user = await userIn(tx);
     const before = await loadMemberRow(tx, org_id, membership_id);
     await saveMember(tx, {before, after: {...before, user_id: user.id}});
+    return handOverToApp(tx, visit, user);
   });
 }

@@ -4,7 +4,6 @@ import {
   transact,
   type Reading,
   type Services,
-  type Writing,
 } from '../../platform/context.ts';
 import {createOrganisation} from './new-organisation.ts';
 import {createUser} from '../accounts/accounts.service.ts';
@@ -61,20 +60,4 @@ export async function setUpServer(
       work_week_confirmed: true,
     });
   });
-}
-
-export async function operatorResetLink(
-  tx: Writing,
-): Promise<{login: string; url: string} | undefined> {
-  const operator = await tx.db
-    .selectFrom('users')
-    .select(['id', 'login'])
-    .where('is_operator', '=', true)
-    .executeTakeFirst();
-  return (
-    operator && {
-      login: operator.login,
-      url: await issueLink(tx, 'reset', {user_id: operator.id}),
-    }
-  );
 }

@@ -127,8 +127,8 @@ async function newLinkFor(
   }
   if (!(await belongsOnlyTo(tx, user_id, org_id))) {
     throw forbidden({
-      en: 'This account is also used outside this organisation, so its access cannot be reset here.',
-      tr: 'Bu hesap kurum dışında da kullanıldığı için erişimi buradan sıfırlanamaz.',
+      en: 'This account is also used outside this organisation, so its access cannot be reset here. Whoever runs the server can do it, with the recover command.',
+      tr: 'Bu hesap kurum dışında da kullanıldığı için erişimi buradan sıfırlanamaz. Sunucu yöneticisi bunu recover komutuyla yapabilir.',
     });
   }
   await replacePassword(tx, user_id, {password_hash: noPassword});
@@ -142,7 +142,12 @@ async function newLinkFor(
   const sealed_until = mailedTo
     ? await sealOnMail(tx, user_id, mailedTo)
     : tx.now.toISOString();
-  return issueLink(tx, 'reset', {membership_id: id, user_id, sealed_until});
+  return issueLink(tx, 'reset', {
+    membership_id: id,
+    user_id,
+    sealed_until,
+    ends_second_factor: true,
+  });
 }
 
 export function resetAccess(

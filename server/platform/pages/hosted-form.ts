@@ -5,7 +5,7 @@ import {refusalFor} from '../http/errors.ts';
 import {apiHeaders, pageHeaders} from '../http/headers.ts';
 import {languageOf} from '../http/language.ts';
 import type {Refusal} from '../http/refusal.ts';
-import {formView, type Form} from './form-view.ts';
+import {formView, type Form, type Link} from './form-view.ts';
 import {html, type Html} from './html.ts';
 import {layOut} from './layout.ts';
 
@@ -19,11 +19,18 @@ export interface Visit extends Reading {
   /** The client's network address. */
   source: string;
   language: Language;
+  headers: FastifyRequest['headers'];
 }
 
 export interface Notice {
   title: Phrase;
   text: Phrase;
+  /** Listed under the text, to be written down. */
+  codes?: string[];
+  /** The button. Unless stated, it opens the app. */
+  action?: Link;
+  /** Further headers of the reply. */
+  headers?: Record<string, string>;
 }
 
 export type Outcome = Notice | {redirect: string};
@@ -36,7 +43,7 @@ export interface HostedForm {
 }
 
 const cannotContinue: Phrase = {en: 'Cannot continue', tr: 'Devam edilemiyor'};
-const openApp: Phrase = {en: 'Open the app', tr: 'Uygulamayı aç'};
+export const openApp: Phrase = {en: 'Open the app', tr: 'Uygulamayı aç'};
 
 function visitOf(services: Services, request: FastifyRequest): Visit {
   const typed: Visit['typed'] = {
@@ -49,6 +56,7 @@ function visitOf(services: Services, request: FastifyRequest): Visit {
     token: (request.params as {token?: string}).token ?? '',
     address: request.url,
     source: request.ip,
+    headers: request.headers,
     language: languageOf(typed.lang ?? request.headers['accept-language']),
   };
 }
@@ -74,14 +82,22 @@ function sendPage(
 function sendNotice(
   reply: FastifyReply,
   visit: Visit,
-  {title, text}: Notice,
+  {title, text, codes, action, headers = {}}: Notice,
 ): FastifyReply {
   const {language, services} = visit;
+  const {href, label} = action ?? {
+    href: services.settings.publicUrl,
+    label: openApp,
+  };
   const content = html`<p role="status">${text[language]}</p>
-    <a class="button" href="${services.settings.publicUrl}"
-      >${openApp[language]}</a
-    >`;
-  return sendPage(reply, visit, title, content);
+    ${
+      codes &&
+      html`<ul class="codes">
+        ${codes.map(code => html`<li><code>${code}</code></li>`)}
+      </ul>`
+    }
+    <a class="button" href="${href}">${label[language]}</a>`;
+  return sendPage(reply.headers(headers), visit, title, content);
 }
 
 function sendOutcome(

@@ -26,6 +26,12 @@ button, .button { display: block; width: 100%; margin-top: 24px; padding: 12px; 
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px }
 .problem { color: var(--error) }
 small { display: block; margin-top: 4px; color: var(--soft); font-size: .875rem }
+.note { margin-top: 16px }
+.box { display: flex; align-items: center; gap: 12px; min-height: 44px; margin-top: 8px; font-weight: 400 }
+.box input { width: 20px; height: 20px; min-height: 0; margin: 0; accent-color: var(--primary) }
+.key { display: grid; justify-items: center; gap: 8px; margin-top: 16px }
+.codes { columns: 2 9rem; padding: 0; list-style: none; line-height: 2 }
+code { color: var(--ink); user-select: all }
 </style>`);
 
 export interface Layout {
@@ -51,6 +57,7 @@ export function layOut({
         <title>${title} · Hr Task Approval</title>
         ${styles}
         <script src="/send-once.js"></script>
+        <script src="/pass-on-boxes.js"></script>
       </head>
       <body>
         <header>

@@ -23,6 +23,7 @@ import approvalRights from './21-approval-rights.ts';
 import healthLeave from './22-health-leave.ts';
 import departments from './23-departments.ts';
 import spells from './24-spells.ts';
+import signIn from './25-sign-in.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -53,4 +54,5 @@ export const migrations: Record<string, Migration> = {
   '22-health-leave': healthLeave,
   '23-departments': departments,
   '24-spells': spells,
+  '25-sign-in': signIn,
 };

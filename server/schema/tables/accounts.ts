@@ -6,6 +6,8 @@ export type SignInRequest = {
   state: string;
   code_challenge: string;
   code_challenge_method?: 'S256';
+  shared_computer?: 'yes';
+  lang?: Language;
 };
 
 /**
@@ -39,6 +41,8 @@ export interface LinkRow extends Sealed {
   /** For a reset, the membership whose administrator issued it or whose address got it. */
   membership_id: string | null;
   user_id: string | null;
+  /** Set by an administrator or the operator, for someone who may have lost their authenticator app. */
+  ends_second_factor: boolean;
   expires_at: string;
 }
 
@@ -49,11 +53,41 @@ export interface Grant extends Sealed {
   via_provider: boolean;
 }
 
+export interface SecondFactorRow {
+  user_id: string;
+  /** In base 32, as the authenticator app has it. */
+  secret: string;
+  /** The 30-second period of the last accepted code, so that none works twice. */
+  last_period: number;
+  recovery_hashes: string[];
+  /** Wrong codes since the last right one. */
+  failures: number;
+  /** An instant, or empty. */
+  locked_until: string;
+}
+
+/** Someone who has proved who they are, and has not yet been sent to the app. */
+export interface PendingSignIn extends Grant {
+  token_hash: string;
+  /** What it waits for: the app's request, a second factor, or a press on Continue. */
+  step: 'joined' | 'second_factor' | 'passed';
+  /** Complete from the second step on. */
+  request: Partial<SignInRequest>;
+  /** The key that is offered if they must first set a second factor up. */
+  new_secret: string;
+  expires_at: string;
+}
+
 export interface AccountsTables {
+  second_factors: SecondFactorRow;
+  /** The organisations that require a second factor of their administrators. */
+  second_factor_rules: {org_id: string};
+  pending_sign_ins: PendingSignIn;
   users: UserRow;
   account_links: LinkRow;
   sign_in_codes: Grant & {
     code_hash: string;
+    shared_computer: boolean;
     code_challenge: string;
     expires_at: string;
   };
@@ -67,6 +101,7 @@ export interface AccountsTables {
     id: string;
     device_name: string;
     storage_key: string;
+    shared_computer: boolean;
     last_seen: string;
   };
   session_tokens: {

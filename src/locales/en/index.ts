@@ -18,6 +18,7 @@ export {portal} from './portal';
 export {projects} from './projects';
 export {quality} from './quality';
 export {resources} from './resources';
+export {security} from './security';
 export {services} from './services';
 export {settings} from './settings';
 export {tasks} from './tasks';

@@ -11,6 +11,10 @@ export const settingsRoutes = {
     path: 'settings/sessions',
     load: () => import('./sessions'),
   }),
+  SecondFactor: screen({
+    path: 'settings/two-step',
+    load: () => import('./second-factor'),
+  }),
   HelpTopics: screen({
     path: 'settings/help',
     load: () => import('./help-topics'),

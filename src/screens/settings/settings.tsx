@@ -69,6 +69,7 @@ export default function Settings(): ReactNode {
           title={t('settings.password.change')}
           onPress={() => setChangingPassword(true)}
         />
+        <ScreenRow name="SecondFactor" icon="two-factor-authentication" />
         <ScreenRow name="Sessions" icon="devices" />
         <ScreenRow name="DeleteAccount" icon="account-remove-outline" />
         <Row

@@ -15,6 +15,7 @@ import {newId} from '../../services/ids';
 import {localFiles} from '../../services/local-file';
 import {serverAddress} from '../../services/server-address';
 import {checkServer} from '../../services/server-check';
+import {beginSharedComputerSession} from '../../services/shared-computer';
 import {signInPage} from '../../services/sign-in';
 import type {Grant} from '../../services/sign-in.types';
 import {announceChange} from '../api/freshness';
@@ -63,6 +64,9 @@ async function redeem(grant: Grant): Promise<void> {
     exchange(accountApi.me, {}, {token}),
     exchange(accountApi.memberships, {}, {token}),
   ]);
+  if (tokens.shared_computer) {
+    beginSharedComputerSession();
+  }
   await createSessionVault(tokens.storage_key);
   saveProfile({
     account: accountApi.me.reply.parse(me.data),

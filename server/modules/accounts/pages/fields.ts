@@ -1,3 +1,4 @@
+import {sharedIdleMinutes} from '../../../../contract/accounts.ts';
 import {fieldLabels} from '../../../../contract/field-labels.ts';
 import {requiredText} from '../../../../contract/fields.ts';
 import {fold} from '../../../../contract/text.ts';
@@ -21,4 +22,17 @@ export const newPasswordField: Field = {
   ...passwordField,
   hint: {en: 'At least 8 characters.', tr: 'En az 8 karakter.'},
   autocomplete: 'new-password',
+};
+
+export const sharedComputerField: Field = {
+  name: 'shared_computer',
+  label: {
+    en: 'This is a shared computer',
+    tr: 'Bu bilgisayar ortak kullanılıyor',
+  },
+  hint: {
+    en: `Nothing is kept on it. You are signed out when you close or reload the page, or after ${sharedIdleMinutes} idle minutes.`,
+    tr: `Bilgisayarda hiçbir şey saklanmaz. Sayfayı kapatınca, yenileyince ya da ${sharedIdleMinutes} dakika kullanmayınca oturumunuz kapanır.`,
+  },
+  checkbox: true,
 };

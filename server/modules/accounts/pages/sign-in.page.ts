@@ -1,18 +1,32 @@
 import * as z from 'zod';
-import {givenPassword} from '../../../../contract/accounts.ts';
+import {appRedirectUri, givenPassword} from '../../../../contract/accounts.ts';
 import {transact} from '../../../platform/context.ts';
 import {parseInput} from '../../../platform/http/input.ts';
 import {Refusal} from '../../../platform/http/refusal.ts';
 import type {HostedForm} from '../../../platform/pages/hosted-form.ts';
 import {checkPassword} from '../passwords.ts';
-import {grantSignIn, readSignInRequest} from '../sign-in-request.ts';
+import {
+  grantByPassword,
+  grantSignIn,
+  readSignInRequest,
+} from '../sign-in-request.ts';
 import {findUser} from '../users.queries.ts';
-import {loginField, passwordField, typedLogin} from './fields.ts';
-import {forgotPasswordPage} from './forgot-password.page.ts';
+import {
+  loginField,
+  passwordField,
+  sharedComputerField,
+  typedLogin,
+} from './fields.ts';
+import {askForReset, forgotPasswordPage} from './forgot-password.page.ts';
 
 const credentials = z.object({login: typedLogin, password: givenPassword});
 
 const signIn = {en: 'Sign in', tr: 'Giriş yap'};
+
+const forgotWithoutMail = {
+  en: `Forgot your password? ${askForReset.en}`,
+  tr: `Parolanızı mı unuttunuz? ${askForReset.tr}`,
+};
 
 function wrongCredentials(): Refusal {
   return new Refusal(401, 'wrong_credentials', {
@@ -29,7 +43,8 @@ export const signInPage: HostedForm = {
     for (const module of visit.services.modules) {
       links.push(...((await module.signInLinks?.(visit, request)) ?? []));
     }
-    if (visit.services.settings.smtpUrl) {
+    const {smtpUrl} = visit.services.settings;
+    if (smtpUrl) {
       links.push({
         href: `${forgotPasswordPage.path}?lang=${visit.language}`,
         label: {en: 'I forgot my password', tr: 'Parolamı unuttum'},
@@ -37,9 +52,16 @@ export const signInPage: HostedForm = {
     }
     return {
       title: signIn,
-      fields: [loginField, passwordField],
+      fields: [
+        loginField,
+        passwordField,
+        ...(request.redirect_uri === appRedirectUri
+          ? []
+          : [sharedComputerField]),
+      ],
       button: signIn,
       links,
+      note: smtpUrl ? undefined : forgotWithoutMail,
     };
   },
   async submit(visit) {
@@ -51,18 +73,19 @@ export const signInPage: HostedForm = {
     if (!user) {
       throw wrongCredentials();
     }
-    const grant = {
-      user_id: user.id,
-      via_provider: false,
-      sealed_until: user.sealed_until,
-    };
     return transact(services, async tx => {
       // Access may have been reset while the password was being checked.
       const current = await findUser(tx, user.login);
       if (current?.password_hash !== user.password_hash) {
         throw wrongCredentials();
       }
-      return {redirect: await grantSignIn(tx, readSignInRequest(visit), grant)};
+      return {
+        redirect: await grantSignIn(
+          tx,
+          readSignInRequest(visit),
+          grantByPassword(user),
+        ),
+      };
     });
   },
 };

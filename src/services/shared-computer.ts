@@ -1,0 +1,2 @@
+/** The sign-in page offers this choice only to a browser. */
+export function beginSharedComputerSession(): void {}
