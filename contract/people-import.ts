@@ -17,8 +17,12 @@ export const columnTitles = {
   display_name: {en: 'Name', tr: 'Ad Soyad'},
   email: fieldLabels.email,
   staff_no: {en: 'Staff no', tr: 'Sicil No'},
+  national_id: {en: 'National id', tr: 'T.C. Kimlik No'},
   position: {en: 'Position', tr: 'Unvan'},
+  department_id: {en: 'Department', tr: 'Departman'},
+  site: {en: 'Site', tr: 'İşyeri'},
   hire_date: {en: 'Hire date', tr: 'İşe Giriş Tarihi'},
+  leaving_date: {en: 'Leaving date', tr: 'İşten Ayrılış Tarihi'},
   birth_date: {en: 'Birth date', tr: 'Doğum Tarihi'},
   manager_id: {en: 'Manager', tr: 'Yönetici'},
   opening_balance: {en: 'Opening balance', tr: 'Devreden İzin'},
@@ -51,7 +55,7 @@ export type ImportProblem = z.output<typeof problem>;
 
 const value = z.union([z.string(), z.number()]).nullable();
 
-/** A date is given as 2027-12-31, and a manager by name. */
+/** A date is given as 2027-12-31, and a manager or a department by name. */
 const difference = z.object({
   column: z.enum(importColumns),
   before: value,
@@ -66,6 +70,9 @@ const person = z.object({
   login: z.string(),
   staff_no: z.string().nullable(),
   hire_date: z.string().nullable(),
+  leaving_date: z.string().nullable(),
+  department: z.string().nullable(),
+  site: z.string().nullable(),
   manager_name: z.string().nullable(),
   opening_balance: z.number().nullable(),
   /** Null for someone new. */
@@ -83,6 +90,7 @@ const report = z.object({
   problem_count: z.number(),
   problems: z.array(problem),
   ignored_columns: z.array(z.string()),
+  new_departments: z.array(z.string()),
   /** The first of those added or changed, as they were understood. */
   people: z.array(person),
 });

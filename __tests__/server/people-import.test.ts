@@ -193,12 +193,13 @@ test('a payroll program’s list is read with its leavers and doubled columns', 
       person.position,
       person.hire_date,
       person.active,
+      person.leaving_date,
     ]),
     [
-      ['Ali Ak', 'Kaynakçı', '2020-02-01', true],
-      ['Banu Bal', 'Montajcı', '2020-02-01', false],
-      ['Cem Can', 'Şoför', '2025-02-01', true],
-      ['Derya Dal', 'Aşçı', '2020-02-01', true],
+      ['Ali Ak', 'Kaynakçı', '2020-02-01', true, null],
+      ['Banu Bal', 'Montajcı', '2020-02-01', false, '2026-12-31'],
+      ['Cem Can', 'Şoför', '2025-02-01', true, null],
+      ['Derya Dal', 'Aşçı', '2020-02-01', true, '2027-03-31'],
     ],
   );
 });
@@ -479,6 +480,7 @@ test('the preview gives the old and the new value of each change', async () => {
   assert.deepEqual(report.people[0].differences, [
     {column: 'display_name', before: 'Çağrı Yıldız', after: 'Çağrı Demir'},
     {column: 'position', before: null, after: 'Usta'},
+    {column: 'leaving_date', before: null, after: '2027-03-01'},
     {column: 'active', before: 'Yes', after: 'No'},
     {column: 'opening_balance', before: 12.5, after: 3},
   ]);

@@ -6,6 +6,10 @@ import {
 } from '../../../contract/people-import.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import type {Download} from '../../platform/http/download.ts';
+import {
+  loadDepartments,
+  type Departments,
+} from '../departments/departments.queries.ts';
 import {readOpeningBalances} from '../leave/opening-balances.ts';
 import {allMemberRows} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
@@ -17,6 +21,7 @@ import {
   type Sheet,
 } from '../../platform/sheets/sheets.ts';
 import {valuesInWords} from './person-values.ts';
+import {departmentWriter} from './workplaces.ts';
 
 const sheetName: Phrase = {en: 'People', tr: 'Personel'};
 
@@ -34,6 +39,22 @@ const guide: Record<ImportColumn, Phrase> = {
     tr: 'Bordroda yazdığı gibi. Baştaki sıfırlar için sütunu metin olarak biçimlendirin.',
   },
   position: {en: 'Shown in the address book.', tr: 'Rehberde görünür.'},
+  national_id: {
+    en: 'The 11 digits of a Turkish national id. Only the person and administrators see it.',
+    tr: '11 haneli numara. Yalnızca kişinin kendisi ve kurum yöneticileri görür.',
+  },
+  department_id: {
+    en: 'A new name adds the department. For one inside another: Production > Welding.',
+    tr: 'Yeni bir ad yazarsanız departman eklenir. Alt departman için: Üretim > Kaynak.',
+  },
+  site: {
+    en: 'The factory, branch or office.',
+    tr: 'Çalıştığı fabrika, şube ya da ofis.',
+  },
+  leaving_date: {
+    en: 'The last day of employment. The person is deactivated after it.',
+    tr: 'Son çalışma günü. Kişi bu tarihten sonra pasife alınır.',
+  },
   hire_date: {
     en: 'Day first: 31.12.2024. It decides the annual leave entitlement.',
     tr: '31.12.2024 biçiminde. Yıllık izin hakkı buna göre hesaplanır.',
@@ -68,13 +89,17 @@ const guide: Record<ImportColumn, Phrase> = {
 
 function peopleSheet(
   people: MemberRow[],
+  departments: Departments,
   openingBalances: Map<string, number>,
   language: Language,
 ): Sheet {
   const logins = new Map(people.map(person => [person.id, person.login]));
+  const departmentName = departmentWriter(departments);
   const cellsOf = (person: MemberRow): Record<ImportColumn, Cell> => ({
     ...person,
     hire_date: person.hire_date && {date: person.hire_date},
+    leaving_date: person.leaving_date && {date: person.leaving_date},
+    department_id: departmentName(person.department_id),
     birth_date: person.birth_date && {date: person.birth_date},
     manager_id: logins.get(person.manager_id ?? ''),
     opening_balance: openingBalances.get(person.id),
@@ -98,6 +123,7 @@ export async function exportPeople(
   const {language, caller} = context;
   const people = peopleSheet(
     await allMemberRows(context, caller.org_id),
+    await loadDepartments(context, caller.org_id),
     await readOpeningBalances(context),
     language,
   );
@@ -123,7 +149,7 @@ export function peopleTemplate({language}: MemberReading): Promise<Download> {
   const name = language === 'tr' ? 'personel-sablonu' : 'people-template';
   return xlsxDownload(
     name,
-    [peopleSheet([], new Map(), language), help],
+    [peopleSheet([], new Map(), new Map(), language), help],
     language,
   );
 }

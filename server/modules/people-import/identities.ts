@@ -16,24 +16,31 @@ export interface Doubt {
 }
 
 export type Finder = Record<
-  'staff_no' | 'login' | 'email' | 'display_name',
+  'staff_no' | 'national_id' | 'login' | 'email' | 'display_name',
   (value: string) => MemberRow[]
 >;
 
 export function finderOf(people: MemberRow[]): Finder {
-  const by = (field: 'login' | 'email' | 'display_name'): Finder['login'] => {
+  const by = (field: keyof Finder): Finder['login'] => {
     const index = indexBy(people, person => fold(person[field] ?? ''));
     return value => index.get(fold(value)) ?? [];
   };
   return {
     staff_no: staffNumberFinder(people),
+    national_id: by('national_id'),
     login: by('login'),
     email: by('email'),
     display_name: by('display_name'),
   };
 }
 
-const facts = ['staff_no', 'email', 'hire_date', 'birth_date'] as const;
+const facts = [
+  'staff_no',
+  'national_id',
+  'email',
+  'hire_date',
+  'birth_date',
+] as const;
 
 type Fact = (typeof facts)[number];
 
@@ -59,14 +66,21 @@ function compareFacts(
 function couldBeSame(saved: MemberRow, row: SheetRow['fields']): boolean {
   const [old, now] = [wordsOf(saved.display_name), wordsOf(row.display_name)];
   const {agreeing, differing} = compareFacts(saved, row);
+  if (differing.includes('national_id')) {
+    return false;
+  }
   if (old.toSorted().join() === now.toSorted().join()) {
     const support = agreeing.length + Number(row.login === saved.login);
-    return agreeing.includes('staff_no') || differing.length <= support;
+    return (
+      agreeing.includes('staff_no') ||
+      agreeing.includes('national_id') ||
+      differing.length <= support
+    );
   }
   return (
     old[0] === now[0] &&
-    differing.length === 0 &&
-    agreeing.some(fact => fact !== 'email')
+    (agreeing.includes('national_id') ||
+      (differing.length === 0 && agreeing.some(fact => fact !== 'email')))
   );
 }
 
@@ -111,9 +125,17 @@ export function identify(
   fields: SheetRow['fields'],
   find: Finder,
 ): MemberRow | Doubt | undefined {
-  const {staff_no, display_name, email, login} = fields;
+  const {staff_no, national_id, display_name, email, login} = fields;
+  const [citizen] = find.national_id(national_id ?? '');
+  if (citizen) {
+    return couldBeSame(citizen, fields)
+      ? citizen
+      : someoneElse('national_id', national_id ?? '', citizen);
+  }
   if (!staff_no && !email && !login) {
-    const [namesake, ...others] = find.display_name(display_name);
+    const [namesake, ...others] = find
+      .display_name(display_name)
+      .filter(saved => !national_id || !saved.national_id);
     const phrase = {
       en: `Several people are called ${display_name}. Add a staff number or an e-mail address.`,
       tr: `${display_name} adında birden fazla kişi var. Sicil numarası ya da e-posta ekleyin.`,
@@ -158,6 +180,7 @@ export function possibleDouble(
 ): Doubt | undefined {
   const telling = [
     'staff_no',
+    'national_id',
     'email',
     'login',
     'hire_date',

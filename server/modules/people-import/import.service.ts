@@ -14,6 +14,9 @@ import type {
 import {brokenRule, type Refusal} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {onlyUpload} from '../../platform/http/uploads.ts';
+import {checkTree} from '../departments/department-rules.ts';
+import {loadDepartments} from '../departments/departments.queries.ts';
+import {saveDepartments} from '../departments/departments.service.ts';
 import {
   readOpeningBalances,
   setOpeningBalances,
@@ -30,6 +33,7 @@ import {differencesOf} from './differences.ts';
 import type {ImportTasks} from './people-import.worker.ts';
 import {planImport, type Plan} from './plan.ts';
 import type {PeopleSheet} from './reading/people-sheet.ts';
+import {departmentWriter} from './workplaces.ts';
 
 const runImportTask = workerPool<ImportTasks>('people-import', import.meta.url);
 
@@ -41,7 +45,9 @@ const accessFields = [
   'login',
   'email',
   'roles',
+  'leaving_date',
   'manager_id',
+  'department_id',
   'staff_no',
 ];
 
@@ -52,10 +58,13 @@ async function plan(context: MemberReading, sheet: PeopleSheet): Promise<Plan> {
     time_zone,
     now: context.now,
     people: await allMemberRows(context, org_id),
+    departments: await loadDepartments(context, org_id),
     openingBalances: await readOpeningBalances(context),
     userNames: await takenUserNames(context),
   };
-  return planImport(context, sheet, saved);
+  const planned = await planImport(context, sheet, saved);
+  checkTree(planned.departments);
+  return planned;
 }
 
 function reportOn(
@@ -64,6 +73,7 @@ function reportOn(
   {dry_run, language}: {dry_run: boolean; language: Language},
 ): ImportReport {
   const {rows, people, problems} = planned;
+  const departmentName = departmentWriter(planned.departments);
   const affected = rows.filter(
     ({before, changes}) => !before || changes.length > 0,
   );
@@ -76,6 +86,9 @@ function reportOn(
     problem_count: problems.length,
     problems: problems.slice(0, importLimits.listed),
     ignored_columns,
+    new_departments: planned.newDepartments.flatMap(
+      ({id}) => departmentName(id) ?? [],
+    ),
     people: affected
       .slice(0, importLimits.listed)
       .map(({row, before, after, fields, changes}) => ({
@@ -84,6 +97,9 @@ function reportOn(
         login: after.login,
         staff_no: after.staff_no,
         hire_date: after.hire_date,
+        leaving_date: after.leaving_date,
+        department: departmentName(after.department_id),
+        site: after.site,
         manager_name: people.get(after.manager_id ?? '')?.display_name ?? null,
         opening_balance: fields.opening_balance ?? null,
         changes: before ? changes : null,
@@ -132,10 +148,14 @@ function changesAccess({before, after}: Revision<MemberRow>): boolean {
 
 async function save(
   tx: MemberWriting,
-  {rows, revisions}: Plan,
+  {rows, revisions, newDepartments}: Plan,
   {added, changed}: ImportReport,
 ): Promise<void> {
   const {org_id} = tx.caller;
+  await saveDepartments(
+    tx,
+    newDepartments.map(after => ({after})),
+  );
   await saveMembers(tx, org_id, revisions);
   await setOpeningBalances(
     tx,

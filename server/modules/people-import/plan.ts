@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
+import type {Department} from '../../../contract/departments.ts';
 import type {Phrase} from '../../../contract/language.ts';
 import type {MemberChanges} from '../../../contract/members.ts';
 import {
@@ -11,6 +12,7 @@ import {fold} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {indexBy} from '../../platform/index-by.ts';
+import type {Departments} from '../departments/departments.queries.ts';
 import {openingYear} from '../leave/opening-balances.ts';
 import {brokenLoginRules, userNamer} from '../members/logins.ts';
 import {changedFields} from '../members/member-changes.ts';
@@ -24,6 +26,7 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import type {Revision} from '../../platform/module.ts';
 import {finderOf, findManager, identify, possibleDouble} from './identities.ts';
 import type {PeopleSheet, SheetRow} from './reading/people-sheet.ts';
+import {DepartmentFinder, siteSpeller} from './workplaces.ts';
 
 /** What is saved before the import. */
 export interface Saved {
@@ -31,6 +34,7 @@ export interface Saved {
   time_zone: string;
   now: Date;
   people: MemberRow[];
+  departments: Departments;
   openingBalances: Map<string, number>;
   /** In every organisation, since one login is one account. */
   userNames: Set<string>;
@@ -45,6 +49,10 @@ export interface Plan {
   rows: PlannedRow[];
   /** Everyone afterwards, by id. */
   people: Map<string, MemberRow>;
+  /** Every department afterwards. */
+  departments: Departments;
+  /** Each stands after the one that it is part of. */
+  newDepartments: Department[];
   /** The records to write. A manager who is not in the file may be among them. */
   revisions: Revision<MemberRow>[];
   problems: ImportProblem[];
@@ -52,12 +60,13 @@ export interface Plan {
 
 type Complain = (row: number, column: ImportColumn, phrase: Phrase) => void;
 
-/** Without the manager and the balance, which need everyone to be placed first. */
+/** Without the manager, the department and the balance, which need everyone to be placed first. */
 function ownFields(
   fields: SheetRow['fields'],
 ): MemberChanges & {display_name: string} {
   const own = {...fields};
   delete own.manager_id;
+  delete own.department_id;
   delete own.opening_balance;
   return own;
 }
@@ -71,7 +80,11 @@ function changesTo(before: MemberRow, fields: MemberChanges): MemberChanges {
     email &&
     before.login === before.email &&
     (!login || login === before.login);
+  const isRehired =
+    !before.active &&
+    (fields.hire_date ?? '') > (before.leaving_date ?? '9999');
   return {
+    ...(isRehired && {active: true}),
     ...fields,
     ...(lostItsZeros && {staff_no: before.staff_no}),
     ...(loginFollowsEmail && {login: email}),
@@ -113,7 +126,19 @@ async function placeRows(
         complain(row, before.column, before.phrase);
         continue;
       }
-      const anonymous = !before && !own.staff_no && !own.email && !own.login;
+      if (own.active && own.leaving_date && own.leaving_date < today) {
+        complain(row, 'leaving_date', {
+          en: 'The row says that the person is active, but this date has passed. Correct one of the two.',
+          tr: 'Satırda kişi aktif görünüyor ama bu tarih geçmiş. İkisinden birini düzeltin.',
+        });
+        continue;
+      }
+      const anonymous =
+        !before &&
+        !own.staff_no &&
+        !own.national_id &&
+        !own.email &&
+        !own.login;
       const after = before
         ? revisedMemberRow(before, changesTo(before, own), today)
         : newMemberRow(
@@ -149,6 +174,32 @@ async function placeRows(
     complain,
   );
   return [...placed.values()];
+}
+
+function placeInWorkplaces(
+  rows: PlannedRow[],
+  saved: Saved,
+  complain: Complain,
+): DepartmentFinder {
+  const departments = new DepartmentFinder(saved.departments);
+  const spellSite = siteSpeller(saved.people.map(({site}) => site));
+  const hasPath = ({fields}: PlannedRow): number =>
+    Number(DepartmentFinder.isPath(fields.department_id ?? ''));
+  // Paths go first, so that "Kaynak" finds another row's "Üretim › Kaynak".
+  for (const {row, fields, after} of rows.toSorted(
+    (a, b) => hasPath(b) - hasPath(a),
+  )) {
+    after.site &&= spellSite(after.site);
+    const department =
+      fields.department_id &&
+      departments.find(fields.department_id, after.department_id);
+    if (department && 'id' in department) {
+      after.department_id = department.id;
+    } else if (department) {
+      complain(row, 'department_id', department);
+    }
+  }
+  return departments;
 }
 
 /** Someone who gains a report becomes a manager, unless their row lists roles. */
@@ -243,6 +294,7 @@ export async function planImport(
       ...rows.map(row => row.after),
     ].map(person => [person.id, person]),
   );
+  const departments = placeInWorkplaces(rows, saved, complain);
   linkManagers(rows, people, sheet, complain);
   await setImmediate();
   const savedById = new Map(saved.people.map(person => [person.id, person]));
@@ -276,6 +328,8 @@ export async function planImport(
     saved,
     rows: planned,
     people,
+    departments: departments.all,
+    newDepartments: departments.added,
     revisions,
     problems: problems.sort((a, b) => a.row - b.row),
   };

@@ -7,9 +7,8 @@ import {wordsOf} from '../../../platform/words.ts';
 
 export type Cell = string | number | boolean | Date | null;
 
-/** Many personnel lists give the name in two columns, and keep their leavers. */
-export type Heading =
-  ImportColumn | 'first_name' | 'last_name' | 'leaving_date';
+/** Many personnel lists give the name in two columns. */
+export type Heading = ImportColumn | 'first_name' | 'last_name';
 
 const otherTitles: Record<Heading, string> = {
   display_name:
@@ -23,6 +22,10 @@ const otherTitles: Record<Heading, string> = {
     'mail|email address|work email|e-posta adresi|mail adresi|email adresi|kurumsal e-posta|is e-postasi|sirket e-postasi|elektronik posta',
   staff_no:
     'staff number|staff id|employee no|employee number|employee id|personnel no|personnel number|sicil|sicil numarasi|personel no|personel numarasi|personel kodu|personel sicil no|sicil kodu|kurum sicil no|calisan no|pers no',
+  national_id:
+    'tc kimlik numarasi|tc kimlik|tc no|tckn|tc|kimlik no|kimlik numarasi|national id number',
+  department_id: 'dept|departmani|departman adi|bolum|bolumu|birim|birimi',
+  site: 'location|work location|office|isyeri adi|lokasyon|sube|tesis',
   position: 'title|job title|unvani|gorev|gorevi|pozisyon',
   hire_date:
     'start date|date of hire|hired|joining date|ise giris|giris tarihi|ise baslama tarihi|ise baslangic tarihi|ise baslama|baslama tarihi|date of joining',
@@ -77,7 +80,7 @@ export function headingOf(title: Cell | undefined): Heading | undefined {
 }
 
 /** "Görevi" beside "Unvanı", or a mobile beside a desk phone. The first is read. */
-const oftenTwice: Heading[] = ['position', 'phone'];
+const oftenTwice: Heading[] = ['position', 'phone', 'department_id', 'site'];
 
 function headerAt(row: Cell[], index: number): Header {
   const found = row

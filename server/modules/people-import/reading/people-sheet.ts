@@ -35,10 +35,11 @@ import {
 } from './headers.ts';
 import {notASheet, xlsxRows} from './xlsx.ts';
 
-/** The same rules as for one person. The manager is still as it was written. */
+/** The same rules as for one person. The manager and the department are still as they were written. */
 const rowFields = memberChanges.extend({
   display_name: memberChanges.shape.display_name.unwrap(),
   manager_id: requiredText(254).optional(),
+  department_id: requiredText(1500).optional(),
   opening_balance: halfDays.optional(),
 });
 
@@ -70,6 +71,9 @@ const readers: Record<Heading, (cell: Cell, today: string) => unknown> = {
   email: readText,
   login: readText,
   position: readText,
+  department_id: readText,
+  site: readText,
+  national_id: readCode,
   staff_no: readCode,
   manager_id: readCode,
   phone: readCode,
