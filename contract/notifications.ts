@@ -37,6 +37,7 @@ export const notificationSubjects = [
   'deletion_request',
   'holidays',
   'account',
+  'mail',
 ] as const;
 
 export type NotificationSubject = (typeof notificationSubjects)[number];
@@ -73,6 +74,9 @@ export type Notification = z.output<typeof notification>;
 const subject = notification.pick({subject_type: true, subject_id: true});
 
 export type Subject = z.output<typeof subject>;
+
+/** The app's address that opens a notification's record, in whichever organisation. */
+export const recordPath = 'open/:org_id/:subject_type/:subject_id';
 
 const preference = channels.extend({type: z.enum(notificationTypes)});
 

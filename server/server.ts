@@ -5,7 +5,7 @@ import type {Services} from './platform/context.ts';
 import {faultCode} from './platform/db/faults.ts';
 import {migrate} from './schema/migrate.ts';
 import {addRoutes, createApp} from './platform/http/app.ts';
-import {admit, admitMember, readmit} from './modules/accounts/callers.ts';
+import {gate} from './modules/api-tokens/gate.ts';
 import {modules, rebuildDerivedData} from './modules/index.ts';
 import {createRealtime} from './platform/realtime/realtime.ts';
 import {acceptSockets} from './platform/realtime/sockets.ts';
@@ -68,9 +68,7 @@ export async function createServer(
     settings,
     realtime,
     modules,
-    admit,
-    admitMember,
-    readmit,
+    ...gate,
     log: app.log,
     clock,
   };

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import readXlsx from 'read-excel-file/node';
+import {apiTokenApi} from '../../contract/api-tokens.ts';
 import {fileReply} from '../../contract/endpoint.ts';
+import {Client} from '../support/client.ts';
 import {anyone, members} from '../support/routes/example.ts';
 import {
   examples,
@@ -190,6 +192,35 @@ const endOtherSessions = ['PUT /me/password', 'POST /me/second-factor'];
 
 // Reads go first, while each list is short enough to show its record.
 testAll(isRead);
+
+test('no read tells an API token of a payslip or a message', async () => {
+  const closed = Object.keys(recordKinds).filter(kind =>
+    /payslip|message|draft file/.test(kind),
+  );
+  for (const name of ['owner', 'admin']) {
+    const {token} = await people[name].call(apiTokenApi.create, {
+      name: 'Payroll',
+    });
+    const program = new Client(server.url, {access_token: token});
+    for (const example of Object.keys(examples).filter(isRead)) {
+      const request = await ours.fill(example, people[name]);
+      const {text, status} = await send(example, name, program, request);
+      assert.deepEqual(
+        closed.filter(kind => text.includes(ours.secretOf(kind))),
+        [],
+        example,
+      );
+      if (
+        /payslip.*pdf|^GET \/(payslips|threads|messages|notifications|home|me)\b/.test(
+          example,
+        )
+      ) {
+        assert.equal(status, 403, example);
+      }
+    }
+  }
+});
+
 testAll(example => !isRead(example) && !endOtherSessions.includes(example));
 
 test('no socket event told anyone a secret', () => {

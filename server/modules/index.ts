@@ -1,5 +1,6 @@
 import {accountsModule} from './accounts/index.ts';
 import {announcementsModule} from './announcements/index.ts';
+import {apiTokensModule} from './api-tokens/index.ts';
 import {approvalsModule} from './approvals/index.ts';
 import {assistantModule} from './assistant/index.ts';
 import {attachmentsModule} from './attachments/index.ts';
@@ -13,6 +14,7 @@ import {identityProvidersModule} from './identity-providers/index.ts';
 import {joiningModule} from './joining/index.ts';
 import {leaveModule} from './leave/index.ts';
 import {mailModule} from '../platform/mail/index.ts';
+import {mailProblemsModule} from './mail-problems/index.ts';
 import {membersModule} from './members/index.ts';
 import {messagesModule} from './messages/index.ts';
 import {monthEndModule} from './month-end/index.ts';
@@ -39,6 +41,7 @@ export const modules: Module[] = [
   accountsModule,
   identityProvidersModule,
   secondFactorModule,
+  apiTokensModule,
   organisationsModule,
   membersModule,
   departmentsModule,
@@ -48,6 +51,7 @@ export const modules: Module[] = [
   auditModule,
   notificationsModule,
   mailModule,
+  mailProblemsModule,
   attachmentsModule,
   projectsModule,
   tasksModule,

@@ -1,4 +1,5 @@
 import type {FastifyBaseLogger} from 'fastify';
+import type {Endpoint} from '../../contract/endpoint.ts';
 import type {Language} from '../../contract/language.ts';
 import type {Access, Role} from '../../contract/roles.ts';
 import type {Database, Db, LockMode, Transaction} from './db/database.ts';
@@ -16,7 +17,7 @@ export interface Credentials {
 export interface Gate {
   admit(
     services: Services,
-    access: Access,
+    endpoint: Endpoint,
     credentials: Credentials,
   ): Promise<Caller | AccountCaller | undefined>;
   admitMember(
@@ -60,8 +61,10 @@ export interface Caller {
   roles: Role[];
   manager_id: string | null;
   time_zone: string;
-  /** Missing when no request made the call, as in the demo's seeding. */
+  /** Missing for an API token, and when no request made the call. */
   session_id?: string;
+  /** A program is calling. It must never be shown pay, messages or health data. */
+  api_token?: {id: string; name: string};
 }
 
 export interface Reading {

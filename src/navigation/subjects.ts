@@ -24,6 +24,7 @@ const subjectScreens: Record<NotificationSubject, (id: string) => Destination> =
     corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
     evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
     account: () => ['Sessions'],
+    mail: () => ['AdminMailProblems'],
     holidays: () => ['AdminHolidays'],
     deletion_request: () => ['DeletionRequests'],
   };

@@ -16,6 +16,7 @@ import {
   fresh,
   members,
   owner,
+  ownerAndAdmin,
   person,
   secret,
   the,
@@ -67,7 +68,30 @@ async function plantedCode({office, me}) {
   return codeOf(secret32, 1);
 }
 
+async function refusedMail({office}) {
+  const id = randomUUID();
+  const instant = '2027-02-01T09:00:00.000Z';
+  await office.database.transact(({db}) =>
+    db
+      .insertInto('outgoing_mail')
+      .values({
+        id,
+        org_id: office.id,
+        recipient: 'gone@test.example',
+        subject: '',
+        body: '',
+        attempts: 1,
+        send_at: instant,
+        failed_at: instant,
+        last_error: '550 5.1.1',
+      })
+      .execute(),
+  );
+  return id;
+}
+
 export const accountRecords: RecordKinds = {
+  'api token': {from: 'POST /api-tokens', seenBy: ownerAndAdmin},
   'personnel record': {from: 'POST /admin/members', seenBy: admin},
   invitee: {from: 'POST /admin/members', with: {staff_no: null}},
 };
@@ -121,6 +145,19 @@ export const accountExamples: Examples = {
   },
   'GET /admin/second-factor': {who: admin},
   'PUT /admin/second-factor': {who: admin, input: {required: false}},
+  'GET /api-tokens': {who: members, shows: 'api token'},
+  'POST /api-tokens': {
+    who: members,
+    input: {name: secret, read_only: true, expires_in_days: 30},
+    changesSignIn: true,
+  },
+  'DELETE /api-tokens/:id': {
+    who: ownerAndAdmin,
+    input: {id: fresh('api token')},
+  },
+  'GET /admin/mail-problems': {who: admin},
+  'POST /admin/mail-problems/retry': {who: admin},
+  'DELETE /admin/mail-problems/:id': {who: admin, input: {id: refusedMail}},
 
   'GET /organisation': {who: members},
   'POST /admin/organisations': {

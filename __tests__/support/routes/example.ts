@@ -21,7 +21,7 @@ export interface Example {
   shows?: string;
   /** The call can end its session, or stand in the way of its caller's next. */
   disruptive?: true;
-  /** A refused call leaves its caller with a second factor. */
+  /** Spoilt calls leave their caller with a second factor or many tokens, so each gets a new caller. */
   changesSignIn?: true;
 }
 

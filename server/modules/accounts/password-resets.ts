@@ -19,7 +19,7 @@ import {
 import {hashPassword} from './passwords.ts';
 import {sealOnMail} from './payslip-seals.ts';
 import {forgiveFailures} from './throttle.ts';
-import {usersKnownAs} from './users.queries.ts';
+import {membershipsOf, usersKnownAs} from './users.queries.ts';
 
 interface Reset {
   link: LinkRow;
@@ -105,8 +105,11 @@ async function mailResetLink(tx: Writing, user: UserRow): Promise<void> {
     en: `Choose a new password for ${login} within a day:\n${url}\n\nIf you did not ask for this, ignore it.`,
     tr: `${login} için bir gün içinde yeni parola belirleyin:\n${url}\n\nBu isteği siz yapmadıysanız dikkate almayın.`,
   };
+  const [membership, ...others] = await membershipsOf(tx, user.id);
   await queueMail(tx, [
     {
+      org_id: others.length === 0 ? (membership?.org_id ?? null) : null,
+      purpose: 'reset',
       recipient: address.recipient,
       subject: subject[user.language],
       body: body[user.language],

@@ -20,13 +20,28 @@ async function record(
   await insertRows(db, 'audit_entries', rows);
 }
 
+function namingToken({summary, ...entry}: Entry, name: string): Entry {
+  return {
+    ...entry,
+    summary: {
+      en: `${summary.en} (API token “${name}”)`,
+      tr: `${summary.tr} (“${name}” API anahtarı)`,
+    },
+  };
+}
+
 /** Records what the caller decided or changed, for administrators to read. */
 export function audit(
   tx: MemberWriting,
   entries: Entry | Entry[],
 ): Promise<void> {
-  const {org_id, id} = tx.caller;
-  return record(tx, {org_id, actor_id: id}, [entries].flat());
+  const {org_id, id, api_token} = tx.caller;
+  const all = [entries].flat();
+  return record(
+    tx,
+    {org_id, actor_id: id},
+    api_token ? all.map(entry => namingToken(entry, api_token.name)) : all,
+  );
 }
 
 /** Records what was done on the server's command line, where no member acts. */

@@ -40,13 +40,15 @@ const requests = requestReader(
       .select(listedColumns),
 );
 
-/** The note and documents of health leave are for its owner and administrators. */
+/** The note and documents of health leave are for its owner and administrators, in person. */
 export function mayReadDocuments(
   caller: Caller,
   {health, membership_id}: Pick<LeaveRequest, 'health' | 'membership_id'>,
 ): boolean {
   return (
-    !health || membership_id === caller.id || caller.roles.includes('admin')
+    !health ||
+    (!caller.api_token &&
+      (membership_id === caller.id || caller.roles.includes('admin')))
   );
 }
 

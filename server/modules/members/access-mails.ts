@@ -4,7 +4,7 @@ import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 
 export function invitationMail(
-  {name, locale}: OrganisationRow,
+  {id: org_id, name, locale}: OrganisationRow,
   {display_name, login, email}: MemberRow,
   url: string,
 ): Mail {
@@ -19,11 +19,16 @@ export function invitationMail(
       body: `Sayın ${display_name},\n\n${name} görevleri, izinleri ve bordroları Hr Task Approval üzerinden yürütüyor. Katılmak için bu bağlantıyı açın:\n\n${url}\n\nGiriş adınız: ${login}. Bağlantı ${days} gün geçerlidir ve bir kez kullanılabilir.`,
     },
   };
-  return {recipient: email ?? '', ...wording[locale]};
+  return {
+    org_id,
+    purpose: 'invitation',
+    recipient: email ?? '',
+    ...wording[locale],
+  };
 }
 
 export function resetMail(
-  {name, locale}: OrganisationRow,
+  {id: org_id, name, locale}: OrganisationRow,
   {display_name, email}: MemberRow,
   url: string,
 ): Mail {
@@ -38,11 +43,11 @@ export function resetMail(
       body: `Sayın ${display_name},\n\nKurum yöneticiniz erişiminizi sıfırladı. Oturumlarınız kapatıldı; eski parolanız artık geçerli değil. Yeni parolanızı buradan belirleyin:\n\n${url}\n\nBağlantı ${hours} saat geçerlidir ve bir kez kullanılabilir.`,
     },
   };
-  return {recipient: email ?? '', ...wording[locale]};
+  return {org_id, purpose: 'reset', recipient: email ?? '', ...wording[locale]};
 }
 
 export function addressChangeMail(
-  {name, locale}: OrganisationRow,
+  {id: org_id, name, locale}: OrganisationRow,
   {display_name, email}: MemberRow,
   administrator: string,
 ): Mail {
@@ -56,5 +61,10 @@ export function addressChangeMail(
       body: `Sayın ${display_name},\n\n${administrator}, giriş adınızı ya da parola bağlantılarınızın gönderildiği e-posta adresini değiştirdi. Bu değişiklikten haberiniz yoksa İK’ya başvurun.`,
     },
   };
-  return {recipient: email ?? '', ...wording[locale]};
+  return {
+    org_id,
+    purpose: 'notice',
+    recipient: email ?? '',
+    ...wording[locale],
+  };
 }

@@ -36,6 +36,9 @@ const findFilesUnder = prepared(
 
 export const messageFiles: AttachmentOwner = {
   async access({db, caller}, id) {
+    if (caller.api_token) {
+      return 'none';
+    }
     const [message] = await findMessage(db, {id});
     if (message) {
       const people = [message.sender_id, message.recipient_id];

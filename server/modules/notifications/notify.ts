@@ -1,7 +1,9 @@
 import {setImmediate} from 'node:timers/promises';
+import {requestParts} from '../../../contract/endpoint.ts';
 import type {Language, Phrase} from '../../../contract/language.ts';
 import {
   defaultChannels,
+  recordPath,
   type Notification,
 } from '../../../contract/notifications.ts';
 import type {Writing} from '../../platform/context.ts';
@@ -84,10 +86,13 @@ async function notifyBatch(
       );
     }
     if (recipient.address && (recipient.email ?? defaultChannels.email)) {
+      const {url} = requestParts({method: 'POST', path: `/${recordPath}`}, row);
       mails.push({
+        org_id: notice.org_id,
+        purpose: 'notice',
         recipient: recipient.address,
         subject: `${recipient.name}: ${notice.title[language]}`,
-        body: `${notice.title[language]}\n${body[language]}\n\n${tx.services.settings.publicUrl}`,
+        body: `${notice.title[language]}\n${body[language]}\n\n${tx.services.settings.publicUrl}${url}`,
       });
     }
   }

@@ -34,7 +34,7 @@ async function answer(
     token: headers.authorization?.replace(/^Bearer /i, ''),
     orgId: headers['x-org-id'],
   };
-  const caller = await services.admit(services, endpoint.access, credentials);
+  const caller = await services.admit(services, endpoint, credentials);
   const calledBy = {caller, language: languageOf(headers['accept-language'])};
 
   function handle(fields: object, uploads: UploadedFile[]): Promise<unknown> {
@@ -78,7 +78,7 @@ async function answer(
   }
   return withUploads(services, request, endpoint.upload, async (...sent) => {
     // An upload can take half an hour, in which its sender may lose the right.
-    await services.admit(services, endpoint.access, credentials);
+    await services.admit(services, endpoint, credentials);
     return handle(...sent);
   });
 }

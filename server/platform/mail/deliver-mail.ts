@@ -1,69 +1,83 @@
 import type {Transporter} from 'nodemailer';
-import {reading, transact, type Services} from '../context.ts';
+import {mailDays} from '../../../contract/mail.ts';
+import {reading, transact, type Services, type Writing} from '../context.ts';
+import type {QueuedMail} from '../db/tables.ts';
 import {hourly} from '../jobs.ts';
-import type {Tables} from '../db/tables.ts';
+import {tellOrganisation} from '../realtime/realtime.ts';
+import {
+  claimMail,
+  deleteMail,
+  deleteMailFailedBefore,
+  firstDueMail,
+  updateMail,
+} from './mail.queries.ts';
+import {
+  connectTo,
+  isAboutOneMail,
+  isUnknownRecipient,
+  reasonOf,
+} from './smtp.ts';
 
-type QueuedMail = Tables['outgoing_mail'];
-
-const claimSize = 10;
 // If the node that claimed a mail dies, another takes it after this long.
 const claimMs = 5 * 60_000;
 const firstRetryMs = 15_000;
-// About three days, at an hour apart.
-const maxAttempts = 80;
+const dayMs = 24 * hourly;
 
 function later(now: Date, ms: number): string {
   return new Date(now.getTime() + ms).toISOString();
 }
 
-async function claimDueMail(services: Services): Promise<QueuedMail[]> {
-  const {db, now} = reading(services);
-  const due = await db
-    .selectFrom('outgoing_mail')
-    .select('id')
-    .where('send_at', '<=', now.toISOString())
-    .orderBy('send_at')
-    .limit(claimSize)
-    .execute();
-  if (due.length === 0) {
-    return [];
-  }
-  return transact(services, tx =>
-    tx.db
-      .updateTable('outgoing_mail')
-      .set(eb => ({
-        send_at: later(now, claimMs),
-        attempts: eb('attempts', '+', 1),
-      }))
-      .where(
-        'id',
-        'in',
-        due.map(mail => mail.id),
-      )
-      .where('send_at', '<=', now.toISOString())
-      .returningAll()
-      .execute(),
+async function claimDueMail(
+  services: Services,
+): Promise<QueuedMail | undefined> {
+  const due = await firstDueMail(reading(services));
+  return (
+    due &&
+    transact(services, tx => claimMail(tx, due.id, later(tx.now, claimMs)))
   );
 }
 
-function isUnknownRecipient(error: unknown): boolean {
-  const {command, responseCode = 0} = error as {
-    command?: string;
-    responseCode?: number;
-  };
-  return command === 'RCPT TO' && responseCode >= 500;
+function refreshAdministrators(tx: Writing, {org_id}: QueuedMail): void {
+  if (org_id) {
+    tellOrganisation(tx, org_id, {topics: ['mail']});
+  }
 }
 
-/** Whether the mail is finished with: sent, or never going to be. */
-async function send(
-  {settings, log}: Services,
+async function noteFailure(
+  tx: Writing,
+  mail: QueuedMail,
+  error: unknown,
+): Promise<void> {
+  const {id, attempts, queued_at} = mail;
+  const givenUp =
+    isUnknownRecipient(error) ||
+    queued_at < later(tx.now, -mailDays.tried * dayMs);
+  const last_error = reasonOf(error);
+  await updateMail(tx, id, {
+    last_error,
+    failed_at: givenUp ? tx.now.toISOString() : null,
+    send_at: later(
+      tx.now,
+      Math.min(hourly, firstRetryMs * 2 ** (attempts - 1)),
+    ),
+  });
+  if (givenUp || last_error !== mail.last_error) {
+    refreshAdministrators(tx, mail);
+  }
+  tx.services.log.warn({err: error, attempts, givenUp}, 'Could not send mail');
+}
+
+/** Gives whether the mail server is worth trying with the next mail. */
+async function deliver(
+  services: Services,
   transport: Transporter,
   mail: QueuedMail,
 ): Promise<boolean> {
-  const {hostname} = new URL(settings.publicUrl);
+  const {publicUrl, mailFrom} = services.settings;
+  const {hostname} = new URL(publicUrl);
   try {
     await transport.sendMail({
-      from: settings.mailFrom ?? {
+      from: mailFrom ?? {
         name: 'Hr Task Approval',
         address: `no-reply@${hostname}`,
       },
@@ -72,49 +86,37 @@ async function send(
       text: mail.body,
       messageId: `<${mail.id}@${hostname}>`,
     });
-    return true;
-  } catch (err) {
-    const givenUp = isUnknownRecipient(err) || mail.attempts >= maxAttempts;
-    log.warn({err, attempts: mail.attempts, givenUp}, 'Could not send mail');
-    return givenUp;
+  } catch (error) {
+    await transact(services, tx => noteFailure(tx, mail, error));
+    return isAboutOneMail(error);
   }
-}
-
-function settle(
-  services: Services,
-  mail: QueuedMail,
-  finished: boolean,
-): Promise<unknown> {
-  const retryMs = Math.min(hourly, firstRetryMs * 2 ** (mail.attempts - 1));
-  return transact<unknown>(services, ({db, now}) =>
-    finished
-      ? db.deleteFrom('outgoing_mail').where('id', '=', mail.id).execute()
-      : db
-          .updateTable('outgoing_mail')
-          .set({send_at: later(now, retryMs)})
-          .where('id', '=', mail.id)
-          .execute(),
-  );
+  await transact(services, async tx => {
+    await deleteMail(tx, mail.id);
+    if (mail.last_error) {
+      refreshAdministrators(tx, mail);
+    }
+  });
+  return true;
 }
 
 export async function deliverMail(services: Services): Promise<void> {
   const url = services.settings.smtpUrl;
-  let claimed = url ? await claimDueMail(services) : [];
-  while (url && claimed.length > 0) {
-    const {createTransport} = await import('nodemailer');
-    const transport = createTransport({
-      url,
-      // Otherwise a server that offers no STARTTLS gets the password in clear.
-      requireTLS: new URL(url).password !== '',
-    });
-    const finished = await Promise.all(
-      claimed.map(async mail => {
-        const isFinished = await send(services, transport, mail);
-        await settle(services, mail, isFinished);
-        return isFinished;
-      }),
-    );
-    // A dead mail server is not worth the rest of the queue.
-    claimed = finished.includes(true) ? await claimDueMail(services) : [];
+  let mail = url ? await claimDueMail(services) : undefined;
+  if (!url || !mail) {
+    return;
   }
+  const transport = await connectTo(url);
+  try {
+    while (mail && (await deliver(services, transport, mail))) {
+      mail = await claimDueMail(services);
+    }
+  } finally {
+    transport.close();
+  }
+}
+
+export function forgetFailedMail(services: Services): Promise<void> {
+  return transact(services, tx =>
+    deleteMailFailedBefore(tx, later(tx.now, -mailDays.listed * dayMs)),
+  );
 }

@@ -15,7 +15,16 @@ export async function queueMail(
   for (const batch of batches(mails)) {
     await db
       .insertInto('outgoing_mail')
-      .values(batch.map(mail => ({...mail, id: newId(), attempts: 0, send_at})))
+      .values(
+        batch.map(mail => ({
+          ...mail,
+          id: newId(),
+          queued_at: send_at,
+          attempts: 0,
+          send_at,
+          reported: false,
+        })),
+      )
       .execute();
   }
 }

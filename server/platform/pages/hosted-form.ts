@@ -66,6 +66,7 @@ function sendPage(
   {language, services}: Visit,
   title: Phrase,
   content: Html,
+  {shownOnce} = {shownOnce: false},
 ): FastifyReply {
   const other = new URL(reply.request.url, services.settings.publicUrl);
   other.searchParams.set('lang', language === 'tr' ? 'en' : 'tr');
@@ -74,7 +75,8 @@ function sendPage(
       title: title[language],
       content,
       language,
-      translation: other.search,
+      // Asking for such a page again in the other language would lose it.
+      translation: shownOnce ? undefined : other.search,
     }),
   );
 }
@@ -97,7 +99,9 @@ function sendNotice(
       </ul>`
     }
     <a class="button" href="${href}">${label[language]}</a>`;
-  return sendPage(reply.headers(headers), visit, title, content);
+  return sendPage(reply.headers(headers), visit, title, content, {
+    shownOnce: Boolean(codes),
+  });
 }
 
 function sendOutcome(

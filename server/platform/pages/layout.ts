@@ -39,7 +39,7 @@ export interface Layout {
   content: Html;
   language: Language;
   /** This page's address in the other language. */
-  translation: string;
+  translation?: string;
 }
 
 export function layOut({
@@ -65,9 +65,12 @@ export function layOut({
             ><img src="/icon.svg" alt="" width="32" height="32" />Hr Task
             Approval</span
           >
-          <a href="${translation}"
-            >${language === 'tr' ? 'English' : 'Türkçe'}</a
-          >
+          ${
+            translation &&
+            html`<a href="${translation}"
+              >${language === 'tr' ? 'English' : 'Türkçe'}</a
+            >`
+          }
         </header>
         <main>
           <h1>${title}</h1>

@@ -24,6 +24,7 @@ import healthLeave from './22-health-leave.ts';
 import departments from './23-departments.ts';
 import spells from './24-spells.ts';
 import signIn from './25-sign-in.ts';
+import apiTokensAndMail from './26-api-tokens-and-mail.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -55,4 +56,5 @@ export const migrations: Record<string, Migration> = {
   '23-departments': departments,
   '24-spells': spells,
   '25-sign-in': signIn,
+  '26-api-tokens-and-mail': apiTokensAndMail,
 };

@@ -78,7 +78,21 @@ export interface PendingSignIn extends Grant {
   expires_at: string;
 }
 
+export interface ApiTokenRow {
+  id: string;
+  org_id: string;
+  /** The member whose rights the token has. */
+  membership_id: string;
+  name: string;
+  token_hash: string;
+  read_only: boolean;
+  created_at: string;
+  expires_at: string;
+  last_used_at: string | null;
+}
+
 export interface AccountsTables {
+  api_tokens: ApiTokenRow;
   second_factors: SecondFactorRow;
   /** The organisations that require a second factor of their administrators. */
   second_factor_rules: {org_id: string};

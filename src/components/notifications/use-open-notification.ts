@@ -15,13 +15,18 @@ import {
   useMemberships,
 } from '../../store/session';
 
-function markRead({org_id: orgId, subject_id}: Notification): void {
+export type NotifiedRecord = Pick<
+  Notification,
+  'org_id' | 'subject_type' | 'subject_id'
+>;
+
+function markRead({org_id: orgId, subject_id}: NotifiedRecord): void {
   // Offline it stays unread, which is no reason not to open it.
   call(notificationApi.markRead, {subject_id}, {orgId}).catch(() => undefined);
 }
 
 /** Opens a notification's record. For another organisation's, it asks first. */
-export function useOpenNotification(): (of: Notification) => Promise<void> {
+export function useOpenNotification(): (of: NotifiedRecord) => Promise<void> {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();

@@ -1,5 +1,9 @@
 export const notifications = {
   screens: {
+    LinkedRecord: {
+      title: 'Link from an e-mail',
+      help: 'The link in a notification e-mail opens its record. If the record is in another of your organisations, you are asked to switch first.',
+    },
     Notifications: {
       title: 'Notifications',
       help: 'What has happened in this organisation that concerns you. Press one to open its record. Opening the record in any other way also marks it as read.\n\nNotifications are kept for 90 days.',

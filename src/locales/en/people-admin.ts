@@ -122,7 +122,7 @@ export const peopleAdmin = {
     reset: 'Reset access',
     resetText:
       '{{name}} is signed out everywhere, their password stops working, and they get a link to choose a new one. If the link is shown to you, their earlier payslips stay sealed until a colleague confirms who holds the account. This is logged.',
-    resetMailed: 'The link was e-mailed to them.',
+    resetMailed: 'The link is queued for sending to their e-mail address.',
     newLink: 'Get a new link',
     newLinkText:
       'Earlier invitations for {{name}}, printed or e-mailed, stop working.',
@@ -142,8 +142,8 @@ export const peopleAdmin = {
       'This server cannot send e-mail. Whoever runs it can set SMTP_URL; until then, print the invitations.',
     mailAll_one: 'E-mail {{count}} person',
     mailAll_other: 'E-mail {{count}} people',
-    mailed_one: '{{count}} invitation is on its way',
-    mailed_other: '{{count}} invitations are on their way',
+    mailed_one: '{{count}} invitation is queued for sending',
+    mailed_other: '{{count}} invitations are queued for sending',
     onPaper: 'On paper',
     paperText:
       'A PDF with a card for each person: their name, login and QR code. Print it, cut it up, and hand each card to its owner.',

@@ -4,6 +4,10 @@ export const security = {
       title: 'Two-step sign-in',
       help: 'With two-step sign-in, your password alone does not open your account. Each sign-in also asks for a code from an authenticator app on your phone.\n\nIf you lose the phone, use a recovery code. If you lose those too, an administrator can reset your access.',
     },
+    ApiTokens: {
+      title: 'API tokens',
+      help: 'A token lets a program, such as payroll, work with your rights in this organisation. It never opens a payslip, a message, or the note or documents of health leave, and it cannot change people or how anyone signs in.\n\nAdministrators see everyone’s tokens and can revoke them. A token also ends when its owner is deactivated or their password is reset.',
+    },
   },
   copy: 'Copy',
   share: 'Share',
@@ -33,6 +37,30 @@ export const security = {
     codesTitle: 'Your recovery codes',
     codesHint:
       'If you lose your phone, each of these lets you in once. Keep them away from the phone. They are not shown again.',
+  },
+  tokens: {
+    new: 'New token',
+    make: 'Create',
+    name: 'Name',
+    nameHint: 'The program that will use it. The audit log shows this name.',
+    validFor: 'Valid for',
+    readOnly: 'Read only',
+    readOnlyHint:
+      'Turn this off only if the program must add or change records.',
+    writes: 'Can write',
+    expired: 'Expired',
+    expires: 'Expires',
+    lastUsed: 'Last used',
+    never: 'Not yet',
+    shownOnce:
+      'Give this token to the program now. It is not shown again, and anyone who has it can act as you.',
+    revoke: 'Revoke',
+    revokeTitle: 'Revoke {{name}}?',
+    revokeMessage: 'The program that uses it stops working at once.',
+    revoked: '{{name}} has been revoked.',
+    none: 'No tokens',
+    noneHint:
+      'Create one for a program that needs to read from here, such as payroll.',
   },
   rule: {
     title: 'For the organisation',

@@ -8,6 +8,7 @@ export {files} from './files';
 export {home} from './home';
 export {leave} from './leave';
 export {leaveAdmin} from './leave-admin';
+export {mail} from './mail';
 export {messages} from './messages';
 export {notifications} from './notifications';
 export {overtime} from './overtime';

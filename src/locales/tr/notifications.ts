@@ -2,6 +2,10 @@ import type {notifications as english} from '../en/notifications';
 
 export const notifications: typeof english = {
   screens: {
+    LinkedRecord: {
+      title: 'E-postadaki bağlantı',
+      help: 'Bildirim e-postasındaki bağlantı ilgili kaydı açar. Kayıt başka bir kurumunuzdaysa önce o kuruma geçmeniz istenir.',
+    },
     Notifications: {
       title: 'Bildirimler',
       help: 'Bu kurumda sizi ilgilendiren gelişmeler burada listelenir. İlgili kaydı açmak için bildirime dokunun. Kaydı başka bir yerden açtığınızda da bildirim okundu sayılır.\n\nBildirimler 90 gün saklanır.',

@@ -117,7 +117,8 @@ export const peopleAdmin: typeof english = {
     reset: 'Erişimi sıfırla',
     resetText:
       '{{name}} için tüm oturumlar kapatılır, eski parola geçersiz olur ve yeni parola bağlantısı oluşturulur. Bağlantı size gösterilirse önceki bordrolar, bir çalışma arkadaşı kişiyi doğrulayana kadar kilitli kalır. Bu işlem kayda geçer.',
-    resetMailed: 'Bağlantı kişiye e-postayla gönderildi.',
+    resetMailed:
+      'Bağlantı, kişinin e-posta adresine gönderilmek üzere sıraya alındı.',
     newLink: 'Yeni bağlantı al',
     newLinkText:
       '{{name}} için daha önce yazdırılan ya da gönderilen davetler geçersiz olur.',
@@ -137,8 +138,8 @@ export const peopleAdmin: typeof english = {
       'Bu sunucu e-posta gönderemiyor. Sunucu sorumlusu SMTP_URL ayarını yapana kadar davetleri yazdırabilirsiniz.',
     mailAll_one: '{{count}} kişiye gönder',
     mailAll_other: '{{count}} kişiye gönder',
-    mailed_one: '{{count}} davet gönderiliyor',
-    mailed_other: '{{count}} davet gönderiliyor',
+    mailed_one: '{{count}} davet gönderim sırasına alındı',
+    mailed_other: '{{count}} davet gönderim sırasına alındı',
     onPaper: 'Basılı olarak',
     paperText:
       'Her çalışan için adını, giriş adını ve QR kodunu taşıyan bir kart içeren PDF. Yazdırıp kesin ve her kartı sahibine elden verin.',

@@ -1,3 +1,4 @@
+import {recordPath} from '../../../contract/notifications.ts';
 import {screen} from '../../navigation/screen-route';
 import {useMembership} from '../../store/session';
 
@@ -12,6 +13,10 @@ export const notificationsRoutes = {
     menu: {group: 'me', icon: 'bell-outline', order: 2},
     shortcut: {icon: 'bell-outline'},
     useBadge: useUnreadNotifications,
+  }),
+  LinkedRecord: screen({
+    path: recordPath,
+    load: () => import('./linked-record'),
   }),
   NotificationSettings: screen({
     path: 'settings/notifications',

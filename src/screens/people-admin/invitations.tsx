@@ -8,6 +8,7 @@ import {useSaveReply} from '../../components/files/use-save-reply';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
+import {MailProblemsNotice} from '../../components/settings/mail-problems-notice';
 import {Muted} from '../../components/text';
 import {useAction} from '../../hooks/use-action';
 import {useConfirm, useToast} from '../../context/feedback';
@@ -93,6 +94,7 @@ export default function Invitations(): ReactNode {
   const read = useRead(memberApi.setUp, {});
   return (
     <Screen read={read}>
+      <MailProblemsNotice />
       <Loaded read={read}>
         {state => {
           const withEmail = state.not_joined - state.not_joined_without_email;

@@ -1,4 +1,5 @@
 import {identityProviderApi} from '../../../contract/identity-providers.ts';
+import {mailProblemApi} from '../../../contract/mail.ts';
 import {screen} from '../../navigation/screen-route';
 
 export const settingsAdminRoutes = {
@@ -7,5 +8,11 @@ export const settingsAdminRoutes = {
     load: () => import('./identity-provider'),
     access: identityProviderApi.get.access,
     menu: {group: 'admin', icon: 'shield-key-outline', order: 85},
+  }),
+  AdminMailProblems: screen({
+    path: 'admin/mail',
+    load: () => import('./mail-problems'),
+    access: mailProblemApi.list.access,
+    menu: {group: 'admin', icon: 'email-alert-outline', order: 87},
   }),
 };

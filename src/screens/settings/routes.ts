@@ -15,6 +15,10 @@ export const settingsRoutes = {
     path: 'settings/two-step',
     load: () => import('./second-factor'),
   }),
+  ApiTokens: screen({
+    path: 'settings/api-tokens',
+    load: () => import('./api-tokens'),
+  }),
   HelpTopics: screen({
     path: 'settings/help',
     load: () => import('./help-topics'),

@@ -71,6 +71,7 @@ export default function Settings(): ReactNode {
         />
         <ScreenRow name="SecondFactor" icon="two-factor-authentication" />
         <ScreenRow name="Sessions" icon="devices" />
+        <ScreenRow name="ApiTokens" icon="api" />
         <ScreenRow name="DeleteAccount" icon="account-remove-outline" />
         <Row
           icon="logout"

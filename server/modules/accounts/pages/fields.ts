@@ -31,8 +31,8 @@ export const sharedComputerField: Field = {
     tr: 'Bu bilgisayar ortak kullanılıyor',
   },
   hint: {
-    en: `Nothing is kept on it. You are signed out when you close or reload the page, or after ${sharedIdleMinutes} idle minutes.`,
-    tr: `Bilgisayarda hiçbir şey saklanmaz. Sayfayı kapatınca, yenileyince ya da ${sharedIdleMinutes} dakika kullanmayınca oturumunuz kapanır.`,
+    en: `If you tick this, nothing is kept on it, and you are signed out when you close or reload the page, or after ${sharedIdleMinutes} idle minutes.`,
+    tr: `İşaretlerseniz bilgisayarda hiçbir şey saklanmaz. Sayfayı kapatınca, yenileyince ya da ${sharedIdleMinutes} dakika kullanmayınca oturumunuz kapanır.`,
   },
   checkbox: true,
 };
