@@ -29,6 +29,7 @@ export type RequestStatus = z.output<typeof requestStatus>;
 export const linkKinds = [
   'manager',
   'managers_manager',
+  'department_head',
   'member',
   'admin',
 ] as const;

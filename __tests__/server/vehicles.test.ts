@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {notificationApi} from '../../contract/notifications.ts';
 import {vehicleApi, vehicleRequestApi} from '../../contract/vehicles.ts';
 import {
   approvalOffice,
@@ -128,4 +129,19 @@ test('HR frees a vehicle that a leaver had booked', async () => {
   await change(employee, {active: false});
   await admin.call(vehicleRequestApi.cancel, {id, reason: 'Has left'});
   await colleague.call(vehicleRequestApi.create, trip('09:00', '12:00'));
+});
+
+test('taking a vehicle out of service tells those with a trip ahead, once', async () => {
+  const {admin, employee, colleague, van, book, request} = await garage();
+  await book('09:00', '10:00');
+  await request('11:00', '12:00');
+  await admin.call(vehicleApi.update, {id: van.id, active: false});
+  await admin.call(vehicleApi.update, {id: van.id, name: 'Old van'});
+  const told = async (person: typeof employee) =>
+    (await person.call(notificationApi.list, {}, inEnglish)).items.filter(
+      ({title}) => /out of service/.test(title),
+    );
+  const [notice, ...others] = await told(employee);
+  assert.match(notice?.body ?? '', /09:00 – 10:00\n.*11:00 – 12:00/);
+  assert.deepEqual([others, await told(colleague)], [[], []]);
 });

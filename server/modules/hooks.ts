@@ -63,6 +63,8 @@ declare module '../platform/module.ts' {
       orgId: string,
       revisions: Revision<MemberRow>[],
     ): Promise<void>;
+    /** Departments were saved, perhaps with another place or head. */
+    departmentsChanged?(tx: Writing, orgId: string): Promise<void>;
     /** An administrator has ended a member's sessions, and their links must end too. */
     accessReset?(tx: Writing, memberId: string): Promise<void>;
     holidayChanged?(tx: Writing, orgId: string, date: string): Promise<void>;

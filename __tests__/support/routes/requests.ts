@@ -260,6 +260,19 @@ export const requestExamples: Examples = {
     input: {id: fresh('substitution')},
   },
   'GET /admin/approval-chains': {who: admin},
+  'GET /admin/leave-chains': {who: admin},
+  'PUT /admin/leave-chains/:leave_type_id': {
+    who: admin,
+    input: {leave_type_id: leaveType('Paternity'), steps: [{kind: 'admin'}]},
+  },
+  'DELETE /admin/leave-chains/:leave_type_id': {
+    who: admin,
+    input: {
+      leave_type_id: async ({office}) =>
+        (await office.run('PUT /admin/leave-chains/:leave_type_id'))
+          .leave_type_id,
+    },
+  },
   'PUT /admin/approval-chains/:subject_type': {
     who: admin,
     input: {

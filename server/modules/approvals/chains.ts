@@ -1,46 +1,32 @@
-import {type Chain, type ChainLink} from '../../../contract/approval-chains.ts';
-import {
-  subjectTypes,
-  type LinkKind,
-  type SubjectType,
-} from '../../../contract/approvals.ts';
+import type {
+  Chain,
+  ChainLink,
+  LeaveChain,
+} from '../../../contract/approval-chains.ts';
+import {subjectTypes, type LinkKind} from '../../../contract/approvals.ts';
 import type {Page} from '../../../contract/fields.ts';
 import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
+import {daysPhrase} from '../../../contract/leave-count.ts';
 import {audit} from '../audit/audit.ts';
-import type {
-  MemberReading,
-  MemberWriting,
-  Reading,
-} from '../../platform/context.ts';
+import type {MemberReading, MemberWriting} from '../../platform/context.ts';
 import {wholeList} from '../../platform/db/paging.ts';
-import {prepared, type Params} from '../../platform/db/prepared.ts';
+import {found, invalidField} from '../../platform/http/refusal.ts';
 import {chosenMember} from '../members/members.queries.ts';
-import {managerAlone} from './plan.ts';
+import {
+  chainOf,
+  deleteLeaveChain,
+  findLeaveTypeName,
+  writeChain,
+  writeLeaveChain,
+} from './chains.queries.ts';
 import {subjectNames} from './wording.ts';
 
 const linkNames: Record<Exclude<LinkKind, 'member'>, Phrase> = {
   manager: {en: 'manager', tr: 'yönetici'},
   managers_manager: {en: 'manager’s manager', tr: 'üst yönetici'},
+  department_head: {en: 'department’s head', tr: 'departman yöneticisi'},
   admin: {en: 'any administrator', tr: 'kurum yöneticilerinden biri'},
 };
-
-const findChain = prepared(
-  (db, param: Params<{org_id: string; subject_type: SubjectType}>) =>
-    db
-      .selectFrom('approval_chains')
-      .select('steps')
-      .where('org_id', '=', param('org_id'))
-      .where('subject_type', '=', param('subject_type')),
-);
-
-export async function chainOf(
-  {db}: Reading,
-  org_id: string,
-  subject_type: SubjectType,
-): Promise<ChainLink[]> {
-  const [chain] = await findChain(db, {org_id, subject_type});
-  return chain?.steps ?? managerAlone;
-}
 
 export async function listChains(context: MemberReading): Promise<Page<Chain>> {
   const chains = subjectTypes.map(async subject_type => ({
@@ -50,39 +36,101 @@ export async function listChains(context: MemberReading): Promise<Page<Chain>> {
   return wholeList(await Promise.all(chains));
 }
 
+async function describeLink(
+  tx: MemberWriting,
+  {kind, member_id, above_days}: ChainLink,
+  index: number,
+): Promise<Phrase> {
+  const named = async (): Promise<Phrase> => {
+    const member = await chosenMember(
+      tx,
+      member_id ?? '',
+      `steps.${index}.member_id`,
+    );
+    return inEachLanguage(() => member.display_name);
+  };
+  const who = kind === 'member' ? await named() : linkNames[kind];
+  if (!above_days) {
+    return who;
+  }
+  const days = daysPhrase(above_days);
+  return {
+    en: `${who.en} (above ${days.en})`,
+    tr: `${who.tr} (${days.tr}den uzunsa)`,
+  };
+}
+
+function auditChain(
+  tx: MemberWriting,
+  subject: Phrase,
+  change: Phrase,
+): Promise<void> {
+  return audit(tx, {
+    area: 'approvals',
+    subject_id: tx.caller.org_id,
+    summary: inEachLanguage(
+      language => `${subject[language]}: ${change[language]}`,
+    ),
+  });
+}
+
+/** Checks the people named, logs the chain, and gives the steps to store. */
+async function acceptSteps(
+  tx: MemberWriting,
+  subject: Phrase,
+  links: ChainLink[],
+): Promise<ChainLink[]> {
+  const names: Phrase[] = [];
+  for (const [index, link] of links.entries()) {
+    names.push(await describeLink(tx, link, index));
+  }
+  const path = inEachLanguage(language =>
+    names.map(name => name[language]).join(' → '),
+  );
+  await auditChain(tx, subject, {
+    en: `approval chain set · ${path.en}`,
+    tr: `onay zinciri belirlendi · ${path.tr}`,
+  });
+  return links.map(({kind, member_id, above_days}) => ({
+    kind,
+    member_id: kind === 'member' ? member_id : null,
+    ...(above_days ? {above_days} : {}),
+  }));
+}
+
 export async function setChain(
   tx: MemberWriting,
   {subject_type, steps: links}: Chain,
 ): Promise<Chain> {
-  const {org_id} = tx.caller;
-  const steps: ChainLink[] = [];
-  const names: Phrase[] = [];
-  for (const [index, {kind, member_id}] of links.entries()) {
-    if (kind === 'member') {
-      const field = `steps.${index}.member_id`;
-      const {id, display_name} = await chosenMember(tx, member_id ?? '', field);
-      steps.push({kind, member_id: id});
-      names.push(inEachLanguage(() => display_name));
-    } else {
-      steps.push({kind, member_id: null});
-      names.push(linkNames[kind]);
-    }
+  if (subject_type !== 'leave' && links.some(link => link.above_days)) {
+    throw invalidField('steps', {
+      en: 'Only a step for leave can depend on the number of days.',
+      tr: 'Yalnızca izin adımları gün sayısına bağlanabilir.',
+    });
   }
-  await tx.db
-    .insertInto('approval_chains')
-    .values({org_id, subject_type, steps})
-    .onConflict(conflict =>
-      conflict.columns(['org_id', 'subject_type']).doUpdateSet({steps}),
-    )
-    .execute();
-  const change = {en: 'approval chain set', tr: 'onay zinciri belirlendi'};
-  await audit(tx, {
-    area: 'approvals',
-    subject_id: org_id,
-    summary: inEachLanguage(
-      language =>
-        `${subjectNames[subject_type][language]}: ${change[language]} · ${names.map(name => name[language]).join(' → ')}`,
-    ),
-  });
+  const steps = await acceptSteps(tx, subjectNames[subject_type], links);
+  await writeChain(tx, {subject_type, steps});
   return {subject_type, steps};
+}
+
+export async function setLeaveChain(
+  tx: MemberWriting,
+  {leave_type_id, steps: links}: LeaveChain,
+): Promise<LeaveChain> {
+  const name = found(await findLeaveTypeName(tx, leave_type_id));
+  const steps = await acceptSteps(tx, name, links);
+  await writeLeaveChain(tx, {leave_type_id, steps});
+  return {leave_type_id, steps};
+}
+
+export async function removeLeaveChain(
+  tx: MemberWriting,
+  {leave_type_id}: Pick<LeaveChain, 'leave_type_id'>,
+): Promise<Record<string, never>> {
+  found(await deleteLeaveChain(tx, leave_type_id));
+  await auditChain(tx, found(await findLeaveTypeName(tx, leave_type_id)), {
+    en: 'follows the general approval chain again',
+    tr: 'yeniden genel onay zincirini izliyor',
+  });
+  return {};
 }

@@ -1,4 +1,4 @@
-import type {ChainLink} from '../../../contract/approval-chains.ts';
+import {linksFor, type ChainLink} from '../../../contract/approval-chains.ts';
 import type {Summary} from '../../../contract/approvals.ts';
 import type {Topic} from '../../../contract/events.ts';
 import type {MemberWriting, Reading, Writing} from '../../platform/context.ts';
@@ -11,7 +11,7 @@ import type {SubjectKey} from '../hooks.ts';
 import {advance, close} from './advance.ts';
 import {auditOutcome, tellRound} from './notify-and-audit.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
-import {chainOf} from './chains.ts';
+import {chainOf} from './chains.queries.ts';
 import {findLatestRequest, loadRound, startOf} from './rounds.ts';
 
 export {isOpen, stepsOf} from './rounds.ts';
@@ -22,6 +22,8 @@ export interface NewRequest
     Partial<Pick<RequestRow, 'assignee_ids' | 'finished_by'>> {
   /** A task's creator, who takes the manager's place in the chain. */
   creator_id?: string;
+  /** Its type may have a chain of its own. */
+  leave_type_id?: string;
 }
 
 function withCreator(
@@ -46,7 +48,7 @@ export async function requestApproval(
   const {org_id, subject_id, requester_id, summary} = fields;
   const [[previous], chain] = await Promise.all([
     findLatestRequest(tx.db, fields),
-    chainOf(tx, org_id, summary.type),
+    chainOf(tx, org_id, summary.type, fields.leave_type_id),
   ]);
   if (previous?.status === 'pending') {
     await close(tx, await loadRound(tx, previous), 'cancelled');
@@ -60,7 +62,10 @@ export async function requestApproval(
     requester_id,
     assignee_ids: fields.assignee_ids ?? [],
     finished_by: fields.finished_by ?? null,
-    chain: withCreator(chain, fields),
+    chain: withCreator(
+      linksFor(chain, summary.type === 'leave' ? summary.days : 0),
+      fields,
+    ),
     summary,
     status: 'pending',
     requested_at: tx.now.toISOString(),

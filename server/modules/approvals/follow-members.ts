@@ -8,6 +8,7 @@ function affectsRouting({before, after}: Revision<MemberRow>): boolean {
   const isAdmin = after.roles.includes('admin');
   return before
     ? before.manager_id !== after.manager_id ||
+        before.department_id !== after.department_id ||
         before.active !== after.active ||
         before.user_id !== after.user_id ||
         before.roles.includes('admin') !== isAdmin

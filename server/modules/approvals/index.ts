@@ -1,14 +1,21 @@
-import {chainApi} from '../../../contract/approval-chains.ts';
+import {chainApi, leaveChainApi} from '../../../contract/approval-chains.ts';
 import {approvalApi} from '../../../contract/approvals.ts';
 import {substitutionApi} from '../../../contract/substitutions.ts';
+import {wholeList} from '../../platform/db/paging.ts';
 import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {chainOf, listChains, setChain} from './chains.ts';
+import {chainOf, loadLeaveChains} from './chains.queries.ts';
+import {
+  listChains,
+  removeLeaveChain,
+  setChain,
+  setLeaveChain,
+} from './chains.ts';
 import {decide, decideMany, showApproval} from './decisions.ts';
 import {followMembers} from './follow-members.ts';
 import {countPending, listDecisions, listPending} from './inbox.ts';
 import {reminders} from './reminders.ts';
-import {rerouting} from './reroute.ts';
+import {reroute, rerouting} from './reroute.ts';
 import {
   endSubstitution,
   listSubstitutions,
@@ -36,7 +43,19 @@ export const approvalsModule: Module = {
       }),
       save: setChain,
     }),
+    read(leaveChainApi.list, async context =>
+      wholeList(await loadLeaveChains(context)),
+    ),
+    edit(leaveChainApi.set, {
+      current: async (tx, {leave_type_id}) => ({
+        leave_type_id,
+        steps: await chainOf(tx, tx.caller.org_id, 'leave', leave_type_id),
+      }),
+      save: setLeaveChain,
+    }),
+    write(leaveChainApi.remove, removeLeaveChain),
   ],
   jobs: [rerouting, reminders],
   membersChanged: followMembers,
+  departmentsChanged: reroute,
 };

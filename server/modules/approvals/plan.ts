@@ -1,16 +1,18 @@
 import type {ChainLink} from '../../../contract/approval-chains.ts';
+import {pathToTop, type Department} from '../../../contract/departments.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import type {RequestRow, StepRow} from '../../schema/tables/approvals.ts';
 
 export type Person = Pick<
   MemberRow,
-  'id' | 'display_name' | 'manager_id' | 'active' | 'user_id'
+  'id' | 'display_name' | 'manager_id' | 'department_id' | 'active' | 'user_id'
 >;
 
 /** Everyone that a request's chain can reach. */
 export interface Staff {
   people: Map<string, Person>;
   administrators: Person[];
+  departments: ReadonlyMap<string, Department>;
 }
 
 /** The people who could decide today. */
@@ -32,15 +34,29 @@ function managerOf({people}: Staff, person?: Person): Person | undefined {
   return people.get(person?.manager_id ?? '');
 }
 
+/** The nearest head at or above a person's department, other than themselves. */
+export function headAbove(
+  departments: Staff['departments'],
+  person?: Person,
+): string | undefined {
+  return pathToTop(departments, person?.department_id ?? null)
+    .flatMap(({head_id}) => head_id ?? [])
+    .find(id => id !== person?.id);
+}
+
 function approverOf(
   {kind, member_id}: ChainLink,
   requesterId: string,
   staff: Staff,
 ): Person | undefined {
-  const manager = managerOf(staff, staff.people.get(requesterId));
+  const requester = staff.people.get(requesterId);
+  const manager = managerOf(staff, requester);
   return {
     manager,
     managers_manager: managerOf(staff, manager),
+    department_head: staff.people.get(
+      headAbove(staff.departments, requester) ?? '',
+    ),
     member: staff.people.get(member_id ?? ''),
     admin: undefined,
   }[kind];

@@ -2,14 +2,16 @@ import {sql, type SqlBool} from 'kysely';
 import type {Reading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
+import {loadDepartments} from '../departments/departments.queries.ts';
 import {hasRole} from '../members/members.queries.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
-import type {Person, Staff} from './plan.ts';
+import {headAbove, type Person, type Staff} from './plan.ts';
 
 const personColumns = [
   'id',
   'display_name',
   'manager_id',
+  'department_id',
   'active',
   'user_id',
 ] as const;
@@ -54,7 +56,18 @@ export async function staffFor(
     loadAdministrators(db, org_id),
     ...ids.map(id => findLine(db, {org_id, id})),
   ]);
-  return {people: byId(lines.flat()), administrators};
+  const people = byId(lines.flat());
+  if (chain.every(({kind}) => kind !== 'department_head')) {
+    return {people, administrators, departments: new Map()};
+  }
+  const departments = await loadDepartments({db}, org_id);
+  const id = headAbove(departments, people.get(requester_id));
+  const heads = id ? await findLine(db, {org_id, id}) : [];
+  return {
+    people: byId([...lines.flat(), ...heads]),
+    administrators,
+    departments,
+  };
 }
 
 export async function wholeStaff({db}: Reading, orgId: string): Promise<Staff> {
@@ -66,5 +79,6 @@ export async function wholeStaff({db}: Reading, orgId: string): Promise<Staff> {
   return {
     people: byId(people),
     administrators: await loadAdministrators(db, orgId),
+    departments: await loadDepartments({db}, orgId),
   };
 }

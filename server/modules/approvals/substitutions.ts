@@ -5,7 +5,7 @@ import type {
 import {dateIn, dayFirst} from '../../../contract/dates.ts';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {Page} from '../../../contract/fields.ts';
-import {inEachLanguage} from '../../../contract/language.ts';
+import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
 import {audit} from '../audit/audit.ts';
 import type {
   MemberReading,
@@ -86,14 +86,10 @@ async function checkPeriod(
 async function auditAndNotifyBoth(
   tx: MemberWriting,
   substitution: Substitution,
-  [principal, substitute]: [string, string],
+  title: Phrase,
 ): Promise<void> {
   const {id, member_id, substitute_id} = substitution;
   const period = periodOf(substitution);
-  const title = {
-    en: `${substitute} stands in for ${principal} in approvals`,
-    tr: `Onaylarda ${principal} için vekil: ${substitute}`,
-  };
   await notify(
     tx,
     [member_id, substitute_id].filter(person => person !== tx.caller.id),
@@ -138,10 +134,10 @@ export async function nameSubstitute(
     .insertInto('substitutions')
     .values({...substitution, org_id})
     .execute();
-  await auditAndNotifyBoth(tx, substitution, [
-    principal.display_name,
-    person.display_name,
-  ]);
+  await auditAndNotifyBoth(tx, substitution, {
+    en: `${person.display_name} stands in for ${principal.display_name} in approvals`,
+    tr: `Onaylarda ${principal.display_name} için vekil: ${person.display_name}`,
+  });
   await reroute(tx, org_id);
   return substitution;
 }
@@ -161,15 +157,10 @@ export async function endSubstitution(
   );
   const principal = await loadMemberRow(tx, org_id, ended.member_id);
   const person = await loadMemberRow(tx, org_id, ended.substitute_id);
-  await audit(tx, {
-    area: 'approvals',
-    subject_id: id,
-    summary: {
-      en: `${person.display_name} no longer stands in for ${principal.display_name} · ${periodOf(ended)}`,
-      tr: `${principal.display_name} için vekâlet kaldırıldı: ${person.display_name} · ${periodOf(ended)}`,
-    },
+  await auditAndNotifyBoth(tx, ended, {
+    en: `${person.display_name} no longer stands in for ${principal.display_name}`,
+    tr: `${principal.display_name} için vekâlet kaldırıldı: ${person.display_name}`,
   });
-  tellBoth(tx, ended);
   await reroute(tx, org_id);
   return {};
 }

@@ -29,16 +29,36 @@ function isAdministrator(idColumn: string): RawBuilder<SqlBool> {
     where id = ${sql.ref(idColumn)} and ${hasRole('admin')})`;
 }
 
+/** The same rule as `headAbove`: no other head is nearer to the requester. */
+const isRequestersHead = sql<SqlBool>`exists (
+  select 1 from department_tree path join departments own on own.id = path.above_id
+  where path.department_id = requester.department_id and own.head_id = step.approver_id
+    and not exists (
+      select 1 from department_tree lower_path
+        join departments nearer on nearer.id = lower_path.above_id
+        join department_tree below on below.department_id = nearer.id
+      where lower_path.department_id = requester.department_id
+        and below.above_id = own.id
+        and nearer.head_id not in (step.approver_id, requester.id)))`;
+
+/** The chain that the subject of `step` would follow today, as text. */
+const presentChain = sql<string>`coalesce(
+  (select cast(c.steps as varchar) from leave_requests l
+    join leave_chains c on c.leave_type_id = l.leave_type_id
+    where l.id = step.subject_id),
+  (select cast(steps as varchar) from approval_chains
+    where org_id = step.org_id and subject_type = step.subject_type),
+  '')`;
+
 /** The approver of `step` still has the role for which they were asked. */
 const approverKeepsRole = sql<SqlBool>`case step.kind
   when 'manager' then step.approver_id = requester.manager_id
   when 'managers_manager' then step.approver_id =
     (select manager_id from memberships where id = requester.manager_id)
+  when 'department_head' then ${isRequestersHead}
   when 'admin' then ${isAdministrator('step.approver_id')}
   when 'member' then
-    exists (select 1 from approval_chains
-      where org_id = step.org_id and subject_type = step.subject_type
-        and cast(steps as varchar) like '%' || step.approver_id || '%')
+    ${presentChain} like '%' || step.approver_id || '%'
     or exists (select 1 from tasks
       where id = step.subject_id and creator_id = step.approver_id)
   end`;

@@ -88,6 +88,9 @@ export async function saveDepartments(
   ) {
     await writeTree(tx, org_id, all);
   }
+  for (const module of tx.services.modules) {
+    await module.departmentsChanged?.(tx, org_id);
+  }
   tellOrganisation(tx, org_id, {topics: ['departments']});
 }
 

@@ -64,6 +64,7 @@ export async function requestLeave(
     org_id: row.org_id,
     subject_id: row.id,
     requester_id: member.id,
+    leave_type_id: type.id,
     summary: summaryOf(row, type),
   });
   return readRequest(tx, row.id);

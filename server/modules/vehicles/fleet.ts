@@ -15,6 +15,7 @@ import {newId} from '../../platform/db/ids.ts';
 import {wholeList} from '../../platform/db/paging.ts';
 import {clash, found} from '../../platform/http/refusal.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
+import {tellDrivers} from './out-of-service.ts';
 
 const columns = ['id', 'name', 'plate', 'active'] as const;
 
@@ -98,5 +99,9 @@ export async function changeVehicle(
   changes: Partial<NewVehicle> & {id: string},
 ): Promise<Vehicle> {
   const before = found(await findVehicle(tx, tx.caller.org_id, changes.id));
-  return saveVehicle(tx, {...before, ...changes});
+  const after = await saveVehicle(tx, {...before, ...changes});
+  if (before.active && !after.active) {
+    await tellDrivers(tx, after);
+  }
+  return after;
 }

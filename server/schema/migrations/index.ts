@@ -25,6 +25,7 @@ import departments from './23-departments.ts';
 import spells from './24-spells.ts';
 import signIn from './25-sign-in.ts';
 import apiTokensAndMail from './26-api-tokens-and-mail.ts';
+import leaveChains from './27-leave-chains.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -57,4 +58,5 @@ export const migrations: Record<string, Migration> = {
   '24-spells': spells,
   '25-sign-in': signIn,
   '26-api-tokens-and-mail': apiTokensAndMail,
+  '27-leave-chains': leaveChains,
 };

@@ -1,4 +1,8 @@
-import type {Chain, ChainLink} from '../../../contract/approval-chains.ts';
+import type {
+  Chain,
+  ChainLink,
+  LeaveChain,
+} from '../../../contract/approval-chains.ts';
 import type {
   ApprovalStep,
   RequestStatus,
@@ -51,6 +55,7 @@ export interface ApproverRow {
 
 export interface ApprovalsTables {
   approval_chains: Chain & {org_id: string};
+  leave_chains: LeaveChain & {org_id: string};
   approval_requests: RequestRow;
   approval_steps: StepRow;
   approvers: ApproverRow;

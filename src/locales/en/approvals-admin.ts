@@ -2,11 +2,11 @@ export const approvalsAdmin = {
   screens: {
     AdminChains: {
       title: 'Approval chains',
-      help: 'Each type of request passes through its steps in order. Nobody decides their own request, and nobody is asked twice.\n\nA step with nobody to fill it goes to the administrators: for instance when the person has no manager, or the approver has left or has not accepted their invitation yet. A request is approved at once only when nobody else could decide it.',
+      help: 'Each type of request passes through its steps in order. Nobody decides their own request, and nobody is asked twice.\n\nA step with nobody to fill it goes to the administrators: for instance when the person has no manager, or the approver has left or has not accepted their invitation yet. A request is approved at once only when nobody else could decide it.\n\nA leave type can have a chain of its own, such as sick leave straight to HR. A step for leave can apply only above so many working days, such as long unpaid leave on to the general manager.',
     },
     AdminVehicles: {
       title: 'Vehicles',
-      help: 'The vehicles that staff can request. Select a row to change it.\n\nA vehicle that is out of service can no longer be requested or approved. Its history and its approved bookings stay.',
+      help: 'The vehicles that staff can request. Select a row to change it.\n\nA vehicle that is out of service can no longer be requested or approved. Its history and its approved bookings stay, and everyone with a trip ahead is told.',
     },
     AdminAudit: {
       title: 'Audit log',
@@ -24,6 +24,11 @@ export const approvalsAdmin = {
     creator: 'The task’s creator (their manager, if they finished it)',
     step: 'Step {{order}}',
     add: 'Add a step',
+    aboveDays: 'Only above so many days (optional)',
+    above: '{{name}} (above {{days}})',
+    byLeaveType: 'By leave type',
+    general: 'Follows the chain for leave',
+    useGeneral: '{{name}}: go back to the chain for leave',
     remove: 'Remove step {{order}}',
     left: '{{name}} (has left, so the administrators decide)',
   },

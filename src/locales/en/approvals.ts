@@ -32,6 +32,7 @@ export const approvals = {
   links: {
     manager: 'Manager',
     managers_manager: 'Manager’s manager',
+    department_head: 'The department’s head',
     member: 'A named person',
     admin: 'Any administrator',
   },
@@ -115,6 +116,7 @@ export const approvals = {
     end: 'Last day',
     given: 'Deciding for me',
     away: 'Approver who is away',
+    isAway: '{{name}} is on leave during this period: {{dates}}.',
     others: 'Others in the organisation',
     pair: '{{name}} for {{principal}}',
     received: 'I decide for',

@@ -4,11 +4,11 @@ export const approvalsAdmin: typeof english = {
   screens: {
     AdminChains: {
       title: 'Onay zincirleri',
-      help: 'Her talep türü kendi adımlarından sırayla geçer. Kimse kendi talebini onaylayamaz ve aynı kişiye iki kez sorulmaz.\n\nOnaylayacak kimsesi olmayan adım kurum yöneticilerine gider: örneğin kişinin yöneticisi yoksa, onaylayan işten ayrıldıysa ya da davetini henüz kabul etmediyse. Talep, yalnızca karar verebilecek başka kimse yoksa otomatik onaylanır.',
+      help: 'Her talep türü kendi adımlarından sırayla geçer. Kimse kendi talebini onaylayamaz ve aynı kişiye iki kez sorulmaz.\n\nOnaylayacak kimsesi olmayan adım kurum yöneticilerine gider: örneğin kişinin yöneticisi yoksa, onaylayan işten ayrıldıysa ya da davetini henüz kabul etmediyse. Talep, yalnızca karar verebilecek başka kimse yoksa otomatik onaylanır.\n\nHer izin türüne ayrı bir zincir tanımlanabilir; örneğin hastalık izni doğrudan İK’ya gidebilir. Bir adım yalnızca belirli bir iş günü sayısını aşan izinlere de uygulanabilir; örneğin uzun ücretsiz izin genel müdüre de sorulur.',
     },
     AdminVehicles: {
       title: 'Araçlar',
-      help: 'Çalışanların talep edebileceği araçlar. Değiştirmek için satırı seçin.\n\nKullanım dışı bir araç talep edilemez ve bekleyen talepleri onaylanamaz. Geçmişi ve onaylanmış kullanımları korunur.',
+      help: 'Çalışanların talep edebileceği araçlar. Değiştirmek için satırı seçin.\n\nKullanım dışı bir araç talep edilemez ve bekleyen talepleri onaylanamaz. Geçmişi ve onaylanmış kullanımları korunur; ileri tarihli talebi olan herkese haber verilir.',
     },
     AdminAudit: {
       title: 'İşlem geçmişi',
@@ -26,6 +26,11 @@ export const approvalsAdmin: typeof english = {
     creator: 'Görevi oluşturan (kendisi bitirdiyse yöneticisi)',
     step: '{{order}}. adım',
     add: 'Adım ekle',
+    aboveDays: 'Şu kadar günden uzunsa (isteğe bağlı)',
+    above: '{{name}} ({{days}}den uzunsa)',
+    byLeaveType: 'İzin türüne göre',
+    general: 'Genel izin zincirini izler',
+    useGeneral: '{{name}}: genel izin zincirine dön',
     remove: '{{order}}. adımı kaldır',
     left: '{{name}} (ayrıldı; kurum yöneticileri karar verir)',
   },

@@ -34,6 +34,7 @@ export const approvals: typeof english = {
   links: {
     manager: 'Yöneticisi',
     managers_manager: 'Üst yöneticisi',
+    department_head: 'Departman yöneticisi',
     member: 'Belirli bir kişi',
     admin: 'Kurum yöneticilerinden biri',
   },
@@ -118,6 +119,7 @@ export const approvals: typeof english = {
     end: 'Son gün',
     given: 'Vekilim',
     away: 'Yerine vekil atanan kişi',
+    isAway: '{{name}} bu dönemde izinli: {{dates}}.',
     others: 'Kurumdaki diğer vekâletler',
     pair: '{{principal}} yerine {{name}}',
     received: 'Vekâlet ettiklerim',

@@ -5,6 +5,7 @@ import {
   substitutionApi,
   type Substitution,
 } from '../../../contract/substitutions.ts';
+import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import type {Colleague} from '../../../contract/members.ts';
 import {IconButton} from '../../components/button';
 import {Card} from '../../components/card';
@@ -14,13 +15,41 @@ import {
   MemberField,
   useEndpointForm,
 } from '../../components/form';
+import {useSpanText} from '../../components/leave/use-span-text';
 import {List} from '../../components/list';
+import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
 import {useAction} from '../../hooks/use-action';
 import {useFormat} from '../../hooks/use-format';
 import {useConfirm} from '../../context/feedback';
 import {useRead, useWrite} from '../../store/api';
 import {useDirectory, useMembership} from '../../store/session';
+
+function AwayWarning({
+  substitute_id,
+  start = '',
+  end,
+}: Partial<Substitution>): ReactNode {
+  const {t} = useTranslation();
+  const spanText = useSpanText();
+  const {nameOf} = useDirectory();
+  const absences = useRead(leaveCalendarApi.away, {}).data?.items ?? [];
+  const during = absences.filter(
+    absence =>
+      absence.membership_id === substitute_id &&
+      absence.end >= start &&
+      absence.start <= (end || start),
+  );
+  return during.length > 0 ? (
+    <Notice
+      tone="warning"
+      text={t('approvals.substitute.isAway', {
+        name: nameOf(substitute_id),
+        dates: during.map(spanText).join('; '),
+      })}
+    />
+  ) : null;
+}
 
 function SubstituteDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
   const {t} = useTranslation();
@@ -33,7 +62,8 @@ function SubstituteDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
     end: '',
   });
   const {control} = form;
-  const away = useWatch({control, name: 'member_id'});
+  const draft = useWatch({control});
+  const away = draft.member_id;
   const isOther = useCallback(({id}: Colleague) => id !== away, [away]);
   return (
     <FormDialog
@@ -64,6 +94,7 @@ function SubstituteDialog({onDismiss}: {onDismiss: () => void}): ReactNode {
         name="end"
         label={t('approvals.substitute.end')}
       />
+      <AwayWarning {...draft} />
     </FormDialog>
   );
 }

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {approvalApi} from '../../../contract/approvals.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {DecisionBar} from '../../components/approvals/decision-bar';
 import {RequestDetail} from '../../components/approvals/request-detail';
+import {useMyStep} from '../../components/approvals/use-my-step';
 import {Card} from '../../components/card';
 import {DayByDay} from '../../components/leave/day-by-day';
 import {LeaveActions} from '../../components/leave/leave-actions';
@@ -13,19 +13,14 @@ import {LeaveFacts} from '../../components/leave/leave-facts';
 import {Loaded} from '../../components/loaded';
 import {Screen} from '../../components/screen';
 import {useGo} from '../../navigation/go';
-import {skip, useRead, useWrite} from '../../store/api';
-import {useMembership} from '../../store/session';
+import {useRead, useWrite} from '../../store/api';
 
 export default function LeaveDetail({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
-  const me = useMembership().id;
   const read = useRead(leaveApi.get, {id});
   const [cancel] = useWrite(leaveApi.cancel);
-  const mayWaitForMe =
-    read.data?.status === 'pending' && read.data.membership_id !== me;
-  const stepId = useRead(approvalApi.get, mayWaitForMe ? {id} : skip).data
-    ?.my_step_id;
+  const stepId = useMyStep(read.data);
   return (
     <Screen
       read={read}
