@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {workplaceFilter} from './departments.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
@@ -102,6 +103,7 @@ export function mayOverrule(
 
 /** Without a filter, a list has every request that the caller may see. */
 export const requestFilters = paging.extend({
+  ...workplaceFilter.shape,
   membership_id: id.optional(),
   status: requestStatus.optional(),
 });

@@ -61,6 +61,40 @@ export function pathToTop(
   return path;
 }
 
+interface Worker {
+  manager_id: string | null;
+  department_id: string | null;
+  site: string | null;
+}
+
+/** Whether someone has a manager's rights over a person: as their manager, or as a head above them. */
+export function leads(
+  departments: ReadonlyMap<string, Department>,
+  leaderId: string,
+  person: Worker,
+): boolean {
+  return (
+    person.manager_id === leaderId ||
+    pathToTop(departments, person.department_id).some(
+      ({head_id}) => head_id === leaderId,
+    )
+  );
+}
+
+export function passesWorkplace(
+  departments: ReadonlyMap<string, Department>,
+  {department_id, site}: WorkplaceFilter,
+  person: Worker,
+): boolean {
+  return (
+    (!site || person.site === site) &&
+    (!department_id ||
+      pathToTop(departments, person.department_id).some(
+        each => each.id === department_id,
+      ))
+  );
+}
+
 const labels = {
   parent_id: {en: 'Part of', tr: 'Bağlı olduğu departman'},
   head_id: {en: 'Head', tr: 'Departman yöneticisi'},

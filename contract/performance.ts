@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import {endpoint} from './endpoint.ts';
 import {byId, date, id, requiredText, text} from './fields.ts';
-import type {Colleague} from './members.ts';
 import {resource, type ItemOf} from './resources.ts';
 import type {Role} from './roles.ts';
 
@@ -21,14 +20,18 @@ const scores = z.partialRecord(
 
 export type Scores = z.output<typeof scores>;
 
-/** A person's manager or an administrator, and never the person themselves. */
+/** A person's manager or head, or an administrator, and never the person themselves. */
 export function mayEvaluate(
-  evaluator: {id: string; roles: readonly Role[]},
-  person: Pick<Colleague, 'id' | 'manager_id'>,
+  evaluator: {
+    id: string;
+    roles: readonly Role[];
+    leads(memberId: string): boolean;
+  },
+  personId: string,
 ): boolean {
   return (
-    person.id !== evaluator.id &&
-    (person.manager_id === evaluator.id || evaluator.roles.includes('admin'))
+    personId !== evaluator.id &&
+    (evaluator.leads(personId) || evaluator.roles.includes('admin'))
   );
 }
 

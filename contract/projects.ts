@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {daysBetween} from './dates.ts';
+import {workplaceFilter} from './departments.ts';
 import {editEndpoint} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
@@ -28,7 +29,9 @@ const project = z.object({
 export type Project = z.output<typeof project>;
 
 const projectOverview = project.extend({
-  /** Over the tasks that the caller sees, which for the owner is all of them. */
+  /** They see all its tasks, and may comment on them. */
+  member_ids: z.array(id),
+  /** Over the tasks that the caller sees, which for the owner and members is all of them. */
   progress: z.object({
     done: z.number(),
     total: z.number(),
@@ -44,6 +47,10 @@ export const projectChanges = z
     name: requiredText(120),
     description: text(2000),
     owner_id: id,
+    member_ids: z
+      .array(id)
+      .max(500)
+      .overwrite(ids => [...new Set(ids)]),
     status: z.enum(projectStatuses),
     start: date,
     end: date.nullable(),
@@ -83,7 +90,7 @@ const workload = z.object({
 export type Workload = z.output<typeof workload>;
 
 /** Both dates are included. */
-const loggedPeriod = z.object({from: date, to: date}).refine(
+const loggedPeriod = workplaceFilter.extend({from: date, to: date}).refine(
   ({from, to}) => from <= to && daysBetween(from, to) <= 366,
   saying(
     {
@@ -98,6 +105,7 @@ export type LoggedPeriod = z.output<typeof loggedPeriod>;
 
 const labels = {
   owner_id: {en: 'Owner', tr: 'Proje sahibi'},
+  member_ids: {en: 'Members', tr: 'Proje üyeleri'},
   from: {en: 'Start', tr: 'Başlangıç'},
   to: {en: 'End', tr: 'Bitiş'},
 };
@@ -165,11 +173,12 @@ export const projectApi = {
   workload: endpoint({
     method: 'GET',
     path: '/workload',
-    summary: 'The open work and logged time of each of my direct reports',
+    summary:
+      'The open work and logged time of each person whom I manage or head',
     access: ['manager'],
     input: loggedPeriod,
     reply: pageOf(workload),
-    topics: ['tasks', 'leave', 'members'],
+    topics: ['tasks', 'leave', 'members', 'departments'],
     labels,
   }),
   exportWorkload: endpoint({

@@ -1,3 +1,4 @@
+import type {WorkplaceFilter} from './departments.ts';
 import {endOfDate, startOfDate} from './tasks-dates.ts';
 import {responsibleFor, type TaskViewer} from './tasks-rules.ts';
 import type {Task, TaskFilters} from './tasks.ts';
@@ -33,10 +34,14 @@ export function dueRange(
   };
 }
 
+export interface ListViewer extends TaskViewer {
+  worksIn(memberId: string, workplace: WorkplaceFilter): boolean;
+}
+
 /** Picks from the tasks on the device exactly those that the server would list. */
 export function taskMatcher(
   filters: TaskFilters,
-  viewer: TaskViewer,
+  viewer: ListViewer,
   timeZone: string,
 ): (task: Task) => boolean {
   const {scope, assignee_id, project_id, parent_id, status, q = ''} = filters;
@@ -44,13 +49,15 @@ export function taskMatcher(
   const {from, to} = dueRange(filters, timeZone);
   const holdsWords = searchMatcher(q);
   const inScope = (person: string): boolean =>
-    (scope === 'team' ? viewer.managerOf(person) : person) === viewer.id;
+    scope === 'team' ? viewer.leads(person) : person === viewer.id;
   return task =>
     (!status?.length || status.includes(task.status)) &&
     (!project_id || task.project_id === project_id) &&
     (!parent_id || task.parent_id === parent_id) &&
     (!assignee || task.assignee_ids.includes(assignee)) &&
     (!scope || responsibleFor(task).some(inScope)) &&
+    (!(filters.department_id ?? filters.site) ||
+      responsibleFor(task).some(person => viewer.worksIn(person, filters))) &&
     task.updated_at >= (filters.updated_from ?? '') &&
     dueKey(task) >= from &&
     dueKey(task) <= to &&

@@ -12,7 +12,8 @@ import {
 /** A member, and what they know of who reports to whom. */
 export interface TaskViewer {
   id: string;
-  managerOf(memberId: string): string | null | undefined;
+  /** As their manager, or as the head of a department above them. */
+  leads(memberId: string): boolean;
 }
 
 /** The people whose task it is. */
@@ -85,8 +86,7 @@ export function mayLiftApproval(task: Task, viewer: TaskViewer): boolean {
   return (
     requiredBy === null ||
     requiredBy === viewer.id ||
-    (viewer.managerOf(requiredBy) === viewer.id &&
-      !responsibleFor(task).includes(viewer.id))
+    (viewer.leads(requiredBy) && !responsibleFor(task).includes(viewer.id))
   );
 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {workplaceFilter} from './departments.ts';
 import {approvalStep} from './approvals.ts';
 import {editEndpoint, type MergeRule} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
@@ -45,7 +46,8 @@ export const normalPriority = 3;
 
 /**
  * A task is "mine" when it is assigned to me, or when I created it and it is
- * assigned to nobody. "team" is the same for my direct reports.
+ * assigned to nobody. "team" is the same for my direct reports, and for
+ * everyone in the departments that I head.
  */
 export const taskScopes = ['mine', 'team'] as const;
 
@@ -85,6 +87,8 @@ const taskDetail = task.extend({
   steps: z.array(approvalStep),
   /** The caller sees it only by standing in for its approver. */
   read_only: z.boolean(),
+  /** The caller sees it only as a member of its project. */
+  comment_only: z.boolean(),
 });
 
 export type TaskDetail = z.output<typeof taskDetail>;
@@ -145,6 +149,7 @@ const taskFilters = z
     due_to: dueBound,
     updated_from: instant,
     q: text(200),
+    ...workplaceFilter.shape,
   })
   .partial();
 

@@ -43,9 +43,7 @@ async function sharedEditing(org, me) {
       const task = app.select(selectTasksById).get(id);
       if (task) {
         const [changes, note] = editOf(field, task, pick, to);
-        app.dispatch(
-          editTask(task, changes, {id: me.id, managerOf: () => null}),
-        );
+        app.dispatch(editTask(task, changes, {id: me.id, leads: () => false}));
         note();
       }
     },

@@ -23,7 +23,7 @@ async function withTasks(titles: string[]) {
   });
   await eventually(() => expect(list.now()).toHaveLength(titles.length));
   const shown = id => list.now().find(task => task.id === id);
-  const viewer = {id: client.id, managerOf: () => null};
+  const viewer = {id: client.id, leads: () => false};
   const edit = (task, changes) =>
     app.dispatch(store.editTask(task, changes, viewer));
   return {app, client, orgId: a.id, store, made, list, shown, edit};

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {approvalApi} from '../../contract/approvals.ts';
+import {departmentApi} from '../../contract/departments.ts';
 import {memberApi} from '../../contract/members.ts';
 import {projectApi} from '../../contract/projects.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
@@ -30,7 +31,12 @@ const derivedColumns = {
   meetings: ['sort_key'],
   portal_items: ['sort_key'],
 };
-const derivedTables = ['task_viewers', 'task_counts', 'resource_viewers'];
+const derivedTables = [
+  'task_viewers',
+  'task_counts',
+  'resource_viewers',
+  'department_tree',
+];
 
 async function stored() {
   const lines: string[] = [];
@@ -100,6 +106,16 @@ const actions = {
     }),
   manager: (who, other) =>
     admin.attempt(memberApi.update, {id: who.id, manager_id: other.id}),
+  department: async (who, _, n) =>
+    admin.attempt(memberApi.update, {
+      id: who.id,
+      department_id: await seen(admin, departmentApi.list, n),
+    }),
+  moveDepartment: async (_, __, n) =>
+    admin.attempt(departmentApi.update, {
+      id: await seen(admin, departmentApi.list, n),
+      parent_id: await seen(admin, departmentApi.list, Math.floor(n / 4)),
+    }),
   owner: async (_, other, n) =>
     admin.attempt(projectApi.update, {
       id: await seen(admin, projectApi.names, n),

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
+import {
+  departmentApi,
+  leads,
+  passesWorkplace,
+} from '../../contract/departments.ts';
+import {memberApi} from '../../contract/members.ts';
 import {projectApi} from '../../contract/projects.ts';
 import {compareTasks, taskMatcher} from '../../contract/tasks-filters.ts';
 import {
@@ -23,13 +29,44 @@ const time_zone = 'Europe/Istanbul';
 const org = await server.organisation({time_zone});
 const {manager, employee, colleague} = await org.team();
 const teammate = await org.join({manager_id: manager.id});
-const people = [manager, employee, teammate, colleague];
+const head = await org.join();
+const projectMember = await org.join();
+const people = [manager, employee, teammate, colleague, head, projectMember];
 const ids = people.map(person => person.id);
-const managerOf = (id: string) =>
-  [employee.id, teammate.id].includes(id) ? manager.id : null;
+const addDepartment = (name, fields = {}) =>
+  org.admin.call(departmentApi.create, {name, ...fields});
+const plant = await addDepartment('Plant', {head_id: head.id});
+const line = await addDepartment('Line', {
+  parent_id: plant.id,
+  head_id: manager.id,
+});
+const office = await addDepartment('Office');
+// The manager also heads a department, and one of their reports works outside it.
+for (const [{id}, department, site] of [
+  [employee, line, 'Gebze'],
+  [teammate, office, 'Bursa'],
+  [colleague, plant, 'Gebze'],
+  [head, plant, null],
+]) {
+  await org.admin.call(memberApi.update, {
+    id,
+    department_id: department.id,
+    site,
+  });
+}
+const departments = new Map([plant, line, office].map(each => [each.id, each]));
+const directory = (await manager.call(memberApi.directory)).items;
+const record = id => directory.find(each => each.id === id);
+const viewerOf = ({id}) => ({
+  id,
+  leads: other => leads(departments, id, record(other)),
+  worksIn: (other, filter) =>
+    passesWorkplace(departments, filter, record(other)),
+});
 const project = await manager.call(projectApi.create, {
   name: 'Line',
   owner_id: colleague.id,
+  member_ids: [projectMember.id, head.id],
 });
 const parent = await manager.call(taskApi.create, {
   title: 'Parent',
@@ -88,6 +125,8 @@ const someFilters = fc.record({
   project_id: sometimes(fc.constant(project.id)),
   parent_id: sometimes(fc.constant(parent.id)),
   status: sometimes(fc.shuffledSubarray([...taskStatuses])),
+  department_id: sometimes(fc.constantFrom(...departments.keys())),
+  site: sometimes(fc.constantFrom('Gebze', 'Bursa')),
   due_from: sometimes(bound),
   due_to: sometimes(bound),
   updated_from: sometimes(fc.constantFrom(...changeTimes)),
@@ -107,11 +146,7 @@ test('the phone’s filter picks what the server lists, in the same order', asyn
       someFilters,
       fc.constantFrom(3, 50),
       async (person, filters, limit) => {
-        const matches = taskMatcher(
-          filters,
-          {id: person.id, managerOf},
-          time_zone,
-        );
+        const matches = taskMatcher(filters, viewerOf(person), time_zone);
         const expected = (seen.get(person) ?? [])
           .filter(matches)
           .sort(compareTasks);
@@ -119,9 +154,33 @@ test('the phone’s filter picks what the server lists, in the same order', asyn
         filled += Number(expected.length > 0);
       },
     ),
-    {seed: 7, numRuns: 300},
+    {seed: 7, numRuns: 450},
   );
   assert.ok(filled > 100, `only ${filled} lists had tasks`);
+});
+
+test('each person lists exactly the tasks that the rule of who sees gives', async () => {
+  const lists = await Promise.all(people.map(person => tasksOf(person)));
+  const all = new Map(lists.flat().map(task => [task.id, task]));
+  assert.equal(all.size, 81);
+  const unasked = tasks =>
+    tasks
+      .filter(task => task.status !== 'awaiting_approval')
+      .map(task => task.id)
+      .sort();
+  for (const [index, person] of people.entries()) {
+    const viewer = viewerOf(person);
+    const sees = task =>
+      [task.creator_id, ...task.assignee_ids].some(
+        id => id === person.id || viewer.leads(id),
+      ) ||
+      (task.project_id !== null &&
+        [colleague, head, projectMember].includes(person));
+    assert.deepEqual(
+      unasked(lists[index]),
+      unasked([...all.values()].filter(sees)),
+    );
+  }
 });
 
 test('the counts and the next five equal the lists that they open', async () => {

@@ -16,6 +16,7 @@ import {
   stepApproved,
   subjectNames,
 } from './wording.ts';
+import {leadersOf} from '../members/managers.queries.ts';
 
 const topicOf: Record<SubjectType, Topic> = {
   leave: 'leave',
@@ -48,7 +49,7 @@ export async function tellRound(
     request.subject_type === 'task' ? [] : staff.administrators;
   const viewers = [
     request.requester_id,
-    staff.people.get(request.requester_id)?.manager_id,
+    ...(await leadersOf(tx, [request.requester_id])),
     ...asked,
     ...asked.map(id => substitutes.get(id)),
     ...[...approvers, ...administrators].map(person => person.id),

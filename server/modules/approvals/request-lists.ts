@@ -28,6 +28,8 @@ import {
   viewerOf,
   type Viewer,
 } from './visibility.ts';
+import {headedBy} from '../members/managers.queries.ts';
+import {worksIn} from '../members/workplace.queries.ts';
 
 interface Subject<Key> {
   type: SubjectType;
@@ -40,11 +42,15 @@ interface Shape {
   whose: 'member' | 'everyone' | 'within_reach';
   status: RequestStatus | undefined;
   isLaterPage: boolean;
+  inDepartment: boolean;
+  atSite: boolean;
 }
 
 interface Values extends Viewer {
   org_id: string;
   membership_id: string;
+  department_id: string;
+  site: string;
   last_start: string;
   last_id: string;
   limit: number;
@@ -90,6 +96,12 @@ function sources(
     {...own, from: sql`${all} and r.membership_id = ${viewer_id}`},
     {...own, from: team},
     {
+      ...own,
+      // The first condition is tested once, so that others' lists pay nothing for it.
+      from: sql`${all} and exists (${headedBy(viewer_id)})
+        and r.membership_id || '' in (select id from memberships where department_id in (${headedBy(viewer_id)}))`,
+    },
+    {
       ...asked,
       from: sql`${steps} and a.member_id = ${viewer_id}
         and a.subject_type = ${sql.lit(type)} and a.subject_start is not null
@@ -111,11 +123,16 @@ function candidates(
   // Written as an expression, so that SQLite uses the person's index and not the one on status.
   const status =
     shape.whose === 'everyone' ? sql`r.status` : sql`r.status || ''`;
+  const workplace = worksIn('memberships', {
+    department_id: shape.inDepartment ? param('department_id') : undefined,
+    site: shape.atSite ? param('site') : undefined,
+  });
   const pages = sources(subject, shape, param).map(source => {
     const [start, id] = [sql.ref(source.start), sql.ref(source.id)];
     return sql`select id from (
       select distinct ${start} as start, ${id} as id from ${source.from}
       ${shape.status ? sql`and ${status} = ${sql.lit(shape.status)}` : sql``}
+      ${shape.inDepartment || shape.atSite ? sql`and exists (select 1 from memberships where id = r.membership_id and ${workplace})` : sql``}
       ${shape.isLaterPage ? sql`and (${start}, ${id}) < (${param('last_start')}, ${param('last_id')})` : sql``}
       order by 1 desc, 2 desc limit ${param('limit')}) page`;
   });
@@ -154,7 +171,9 @@ export function requestReader<
         .where(seesRequest('r', param)),
   );
   return {
-    async list(context, {membership_id = '', status, cursor, limit}) {
+    async list(context, filters) {
+      const {membership_id = '', status, cursor, limit} = filters;
+      const {department_id = '', site = ''} = filters;
       const viewer = viewerOf(context);
       const unfiltered = viewer.admin ? 'everyone' : 'within_reach';
       const [last_start = '', last_id = ''] = cursor
@@ -166,11 +185,15 @@ export function requestReader<
           whose: membership_id ? 'member' : unfiltered,
           status,
           isLaterPage: Boolean(cursor),
+          inDepartment: department_id !== '',
+          atSite: site !== '',
         },
         {
           ...viewer,
           org_id: context.caller.org_id,
           membership_id,
+          department_id,
+          site,
           last_start,
           last_id,
           limit: limit + 1,

@@ -3,6 +3,7 @@ import {dateIn} from '../../../contract/dates.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {hasRole} from '../members/members.queries.ts';
+import {headedBy, isLedBy} from '../members/managers.queries.ts';
 
 export interface Viewer {
   viewer_id: string;
@@ -107,14 +108,13 @@ export function approves(
       where waiting and member_id in (${principalsOf(param)})))`;
 }
 
-/** The viewer is that member, or their direct manager. */
+/** The viewer is that member, or their manager or head. */
 function isOrManages(
   memberIdColumn: string,
   param: Params<Viewer>,
 ): RawBuilder<SqlBool> {
-  const memberId = sql.ref(memberIdColumn);
-  return sql`(${memberId} = ${param('viewer_id')}
-    or ${memberId} in (select id from memberships where manager_id = ${param('viewer_id')}))`;
+  return sql`(${sql.ref(memberIdColumn)} = ${param('viewer_id')}
+    or ${isLedBy(param('viewer_id'), memberIdColumn)})`;
 }
 
 /**
@@ -134,7 +134,8 @@ export function seesRequest(
 export function seesRound(param: Params<Viewer>): RawBuilder<SqlBool> {
   return sql`(case when r.subject_type = 'task'
       then exists (select 1 from task_viewers
-        where task_id = r.subject_id and member_id = ${param('viewer_id')})
+        where task_id = r.subject_id and (member_id = ${param('viewer_id')}
+          or member_id in (${headedBy(param('viewer_id'))})))
       else ${param('admin')} = 1 or ${isOrManages('r.requester_id', param)} end
     or ${approves('r.subject_id', param)})`;
 }

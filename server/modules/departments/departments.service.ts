@@ -9,7 +9,10 @@ import type {MemberReading, MemberWriting} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {clash, found} from '../../platform/http/refusal.ts';
 import type {Revision} from '../../platform/module.ts';
-import {tellOrganisation} from '../../platform/realtime/realtime.ts';
+import {
+  tellMembers,
+  tellOrganisation,
+} from '../../platform/realtime/realtime.ts';
 import {audit} from '../audit/audit.ts';
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {checkPlace, checkTree} from './department-rules.ts';
@@ -21,6 +24,19 @@ import {
   writeTree,
   type Departments,
 } from './departments.queries.ts';
+import type {Topic} from '../../../contract/events.ts';
+import {auditMembers} from '../members/member-changes.ts';
+import {changedMemberRow} from '../members/member-rows.ts';
+import {saveMember} from '../members/save-member.ts';
+
+/** What a head sees more or less of when their departments change. */
+const ledTopics: Topic[] = [
+  'tasks',
+  'leave',
+  'overtime',
+  'vehicles',
+  'performance',
+];
 
 export async function loadDepartment(
   context: MemberReading,
@@ -66,6 +82,18 @@ async function logChange(
   });
 }
 
+/** A head has a manager's screens too. */
+async function appointHead(tx: MemberWriting, id: string): Promise<void> {
+  const before = await chosenMember(tx, id, 'head_id');
+  if (!before.roles.includes('manager')) {
+    const after = changedMemberRow(before, {
+      roles: [...before.roles, 'manager'],
+    });
+    await saveMember(tx, {before, after});
+    await auditMembers(tx, [{before, after}]);
+  }
+}
+
 /** Checks and writes departments, and logs each. */
 export async function saveDepartments(
   tx: MemberWriting,
@@ -73,12 +101,13 @@ export async function saveDepartments(
 ): Promise<void> {
   const {org_id} = tx.caller;
   const all = await loadDepartments(tx, org_id);
+  const formerHeads = [...all.values()].map(each => each.head_id);
   revisions.forEach(({after}) => all.set(after.id, after));
   checkTree(all);
   for (const {before, after} of revisions) {
     checkPlace(all, after);
     if (after.head_id && after.head_id !== before?.head_id) {
-      await chosenMember(tx, after.head_id, 'head_id');
+      await appointHead(tx, after.head_id);
     }
     await writeDepartment(tx, org_id, after);
     await logChange(tx, all, {before, after});
@@ -91,6 +120,11 @@ export async function saveDepartments(
   for (const module of tx.services.modules) {
     await module.departmentsChanged?.(tx, org_id);
   }
+  tellMembers(
+    tx,
+    [...formerHeads, ...revisions.map(({after}) => after.head_id)],
+    {topics: ledTopics},
+  );
   tellOrganisation(tx, org_id, {topics: ['departments']});
 }
 

@@ -3,12 +3,13 @@ import type {Absence} from '../../../contract/leave-calendar.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {isInTeam, teamOf, type Team} from '../leave/leave-filters.ts';
+import {ledBy} from '../members/managers.queries.ts';
 
 const selectReport = prepared((db, param: Params<Caller>) =>
   db
     .selectFrom('memberships')
     .select('id')
-    .where('manager_id', '=', param('id'))
+    .where(sql<boolean>`id in (${ledBy(param('id'))} limit 1)`)
     .limit(sql.lit(1)),
 );
 

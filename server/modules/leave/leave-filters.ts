@@ -3,6 +3,7 @@ import {addDays} from '../../../contract/dates.ts';
 import {maxLeaveLength} from '../../../contract/leave.ts';
 import type {Caller} from '../../platform/context.ts';
 import type {Params} from '../../platform/db/prepared.ts';
+import {ledBy} from '../members/managers.queries.ts';
 
 export interface Period {
   start: string;
@@ -35,7 +36,9 @@ export function teamOf({
   return {own_id: id, head_id: manager_id ?? id};
 }
 
-/** The member `m` is in a person's team: their manager, that one's reports and their own. */
+/** The member `m` is in a person's team: their manager, that one's reports, and those whom they lead. */
 export function isInTeam(param: Params<Team>): RawBuilder<SqlBool> {
-  return sql`(m.id = ${param('head_id')} or m.manager_id in (${param('own_id')}, ${param('head_id')}))`;
+  return sql`m.id in (select id from memberships
+    where id = ${param('head_id')} or manager_id = ${param('head_id')}
+    union all ${ledBy(param('own_id'))})`;
 }

@@ -1,14 +1,10 @@
-import {
-  criteria,
-  evaluationApi,
-  mayEvaluate,
-} from '../../../contract/performance.ts';
+import {criteria, evaluationApi} from '../../../contract/performance.ts';
 import type {Tables} from '../../platform/db/tables.ts';
 import {forbidden, invalidField} from '../../platform/http/refusal.ts';
-import {loadMemberRow} from '../members/members.queries.ts';
 import {notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';
 import {openFirst} from '../resources/rules.ts';
+import {callerMayEvaluate} from './evaluators.ts';
 
 type EvaluationRow = Tables['evaluations'];
 
@@ -49,8 +45,7 @@ export const evaluations = serveResource(evaluationApi, 'evaluations', {
   },
   fixed: (_, row) => (row.status === 'draft' ? undefined : {reason: isFinal}),
   async check(tx, {after}) {
-    const subject = await loadMemberRow(tx, after.org_id, after.subject_id);
-    if (!mayEvaluate(tx.caller, subject)) {
+    if (!(await callerMayEvaluate(tx, after.subject_id))) {
       throw forbidden({
         en: "Only a person's manager or an administrator can evaluate them.",
         tr: 'Bir çalışanı yalnızca yöneticisi ya da kurum yöneticisi değerlendirebilir.',

@@ -1,15 +1,12 @@
 import {sql} from 'kysely';
 import {dateIn} from '../../../contract/dates.ts';
-import {
-  mayEvaluate,
-  type TaskStatistics,
-} from '../../../contract/performance.ts';
+import type {TaskStatistics} from '../../../contract/performance.ts';
 import {startOfDate} from '../../../contract/tasks-dates.ts';
 import {openStatuses, workingStatuses} from '../../../contract/tasks.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {forbidden} from '../../platform/http/refusal.ts';
-import {loadMemberRow} from '../members/members.queries.ts';
 import {scopeRelations} from '../tasks/task-relations.ts';
+import {callerMayEvaluate} from './evaluators.ts';
 
 /** Only the person described learns anything of their other organisations. */
 async function coveredMemberships(
@@ -26,7 +23,7 @@ async function coveredMemberships(
       .where('m.active', '=', true)
       .execute();
   }
-  if (!mayEvaluate(caller, await loadMemberRow(context, caller.org_id, id))) {
+  if (!(await callerMayEvaluate(context, id))) {
     throw forbidden();
   }
   return [{id, time_zone: caller.time_zone}];

@@ -20,8 +20,13 @@ import {paged, wholeList} from '../../platform/db/paging.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {found, invalidField} from '../../platform/http/refusal.ts';
-import {managersOf} from '../members/managers.queries.ts';
+import {asLeader, headedBy} from '../members/managers.queries.ts';
 import type {ProjectRow} from '../../schema/tables/tasks.ts';
+import type {TaskViewer} from '../../../contract/tasks-rules.ts';
+import {
+  membersOfProjects,
+  projectsJoinedBy,
+} from './project-members.queries.ts';
 
 type Progress = ProjectOverview['progress'];
 
@@ -66,11 +71,12 @@ export async function writeProject(
 export function mayEditProject(
   caller: Caller,
   {owner_id}: Project,
-  managers: Map<string, string | null>,
+  leader: TaskViewer,
 ): boolean {
   return (
     caller.roles.includes('admin') ||
-    [owner_id, managers.get(owner_id)].includes(caller.id)
+    owner_id === caller.id ||
+    leader.leads(owner_id)
   );
 }
 
@@ -81,9 +87,20 @@ async function progressOf(
   const today = startOfDate(dateIn(now, caller.time_zone), caller.time_zone);
   const groups = await db
     .selectFrom('task_viewers')
-    .select(['project_id', 'status', sql<number>`count(*)`.as('count')])
-    .select(sql<number>`count(*) filter (where due_key < ${today})`.as('past'))
-    .where('member_id', '=', caller.id)
+    .select([
+      'project_id',
+      'status',
+      sql<number>`count(distinct task_id)`.as('count'),
+    ])
+    .select(
+      sql<number>`count(distinct task_id) filter (where due_key < ${today})`.as(
+        'past',
+      ),
+    )
+    .where(
+      sql<boolean>`member_id in (select id from memberships where id = ${caller.id}
+      union all ${headedBy(caller.id)} union all ${projectsJoinedBy(caller.id)})`,
+    )
     .where('project_id', 'in', ids)
     .groupBy(['project_id', 'status'])
     .execute();
@@ -114,8 +131,13 @@ async function overviewsOf(
     context,
     rows.map(row => row.id),
   );
-  const managers = await managersOf(
+  const members = await membersOfProjects(
     context,
+    rows.map(row => row.id),
+  );
+  const leader = await asLeader(
+    context,
+    context.caller.id,
     rows.map(row => row.owner_id),
   );
   return rows.map(row => {
@@ -123,8 +145,11 @@ async function overviewsOf(
     const project = {id, name, description, owner_id, status, start, end};
     return {
       ...project,
+      member_ids: members
+        .filter(each => each.project_id === id)
+        .map(each => each.member_id),
       progress: progress.get(id) ?? noProgress,
-      can_edit: mayEditProject(context.caller, project, managers),
+      can_edit: mayEditProject(context.caller, project, leader),
     };
   });
 }

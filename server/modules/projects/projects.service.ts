@@ -14,13 +14,14 @@ import {newId} from '../../platform/db/ids.ts';
 import {forbidden, found, invalidField} from '../../platform/http/refusal.ts';
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
-import {managersOf} from '../members/managers.queries.ts';
+import {asLeader} from '../members/managers.queries.ts';
 import {
   findProject,
   mayEditProject,
   showProject,
   writeProject,
 } from './projects.queries.ts';
+import {setMembers} from './project-members.ts';
 
 export function searchColumns({name, description}: Project): {
   search_text: string;
@@ -35,7 +36,7 @@ export function searchColumns({name, description}: Project): {
 async function saveProject(
   tx: MemberWriting,
   before: Project,
-  changes: ProjectChanges,
+  {member_ids, ...changes}: ProjectChanges,
 ): Promise<Project> {
   const after = {...before, ...changes};
   const {owner_id} = after;
@@ -51,6 +52,9 @@ async function saveProject(
     org_id,
     ...searchColumns(after),
   });
+  if (member_ids) {
+    await setMembers(tx, after, member_ids);
+  }
   tellOrganisation(tx, org_id, {topics: ['projects']});
   return after;
 }
@@ -96,8 +100,8 @@ export async function changeProject(
   {id, ...changes}: ProjectChanges & {id: string},
 ): Promise<ProjectOverview> {
   const before = found(await findProject(tx, tx.caller.org_id, id));
-  const managers = await managersOf(tx, [before.owner_id]);
-  if (!mayEditProject(tx.caller, before, managers)) {
+  const leader = await asLeader(tx, tx.caller.id, [before.owner_id]);
+  if (!mayEditProject(tx.caller, before, leader)) {
     throw forbidden({
       en: "Only the project's owner, their manager or an administrator can change it.",
       tr: 'Projeyi yalnızca sahibi, onun yöneticisi ya da bir kurum yöneticisi değiştirebilir.',

@@ -17,6 +17,7 @@ import {activeMembersWithRole} from '../members/members.queries.ts';
 import type {Revision} from '../../platform/module.ts';
 import type {Stored} from '../../schema/tables/resources.ts';
 import type {Placement} from './rules.ts';
+import {leadersOf, ledBy} from '../members/managers.queries.ts';
 
 type AnyTables = Record<string, Stored>;
 
@@ -46,7 +47,9 @@ function seenIds<Row>(
   const team = db
     .selectFrom('memberships')
     .select('id')
-    .where(eb => eb.or({id: caller.id, manager_id: caller.id}));
+    .where(
+      sql<SqlBool>`id in (select id from memberships where id = ${caller.id} union all ${ledBy(caller.id)})`,
+    );
   return db
     .selectFrom('resource_viewers')
     .select('record_id')
@@ -175,12 +178,12 @@ export async function activeAmong(
   {db}: Reading,
   orgId: string,
   ids: string[],
-): Promise<{id: string; manager_id: string | null}[]> {
+): Promise<{id: string}[]> {
   return ids.length === 0
     ? []
     : db
         .selectFrom('memberships')
-        .select(['id', 'manager_id'])
+        .select('id')
         .where('org_id', '=', orgId)
         .where('active', '=', true)
         .where('id', 'in', ids)
@@ -202,7 +205,8 @@ export async function audienceOf<Row>(
   for (const role of roles.filter(each => viewers.includes(each))) {
     people.push(...(await activeMembersWithRole(context, orgId, role)));
   }
-  return people.flatMap(({id, manager_id}) =>
-    placement.andTheirManagers ? [id, manager_id] : [id],
-  );
+  const ids = people.map(({id}) => id);
+  return placement.andTheirManagers
+    ? [...ids, ...(await leadersOf(context, ids))]
+    : ids;
 }

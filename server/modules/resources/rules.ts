@@ -21,7 +21,7 @@ export interface Placement<Row> {
   ascending?: true;
   /** Membership ids, roles or "everyone". Without it, every member sees all. */
   viewers?(row: Row): (string | null)[];
-  /** The viewers' direct managers see it too, whoever they are at the time. */
+  /** The viewers' managers and heads see it too, whoever they are at the time. */
   andTheirManagers?: true;
 }
 

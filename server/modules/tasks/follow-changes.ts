@@ -5,32 +5,30 @@ import type {Revision} from '../../platform/module.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
 import {rebuildViewers} from './task-viewers.ts';
 
-async function rebuild(
-  tx: Writing,
-  tasks: {task_id: string}[],
-  gainOrLose: (string | null | undefined)[],
-): Promise<void> {
+async function rebuild(tx: Writing, tasks: {task_id: string}[]): Promise<void> {
+  const concerned = new Set<string>();
   for (const ids of batches(tasks.map(task => task.task_id))) {
     const rows = await tx.db
       .selectFrom('tasks')
       .selectAll()
       .where('id', 'in', ids)
       .execute();
-    await rebuildViewers(tx, rows);
+    (await rebuildViewers(tx, rows)).forEach(id => concerned.add(id));
   }
-  if (tasks.length > 0) {
-    tellMembers(tx, gainOrLose, {topics: ['tasks']});
-  }
+  tellMembers(tx, [...concerned], {topics: ['tasks']});
 }
 
-/** A person's tasks leave their old manager's sight and enter the new one's. */
+/** A person's tasks leave the sight of their old manager and heads, and enter that of the new. */
 export async function followManagers(
   tx: Writing,
   _orgId: string,
   revisions: Revision<MemberRow>[],
 ): Promise<void> {
   const moved = revisions.filter(
-    ({before, after}) => before && before.manager_id !== after.manager_id,
+    ({before, after}) =>
+      before &&
+      (before.manager_id !== after.manager_id ||
+        before.department_id !== after.department_id),
   );
   for (const batch of batches(moved)) {
     const ids = batch.map(({after}) => after.id);
@@ -40,11 +38,7 @@ export async function followManagers(
       .distinct()
       .where('member_id', 'in', ids)
       .execute();
-    const managers = batch.flatMap(({before, after}) => [
-      before?.manager_id,
-      after.manager_id,
-    ]);
-    await rebuild(tx, tasks, managers);
+    await rebuild(tx, tasks);
   }
 }
 
@@ -59,5 +53,5 @@ export async function followProjectOwner(
     .where('member_id', '=', owners.former)
     .where('project_id', '=', projectId)
     .execute();
-  await rebuild(tx, tasks, [owners.former, owners.next]);
+  await rebuild(tx, tasks);
 }

@@ -4,6 +4,9 @@ import {endOfDate, startOfDate} from '../../../contract/tasks-dates.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import {seenBy} from './task-viewers.ts';
 import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
+import {ledBy} from '../members/managers.queries.ts';
+import {worksIn} from '../members/workplace.queries.ts';
 
 export type LoggedTime = Pick<
   EntryRow,
@@ -15,11 +18,19 @@ function isSeenTime(caller: Caller): Expression<SqlBool> {
   return sql`e.minutes > 0 and ${seenBy(caller.id, 'e.task_id')}`;
 }
 
-function isTeamsIn(
-  caller: Caller,
-  {from, to}: LoggedPeriod,
+/** The others whom the caller leads, within the filter. `people` is the query's name for `memberships`. */
+export function isInTeamOf(
+  {id}: Caller,
+  people: string,
+  workplace: WorkplaceFilter,
 ): Expression<SqlBool> {
-  return sql`e.author_id in (select id from memberships where manager_id = ${caller.id})
+  const person = sql.ref(`${people}.id`);
+  return sql`${person} in (${ledBy(id)}) and ${person} <> ${id} and ${worksIn(people, workplace)}`;
+}
+
+function isTeamsIn(caller: Caller, period: LoggedPeriod): Expression<SqlBool> {
+  const {from, to} = period;
+  return sql`e.author_id in (select id from memberships where ${isInTeamOf(caller, 'memberships', period)})
     and e.created_at >= ${startOfDate(from, caller.time_zone)}
     and e.created_at <= ${endOfDate(to, caller.time_zone)}`;
 }

@@ -13,7 +13,7 @@ import {
 } from '../approvals/engine.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import type {ApprovalSubject} from '../hooks.ts';
-import {managersOf} from '../members/managers.queries.ts';
+import {asLeader} from '../members/managers.queries.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
 import {lockAnyTask, lockTask, saveTask} from './task-rows.ts';
@@ -26,12 +26,14 @@ async function peopleOf(tx: MemberWriting, task: TaskRow): Promise<People> {
   const {creator_id, assignee_ids, approval_required_by} = task;
   const finisherId = tx.caller.id;
   const responsible = responsibleFor(task);
-  const managers = await managersOf(tx, [approval_required_by ?? creator_id]);
   // Otherwise a creator could pass the task to a colleague, finish it, and so
   // approve what somebody else wanted to check.
   const isCheckedCreator =
     finisherId === creator_id &&
-    !mayLiftApproval(task, {id: creator_id, managerOf: id => managers.get(id)});
+    !mayLiftApproval(
+      task,
+      await asLeader(tx, creator_id, [approval_required_by]),
+    );
   const isOwn = responsible.includes(finisherId) || isCheckedCreator;
   const requester_id = isOwn ? finisherId : (responsible[0] ?? creator_id);
   const creatorDecides = ![requester_id, ...responsible].includes(creator_id);

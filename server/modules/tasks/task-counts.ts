@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {
   taskStatuses,
   type TaskScope,
@@ -5,8 +6,15 @@ import {
 } from '../../../contract/tasks.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import type {Transaction} from '../../platform/db/database.ts';
+import {headedBy} from '../members/managers.queries.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
-import {scopeRelations, relations} from './task-relations.ts';
+import {
+  countedRelations,
+  groupRelations,
+  literals,
+  scopeRelations,
+  teamGroupRelations,
+} from './task-relations.ts';
 import type {CountRow, ViewerRow} from '../../schema/tables/tasks.ts';
 
 type Counted = Pick<ViewerRow, 'member_id' | 'tie' | 'org_id' | 'status'>;
@@ -71,7 +79,9 @@ export function countViewers(
 ): void {
   const changes = netChanges(added, removed);
   beforeCommit(async () => {
-    for (const change of changes.filter(({tie}) => tie !== relations.other)) {
+    for (const change of changes.filter(({tie}) =>
+      countedRelations.includes(tie),
+    )) {
       await addToCounts(db, change);
     }
   });
@@ -84,18 +94,52 @@ const selectCounts = prepared((db, param: Params<Caller>) =>
     .where('member_id', '=', param('id')),
 );
 
+const selectHeaded = prepared((db, param: Params<Caller>) =>
+  db
+    .selectFrom('departments')
+    .select('id')
+    .where('head_id', '=', param('id'))
+    .limit(sql.lit(1)),
+);
+
+/**
+ * A head's team, with each task once: the stored totals of their departments,
+ * the tasks that departments share, and those of reports who work elsewhere.
+ */
+const selectHeadsCounts = prepared((db, param: Params<Caller>) => {
+  const headed = headedBy(param('id'));
+  const tasks = sql`
+    select task_id, status from task_viewers
+    where member_id in (${headed}) and tie = ${sql.lit(groupRelations.sharedDepartment)}
+    union
+    select task_id, status from task_viewers own
+    where member_id = ${param('id')} and tie in (${literals(scopeRelations.team)})
+      and not exists (select 1 from task_viewers other
+        where other.task_id = own.task_id and other.tie in (${literals(teamGroupRelations)})
+          and other.member_id || '' in (${headed}))`;
+  const query = sql<Record<TaskStatus, number>>`
+    select ${sql.join(taskStatuses.map(status => sql.ref(status)))} from task_counts where member_id in (${headed})
+    union all
+    select ${sql.join(taskStatuses.map(status => sql`count(*) filter (where status = ${sql.lit(status)})`))} from (${tasks}) counted`;
+  return {compile: () => query.compile(db)};
+});
+
+function totals(
+  rows: Record<TaskStatus, number>[],
+): Record<TaskStatus, number> {
+  return byStatus(status => rows.reduce((sum, row) => sum + row[status], 0));
+}
+
 export async function countByStatus({
   db,
   caller,
 }: MemberReading): Promise<Record<TaskScope, Record<TaskStatus, number>>> {
   const rows = await selectCounts(db, caller);
-  const within = (scope: TaskScope): Record<TaskStatus, number> =>
-    byStatus(status =>
-      rows.reduce(
-        (sum, row) =>
-          sum + (scopeRelations[scope].includes(row.tie) ? row[status] : 0),
-        0,
-      ),
-    );
-  return {mine: within('mine'), team: within('team')};
+  const within = (scope: TaskScope): typeof rows =>
+    rows.filter(row => scopeRelations[scope].includes(row.tie));
+  const isHead = (await selectHeaded(db, caller)).length > 0;
+  return {
+    mine: totals(within('mine')),
+    team: totals(isHead ? await selectHeadsCounts(db, caller) : within('team')),
+  };
 }

@@ -9,22 +9,38 @@ import {
   type TaskScope,
   type TaskStatus,
 } from '../../../contract/tasks.ts';
-import type {Caller, MemberReading} from '../../platform/context.ts';
-import type {Db} from '../../platform/db/database.ts';
+import type {MemberReading} from '../../platform/context.ts';
+import type {Database, Db} from '../../platform/db/database.ts';
+import {firstOfEach} from '../../platform/db/first-of-each.ts';
 import {readCursor, toPage} from '../../platform/db/paging.ts';
 import {
   paramsOf,
+  prepared,
   preparedByShape,
   type Params,
 } from '../../platform/db/prepared.ts';
 import {holdsWords} from '../../platform/db/search.ts';
 import {WrittenJson} from '../../platform/http/written-json.ts';
-import {assignedRelations, literals, scopeRelations} from './task-relations.ts';
+import {
+  assignedRelations,
+  groupRelations,
+  literals,
+  scopeRelations,
+  teamGroupRelations,
+} from './task-relations.ts';
+import {headedBy} from '../members/managers.queries.ts';
+import {worksIn} from '../members/workplace.queries.ts';
+import {projectsJoinedBy} from '../projects/project-members.queries.ts';
 import {seenBy} from './task-viewers.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
+/** Departments or projects whose part of the index is read besides the person's. */
+type Groups = 'headed' | 'filtered' | 'joined';
+
 /** What decides the text of a list's query. */
 interface Shape {
+  engine: Database['engine'];
+  groups: [Groups, relations: number[]][];
   relations: number[];
   statuses: TaskStatus[];
   /** When the index read is a colleague's: how the caller must see a task. */
@@ -32,6 +48,8 @@ interface Shape {
   inProject: boolean;
   underParent: boolean;
   recent: boolean;
+  inDepartment: boolean;
+  atSite: boolean;
 }
 
 interface Values {
@@ -40,6 +58,8 @@ interface Values {
   caller_id: string;
   project_id: string | undefined;
   parent_id: string | undefined;
+  department_id: string;
+  site: string;
   updated_from: string;
   after_key: string;
   after_id: string;
@@ -47,12 +67,33 @@ interface Values {
   limit: number;
 }
 
+function idsOf(groups: Groups, param: Params<Values>): RawBuilder<string> {
+  return {
+    headed: headedBy(param('caller_id')),
+    filtered: sql<string>`select department_id from department_tree where above_id = ${param('department_id')}`,
+    joined: projectsJoinedBy(param('caller_id')),
+  }[groups];
+}
+
+function isOfWorkplace(
+  shape: Shape,
+  param: Params<Values>,
+): RawBuilder<SqlBool> {
+  const workplace = worksIn('worker', {
+    department_id: shape.inDepartment ? param('department_id') : undefined,
+    site: shape.atSite ? param('site') : undefined,
+  });
+  return sql`exists (select 1 from task_viewers own cross join memberships worker
+    where own.task_id = v.task_id and own.tie in (${literals(scopeRelations.mine)})
+      and worker.id = own.member_id and ${workplace})`;
+}
+
 function conditions(shape: Shape, param: Params<Values>): RawBuilder<SqlBool> {
   const all = [
-    sql`v.member_id = ${param('member_id')}`,
     sql`(v.due_key, v.task_id) > (${param('after_key')}, ${param('after_id')})`,
     sql`v.due_key <= ${param('last_key')}`,
     shape.inProject && sql`v.project_id = ${param('project_id')}`,
+    (shape.inDepartment || shape.atSite) && isOfWorkplace(shape, param),
     shape.callerScope &&
       seenBy(param('caller_id'), 'v.task_id', shape.callerScope),
   ];
@@ -65,22 +106,40 @@ function conditions(shape: Shape, param: Params<Values>): RawBuilder<SqlBool> {
  * and sorts nothing. PostgreSQL merges only runs that state their order.
  */
 function mergedRuns(shape: Shape, param: Params<Values>): RawBuilder<unknown> {
-  // Adding zero keeps the planner off the index that starts with the tie.
-  const relations = shape.inProject
-    ? [sql`v.tie + 0 in (${literals(shape.relations)})`]
-    : shape.relations.map(tie => sql`v.tie = ${sql.lit(tie)}`);
-  const runs = relations.flatMap(hasRelation =>
-    shape.statuses.map(
-      status => sql`
-        select * from (
-          select v.due_key, v.task_id from task_viewers v
-          where ${hasRelation} and v.status = ${sql.lit(status)}
-            and ${conditions(shape, param)}
-          order by 1, 2
-        ) run`,
+  const runsOf = (relations: number[]): RawBuilder<SqlBool>[] =>
+    // Adding zero keeps the planner off the index that starts with the tie.
+    (shape.inProject && relations.length > 0
+      ? [sql`v.tie + 0 in (${literals(relations)})`]
+      : relations.map(tie => sql`v.tie = ${sql.lit(tie)}`)
+    ).flatMap(hasRelation =>
+      shape.statuses.map(
+        status =>
+          sql<SqlBool>`${hasRelation} and v.status = ${sql.lit(status)} and ${conditions(shape, param)}`,
+      ),
+    );
+  const own = runsOf(shape.relations).map(
+    run => sql`
+      select * from (
+        select v.due_key, v.task_id from task_viewers v
+        where v.member_id = ${param('member_id')} and ${run}
+        order by 1, 2 ${shape.groups.length > 0 ? sql`limit ${param('limit')} + 0` : sql``}
+      ) run`,
+  );
+  const ofGroups = shape.groups.flatMap(([groups, relations]) =>
+    runsOf(relations).map(run =>
+      firstOfEach(shape.engine, {
+        select: sql`v.due_key, v.task_id from task_viewers v where ${run}`,
+        column: 'v.member_id',
+        values: idsOf(groups, param),
+        limit: param('limit'),
+      }),
     ),
   );
-  return sql.join(runs, sql` union all `);
+  // A task can be seen through several groups, and only then are there twins to drop.
+  return sql.join(
+    [...own, ...ofGroups],
+    ofGroups.length > 0 ? sql` union ` : sql` union all `,
+  );
 }
 
 /** For filters on the task itself: reads the candidates and sorts what passes. */
@@ -92,12 +151,25 @@ function sifted(
   const source = shape.underParent
     ? sql`tasks t cross join task_viewers v where t.parent_id = ${param('parent_id')} and`
     : sql`task_viewers v cross join tasks t where`;
-  return sql`
-    select v.due_key, v.task_id from ${source} v.task_id = t.id
-      and v.tie in (${literals(shape.relations)})
-      and v.status in (${literals(shape.statuses)})
-      and t.updated_at >= ${param('updated_from')}
-      and ${conditions(shape, param)} and ${holdsWords('t.search_text', q)}`;
+  const viewers = [
+    ...(shape.relations.length > 0
+      ? [
+          sql`v.member_id = ${param('member_id')} and v.tie in (${literals(shape.relations)})`,
+        ]
+      : []),
+    ...shape.groups.map(
+      ([groups, relations]) =>
+        sql`v.member_id in (${idsOf(groups, param)}) and v.tie in (${literals(relations)})`,
+    ),
+  ];
+  const parts = viewers.map(
+    isViewer => sql`
+      select distinct v.due_key, v.task_id from ${source} v.task_id = t.id and ${isViewer}
+        and v.status in (${literals(shape.statuses)})
+        and t.updated_at >= ${param('updated_from')}
+        and ${conditions(shape, param)} and ${holdsWords('t.search_text', q)}`,
+  );
+  return sql.join(parts, sql` union `);
 }
 
 type Found = Pick<TaskRow, 'reply_json'>;
@@ -122,43 +194,87 @@ function pageQuery(
 
 const selectPage = preparedByShape<Shape, Values, Found>(pageQuery);
 
-function shapeOf(
+const selectGroups = prepared(
+  (db, param: Params<{id: string; department_id: string}>) => {
+    const query = sql<{kind: Groups}>`
+    select 'headed' as kind where exists (${headedBy(param('id'))})
+    union all select 'filtered' where ${param('department_id')} in (${headedBy(param('id'))})
+    union all select 'joined' where exists (${projectsJoinedBy(param('id'))})`;
+    return {compile: () => query.compile(db)};
+  },
+);
+
+/** Where the caller's list is found. Most people have no groups, and read only their own rows. */
+async function sourcesOf(
+  {db, caller}: MemberReading,
+  {scope, department_id = ''}: TaskFilters,
+): Promise<Pick<Shape, 'relations' | 'groups'>> {
+  const rows =
+    scope === 'mine'
+      ? []
+      : await selectGroups(db, {id: caller.id, department_id});
+  const has = (groups: Groups): boolean =>
+    rows.some(row => row.kind === groups);
+  if (has('filtered')) {
+    // The caller heads the chosen department, so all its tasks are the whole answer.
+    return {relations: [], groups: [['filtered', teamGroupRelations]]};
+  }
+  const groups: Shape['groups'] =
+    scope === 'team'
+      ? [['headed', teamGroupRelations]]
+      : [
+          [
+            'headed',
+            [...teamGroupRelations, groupRelations.creatorsDepartment],
+          ],
+          ['joined', [groupRelations.project]],
+        ];
+  return {
+    relations: scopeRelations[scope ?? 'all'],
+    groups: groups.filter(([kind]) => has(kind)),
+  };
+}
+
+async function shapeOf(
+  context: MemberReading,
   filters: TaskFilters,
   assignee: string | undefined,
-  caller: Caller,
-): Shape {
-  const scope = filters.scope ?? 'all';
-  const inScope = scopeRelations[scope];
-  const ofColleague = assignee !== undefined && assignee !== caller.id;
-  const ownRelations = assignee
-    ? assignedRelations.filter(tie => inScope.includes(tie))
-    : inScope;
+): Promise<Shape> {
+  const isOwnList = assignee === context.caller.id && filters.scope !== 'team';
   return {
-    relations: ofColleague ? assignedRelations : ownRelations,
+    ...(assignee
+      ? {relations: assignedRelations, groups: []}
+      : await sourcesOf(context, filters)),
+    engine: context.services.database.engine,
     statuses: taskStatuses.filter(
       status => !filters.status?.length || filters.status.includes(status),
     ),
-    callerScope: ofColleague ? scope : undefined,
+    callerScope: assignee && !isOwnList ? (filters.scope ?? 'all') : undefined,
     inProject: filters.project_id !== undefined,
     underParent: filters.parent_id !== undefined,
     recent: filters.updated_from !== undefined,
+    inDepartment: filters.department_id !== undefined,
+    atSite: filters.site !== undefined,
   };
 }
 
 export async function taskPage(
-  {db, caller}: MemberReading,
+  context: MemberReading,
   input: TaskFilters & Paging,
 ): Promise<WrittenJson<Page<Task>>> {
+  const {db, caller} = context;
   const {assignee_id, cursor, limit, q} = input;
   const assignee = assignee_id === 'me' ? caller.id : assignee_id;
   const {from, to} = dueRange(input, caller.time_zone);
   const [key = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
-  const shape = shapeOf(input, assignee, caller);
+  const shape = await shapeOf(context, input, assignee);
   const values: Values = {
     member_id: assignee ?? caller.id,
     caller_id: caller.id,
     project_id: input.project_id,
     parent_id: input.parent_id,
+    department_id: input.department_id ?? '',
+    site: input.site ?? '',
     updated_from: input.updated_from ?? '',
     after_key: key < from ? from : key,
     after_id: key < from ? '' : id,

@@ -10,6 +10,33 @@ export const relations = {
   other: 5,
 };
 
+/**
+ * A department or a project is a viewer too, and its heads or members see what
+ * it sees. So naming a head or moving a department rewrites no task's rows.
+ */
+export const groupRelations = {
+  /** The only department of the people whose task it is. */
+  department: 6,
+  /** One of several such departments. */
+  sharedDepartment: 7,
+  creatorsDepartment: 8,
+  project: 9,
+};
+
+export const teamGroupRelations = [
+  groupRelations.department,
+  groupRelations.sharedDepartment,
+];
+
+/** Those whose totals are kept in `task_counts`. */
+export const countedRelations = [
+  relations.assigned,
+  relations.assignedWithTeam,
+  relations.ownUnassigned,
+  relations.team,
+  groupRelations.department,
+];
+
 export const assignedRelations = [
   relations.assigned,
   relations.assignedWithTeam,

@@ -13,10 +13,16 @@ import {
   preparedByShape,
   type Params,
 } from '../../platform/db/prepared.ts';
-import {found} from '../../platform/http/refusal.ts';
+import {forbidden, found} from '../../platform/http/refusal.ts';
 import {asciiJson} from '../../platform/http/written-json.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
-import {addViewers, followChange, seenBy} from './task-viewers.ts';
+import {
+  addViewers,
+  changeableBy,
+  followChange,
+  peopleBehind,
+  seenBy,
+} from './task-viewers.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
 const taskColumns = task.keyof().options;
@@ -94,6 +100,22 @@ export async function findSeenTask(
   return (await selectSeen(db, {member_id: caller.id, id}))[0];
 }
 
+const selectChangeable = prepared(
+  (db, param: Params<{member_id: string; id: string}>) =>
+    db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('id', '=', param('id'))
+      .where(changeableBy(param('member_id'), 'tasks.id')),
+);
+
+export async function mayChangeTask(
+  {db, caller}: MemberReading,
+  id: string,
+): Promise<boolean> {
+  return (await selectChangeable(db, {member_id: caller.id, id})).length > 0;
+}
+
 /** These rights end with a role or on a date, so they are not stored with the task. */
 const selectForApprover = prepared((db, param: Params<Viewer & {id: string}>) =>
   db
@@ -118,13 +140,20 @@ export function lockTask(tx: Writing, id: string): Promise<void> {
   return tx.lock(`task:${id}`);
 }
 
-/** Locks and loads a task that the caller sees. Nobody else changes it until the commit. */
+/** Locks and loads a task that the caller may change. Nobody else changes it until the commit. */
 export async function lockSeenTask(
   tx: MemberWriting,
   id: string,
 ): Promise<TaskRow> {
   await lockTask(tx, id);
-  return found(await findSeenTask(tx, id));
+  const [row] = await selectChangeable(tx.db, {member_id: tx.caller.id, id});
+  if (!row && (await findSeenTask(tx, id))) {
+    throw forbidden({
+      en: "A project's members can comment on its tasks, but can change only their own.",
+      tr: 'Proje üyeleri görevlere yorum yazabilir, ancak yalnızca kendi görevlerini değiştirebilir.',
+    });
+  }
+  return found(row);
 }
 
 /** Locks and loads a task without checking that the caller sees it. */
@@ -143,7 +172,10 @@ const insertRow = prepared((db, param: Params<TaskRow>) =>
 
 export async function insertTask(tx: Writing, row: TaskRow): Promise<TaskRow> {
   await insertRow(tx.db, row);
-  tellMembers(tx, await addViewers(tx, row), {topics: ['tasks'], id: row.id});
+  tellMembers(tx, await peopleBehind(tx, await addViewers(tx, row)), {
+    topics: ['tasks'],
+    id: row.id,
+  });
   return row;
 }
 

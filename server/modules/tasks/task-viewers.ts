@@ -6,32 +6,68 @@ import type {Reading, Writing} from '../../platform/context.ts';
 import type {Transaction} from '../../platform/db/database.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
-import {managersOf} from '../members/managers.queries.ts';
+import {
+  headedBy,
+  headsOver,
+  positionsOf,
+  type Position,
+} from '../members/managers.queries.ts';
+import {
+  membersOfProjects,
+  projectsJoinedBy,
+} from '../projects/project-members.queries.ts';
 import {countViewers} from './task-counts.ts';
-import {literals, scopeRelations, relations} from './task-relations.ts';
+import {
+  groupRelations,
+  literals,
+  relations,
+  scopeRelations,
+  teamGroupRelations,
+} from './task-relations.ts';
 import type {TaskRow, ViewerRow} from '../../schema/tables/tasks.ts';
 
 /** Where a task's viewers come from, besides the task itself. */
 export interface Surroundings {
-  managers: Map<string, string | null>;
+  positions: Map<string, Position>;
   projectOwners: Map<string, string>;
 }
 
+/** The departments and the project through which heads and members see a task. */
+function groupsOf(
+  task: TaskRow,
+  positions: Surroundings['positions'],
+): [id: string | null | undefined, tie: number][] {
+  const departmentOf = (id: string): string | null =>
+    positions.get(id)?.department_id ?? null;
+  const departments = [
+    ...new Set(responsibleFor(task).flatMap(id => departmentOf(id) ?? [])),
+  ];
+  const tie =
+    departments.length > 1
+      ? groupRelations.sharedDepartment
+      : groupRelations.department;
+  return [
+    [task.project_id, groupRelations.project],
+    [departmentOf(task.creator_id), groupRelations.creatorsDepartment],
+    ...departments.map((id): [string, number] => [id, tie]),
+  ];
+}
+
 /**
- * The one rule of who sees a task: its creator, its assignees, their direct
- * managers, its project's owner and the approvers for whom it still waits.
+ * The one rule of who sees a task: its creator, its assignees, their managers
+ * and heads, its project's owner and members, and the approvers for whom it still waits.
  */
 export function viewersOf(
   task: TaskRow,
-  {managers, projectOwners}: Surroundings,
+  {positions, projectOwners}: Surroundings,
 ): ViewerRow[] {
   const responsible = responsibleFor(task);
-  const leaders = responsible.map(id => managers.get(id));
+  const leaders = responsible.map(id => positions.get(id)?.manager_id);
   const everyone = new Set([
     ...responsible,
     ...leaders,
     task.creator_id,
-    managers.get(task.creator_id),
+    positions.get(task.creator_id)?.manager_id,
     projectOwners.get(task.project_id ?? ''),
     ...task.approver_ids,
   ]);
@@ -46,34 +82,77 @@ export function viewersOf(
     }
     return leaders.includes(id) ? relations.team : relations.other;
   }
-  return [...everyone]
-    .filter(id => typeof id === 'string')
-    .map(member_id => ({
-      task_id: task.id,
-      member_id,
-      org_id: task.org_id,
-      tie: relationOf(member_id),
-      status: task.status,
-      due_key: dueKey(task),
-      project_id: task.project_id,
-    }));
+  const viewers = new Map(groupsOf(task, positions));
+  everyone.forEach(id => id && viewers.set(id, relationOf(id)));
+  return [...viewers].flatMap(([member_id, tie]) =>
+    member_id
+      ? {
+          task_id: task.id,
+          member_id,
+          org_id: task.org_id,
+          tie,
+          status: task.status,
+          due_key: dueKey(task),
+          project_id: task.project_id,
+        }
+      : [],
+  );
+}
+
+type Id = string | Expression<string>;
+
+function hasViewer(
+  taskColumn: string,
+  condition: Expression<SqlBool>,
+): Expression<SqlBool> {
+  return sql`exists (select 1 from task_viewers seen where seen.task_id = ${sql.ref(taskColumn)} and (${condition}))`;
+}
+
+function isOwnOrHeaded(memberId: Id): Expression<SqlBool> {
+  return sql`seen.member_id = ${memberId} or seen.member_id in (${headedBy(memberId)})`;
+}
+
+/** Whoever sees a task may change it, unless only as a member of its project. */
+export function changeableBy(
+  memberId: Id,
+  taskColumn: string,
+): Expression<SqlBool> {
+  return hasViewer(taskColumn, isOwnOrHeaded(memberId));
 }
 
 /** Whether the member sees the task whose id is in that column. */
 export function seenBy(
-  memberId: string | Expression<string>,
+  memberId: Id,
   taskColumn: string,
   scope: TaskScope | 'all' = 'all',
 ): Expression<SqlBool> {
-  const inScope =
-    scope === 'all'
-      ? sql`true`
-      : sql`seen.tie in (${literals(scopeRelations[scope])})`;
-  return sql`exists (
-    select 1 from task_viewers seen
-    where seen.task_id = ${sql.ref(taskColumn)} and seen.member_id = ${memberId}
-      and ${inScope}
-  )`;
+  const conditions = {
+    mine: sql<SqlBool>`seen.member_id = ${memberId} and seen.tie in (${literals(scopeRelations.mine)})`,
+    team: sql<SqlBool>`seen.tie in (${literals([...scopeRelations.team, ...teamGroupRelations])}) and (${isOwnOrHeaded(memberId)})`,
+    all: sql<SqlBool>`${isOwnOrHeaded(memberId)} or seen.member_id in (${projectsJoinedBy(memberId)})`,
+  };
+  return hasViewer(taskColumn, conditions[scope]);
+}
+
+type Viewer = Pick<ViewerRow, 'member_id' | 'tie'>;
+
+/** The people behind viewers, some of which are departments and projects. */
+export async function peopleBehind(
+  context: Reading,
+  viewers: Viewer[],
+): Promise<string[]> {
+  const idsOf = (ties: number[]): string[] =>
+    viewers.filter(({tie}) => ties.includes(tie)).map(row => row.member_id);
+  const {project, ...departments} = groupRelations;
+  return [
+    ...new Set([
+      ...idsOf(scopeRelations.all),
+      ...(await headsOver(context, idsOf(Object.values(departments)))),
+      ...(await membersOfProjects(context, idsOf([project]))).map(
+        row => row.member_id,
+      ),
+    ]),
+  ];
 }
 
 const selectOwner = prepared((db, param: Params<{id: string}>) =>
@@ -90,7 +169,7 @@ async function surroundingsOf(
     const owners = await selectOwner(context.db, {id});
     owners.forEach(({owner_id}) => projectOwners.set(id, owner_id));
   }
-  return {managers: await managersOf(context, people), projectOwners};
+  return {positions: await positionsOf(context, people), projectOwners};
 }
 
 /** `former` are the rows of the same tasks that have just been deleted. */
@@ -103,15 +182,15 @@ export async function storeViewers(
   countViewers(tx, rows, former);
 }
 
-/** For tasks that have no viewers yet. Gives those who see them. */
+/** For tasks that have no viewers yet. */
 export async function addViewers(
   tx: Transaction,
   ...tasks: TaskRow[]
-): Promise<string[]> {
+): Promise<Viewer[]> {
   const surroundings = await surroundingsOf(tx, tasks);
   const rows = tasks.flatMap(task => viewersOf(task, surroundings));
   await storeViewers(tx, rows);
-  return rows.map(row => row.member_id);
+  return rows;
 }
 
 /** Works the viewers out again. Gives those who see the tasks or saw them. */
@@ -128,7 +207,7 @@ export async function rebuildViewers(
     .returningAll()
     .execute();
   await storeViewers(tx, rows, former);
-  return [...new Set([...former, ...rows].map(row => row.member_id))];
+  return peopleBehind(tx, [...former, ...rows]);
 }
 
 const selectViewers = prepared((db, param: Params<{id: string}>) =>
@@ -168,5 +247,5 @@ export async function followChange(
     rows.map(row => ({...row, org_id, status})),
     rows.map(row => ({...row, org_id, status: before.status})),
   );
-  return rows.map(row => row.member_id);
+  return peopleBehind(tx, rows);
 }

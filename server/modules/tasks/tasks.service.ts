@@ -31,11 +31,12 @@ import {
   findReadableTask,
   findSeenTask,
   lockSeenTask,
+  mayChangeTask,
   lockTask,
   presentTask,
   taskRow,
 } from './task-rows.ts';
-import {managersOf} from '../members/managers.queries.ts';
+import {asLeader} from '../members/managers.queries.ts';
 import {warningsFor} from './task-warnings.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
@@ -49,12 +50,10 @@ async function checkedChange<Row extends Task>(
   before: Row,
   changes: TaskChanges,
 ): Promise<Row> {
-  const requiredBy = before.approval_required_by;
-  const managers = await managersOf(tx, requiredBy ? [requiredBy] : []);
-  const problem = editProblem(before, changes, {
-    id: tx.caller.id,
-    managerOf: id => managers.get(id),
-  });
+  const editor = await asLeader(tx, tx.caller.id, [
+    before.approval_required_by,
+  ]);
+  const problem = editProblem(before, changes, editor);
   if (problem) {
     throw problem.code === 'approval_required'
       ? forbidden(problem.phrase)
@@ -164,5 +163,6 @@ export async function showTask(
     subtasks: subtasks.items,
     steps,
     read_only: !seen,
+    comment_only: seen !== undefined && !(await mayChangeTask(context, id)),
   };
 }

@@ -14,7 +14,7 @@ import {awayOn} from '../leave/away.ts';
 import {wholeList} from '../../platform/db/paging.ts';
 import type {Download} from '../../platform/http/download.ts';
 import {sheet, xlsxDownload} from '../../platform/sheets/sheets.ts';
-import {minutesByReport, timeOfTeam} from '../tasks/logged-time.ts';
+import {isInTeamOf, minutesByReport, timeOfTeam} from '../tasks/logged-time.ts';
 import {
   allTasks,
   maxSheetRows,
@@ -55,7 +55,7 @@ export async function listWorkload(
       ),
       countOwn(['awaiting_approval']).as('awaiting_approval'),
     ])
-    .where('m.manager_id', '=', caller.id)
+    .where(isInTeamOf(caller, 'm', period))
     .orderBy('m.sort_name')
     .execute();
   const minutes = await minutesByReport(context, period);
@@ -97,7 +97,12 @@ export async function exportWorkload(
   ]);
   const details = await taskSheets(
     context,
-    await allTasks(context, {scope: 'team', status: openStatuses}),
+    await allTasks(context, {
+      scope: 'team',
+      status: openStatuses,
+      department_id: period.department_id,
+      site: period.site,
+    }),
     await timeOfTeam(context, period, maxSheetRows + 1),
   );
   const name = {en: 'workload', tr: 'iş-yükü'}[context.language];

@@ -26,6 +26,7 @@ import spells from './24-spells.ts';
 import signIn from './25-sign-in.ts';
 import apiTokensAndMail from './26-api-tokens-and-mail.ts';
 import leaveChains from './27-leave-chains.ts';
+import taskGroups from './28-task-groups.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -59,4 +60,5 @@ export const migrations: Record<string, Migration> = {
   '25-sign-in': signIn,
   '26-api-tokens-and-mail': apiTokensAndMail,
   '27-leave-chains': leaveChains,
+  '28-task-groups': taskGroups,
 };

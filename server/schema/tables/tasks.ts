@@ -25,6 +25,7 @@ export interface TaskRow extends Task {
 
 export interface ViewerRow {
   task_id: string;
+  /** A member, or a department or project whose heads or members see the task. */
   member_id: string;
   org_id: string;
   tie: number;
@@ -51,6 +52,7 @@ export interface EntryRow {
 
 export interface TasksTables {
   projects: ProjectRow;
+  project_members: {project_id: string; member_id: string; org_id: string};
   tasks: TaskRow;
   task_viewers: ViewerRow;
   task_counts: CountRow;

@@ -4,37 +4,43 @@ import type {
   RequestFilters,
   RequestRecord,
 } from '../../../contract/approvals.ts';
-import {useDirectory, useMembership} from '../../store/session';
+import {useDirectory, useMembership, useViewer} from '../../store/session';
 import {Card} from '../card';
 import {List} from '../list';
 import {Screen} from '../screen';
 import {Tabs} from '../tabs';
 import {Muted} from '../text';
 import {RequestStatusChip} from './request-status-chip';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
+import {WorkplaceBar} from '../workplace/workplace-filter';
 
 /** My own requests, and for managers and administrators all that they see. */
 export function useRequestScope(): {
-  filters: Pick<RequestFilters, 'membership_id'>;
+  filters: Pick<RequestFilters, 'membership_id' | keyof WorkplaceFilter>;
   tabs: ReactNode;
 } {
   const {t} = useTranslation();
   const {id, roles} = useMembership();
-  const {colleagues} = useDirectory();
+  const viewer = useViewer();
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
   const [scope, setScope] = useState<'mine' | 'all'>('mine');
-  const seesOthers =
-    roles.includes('admin') ||
-    colleagues.some(colleague => colleague.manager_id === id);
+  const seesOthers = roles.includes('admin') || viewer.leadsAnyone();
   return {
-    filters: scope === 'mine' ? {membership_id: id} : {},
+    filters: scope === 'mine' ? {membership_id: id} : workplace,
     tabs: seesOthers && (
-      <Tabs
-        value={scope}
-        onChange={setScope}
-        options={[
-          {value: 'mine', label: t('approvals.scope.mine')},
-          {value: 'all', label: t('approvals.scope.all')},
-        ]}
-      />
+      <>
+        <Tabs
+          value={scope}
+          onChange={setScope}
+          options={[
+            {value: 'mine', label: t('approvals.scope.mine')},
+            {value: 'all', label: t('approvals.scope.all')},
+          ]}
+        />
+        {scope === 'all' ? (
+          <WorkplaceBar value={workplace} onChange={setWorkplace} />
+        ) : null}
+      </>
     ),
   };
 }

@@ -13,7 +13,7 @@ import {
 } from '../../../contract/performance.ts';
 import {useConfirm} from '../../context/feedback';
 import {useWrite} from '../../store/api';
-import {useMembership} from '../../store/session';
+import {useMembership, useViewer} from '../../store/session';
 import {layout} from '../../styles';
 import {Button} from '../button';
 import {Card} from '../card';
@@ -27,14 +27,15 @@ import {TaskTotals} from './task-totals';
 const scale = [1, 2, 3, 4, 5].map(value => ({value, label: String(value)}));
 
 function SubjectInput(props: InputProps): ReactNode {
-  const me = useMembership();
+  const {roles} = useMembership();
+  const viewer = useViewer();
   const id: string | null = useWatch({
     control: props.control,
     name: props.name,
   });
   const only = useCallback(
-    (person: Colleague) => mayEvaluate(me, person),
-    [me],
+    (person: Colleague) => mayEvaluate({...viewer, roles}, person.id),
+    [viewer, roles],
   );
   return (
     <>

@@ -35,8 +35,8 @@ const evaluations = resourceView({
     comment: kinds.paragraph,
   },
   preset: ({format}) => ({period: format.today().slice(0, 4)}),
-  mayAdd: ({me, colleagues}) =>
-    colleagues.some(person => mayEvaluate(me, person)),
+  mayAdd: ({me: {roles}, viewer, colleagues}) =>
+    colleagues.some(person => mayEvaluate({...viewer, roles}, person.id)),
   useListing: useOwnTotals,
   summary: (evaluation, words) => {
     const {t, nameOf, format} = words;

@@ -28,15 +28,14 @@ function useCandidates(
   const {t} = useTranslation();
   const format = useFormat();
   const {colleagues} = useDirectory();
+  const viewer = useTaskViewer();
   const today = format.today();
   const loads = useRead(projectApi.workload, periodOf('thisWeek', today)).data;
   const absences = useRead(leaveCalendarApi.away, {}).data;
   const due = task.due_at ? format.dateOf(task.due_at) : today;
   const day = due > today ? due : today;
   return colleagues
-    .filter(
-      ({id, manager_id}) => id !== from && [id, manager_id].includes(managerId),
-    )
+    .filter(({id}) => id !== from && (id === managerId || viewer.leads(id)))
     .map(({id, display_name}) => {
       const load = loads?.items.find(each => each.membership_id === id);
       const away = absences?.items.find(

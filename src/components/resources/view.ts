@@ -10,14 +10,16 @@ import type {
   Status,
 } from '../../../contract/resources.ts';
 import {useLanguage} from '../../context/language';
-import {useDirectory, useMembership} from '../../store/session';
+import {useDirectory, useMembership, useViewer} from '../../store/session';
 import type {Directory} from '../../store/session/session.hooks';
 import type {Tone} from '../../themes';
 import type {Format} from '../format';
 import {useFormat} from '../../hooks/use-format';
+import type {TaskViewer} from '../../../contract/tasks-rules.ts';
 
 /** What a declaration needs to put a record into words. */
 export interface Words extends Directory {
+  viewer: TaskViewer;
   t: TFunction;
   format: Format;
   language: Language;
@@ -27,7 +29,7 @@ export interface Words extends Directory {
 export function useWords(): Words {
   const {t} = useTranslation();
   const [format, language, me] = [useFormat(), useLanguage(), useMembership()];
-  return {...useDirectory(), t, format, language, me};
+  return {viewer: useViewer(), ...useDirectory(), t, format, language, me};
 }
 
 export interface InputProps {

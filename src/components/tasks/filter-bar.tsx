@@ -1,39 +1,15 @@
-import {type ReactNode, useState} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
-import {useDirectory, useMembership} from '../../store/session';
-import {layout, space} from '../../styles';
-import {Chip, SelectDialog, useMemberOptions} from '../form';
+import {useViewer} from '../../store/session';
+import {SelectDialog, useMemberOptions} from '../form';
 import {DueDialog, useDueText} from './due-dialog';
 import {statusIcons} from './task-looks';
 import {useTaskLookups} from './task-lookups';
 import {useProjectOptions} from './task-options';
 import type {TasksParams} from './task-selection';
-
-interface FilterProps {
-  label: string;
-  /** What is chosen, if anything. */
-  text: string | undefined;
-  dialog: (shared: {label: string; onDismiss: () => void}) => ReactNode;
-}
-
-function Filter({label, text, dialog}: FilterProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        role="button"
-        icon="menu-down"
-        label={text || label}
-        spokenLabel={text ? `${label}: ${text}` : label}
-        checked={Boolean(text)}
-        onPress={() => setOpen(true)}
-      />
-      {open ? dialog({label, onDismiss: () => setOpen(false)}) : null}
-    </>
-  );
-}
+import {Filter, FilterRow} from '../filter-chip';
+import {WorkplaceChips} from '../workplace/workplace-filter';
 
 interface Props {
   params: TasksParams;
@@ -43,11 +19,9 @@ interface Props {
 
 function ScopeFilter({filters, onChange}: Props): ReactNode {
   const {t} = useTranslation();
-  const {id} = useMembership();
-  const {colleagues} = useDirectory();
+  const viewer = useViewer();
   const scope = filters.scope ?? 'all';
-  const hasTeam =
-    scope === 'team' || colleagues.some(each => each.manager_id === id);
+  const hasTeam = scope === 'team' || viewer.leadsAnyone();
   const options = (['mine', 'team', 'all'] as const)
     .filter(value => value !== 'team' || hasTeam)
     .map(value => ({value, label: t(`tasks.filters.scopes.${value}`)}));
@@ -100,12 +74,7 @@ export function FilterBar(props: Props): ReactNode {
   const people = useMemberOptions();
   const projects = useProjectOptions(project_id);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[layout.bleed, styles.bar]}
-      contentContainerStyle={styles.content}>
+    <FilterRow>
       <ScopeFilter {...props} />
       <StatusFilter {...props} />
       <Filter
@@ -145,11 +114,12 @@ export function FilterBar(props: Props): ReactNode {
           />
         )}
       />
-    </ScrollView>
+      <WorkplaceChips
+        value={filters}
+        onChange={workplace =>
+          onChange({...workplace, scope: scope === 'team' ? scope : 'all'})
+        }
+      />
+    </FilterRow>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0},
-  content: {gap: space.sm, paddingHorizontal: space.lg},
-});

@@ -9,6 +9,7 @@ import {
   taskScopes,
   taskStatuses,
 } from '../../../contract/tasks.ts';
+import {siteName} from '../../../contract/departments.ts';
 
 export const taskViews = ['list', 'kanban', 'calendar', 'tree'] as const;
 
@@ -21,6 +22,8 @@ export interface TasksParams {
   status?: string;
   assignee_id?: string;
   project_id?: string;
+  department_id?: string;
+  site?: string;
   due_from?: string;
   due_to?: string;
 }
@@ -46,6 +49,8 @@ export function filtersFrom(params: TasksParams, search: string): TaskFilters {
     scope: taskScopes.find(each => each === scope),
     assignee_id,
     project_id,
+    department_id: valid(id, params.department_id),
+    site: valid(siteName, params.site),
     status: status.length > 0 ? status : undefined,
     due_from: valid(date, params.due_from),
     due_to: valid(date, params.due_to),

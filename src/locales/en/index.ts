@@ -4,6 +4,7 @@ export {approvals} from './approvals';
 export {approvalsAdmin} from './approvals-admin';
 export {assistant} from './assistant';
 export {common} from './common';
+export {departments} from './departments';
 export {files} from './files';
 export {home} from './home';
 export {leave} from './leave';

@@ -2,7 +2,7 @@ export const projects = {
   screens: {
     Projects: {
       title: 'Projects',
-      help: 'Everyone in the organisation can see the projects and add tasks to them. Managers and administrators start them.\n\nProgress counts the tasks that you can see. A project’s owner sees all of its tasks.',
+      help: 'Everyone in the organisation can see the projects and add tasks to them. Managers and administrators start them.\n\nProgress counts the tasks that you can see. A project’s owner and members see all of its tasks.',
     },
     ProjectDetail: {
       title: 'Project',
@@ -14,7 +14,7 @@ export const projects = {
     },
     Workload: {
       title: 'Team workload',
-      help: 'Each card is someone who reports to you. The bar compares their open tasks with the busiest person’s, and its red part is overdue. Time logged covers the period that you choose; the other figures are today’s.\n\nTap a person to see their tasks and reassign them. The Excel file holds these figures, the open tasks and every time entry of the period.',
+      help: 'Each card is someone who reports to you, or who is in a department that you head. The bar compares their open tasks with the busiest person’s, and its red part is overdue. Time logged covers the period that you choose; the other figures are today’s.\n\nTap a person to see their tasks and reassign them. The Excel file holds these figures, the open tasks and every time entry of the period.',
     },
     WorkloadPerson: {
       title: 'Open tasks',
@@ -33,6 +33,9 @@ export const projects = {
   },
   name: 'Project name',
   owner: 'Owner',
+  members: 'Members',
+  membersHint:
+    'Members see every task of the project, and can comment on them.',
   ownerHint: 'The owner sees every task of the project.',
   start: 'Start',
   end: 'End',

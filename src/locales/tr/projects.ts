@@ -35,6 +35,9 @@ export const projects: typeof english = {
   },
   name: 'Proje adı',
   owner: 'Proje sahibi',
+  members: 'Proje üyeleri',
+  membersHint:
+    'Üyeler projenin tüm görevlerini görür ve görevlere yorum yazabilir.',
   ownerHint: 'Proje sahibi, projenin tüm görevlerini görür.',
   start: 'Başlangıç',
   end: 'Bitiş',

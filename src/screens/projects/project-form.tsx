@@ -28,11 +28,12 @@ interface FieldsProps {
 
 function Fields({project, onSubmit}: FieldsProps): ReactNode {
   const {t} = useTranslation();
-  const {name, description, owner_id, start, end} = project;
+  const {name, description, owner_id, member_ids = [], start, end} = project;
   const form = useEndpointForm(newProject, {
     name,
     description,
     owner_id,
+    member_ids,
     start,
     end,
   });
@@ -51,6 +52,13 @@ function Fields({project, onSubmit}: FieldsProps): ReactNode {
         name="owner_id"
         label={t('projects.owner')}
         hint={t('projects.ownerHint')}
+      />
+      <MemberField
+        multiple
+        control={control}
+        name="member_ids"
+        label={t('projects.members')}
+        hint={t('projects.membersHint')}
       />
       <DateField control={control} name="start" label={t('projects.start')} />
       <DateField

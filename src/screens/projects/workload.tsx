@@ -15,13 +15,16 @@ import {Muted} from '../../components/text';
 import {useFormat} from '../../hooks/use-format';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
+import {WorkplaceBar} from '../../components/workplace/workplace-filter';
 
 export default function Workload(): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
   const [periodName, setPeriodName] = useState<PeriodName>('thisWeek');
-  const period = periodOf(periodName, format.today());
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
+  const period = {...periodOf(periodName, format.today()), ...workplace};
   const read = useRead(projectApi.workload, period);
   const people = read.data?.items ?? [];
   const most = Math.max(1, ...people.map(person => person.open));
@@ -38,14 +41,17 @@ export default function Workload(): ReactNode {
         },
       ]}
       top={
-        <Tabs
-          value={periodName}
-          onChange={setPeriodName}
-          options={periodNames.map(value => ({
-            value,
-            label: t(`projects.periods.${value}`),
-          }))}
-        />
+        <>
+          <Tabs
+            value={periodName}
+            onChange={setPeriodName}
+            options={periodNames.map(value => ({
+              value,
+              label: t(`projects.periods.${value}`),
+            }))}
+          />
+          <WorkplaceBar value={workplace} onChange={setWorkplace} />
+        </>
       }>
       <List
         read={read}

@@ -76,7 +76,8 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
   const {id, status} = task;
   const myId = useMembership().id;
   const log = useTaskLog(task);
-  const {parent, steps, read_only: readOnly} = useTaskLinks(task);
+  const {parent, steps, read_only: readOnly, comment_only} = useTaskLinks(task);
+  const mayChange = !readOnly && !comment_only;
   const isAwaited = status === 'awaiting_approval' && steps.length > 0;
   const approval = useRead(approvalApi.get, isAwaited ? {id} : skip);
   const myStep = approval.data?.my_step_id;
@@ -86,13 +87,13 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
     <Screen
       read={read}
       actions={[
-        !readOnly && {
+        mayChange && {
           icon: 'pencil-outline',
           label: t('common.edit'),
           onPress: () => go.to('TaskForm', {id}),
         },
       ]}
-      menu={[!readOnly && cancel]}
+      menu={[mayChange && cancel]}
       footer={
         myStep && !writing ? (
           <DecisionBar stepId={myStep} />
@@ -123,7 +124,7 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
       {status === 'cancelled' ? (
         <Notice tone="neutral" text={t('tasks.detail.cancelled')} />
       ) : null}
-      <StatusPicker task={task} readOnly={readOnly} />
+      <StatusPicker task={task} readOnly={!mayChange} />
       <TaskFacts task={task} totalMinutes={log.totalMinutes} />
       {steps.length > 0 ? (
         <>
@@ -132,7 +133,7 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
         </>
       ) : null}
       <AfterFirstPaint>
-        <Subtasks task={task} readOnly={readOnly} />
+        <Subtasks task={task} readOnly={!mayChange} />
         <SectionTitle title={t('files.attachments')} />
         <AttachmentList
           owner={{owner_type: 'task', owner_id: id}}

@@ -14,3 +14,4 @@ export {
   selectStage,
   type SessionStage,
 } from './session.selectors';
+export {useDepartments, useViewer} from './departments.hooks';

@@ -8,3 +8,4 @@ export {
 export * from './tasks.hooks';
 export {mostListed} from './tasks.loading';
 export type {ShownTask} from './tasks.selectors';
+export {useViewer as useTaskViewer} from '../session';

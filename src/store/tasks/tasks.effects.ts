@@ -85,7 +85,8 @@ export function editTask(
   return (dispatch, getState) => {
     const {id, title} = task;
     const {status} = changes;
-    if (links.select(getState()).get(id)?.read_only) {
+    const {read_only, comment_only} = links.select(getState()).get(id) ?? {};
+    if (read_only || comment_only) {
       throw localError('read_only');
     }
     check(task, changes, viewer);

@@ -3,13 +3,12 @@ import {shallowEqual} from 'react-redux';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {projectApi} from '../../../contract/projects.ts';
 import {taskMatcher} from '../../../contract/tasks-filters.ts';
-import type {TaskViewer} from '../../../contract/tasks-rules.ts';
 import {type Task, taskApi, type TaskFilters} from '../../../contract/tasks.ts';
 import {type SyncResult, useRead, useSync} from '../api';
 import {invalidate} from '../api/reads.api';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting} from '../outbox';
-import {useDirectory, useMembership} from '../session';
+import {useMembership, useViewer} from '../session';
 import type {Rows} from '../tables';
 import {taskListOf, type TaskTest} from './tasks.lists';
 import {loadTask, prefetchMyRecords, type Query} from './tasks.loading';
@@ -24,23 +23,8 @@ import {
 } from './tasks.sync';
 import {links, type TaskLinks} from './tasks.tables';
 
-/** Me, and who reports to whom, for the rules in the contract. */
-export function useTaskViewer(): TaskViewer {
-  const {id} = useMembership();
-  const {colleagues} = useDirectory();
-  return useMemo(() => {
-    let managers: Map<string, string | null> | undefined;
-    const managerOf: TaskViewer['managerOf'] = memberId => {
-      // Built on first use, because most callers never need it.
-      managers ??= new Map(colleagues.map(each => [each.id, each.manager_id]));
-      return managers.get(memberId);
-    };
-    return {id, managerOf};
-  }, [id, colleagues]);
-}
-
 function useQueries(filterSets: TaskFilters[]): Query[] {
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const zone = useMembership().time_zone;
   const text = JSON.stringify(filterSets);
   return useMemo(
@@ -57,7 +41,7 @@ function useQueries(filterSets: TaskFilters[]): Query[] {
 export function useTasksKeptCurrent(): void {
   const dispatch = useAppDispatch();
   const {org_id, time_zone} = useMembership();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   useRead(projectApi.names, {});
   useRead(taskApi.quickDefaults, {});
   useRead(leaveCalendarApi.away, {});
@@ -153,6 +137,7 @@ export function useTaskLinks(task: Task): Omit<TaskLinks, 'id'> {
     parent: parent ?? named ?? null,
     steps: stored?.steps ?? [],
     read_only: stored?.read_only ?? false,
+    comment_only: stored?.comment_only ?? false,
   };
 }
 

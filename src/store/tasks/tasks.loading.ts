@@ -90,8 +90,11 @@ export function loadTask(orgId: string, id: string): AppThunk<Promise<void>> {
     dispatch(
       tasks.load(orgId, async () => {
         const reply = await call(taskApi.get, {id}, {orgId});
-        const {parent, steps, read_only, subtasks, ...task} = reply;
-        dispatch(links.put(orgId, [{id, parent, steps, read_only}]));
+        const {parent, steps, read_only, comment_only, subtasks, ...task} =
+          reply;
+        dispatch(
+          links.put(orgId, [{id, parent, steps, read_only, comment_only}]),
+        );
         const covers = (stored: Task): boolean =>
           stored.parent_id === id &&
           subtasks.length < maxPageSize &&

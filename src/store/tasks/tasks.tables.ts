@@ -14,7 +14,7 @@ export const records = defineTable<StoredRecord>('task-records');
 
 export type TaskLinks = Pick<
   TaskDetail,
-  'id' | 'parent' | 'steps' | 'read_only'
+  'id' | 'parent' | 'steps' | 'read_only' | 'comment_only'
 >;
 
 /** What only the reply about a single task says. */
