@@ -43,6 +43,8 @@ export type Contact = z.output<typeof contact>;
 
 const member = contact.extend({
   login: z.string(),
+  /** The person's own choice. Administrators see the number all the same. */
+  phone_hidden: z.boolean(),
   roles: z.array(z.enum(roles)),
   staff_no: z.string().nullable(),
   national_id: z.string().nullable(),

@@ -35,6 +35,8 @@ export const notificationSubjects = [
   'evaluation',
   'idea',
   'deletion_request',
+  'hand_over',
+  'leavers',
   'holidays',
   'account',
   'mail',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {cancelling, plainRequest, requestFilters} from './approvals.ts';
+import {dateIn} from './dates.ts';
 import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {
@@ -30,6 +31,11 @@ export const newVehicle = z.object({
 });
 
 export type NewVehicle = z.output<typeof newVehicle>;
+
+/** A booking that ends at midnight does not reach into the next day. */
+export function lastDayOf({to_at}: {to_at: string}, timeZone: string): string {
+  return dateIn(new Date(Date.parse(to_at) - 1), timeZone);
+}
 
 export function vehicleLabel({
   name,

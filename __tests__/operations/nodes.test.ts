@@ -109,7 +109,7 @@ test('revoking on one node closes sockets and tokens on the other', async () => 
   await org.admin.call(memberApi.update, {id: deactivated.id, active: false});
   await closed;
   await at(second, signedOut).refused(401, taskApi.list);
-  await at(second, deactivated).refused(403, taskApi.list);
+  await at(second, deactivated).refused(401, taskApi.list);
 });
 
 test('each e-mail is sent by one node', async () => {

@@ -4,7 +4,7 @@ import readXlsx from 'read-excel-file/node';
 import {apiTokenApi} from '../../contract/api-tokens.ts';
 import {fileReply} from '../../contract/endpoint.ts';
 import {Client} from '../support/client.ts';
-import {anyone, members} from '../support/routes/example.ts';
+import {anyone, members, signedOut} from '../support/routes/example.ts';
 import {
   examples,
   recordKinds,
@@ -89,7 +89,7 @@ async function checkRefused(example: string, name: string, request) {
     request,
   );
   assert.ok(isRefused, told);
-  assert.equal(status === 401, name === 'anonymous', told);
+  assert.equal(status === 401, signedOut.includes(name), told);
   const isStranger = name === 'leaver' || name === 'outsider';
   if (isStranger && endpointOf(example).access !== 'account') {
     assert.equal(status, 403, told);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {accountApi} from '../../contract/accounts.ts';
+import {dayFirst} from '../../contract/dates.ts';
 import {memberApi} from '../../contract/members.ts';
 import {organisationApi} from '../../contract/organisations.ts';
 import {payslipApi} from '../../contract/payslips.ts';
@@ -133,11 +134,14 @@ test('the log gives role changes in words, and only names personal details', asy
     birth_date: '1990-01-01',
   });
   await admin.call(memberApi.update, {id: person.id, roles: ['admin']});
-  await admin.call(memberApi.update, {id: person.id, active: false});
+  const {leaving_date} = await admin.call(memberApi.update, {
+    id: person.id,
+    active: false,
+  });
   assert.deepEqual(await logOf(person), [
     'Added Test Person (Employee)',
     'Changed Test Person: Roles Employee → Employee, Administrator; Birth date',
-    'Changed Test Person: deactivated',
+    `Changed Test Person: Leaving date – → ${dayFirst(leaving_date ?? '')}; deactivated`,
   ]);
 });
 

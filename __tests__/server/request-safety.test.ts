@@ -70,7 +70,10 @@ test('a key that is used again for another file is refused, not answered as done
   assert.equal(items.length, 1);
 });
 
-for (const loss of [{roles: []}, {active: false}]) {
+for (const [loss, status] of [
+  [{roles: []}, 403],
+  [{active: false}, 401],
+]) {
   const what = JSON.stringify(loss);
 
   test(`a repeat is not answered after ${what}`, async () => {
@@ -79,7 +82,7 @@ for (const loss of [{roles: []}, {active: false}]) {
     const options = withKey();
     await hr.call(memberApi.create, person, options);
     await admin.call(memberApi.update, {id: hr.id, ...loss});
-    await hr.refused(403, memberApi.create, person, options);
+    await hr.refused(status, memberApi.create, person, options);
   });
 
   test(`an upload that began before ${what} is refused when it ends`, async () => {
@@ -102,7 +105,7 @@ for (const loss of [{roles: []}, {active: false}]) {
     await eventually(async () => assert.ok((await readdir(scratch)).length));
     await admin.call(memberApi.update, {id: hr.id, ...loss});
     body.end(`Test Person,${hr.login},admin,yes\r\n--B--\r\n`);
-    assert.equal((await reply).status, 403);
+    assert.equal((await reply).status, status);
   });
 }
 
@@ -155,7 +158,7 @@ async function admittedTogether(context, requests) {
 }
 
 for (const [what, endpoint, change, status] of [
-  ['deactivate', memberApi.update, {active: false}, 403],
+  ['deactivate', memberApi.update, {active: false}, 401],
   ['demote', memberApi.update, {roles: []}, 403],
   ['reset', memberApi.resetAccess, {}, 401],
 ]) {

@@ -13,6 +13,7 @@ import {homeModule} from './home/index.ts';
 import {identityProvidersModule} from './identity-providers/index.ts';
 import {joiningModule} from './joining/index.ts';
 import {leaveModule} from './leave/index.ts';
+import {leavingModule} from './leaving/index.ts';
 import {mailModule} from '../platform/mail/index.ts';
 import {mailProblemsModule} from './mail-problems/index.ts';
 import {membersModule} from './members/index.ts';
@@ -45,6 +46,8 @@ export const modules: Module[] = [
   organisationsModule,
   membersModule,
   departmentsModule,
+  // Before approvals, so that a leaver's work is handed over before it is rerouted.
+  leavingModule,
   joiningModule,
   peopleImportModule,
   storageModule,

@@ -23,6 +23,8 @@ const subjectScreens: Record<NotificationSubject, (id: string) => Destination> =
     inventory_item: id => ['ServiceEntry', {tab: 'inventory', id}],
     corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
     evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
+    hand_over: () => ['Tasks'],
+    leavers: () => ['AdminPeople'],
     account: () => ['Sessions'],
     mail: () => ['AdminMailProblems'],
     holidays: () => ['AdminHolidays'],

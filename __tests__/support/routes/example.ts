@@ -5,7 +5,8 @@ import {addDays} from '../../../contract/dates.ts';
 
 export const members = ['owner', 'colleague', 'manager', 'admin', 'quality'];
 export const accounts = [...members, 'leaver', 'outsider'];
-export const anyone = [...accounts, 'anonymous'];
+export const signedOut = ['anonymous', 'signedOutLeaver'];
+export const anyone = [...accounts, ...signedOut];
 export const admin = ['admin'];
 export const owner = ['owner'];
 export const ownerAndAdmin = ['owner', 'admin'];

@@ -11,6 +11,7 @@ import {startTestServer} from '../server.ts';
 import {accountExamples, accountRecords} from './accounts.ts';
 import {communicationExamples, communicationRecords} from './communication.ts';
 import {departmentExamples, departmentRecords} from './departments.ts';
+import {leavingExamples} from './leaving.ts';
 import {payslipExamples, payslipRecords} from './payslips.ts';
 import {requestExamples, requestRecords} from './requests.ts';
 import {resourceExamples, resourceRecords} from './resources.ts';
@@ -19,6 +20,7 @@ import {taskExamples, taskRecords} from './tasks.ts';
 export const examples = {
   ...accountExamples,
   ...departmentExamples,
+  ...leavingExamples,
   ...taskExamples,
   ...requestExamples,
   ...payslipExamples,
@@ -52,7 +54,7 @@ async function filled(value, call) {
   return copy;
 }
 
-async function cast(org) {
+async function cast(org, elsewhere) {
   const {manager, employee, colleague} = await org.team();
   const people = {
     manager,
@@ -62,9 +64,14 @@ async function cast(org) {
     admin: await org.join({roles: ['admin']}),
     quality: await org.join({roles: ['quality']}),
     leaver: await org.join({roles: ['admin', 'manager', 'quality']}),
+    signedOutLeaver: await org.join({roles: ['admin', 'manager', 'quality']}),
     anonymous: new Client(org.admin.url, undefined, org.id),
   };
-  await org.admin.call(memberApi.update, {id: people.leaver.id, active: false});
+  // Another membership keeps this leaver's account open.
+  await elsewhere.join({login: people.leaver.login});
+  for (const {id} of [people.leaver, people.signedOutLeaver]) {
+    await org.admin.call(memberApi.update, {id, active: false});
+  }
   await org.admin.call(memberApi.update, {id: employee.id, staff_no: '1001'});
   return people;
 }
@@ -80,7 +87,7 @@ async function openOffice(server, props) {
     url: server.url,
     database: server.services.database,
     join: org.join,
-    people: await cast(org),
+    people: await cast(org, await server.organisation()),
     secretOf: (kind: string) =>
       `secret-${kind.replaceAll(' ', '-')}-${org.id.slice(-8)}`,
 

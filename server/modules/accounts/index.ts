@@ -3,6 +3,7 @@ import {hourly} from '../../platform/jobs.ts';
 import type {Module} from '../../platform/module.ts';
 import {hostForm} from '../../platform/pages/hosted-form.ts';
 import {accountRoutes} from './accounts.routes.ts';
+import {signOutLeavers} from './former-members.ts';
 import {forgotPasswordPage} from './pages/forgot-password.page.ts';
 import {resetPage} from './pages/reset.page.ts';
 import {closeRevokedSockets} from './revoked-sockets.ts';
@@ -40,7 +41,10 @@ export const accountsModule: Module = {
       hostForm(app, services, page);
     }
   },
-  membersChanged: recordSealDates,
+  async membersChanged(tx, orgId, revisions) {
+    await recordSealDates(tx, orgId, revisions);
+    await signOutLeavers(tx, revisions);
+  },
   jobs: [
     {name: 'forget expired secrets', everyMs: hourly, run: forgetExpired},
     endIdleSharedSessions,

@@ -16,6 +16,7 @@ import {
   liveLinkCount,
   spendLink,
 } from './links.ts';
+import {isOpen} from './former-members.ts';
 import {hashPassword} from './passwords.ts';
 import {sealOnMail} from './payslip-seals.ts';
 import {forgiveFailures} from './throttle.ts';
@@ -123,6 +124,8 @@ export async function mailResetLinks(
   typed: string,
 ): Promise<void> {
   for (const user of await usersKnownAs(tx, typed)) {
-    await mailResetLink(tx, user);
+    if (await isOpen(tx, user.id)) {
+      await mailResetLink(tx, user);
+    }
   }
 }

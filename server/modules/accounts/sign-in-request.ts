@@ -10,6 +10,7 @@ import type {
   UserRow,
 } from '../../schema/tables/accounts.ts';
 import {digest, minutesFromNow, newSecret} from '../../platform/secrets.ts';
+import {checkOpen} from './former-members.ts';
 
 const codeMinutes = 5;
 
@@ -64,6 +65,7 @@ export async function grantSignIn(
   request: SignInRequest,
   grant: Grant,
 ): Promise<string> {
+  await checkOpen(tx, grant.user_id);
   for (const module of tx.services.modules) {
     const step = await module.furtherSignInStep?.(tx, request, grant);
     if (step) {

@@ -21,6 +21,8 @@ import {
   listSubstitutions,
   nameSubstitute,
 } from './substitutions.ts';
+import {leaversApprovals} from './leavers-approvals.ts';
+import {leaversSubstitutions} from './leavers-substitutions.ts';
 
 export const approvalsModule: Module = {
   routes: [
@@ -58,4 +60,5 @@ export const approvalsModule: Module = {
   jobs: [rerouting, reminders],
   membersChanged: followMembers,
   departmentsChanged: reroute,
+  leaving: {approvals: leaversApprovals, substitutions: leaversSubstitutions},
 };

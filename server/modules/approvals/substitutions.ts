@@ -21,6 +21,7 @@ import {
   forbidden,
   found,
 } from '../../platform/http/refusal.ts';
+import {afterLeaving} from '../members/employment.ts';
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
@@ -28,11 +29,17 @@ import {reroute} from './reroute.ts';
 
 type NewSubstitution = ParsedInputOf<typeof substitutionApi.create>;
 
-function periodOf({start, end}: NewSubstitution): string {
+export function periodOf({
+  start,
+  end,
+}: Pick<Substitution, 'start' | 'end'>): string {
   return `${dayFirst(start)} – ${dayFirst(end)}`;
 }
 
-function tellBoth(tx: Writing, {member_id, substitute_id}: Substitution): void {
+export function tellBoth(
+  tx: Writing,
+  {member_id, substitute_id}: Substitution,
+): void {
   tellMembers(tx, [member_id, substitute_id], {
     topics: [
       'approvals',
@@ -127,6 +134,11 @@ export async function nameSubstitute(
       tr: 'Kişi kendi vekili olamaz.',
     };
     throw brokenRule('own_substitute', phrase, 'substitute_id');
+  }
+  const gone =
+    afterLeaving(principal, fields.end) ?? afterLeaving(person, fields.end);
+  if (gone) {
+    throw gone;
   }
   const substitution = {...fields, id: newId(), member_id};
   await checkPeriod(tx, substitution);

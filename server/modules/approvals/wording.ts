@@ -14,10 +14,14 @@ export const subjectNames: Record<SubjectType, Phrase> = {
   task: {en: 'Task', tr: 'Görev'},
 };
 
-export const outcomeNames: Record<Verdict['decision'] | 'cancelled', Phrase> = {
+export const outcomeNames: Record<
+  Verdict['decision'] | 'cancelled' | 'restored',
+  Phrase
+> = {
   approved: {en: 'approved', tr: 'onaylandı'},
   rejected: {en: 'rejected', tr: 'reddedildi'},
   cancelled: {en: 'cancelled', tr: 'iptal edildi'},
+  restored: {en: 'restored', tr: 'geri yüklendi'},
 };
 
 export function stepApproved({

@@ -9,6 +9,7 @@ import {
   loadDepartment,
   removeDepartment,
 } from './departments.service.ts';
+import {leaversDepartments} from './leavers.ts';
 
 export const departmentsModule: Module = {
   routes: [
@@ -24,4 +25,5 @@ export const departmentsModule: Module = {
     write(departmentApi.remove, removeDepartment),
   ],
   rebuildDerived: rebuildTrees,
+  leaving: {departments: leaversDepartments},
 };

@@ -65,7 +65,7 @@ export function obstacleToShortening(seen: SeenRequest): Refusal | undefined {
 }
 
 /** Stores the change, and returns to the balance whatever `kept` leaves out. */
-async function giveBack(
+export async function giveBack(
   tx: MemberWriting,
   row: LeaveRow,
   columns: Partial<LeaveRow>,

@@ -31,6 +31,7 @@ import {
   presentType,
   showType,
 } from './types.service.ts';
+import {leaversLeave} from './leavers.ts';
 
 export const leaveModule: Module = {
   routes: [
@@ -75,4 +76,5 @@ export const leaveModule: Module = {
   organisationChanged: followOrganisation,
   membersChanged: followMembers,
   holidayChanged: (tx, orgId, date) => recountLeave(tx, orgId, {date}),
+  leaving: {leave: leaversLeave},
 };

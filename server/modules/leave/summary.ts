@@ -1,5 +1,5 @@
 import type {Summary} from '../../../contract/approvals.ts';
-import type {Writing} from '../../platform/context.ts';
+import type {Reading} from '../../platform/context.ts';
 import {found} from '../../platform/http/refusal.ts';
 import type {LeaveRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
 import {loadLeaveTypes} from './types.queries.ts';
@@ -14,10 +14,10 @@ export function summaryOf(
 
 /** Loads an organisation's types once, to summarise any of its requests. */
 export async function summariser(
-  tx: Writing,
+  context: Reading,
   orgId: string,
 ): Promise<(row: LeaveRow) => Summary> {
-  const types = await loadLeaveTypes(tx, orgId);
+  const types = await loadLeaveTypes(context, orgId);
   return row =>
     summaryOf(row, found(types.find(({id}) => id === row.leave_type_id)));
 }

@@ -100,3 +100,19 @@ export function outsideEmployment(
     tr: `Seçilen tarih çalışma döneminin dışında kalıyor. ${limit.tr}`,
   });
 }
+
+/** Bookings and substitutions end by the leaving date. */
+export function afterLeaving(
+  {
+    display_name,
+    leaving_date,
+  }: {display_name: string; leaving_date: string | null},
+  date: string,
+): Refusal | undefined {
+  return leaving_date && date > leaving_date
+    ? brokenRule('after_leaving', {
+        en: `This runs past the last working day of ${display_name}.`,
+        tr: `Seçilen tarih, ${display_name} adlı çalışanın son çalışma gününden sonraya uzanıyor.`,
+      })
+    : undefined;
+}

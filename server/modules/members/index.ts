@@ -17,6 +17,7 @@ import {
 import {addMember, changeMember} from './members.service.ts';
 import {describeSetUp} from './set-up.queries.ts';
 import {recomputeColumns} from '../../platform/db/every-row.ts';
+import {leaversReports} from './leavers.ts';
 
 export const membersModule: Module = {
   routes: [
@@ -42,4 +43,5 @@ export const membersModule: Module = {
       const {search_text, sort_name} = changedMemberRow(row, {});
       return {search_text, sort_name};
     }),
+  leaving: {reports: leaversReports},
 };

@@ -44,6 +44,10 @@ export function revisedMemberRow(
   };
 }
 
+export function asManager(row: MemberRow): MemberRow {
+  return changedMemberRow(row, {roles: [...row.roles, 'manager']});
+}
+
 export function newMemberRow(
   now: Date,
   org_id: string,
@@ -60,6 +64,7 @@ export function newMemberRow(
     sort_name: '',
     email: null,
     phone: null,
+    phone_hidden: false,
     position: null,
     roles: [],
     manager_id: null,
@@ -85,6 +90,7 @@ export function presentMember(row: MemberRow): Member {
     display_name: row.display_name,
     email: row.email,
     phone: row.phone,
+    phone_hidden: row.phone_hidden,
     position: row.position,
     roles: row.roles,
     manager_id: row.manager_id,

@@ -133,7 +133,10 @@ export function listContacts(
 ): Promise<Page<Contact>> {
   const query = db
     .selectFrom('memberships')
-    .select(['id', 'display_name', 'manager_id', 'position', 'email', 'phone'])
+    .select(['id', 'display_name', 'manager_id', 'position', 'email'])
+    .select(
+      sql<string | null>`case when not phone_hidden then phone end`.as('phone'),
+    )
     .select(['department_id', 'site'])
     .where('org_id', '=', caller.org_id)
     .where('active', '=', true)

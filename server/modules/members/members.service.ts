@@ -11,14 +11,19 @@ import {tellOfAddressChanges} from './access-notices.ts';
 import {brokenLoginRules} from './logins.ts';
 import {auditMembers} from './member-changes.ts';
 import {brokenMemberRules} from './member-rules.ts';
-import {newMemberRow, presentMember, revisedMemberRow} from './member-rows.ts';
+import {
+  asManager,
+  newMemberRow,
+  presentMember,
+  revisedMemberRow,
+} from './member-rows.ts';
 import {
   activeMembersWithRole,
   loadMemberRow,
   namedMember,
 } from './members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
-import {saveMember} from './save-member.ts';
+import {saveMembers} from './save-member.ts';
 import {withKnownWorkplace} from './workplace.queries.ts';
 
 /** Everyone whom the rules need to see to judge a change to one person. */
@@ -65,6 +70,24 @@ export async function checkMember(
   }
 }
 
+/** Whoever is newly chosen as the person's manager gains that role. */
+async function saveWithManager(
+  tx: MemberWriting,
+  revision: Revision<MemberRow>,
+): Promise<void> {
+  const {org_id, manager_id} = revision.after;
+  await checkMember(tx, revision);
+  const revisions = [revision];
+  if (manager_id && manager_id !== revision.before?.manager_id) {
+    const before = await loadMemberRow(tx, org_id, manager_id);
+    if (before.active && !before.roles.includes('manager')) {
+      revisions.push({before, after: asManager(before)});
+    }
+  }
+  await saveMembers(tx, org_id, revisions);
+  await auditMembers(tx, revisions);
+}
+
 export async function addMember(
   tx: MemberWriting,
   fields: NewMember,
@@ -75,9 +98,7 @@ export async function addMember(
     await withKnownWorkplace(tx, fields),
     todayOf(tx),
   );
-  await checkMember(tx, {after});
-  await saveMember(tx, {after});
-  await auditMembers(tx, [{after}]);
+  await saveWithManager(tx, {after});
   const invite_url = await issueLink(tx, 'invite', {membership_id: after.id});
   return {...presentMember(after), invite_url};
 }
@@ -92,9 +113,7 @@ export async function changeMember(
     await withKnownWorkplace(tx, changes),
     todayOf(tx),
   );
-  await checkMember(tx, {before, after});
-  await saveMember(tx, {before, after});
-  await auditMembers(tx, [{before, after}]);
+  await saveWithManager(tx, {before, after});
   await tellOfAddressChanges(tx, [{before, after}]);
   return presentMember(after);
 }

@@ -8,6 +8,7 @@ import {
   recordOvertime,
   showOvertime,
 } from './overtime.service.ts';
+import {leaversOvertime} from './leavers.ts';
 
 export const overtimeModule: Module = {
   routes: [
@@ -26,4 +27,5 @@ export const overtimeModule: Module = {
         setPlainStatus(tx, 'overtime_entries', subject_id, decision),
     },
   },
+  leaving: {overtime: leaversOvertime},
 };

@@ -12,6 +12,7 @@ import {
   searchColumns,
 } from './projects.service.ts';
 import {recomputeColumns} from '../../platform/db/every-row.ts';
+import {leaversProjects} from './leavers.ts';
 
 export const projectsModule: Module = {
   routes: [
@@ -25,4 +26,5 @@ export const projectsModule: Module = {
     }),
   ],
   rebuildDerived: ({db}) => recomputeColumns(db, 'projects', searchColumns),
+  leaving: {projects: leaversProjects},
 };

@@ -5,6 +5,7 @@ import {correctiveActions} from './actions.ts';
 import {qualityAudits} from './audits.ts';
 import {documents, openRevision, uploadRevision} from './documents.ts';
 import {rebuildResources} from '../resources/resources.queries.ts';
+import {leaversActions} from './leavers.ts';
 
 export const qualityModule: Module = {
   routes: [
@@ -16,4 +17,5 @@ export const qualityModule: Module = {
   ],
   rebuildDerived: tx =>
     rebuildResources(tx, [documents, correctiveActions, qualityAudits]),
+  leaving: {corrective_actions: leaversActions},
 };

@@ -17,6 +17,7 @@ import {followManagers, followProjectOwner} from './follow-changes.ts';
 import {lockSeenTask} from './task-rows.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
 import {rebuildTasks} from './rebuild.ts';
+import {leaversTasks} from './leavers.ts';
 
 // Each of these writes locks a task and then its parent, so none can deadlock.
 const concurrent = {concurrent: true};
@@ -53,4 +54,5 @@ export const tasksModule: Module = {
   membersChanged: followManagers,
   projectHandedOver: followProjectOwner,
   rebuildDerived: rebuildTasks,
+  leaving: {tasks: leaversTasks},
 };

@@ -13,6 +13,7 @@ import {
   vehicleSubject,
 } from './vehicles.service.ts';
 import {found} from '../../platform/http/refusal.ts';
+import {leaversBookings} from './leavers.ts';
 
 export const vehiclesModule: Module = {
   routes: [
@@ -32,4 +33,5 @@ export const vehiclesModule: Module = {
     write(vehicleRequestApi.cancel, cancelVehicleRequest),
   ],
   approvalSubjects: {vehicle: vehicleSubject},
+  leaving: {bookings: leaversBookings},
 };

@@ -1,6 +1,7 @@
 import type {Cancelling} from '../../../contract/approvals.ts';
 import {
   canBeCancelled,
+  lastDayOf,
   vehicleLabel,
   type Booking,
   type NewVehicleRequest,
@@ -22,6 +23,8 @@ import {
   type Refusal,
 } from '../../platform/http/refusal.ts';
 import type {ApprovalSubject} from '../hooks.ts';
+import {afterLeaving} from '../members/employment.ts';
+import {loadMemberRow} from '../members/members.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import {findVehicle} from './fleet.ts';
@@ -65,7 +68,10 @@ export async function requestVehicle(
       tr: 'Kurumun araçlarından birini seçin.',
     });
   }
-  const refusal = await whyUnavailable(tx, org_id, vehicle, fields);
+  const member = await loadMemberRow(tx, org_id, membership_id);
+  const refusal =
+    afterLeaving(member, lastDayOf(fields, tx.caller.time_zone)) ??
+    (await whyUnavailable(tx, org_id, vehicle, fields));
   if (refusal) {
     throw refusal;
   }
@@ -93,7 +99,7 @@ export async function requestVehicle(
 }
 
 /** Everyone is told, because anyone's open request form shows the vehicle's bookings. */
-function tellOfBooking(tx: Writing, orgId: string): void {
+export function tellOfBooking(tx: Writing, orgId: string): void {
   tellOrganisation(tx, orgId, {topics: ['vehicles']});
 }
 

@@ -27,6 +27,7 @@ import signIn from './25-sign-in.ts';
 import apiTokensAndMail from './26-api-tokens-and-mail.ts';
 import leaveChains from './27-leave-chains.ts';
 import taskGroups from './28-task-groups.ts';
+import leaving from './29-leaving.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -61,4 +62,5 @@ export const migrations: Record<string, Migration> = {
   '26-api-tokens-and-mail': apiTokensAndMail,
   '27-leave-chains': leaveChains,
   '28-task-groups': taskGroups,
+  '29-leaving': leaving,
 };

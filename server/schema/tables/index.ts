@@ -7,6 +7,7 @@ import type {DeletionTables} from './deletion.ts';
 import type {HomeTables} from './home.ts';
 import type {IdentityProvidersTables} from './identity-providers.ts';
 import type {LeaveTables} from './leave.ts';
+import type {LeavingTables} from './leaving.ts';
 import type {MembersTables} from './members.ts';
 import type {MessagesTables} from './messages.ts';
 import type {NotificationsTables} from './notifications.ts';
@@ -33,6 +34,7 @@ declare module '../../platform/db/tables.ts' {
       HomeTables,
       IdentityProvidersTables,
       LeaveTables,
+      LeavingTables,
       MembersTables,
       MessagesTables,
       NotificationsTables,

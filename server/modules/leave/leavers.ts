@@ -1,0 +1,191 @@
+import {addDays, yearOf} from '../../../contract/dates.ts';
+import {
+  calendarAsCounted,
+  countLeave,
+  sumDays,
+} from '../../../contract/leave-count.ts';
+import {statementOf} from '../../../contract/leave-ledger.ts';
+import type {Leaving} from '../../../contract/leaving.ts';
+import type {MemberReading, MemberWriting} from '../../platform/context.ts';
+import {found} from '../../platform/http/refusal.ts';
+import type {LeaveRow} from '../../schema/tables/leave.ts';
+import {updateSummary, withdrawApproval} from '../approvals/engine.ts';
+import {reopenApproval} from '../approvals/reopen.ts';
+import {describe} from '../approvals/wording.ts';
+import type {LeaverPlans, LeavingMember} from '../members/leaving-hook.ts';
+import {assess} from './assess.ts';
+import {loadBalanceRecords} from './balance-records.ts';
+import {
+  addEntries,
+  entriesFor,
+  pendingEntries,
+  releasePending,
+} from './entries.ts';
+import {giveBack} from './give-back.ts';
+import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
+import {summariser} from './summary.ts';
+import {loadLeaveTypes} from './types.queries.ts';
+
+/** The request before the leaving touched it, and where the leaving left it. */
+interface Saved {
+  was: Pick<
+    LeaveRow,
+    'id' | 'status' | 'end' | 'half' | 'days' | 'breakdown' | 'changes'
+  >;
+  left: Pick<LeaveRow, 'status' | 'end'>;
+}
+
+function loadRow({db}: MemberReading, id: string): Promise<LeaveRow> {
+  return db
+    .selectFrom('leave_requests')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
+async function refreshSummary(tx: MemberWriting, row: LeaveRow): Promise<void> {
+  const summarise = await summariser(tx, row.org_id);
+  await updateSummary(tx, row.org_id, row.id, summarise(row));
+}
+
+/** Leave that runs over the leaving date keeps its days up to it. */
+async function endOn(
+  tx: MemberWriting,
+  row: LeaveRow,
+  end: string,
+  reason: string,
+): Promise<Saved['left']> {
+  const span = {start: row.start, end, half: null};
+  const kept =
+    row.start <= end
+      ? countLeave(span, calendarAsCounted(row.breakdown))
+      : {days: 0, breakdown: []};
+  if (kept.days === 0) {
+    await giveBack(tx, row, {status: 'cancelled'}, kept, {
+      kind: 'cancelled',
+      reason,
+    });
+    await withdrawApproval(tx, row.org_id, row.id);
+    const title = {en: 'Leave cancelled', tr: 'İzin iptal edildi'};
+    await auditAndNotifyOwner(tx, row, title, reason);
+    return {status: 'cancelled', end: row.end};
+  }
+  const shortened = {...row, ...span, ...kept};
+  await giveBack(tx, row, {...span, ...kept}, kept, {
+    kind: 'shortened',
+    reason,
+  });
+  if (row.status === 'pending') {
+    await addEntries(tx, pendingEntries(shortened));
+  }
+  await refreshSummary(tx, shortened);
+  const title = {en: 'Leave shortened', tr: 'İzin kısaltıldı'};
+  await auditAndNotifyOwner(tx, shortened, title, reason);
+  return {status: row.status, end};
+}
+
+/** The days that were taken away must pass as a new request would. */
+async function stillFits(
+  tx: MemberWriting,
+  row: LeaveRow,
+  whole: LeaveRow,
+): Promise<boolean> {
+  const types = await loadLeaveTypes(tx, row.org_id);
+  const start = row.status === 'cancelled' ? row.start : addDays(row.end, 1);
+  const {refusal} = await assess(
+    tx,
+    {...whole, start},
+    found(types.find(({id}) => id === row.leave_type_id)),
+  );
+  return !refusal || refusal.code === 'no_working_time';
+}
+
+export const leaversLeave: LeaverPlans<Saved> = {
+  async find(context, leavers) {
+    const {org_id, time_zone} = context.caller;
+    const rows = await context.db
+      .selectFrom('leave_requests as r')
+      .innerJoin(leavers, 'leaver.id', 'r.membership_id')
+      .selectAll('r')
+      .where('r.org_id', '=', org_id)
+      .where('r.status', 'in', ['pending', 'approved'])
+      .whereRef('r.end', '>', 'leaver.leaving_date')
+      .orderBy('r.start')
+      .execute();
+    const summarise = await summariser(context, org_id);
+    return rows.map(row => ({
+      id: row.id,
+      leaver_id: row.membership_id,
+      title: describe(summarise(row), time_zone),
+    }));
+  },
+  async cancel(tx, {leaving_date}, id, reason) {
+    const row = await loadRow(tx, id);
+    const {status, end, half, days, breakdown, changes} = row;
+    return {
+      was: {id, status, end, half, days, breakdown, changes},
+      left: await endOn(tx, row, leaving_date, reason),
+    };
+  },
+  async restore(tx, member, {was, left}) {
+    const row = await loadRow(tx, was.id);
+    const whole = {...row, ...was};
+    const isUntouched = row.status === left.status && row.end === left.end;
+    if (!member.active || !isUntouched || !(await stillFits(tx, row, whole))) {
+      return false;
+    }
+    await tx.db
+      .updateTable('leave_requests')
+      .set(was)
+      .where('id', '=', row.id)
+      .execute();
+    if (whole.status === 'pending') {
+      await releasePending(tx, [row.id]);
+      await addEntries(tx, pendingEntries(whole));
+    } else {
+      const kept = row.status === 'cancelled' ? [] : row.breakdown;
+      await addEntries(
+        tx,
+        entriesFor(whole, kept, whole.breakdown, {kind: 'taken'}),
+      );
+      tellAbsences(tx, row.org_id);
+    }
+    await refreshSummary(tx, whole);
+    await reopenApproval(tx, row.id, whole.status);
+    const title = {en: 'Leave restored', tr: 'İzin geri yüklendi'};
+    await auditAndNotifyOwner(tx, whole, title);
+    return true;
+  },
+};
+
+/** Each balance as it would stand on the leaving date, once later leave has come back. */
+export async function unusedLeave(
+  context: MemberReading,
+  {id, org_id, leaving_date}: LeavingMember,
+): Promise<Leaving['unused_leave']> {
+  const later = await context.db
+    .selectFrom('leave_requests')
+    .select(['leave_type_id', 'breakdown'])
+    .where(eb => eb.and({org_id, membership_id: id}))
+    .where('status', 'in', ['pending', 'approved'])
+    .where('end', '>', leaving_date)
+    .execute();
+  const year = yearOf(leaving_date);
+  return (await loadBalanceRecords(context, [id]))
+    .filter(({type}) => type.active)
+    .map(record => {
+      const returning = later
+        .filter(request => request.leave_type_id === record.type.id)
+        .flatMap(request => request.breakdown)
+        .filter(({date}) => date > leaving_date && yearOf(date) === year);
+      const {remaining, advance} = statementOf(
+        record,
+        year,
+        leaving_date,
+      ).figures;
+      return {
+        names: record.type.names,
+        days: remaining - advance + sumDays(returning),
+      };
+    });
+}
