@@ -11,12 +11,13 @@ import {
   text,
   year,
 } from './fields.ts';
-import {halfDays} from './leave-types.ts';
+import {halfDays, leaveUnits} from './leave-types.ts';
 
 /** Only a yearly type has a balance. Remaining = entitled − used − pending. */
 export const leaveBalance = z.object({
   leave_type_id: id,
   type_names: phrase,
+  unit: z.enum(leaveUnits),
   year: z.number(),
   entitled: z.number(),
   used: z.number(),
@@ -24,7 +25,7 @@ export const leaveBalance = z.object({
   remaining: z.number(),
   /** The part of `entitled` that is borrowed from a later grant. */
   advance: z.number(),
-  /** This year's grant, while its anniversary is still to come. */
+  /** The next grant, while this year has brought none yet. */
   next_grant: z.object({date: z.string(), days: z.number()}).nullable(),
 });
 
@@ -33,7 +34,10 @@ export type LeaveBalance = z.output<typeof leaveBalance>;
 /** Lines that record an event. */
 export const recordedKinds = [
   'opening',
+  'brought_in',
   'adjustment',
+  'advance',
+  'paid_out',
   'pending',
   'taken',
   'refund',
@@ -45,7 +49,6 @@ const derivedKinds = [
   'carry_over',
   'lapsed',
   'grant',
-  'advance',
   'advance_repaid',
 ] as const;
 
@@ -74,6 +77,7 @@ const memberBalances = z.object({
   display_name: z.string(),
   staff_no: z.string().nullable(),
   hire_date: z.string().nullable(),
+  leaving_date: z.string().nullable(),
   active: z.boolean(),
   balances: z.array(leaveBalance),
 });
@@ -85,6 +89,8 @@ const whoseAndWhen = z.object({
   year: year.optional(),
   membership_id: id.optional(),
 });
+
+const labels = {leave_type_id: {en: 'Leave type', tr: 'İzin türü'}};
 
 export const leaveBalanceApi = {
   list: endpoint({
@@ -135,6 +141,30 @@ export const leaveBalanceApi = {
     }),
     reply: leaveBalance,
     topics: ['leave'],
-    labels: {leave_type_id: {en: 'Leave type', tr: 'İzin türü'}},
+    labels,
+  }),
+  advance: endpoint({
+    method: 'POST',
+    path: '/admin/leave-advances',
+    summary: 'Raise a balance now; the next grant repays what is used',
+    access: ['admin'],
+    input: z.object({
+      membership_id: id,
+      leave_type_id: id,
+      days: halfDays.min(0.5),
+      reason: requiredText(500),
+    }),
+    reply: leaveBalance,
+    topics: ['leave'],
+    labels,
+  }),
+  payOut: endpoint({
+    method: 'POST',
+    path: '/admin/leave-payouts',
+    summary: "Close a leaver's annual leave with a line that pays it out",
+    access: ['admin'],
+    input: z.object({membership_id: id}),
+    reply: leaveBalance,
+    topics: ['leave'],
   }),
 };

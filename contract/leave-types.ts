@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
-import {id, nothing, pageOf, phrase, saying, text} from './fields.ts';
+import {id, nothing, pageOf, phrase, saying, text, year} from './fields.ts';
 
 /** Leave is kept to the half day, which also keeps its sums exact. */
 export const halfDays = z
@@ -20,29 +20,44 @@ export const leaveLimits = ['yearly', 'per_event', 'unlimited'] as const;
 
 export const grantDays = ['new_year', 'anniversary'] as const;
 
-/** How a yearly type grants days. A change applies from its year onwards. */
-export interface YearlyTerms {
-  annual_days: number;
-  grant_on: (typeof grantDays)[number];
-  /** The most that a year passes on to the next; null for everything. */
-  carry_cap: number | null;
-  /** Raises the grant to the minimum of Labour Law 4857, article 53. */
-  follows_law: boolean;
-}
+export const leaveUnits = ['days', 'hours'] as const;
 
-const leaveType = z.object({
-  id,
-  names: phrase,
-  limit: z.enum(leaveLimits),
+/** How a yearly type grants days. A change applies from its year onwards. */
+export const yearlyTerms = z.object({
   annual_days: z.number(),
   grant_on: z.enum(grantDays),
+  /** A grant on 1 January follows the months employed and the days worked a week. */
+  pro_rata: z.boolean(),
+  /** The most that a year passes on to the next; null for everything. */
   carry_cap: z.number().nullable(),
+  /** Raises the grant to the minimum of Labour Law 4857, article 53. */
   follows_law: z.boolean(),
+});
+
+export type YearlyTerms = z.output<typeof yearlyTerms>;
+
+const datedTerms = yearlyTerms.extend({from_year: z.number()});
+
+export type DatedTerms = z.output<typeof datedTerms>;
+
+/** The terms are this year's. */
+const leaveType = yearlyTerms.extend({
+  id,
+  names: phrase,
+  /** What its limits and its balance are counted in. */
+  unit: z.enum(leaveUnits),
+  limit: z.enum(leaveLimits),
+  /** The terms that have been set for next year, if they differ. */
+  next_terms: datedTerms.nullable(),
   /** The most that one request of a per-event type may take. */
   event_days: z.number().nullable(),
   needs_document: z.boolean(),
   /** Its notes and documents are for their owner and administrators only. */
   health: z.boolean(),
+  /** When false, each day of it postpones the person's anniversaries. */
+  counts_as_service: z.boolean(),
+  /** Travelling days, which the papers show beside the annual leave that they adjoin. */
+  road_leave: z.boolean(),
   active: z.boolean(),
 });
 
@@ -59,20 +74,29 @@ const settings = z
       ),
     annual_days: halfDays.min(0).max(366),
     grant_on: z.enum(grantDays),
+    pro_rata: z.boolean(),
     carry_cap: halfDays.min(0).nullable(),
     follows_law: z.boolean(),
     event_days: halfDays.min(0.5).max(366).nullable(),
     needs_document: z.boolean(),
     health: z.boolean(),
+    counts_as_service: z.boolean(),
     active: z.boolean(),
+    /** The year from which the terms hold: this one, or else the next. */
+    from_year: year,
   })
   .partial();
+
+export const typeChanges = settings.extend({id});
+
+export type TypeChanges = z.output<typeof typeChanges>;
 
 const labels = {
   names: {en: 'Name', tr: 'Ad'},
   limit: {en: 'Limit', tr: 'Sınır'},
   annual_days: {en: 'Days a year', tr: 'Yıllık gün sayısı'},
   carry_cap: {en: 'Carry-over cap', tr: 'Devir sınırı'},
+  from_year: {en: 'Applies from', tr: 'Geçerlilik yılı'},
   event_days: {en: 'Days per event', tr: 'Olay başına gün'},
 };
 
@@ -103,7 +127,7 @@ export const leaveTypeApi = {
     path: '/admin/leave-types/:id',
     summary: 'Change or retire a leave type. Past years keep their terms',
     access: ['admin'],
-    input: settings.extend({id}),
+    input: typeChanges,
     reply: leaveType,
     topics: ['leave'],
     labels,

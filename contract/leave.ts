@@ -118,6 +118,8 @@ const newLeave = z.object({
   leave_type_id: id,
   ...dates,
   note: text(1000).nullish(),
+  /** The address on leave, for the printed form. */
+  address: text(300).nullish(),
   /** An administrator can file for someone else. */
   membership_id: id.optional(),
 });
@@ -130,6 +132,7 @@ const changedTopics = ['leave', 'approvals'] as const;
 
 const labels = {
   leave_type_id: {en: 'Leave type', tr: 'İzin türü'},
+  address: {en: 'Address on leave', tr: 'İzindeki adres'},
   half_day: {en: 'Half day', tr: 'Yarım gün'},
   half: {en: 'Half day', tr: 'Yarım gün'},
 };

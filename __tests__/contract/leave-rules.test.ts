@@ -1,66 +1,127 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {addDays, yearOf} from '../../contract/dates.ts';
+import {addDays, eachDate, yearOf} from '../../contract/dates.ts';
 import {
   addWorkingDays,
   countLeave,
   workCalendar,
 } from '../../contract/leave-count.ts';
-import {grantFor, statutoryDays} from '../../contract/leave-entitlement.ts';
+import {grantsFor, type Earner} from '../../contract/leave-entitlement.ts';
 import {
   chargesFor,
   noTotals,
   statementOf,
   type BalanceRecord,
 } from '../../contract/leave-ledger.ts';
-import {grantDays} from '../../contract/leave-types.ts';
+import {serviceYears} from '../../contract/leave-service.ts';
+import {grantDays, type DatedTerms} from '../../contract/leave-types.ts';
 
 const seeded = {seed: 4857, numRuns: 300};
 const names = {tr: 'Test', en: 'Test'};
 const dateFrom = (first: string, days: number) =>
   fc.nat(days).map(offset => addDays(first, offset));
 
-test('the legal minimum for 2027, by service and age', () => {
+const lawful = {
+  from_year: 0,
+  annual_days: 14,
+  grant_on: 'anniversary',
+  pro_rata: false,
+  carry_cap: null,
+  follows_law: true,
+} as const;
+
+const hiredOn = (hire_date: string | null, more: Partial<Earner> = {}) => ({
+  spells: [{hire_date, leaving_date: null}],
+  gaps: [],
+  birth_date: null,
+  week_share: 1,
+  ...more,
+});
+
+function grantIn(
+  year: number,
+  person: Earner,
+  terms: Partial<DatedTerms> = {},
+) {
+  const grant = grantsFor([{...lawful, ...terms}], person, year, year).get(
+    year,
+  );
+  return grant && `${grant.days} on ${grant.date}`;
+}
+
+test('the legal minimum goes by service and age on the day it is earned', () => {
   const cases = [
-    [null, null, 0],
-    ['2027-03-01', null, 14],
-    ['2022-01-01', null, 14],
-    ['2021-12-31', null, 20],
-    ['2013-01-01', null, 20],
-    ['2012-12-31', null, 26],
-    [null, '2009-06-01', 20],
-    [null, '2008-06-01', 14],
-    [null, '1978-06-01', 14],
-    ['2026-01-01', '1977-12-31', 20],
-    ['2000-01-01', '1970-01-01', 26],
+    [null, null, '14 on 2027-01-01'],
+    ['2027-03-01', null, undefined],
+    ['2022-01-01', null, '14 on 2027-01-01'],
+    ['2021-12-31', null, '20 on 2027-12-31'],
+    ['2013-01-01', null, '20 on 2027-01-01'],
+    ['2012-12-31', null, '26 on 2027-12-31'],
+    ['2026-06-01', '2008-06-02', '20 on 2027-06-01'],
+    ['2026-06-01', '2008-06-01', '14 on 2027-06-01'],
+    ['2026-06-01', '1977-06-02', '14 on 2027-06-01'],
+    ['2026-06-01', '1977-06-01', '20 on 2027-06-01'],
+    ['2000-01-01', '1970-01-01', '26 on 2027-01-01'],
   ] as const;
-  for (const [hire_date, birth_date, days] of cases) {
-    assert.equal(
-      statutoryDays({hire_date, birth_date}, 2027),
-      days,
-      `${hire_date} ${birth_date}`,
-    );
+  for (const [hire_date, birth_date, grant] of cases) {
+    assert.equal(grantIn(2027, hiredOn(hire_date, {birth_date})), grant);
   }
 });
 
 test('a first anniversary comes a year on, and 29 February has one every year', () => {
+  const person = hiredOn('2028-02-29');
+  assert.equal(grantIn(2028, person), undefined);
+  assert.equal(grantIn(2029, person, {annual_days: 16}), '16 on 2029-02-28');
+  assert.equal(grantIn(2036, person, {annual_days: 16}), '20 on 2036-02-29');
+});
+
+test('a pro rata grant counts whole months and the days worked a week', () => {
   const terms = {
-    annual_days: 16,
-    grant_on: 'anniversary',
-    carry_cap: null,
-    follows_law: true,
+    grant_on: 'new_year',
+    pro_rata: true,
+    follows_law: false,
   } as const;
-  const person = {hire_date: '2028-02-29', birth_date: null};
-  assert.equal(grantFor(terms, person, 2028).days, 0);
-  assert.deepEqual(grantFor(terms, person, 2029), {
-    date: '2029-02-28',
-    days: 16,
-  });
-  assert.deepEqual(grantFor(terms, person, 2036), {
-    date: '2036-02-29',
-    days: 20,
-  });
+  const left = {spells: [{hire_date: null, leaving_date: '2027-07-30'}]};
+  for (const [person, days] of [
+    [hiredOn('2027-11-01'), 2.5],
+    [hiredOn('2027-11-02'), 1.5],
+    [hiredOn('2027-12-20'), 0],
+    [hiredOn('2020-05-05', {week_share: 2 / 5}), 6],
+    [hiredOn(null, left), 7],
+  ] as const) {
+    assert.equal(grantIn(2027, person, terms), `${days} on 2027-01-01`);
+  }
+});
+
+test('an entitlement date comes after exactly a year of days that count', () => {
+  const gap = fc
+    .tuple(dateFrom('2020-01-01', 3000), fc.nat(400))
+    .map(([start, days]) => ({
+      start,
+      end: addDays(start, days),
+      cause: 'absence' as const,
+    }));
+  fc.assert(
+    fc.property(
+      dateFrom('2020-03-01', 1000),
+      fc.array(gap, {maxLength: 5}),
+      (hire_date, gaps) => {
+        const years = serviceYears(hiredOn(hire_date, {gaps}), 2034);
+        assert.ok(years.length > 0);
+        for (const {from, date, uncounted} of years) {
+          const dates = eachDate(from, addDays(date, -1));
+          const away = dates.filter(day =>
+            gaps.some(({start, end}) => start <= day && day <= end),
+          );
+          assert.equal(uncounted.absence ?? 0, away.length);
+          assert.ok([365, 366].includes(dates.length - away.length));
+          assert.ok(yearOf(from) < yearOf(date));
+        }
+      },
+    ),
+    {...seeded, numRuns: 40},
+  );
 });
 
 test('two working days skip the weekend and a holiday', () => {
@@ -106,21 +167,19 @@ test('splitting leave at any noon costs the same as taking it whole', () => {
 });
 
 /** Lives through the years a date at a time, as a clerk with a card would. */
-function staysCovered({terms: [terms], employment, booked}: BalanceRecord) {
-  assert.ok(terms);
-  const grants = [2027, 2028, 2029].map(year =>
-    grantFor(terms, employment, year),
-  );
+function staysCovered({terms, earner, booked}: BalanceRecord) {
+  const cap = terms[0]?.carry_cap ?? Infinity;
+  const grants = [...grantsFor(terms, earner, 2027, 2029).values()];
   const events = [
     ...grants.map(grant => ({...grant, order: 0})),
-    ...booked.map(day => ({...day, order: 1})),
+    ...booked.map(day => ({...day, legal_days: 0, order: 1})),
   ].sort((a, b) => a.date.localeCompare(b.date) || a.order - b.order);
-  let held = 0;
-  return events.every(({days, order}) => {
-    held =
+  let [held, legal] = [0, 0];
+  return events.every(({days, legal_days, order}) => {
+    [held, legal] =
       order === 0
-        ? Math.min(held, terms.carry_cap ?? held) + days
-        : held - days;
+        ? [Math.min(held, Math.max(cap, legal)) + days, legal + legal_days]
+        : [held - days, Math.max(0, legal - days)];
     return held >= 0;
   });
 }
@@ -133,8 +192,9 @@ test('a booking fits exactly when living through the years never runs short', ()
   fc.assert(
     fc.property(
       fc.record({
-        annual_days: fc.nat(20),
+        annual_days: fc.nat(30),
         grant_on: fc.constantFrom(...grantDays),
+        pro_rata: fc.boolean(),
         carry_cap: fc.option(fc.nat(10)),
         follows_law: fc.boolean(),
       }),
@@ -142,13 +202,13 @@ test('a booking fits exactly when living through the years never runs short', ()
       fc.array(booking, {minLength: 8, maxLength: 20}),
       (terms, hire_date, bookings) => {
         const record: BalanceRecord = {
-          employment: {
-            hire_date,
-            birth_date: null,
-            first_year: 2027,
-            breaks: [],
-          },
+          earner: hiredOn(hire_date),
+          begins: '2027-01-01',
+          brought_in: false,
           terms: [{...terms, from_year: 0}],
+          kept: [],
+          advances: [],
+          paid_out: [],
           totals: new Map(),
           booked: [],
         };

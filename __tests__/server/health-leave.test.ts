@@ -25,12 +25,16 @@ async function sickLeave() {
   return {...office, leave, id: leave.id, owner};
 }
 
-test('Sick and Maternity are the health types of a new organisation', async () => {
+test('Sick, Maternity and a child’s treatment are the health types of a new organisation', async () => {
   const {admin} = await server.organisation();
   const {items} = await admin.call(leaveTypeApi.list);
   assert.deepEqual(
     items.filter(type => type.health).map(type => type.names.en),
-    ['Sick leave', 'Maternity leave'],
+    [
+      'Sick leave',
+      'Maternity leave',
+      'Treatment of a disabled or chronically ill child',
+    ],
   );
 });
 

@@ -59,7 +59,7 @@ async function assertMatchesLists(person: Client) {
   assert.deepEqual(home.oldest_approvals, pending.slice(0, 3));
   assert.deepEqual(
     home.leave_balances,
-    (await person.call(leaveBalanceApi.list, {})).items,
+    (await person.call(leaveBalanceApi.list, {limit: 1})).items,
   );
   const {entries} = await person.call(leaveCalendarApi.month, {
     period: '2027-03',

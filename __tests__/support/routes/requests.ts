@@ -1,5 +1,6 @@
 import {approvalApi} from '../../../contract/approvals.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
+import {memberApi} from '../../../contract/members.ts';
 import {approve} from '../approvals.ts';
 import {
   admin,
@@ -41,6 +42,18 @@ const ownersBalance = {
   leave_type_id: leaveType('Annual'),
 };
 
+const typeName = call => `${secret(call)} ${call.serial}`;
+
+/** Someone new who has left with annual leave unused. */
+async function leaver(call) {
+  const {id} = await call.office.people.admin.call(memberApi.create, {
+    login: unique('leaver')(call),
+    display_name: 'Test Leaver',
+    leaving_date: '2027-12-31',
+  });
+  return id;
+}
+
 /** New approved leave, which takes the call's own week. */
 async function approvedThisWeek(call) {
   const changes = {start: weekday(0)(call), end: weekday(2)(call)};
@@ -73,6 +86,7 @@ export const requestRecords: RecordKinds = {
   },
   'leave type': {from: 'POST /admin/leave-types'},
   adjustment: {from: 'POST /admin/leave-adjustments', seenBy: teamAndAdmin},
+  'service gap': {from: 'POST /admin/service-gaps'},
   holiday: {from: 'POST /admin/holidays'},
   overtime: {from: 'POST /overtime', seenBy: teamAndAdmin},
   vehicle: {from: 'POST /admin/vehicles'},
@@ -136,10 +150,34 @@ export const requestExamples: Examples = {
     who: admin,
     input: {...ownersBalance, year: 2027, days: 1, reason: secret},
   },
+  'POST /admin/leave-advances': {
+    who: admin,
+    input: {...ownersBalance, days: 0.5, reason: secret},
+  },
+  'POST /admin/leave-payouts': {who: admin, input: {membership_id: leaver}},
+  'GET /admin/service-gaps': {
+    who: admin,
+    input: {membership_id: person('owner')},
+    shows: 'service gap',
+  },
+  'POST /admin/service-gaps': {
+    who: admin,
+    input: {
+      membership_id: person('owner'),
+      start: weekday(0),
+      end: weekday(0),
+      cause: 'absence',
+      reason: secret,
+    },
+  },
+  'DELETE /admin/service-gaps/:id': {
+    who: admin,
+    input: {id: fresh('service gap')},
+  },
   'GET /leave/types': {who: members, shows: 'leave type'},
   'POST /admin/leave-types': {
     who: admin,
-    input: {names: {tr: secret, en: secret}, limit: 'unlimited'},
+    input: {names: {tr: typeName, en: typeName}, limit: 'unlimited'},
   },
   'PATCH /admin/leave-types/:id': {
     who: admin,

@@ -46,7 +46,11 @@ export async function readHome(
     ofTeam: team ? teamTasks(context) : null,
     inbox: approvals(context),
     waiting_requests: listOwnWaiting(context, ownRequestsShown),
-    leave_balances: leaveBalances(context, caller.id),
+    leave_balances: leaveBalances(context, caller.id).then(balances =>
+      balances.filter(
+        ({used, pending}, place) => place === 0 || used + pending > 0,
+      ),
+    ),
     next_leave: nextLeave(context, caller, today),
     next_holiday: nextHoliday(context, caller.org_id, today),
     away_today: teammatesAway(context, today),

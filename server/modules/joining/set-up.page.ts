@@ -36,6 +36,10 @@ const fields: Field[] = [
       en: "Use Turkey's holidays and leave law?",
       tr: 'Türkiye’nin resmî tatilleri ve izin mevzuatı uygulansın mı?',
     },
+    hint: {
+      en: 'With Yes, annual leave is earned on each hire anniversary, by service and age; with No, it is granted on 1 January, in proportion to the months employed.',
+      tr: 'Evet derseniz yıllık izin, her işe giriş yıl dönümünde kıdeme ve yaşa göre hak edilir; Hayır derseniz 1 Ocak’ta, çalışılan aylarla orantılı verilir.',
+    },
     choices: yesOrNo,
     initial: 'yes',
   },

@@ -1,27 +1,38 @@
+import {yearOf} from '../../../contract/dates.ts';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
-import {inEachLanguage} from '../../../contract/language.ts';
+import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
 import type {
   LeaveBalance,
   leaveBalanceApi,
 } from '../../../contract/leave-balances.ts';
 import {daysPhrase} from '../../../contract/leave-count.ts';
-import {roomToDeduct} from '../../../contract/leave-ledger.ts';
+import {
+  nextGrant,
+  roomToDeduct,
+  statementOf,
+} from '../../../contract/leave-ledger.ts';
 import {audit} from '../audit/audit.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import {brokenRule, found, invalidField} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
-import {loadBalanceRecord} from './balance-records.ts';
+import type {EntryRow} from '../../schema/tables/leave.ts';
+import {
+  loadBalanceRecord,
+  type MemberBalanceRecord,
+} from './balance-records.ts';
 import {balanceOf} from './balances.ts';
 import {addEntries} from './entries.ts';
 import {todayOf} from '../../platform/today.ts';
 
 type Adjustment = ParsedInputOf<typeof leaveBalanceApi.adjust>;
+type Advance = ParsedInputOf<typeof leaveBalanceApi.advance>;
 
-async function checkAdjustment(
+async function chosenRecord(
   tx: MemberWriting,
-  {membership_id, leave_type_id, year, days}: Adjustment,
-): Promise<void> {
+  {membership_id, leave_type_id}: Adjustment | Advance,
+): Promise<MemberBalanceRecord> {
+  await loadMemberRow(tx, tx.caller.org_id, membership_id);
   const record = await loadBalanceRecord(tx, membership_id, leave_type_id);
   if (!record) {
     throw invalidField('leave_type_id', {
@@ -29,6 +40,36 @@ async function checkAdjustment(
       tr: 'Yıllık bakiyesi olan bir izin türü seçin.',
     });
   }
+  return record;
+}
+
+/** Stores an administrator's line, logs it, and gives the balance of its year. */
+export async function enterLine(
+  tx: MemberWriting,
+  {membership_id, type}: MemberBalanceRecord,
+  line: Pick<EntryRow, 'kind' | 'year' | 'date' | 'days' | 'reason'>,
+  describe: (name: string) => Phrase,
+): Promise<LeaveBalance> {
+  const {org_id, id: actor_id} = tx.caller;
+  const member = await loadMemberRow(tx, org_id, membership_id);
+  const whose = {org_id, membership_id, leave_type_id: type.id};
+  await addEntries(tx, [{...whose, ...line, actor_id, request_id: null}]);
+  await audit(tx, {
+    area: 'leave',
+    subject_id: membership_id,
+    summary: describe(member.display_name),
+  });
+  tellMembers(tx, [membership_id, member.manager_id], {topics: ['leave']});
+  const record = found(await loadBalanceRecord(tx, membership_id, type.id));
+  return balanceOf(record, todayOf(tx), line.year);
+}
+
+export async function adjustBalance(
+  tx: MemberWriting,
+  input: Adjustment,
+): Promise<LeaveBalance> {
+  const {year, days, reason} = input;
+  const record = await chosenRecord(tx, input);
   const room = roomToDeduct(record, year);
   if (-days > room) {
     const [asked, left] = [daysPhrase(-days), daysPhrase(room)];
@@ -38,35 +79,40 @@ async function checkAdjustment(
     };
     throw brokenRule('insufficient_balance', phrase, 'days');
   }
-}
-
-export async function adjustBalance(
-  tx: MemberWriting,
-  input: Adjustment,
-): Promise<LeaveBalance> {
-  const {membership_id, leave_type_id, year, days, reason} = input;
-  const {org_id, id: actor_id} = tx.caller;
-  const member = await loadMemberRow(tx, org_id, membership_id);
-  await checkAdjustment(tx, input);
-  const date = todayOf(tx);
-  await addEntries(tx, [
-    {...input, org_id, actor_id, date, kind: 'adjustment', request_id: null},
-  ]);
-  const record = found(
-    await loadBalanceRecord(tx, membership_id, leave_type_id),
-  );
   const change = inEachLanguage(
     language =>
       `${record.type.names[language]} ${year}: ${days > 0 ? '+' : ''}${daysPhrase(days)[language]} (${reason})`,
   );
-  await audit(tx, {
-    area: 'leave',
-    subject_id: membership_id,
-    summary: {
-      en: `Adjusted the balance of ${member.display_name}. ${change.en}`,
-      tr: `${member.display_name} için bakiye düzeltildi. ${change.tr}`,
-    },
-  });
-  tellMembers(tx, [membership_id, member.manager_id], {topics: ['leave']});
-  return balanceOf(record, date, year);
+  const line = {year, date: todayOf(tx), days, reason};
+  return enterLine(tx, record, {...line, kind: 'adjustment'}, name => ({
+    en: `Adjusted the balance of ${name}. ${change.en}`,
+    tr: `${name} için bakiye düzeltildi. ${change.tr}`,
+  }));
+}
+
+export async function allowAdvance(
+  tx: MemberWriting,
+  input: Advance,
+): Promise<LeaveBalance> {
+  const record = await chosenRecord(tx, input);
+  const date = todayOf(tx);
+  const year = yearOf(date);
+  const {figures, overdrawn} = statementOf(record, year, date);
+  const room = (nextGrant(record, date)?.days ?? 0) - figures.advance;
+  if (input.days > room) {
+    const most = daysPhrase(Math.max(0, room));
+    const phrase = {
+      en: `An advance must fit into the next grant, which has ${most.en} free.`,
+      tr: `Avans, sıradaki hak edişi aşamaz. Verilebilecek avans: ${most.tr}.`,
+    };
+    throw brokenRule('over_next_grant', phrase, 'days');
+  }
+  const {reason} = input;
+  const asked = daysPhrase(input.days);
+  // The line also covers what was overdrawn, so the balance rises by all that was asked.
+  const line = {year, date, days: input.days + overdrawn, reason};
+  return enterLine(tx, record, {...line, kind: 'advance'}, name => ({
+    en: `Allowed ${name} an advance of ${asked.en} (${reason})`,
+    tr: `${name} için ${asked.tr} avans izin verildi (${reason})`,
+  }));
 }

@@ -9,7 +9,8 @@ import type {
   LedgerLine,
   MemberBalances,
 } from '../../../contract/leave-balances.ts';
-import {statutoryDays} from '../../../contract/leave-entitlement.ts';
+import {sumDays} from '../../../contract/leave-count.ts';
+import type {Grant} from '../../../contract/leave-entitlement.ts';
 import {statementOf, type Statement} from '../../../contract/leave-ledger.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {found, notFound} from '../../platform/http/refusal.ts';
@@ -29,6 +30,7 @@ export function balanceOf(
   return {
     leave_type_id: record.type.id,
     type_names: record.type.names,
+    unit: record.type.unit,
     ...statementOf(record, year, today).figures,
   };
 }
@@ -60,18 +62,11 @@ export async function readableMemberId(
   return memberId;
 }
 
-function lawBehind(
-  {employment: {hire_date}}: MemberBalanceRecord,
-  {grant}: Statement,
-): Phrase {
-  const year = yearOf(grant.date);
-  if (
-    !hire_date ||
-    statutoryDays({hire_date, birth_date: null}, year) < grant.days
-  ) {
+function lawBehind(cause: NonNullable<Grant['raised_by']>): Phrase {
+  if (cause === 'age') {
     return {en: 'Legal minimum by age', tr: 'Yaşa göre yasal alt sınır'};
   }
-  const service = year - yearOf(hire_date);
+  const {service} = cause;
   return {
     en: `Legal minimum for ${service} ${service === 1 ? 'year' : 'years'} of service`,
     tr: `${service} yıllık kıdeme göre yasal alt sınır`,
@@ -91,7 +86,7 @@ function derivedLines(
     [
       'advance',
       figures.next_grant?.date ?? `${figures.year}-12-31`,
-      figures.advance,
+      figures.advance - sumDays(statement.allowed),
     ],
   ];
   return lines
@@ -116,19 +111,25 @@ export async function readLedger(
   const record = found(
     await loadBalanceRecord(context, membership_id, leave_type_id),
   );
-  const {org_id} = context.caller;
-  const recorded = await context.db
-    .selectFrom('leave_entries')
-    .select(['kind', 'date', 'days', 'reason', 'request_id', 'actor_id'])
-    .where(eb => eb.and({org_id, membership_id, leave_type_id, year}))
-    .orderBy('id')
-    .execute();
   const statement = statementOf(record, year, today);
+  const recorded = record.lines
+    .filter(line =>
+      line.kind === 'advance'
+        ? statement.allowed.includes(line)
+        : line.year === year,
+    )
+    .map(({kind, date, days, reason, request_id, actor_id}) => ({
+      kind,
+      date,
+      days,
+      reason,
+      request_id,
+      actor_id,
+    }));
+  const {raised_by} = statement.grant;
   const derived = derivedLines(
     statement,
-    statement.raisedByLaw
-      ? lawBehind(record, statement)[context.language]
-      : null,
+    raised_by && lawBehind(raised_by)[context.language],
   );
   return {
     balance: balanceOf(record, today, year),
@@ -144,23 +145,23 @@ export async function listEveryonesBalances(
 ): Promise<Page<MemberBalances>> {
   const {items, next_cursor} = await listMembers(context, search);
   const people = new Map<string, MemberBalances>(
-    items.map(({id, display_name, staff_no, hire_date, active}) => [
-      id,
-      {
-        membership_id: id,
-        display_name,
-        staff_no,
-        hire_date,
-        active,
-        balances: [],
-      },
-    ]),
+    items.map(
+      ({id, display_name, staff_no, hire_date, leaving_date, active}) => [
+        id,
+        {
+          membership_id: id,
+          display_name,
+          staff_no,
+          hire_date,
+          leaving_date,
+          active,
+          balances: [],
+        },
+      ],
+    ),
   );
   const today = todayOf(context);
-  const records =
-    items.length > 0
-      ? await loadBalanceRecords(context, [...people.keys()])
-      : [];
+  const records = await loadBalanceRecords(context, [...people.keys()]);
   for (const record of records.filter(({type}) => type.active)) {
     people
       .get(record.membership_id)

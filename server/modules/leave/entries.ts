@@ -79,3 +79,14 @@ const takePending = prepared((db, param: Params<{id: string}>) =>
 export async function markTaken({db}: Writing, id: string): Promise<void> {
   await takePending(db, {id});
 }
+
+export async function removePayOut(
+  {db}: Writing,
+  {org_id, id}: {org_id: string; id: string},
+  date: string,
+): Promise<void> {
+  await db
+    .deleteFrom('leave_entries')
+    .where(eb => eb.and({org_id, membership_id: id, kind: 'paid_out', date}))
+    .execute();
+}

@@ -1,12 +1,13 @@
 import {addMonths} from '../../../contract/dates.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
+import {leaveRecordApi} from '../../../contract/leave-records.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {pageOfList, wholeList} from '../../platform/db/paging.ts';
 import {edit, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {adjustBalance} from './adjustments.ts';
+import {adjustBalance, allowAdvance} from './adjustments.ts';
 import {previewLeave} from './assess.ts';
 import {absencesBetween} from './away.ts';
 import {
@@ -18,19 +19,17 @@ import {
 import {leaveAttachments, readDetail} from './detail.ts';
 import {followMembers, followOrganisation} from './follow-changes.ts';
 import {cancelLeave, shortenLeave} from './give-back.ts';
+import {payOut} from './pay-out.ts';
 import {printLeaveForm} from './printed-form.ts';
 import {recountLeave} from './recount.ts';
 import {listRequests} from './requests.queries.ts';
 import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
+import {addGap, listGaps, removeGap} from './service-gaps.ts';
 import {readMonth} from './team-calendar.ts';
-import {todayOf} from '../../platform/today.ts';
+import {thisYear, todayOf} from '../../platform/today.ts';
+import {presentType} from './type-rows.ts';
 import {loadLeaveTypes} from './types.queries.ts';
-import {
-  changeType,
-  createType,
-  presentType,
-  showType,
-} from './types.service.ts';
+import {changeType, createType, showType} from './types.service.ts';
 import {leaversLeave} from './leavers.ts';
 
 export const leaveModule: Module = {
@@ -50,13 +49,18 @@ export const leaveModule: Module = {
     read(leaveBalanceApi.ledger, readLedger),
     read(leaveBalanceApi.everyone, listEveryonesBalances),
     write(leaveBalanceApi.adjust, adjustBalance),
+    write(leaveBalanceApi.advance, allowAdvance),
+    write(leaveBalanceApi.payOut, payOut),
+    read(leaveRecordApi.gaps, listGaps),
+    write(leaveRecordApi.addGap, addGap),
+    write(leaveRecordApi.removeGap, removeGap),
     read(leaveTypeApi.list, async context => {
       const types = await loadLeaveTypes(context, context.caller.org_id);
-      return wholeList(types.map(presentType));
+      return wholeList(types.map(type => presentType(type, thisYear(context))));
     }),
     write(leaveTypeApi.create, createType),
     edit(leaveTypeApi.update, {
-      current: (tx, {id}) => showType(tx, id),
+      current: showType,
       save: changeType,
     }),
     read(leaveCalendarApi.away, async (context, {from = todayOf(context)}) => {

@@ -47,6 +47,7 @@ export async function requestLeave(
     days,
     breakdown,
     note: draft.note ?? '',
+    address: draft.address ?? '',
     status: 'pending',
     filed_by: tx.caller.id,
     changes: [],

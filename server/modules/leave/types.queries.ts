@@ -1,4 +1,4 @@
-import type {MemberReading, Reading} from '../../platform/context.ts';
+import type {MemberReading, Reading, Writing} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {invalidField} from '../../platform/http/refusal.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
@@ -40,4 +40,15 @@ export async function chosenType(
     });
   }
   return type;
+}
+
+export async function storeType(
+  {db}: Writing,
+  type: LeaveTypeRow,
+): Promise<void> {
+  await db
+    .insertInto('leave_types')
+    .values(type)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(type))
+    .execute();
 }

@@ -1,45 +1,30 @@
+import {nameKey} from '../../../contract/departments.ts';
+import {isSameValue} from '../../../contract/edits.ts';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
-import {formatNumber, type Language} from '../../../contract/language.ts';
+import {
+  formatNumber,
+  inEachLanguage,
+  languages,
+  type Language,
+} from '../../../contract/language.ts';
 import {daysPhrase} from '../../../contract/leave-count.ts';
 import type {
   LeaveType,
   leaveTypeApi,
-  YearlyTerms,
+  TypeChanges,
 } from '../../../contract/leave-types.ts';
 import {audit} from '../audit/audit.ts';
-import type {MemberWriting} from '../../platform/context.ts';
-import {newId} from '../../platform/db/ids.ts';
-import {clash, found, invalidField} from '../../platform/http/refusal.ts';
+import type {MemberReading, MemberWriting} from '../../platform/context.ts';
+import {clash, found} from '../../platform/http/refusal.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
 import {thisYear} from '../../platform/today.ts';
-import {loadLeaveTypes} from './types.queries.ts';
+import {releaseGrants} from './kept-grants.ts';
+import {renameInApprovals} from './renamed-types.ts';
+import {changedType, changesGrants, newType, presentType} from './type-rows.ts';
+import {loadLeaveTypes, storeType} from './types.queries.ts';
 
 const maxTypes = 100;
-
-const noTerms: YearlyTerms = {
-  annual_days: 0,
-  grant_on: 'new_year',
-  carry_cap: null,
-  follows_law: false,
-};
-
-export function presentType(row: LeaveTypeRow): LeaveType {
-  const {id, names, limit, event_days, needs_document, health, active} = row;
-  const {annual_days, grant_on, carry_cap, follows_law} =
-    row.terms.at(-1) ?? noTerms;
-  const terms = {annual_days, grant_on, carry_cap, follows_law};
-  return {
-    id,
-    names,
-    limit,
-    event_days,
-    needs_document,
-    health,
-    active,
-    ...terms,
-  };
-}
 
 function describeRules(type: LeaveType, language: Language): string {
   const cap = formatNumber(type.carry_cap ?? 0, language);
@@ -53,6 +38,7 @@ function describeRules(type: LeaveType, language: Language): string {
       en: 'on the hire anniversary',
       tr: 'işe giriş yıl dönümünde',
     },
+    type.pro_rata && {en: 'pro rata', tr: 'orantılı'},
     type.carry_cap !== null && {en: `cap ${cap}`, tr: `devir sınırı ${cap}`},
     type.limit === 'per_event' && {
       en: `${perEvent.en} per event`,
@@ -61,61 +47,66 @@ function describeRules(type: LeaveType, language: Language): string {
     type.limit === 'unlimited' && {en: 'no limit', tr: 'sınırsız'},
     type.needs_document && {en: 'asks for a document', tr: 'belge ister'},
     type.health && {en: 'health data', tr: 'sağlık verisi'},
+    !type.counts_as_service && {en: 'not service', tr: 'kıdeme sayılmaz'},
     !type.active && {en: 'retired', tr: 'kullanım dışı'},
   ]
     .flatMap(rule => (rule ? [rule[language]] : []))
     .join(', ');
 }
 
-async function saveType(
-  tx: MemberWriting,
-  before: LeaveTypeRow,
-  changes: Partial<LeaveType>,
-): Promise<LeaveType> {
-  const {
-    id,
-    names,
-    limit,
-    event_days,
-    needs_document,
-    health,
-    active,
-    ...terms
-  } = {
-    ...presentType(before),
-    ...changes,
-  };
-  if (limit === 'per_event' && event_days === null) {
-    throw invalidField('event_days', {
-      en: 'Enter how many days one event may take.',
-      tr: 'Bir olay için verilecek gün sayısını girin.',
-    });
+function checkName(type: LeaveTypeRow, others: LeaveTypeRow[]): void {
+  for (const language of languages) {
+    const name = type.names[language];
+    const isTaken = others.some(
+      ({id, names}) =>
+        id !== type.id && nameKey(names[language]) === nameKey(name),
+    );
+    if (isTaken) {
+      const phrase = {
+        en: `There is already a leave type called ${name}, in use or retired.`,
+        tr: `${name} adında (kullanımda ya da kullanım dışı) bir izin türü zaten var.`,
+      };
+      throw clash('name_taken', phrase, `names.${language}`);
+    }
   }
-  const from_year = thisYear(tx);
-  const earlier = before.terms.filter(past => past.from_year < from_year);
-  const columns = {
-    names,
-    needs_document,
-    health,
-    active,
-    event_days: limit === 'per_event' ? event_days : null,
-    terms: limit === 'yearly' ? [...earlier, {...terms, from_year}] : [],
-  };
-  await tx.db
-    .insertInto('leave_types')
-    .values({...before, ...columns})
-    .onConflict(conflict => conflict.column('id').doUpdateSet(columns))
-    .execute();
-  const type = presentType({...before, ...columns});
+}
+
+/** Stores a new or changed type, with all that follows from it. */
+export async function saveType(
+  tx: MemberWriting,
+  before: LeaveTypeRow | undefined,
+  after: LeaveTypeRow,
+): Promise<LeaveType> {
+  const {id, org_id, names} = after;
+  const year = thisYear(tx);
+  const isRenamed = !isSameValue(before?.names, names);
+  if (isRenamed) {
+    checkName(after, await loadLeaveTypes(tx, org_id));
+  }
+  await storeType(tx, after);
+  if (before && isRenamed) {
+    await renameInApprovals(tx, after);
+  }
+  if (before && changesGrants(before, after, year)) {
+    await releaseGrants(tx, org_id, year, {leave_type_id: id});
+  }
+  const type = presentType(after, year);
+  const rules = inEachLanguage(language => {
+    const now = describeRules(type, language);
+    const next = type.next_terms;
+    return next
+      ? `${now}; ${next.from_year}: ${describeRules({...type, ...next}, language)}`
+      : now;
+  });
   await audit(tx, {
     area: 'leave',
     subject_id: id,
     summary: {
-      en: `Set the leave type ${names.en}: ${describeRules(type, 'en')}`,
-      tr: `${names.tr} türü kaydedildi: ${describeRules(type, 'tr')}`,
+      en: `Set the leave type ${names.en}: ${rules.en}`,
+      tr: `${names.tr} türü kaydedildi: ${rules.tr}`,
     },
   });
-  tellOrganisation(tx, before.org_id, {topics: ['leave', 'attachments']});
+  tellOrganisation(tx, org_id, {topics: ['leave', 'attachments', 'approvals']});
   return type;
 }
 
@@ -129,35 +120,33 @@ export async function createType(
       tr: `Bir kurumda en fazla ${maxTypes} izin türü olabilir.`,
     });
   }
-  const blank: LeaveTypeRow = {
-    id: newId(),
-    org_id: tx.caller.org_id,
+  const blank = newType(tx.caller.org_id, {
     names: fields.names,
     limit: fields.limit,
-    terms: [],
-    event_days: null,
-    needs_document: false,
-    health: false,
-    active: true,
-  };
-  return saveType(tx, blank, fields);
+  });
+  return saveType(tx, undefined, changedType(blank, fields, thisYear(tx)));
 }
 
-async function loadType(tx: MemberWriting, id: string): Promise<LeaveTypeRow> {
-  const types = await loadLeaveTypes(tx, tx.caller.org_id);
+export async function loadType(
+  context: MemberReading,
+  id: string,
+): Promise<LeaveTypeRow> {
+  const types = await loadLeaveTypes(context, context.caller.org_id);
   return found(types.find(type => type.id === id));
 }
 
+/** The type with the terms of the year that an edit is for. */
 export async function showType(
   tx: MemberWriting,
-  id: string,
-): Promise<LeaveType> {
-  return presentType(await loadType(tx, id));
+  {id, from_year = thisYear(tx)}: TypeChanges,
+): Promise<LeaveType & {from_year: number}> {
+  return {...presentType(await loadType(tx, id), from_year), from_year};
 }
 
 export async function changeType(
   tx: MemberWriting,
-  changes: ParsedInputOf<typeof leaveTypeApi.update>,
+  changes: TypeChanges,
 ): Promise<LeaveType> {
-  return saveType(tx, await loadType(tx, changes.id), changes);
+  const before = await loadType(tx, changes.id);
+  return saveType(tx, before, changedType(before, changes, thisYear(tx)));
 }

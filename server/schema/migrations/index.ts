@@ -28,6 +28,8 @@ import apiTokensAndMail from './26-api-tokens-and-mail.ts';
 import leaveChains from './27-leave-chains.ts';
 import taskGroups from './28-task-groups.ts';
 import leaving from './29-leaving.ts';
+import leaveTerms from './30-leave-terms.ts';
+import keptGrants from './31-kept-grants.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -63,4 +65,6 @@ export const migrations: Record<string, Migration> = {
   '27-leave-chains': leaveChains,
   '28-task-groups': taskGroups,
   '29-leaving': leaving,
+  '30-leave-terms': leaveTerms,
+  '31-kept-grants': keptGrants,
 };

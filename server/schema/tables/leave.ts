@@ -5,18 +5,22 @@ import type {
   recordedKinds,
 } from '../../../contract/leave-balances.ts';
 import type {CountedDay, LeaveSpan} from '../../../contract/leave-count.ts';
-import type {DatedTerms, ServiceBreak} from '../../../contract/leave-ledger.ts';
-import type {LeaveType} from '../../../contract/leave-types.ts';
+import type {KeptGrant} from '../../../contract/leave-ledger.ts';
+import type {EnteredGap} from '../../../contract/leave-records.ts';
+import type {DatedTerms, LeaveType} from '../../../contract/leave-types.ts';
 import type {LeaveChange} from '../../../contract/leave.ts';
 
 export interface LeaveTypeRow extends Pick<
   LeaveType,
   | 'id'
   | 'names'
+  | 'unit'
   | 'limit'
   | 'event_days'
   | 'needs_document'
   | 'health'
+  | 'counts_as_service'
+  | 'road_leave'
   | 'active'
 > {
   org_id: string;
@@ -33,6 +37,8 @@ export interface LeaveRow extends LeaveSpan {
   /** Each date as it was counted, which later calendars do not rewrite. */
   breakdown: CountedDay[];
   note: string;
+  /** Where the person can be reached. Only the printed form shows it. */
+  address: string;
   status: RequestStatus;
   filed_by: string;
   changes: LeaveChange[];
@@ -53,12 +59,19 @@ interface OfMember {
   org_id: string;
 }
 
+export type ServiceGapRow = OfMember & EnteredGap;
+
+export type KeptGrantRow = OfMember & KeptGrant & {leave_type_id: string};
+
 export interface LeaveTables {
   holidays: Holiday & {org_id: string};
   holiday_warnings: {org_id: string; year: number};
   leave_types: LeaveTypeRow;
   leave_requests: LeaveRow;
   leave_entries: EntryRow;
-  service_breaks: OfMember & {breaks: ServiceBreak[]};
+  service_gaps: ServiceGapRow;
+  kept_grants: KeptGrantRow;
+  /** Organisations whose administrators have yet to accept or decline the default terms. */
+  leave_terms_offers: {org_id: string};
   calendar_feeds: OfMember & {token_hash: string; created_at: string};
 }

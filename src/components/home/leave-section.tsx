@@ -23,7 +23,7 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
   const language = useLanguage();
   const format = useFormat();
   const go = useGo();
-  const {type_names, remaining, pending, used} = balance;
+  const {type_names, remaining, pending, used, next_grant} = balance;
   const parts = [
     {flex: Math.max(0, remaining), backgroundColor: colors.primary},
     {flex: pending, backgroundColor: tones.warning.text},
@@ -31,7 +31,13 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
   ];
   const details = [
     pending > 0 && t('home.leave.pending', {days: format.days(pending)}),
-    t('home.leave.used', {days: format.days(used)}),
+    (used > 0 || !next_grant) &&
+      t('home.leave.used', {days: format.days(used)}),
+    next_grant &&
+      t('leave.balance.nextGrant', {
+        days: format.days(next_grant.days),
+        date: format.date(next_grant.date),
+      }),
   ];
   return (
     <Touchable role="button" onPress={() => go.toTab('Leave')}>

@@ -48,6 +48,7 @@ function Fields({by, types}: Props & {types: LeaveType[]}): ReactNode {
     end: '',
     half: null,
     note: '',
+    address: '',
   });
   const {control} = form;
   const draft = useWatch({control});
@@ -103,6 +104,14 @@ function Fields({by, types}: Props & {types: LeaveType[]}): ReactNode {
         label={t('leave.note')}
         hint={type?.health ? t('leave.document.yoursOnly') : undefined}
       />
+      {type?.id === types[0]?.id && (
+        <TextField
+          control={control}
+          name="address"
+          label={t('leave.address')}
+          hint={t('leave.addressHint')}
+        />
+      )}
       <Muted variant="labelLarge">
         {t(
           type?.needs_document

@@ -27,6 +27,8 @@ const icons: Record<LedgerLine['kind'], string> = {
   advance: 'calendar-arrow-left',
   advance_repaid: 'calendar-arrow-right',
   opening: 'book-open-outline',
+  brought_in: 'book-open-outline',
+  paid_out: 'cash-check',
   adjustment: 'pencil-outline',
   pending: 'clock-outline',
   taken: 'beach',

@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import {endpoint} from './endpoint.ts';
+import {
+  byId,
+  date,
+  endsAfterStart,
+  id,
+  nothing,
+  pageOf,
+  requiredText,
+} from './fields.ts';
+import {gapCauses} from './leave-service.ts';
+
+const enteredGap = z.object({
+  id,
+  start: z.string(),
+  end: z.string(),
+  cause: z.enum(gapCauses),
+  reason: z.string(),
+});
+
+/** Days that HR says do not count as service. */
+export type EnteredGap = z.output<typeof enteredGap>;
+
+export const leaveRecordApi = {
+  gaps: endpoint({
+    method: 'GET',
+    path: '/admin/service-gaps',
+    summary:
+      "The days that HR entered as not counting towards a person's service",
+    access: ['admin'],
+    input: z.object({membership_id: id}),
+    reply: pageOf(enteredGap),
+    topics: ['leave'],
+    confidential: true,
+  }),
+  addGap: endpoint({
+    method: 'POST',
+    path: '/admin/service-gaps',
+    summary:
+      'Enter days that do not count as service, which postpones anniversaries',
+    access: ['admin'],
+    input: z
+      .object({
+        membership_id: id,
+        start: date,
+        end: date,
+        cause: z.enum(gapCauses),
+        reason: requiredText(500),
+      })
+      .refine(({start, end}) => start <= end, endsAfterStart),
+    reply: enteredGap,
+    topics: ['leave'],
+    labels: {cause: {en: 'Cause', tr: 'Neden'}},
+  }),
+  removeGap: endpoint({
+    method: 'DELETE',
+    path: '/admin/service-gaps/:id',
+    summary: 'Count those days as service again',
+    access: ['admin'],
+    input: byId,
+    reply: nothing,
+    topics: ['leave'],
+  }),
+};
