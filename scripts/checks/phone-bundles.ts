@@ -1,4 +1,10 @@
-import {mkdirSync, rmSync, statSync} from 'node:fs';
+import {
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import {join} from 'node:path';
 import {root} from '../project.ts';
 import {runEach, type StepLog} from './step.ts';
@@ -16,16 +22,27 @@ const codegen =
   'node_modules/react-native/scripts/generate-codegen-artifacts.js';
 const outDir = join(root, '.cache/phone-bundles');
 
-const hermescBuilds: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const systemFolders: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
 };
 
+const systemFolder = systemFolders[process.platform] ?? 'linux64-bin';
 const hermesc = join(
   root,
   'node_modules/hermes-compiler/hermesc',
-  hermescBuilds[process.platform] ?? 'linux64-bin/hermesc',
+  systemFolder,
+  'hermesc',
 );
+
+/** The last Hermes VM that Meta published as a program. The phones' is newer. */
+const hermes = join(
+  root,
+  'node_modules/hermes-engine-cli',
+  systemFolder,
+  'hermes',
+);
+const standIns = join(root, 'scripts/checks/hermes-stand-ins.js');
 
 async function checkAutolinking(log: StepLog): Promise<void> {
   const config: Autolinking = JSON.parse(await log.node([cli, 'config']));
@@ -40,6 +57,29 @@ async function checkAutolinking(log: StepLog): Promise<void> {
     }
   }
   log.notes.push(`${libraries.length} native libraries`);
+}
+
+/** Runs the bundle on Hermes until it has drawn the screen of a first launch. */
+async function start(
+  platform: Platform,
+  script: string,
+  log: StepLog,
+): Promise<void> {
+  const whole = `${script}.with-stand-ins.js`;
+  writeFileSync(
+    whole,
+    [
+      readFileSync(standIns, 'utf8'),
+      readFileSync(script, 'utf8'),
+      'launchApp();',
+    ].join('\n'),
+  );
+  const output = await log.run(hermes, ['-w', '-O0', '-lazy', whole]);
+  if (!/^drawn: .*Sunucu adresi/m.test(output) || /^error: /m.test(output)) {
+    throw new Error(
+      `The ${platform} bundle did not start on Hermes:\n${output}`,
+    );
+  }
 }
 
 async function compile(platform: Platform, log: StepLog): Promise<void> {
@@ -68,6 +108,7 @@ async function compile(platform: Platform, log: StepLog): Promise<void> {
     bytecode,
     script,
   ]);
+  await start(platform, script, log);
   log.notes.push(
     `${platform} ${(statSync(bytecode).size / 1e6).toFixed(2)} MB`,
   );
