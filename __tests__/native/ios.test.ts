@@ -175,3 +175,10 @@ test('plain HTTP is refused, and the cache stays out of the shared folder', () =
   // MMKV moves its files into the group that this key names.
   assert.equal(info.AppGroupIdentifier, undefined);
 });
+
+test('every pod target, resource bundles too, is raised to the least iOS version', () => {
+  assert.match(
+    read('ios/Podfile'),
+    /react_native_post_install[^]*pods_project\.targets[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
+});
