@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {isTimeZone} from './dates.ts';
 import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
-import {id, nothing, requiredText, saying} from './fields.ts';
+import {id, nothing, requiredText, saying, text} from './fields.ts';
 import {languages} from './language.ts';
 
 /** 1 is Monday and 7 is Sunday. */
@@ -60,6 +60,7 @@ export type Organisation = z.output<typeof organisation>;
 const labels = {
   locale: {en: 'Language', tr: 'Dil'},
   country: {en: 'Country', tr: 'Ülke'},
+  privacy_notice: {en: 'Privacy notice', tr: 'Aydınlatma metni'},
 };
 
 export const organisationApi = {
@@ -70,6 +71,16 @@ export const organisationApi = {
     access: 'member',
     input: nothing,
     reply: organisation,
+    topics: ['organisation'],
+  }),
+  privacyNotices: endpoint({
+    method: 'GET',
+    path: '/privacy-notices',
+    summary:
+      'The privacy notices that organisations on this server have published',
+    access: 'public',
+    input: nothing,
+    reply: z.object({items: z.array(z.object({org_id: id, text: z.string()}))}),
     topics: ['organisation'],
   }),
   create: endpoint({
@@ -85,7 +96,8 @@ export const organisationApi = {
   update: editEndpoint({
     method: 'PATCH',
     path: '/admin/organisation',
-    summary: 'Change the name, language, time zone or work week',
+    summary:
+      'Change the name, language, time zone, work week or privacy notice',
     access: ['admin'],
     input: z
       .object({
@@ -93,6 +105,8 @@ export const organisationApi = {
         locale: z.enum(languages),
         time_zone: timeZone,
         work_days: workDays,
+        /** Anyone can read it, signed in or not. Empty for the app's own notice. */
+        privacy_notice: text(20_000),
       })
       .partial(),
     reply: organisation,

@@ -159,6 +159,7 @@ export const accountExamples: Examples = {
   'POST /admin/mail-problems/retry': {who: admin},
   'DELETE /admin/mail-problems/:id': {who: admin, input: {id: refusedMail}},
 
+  'GET /privacy-notices': {who: anyone},
   'GET /organisation': {who: members},
   'POST /admin/organisations': {
     who: ['operator'],

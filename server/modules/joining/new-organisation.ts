@@ -19,6 +19,7 @@ export async function createOrganisation(
 ): Promise<Organisation> {
   const organisation: OrganisationRow = {
     work_week_confirmed: false,
+    privacy_notice: '',
     ...fields,
     id: newId(),
     created_at: tx.now.toISOString(),

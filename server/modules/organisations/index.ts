@@ -1,7 +1,7 @@
 import {organisationApi} from '../../../contract/organisations.ts';
 import {edit, read} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {loadOrganisation} from './organisations.queries.ts';
+import {loadOrganisation, publishedNotices} from './organisations.queries.ts';
 import {
   presentOrganisation,
   updateOrganisation,
@@ -14,6 +14,9 @@ export const organisationsModule: Module = {
         await loadOrganisation(context, context.caller.org_id),
       ),
     ),
+    read(organisationApi.privacyNotices, async context => ({
+      items: await publishedNotices(context),
+    })),
     edit(organisationApi.update, {
       current: tx => loadOrganisation(tx, tx.caller.org_id),
       save: updateOrganisation,

@@ -17,3 +17,14 @@ export async function loadOrganisation(
 export function allOrganisations({db}: Reading): Promise<OrganisationRow[]> {
   return db.selectFrom('organisations').selectAll().execute();
 }
+
+export function publishedNotices({
+  db,
+}: Reading): Promise<{org_id: string; text: string}[]> {
+  return db
+    .selectFrom('organisations')
+    .select(['id as org_id', 'privacy_notice as text'])
+    .where('privacy_notice', '!=', '')
+    .orderBy('id')
+    .execute();
+}

@@ -42,13 +42,25 @@ export async function updateOrganisation(
     .execute();
   await organisationChanged(tx, {before, after});
   const values = `${after.name}, ${after.time_zone}, ${after.work_days.join(' ')}`;
-  await audit(tx, {
-    area: 'organisation',
-    subject_id: after.id,
-    summary: {
-      en: `Set the name, time zone and work days: ${values}`,
-      tr: `Ad, saat dilimi ve çalışma günleri belirlendi: ${values}`,
-    },
-  });
+  const {privacy_notice, ...settings} = changes;
+  const entry = {area: 'organisation', subject_id: after.id} as const;
+  if (privacy_notice !== undefined) {
+    await audit(tx, {
+      ...entry,
+      summary: {
+        en: 'Set the privacy notice',
+        tr: 'Aydınlatma metni belirlendi',
+      },
+    });
+  }
+  if (Object.keys(settings).length > 0) {
+    await audit(tx, {
+      ...entry,
+      summary: {
+        en: `Set the name, time zone and work days: ${values}`,
+        tr: `Ad, saat dilimi ve çalışma günleri belirlendi: ${values}`,
+      },
+    });
+  }
   return presentOrganisation(after);
 }

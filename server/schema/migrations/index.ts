@@ -30,6 +30,7 @@ import taskGroups from './28-task-groups.ts';
 import leaving from './29-leaving.ts';
 import leaveTerms from './30-leave-terms.ts';
 import keptGrants from './31-kept-grants.ts';
+import privacyNotice from './32-privacy-notice.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -67,4 +68,5 @@ export const migrations: Record<string, Migration> = {
   '29-leaving': leaving,
   '30-leave-terms': leaveTerms,
   '31-kept-grants': keptGrants,
+  '32-privacy-notice': privacyNotice,
 };

@@ -1,6 +1,9 @@
 import type {Organisation} from '../../../contract/organisations.ts';
 
-export type OrganisationRow = Organisation & {created_at: string};
+export type OrganisationRow = Organisation & {
+  privacy_notice: string;
+  created_at: string;
+};
 
 export interface OrganisationsTables {
   organisations: OrganisationRow;

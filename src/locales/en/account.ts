@@ -74,4 +74,14 @@ export const account = {
     hint: 'Check the link, or start again from the beginning.',
     action: 'Go to the home page',
   },
+  privacy: {
+    title: 'Privacy notice',
+    ofApp: 'What the app does with your data',
+    notLoaded:
+      'The organisation’s own notice could not be loaded. Connect and open this again.',
+    field: 'Your organisation’s notice',
+    hint: 'Anyone can read it from the sign-in screen. Name the data controller, the purposes, the legal grounds, the recipients and people’s rights.',
+    standard:
+      'Your organisation runs this app’s server and is responsible for your data. The app has no advertising or tracking, and sends nothing to its makers.\n\nThe server keeps your name, contact and employment details, tasks, requests, payslips, messages and files, the devices that you sign in on, and a log of changes. Leave records may include health information. Colleagues see these as their roles allow. If your organisation has set them up, data also goes to its e-mail, file storage, sign-in and assistant services.\n\nThis device keeps a copy for use with no signal. Signing out removes that copy. The camera, photos and files are used only when you attach something.\n\nYou can ask for your account to be deleted in Settings; leave and payroll records stay. To see or correct your data, or to learn how long it is kept, ask your organisation’s HR.',
+  },
 };

@@ -77,4 +77,13 @@ export const account: typeof english = {
     hint: 'Bağlantıyı kontrol edin veya ana sayfadan devam edin.',
     action: 'Ana sayfaya git',
   },
+  privacy: {
+    title: 'Aydınlatma metni',
+    ofApp: 'Uygulama verilerinizi nasıl kullanır?',
+    notLoaded: 'Kurumun kendi metni yüklenemedi. Bağlantı kurup yeniden açın.',
+    field: 'Kurumunuzun aydınlatma metni',
+    hint: 'Giriş ekranından herkes okuyabilir. Veri sorumlusunu, işleme amaçlarını, hukuki sebepleri, aktarılan tarafları ve KVKK kapsamındaki hakları belirtin.',
+    standard:
+      'Bu uygulamanın sunucusunu kurumunuz işletir; veri sorumlusu kurumunuzdur. Uygulamada reklam ve izleme yoktur, geliştiricilerine hiçbir veri gönderilmez.\n\nSunucuda adınız, iletişim ve özlük bilgileriniz, görevleriniz, talepleriniz, bordrolarınız, mesajlarınız, dosyalarınız, giriş yaptığınız cihazlar ve değişiklik kayıtları tutulur. İzin kayıtları sağlık bilgisi içerebilir. Çalışma arkadaşlarınız bunları rollerinin izin verdiği ölçüde görür. Kurumunuz kullanıyorsa veriler e-posta, dosya depolama, giriş ve asistan hizmetlerine de aktarılır.\n\nBağlantı yokken çalışabilmeniz için bu cihazda bir kopya saklanır. Çıkış yaptığınızda bu kopya silinir. Kamera, fotoğraflar ve dosyalar yalnızca siz ek eklerken kullanılır.\n\nHesabınızın silinmesini Ayarlar’dan isteyebilirsiniz; izin ve bordro kayıtları saklanır. Verilerinizi görmek, düzeltmek ya da saklama süresini öğrenmek için kurumunuzun İK birimine başvurun.',
+  },
 };

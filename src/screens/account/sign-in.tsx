@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EntryFrame} from '../../components/account/entry-frame';
+import {PublicPrivacyNotice} from '../../components/account/privacy-notice';
 import {Button} from '../../components/button';
 import {Notice} from '../../components/notice';
 import {Muted} from '../../components/text';
@@ -20,6 +21,7 @@ export function SignIn(): ReactNode {
   const problem = useSignInProblem();
   const server = useServerAddress();
   const [start, busy] = useAction(() => dispatch(signIn()));
+  const [showsPrivacy, setShowsPrivacy] = useState(false);
   return (
     <EntryFrame
       screen="SignIn"
@@ -37,6 +39,12 @@ export function SignIn(): ReactNode {
           <Muted style={layout.centredText}>{server.address}</Muted>
         </>
       )}
+      <Button onPress={() => setShowsPrivacy(true)}>
+        {t('account.privacy.title')}
+      </Button>
+      {showsPrivacy ? (
+        <PublicPrivacyNotice onDismiss={() => setShowsPrivacy(false)} />
+      ) : null}
     </EntryFrame>
   );
 }

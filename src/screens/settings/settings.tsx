@@ -6,6 +6,7 @@ import {useSignOut} from '../../components/account/use-sign-out';
 import {ChoiceRow, Row, RowGroup} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {PasswordDialog} from '../../components/settings/password-dialog';
+import {PrivacyRow} from '../../components/settings/privacy-row';
 import {Muted} from '../../components/text';
 import {
   chooseLanguage,
@@ -82,6 +83,7 @@ export default function Settings(): ReactNode {
       </RowGroup>
       <RowGroup title={t('settings.about')}>
         <ScreenRow name="HelpTopics" icon="help-circle-outline" />
+        <PrivacyRow />
         <Row
           icon="information-outline"
           title={t('settings.version')}
