@@ -113,6 +113,14 @@ test('photos wait through a reload with no signal, and arrive once', async () =>
   await pictures(page).waitFor();
   await page.evaluate('navigator.serviceWorker.ready');
   await page.context().setOffline(true);
+  // As in a private Safari tab.
+  await page.evaluate(`{
+    const {put} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (value instanceof Blob) throw new DOMException('No Blobs', 'UnknownError');
+      return put.call(this, value, key);
+    };
+  }`);
   const camera = await choose(page, 'Camera', {'fault.jpg': photo});
   assert.equal(await camera.element().getAttribute('capture'), 'environment');
   await choose(page, 'Gallery', {'blurred.jpg': photo});

@@ -22,6 +22,8 @@ export function keepFilesInMemory(): void {
   memoryOnly = true;
 }
 
+export const areFilesInMemory = (): boolean => memoryOnly;
+
 function storeOf(uri: string): UseStore {
   return uri.startsWith('kept/') ? kept : cached;
 }
@@ -33,9 +35,15 @@ export function holdBlob(content: Blob, {name, mime}: FileLabel): LocalFile {
   return {uri, name, mime, size: content.size};
 }
 
-export async function contentOf(file: LocalFile): Promise<Blob> {
+async function find(uri: string, type: string): Promise<Blob | undefined> {
+  // Version 0.1 stored Blobs, and those may still be waiting to be sent.
   const content =
-    temporary.get(file.uri) ?? (await get<Blob>(file.uri, storeOf(file.uri)));
+    temporary.get(uri) ?? (await get<ArrayBuffer | Blob>(uri, storeOf(uri)));
+  return content instanceof ArrayBuffer ? new Blob([content], {type}) : content;
+}
+
+export async function contentOf(file: LocalFile): Promise<Blob> {
+  const content = await find(file.uri, file.mime);
   if (!content) {
     throw new MissingFileError(file);
   }
@@ -46,11 +54,11 @@ async function move(file: LocalFile, uri: string): Promise<LocalFile> {
   // A picked File only points at the disk, where the original may change or
   // be deleted while the copy waits. Its bytes do not.
   const bytes = await (await contentOf(file)).arrayBuffer();
-  const copy = new Blob([bytes], {type: file.mime});
   if (memoryOnly) {
-    temporary.set(uri, copy);
+    temporary.set(uri, new Blob([bytes], {type: file.mime}));
   } else {
-    await set(uri, copy, storeOf(uri));
+    // A private Safari tab can store bytes, but not a Blob.
+    await set(uri, bytes, storeOf(uri));
   }
   if (file.uri !== uri) {
     temporary.delete(file.uri);
@@ -74,7 +82,7 @@ export const localFiles: LocalFiles = {
 
   async findCached(key, {name, mime}) {
     const uri = `cached/${key}`;
-    const content = temporary.get(uri) ?? (await get<Blob>(uri, cached));
+    const content = await find(uri, mime);
     return content && {uri, name, mime, size: content.size};
   },
 

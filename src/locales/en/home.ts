@@ -85,4 +85,9 @@ export const home = {
       performance: 'Performance',
     },
   },
+  install: {
+    ios: 'Add this app to your home screen: tap Share, then Add to Home Screen, and sign in there. Otherwise the browser may delete unsent work after a week.',
+    android:
+      'Add this app to your home screen: open the browser’s menu, then Add to Home screen. Otherwise the browser may delete unsent work when space runs low.',
+  },
 };

@@ -87,4 +87,9 @@ export const home: typeof english = {
       performance: 'Performans',
     },
   },
+  install: {
+    ios: 'Uygulamayı ana ekranınıza ekleyin: Paylaş’a, ardından Ana Ekrana Ekle’ye dokunun ve orada giriş yapın. Aksi hâlde tarayıcı, gönderilmemiş kayıtları bir hafta sonra silebilir.',
+    android:
+      'Uygulamayı ana ekranınıza ekleyin: tarayıcının menüsünden Ana ekrana ekle’yi seçin. Aksi hâlde tarayıcı, yer azaldığında gönderilmemiş kayıtları silebilir.',
+  },
 };

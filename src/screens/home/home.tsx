@@ -11,6 +11,7 @@ import {AnnouncementsSection} from '../../components/home/announcements-section'
 import {DaySummary} from '../../components/home/day-summary';
 import {LeaveSection} from '../../components/home/leave-section';
 import {QuickActionsSection} from '../../components/home/quick-actions-section';
+import {InstallHint} from '../../components/home/install-hint';
 import {Panel} from '../../components/home/section';
 import {TasksSection} from '../../components/home/tasks-section';
 import {Loaded} from '../../components/loaded';
@@ -102,6 +103,7 @@ export default function Home(): ReactNode {
                 <AnnouncementRow key={item.id} item={item} onTop />
               ))}
             </Panel>
+            <InstallHint />
             <SetUpCard />
             <Sections home={home} />
           </View>

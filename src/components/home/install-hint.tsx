@@ -1,0 +1,2 @@
+/** The phone app is installed already. */
+export const InstallHint = (): null => null;
