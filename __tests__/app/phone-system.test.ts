@@ -167,13 +167,24 @@ describe('a payslip', () => {
 
   test('is on the disk only while it is on screen', async () => {
     const app = await viewing();
+    const view = () => app.screen.UNSAFE_getByType('Pdf');
+    const opened = await eventually(view);
+    expect(app.tray.system.hideFromPictures).toHaveBeenLastCalledWith(true);
     await app.act(app.goToBackground);
     await pdfs(0);
     await app.act(app.comeToFront);
     await app.screen.findByRole('button', {name: 'Share'});
     await pdfs(1);
-    await app.act(app.pressBack);
+    // Closing the view while it draws can crash Android.
+    expect(view() === opened).toBe(true);
+    await app.act(() => {
+      view().props.onPageChanged(1, 1);
+      app.pressBack();
+      expect(shownScreen()).toBe('PayslipViewer');
+    });
+    await arrivesAt('Payslips');
     await pdfs(0);
+    expect(app.tray.system.hideFromPictures).toHaveBeenLastCalledWith(false);
   });
 
   test('stays for the app that it is shared with, and goes afterwards', async () => {

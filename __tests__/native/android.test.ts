@@ -12,6 +12,9 @@ const kotlin = name => read(`${main}/java/com/hrtaskapproval/${name}.kt`);
 const permission =
   /<uses-permission\s+android:name="android\.permission\.(\w+)"/g;
 
+const networkRules = build =>
+  read(`android/app/src/${build}/res/xml/network_security_config.xml`);
+
 function libraryManifests() {
   const {devDependencies} = JSON.parse(read('package.json'));
   return Object.keys(devDependencies)
@@ -42,7 +45,8 @@ test('with its libraries merged in, the app asks for these permissions only', ()
 
 test('a release has no backup, no cleartext and no debug key', () => {
   assert.match(manifest, /android:allowBackup="false"/);
-  assert.match(manifest, /usesCleartextTraffic="\$\{usesCleartextTraffic\}"/);
+  assert.match(networkRules('main'), /cleartextTrafficPermitted="false"/);
+  assert.match(networkRules('debug'), /cleartextTrafficPermitted="true"/);
   assert.doesNotMatch(
     read('android/app/build.gradle'),
     /signingConfigs\.debug/,
@@ -67,12 +71,45 @@ test('the share target takes one file or many, and knows the size limit', () => 
   assert.ok(kotlin('ShareActivity').includes(`BYTES = ${maxAttachmentBytes}L`));
 });
 
-test("the foreground service is the notification library's own, with a type", () => {
-  const [service] = captures(
+test("a company's own certificate authority is trusted", () => {
+  assert.match(
     manifest,
-    /<service\s+android:name="([\w.]+)"[^>]*"specialUse"/g,
+    /networkSecurityConfig="@xml\/network_security_config"/,
   );
-  assert.ok(libraryManifests().some(text => text.includes(`"${service}"`)));
+  assert.deepEqual(captures(networkRules('main'), /src="(\w+)"/g), [
+    'system',
+    'user',
+  ]);
+});
+
+test('the connection service has a type, and starts again after a reboot', () => {
+  assert.match(manifest, /name="\.ConnectionService"[^>]*"specialUse"/);
+  assert.match(manifest, /"\.RestartReceiver"[^/]*action\.BOOT_COMPLETED/);
+  const code = filesUnder(`${main}/java`).map(read).join();
+  for (const name of captures(manifest, /android:name="\.(\w+)"/g)) {
+    assert.ok(code.includes(`class ${name} `), name);
+  }
+});
+
+test('Kotlin and JavaScript agree on the names that they share', () => {
+  const alerts = read('src/services/push-alerts.ts');
+  const [task] = captures(kotlin('ConnectionService'), /TaskConfig\("(\w+)"/g);
+  assert.ok(alerts.includes(`registerHeadlessTask('${task}'`), task);
+  const [channel] = captures(
+    kotlin('ConnectionService'),
+    /Builder\(this, "(\w+)"/g,
+  );
+  assert.ok(alerts.includes(`id: '${channel}'`), channel);
+  const module = kotlin('AndroidSystemModule');
+  const declared = read('src/services/android-system.ts');
+  assert.deepEqual(
+    captures(module, /NAME = "(\w+)"/g),
+    captures(declared, /NativeModules\.(\w+)/g),
+  );
+  assert.deepEqual(
+    captures(module, /@ReactMethod\s+fun (\w+)/g),
+    captures(declared, /^ {2}(\w+)\(/gm),
+  );
 });
 
 test('every resource that is named exists', () => {

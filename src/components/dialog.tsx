@@ -1,6 +1,7 @@
 import {type ReactNode, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog} from 'react-native-paper';
+import {useFieldInView} from '../hooks/use-field-in-view';
 import {layout, space} from '../styles';
 import {useAppTheme} from '../themes';
 import {Overlay} from './overlay';
@@ -30,6 +31,7 @@ function Box({
   children,
 }: Props): ReactNode {
   const {background, outlineVariant} = useAppTheme().colors;
+  const fieldInView = useFieldInView();
   return (
     <PaperDialog
       visible={useFadeIn()}
@@ -41,6 +43,7 @@ function Box({
       <PaperDialog.Title aria-level={2}>{title}</PaperDialog.Title>
       {scroll ? (
         <ScrollView
+          {...fieldInView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}

@@ -5,10 +5,12 @@ import {
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDueReminders} from '../components/notifications/use-due-reminders';
 import {useNotificationWork} from '../components/notifications/use-notification-work';
 import {TaskLookupsProvider} from '../components/tasks/task-lookups';
 import {useScreenText} from '../context/language';
 import {useTasksInBackground} from '../screens/tasks/use-tasks-in-background';
+import {drafts} from '../services/drafts';
 import {useMembership} from '../store/session';
 import {layout, useIsWide} from '../styles';
 import {useAppTheme} from '../themes';
@@ -33,6 +35,7 @@ const screens = routes.map(declared => (
 function BackgroundWork(): ReactNode {
   useTasksInBackground();
   useNotificationWork();
+  useDueReminders();
   return null;
 }
 
@@ -55,7 +58,11 @@ export function Workspace(): ReactNode {
   const theme = useAppTheme();
   const textOf = useScreenText();
   const wide = useIsWide();
-  const hasSwitched = useHasSwitched(useMembership().org_id);
+  const orgId = useMembership().org_id;
+  const hasSwitched = useHasSwitched(orgId);
+  const [interrupted] = useState(() => drafts.recover(orgId));
+  const saveScreens = (): void =>
+    drafts.saveScreens(orgId, navigationRef.getRootState());
   const open = useOpenRoutes(routes);
   useEffect(() => preloadScreens(open), [open]);
   return (
@@ -63,8 +70,12 @@ export function Workspace(): ReactNode {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      initialState={hasSwitched ? withinTabs({name: startScreen}) : undefined}
-      onReady={openWaiting}
+      initialState={hasSwitched ? withinTabs({name: startScreen}) : interrupted}
+      onReady={() => {
+        saveScreens();
+        openWaiting();
+      }}
+      onStateChange={saveScreens}
       documentTitle={{
         formatter: (_, route) =>
           `${textOf(route?.name ?? startScreen).title} · ${t('common.appName')}`,

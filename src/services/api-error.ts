@@ -42,6 +42,11 @@ const localErrors = {
     en: 'The server cannot be reached. Check your connection and try again.',
     tr: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edip yeniden deneyin.',
   },
+  untrusted_certificate: {
+    kind: 'offline',
+    en: 'This phone does not trust the server’s certificate. If your organisation issues its own, ask IT to install its certificate authority on the phone.',
+    tr: 'Bu telefon sunucunun sertifikasına güvenmiyor. Kurumunuz kendi sertifikasını kullanıyorsa bilgi işlemden kök sertifikayı telefona yüklemesini isteyin.',
+  },
   signed_out: {
     kind: 'signed-out',
     en: 'Your session has ended. Sign in again.',

@@ -1,4 +1,8 @@
-import axios, {type AxiosProgressEvent, type AxiosResponse} from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosProgressEvent,
+  type AxiosResponse,
+} from 'axios';
 import {type Endpoint, requestParts} from '../../contract/endpoint.ts';
 import {ApiError, errorFromReply, localError} from './api-error';
 import {currentLanguage} from './language';
@@ -81,6 +85,18 @@ function startWatchdog(options: ExchangeOptions): Watchdog {
   };
 }
 
+/**
+ * React Native puts the system's own words for a failure in the response, and
+ * iOS gives them in the phone's language. A browser tells nothing.
+ */
+function causeOf(error: unknown): 'untrusted_certificate' | 'offline' {
+  const words: unknown = isAxiosError(error) && error.request?.response;
+  return typeof words === 'string' &&
+    /certifica|sertifika|CertPath/i.test(words)
+    ? 'untrusted_certificate'
+    : 'offline';
+}
+
 async function transmit(
   route: Route,
   input: unknown,
@@ -109,8 +125,8 @@ async function transmit(
       onDownloadProgress: options.files ? undefined : onProgress,
       signal: watchdog.signal,
     });
-  } catch {
-    throw localError(options.signal?.aborted ? 'cancelled' : 'offline');
+  } catch (error) {
+    throw localError(options.signal?.aborted ? 'cancelled' : causeOf(error));
   } finally {
     watchdog.stop();
   }

@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -10,6 +11,8 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {v4 as uuid} from 'uuid';
+import {drafts} from './drafts';
+import {cameraDraft} from './drafts.types';
 import {
   type FileLabel,
   type LocalFile,
@@ -19,7 +22,7 @@ import {
 
 export {type LocalFile, MissingFileError} from './local-file.types';
 
-// A uri is "shelf/folder/name", relative because iOS moves the app's
+// A uri is "kind/folder/name", relative because iOS moves the app's
 // container at every update. The folder lets the file keep its own name,
 // which is what other apps see when it is shared.
 function pathOf(uri: string): string {
@@ -53,23 +56,36 @@ async function removeFolder(uri: string): Promise<void> {
   await unlink(pathOf(uri)).catch(() => undefined);
 }
 
+/** The files that Android's image picker has made in the cache. */
+export async function pickerCopies(): Promise<string[]> {
+  const names = await readdir(CachesDirectoryPath).catch(() => []);
+  return names
+    .filter(name => name.startsWith('rn_image_picker_lib_temp_'))
+    .map(name => `${CachesDirectoryPath}/${name}`);
+}
+
 /**
  * Android's image picker copies each gallery photo into the cache twice, and
  * hands over only one of the copies. The other still holds its position.
  */
 export async function removePickerCopies(): Promise<void> {
-  const names = await readdir(CachesDirectoryPath).catch(() => []);
-  await Promise.allSettled(
+  await Promise.allSettled((await pickerCopies()).map(path => unlink(path)));
+}
+
+async function removeUnlessInDraft(): Promise<void> {
+  const names = await readdir(pathOf('temporary')).catch(() => []);
+  await Promise.all(
     names
-      .filter(name => name.startsWith('rn_image_picker_lib_temp_'))
-      .map(name => unlink(`${CachesDirectoryPath}/${name}`)),
+      .map(name => `temporary/${name}`)
+      .filter(folder => !drafts.mention(folder))
+      .map(removeFolder),
   );
 }
 
 let leftoversRemoved: Promise<void> | undefined;
 
 function removeLeftovers(): Promise<void> {
-  leftoversRemoved ??= removeFolder('temporary');
+  leftoversRemoved ??= removeUnlessInDraft();
   return leftoversRemoved;
 }
 
@@ -113,6 +129,15 @@ export function adoptFile(
   );
 }
 
+/** The share library lets other apps read the cache only, where no kept file is. */
+export async function inCache(file: LocalFile): Promise<LocalFile> {
+  return file.uri.startsWith('kept/')
+    ? create(`temporary/${uuid()}`, file, path =>
+        copyFile(pathOf(file.uri), path),
+      )
+    : file;
+}
+
 export const localFiles: LocalFiles = {
   saveDownload: (content, label) =>
     create(`temporary/${uuid()}`, label, async path =>
@@ -150,7 +175,10 @@ export const localFiles: LocalFiles = {
   remove: file => removeFolder(folderOf(file.uri)),
 
   async removeLeftovers() {
-    await Promise.all([removeLeftovers(), removePickerCopies()]);
+    await removeLeftovers();
+    if (!drafts.mention(cameraDraft)) {
+      await removePickerCopies();
+    }
   },
 
   async removeUnkept() {

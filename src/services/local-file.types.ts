@@ -48,7 +48,7 @@ export interface LocalFiles {
   display(file: LocalFile): Promise<DisplayedFile>;
   /** Never fails, even when the file is gone already. */
   remove(file: LocalFile): Promise<void>;
-  /** For launch: deletes the temporary files of the run before. */
+  /** For launch: deletes the temporary files of the run before, unless a draft has them. */
   removeLeftovers(): Promise<void>;
   /** For sign-out: deletes everything but the kept files. */
   removeUnkept(): Promise<void>;

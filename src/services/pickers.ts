@@ -1,4 +1,4 @@
-import {unlink} from '@dr.pogodin/react-native-fs';
+import {stat, unlink} from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -21,10 +21,12 @@ import {
   adoptFile,
   type LocalFile,
   localFiles,
+  pickerCopies,
   removePickerCopies,
 } from './local-file';
 import {type FileLabel, unknownMime} from './local-file.types';
 import {
+  type Picked,
   type PickFiles,
   type PickOptions,
   type PickResult,
@@ -102,7 +104,24 @@ async function fromCamera(options: PickOptions): Promise<PickResult> {
       return {outcome: isAbsent ? 'unavailable' : 'denied'};
     }
   }
+  // `recoverPhoto` must find no older photo.
+  await removePickerCopies();
   return takePhotos(await launchCamera(photoOptions), options);
+}
+
+/**
+ * Android may kill the app while the camera is open. The picker then forgets the
+ * photo, but the camera has written it to the empty file that the picker made.
+ */
+export async function recoverPhoto(
+  options: PickOptions,
+): Promise<Picked | undefined> {
+  for (const path of await pickerCopies()) {
+    if ((await stat(path)).size > 0) {
+      return sortPicked([await take(encodeURI(path), photoLabel({}), options)]);
+    }
+  }
+  return undefined;
 }
 
 async function fromGallery(options: PickOptions): Promise<PickResult> {

@@ -49,3 +49,6 @@ export const pickFiles: PickFiles = (source, options = {}) =>
     document.body.append(input);
     input.click();
   });
+
+/** A page that the browser reloads does not get the camera's photo. */
+export const recoverPhoto = async (): Promise<undefined> => undefined;

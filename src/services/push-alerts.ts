@@ -1,18 +1,21 @@
 import escapeHtml from 'escape-html';
 import i18next from 'i18next';
-import {Platform} from 'react-native';
+import {AppRegistry, Platform} from 'react-native';
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   type Event,
   EventType,
   type Notification as Shown,
   type NotificationSettings,
+  TriggerType,
 } from 'react-native-notify-kit';
 import {
   type Notification,
   notification as notificationSchema,
 } from '../../contract/notifications.ts';
+import {androidSystem} from './android-system';
 import type {Alerts} from './push.types';
 import {deviceStorage} from './storage';
 
@@ -23,8 +26,6 @@ const keys = {
   whileClosed: 'alerts-while-closed',
   lastOpened: 'alert-last-opened',
 };
-
-let endServiceTask: (() => void) | undefined;
 
 /** Android reads a notification's texts as HTML. */
 const asText = (text: string): string => (isAndroid ? escapeHtml(text) : text);
@@ -39,10 +40,9 @@ function carriedBy(shown: Shown | undefined): Notification | undefined {
     : undefined;
 }
 
-async function show(notification: Notification): Promise<void> {
+/** Repeating these follows the language. Each does nothing on the other platform. */
+async function declareKinds(): Promise<void> {
   const title = i18next.t('notifications.reply');
-  const canReply = notification.subject_type === 'thread';
-  // Each does nothing on the other platform. Repeating them follows the language.
   await notifee.setNotificationCategories([
     {
       id: 'message',
@@ -56,8 +56,22 @@ async function show(notification: Notification): Promise<void> {
     name: i18next.t('notifications.screens.Notifications.title'),
     importance: AndroidImportance.HIGH,
   });
-  await notifee.displayNotification({
-    id: notification.subject_id,
+}
+
+/** ConnectionService.kt shows its notification on this channel, by its id. */
+const declareQuietChannel = (): Promise<string> =>
+  notifee.createChannel({
+    id: 'connection',
+    name: i18next.t('notifications.whileClosed.label'),
+    importance: AndroidImportance.LOW,
+    badge: false,
+  });
+
+function toShown(notification: Notification, id: string): Shown {
+  const title = i18next.t('notifications.reply');
+  const canReply = notification.subject_type === 'thread';
+  return {
+    id,
     title: asText(notification.title),
     body: asText(notification.body),
     data: {notification: JSON.stringify(notification)},
@@ -70,10 +84,50 @@ async function show(notification: Notification): Promise<void> {
       }),
     },
     ios: {sound: 'default', ...(canReply && {categoryId: 'message'})},
-  });
+  };
 }
 
-const listen: Alerts['listen'] = ({open, reply}) => {
+async function show(notification: Notification): Promise<void> {
+  await declareKinds();
+  await notifee.displayNotification(
+    toShown(notification, notification.subject_id),
+  );
+}
+
+/** Android shows a reply as sending, and ignores a cancel, until the notification is updated. */
+async function closeAfterReply({
+  subject_id: id,
+  title,
+}: Notification): Promise<void> {
+  if (isAndroid) {
+    const android = {channelId: await declareQuietChannel(), smallIcon};
+    await notifee.displayNotification({id, title: asText(title), android});
+    await notifee.cancelDisplayedNotification(id);
+  }
+}
+
+const schedule: Alerts['schedule'] = async (orgId, reminders) => {
+  const prefix = `reminder/${orgId}/`;
+  const wanted = new Map(
+    reminders.map(each => [prefix + each.subject_id, each]),
+  );
+  for (const id of await notifee.getTriggerNotificationIds()) {
+    if (id.startsWith(prefix) && !wanted.has(id)) {
+      await notifee.cancelTriggerNotification(id);
+    }
+  }
+  await declareKinds();
+  for (const [id, reminder] of wanted) {
+    await notifee.createTriggerNotification(toShown(reminder, id), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.parse(reminder.created_at),
+      // An exact alarm needs a permission that the store gives to clock apps only.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    });
+  }
+};
+
+const listen: Alerts['listen'] = ({open, reply, reconnect}) => {
   // A press that launches the app is reported both as an event and at launch.
   function openOnce(shown: Shown | undefined): void {
     const notification = carriedBy(shown);
@@ -90,14 +144,14 @@ const listen: Alerts['listen'] = ({open, reply}) => {
     if (type === EventType.PRESS) {
       openOnce(detail.notification);
     } else if (type === EventType.ACTION_PRESS && notification) {
-      await reply(notification, detail.input ?? '');
+      await Promise.allSettled([
+        reply(notification, detail.input ?? ''),
+        closeAfterReply(notification),
+      ]);
     }
   }
   notifee.onBackgroundEvent(handle);
-  // The service lasts as long as this promise, or until it is stopped.
-  notifee.registerForegroundService(
-    () => new Promise(resolve => (endServiceTask = resolve)),
-  );
+  AppRegistry.registerHeadlessTask('CheckConnection', () => reconnect);
   // These two need the native module, which may not exist while index.js loads.
   setTimeout(async () => {
     notifee.onForegroundEvent(handle);
@@ -105,31 +159,18 @@ const listen: Alerts['listen'] = ({open, reply}) => {
   });
 };
 
-/** Keeps the process, and with it the socket. Android starts it only from the front. */
 async function startService(): Promise<void> {
-  const channelId = await notifee.createChannel({
-    id: 'connection',
-    name: i18next.t('notifications.whileClosed.label'),
-    importance: AndroidImportance.LOW,
-    badge: false,
-  });
-  await notifee.displayNotification({
-    id: 'connection',
-    title: i18next.t('notifications.whileClosed.running'),
-    android: {channelId, smallIcon, asForegroundService: true, ongoing: true},
-  });
+  await declareQuietChannel();
+  await androidSystem()?.startConnection(
+    i18next.t('notifications.whileClosed.running'),
+  );
 }
 
-async function stopService(): Promise<void> {
-  if (endServiceTask) {
-    await notifee.stopForegroundService();
-    endServiceTask();
-    endServiceTask = undefined;
-  }
-}
+const stopService = (): void => androidSystem()?.stopConnection();
 
 const whileClosed = {
   isOn: (): boolean => deviceStorage.get(keys.whileClosed) === 'on',
+  isDecided: (): boolean => deviceStorage.get(keys.whileClosed) !== undefined,
   async turn(on: boolean): Promise<void> {
     await (on ? startService() : stopService());
     deviceStorage.set(keys.whileClosed, on ? 'on' : 'off');
@@ -139,6 +180,7 @@ const whileClosed = {
 export const alerts: Alerts = {
   listen,
   show,
+  schedule,
   dismiss: async subjectId => notifee.cancelDisplayedNotification(subjectId),
   async start() {
     if (!deviceStorage.get(keys.asked)) {
@@ -150,8 +192,8 @@ export const alerts: Alerts = {
     }
   },
   async stop() {
-    await stopService();
-    await notifee.cancelDisplayedNotifications();
+    stopService();
+    await notifee.cancelAllNotifications();
   },
   isPermitted: async () => isGranted(await notifee.getNotificationSettings()),
   askPermission: async () => isGranted(await notifee.requestPermission()),

@@ -36,6 +36,8 @@ export const alerts: Alerts = {
     shown.set(subject_id, alert);
   },
   dismiss,
+  // A closed page cannot show a notification.
+  schedule: async () => undefined,
   // A browser asks for permission only after a press.
   start: async () => undefined,
   stop: async () => [...shown.keys()].forEach(dismiss),

@@ -59,7 +59,7 @@ async function catchUp(): Promise<void> {
 
 /** Push with no vendor: our own socket, and the system's notifications. */
 export const pushChannel: PushChannel = {
-  register() {
+  register(reconnect) {
     onSocket('connect', catchUp);
     reachability.on(reachable => reachable && !isCaughtUp && void catchUp());
     onSocket<Notification>('push', notification => {
@@ -70,6 +70,7 @@ export const pushChannel: PushChannel = {
     });
     alerts.listen({
       open: openings.emit,
+      reconnect,
       async reply(notification, text) {
         await Promise.all([...replyHandlers].map(to => to(notification, text)));
       },

@@ -1,5 +1,5 @@
 import {accountApi} from '../../contract/accounts.ts';
-import {localError} from './api-error';
+import {localError, toApiError} from './api-error';
 import {exchange} from './http';
 
 // People paste links, so the path of a page is dropped.
@@ -16,7 +16,11 @@ export async function checkServer(typed: string): Promise<string> {
     throw localError('needs_https');
   }
   const health = await exchange(accountApi.health, {}, {address}).catch(
-    () => undefined,
+    (error: unknown) => {
+      if (toApiError(error).code === 'untrusted_certificate') {
+        throw error;
+      }
+    },
   );
   if (!accountApi.health.reply.safeParse(health?.data).success) {
     throw localError('no_server');

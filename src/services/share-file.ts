@@ -4,7 +4,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import {localFiles} from './local-file';
+import {inCache, localFiles} from './local-file';
 import type {FileSharing} from './share-file.types';
 
 let handOvers = 0;
@@ -27,7 +27,7 @@ export const fileSharing: FileSharing = {
   canShare: () => true,
 
   async share(file) {
-    const {uri} = await localFiles.display(file);
+    const {uri} = await localFiles.display(await inCache(file));
     await handOver(
       Share.open({url: uri, type: file.mime, failOnCancel: false}),
     );

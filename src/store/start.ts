@@ -9,12 +9,13 @@ import {store} from './store';
 import {followOtherTabs} from './tables/tables.effects';
 
 async function start(): Promise<void> {
-  void localFiles.removeLeftovers();
   await openOutbox();
   followChat(store, chatChannel);
   startOutbox(store);
   watchConnection(store);
   await store.dispatch(startSession());
+  // Only now can the drafts be read, whose files must stay.
+  void localFiles.removeLeftovers();
   store.dispatch(followOtherTabs());
 }
 

@@ -17,6 +17,7 @@ export const fsModule = {
   exists: path => fs.stat(plain(path)).then(Boolean, () => false),
   mkdir: path => fs.mkdir(plain(path), {recursive: true}),
   moveFile: (from, to) => fs.rename(plain(from), plain(to)),
+  copyFile: (from, to) => fs.copyFile(plain(from), plain(to)),
   readdir: path => fs.readdir(plain(path)),
   readFile: path => fs.readFile(plain(path), 'utf8'),
   writeFile: (path, text, encoding) =>

@@ -67,18 +67,28 @@ function openWindow(link: string) {
 /** Starts the whole app, screens included, in English on a phone's storage. */
 export async function launchWithScreens(
   phone = createPhone(),
-  {platform = 'ios', link = ''} = {},
+  {platform = 'ios', link = '', firstAlerts = false} = {},
 ) {
+  const tray = androidTray();
   const prepare = () => {
     runOn(platform);
     const {NativeModules} = require('react-native');
-    NativeModules.NotifeeApiModule = androidTray().native;
+    NativeModules.NotifeeApiModule = tray.native;
+    NativeModules.AndroidSystem =
+      platform === 'android' ? tray.system : undefined;
   };
   const app = await launch(phone, {realFiles: true, prepare});
   // Loaded late, to share the launched app's copy of each module.
   const {createElement} = require('react');
   const testing = require('@testing-library/react-native/pure');
   require('../../../src/context/language').chooseLanguage('en');
+  if (!firstAlerts) {
+    // The offer of Android's service would cover the screen under test.
+    require('../../../src/services/storage').deviceStorage.set(
+      'alerts-while-closed',
+      'off',
+    );
+  }
   // The real server sets the pace, not `act`.
   Object.assign(global, {IS_REACT_ACT_ENVIRONMENT: false});
   testing.configure({asyncUtilTimeout: 30_000});
@@ -87,6 +97,7 @@ export async function launchWithScreens(
   return {
     ...app,
     ...systemEvents(),
+    tray,
     screen,
     fireEvent: testing.fireEvent,
     act: (step: () => unknown) => testing.act(async () => void step()),

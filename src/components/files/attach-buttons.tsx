@@ -96,7 +96,7 @@ export function AttachIcon({
 }: AttachProps): ReactNode {
   const {t} = useTranslation();
   const [open, setOpen] = useState(false);
-  const {pick, take} = useFilePicker(onFiles, options);
+  const {pick, take} = useFilePicker(onFiles, options, 'paper-clip');
   const isDropTarget = useDroppedFiles(take, options);
   const choose = (source: FileSource): void => {
     setOpen(false);

@@ -17,6 +17,8 @@ interface Props {
   siblings?: Steps;
   /** A smaller picture to show until the file is here, or when offline. */
   standIn?: LocalFile;
+  /** An earlier copy of the file that is already open, and stays on screen. */
+  opened?: LocalFile;
 }
 
 const noFile: LocalFile = {uri: '', name: '', mime: '', size: 0};
@@ -26,12 +28,15 @@ export function FileViewer({
   download,
   siblings,
   standIn,
+  opened,
   ...header
 }: Props): ReactNode {
   const {file, error, refresh} = download;
   const {share, save} = useSharingActions(file ?? noFile, () => file ?? noFile);
   const shown =
-    file ?? (!error || error.kind === 'offline' ? standIn : undefined);
+    opened ??
+    file ??
+    (!error || error.kind === 'offline' ? standIn : undefined);
   return (
     <Screen {...header} wide scroll={false} actions={file && [share, save]}>
       {shown ? (

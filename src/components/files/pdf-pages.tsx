@@ -8,6 +8,7 @@ import {
 import {StyleSheet} from 'react-native';
 import Pdf, {type PdfRef} from 'react-native-pdf';
 import type {PdfPagesProps} from './pdf-pages.types';
+import {useCloseWhenDrawn} from './use-close-when-drawn';
 import {useDisplayedUri} from './use-displayed-uri';
 import {clampZoom, maxZoom} from './zoom';
 
@@ -25,6 +26,7 @@ export function PdfPages({
   // Feeding a pinch back in as a prop would redraw the page under the fingers.
   const pinchedZoom = useRef(1);
   const [zoom, setZoom] = useState(1);
+  const moved = useCloseWhenDrawn();
 
   useImperativeHandle(ref, () => ({
     goToPage: page => pdf.current?.setPage(page),
@@ -43,10 +45,17 @@ export function PdfPages({
       scale={zoom}
       maxScale={maxZoom}
       onScaleChanged={scale => {
+        moved();
         pinchedZoom.current = scale;
       }}
-      onLoadComplete={pages => onPosition({page: 1, pages})}
-      onPageChanged={(page, pages) => onPosition({page, pages})}
+      onLoadComplete={pages => {
+        moved();
+        onPosition({page: 1, pages});
+      }}
+      onPageChanged={(page, pages) => {
+        moved();
+        onPosition({page, pages});
+      }}
       onError={error =>
         onProblem(/password/i.test(error.message) ? 'locked' : 'damaged')
       }

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {AttachmentOwner} from '../../../contract/attachments.ts';
+import {useDraft, wasLeftByUser} from '../../hooks/use-draft';
 import {type LocalFile, localFiles} from '../../services/local-file';
 import {useAppDispatch} from '../../store';
 import {enqueueAttachments} from '../../store/attachments';
@@ -20,7 +21,11 @@ export function useAttachmentDraft(): AttachmentDraft {
   // among them.
   const unclaimed = useRef(new Set<LocalFile>()).current;
   useEffect(
-    () => () => unclaimed.forEach(file => void localFiles.remove(file)),
+    () => () => {
+      if (wasLeftByUser()) {
+        unclaimed.forEach(file => void localFiles.remove(file));
+      }
+    },
     [unclaimed],
   );
 
@@ -31,6 +36,7 @@ export function useAttachmentDraft(): AttachmentDraft {
     },
     [unclaimed],
   );
+  useDraft('files', files.length > 0 ? files : undefined, add);
 
   return {
     files,

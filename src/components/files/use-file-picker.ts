@@ -1,9 +1,12 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {maxAttachmentBytes} from '../../../contract/attachments.ts';
 import {useConfirm, useToast} from '../../context/feedback';
+import {useDraft} from '../../hooks/use-draft';
+import {cameraDraft} from '../../services/drafts.types';
 import type {LocalFile} from '../../services/local-file';
-import {pickFiles} from '../../services/pickers';
+import {pickFiles, recoverPhoto} from '../../services/pickers';
 import type {
   FileSource,
   Picked,
@@ -21,6 +24,8 @@ interface FilePicker {
 export function useFilePicker(
   onFiles: (files: LocalFile[]) => void,
   options: PickOptions = {},
+  /** Tells it from the screen's other pickers. */
+  place = '',
 ): FilePicker {
   const {t} = useTranslation();
   const format = useFormat();
@@ -43,6 +48,16 @@ export function useFilePicker(
     }
   };
 
+  const [isCameraOpen, setCameraOpen] = useState(false);
+  useDraft(`${cameraDraft} ${place}`, isCameraOpen || undefined, async () => {
+    const photo = await recoverPhoto(options);
+    if (photo) {
+      take(photo);
+    } else {
+      toast.show(t('files.photoLost'));
+    }
+  });
+
   const offerSettings = async (source: FileSource): Promise<void> => {
     const subject = source === 'camera' ? 'camera' : 'gallery';
     const agreed = await confirm({
@@ -58,7 +73,9 @@ export function useFilePicker(
   return {
     take,
     async pick(source) {
+      setCameraOpen(source === 'camera');
       const result = await pickFiles(source, options);
+      setCameraOpen(false);
       if (result.outcome === 'picked') {
         take(result);
       } else if (result.outcome === 'denied') {

@@ -7,6 +7,7 @@ import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Notice} from '../notice';
 import type {EndpointForm, Save} from './use-endpoint-form';
+import {useFormDraft} from './use-form-draft';
 import {useConfirmDiscard} from './use-leave-guard';
 
 interface Props<Values extends FieldValues> {
@@ -52,6 +53,7 @@ function Fields<Values extends FieldValues>({
 export function Form<Values extends FieldValues>(
   props: Props<Values>,
 ): ReactNode {
+  useFormDraft(props.form);
   return (
     <View style={styles.form}>
       <Fields {...props} />

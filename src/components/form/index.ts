@@ -8,3 +8,4 @@ export {SwitchField, SwitchRow} from './switch-field';
 export {NumberField, TextBox, TextField} from './text-field';
 export {useEndpointForm, type EndpointForm} from './use-endpoint-form';
 export {useLeaveGuard} from './use-leave-guard';
+export {useFormDraft} from './use-form-draft';

@@ -17,6 +17,7 @@ import {layout, space, touchTarget} from '../../styles';
 import {IconButton} from '../button';
 import {AttachIcon} from '../files/attach-buttons';
 import {DraftFiles} from '../files/draft-attachments';
+import {useDraft} from '../../hooks/use-draft';
 import {useAttachmentDraft} from '../files/use-attachment-draft';
 import {useLeaveGuard} from '../form';
 import {Notice} from '../notice';
@@ -46,6 +47,7 @@ export function Composer({threadId, onSent}: Props): ReactNode {
   const orgId = useMembership().org_id;
   const draft = useAttachmentDraft();
   const [text, setText] = useState('');
+  useDraft('message', text || undefined, setText);
   const body = text.trim();
   const hasContent = body !== '' || draft.files.length > 0;
   const problem =

@@ -6,7 +6,7 @@ import {
   notificationApi,
   type Subject,
 } from '../../../contract/notifications.ts';
-import {useToast} from '../../context/feedback';
+import {useConfirm, useToast} from '../../context/feedback';
 import {navigationRef} from '../../navigation/go';
 import {destinationOf} from '../../navigation/subjects';
 import {alerts} from '../../services/push-alerts';
@@ -94,7 +94,6 @@ function useAlerts(): void {
     });
   });
   useEffect(() => {
-    alerts.start().catch(() => undefined);
     const stops = [
       pushArrivals.on(notification => arrived(notification)),
       onPushOpened(notification => void pressed(notification)),
@@ -103,7 +102,30 @@ function useAlerts(): void {
   }, []);
 }
 
+/** Asks for the system's permission, and on Android then offers the service. */
+function useAlertsSetUp(): void {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const setUp = useEffectEvent(async () => {
+    await alerts.start();
+    const {whileClosed} = alerts;
+    if (whileClosed?.isDecided() === false && (await alerts.isPermitted())) {
+      await whileClosed.turn(
+        await confirm({
+          title: t('notifications.whileClosed.label'),
+          message: t('notifications.whileClosed.offer'),
+          confirmLabel: t('notifications.whileClosed.turnOn'),
+          cancelLabel: t('notifications.whileClosed.notNow'),
+        }),
+      );
+    }
+  });
+  // After a failure, the notification settings still have the switch.
+  useEffect(() => void setUp().catch(() => undefined), []);
+}
+
 export function useNotificationWork(): void {
+  useAlertsSetUp();
   useReadOnSight();
   useDismissOnSight();
   useAlerts();

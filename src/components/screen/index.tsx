@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToastClearance} from '../../context/feedback';
+import {useFieldInView} from '../../hooks/use-field-in-view';
 import {layout, space, useIsWide} from '../../styles';
 import {useAppTheme} from '../../themes';
 import type {Action} from '../action-menu';
@@ -46,6 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const topLevel = useNavigationState(state => state.type === 'tab');
   const hasBottomBar = !useIsWide() && topLevel;
+  const fieldInView = useFieldInView();
   const refreshControl = useRefreshControl(read);
   useToastClearance(
     [hasBottomBar, fab, footer].filter(Boolean).length * barHeight,
@@ -57,7 +59,12 @@ export function Screen({
     paddingBottom: hasBottomBar ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={layout.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room left for that goes under it.
+      keyboardVerticalOffset={-safe.paddingBottom}
+      role="main"
+      style={layout.fill}>
       <Header {...header} screen={name} topLevel={topLevel} />
       <Banners screen={name} />
       <View style={[layout.fill, safe]}>
@@ -65,6 +72,7 @@ export function Screen({
         <View style={layout.fill}>
           {scroll ? (
             <ScrollView
+              {...fieldInView}
               tabIndex={0}
               refreshControl={refreshControl}
               keyboardShouldPersistTaps="handled"

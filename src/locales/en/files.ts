@@ -40,6 +40,8 @@ export const files = {
     unreadable: '{{name}} was not added: it could not be read.',
     total: 'In all, {{total}} files were not added.',
   },
+  photoLost:
+    'The phone closed the app while the camera was open, and no photo was kept. Take it again.',
   denied: {
     camera: 'The camera is not allowed',
     gallery: 'Photos are not allowed',

@@ -10,7 +10,7 @@ export const notifications = {
     },
     NotificationSettings: {
       title: 'Notification settings',
-      help: 'Choose how each type reaches you: in the app’s list, as a push alert on your devices, or by e-mail. Your choices are saved at once and apply in all your organisations.\n\nE-mail goes to the address that HR has for you. On Android, push can also reach you with the app closed; on an iPhone and in a browser, only while the app is open.',
+      help: 'Choose how each type reaches you: in the app’s list, as a push alert on your devices, or by e-mail. Your choices are saved at once and apply in all your organisations.\n\nE-mail goes to the address that HR has for you. On Android, push can also reach you with the app closed; on an iPhone and in a browser, only while the app is open.\n\nWith push on for tasks, the phone app reminds you an hour before a task of yours is due, even with no signal.',
     },
   },
   none: 'No notifications',
@@ -18,6 +18,7 @@ export const notifications = {
   unread: 'Unread',
   markAllRead: 'Mark all as read',
   open: 'Open',
+  dueAt: 'Due at {{time}}',
   reply: 'Reply',
   browserOnly: 'This page opens only in a browser.',
   notAMember: 'You are no longer in that organisation.',
@@ -45,7 +46,11 @@ export const notifications = {
   },
   whileClosed: {
     label: 'Alerts with the app closed',
-    hint: 'Stays connected to your organisation’s server, which uses some battery. After restarting the phone, open the app once.',
+    hint: 'Stays connected to your organisation’s server, which uses some battery.',
+    offer:
+      'Without this, messages and approval requests reach you only while the app is open. The app stays connected to your organisation’s server, which uses some battery. You can change this in the notification settings.',
+    turnOn: 'Turn on',
+    notNow: 'Not now',
     running: 'Connected for alerts',
     impossible:
       'On this device, push alerts arrive only while the app is open.',

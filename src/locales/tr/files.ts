@@ -42,6 +42,8 @@ export const files: typeof english = {
     unreadable: '{{name}} eklenmedi: dosya okunamadı.',
     total: 'Toplam {{total}} dosya eklenmedi.',
   },
+  photoLost:
+    'Kamera açıkken telefon uygulamayı kapattı ve fotoğraf kaydedilemedi. Yeniden çekin.',
   denied: {
     camera: 'Kamera izni verilmemiş',
     gallery: 'Fotoğraflara erişim izni verilmemiş',

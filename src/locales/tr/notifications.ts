@@ -12,7 +12,7 @@ export const notifications: typeof english = {
     },
     NotificationSettings: {
       title: 'Bildirim ayarları',
-      help: 'Her bildirim türünün size nasıl ulaşacağını seçin: uygulamadaki listede, cihazlarınızda anlık bildirim olarak ya da e-postayla. Seçimleriniz hemen kaydedilir ve tüm kurumlarınızda geçerlidir.\n\nE-postalar İK kaydınızdaki adrese gider. Anlık bildirimler Android’de uygulama kapalıyken de alınabilir; iPhone’da ve tarayıcıda yalnızca uygulama açıkken gelir.',
+      help: 'Her bildirim türünün size nasıl ulaşacağını seçin: uygulamadaki listede, cihazlarınızda anlık bildirim olarak ya da e-postayla. Seçimleriniz hemen kaydedilir ve tüm kurumlarınızda geçerlidir.\n\nE-postalar İK kaydınızdaki adrese gider. Anlık bildirimler Android’de uygulama kapalıyken de alınabilir; iPhone’da ve tarayıcıda yalnızca uygulama açıkken gelir.\n\nGörevler için anlık bildirim açıksa telefon uygulaması, görevinizin bitiş zamanından bir saat önce, bağlantı olmasa da hatırlatır.',
     },
   },
   none: 'Bildiriminiz yok',
@@ -20,6 +20,7 @@ export const notifications: typeof english = {
   unread: 'Okunmadı',
   markAllRead: 'Tümünü okundu say',
   open: 'Aç',
+  dueAt: 'Bitiş saati: {{time}}',
   reply: 'Yanıtla',
   browserOnly: 'Bu sayfa yalnızca tarayıcıda açılır.',
   notAMember: 'Artık o kurumun üyesi değilsiniz.',
@@ -48,7 +49,11 @@ export const notifications: typeof english = {
   },
   whileClosed: {
     label: 'Uygulama kapalıyken bildirim al',
-    hint: 'Kurumunuzun sunucusuna bağlı kalır ve bir miktar pil harcar. Telefonu yeniden başlattığınızda uygulamayı bir kez açın.',
+    hint: 'Kurumunuzun sunucusuna bağlı kalır ve bir miktar pil harcar.',
+    offer:
+      'Bu kapalıyken mesajlar ve onay talepleri size yalnızca uygulama açıkken ulaşır. Uygulama kurumunuzun sunucusuna bağlı kalır; bu biraz pil harcar. Bildirim ayarlarından değiştirebilirsiniz.',
+    turnOn: 'Aç',
+    notNow: 'Şimdi değil',
     running: 'Bildirimler için bağlı',
     impossible: 'Bu cihazda anlık bildirimler yalnızca uygulama açıkken gelir.',
   },

@@ -4,6 +4,10 @@ import {FileViewer} from '../../components/files/file-viewer';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
 import {useHasLeftApp} from '../../components/files/use-has-left-app';
 import {SealedPayslip} from '../../components/payslips/sealed-payslip';
+import {
+  useHiddenFromPictures,
+  useOpenedCopy,
+} from '../../components/payslips/use-on-android';
 import {Screen} from '../../components/screen';
 import {useFormat} from '../../hooks/use-format';
 import {useRead} from '../../store/api';
@@ -18,6 +22,8 @@ export default function PayslipViewer({id}: {id: string}): ReactNode {
     payslipApi.pdf,
     withdrawn || hasLeftApp || data?.seal_code ? undefined : id,
   );
+  const opened = useOpenedCopy(download.file);
+  useHiddenFromPictures();
   if (data?.seal_code && !withdrawn) {
     return (
       <Screen title={format.month(data.period)}>
@@ -28,6 +34,7 @@ export default function PayslipViewer({id}: {id: string}): ReactNode {
   return (
     <FileViewer
       title={data && format.month(data.period)}
+      opened={withdrawn ? undefined : opened}
       download={withdrawn ? {error, refresh} : download}
     />
   );

@@ -12,7 +12,12 @@ import {Card} from '../../components/card';
 import {AttachmentList} from '../../components/files/attachment-list';
 import {DraftAttachments} from '../../components/files/draft-attachments';
 import {useAttachmentDraft} from '../../components/files/use-attachment-draft';
-import {TextField, useEndpointForm, useLeaveGuard} from '../../components/form';
+import {
+  TextField,
+  useEndpointForm,
+  useFormDraft,
+  useLeaveGuard,
+} from '../../components/form';
 import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
@@ -116,6 +121,7 @@ function Composer({
     due_at: due_at ?? usual.due_at,
   };
   const form = useEndpointForm(newTask, {title: '', description});
+  useFormDraft(form);
   const {control, formState} = form;
   const [problems, setProblems] = useState<string[]>([]);
   const described = useWatch({control, name: 'description'});

@@ -10,7 +10,11 @@ import {
 import {AfterFirstPaint} from '../../components/after-first-paint';
 import {DraftAttachments} from '../../components/files/draft-attachments';
 import {useAttachmentDraft} from '../../components/files/use-attachment-draft';
-import {useEndpointForm, useLeaveGuard} from '../../components/form';
+import {
+  useEndpointForm,
+  useFormDraft,
+  useLeaveGuard,
+} from '../../components/form';
 import {Button} from '../../components/button';
 import {NotLoaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
@@ -64,6 +68,7 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
     task ? formValuesOf(task) : startingValues(prefill, viewer.id),
   );
   const form = useEndpointForm(newTask, initial);
+  useFormDraft(form);
   const {isDirty, isSubmitting} = form.formState;
   useLeaveGuard(draft.files.length > 0 && !isDirty && !isSubmitting);
 

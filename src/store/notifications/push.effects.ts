@@ -2,10 +2,11 @@ import type {Notification} from '../../../contract/notifications.ts';
 import {createEmitter, type Unsubscribe} from '../../services/emitter';
 import {alerts} from '../../services/push-alerts';
 import type {OpenHandler, PushChannel} from '../../services/push.types';
+import {isSocketOpen} from '../../services/socket';
 import {follow} from '../follow';
 import {enqueueMessage} from '../messages';
 import {whenDelivered} from '../outbox';
-import {selectSignInId} from '../session/session.selectors';
+import {selectOrgId, selectSignInId} from '../session/session.selectors';
 import {startStore} from '../start';
 import {store} from '../store';
 
@@ -38,6 +39,23 @@ async function reply(to: Notification, text: string): Promise<void> {
   }
 }
 
+const mostReconnectSeconds = 15;
+
+/**
+ * The socket reconnects by timers, which stand still while an Android app is
+ * closed. They run for as long as this does.
+ */
+async function reconnect(): Promise<void> {
+  await startStore();
+  for (let second = 0; second < mostReconnectSeconds; second++) {
+    await new Promise<void>(resolve => setTimeout(resolve, 1000));
+    const orgId = selectOrgId(store.getState());
+    if (!orgId || isSocketOpen(orgId)) {
+      return;
+    }
+  }
+}
+
 /** For the entry point: it must work when the system starts no screen. */
 export function followPush(channel: PushChannel): void {
   channel.onMessage(pushArrivals.emit);
@@ -46,6 +64,6 @@ export function followPush(channel: PushChannel): void {
     openings.emit();
   });
   channel.onReply(reply);
-  channel.register();
+  channel.register(reconnect);
   follow(store, selectSignInId, () => () => void alerts.stop());
 }

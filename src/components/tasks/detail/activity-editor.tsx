@@ -24,6 +24,7 @@ import {
   NumberField,
   TextField,
   useEndpointForm,
+  useFormDraft,
   useLeaveGuard,
 } from '../../form';
 import {useConfirmDiscard} from '../../form/use-leave-guard';
@@ -110,6 +111,7 @@ export function ActivityEditor(props: Props): ReactNode {
     minutes: activity?.minutes ?? null,
   };
   const form = useEndpointForm(schema, {task_id: task.id, ...initial});
+  useFormDraft(form);
   const {isDirty, isSubmitting} = form.formState;
   const hasFiles = draft.files.length > 0;
   useLeaveGuard(hasFiles && !isDirty);

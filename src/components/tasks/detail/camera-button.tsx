@@ -8,7 +8,7 @@ export function CameraButton({
   onFiles,
 }: Pick<AttachProps, 'onFiles'>): ReactNode {
   const {t} = useTranslation();
-  const {pick} = useFilePicker(onFiles);
+  const {pick} = useFilePicker(onFiles, {}, 'camera-button');
   return (
     <IconButton
       icon="camera-outline"

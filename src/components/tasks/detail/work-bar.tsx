@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Activity} from '../../../../contract/tasks-log.ts';
 import {type Task, workingStatuses} from '../../../../contract/tasks.ts';
+import {useDraft} from '../../../hooks/use-draft';
 import {layout} from '../../../styles';
 import {Button} from '../../button';
 import {useAttachmentDraft} from '../../files/use-attachment-draft';
@@ -24,6 +25,7 @@ export function WorkBar({task, writing, onWrite}: Props): ReactNode {
   const {t} = useTranslation();
   const setStatus = useSetStatus();
   const draft = useAttachmentDraft();
+  useDraft('writing', writing, onWrite);
   if (writing) {
     return (
       <ActivityEditor
