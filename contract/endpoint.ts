@@ -55,7 +55,10 @@ export interface ErrorReply {
   code: string;
   message: string;
   fields?: FieldProblems;
-  /** With `changed_meanwhile`: the present value of each field that clashes. */
+  /**
+   * With `changed_meanwhile`, the present value of each field that clashes.
+   * From an import, how the file is understood at present.
+   */
   current?: Record<string, unknown>;
 }
 

@@ -1,16 +1,15 @@
 import * as z from 'zod';
+import {workplaceFilter} from './departments.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {fieldLabels} from './field-labels.ts';
-import {flag, nothing} from './fields.ts';
+import {nothing} from './fields.ts';
 import type {Phrase} from './language.ts';
-
-export const importLimits = {
-  rows: 50_000,
-  bytes: 20 * 1024 * 1024,
-  unpackedBytes: 200 * 1024 * 1024,
-  /** How many problems, and how many people, a report lists. */
-  listed: 200,
-};
+import {
+  importInput,
+  importUpload,
+  rowPlace,
+  sheetReport,
+} from './sheet-import.ts';
 
 /** The columns of the template and the export, in order. */
 export const columnTitles = {
@@ -35,6 +34,15 @@ export const columnTitles = {
 
 export type ImportColumn = keyof typeof columnTitles;
 
+/** What a column of an uploaded list can hold. */
+export const peopleHeadings = {
+  ...columnTitles,
+  first_name: {en: 'First name', tr: 'Ad'},
+  last_name: {en: 'Last name', tr: 'Soyad'},
+};
+
+export type PeopleHeading = keyof typeof peopleHeadings;
+
 export const importColumns = Object.keys(columnTitles) as ImportColumn[];
 
 export function isImportColumn<Name extends string>(
@@ -42,16 +50,6 @@ export function isImportColumn<Name extends string>(
 ): name is Name & ImportColumn {
   return name in columnTitles;
 }
-
-const problem = z.object({
-  /** As the spreadsheet numbers it. */
-  row: z.number(),
-  /** The header as the file spells it, or null for the whole row. */
-  column: z.string().nullable(),
-  message: z.string(),
-});
-
-export type ImportProblem = z.output<typeof problem>;
 
 const value = z.union([z.string(), z.number()]).nullable();
 
@@ -64,8 +62,7 @@ const difference = z.object({
 
 export type Difference = z.output<typeof difference>;
 
-const person = z.object({
-  row: z.number(),
+const person = rowPlace.extend({
   display_name: z.string(),
   login: z.string(),
   staff_no: z.string().nullable(),
@@ -82,15 +79,14 @@ const person = z.object({
 
 export type ImportedPerson = z.output<typeof person>;
 
-const report = z.object({
-  dry_run: z.boolean(),
-  added: z.number(),
+const someNames = z.object({count: z.number(), names: z.array(z.string())});
+
+const report = sheetReport.extend({
   changed: z.number(),
-  unchanged: z.number(),
-  problem_count: z.number(),
-  problems: z.array(problem),
-  ignored_columns: z.array(z.string()),
   new_departments: z.array(z.string()),
+  /** Saved people who lose their access, and leavers who get it back. */
+  deactivated: someNames,
+  reactivated: someNames,
   /** The first of those added or changed, as they were understood. */
   people: z.array(person),
 });
@@ -103,11 +99,11 @@ export const peopleImportApi = {
     path: '/admin/members/import',
     summary: 'Add and update people from a CSV or XLSX file, or preview that',
     access: ['admin'],
-    input: z.object({dry_run: flag.default(false)}),
+    input: importInput,
     reply: report,
-    topics: ['members', 'memberships', 'leave'],
+    topics: ['members', 'memberships', 'leave', 'departments'],
     confidential: true,
-    upload: {maxBytes: importLimits.bytes, maxFiles: 1},
+    upload: importUpload,
   }),
   template: endpoint({
     method: 'GET',
@@ -121,9 +117,11 @@ export const peopleImportApi = {
   export: endpoint({
     method: 'GET',
     path: '/admin/members/export',
-    summary: 'Everyone, as a file that the import reads back',
+    summary: 'The people, as a file that the import reads back',
     access: ['admin'],
-    input: z.object({format: z.enum(['xlsx', 'csv']).default('xlsx')}),
+    input: workplaceFilter.extend({
+      format: z.enum(['xlsx', 'csv']).default('xlsx'),
+    }),
     reply: fileReply,
     topics: ['members'],
     confidential: true,

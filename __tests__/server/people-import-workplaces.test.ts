@@ -48,6 +48,11 @@ test('the spellings of a department or a site are one, and a path places it in t
     ],
   );
   assert.equal((await send(admin, file)).unchanged, 4);
+  const exported = async filter =>
+    (await preview(admin, await admin.call(peopleImportApi.export, filter)))
+      .unchanged;
+  assert.equal(await exported({department_id: production.id}), 2);
+  assert.equal(await exported({site: 'Bursa Fabrika'}), 2);
 });
 
 test('a name that two departments share is a question, and the export tells them apart', async () => {

@@ -5,7 +5,8 @@ import iconv from 'iconv-lite';
 import writeXlsx from 'write-excel-file/node';
 import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {memberApi} from '../../contract/members.ts';
-import {importLimits, peopleImportApi} from '../../contract/people-import.ts';
+import {peopleImportApi} from '../../contract/people-import.ts';
+import {importLimits} from '../../contract/sheet-import.ts';
 import {peopleCsv, samplePeople} from '../../scripts/samples/people.ts';
 import {withMail} from '../support/queued-mail.ts';
 import {startTestServer} from '../support/server.ts';
@@ -421,8 +422,10 @@ test('namesakes whom a number or an address tells apart are all entered', async 
   const first = file('Ali Can,1,\nAli Can,2,\nEce Su,,ece@test.example');
   assert.deepEqual(counts(await run(admin, first)), [3, 0, 0]);
   assert.deepEqual(counts(await run(admin, first)), [0, 0, 3]);
-  const more = file('Ali Can,3,\nEce Su,,ece.su@test.example');
-  assert.deepEqual(counts(await run(admin, more)), [2, 0, 0]);
+  const more = file(
+    'Ali Can,1,\nAli Can,2,\nAli Can,3,\nEce Su,,ece.su@test.example',
+  );
+  assert.deepEqual(counts(await run(admin, more)), [2, 0, 2]);
 });
 
 test('someone stored with a birth after their hiring can still be changed', async () => {

@@ -22,7 +22,12 @@ function encode(body: object | undefined, files: CallOptions['files']) {
   const form = new FormData();
   for (const [name, value] of Object.entries(body ?? {})) {
     if (value !== undefined) {
-      form.append(name, String(value));
+      form.append(
+        name,
+        typeof value === 'object' && value
+          ? JSON.stringify(value)
+          : String(value),
+      );
     }
   }
   for (const {name, content, type} of files) {

@@ -1,3 +1,7 @@
+import {
+  pathToTop,
+  type WorkplaceFilter,
+} from '../../../contract/departments.ts';
 import {type Language, type Phrase} from '../../../contract/language.ts';
 import {
   columnTitles,
@@ -21,79 +25,22 @@ import {
   type Sheet,
 } from '../../platform/sheets/sheets.ts';
 import {valuesInWords} from './person-values.ts';
+import {guide, guideName} from './template-guide.ts';
 import {departmentWriter} from './workplaces.ts';
 
 const sheetName: Phrase = {en: 'People', tr: 'Personel'};
 
-const guide: Record<ImportColumn, Phrase> = {
-  display_name: {
-    en: 'Required. Every other column may be left empty or removed.',
-    tr: 'Zorunlu. Diğer sütunlar boş bırakılabilir ya da silinebilir.',
-  },
-  email: {
-    en: 'The person signs in with it. Without one they get a user name.',
-    tr: 'Kişi bu adresle giriş yapar. Adresi olmayana kullanıcı adı verilir.',
-  },
-  staff_no: {
-    en: 'As on the payslips. Format the column as text to keep leading zeros.',
-    tr: 'Bordroda yazdığı gibi. Baştaki sıfırlar için sütunu metin olarak biçimlendirin.',
-  },
-  position: {en: 'Shown in the address book.', tr: 'Rehberde görünür.'},
-  national_id: {
-    en: 'The 11 digits of a Turkish national id. Only the person and administrators see it.',
-    tr: '11 haneli numara. Yalnızca kişinin kendisi ve kurum yöneticileri görür.',
-  },
-  department_id: {
-    en: 'A new name adds the department. For one inside another: Production > Welding.',
-    tr: 'Yeni bir ad yazarsanız departman eklenir. Alt departman için: Üretim > Kaynak.',
-  },
-  site: {
-    en: 'The factory, branch or office.',
-    tr: 'Çalıştığı fabrika, şube ya da ofis.',
-  },
-  leaving_date: {
-    en: 'The last day of employment. The person is deactivated after it.',
-    tr: 'Son çalışma günü. Kişi bu tarihten sonra pasife alınır.',
-  },
-  hire_date: {
-    en: 'Day first: 31.12.2024. It decides the annual leave entitlement.',
-    tr: '31.12.2024 biçiminde. Yıllık izin hakkı buna göre hesaplanır.',
-  },
-  birth_date: {en: 'Day first: 31.12.1990.', tr: '31.12.1990 biçiminde.'},
-  manager_id: {
-    en: 'Their e-mail address or staff number. The manager may be on any row.',
-    tr: 'Yöneticinin e-postası ya da sicil numarası. Yönetici herhangi bir satırda olabilir.',
-  },
-  opening_balance: {
-    en: 'Annual leave left from earlier years, in whole or half days.',
-    tr: 'Önceki yıllardan kalan yıllık izin; tam ya da yarım gün olarak.',
-  },
-  phone: {en: 'Shown in the address book.', tr: 'Rehberde görünür.'},
-  roles: {
-    en: 'Manager, Quality or Administrator, separated by commas.',
-    tr: 'Yönetici, Kalite ya da Kurum yöneticisi; virgülle ayırın.',
-  },
-  work_days: {
-    en: 'Only where they differ from the organisation’s: Mon-Sat.',
-    tr: 'Yalnızca kurumunkinden farklıysa: Pzt-Cmt.',
-  },
-  login: {
-    en: 'Only to choose it yourself.',
-    tr: 'Yalnızca kendiniz belirlemek isterseniz.',
-  },
-  active: {
-    en: 'No for someone who has left.',
-    tr: 'İşten ayrılanlar için Hayır.',
-  },
-};
+interface Lookups {
+  logins: Map<string, string>;
+  departments: Departments;
+  openingBalances: Map<string, number>;
+}
 
 function peopleSheet(
   people: MemberRow[],
-  departments: Departments,
-  openingBalances: Map<string, number>,
+  {logins, departments, openingBalances}: Lookups,
   language: Language,
 ): Sheet {
-  const logins = new Map(people.map(person => [person.id, person.login]));
   const departmentName = departmentWriter(departments);
   const cellsOf = (person: MemberRow): Record<ImportColumn, Cell> => ({
     ...person,
@@ -118,13 +65,24 @@ function peopleSheet(
 
 export async function exportPeople(
   context: MemberReading,
-  {format}: {format: 'xlsx' | 'csv'},
+  {format, department_id, site}: WorkplaceFilter & {format: 'xlsx' | 'csv'},
 ): Promise<Download> {
   const {language, caller} = context;
+  const everyone = await allMemberRows(context, caller.org_id);
+  const departments = await loadDepartments(context, caller.org_id);
+  const isChosen = (person: MemberRow): boolean =>
+    (!site || person.site === site) &&
+    (!department_id ||
+      pathToTop(departments, person.department_id).some(
+        ({id}) => id === department_id,
+      ));
   const people = peopleSheet(
-    await allMemberRows(context, caller.org_id),
-    await loadDepartments(context, caller.org_id),
-    await readOpeningBalances(context),
+    everyone.filter(isChosen),
+    {
+      logins: new Map(everyone.map(({id, login}) => [id, login])),
+      departments,
+      openingBalances: await readOpeningBalances(context),
+    },
     language,
   );
   const name = sheetName[language].toLowerCase();
@@ -134,7 +92,7 @@ export async function exportPeople(
 }
 
 export function peopleTemplate({language}: MemberReading): Promise<Download> {
-  const help = sheet({en: 'Guide', tr: 'Açıklamalar'}, importColumns, [
+  const help = sheet(guideName, importColumns, [
     {
       title: {en: 'Column', tr: 'Sütun'},
       width: 22,
@@ -149,7 +107,14 @@ export function peopleTemplate({language}: MemberReading): Promise<Download> {
   const name = language === 'tr' ? 'personel-sablonu' : 'people-template';
   return xlsxDownload(
     name,
-    [peopleSheet([], new Map(), new Map(), language), help],
+    [
+      peopleSheet(
+        [],
+        {logins: new Map(), departments: new Map(), openingBalances: new Map()},
+        language,
+      ),
+      help,
+    ],
     language,
   );
 }

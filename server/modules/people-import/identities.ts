@@ -8,7 +8,7 @@ import {
   withoutLeadingZeros,
 } from '../members/staff-numbers.ts';
 import {wordsOf} from '../../platform/words.ts';
-import type {SheetRow} from './reading/people-sheet.ts';
+import type {PersonFields} from './people-sheet.ts';
 
 export interface Doubt {
   column: ImportColumn;
@@ -47,7 +47,7 @@ type Fact = (typeof facts)[number];
 /** Compares the facts that both the saved person and the row have. */
 function compareFacts(
   saved: MemberRow,
-  row: SheetRow['fields'],
+  row: PersonFields,
 ): {agreeing: Fact[]; differing: Fact[]} {
   const known = facts.filter(fact => saved[fact] && row[fact]);
   const agreeing = known.filter(
@@ -63,7 +63,7 @@ function compareFacts(
  * A new surname needs every fact to agree, and more than the address, since a
  * mailbox such as muhasebe@ passes from one person to the next.
  */
-function couldBeSame(saved: MemberRow, row: SheetRow['fields']): boolean {
+function couldBeSame(saved: MemberRow, row: PersonFields): boolean {
   const [old, now] = [wordsOf(saved.display_name), wordsOf(row.display_name)];
   const {agreeing, differing} = compareFacts(saved, row);
   if (differing.includes('national_id')) {
@@ -105,7 +105,7 @@ function otherDates({display_name}: MemberRow): Doubt {
 }
 
 function holderOfLogin(
-  {login, email}: SheetRow['fields'],
+  {login, email}: PersonFields,
   find: Finder,
 ): MemberRow | undefined {
   if (login || !email) {
@@ -122,7 +122,7 @@ function holderOfLogin(
  * another would hand over their payslips, so a doubt stops the import.
  */
 export function identify(
-  fields: SheetRow['fields'],
+  fields: PersonFields,
   find: Finder,
 ): MemberRow | Doubt | undefined {
   const {staff_no, national_id, display_name, email, login} = fields;
@@ -165,45 +165,6 @@ export function identify(
     couldBeSame(byNumber, fields)
     ? byNumber
     : someoneElse('staff_no', staff_no ?? '', byNumber);
-}
-
-/** Keeps a file in which everyone has one name from taking quadratic time. */
-const mostNamesakes = 100;
-
-/**
- * A new row may be a saved namesake whom no other row is about, unless
- * something that both have tells them apart.
- */
-export function possibleDouble(
-  fields: SheetRow['fields'],
-  namesakes: MemberRow[],
-): Doubt | undefined {
-  const telling = [
-    'staff_no',
-    'national_id',
-    'email',
-    'login',
-    'hire_date',
-    'birth_date',
-  ] as const;
-  const saved = namesakes
-    .slice(0, mostNamesakes)
-    .find(
-      person =>
-        !telling.some(
-          field =>
-            person[field] && fields[field] && person[field] !== fields[field],
-        ),
-    );
-  return (
-    saved && {
-      column: 'display_name',
-      phrase: {
-        en: `${saved.display_name} is already saved, as ${saved.login}. Add a User name column: that login if this is the same person, or a new one if not. The export has the column.`,
-        tr: `${saved.display_name}, ${saved.login} giriş adıyla zaten kayıtlı. Kullanıcı Adı sütunu ekleyin: aynı kişiyse bu adı, değilse yeni bir ad yazın. Dışa aktarılan dosyada bu sütun bulunur.`,
-      },
-    }
-  );
 }
 
 /** Whom a manager cell names: by address, user name, staff number or full name. */

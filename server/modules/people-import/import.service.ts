@@ -1,19 +1,13 @@
-import {dateIn} from '../../../contract/dates.ts';
-import {inEachLanguage, type Language} from '../../../contract/language.ts';
-import {
-  importLimits,
-  type ImportProblem,
-  type ImportReport,
-} from '../../../contract/people-import.ts';
+import type {ImportReport} from '../../../contract/people-import.ts';
+import type {ImportInput} from '../../../contract/sheet-import.ts';
 import {audit} from '../audit/audit.ts';
 import type {
   Caller,
   MemberReading,
   MemberWriting,
 } from '../../platform/context.ts';
-import {brokenRule, type Refusal} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
-import {onlyUpload} from '../../platform/http/uploads.ts';
+import type {ReadSheet} from '../../platform/sheets/reading/read-sheet.ts';
 import {checkTree} from '../departments/department-rules.ts';
 import {loadDepartments} from '../departments/departments.queries.ts';
 import {saveDepartments} from '../departments/departments.service.ts';
@@ -29,15 +23,14 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import {saveMembers} from '../members/save-member.ts';
 import type {Revision} from '../../platform/module.ts';
 import {workerPool} from '../../platform/workers/worker-pool.ts';
-import {differencesOf} from './differences.ts';
+import {Findings, withoutRows} from '../sheet-import/findings.ts';
+import {readUpload} from '../sheet-import/read-upload.ts';
 import type {ImportTasks} from './people-import.worker.ts';
 import {planImport, type Plan} from './plan.ts';
-import type {PeopleSheet} from './reading/people-sheet.ts';
-import {departmentWriter} from './workplaces.ts';
+import type {PersonFields} from './people-sheet.ts';
+import {reportOn} from './report.ts';
 
 const runImportTask = workerPool<ImportTasks>('people-import', import.meta.url);
-
-const problemsInMessage = 5;
 
 /** These decide who gets in, what they see, and whose payslip is whose. */
 const accessFields = [
@@ -51,7 +44,11 @@ const accessFields = [
   'staff_no',
 ];
 
-async function plan(context: MemberReading, sheet: PeopleSheet): Promise<Plan> {
+async function plan(
+  context: MemberReading,
+  sheet: ReadSheet<PersonFields>,
+  findings: Findings,
+): Promise<Plan> {
   const {org_id, time_zone} = context.caller;
   const saved = {
     org_id,
@@ -62,81 +59,9 @@ async function plan(context: MemberReading, sheet: PeopleSheet): Promise<Plan> {
     openingBalances: await readOpeningBalances(context),
     userNames: await takenUserNames(context),
   };
-  const planned = await planImport(context, sheet, saved);
+  const planned = await planImport(context, sheet, saved, findings);
   checkTree(planned.departments);
   return planned;
-}
-
-function reportOn(
-  planned: Plan,
-  {ignored_columns}: PeopleSheet,
-  {dry_run, language}: {dry_run: boolean; language: Language},
-): ImportReport {
-  const {rows, people, problems} = planned;
-  const departmentName = departmentWriter(planned.departments);
-  const affected = rows.filter(
-    ({before, changes}) => !before || changes.length > 0,
-  );
-  const added = rows.filter(({before}) => !before).length;
-  return {
-    dry_run,
-    added,
-    changed: affected.length - added,
-    unchanged: rows.length - affected.length,
-    problem_count: problems.length,
-    problems: problems.slice(0, importLimits.listed),
-    ignored_columns,
-    new_departments: planned.newDepartments.flatMap(
-      ({id}) => departmentName(id) ?? [],
-    ),
-    people: affected
-      .slice(0, importLimits.listed)
-      .map(({row, before, after, fields, changes}) => ({
-        row,
-        display_name: after.display_name,
-        login: after.login,
-        staff_no: after.staff_no,
-        hire_date: after.hire_date,
-        leaving_date: after.leaving_date,
-        department: departmentName(after.department_id),
-        site: after.site,
-        manager_name: people.get(after.manager_id ?? '')?.display_name ?? null,
-        opening_balance: fields.opening_balance ?? null,
-        changes: before ? changes : null,
-        differences: differencesOf(
-          planned,
-          {before, after, fields, changes},
-          language,
-        ),
-      })),
-  };
-}
-
-function refusalOf(problems: ImportProblem[]): Refusal {
-  const more = problems.length - problemsInMessage;
-  const wording = {
-    en: {
-      start: 'Nothing was saved.',
-      row: (row: number) => `Row ${row}`,
-      end: `There are ${more} more problems.`,
-    },
-    tr: {
-      start: 'Hiçbir şey kaydedilmedi.',
-      row: (row: number) => `${row}. satır`,
-      end: `${more} sorun daha var.`,
-    },
-  };
-  const phrase = inEachLanguage(language => {
-    const words = wording[language];
-    const first = problems
-      .slice(0, problemsInMessage)
-      .map(
-        ({row, column, message}) =>
-          `${words.row(row)}${column ? `, ${column}` : ''}: ${message}`,
-      );
-    return [words.start, ...first, ...(more > 0 ? [words.end] : [])].join(' ');
-  });
-  return brokenRule('import_problems', phrase);
 }
 
 /** Such a change gets its own line in the log, as it would from the person's page. */
@@ -180,27 +105,28 @@ async function save(
 
 export async function importPeople(
   context: Staging<Caller>,
-  {dry_run}: {dry_run: boolean},
+  {dry_run, ...choices}: ImportInput,
 ): Promise<ImportReport> {
   const {language} = context;
-  const sheet = await runImportTask('readPeopleSheet', {
-    path: onlyUpload(context.uploads).path,
-    today: dateIn(context.now, context.caller.time_zone),
-    language,
-  });
+  const sheet = await readUpload(context, choices, request =>
+    runImportTask('readPeopleSheet', request),
+  );
+  const findings = new Findings(sheet, choices.answers, language);
   if (dry_run) {
-    return reportOn(await plan(context, sheet), sheet, {dry_run, language});
+    const planned = await plan(context, sheet, findings);
+    return {dry_run, ...findings.report(), ...reportOn(planned, language)};
   }
   return context.commit(async tx => {
-    const planned = await plan(tx, sheet);
-    if (planned.problems.length > 0) {
-      throw refusalOf(planned.problems);
-    }
-    const report = reportOn(planned, sheet, {dry_run, language});
+    const planned = await plan(tx, sheet, findings);
+    findings.refuseIfAny();
+    const report = {
+      dry_run,
+      ...findings.report(),
+      ...reportOn(planned, language, 0),
+    };
     if (report.added + report.changed > 0) {
       await save(tx, planned, report);
     }
-    // This reply is kept for repeats of the request, so it holds no personal data.
-    return {...report, people: []};
+    return withoutRows(report);
   });
 }

@@ -1,5 +1,5 @@
 import {serveTasks} from '../../platform/workers/serve-tasks.ts';
-import {readPeopleSheet} from './reading/people-sheet.ts';
+import {readPeopleSheet} from './people-sheet.ts';
 
 const tasks = {readPeopleSheet};
 

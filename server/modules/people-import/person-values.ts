@@ -1,7 +1,7 @@
 import type {Language} from '../../../contract/language.ts';
 import {roleNames} from '../../../contract/members.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
-import {weekdayNames} from './reading/cells.ts';
+import {weekdayNames} from './person-cells.ts';
 
 /** The fields that are stored as codes, in the words that a sheet has for them. */
 export function valuesInWords(

@@ -1,17 +1,18 @@
 import {setImmediate} from 'node:timers/promises';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
 import type {Department} from '../../../contract/departments.ts';
-import type {Phrase} from '../../../contract/language.ts';
 import type {MemberChanges} from '../../../contract/members.ts';
 import {
   isImportColumn,
   type ImportColumn,
-  type ImportProblem,
 } from '../../../contract/people-import.ts';
 import {fold} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
-import {indexBy} from '../../platform/index-by.ts';
+import type {
+  ReadSheet,
+  SheetRow,
+} from '../../platform/sheets/reading/read-sheet.ts';
 import type {Departments} from '../departments/departments.queries.ts';
 import {openingYear} from '../leave/opening-balances.ts';
 import {brokenLoginRules, userNamer} from '../members/logins.ts';
@@ -24,8 +25,11 @@ import {
 import {brokenMemberRules} from '../members/member-rules.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import type {Revision} from '../../platform/module.ts';
-import {finderOf, findManager, identify, possibleDouble} from './identities.ts';
-import type {PeopleSheet, SheetRow} from './reading/people-sheet.ts';
+import {placeInWords, type Findings} from '../sheet-import/findings.ts';
+import {fullName} from '../sheet-import/person-columns.ts';
+import {finderOf, findManager, identify, type Doubt} from './identities.ts';
+import {settleNamesakes} from './namesakes.ts';
+import type {PersonFields} from './people-sheet.ts';
 import {DepartmentFinder, siteSpeller} from './workplaces.ts';
 
 /** What is saved before the import. */
@@ -40,7 +44,9 @@ export interface Saved {
   userNames: Set<string>;
 }
 
-export interface PlannedRow extends SheetRow, Revision<MemberRow> {
+type Row = SheetRow<PersonFields>;
+
+export interface PlannedRow extends Row, Revision<MemberRow> {
   changes: ImportColumn[];
 }
 
@@ -55,14 +61,11 @@ export interface Plan {
   newDepartments: Department[];
   /** The records to write. A manager who is not in the file may be among them. */
   revisions: Revision<MemberRow>[];
-  problems: ImportProblem[];
 }
-
-type Complain = (row: number, column: ImportColumn, phrase: Phrase) => void;
 
 /** Without the manager, the department and the balance, which need everyone to be placed first. */
 function ownFields(
-  fields: SheetRow['fields'],
+  fields: PersonFields,
 ): MemberChanges & {display_name: string} {
   const own = {...fields};
   delete own.manager_id;
@@ -91,48 +94,76 @@ function changesTo(before: MemberRow, fields: MemberChanges): MemberChanges {
   };
 }
 
-function refuseDoubles(
-  rows: PlannedRow[],
-  unclaimed: MemberRow[],
-  complain: Complain,
-): void {
-  const byName = indexBy(unclaimed, person => fold(person.display_name));
-  for (const {row, fields} of rows.filter(({before}) => !before)) {
-    const doubt = possibleDouble(
-      fields,
-      byName.get(fold(fields.display_name)) ?? [],
-    );
-    if (doubt) {
-      complain(row, doubt.column, doubt.phrase);
+/** The saved person that each row is about. A row in doubt is left out. */
+async function matchRows(
+  rows: Row[],
+  saved: Saved,
+  findings: Findings,
+): Promise<Map<Row, MemberRow | undefined>> {
+  const find = finderOf(saved.people);
+  const matches = new Map<Row, MemberRow | undefined>();
+  for (const batch of batches(rows)) {
+    for (const row of batch) {
+      const match = identify(row.fields, find);
+      if (match && 'phrase' in match) {
+        findings.complain(row, match.column, match.phrase);
+      } else {
+        matches.set(row, match);
+      }
     }
+    await setImmediate();
   }
+  const claimed = new Set(matches.values());
+  const settled = settleNamesakes(
+    [...matches.keys()].filter(row => !matches.get(row)),
+    saved.people.filter(person => !claimed.has(person)),
+    findings,
+  );
+  return new Map([...matches, ...settled]);
+}
+
+function faultOf(
+  {fields, before}: PlannedRow,
+  earlier: PlannedRow | undefined,
+  today: string,
+): Doubt | undefined {
+  if (earlier) {
+    const place = placeInWords(earlier);
+    const phrase = {
+      en: `This person is in the file twice (${place.en}). Delete one, or give each their own staff number.`,
+      tr: `Bu kişi dosyada iki kez geçiyor (${place.tr}). Birini silin ya da her birine ayrı sicil numarası verin.`,
+    };
+    return {column: 'display_name', phrase};
+  }
+  if (before?.user_id && fields.login && fields.login !== before.login) {
+    const phrase = {
+      en: `${before.display_name} signs in as ${before.login}. Change that on their own page.`,
+      tr: `${before.display_name}, ${before.login} adıyla giriş yapıyor. Giriş adını kişinin kendi sayfasından değiştirin.`,
+    };
+    return {column: 'login', phrase};
+  }
+  if (fields.active && fields.leaving_date && fields.leaving_date < today) {
+    const phrase = {
+      en: 'The row says that the person is active, but this date has passed. Correct one of the two.',
+      tr: 'Satırda kişi aktif görünüyor ama bu tarih geçmiş. İkisinden birini düzeltin.',
+    };
+    return {column: 'leaving_date', phrase};
+  }
+  return undefined;
 }
 
 async function placeRows(
-  sheet: PeopleSheet,
+  rows: Row[],
   saved: Saved,
-  complain: Complain,
+  findings: Findings,
 ): Promise<PlannedRow[]> {
-  const find = finderOf(saved.people);
-  const given = sheet.rows.flatMap(({fields}) => fields.login ?? []);
+  const given = rows.flatMap(({fields}) => fields.login ?? []);
   const userNameFor = userNamer(new Set([...saved.userNames, ...given]));
   const today = dateIn(saved.now, saved.time_zone);
   const placed = new Map<string, PlannedRow>();
-  for (const batch of batches(sheet.rows)) {
-    for (const {row, fields} of batch) {
-      const own = ownFields(fields);
-      const before = identify(fields, find);
-      if (before && 'phrase' in before) {
-        complain(row, before.column, before.phrase);
-        continue;
-      }
-      if (own.active && own.leaving_date && own.leaving_date < today) {
-        complain(row, 'leaving_date', {
-          en: 'The row says that the person is active, but this date has passed. Correct one of the two.',
-          tr: 'Satırda kişi aktif görünüyor ama bu tarih geçmiş. İkisinden birini düzeltin.',
-        });
-        continue;
-      }
+  for (const batch of batches([...(await matchRows(rows, saved, findings))])) {
+    for (const [row, before] of batch) {
+      const own = ownFields(row.fields);
       const anonymous =
         !before &&
         !own.staff_no &&
@@ -151,44 +182,31 @@ async function placeRows(
             today,
           );
       const key = anonymous ? fold(after.display_name) : after.id;
-      const earlier = placed.get(key)?.row;
-      if (earlier) {
-        complain(row, 'display_name', {
-          en: `This is the same person as in row ${earlier}. Delete one, or give each their own staff number.`,
-          tr: `${earlier}. satırdaki kişiyle aynı. Birini silin ya da her birine ayrı sicil numarası verin.`,
-        });
-      } else if (before?.user_id && own.login && own.login !== before.login) {
-        complain(row, 'login', {
-          en: `${before.display_name} signs in as ${before.login}. Change that on their own page.`,
-          tr: `${before.display_name}, ${before.login} adıyla giriş yapıyor. Giriş adını kişinin kendi sayfasından değiştirin.`,
-        });
+      const planned = {...row, before, after, changes: []};
+      const fault = faultOf(planned, placed.get(key), today);
+      if (fault) {
+        findings.complain(row, fault.column, fault.phrase);
       } else {
-        placed.set(key, {row, fields, before, after, changes: []});
+        placed.set(key, planned);
       }
     }
     await setImmediate();
   }
-  refuseDoubles(
-    [...placed.values()],
-    saved.people.filter(({id, active}) => active && !placed.has(id)),
-    complain,
-  );
   return [...placed.values()];
 }
 
 function placeInWorkplaces(
   rows: PlannedRow[],
   saved: Saved,
-  complain: Complain,
+  findings: Findings,
 ): DepartmentFinder {
   const departments = new DepartmentFinder(saved.departments);
   const spellSite = siteSpeller(saved.people.map(({site}) => site));
   const hasPath = ({fields}: PlannedRow): number =>
     Number(DepartmentFinder.isPath(fields.department_id ?? ''));
   // Paths go first, so that "Kaynak" finds another row's "Üretim › Kaynak".
-  for (const {row, fields, after} of rows.toSorted(
-    (a, b) => hasPath(b) - hasPath(a),
-  )) {
+  for (const row of rows.toSorted((a, b) => hasPath(b) - hasPath(a))) {
+    const {fields, after} = row;
     after.site &&= spellSite(after.site);
     const department =
       fields.department_id &&
@@ -196,7 +214,7 @@ function placeInWorkplaces(
     if (department && 'id' in department) {
       after.department_id = department.id;
     } else if (department) {
-      complain(row, 'department_id', department);
+      findings.complain(row, 'department_id', department);
     }
   }
   return departments;
@@ -206,22 +224,33 @@ function placeInWorkplaces(
 function linkManagers(
   rows: PlannedRow[],
   people: Map<string, MemberRow>,
-  sheet: PeopleSheet,
-  complain: Complain,
+  sheet: ReadSheet<PersonFields>,
+  findings: Findings,
 ): void {
   const find = finderOf([...people.values()]);
-  const faulty = new Set(sheet.faultyNames);
+  // A manager whose own row has a problem is no problem of their reports.
+  const faulty = new Set(
+    sheet.faulty
+      .flatMap(values => [
+        values.staff_no,
+        values.email,
+        values.login,
+        fullName(values),
+      ])
+      .map(name => fold(String(name))),
+  );
   const rolesGiven = new Set(
     rows.filter(({fields}) => fields.roles).map(({after}) => after.id),
   );
-  for (const {row, fields, before, after} of rows) {
+  for (const row of rows) {
+    const {fields, before, after} = row;
     const manager = fields.manager_id && findManager(fields.manager_id, find);
     if (!manager) {
       continue;
     }
     if ('phrase' in manager) {
       if (!faulty.has(fold(fields.manager_id ?? ''))) {
-        complain(row, manager.column, manager.phrase);
+        findings.complain(row, manager.column, manager.phrase);
       }
       continue;
     }
@@ -256,16 +285,17 @@ function changesOf(
 function refuseLateOpenings(
   rows: PlannedRow[],
   {now, time_zone}: Saved,
-  complain: Complain,
+  findings: Findings,
 ): void {
   const thisYear = yearOf(dateIn(now, time_zone));
-  for (const {row, before, changes} of rows) {
+  for (const row of rows) {
+    const {before, changes} = row;
     const year =
       before && changes.includes('opening_balance')
         ? openingYear(before, time_zone)
         : thisYear;
     if (year < thisYear) {
-      complain(row, 'opening_balance', {
+      findings.complain(row, 'opening_balance', {
         en: `This person's ledger began in ${year} and carries days over by itself. Empty this cell, and correct a balance with an adjustment.`,
         tr: `Bu kişinin izin kaydı ${year} yılında başladı ve devir kendiliğinden hesaplanıyor. Hücreyi boş bırakın; bakiyeyi düzeltme kaydıyla değiştirin.`,
       });
@@ -273,29 +303,39 @@ function refuseLateOpenings(
   }
 }
 
+/** The name and the login may come from other columns, which then get their problems. */
+function withTitlesForAll(row: Row): Row {
+  const {first_name, email} = row.titles;
+  return {
+    ...row,
+    titles: {
+      ...(first_name && {display_name: first_name}),
+      ...(email && {login: email}),
+      ...row.titles,
+    },
+  };
+}
+
 /** Works out what a sheet would change, and everything that stands in its way. */
 export async function planImport(
   context: MemberReading,
-  sheet: PeopleSheet,
+  sheet: ReadSheet<PersonFields>,
   saved: Saved,
+  findings: Findings,
 ): Promise<Plan> {
-  const {language} = context;
-  const problems = [...sheet.problems];
-  const complain: Complain = (row, column, phrase) => {
-    const title =
-      sheet.titles[column] ??
-      (column === 'login' ? sheet.titles.email : undefined);
-    problems.push({row, column: title ?? null, message: phrase[language]});
-  };
-  const rows = await placeRows(sheet, saved, complain);
+  const rows = await placeRows(
+    sheet.rows.map(withTitlesForAll),
+    saved,
+    findings,
+  );
   const people = new Map(
     [
       ...saved.people.map(person => ({...person})),
       ...rows.map(row => row.after),
     ].map(person => [person.id, person]),
   );
-  const departments = placeInWorkplaces(rows, saved, complain);
-  linkManagers(rows, people, sheet, complain);
+  const departments = placeInWorkplaces(rows, saved, findings);
+  linkManagers(rows, people, sheet, findings);
   await setImmediate();
   const savedById = new Map(saved.people.map(person => [person.id, person]));
   const revisions = [...people.values()]
@@ -303,7 +343,7 @@ export async function planImport(
     .filter(
       ({before, after}) => !before || changedFields(before, after).length > 0,
     );
-  const rowOf = new Map(rows.map(({after, row}) => [after.id, row]));
+  const rowOf = new Map(rows.map(row => [row.after.id, row]));
   const broken = brokenMemberRules(
     people,
     revisions,
@@ -316,14 +356,14 @@ export async function planImport(
     {countInvited: false},
   );
   for (const {member, field, refusal} of [...broken, ...brokenLogins]) {
-    complain(
-      rowOf.get(member.id) ?? 0,
+    findings.complain(
+      rowOf.get(member.id) ?? {sheet: null, row: 0, titles: {}},
       isImportColumn(field) ? field : 'display_name',
       refusal.phrase,
     );
   }
   const planned = rows.map(row => ({...row, changes: changesOf(row, saved)}));
-  refuseLateOpenings(planned, saved, complain);
+  refuseLateOpenings(planned, saved, findings);
   return {
     saved,
     rows: planned,
@@ -331,6 +371,5 @@ export async function planImport(
     departments: departments.all,
     newDepartments: departments.added,
     revisions,
-    problems: problems.sort((a, b) => a.row - b.row),
   };
 }

@@ -5,41 +5,15 @@ import {
   columnTitles,
   type Difference,
   type ImportedPerson,
-  type ImportProblem,
   type ImportReport,
 } from '../../../contract/people-import.ts';
 import {useLanguage} from '../../context/language';
-import {layout} from '../../styles';
 import {Notice} from '../notice';
+import {FirstOf, rowKey, useRowColumn} from '../sheet-import/findings';
 import {StatusChip} from '../status-chip';
 import {Table, type Column} from '../table';
 import {Muted, Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
-
-function Problems({problems}: {problems: ImportProblem[]}): ReactNode {
-  const {t} = useTranslation();
-  const columns: Column<ImportProblem>[] = [
-    {title: t('peopleAdmin.import.row'), width: 60, cell: ({row}) => row},
-    {
-      title: t('peopleAdmin.import.column'),
-      width: 150,
-      cell: ({column}) => column,
-    },
-    {
-      title: t('peopleAdmin.import.problem'),
-      width: 480,
-      cell: ({message}) => message,
-    },
-  ];
-  return (
-    <Table
-      label={t('peopleAdmin.import.problem')}
-      columns={columns}
-      items={problems}
-      keyOf={(_, index) => String(index)}
-    />
-  );
-}
 
 function DifferenceLine({column, before, after}: Difference): ReactNode {
   const format = useFormat();
@@ -67,16 +41,16 @@ function People({people}: {people: ImportedPerson[]}): ReactNode {
   const title = (column: keyof typeof columnTitles): string =>
     columnTitles[column][language];
   const columns: Column<ImportedPerson>[] = [
-    {title: t('peopleAdmin.import.row'), width: 60, cell: ({row}) => row},
+    useRowColumn(people),
     {
       title: title('display_name'),
       width: 160,
       cell: ({display_name}) => display_name,
     },
     {
-      title: t('peopleAdmin.import.change'),
-      width: people.some(({changes}) => changes) ? 300 : 90,
-      cell: ({changes, differences}) =>
+      title: t('sheetImport.people.change'),
+      width: people.some(({changes}) => changes) ? 300 : 130,
+      cell: ({changes, differences, leaving_date}) =>
         changes ? (
           <View style={styles.differences}>
             {differences.map(difference => (
@@ -84,12 +58,21 @@ function People({people}: {people: ImportedPerson[]}): ReactNode {
             ))}
           </View>
         ) : (
-          <StatusChip tone="success" label={t('peopleAdmin.import.new')} />
+          <>
+            <StatusChip tone="success" label={t('sheetImport.people.new')} />
+            {leaving_date && (
+              <Muted>
+                {t('sheetImport.people.leaver', {
+                  date: format.date(leaving_date),
+                })}
+              </Muted>
+            )}
+          </>
         ),
     },
     {title: title('staff_no'), width: 90, cell: ({staff_no}) => staff_no},
     {
-      title: t('peopleAdmin.import.signsInAs'),
+      title: t('sheetImport.people.signsInAs'),
       width: 230,
       cell: ({login}) => login,
     },
@@ -98,6 +81,12 @@ function People({people}: {people: ImportedPerson[]}): ReactNode {
       width: 130,
       cell: ({hire_date}) => hire_date && format.date(hire_date),
     },
+    {
+      title: title('department_id'),
+      width: 150,
+      cell: ({department}) => department,
+    },
+    {title: title('site'), width: 110, cell: ({site}) => site},
     {
       title: title('manager_id'),
       width: 140,
@@ -114,70 +103,46 @@ function People({people}: {people: ImportedPerson[]}): ReactNode {
   return (
     <Table
       label={t('peopleAdmin.screens.AdminPeople.title')}
-      columns={columns}
+      columns={columns.filter(({cell}) =>
+        people.some(person => cell(person) !== null),
+      )}
       items={people}
-      keyOf={({row}) => String(row)}
+      keyOf={rowKey}
     />
   );
 }
 
 export function ImportPreview({report}: {report: ImportReport}): ReactNode {
   const {t} = useTranslation();
-  const {
-    problems,
-    problem_count,
-    people,
-    added,
-    changed,
-    unchanged,
-    ignored_columns,
-  } = report;
-  const [shown, total] =
-    problem_count > 0
-      ? [problems.length, problem_count]
-      : [people.length, added + changed];
+  const {people, added, changed, new_departments} = report;
   return (
     <>
-      {problem_count > 0 ? (
+      {(['deactivated', 'reactivated'] as const).map(change => {
+        const {count, names} = report[change];
+        const listed = [...names, ...(count > names.length ? ['…'] : [])];
+        return (
+          count > 0 && (
+            <Notice
+              key={change}
+              tone="warning"
+              text={t(`sheetImport.people.${change}`, {
+                count,
+                names: listed.join(', '),
+              })}
+            />
+          )
+        );
+      })}
+      {new_departments.length > 0 && (
         <Notice
-          tone="danger"
-          text={t('peopleAdmin.import.problems', {count: problem_count})}
-        />
-      ) : (
-        <View style={layout.wrap}>
-          <StatusChip
-            tone="success"
-            label={t('peopleAdmin.import.added', {count: added})}
-          />
-          <StatusChip
-            tone="info"
-            label={t('peopleAdmin.import.changed', {count: changed})}
-          />
-          <StatusChip
-            tone="neutral"
-            label={t('peopleAdmin.import.unchanged', {count: unchanged})}
-          />
-        </View>
-      )}
-      {ignored_columns.length > 0 && (
-        <Notice
-          tone="warning"
-          text={t('peopleAdmin.import.ignored', {
-            columns: ignored_columns.join(', '),
+          tone="info"
+          text={t('sheetImport.people.newDepartments', {
+            names: new_departments.join(', '),
           })}
         />
       )}
-      {total === 0 && (
-        <Notice tone="success" text={t('peopleAdmin.import.upToDate')} />
-      )}
-      {problem_count > 0 ? (
-        <Problems problems={problems} />
-      ) : (
-        total > 0 && <People people={people} />
-      )}
-      {shown < total && (
-        <Muted>{t('peopleAdmin.import.firstOf', {shown, total})}</Muted>
-      )}
+      <People people={people} />
+      <FirstOf shown={people.length} total={added + changed} />
     </>
   );
 }

@@ -23,5 +23,6 @@ export {resources} from './resources';
 export {security} from './security';
 export {services} from './services';
 export {settings} from './settings';
+export {sheetImport} from './sheet-import';
 export {tasks} from './tasks';
 export {vehicles} from './vehicles';

@@ -130,7 +130,7 @@ export default function PayslipUpload({id}: {id: string}): ReactNode {
           title={t('peopleAdmin.upload.failed')}
           hint={batch.failure}
           action={{
-            label: t('peopleAdmin.import.chooseAnother'),
+            label: t('sheetImport.chooseAnother'),
             onPress: discard,
           }}
         />
