@@ -16,11 +16,11 @@ export interface Server {
   app: FastifyInstance;
   services: Services;
   listen(): Promise<void>;
-  /** Finishes the requests under way, then closes the store. */
-  close(): Promise<void>;
+  /** Finishes the requests under way and `otherWork`, then closes the store. */
+  close(otherWork?: Promise<void>): Promise<void>;
 }
 
-const shutdownGraceMs = 10_000;
+const shutdownGraceMs = 9000;
 
 async function listen(app: FastifyInstance, settings: Settings): Promise<void> {
   const {port, host} = settings;
@@ -79,7 +79,7 @@ export async function createServer(
     app,
     services,
     listen: () => listen(app, settings),
-    async close() {
+    async close(otherWork) {
       // Closing the transport, unlike a disconnect, lets clients come back.
       realtime.engine.close();
       const cutOff = setTimeout(
@@ -88,6 +88,7 @@ export async function createServer(
       );
       await app.close();
       clearTimeout(cutOff);
+      await otherWork;
       await leaveOtherNodes?.();
       await store.database.close();
     },

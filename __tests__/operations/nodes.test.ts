@@ -33,8 +33,10 @@ const shared = {
   SMTP_URL: smtp.url,
   S3_URL: weed && (await startSeaweed(weed)),
 };
+// Without S3, the nodes must share their folder.
+const sharedFolder = weed ? undefined : await scratchFolder();
 const startNode = async () =>
-  serve({...shared, DATA_DIR: await scratchFolder()});
+  serve({...shared, DATA_DIR: sharedFolder ?? (await scratchFolder())});
 const [first, second] = await Promise.all([startNode(), startNode()]);
 const org = await setUp(first);
 

@@ -2,7 +2,13 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {Endpoint} from '../../contract/endpoint.ts';
 import type {Language} from '../../contract/language.ts';
 import type {Access, Role} from '../../contract/roles.ts';
-import type {Database, Db, LockMode, Transaction} from './db/database.ts';
+import type {
+  Database,
+  Db,
+  LockMode,
+  Transaction,
+  TransactOptions,
+} from './db/database.ts';
 import type {Module} from './module.ts';
 import type {Realtime} from './realtime/realtime.ts';
 import type {Settings} from './settings.ts';
@@ -92,9 +98,11 @@ export function reading(services: Services): Reading {
 export function transact<Result>(
   services: Services,
   work: (tx: Writing) => Promise<Result>,
+  options?: TransactOptions,
 ): Promise<Result> {
-  return services.database.transact(tx =>
-    work({...tx, services, now: services.clock()}),
+  return services.database.transact(
+    tx => work({...tx, services, now: services.clock()}),
+    options,
   );
 }
 
@@ -112,8 +120,12 @@ export function transactIn<Result>(
   orgId: string,
   work: (tx: Writing) => Promise<Result>,
 ): Promise<Result> {
-  return transact(services, async tx => {
-    await lockOrganisation(tx, orgId);
-    return work(tx);
-  });
+  return transact(
+    services,
+    async tx => {
+      await lockOrganisation(tx, orgId);
+      return work(tx);
+    },
+    {orgId},
+  );
 }

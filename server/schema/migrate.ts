@@ -76,8 +76,11 @@ export function migrate(
   database: Database,
   rebuildDerivedData: Rebuild,
 ): Promise<void> {
-  return database.transact(async tx => {
-    await tx.lock('migrations');
-    await upgrade(tx, database.engine, rebuildDerivedData);
-  });
+  return database.transact(
+    async tx => {
+      await tx.lock('migrations');
+      await upgrade(tx, database.engine, rebuildDerivedData);
+    },
+    {isLong: true},
+  );
 }

@@ -99,21 +99,24 @@ export async function readBackup(
   const entries = archive[Symbol.asyncIterator]();
   const migrations = await readMigrations(entries);
   const totals = {rows: 0, files: 0};
-  await transact(async tx => {
-    const {db, lock} = tx;
-    await lock('migrations');
-    const discardReplaced = await noteReplacedFiles(
-      db,
-      await whole.tableNames(db),
-    );
-    await whole.dropTables(db);
-    await applyMigrations(db, engine, migrations);
-    await whole.loadUnordered(db, () =>
-      loadEntries(db, entries, target, totals),
-    );
-    await verified;
-    await upgrade(tx, engine, rebuildDerivedData);
-    await discardReplaced();
-  });
+  await transact(
+    async tx => {
+      const {db, lock} = tx;
+      await lock('migrations');
+      const discardReplaced = await noteReplacedFiles(
+        db,
+        await whole.tableNames(db),
+      );
+      await whole.dropTables(db);
+      await applyMigrations(db, engine, migrations);
+      await whole.loadUnordered(db, () =>
+        loadEntries(db, entries, target, totals),
+      );
+      await verified;
+      await upgrade(tx, engine, rebuildDerivedData);
+      await discardReplaced();
+    },
+    {isLong: true},
+  );
   return totals;
 }

@@ -129,7 +129,12 @@ export async function uploadAttachment(
     // Committed all the same, so that a key sent with other bytes is refused.
     return context.commit(async () => earlier);
   }
-  const content = await storeContent(services, file.path, name);
+  const content = await storeContent(
+    services,
+    file.path,
+    name,
+    context.requester,
+  );
   const uploader = {org_id: caller.org_id, uploaded_by: caller.id};
   // Storing takes time, in which the record may go or a repeat may arrive.
   return context.commit(

@@ -5,6 +5,8 @@ import {
   maxPhotoMegapixels,
 } from '../../../contract/attachments.ts';
 import type {Services} from '../../platform/context.ts';
+import type {Owner} from '../../platform/fair-queue.ts';
+import {heavyWork} from '../../platform/heavy-work.ts';
 import {brokenRule, tooLarge} from '../../platform/http/refusal.ts';
 import {scratchPath} from '../../platform/storage/scratch.ts';
 import {storeBytes, storeFile} from '../../platform/storage/stored-files.ts';
@@ -30,6 +32,14 @@ const mediaRefusals = {
     {
       en: 'This picture or video is damaged, so its location cannot be removed. Take or export it again.',
       tr: 'Görsel ya da video bozuk olduğu için konum bilgisi silinemiyor. Yeniden çekin ya da yeniden dışa aktarın.',
+    },
+    'file',
+  ),
+  too_heavy: brokenRule(
+    'too_many_pixels',
+    {
+      en: 'This picture is too large for the way it was saved. Save it smaller, or as an ordinary JPEG that is not progressive.',
+      tr: 'Görsel, kaydedildiği biçim için çok büyük. Daha küçük boyutta ya da aşamalı (progressive) olmayan sıradan bir JPEG olarak kaydedin.',
     },
     'file',
   ),
@@ -80,6 +90,7 @@ export async function storeContent(
   services: Services,
   path: string,
   name: string,
+  owner: Owner = {id: 'server'},
 ): Promise<StoredContent> {
   const mime = await typeOf(path, name);
   if (!isMedia(mime)) {
@@ -87,7 +98,7 @@ export async function storeContent(
   }
   const copy = scratchPath(services.settings);
   try {
-    const media = await cleanMedia(path, mime, copy);
+    const media = await heavyWork(owner, () => cleanMedia(path, mime, copy));
     if (media.outcome === 'clean') {
       return await store(services, copy, mime, media.thumbnail);
     }

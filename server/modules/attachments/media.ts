@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import type {Metadata, Sharp, SharpOptions} from 'sharp';
 import {maxPhotoMegapixels} from '../../../contract/attachments.ts';
+import {fitsInMemory, storedPixels} from './photo-memory.ts';
 import {canErasePosition, erasePosition} from './position/erase-position.ts';
 
 export type CleanedMedia =
@@ -8,11 +9,11 @@ export type CleanedMedia =
   /** Not a readable picture, and with no sign of a position in it. */
   | {outcome: 'opaque'}
   | {outcome: 'damaged'}
-  | {outcome: 'too_many_pixels'};
+  | {outcome: 'too_many_pixels'}
+  | {outcome: 'too_heavy'};
 
 type Open = (path: string, options?: SharpOptions) => Sharp;
 
-const storedPixels = 25_000_000;
 const thumbnailEdge = 640;
 
 /** Other types never reach the decoder: it cannot read HEIC, and must not read SVG. */
@@ -49,33 +50,17 @@ async function encode(
   } else if (format === 'tiff') {
     image.tiff({compression: 'deflate'});
   } else {
-    image.toFormat(format, {quality: 88});
+    // Optimised coding would hold the whole JPEG in memory.
+    image.toFormat(format, {quality: 88, optimiseCoding: false});
   }
   await image.toFile(target);
 }
 
-async function writeWithoutMetadata(
-  open: Open,
-  path: string,
-  mime: string,
-  metadata: Metadata,
-  target: string,
-): Promise<void> {
-  const {format, pages = 1} = metadata;
-  // Encoding these again would be slow, or would lose frames and pages.
-  if (
-    format === 'heif' ||
-    format === 'gif' ||
-    (format === 'tiff' && pages > 1)
-  ) {
-    await erasePosition(path, mime, target);
-  } else {
-    const image = open(path, {
-      animated: format === 'webp',
-      limitInputPixels: maxPhotoMegapixels * 1e6,
-    });
-    await encode(image, metadata, target);
-  }
+/** Encoding these again would be slow, or would lose frames and pages. */
+function keepsItsPixels({format, pages = 1}: Metadata): boolean {
+  return (
+    format === 'heif' || format === 'gif' || (format === 'tiff' && pages > 1)
+  );
 }
 
 function thumbnailOf(image: Sharp): Promise<Buffer> {
@@ -99,7 +84,8 @@ async function mayHoldPosition(path: string, mime: string): Promise<boolean> {
   );
 }
 
-async function clean(
+/** Writes a copy with no position in it to `target`. It is `heavyWork`. */
+export async function cleanMedia(
   path: string,
   mime: string,
   target: string,
@@ -114,7 +100,19 @@ async function clean(
     if (metadata.width * metadata.height > maxPhotoMegapixels * 1e6) {
       return {outcome: 'too_many_pixels'};
     }
-    await writeWithoutMetadata(open, path, mime, metadata, target);
+    if (keepsItsPixels(metadata)) {
+      await erasePosition(path, mime, target);
+      const thumbnail = fitsInMemory(metadata)
+        ? await thumbnailOf(open(target))
+        : undefined;
+      return {outcome: 'clean', thumbnail};
+    }
+    const animated = metadata.format === 'webp';
+    if (!fitsInMemory(metadata, animated ? metadata.pages : 1)) {
+      return {outcome: 'too_heavy'};
+    }
+    const limitInputPixels = maxPhotoMegapixels * 1e6;
+    await encode(open(path, {animated, limitInputPixels}), metadata, target);
     return {outcome: 'clean', thumbnail: await thumbnailOf(open(target))};
   } catch (error) {
     if (/no space left/i.test(String(error))) {
@@ -123,21 +121,4 @@ async function clean(
     const isRisky = await mayHoldPosition(path, mime);
     return {outcome: isRisky ? 'damaged' : 'opaque'};
   }
-}
-
-let previous: Promise<unknown> = Promise.resolve();
-
-/**
- * Writes a copy with no position in it to `target`.
- * Files take turns, which bounds memory and leaves Node's other worker
- * threads to the disk and to sign-ins.
- */
-export function cleanMedia(
-  path: string,
-  mime: string,
-  target: string,
-): Promise<CleanedMedia> {
-  const result = previous.then(() => clean(path, mime, target));
-  previous = result.catch(() => undefined);
-  return result;
 }

@@ -1,5 +1,5 @@
 import {monthEndApi} from '../../../contract/month-end.ts';
-import {read} from '../../platform/http/routes.ts';
+import {heavyRead, read} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {loadMonth, totalsOf} from './month-end.queries.ts';
 import {exportMonth} from './month-end.sheets.ts';
@@ -9,6 +9,6 @@ export const monthEndModule: Module = {
     read(monthEndApi.overview, async (context, {period}) =>
       totalsOf(await loadMonth(context, period)),
     ),
-    read(monthEndApi.file, exportMonth),
+    heavyRead(monthEndApi.file, exportMonth),
   ],
 };

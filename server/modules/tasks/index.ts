@@ -1,6 +1,6 @@
 import {taskLogApi} from '../../../contract/tasks-log.ts';
 import {taskApi} from '../../../contract/tasks.ts';
-import {edit, read, write} from '../../platform/http/routes.ts';
+import {edit, heavyRead, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {
   addActivity,
@@ -33,7 +33,7 @@ export const tasksModule: Module = {
       // Moves run one at a time, or two could make tasks each other's parent.
       concurrent: changes => changes.parent_id === undefined,
     }),
-    read(taskApi.export, exportTasks),
+    heavyRead(taskApi.export, exportTasks),
     read(taskApi.quickDefaults, loadQuickDefaults),
     edit(taskApi.saveQuickDefaults, {
       current: loadQuickDefaults,

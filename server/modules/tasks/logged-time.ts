@@ -2,6 +2,7 @@ import {sql, type Expression, type SqlBool} from 'kysely';
 import type {LoggedPeriod} from '../../../contract/projects.ts';
 import {endOfDate, startOfDate} from '../../../contract/tasks-dates.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
+import {checkSheetSize} from './export-limits.ts';
 import {seenBy} from './task-viewers.ts';
 import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
 import type {WorkplaceFilter} from '../../../contract/departments.ts';
@@ -35,36 +36,44 @@ function isTeamsIn(caller: Caller, period: LoggedPeriod): Expression<SqlBool> {
     and e.created_at <= ${endOfDate(to, caller.time_zone)}`;
 }
 
-function loggedTime(
+/** Measures the rows first, so that too many are refused before they fill the memory. */
+async function loggedTime(
   {db, caller}: MemberReading,
   condition: Expression<SqlBool>,
-  limit: number,
 ): Promise<LoggedTime[]> {
-  return db
+  const entries = db
     .selectFrom('task_entries as e')
     .innerJoin('tasks as t', 't.id', 'e.task_id')
+    .where(isSeenTime(caller))
+    .where(condition);
+  checkSheetSize(
+    await entries
+      .select(sql<number>`count(*)`.as('rows'))
+      .select(
+        sql<number>`coalesce(sum(length(e.body) + length(t.title)), 0)`.as(
+          'characters',
+        ),
+      )
+      .executeTakeFirstOrThrow(),
+  );
+  return entries
     .select(['e.author_id', 'e.created_at', 'e.minutes', 'e.body'])
     .select(['t.title', 't.project_id'])
-    .where(isSeenTime(caller))
-    .where(condition)
-    .limit(limit)
     .execute();
 }
 
 export function timeOnTasks(
   context: MemberReading,
   taskIds: string[],
-  limit: number,
 ): Promise<LoggedTime[]> {
-  return loggedTime(context, sql`e.task_id in (${sql.join(taskIds)})`, limit);
+  return loggedTime(context, sql`e.task_id in (${sql.join(taskIds)})`);
 }
 
 export function timeOfTeam(
   context: MemberReading,
   period: LoggedPeriod,
-  limit: number,
 ): Promise<LoggedTime[]> {
-  return loggedTime(context, isTeamsIn(context.caller, period), limit);
+  return loggedTime(context, isTeamsIn(context.caller, period));
 }
 
 export async function minutesByReport(

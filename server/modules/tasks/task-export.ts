@@ -13,15 +13,12 @@ import {compareText} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import type {Download} from '../../platform/http/download.ts';
-import {brokenRule} from '../../platform/http/refusal.ts';
 import {listColleagues} from '../members/members.queries.ts';
 import {listProjectNames} from '../projects/projects.queries.ts';
 import {sheet, xlsxDownload, type Sheet} from '../../platform/sheets/sheets.ts';
+import {checkSheetSize} from './export-limits.ts';
 import {listTasks} from './task-lists.ts';
 import {timeOnTasks, type LoggedTime} from './logged-time.ts';
-
-/** A workbook is built in memory. */
-export const maxSheetRows = 20_000;
 
 const statusNames: Record<TaskStatus, Phrase> = {
   todo: {en: 'To do', tr: 'Yapılacak'},
@@ -33,13 +30,15 @@ const statusNames: Record<TaskStatus, Phrase> = {
 
 export const minutesTitle = {en: 'Minutes logged', tr: 'Harcanan süre (dk)'};
 
-function checkSize(rows: unknown[]): void {
-  if (rows.length > maxSheetRows) {
-    throw brokenRule('export_too_large', {
-      en: `An export holds at most ${maxSheetRows} rows a sheet. Narrow it by date or project.`,
-      tr: `Bir sayfaya en fazla ${maxSheetRows} satır aktarılabilir. Tarih ya da proje seçerek daraltın.`,
-    });
-  }
+function checkRows<Row extends {title: string}>(
+  rows: Row[],
+  textOf: (row: Row) => string | null,
+): void {
+  const characters = rows.reduce(
+    (sum, row) => sum + row.title.length + (textOf(row)?.length ?? 0),
+    0,
+  );
+  checkSheetSize({rows: rows.length, characters});
 }
 
 export async function allTasks(
@@ -55,7 +54,7 @@ export async function allTasks(
       limit: maxPageSize,
     });
     tasks.push(...page.items);
-    checkSize(tasks);
+    checkRows(tasks, task => task.description);
     cursor = page.next_cursor ?? undefined;
     await setImmediate();
   } while (cursor);
@@ -67,7 +66,6 @@ export async function taskSheets(
   tasks: Task[],
   time: LoggedTime[],
 ): Promise<Sheet[]> {
-  checkSize(time);
   const people = (await listColleagues(context)).items;
   const projects = (await listProjectNames(context)).items;
   const names = new Map<string | null, string>([
@@ -141,8 +139,8 @@ export async function exportTasks(
   const timed = tasks.filter(task => task.total_minutes > 0);
   const time: LoggedTime[] = [];
   for (const ids of batches(timed.map(task => task.id))) {
-    time.push(...(await timeOnTasks(context, ids, maxSheetRows + 1)));
-    checkSize(time);
+    time.push(...(await timeOnTasks(context, ids)));
+    checkRows(time, row => row.body);
     await setImmediate();
   }
   const name = {en: 'tasks', tr: 'görevler'}[language];

@@ -15,12 +15,7 @@ import {wholeList} from '../../platform/db/paging.ts';
 import type {Download} from '../../platform/http/download.ts';
 import {sheet, xlsxDownload} from '../../platform/sheets/sheets.ts';
 import {isInTeamOf, minutesByReport, timeOfTeam} from '../tasks/logged-time.ts';
-import {
-  allTasks,
-  maxSheetRows,
-  minutesTitle,
-  taskSheets,
-} from '../tasks/task-export.ts';
+import {allTasks, minutesTitle, taskSheets} from '../tasks/task-export.ts';
 import {scopeRelations} from '../tasks/task-relations.ts';
 
 /** Counts the member `m`'s own tasks, all of which their manager sees. */
@@ -103,7 +98,7 @@ export async function exportWorkload(
       department_id: period.department_id,
       site: period.site,
     }),
-    await timeOfTeam(context, period, maxSheetRows + 1),
+    await timeOfTeam(context, period),
   );
   const name = {en: 'workload', tr: 'iş-yükü'}[context.language];
   return xlsxDownload(

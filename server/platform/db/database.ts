@@ -27,12 +27,22 @@ export interface WholeStore {
   loadUnordered(db: Db, load: () => Promise<void>): Promise<void>;
 }
 
+export interface TransactOptions {
+  /** The organisation whose lock the work takes. It gets a share of the connections. */
+  orgId?: string;
+  /** Lifts PostgreSQL's deadlines, for a migration or a restore. */
+  isLong?: boolean;
+}
+
 export interface Database {
   engine: 'sqlite' | 'postgres';
   /** For reading only. It sees committed data. */
   db: Db;
   /** Resolves when the work is durable. The work may run more than once. */
-  transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  transact<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    options?: TransactOptions,
+  ): Promise<Result>;
   whole: WholeStore;
   close(): Promise<void>;
 }

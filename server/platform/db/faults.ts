@@ -6,14 +6,14 @@ const faultsByCode: [RegExp, StoreFault][] = [
   [/^(SQLITE_CONSTRAINT_787|23503)$/, 'reference'],
   [/^(SQLITE_FULL_13|53100|ENOSPC|EDQUOT)$/, 'full'],
   [
-    /^(SQLITE_(BUSY|IOERR)\w*|08\w{3}|40P01|57P0\d|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|S3_UNAVAILABLE)$/,
+    /^(SQLITE_(BUSY|IOERR)\w*|08\w{3}|25P03|40P01|55P03|57014|57P0\d|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|S3_UNAVAILABLE)$/,
     'unreachable',
   ],
 ];
 
 // pg gives these errors no code.
 const lostConnection =
-  /^Connection terminated|is not queryable|timeout exceeded/;
+  /^Connection terminated|is not queryable|timeout exceeded|^Query read timeout/;
 
 export function faultCode(error: unknown): string {
   if (

@@ -5,6 +5,10 @@ import type {Database} from './database.ts';
 /** The DATABASE_URL of a store that lives only as long as the process. */
 export const inMemory = ':memory:';
 
+export function sqliteFile({dataDir}: Pick<Settings, 'dataDir'>): string {
+  return path.join(dataDir, 'workspace.sqlite');
+}
+
 export async function openDatabase(
   {databaseUrl, dataDir}: Pick<Settings, 'databaseUrl' | 'dataDir'>,
   onFault: (error: unknown) => void,
@@ -14,8 +18,5 @@ export async function openDatabase(
     return openPostgres(databaseUrl, onFault);
   }
   const {openSqlite} = await import('./sqlite.ts');
-  return openSqlite(
-    databaseUrl ?? path.join(dataDir, 'workspace.sqlite'),
-    onFault,
-  );
+  return openSqlite(databaseUrl ?? sqliteFile({dataDir}), onFault);
 }

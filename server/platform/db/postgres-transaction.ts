@@ -1,7 +1,12 @@
 import type pg from 'pg';
 import type {LockMode} from './database.ts';
 import {queryBuilder, type RunQuery} from './dialect.ts';
-import {runnerOn} from './postgres-pool.ts';
+import {
+  runnerOn,
+  timed,
+  withoutDeadlines,
+  type Deadlines,
+} from './postgres-pool.ts';
 import {keepPlan} from './prepared.ts';
 import {runAfterCommit, runWork, type Work} from './run-work.ts';
 
@@ -15,9 +20,12 @@ export async function transactOnce<Result>(
   pool: pg.Pool,
   work: Work<Result>,
   onFault: (error: unknown) => void,
+  deadlines: Deadlines | undefined,
 ): Promise<Result> {
   const client = await pool.connect();
-  const send = runnerOn(client);
+  const send = runnerOn(client, deadlines);
+  const command = (text: string): Promise<pg.QueryResult> =>
+    client.query(timed(text, deadlines));
   let ended = false;
   let broken = false;
   // When one branch of a Promise.all fails, the others go on running. They must
@@ -27,7 +35,7 @@ export async function transactOnce<Result>(
       ? Promise.reject(new Error('The transaction has ended'))
       : send(statement);
   try {
-    await client.query('begin');
+    await command(deadlines ? 'begin' : `begin; ${withoutDeadlines}`);
     const {result, followUps} = await runWork(work, {
       db: queryBuilder(run),
       async lock(name, mode = 'exclusive') {
@@ -36,14 +44,14 @@ export async function transactOnce<Result>(
     });
     ended = true;
     // After a failed statement, PostgreSQL answers a commit by rolling back.
-    if ((await client.query('commit')).command !== 'COMMIT') {
+    if ((await command('commit')).command !== 'COMMIT') {
       throw new Error('A statement failed, so the transaction was undone');
     }
     runAfterCommit(followUps, onFault);
     return result;
   } catch (error) {
     ended = true;
-    await client.query('rollback').catch(() => (broken = true));
+    await command('rollback').catch(() => (broken = true));
     throw error;
   } finally {
     client.release(broken);

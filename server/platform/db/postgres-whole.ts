@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type pg from 'pg';
 import type {Db, Row, WholeStore} from './database.ts';
 import {queryBuilder} from './dialect.ts';
-import {runnerOn} from './postgres-pool.ts';
+import {runnerOn, withoutDeadlines} from './postgres-pool.ts';
 
 /** Holds large socket events on their way between nodes. Backups leave it out. */
 export const relayTable = 'socket_io_attachments';
@@ -54,7 +54,9 @@ export function wholePostgres(pool: pg.Pool): WholeStore {
       const client = await pool.connect();
       try {
         const db = queryBuilder(runnerOn(client));
-        await client.query('begin isolation level repeatable read read only');
+        await client.query(
+          `begin isolation level repeatable read read only; ${withoutDeadlines}`,
+        );
         for (const table of await tableNames(db)) {
           for await (const rows of pagesOf(db, table)) {
             yield {table, rows};

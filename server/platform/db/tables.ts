@@ -35,6 +35,7 @@ export interface Tables {
     created_at: string;
   };
   outgoing_mail: QueuedMail;
+  uploaded_bytes: {user_id: string; day: string; route: string; bytes: number};
   stored_files: {
     storage_path: string;
     /** Null while a record uses the file. */

@@ -5,14 +5,16 @@ import {
   transact,
   type Services,
 } from '../context.ts';
+import {checkAllowance, spendAllowance} from '../storage/upload-allowance.ts';
 import {Download, sendDownload} from './download.ts';
 import {unreadable} from './errors.ts';
 import {apiHeaders} from './headers.ts';
 import {applyOnce, requestKey} from './idempotency.ts';
 import {parseInput} from './input.ts';
 import {languageOf} from './language.ts';
+import {requesterOf} from './requester.ts';
 import type {Route} from './routes.ts';
-import {withUploads, type UploadedFile} from './uploads.ts';
+import {sizeOfAll, withUploads, type UploadedFile} from './uploads.ts';
 import {WrittenJson} from './written-json.ts';
 
 function bodyFields(request: FastifyRequest): object {
@@ -36,6 +38,9 @@ async function answer(
   };
   const caller = await services.admit(services, endpoint, credentials);
   const calledBy = {caller, language: languageOf(headers['accept-language'])};
+  const sender = endpoint.upload &&
+    caller && {user_id: caller.user_id, endpoint};
+  const orgId = caller && 'org_id' in caller ? caller.org_id : undefined;
 
   function handle(fields: object, uploads: UploadedFile[]): Promise<unknown> {
     const given = {...(query as object), ...fields, ...(params as object)};
@@ -45,29 +50,37 @@ async function answer(
         ...reading(services),
         ...calledBy,
         uploads,
+        requester: requesterOf(request, caller?.user_id),
         commit: (work, {keepReply = true} = {}) =>
-          transact(services, async tx => {
-            if (caller && 'org_id' in caller) {
-              await lockOrganisation(
-                tx,
-                caller.org_id,
-                route.organisationLock(input),
-              );
-            }
-            const current =
-              caller && (await services.readmit(tx, endpoint.access, caller));
-            const key =
-              caller && keepReply
-                ? requestKey(request, caller.user_id, {
-                    endpoint,
-                    input,
-                    uploads,
-                  })
-                : undefined;
-            return applyOnce(tx, key, () =>
-              work({...tx, ...calledBy, caller: current}),
-            );
-          }),
+          transact(
+            services,
+            async tx => {
+              if (orgId) {
+                await lockOrganisation(
+                  tx,
+                  orgId,
+                  route.organisationLock(input),
+                );
+              }
+              const current =
+                caller && (await services.readmit(tx, endpoint.access, caller));
+              const key =
+                caller && keepReply
+                  ? requestKey(request, caller.user_id, {
+                      endpoint,
+                      input,
+                      uploads,
+                    })
+                  : undefined;
+              return applyOnce(tx, key, async () => {
+                if (sender) {
+                  await spendAllowance(tx, sender, sizeOfAll(uploads));
+                }
+                return work({...tx, ...calledBy, caller: current});
+              });
+            },
+            {orgId},
+          ),
       },
       input,
     );
@@ -79,6 +92,9 @@ async function answer(
   return withUploads(services, request, endpoint.upload, async (...sent) => {
     // An upload can take half an hour, in which its sender may lose the right.
     await services.admit(services, endpoint, credentials);
+    if (sender) {
+      await checkAllowance(reading(services), sender, sizeOfAll(sent[1]));
+    }
     return handle(...sent);
   });
 }

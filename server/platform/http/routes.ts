@@ -14,6 +14,8 @@ import type {
   Writing,
 } from '../context.ts';
 import type {LockMode} from '../db/database.ts';
+import type {Owner} from '../fair-queue.ts';
+import {heavyWork} from '../heavy-work.ts';
 import type {Download} from './download.ts';
 import {mergedChanges, type ChangesOf, type CurrentOf} from './edits.ts';
 import type {UploadedFile} from './uploads.ts';
@@ -37,6 +39,8 @@ type Handler<E extends Endpoint, Context> = (
 export interface Staging<Who> extends Reading, CalledBy<Who> {
   /** Removed from disk when the request ends. */
   uploads: UploadedFile[];
+  /** For work that waits in a queue. */
+  requester: Owner;
   /**
    * The request's one transaction. Its result must be the reply, which is kept
    * for a repeat of the request. With `keepReply: false` a repeat runs again.
@@ -93,6 +97,16 @@ export function read<E extends Endpoint>(
   handle: Handler<E, Reading>,
 ): Route {
   return staged(endpoint, handle);
+}
+
+/** A `read` that takes much memory, such as an export, and so waits for its turn. */
+export function heavyRead<E extends Endpoint>(
+  endpoint: E,
+  handle: Handler<E, Reading>,
+): Route {
+  return staged(endpoint, (context, input) =>
+    heavyWork(context.requester, () => handle(context, input)),
+  );
 }
 
 /** Runs in one transaction, and once per Idempotency-Key. */

@@ -7,6 +7,7 @@ import type {FastifyRequest} from 'fastify';
 import type {Endpoint} from '../../../contract/endpoint.ts';
 import type {Services} from '../context.ts';
 import {faultCode, storeFault} from '../db/faults.ts';
+import {diskRoom} from '../storage/disk-room.ts';
 import {scratchPath} from '../storage/scratch.ts';
 import {unreadable} from './errors.ts';
 import {invalidField, Refusal, tooLarge} from './refusal.ts';
@@ -33,6 +34,19 @@ function pastByteLimit({maxBytes}: Limits): Refusal {
   });
 }
 
+/** Uploads that run side by side each look at the disk again after this much. */
+const bytesBetweenLooks = 1024 * 1024;
+
+async function keepRoom({settings}: Services, bytes: number): Promise<void> {
+  const {free_bytes, reserve_bytes} = await diskRoom(settings);
+  if (free_bytes - bytes < reserve_bytes) {
+    throw new Refusal(507, 'storage_full', {
+      en: 'The server has no room for more files just now. Tell your administrator.',
+      tr: 'Sunucuda şu anda yeni dosyalar için yer yok. Kurum yöneticinize bildirin.',
+    });
+  }
+}
+
 function missingFile(): Refusal {
   return invalidField('file', {en: 'Choose a file.', tr: 'Bir dosya seçin.'});
 }
@@ -56,6 +70,8 @@ async function receive(
 ): Promise<object> {
   const fields = new Map<string, unknown>();
   let totalBytes = 0;
+  let nextLookAt = bytesBetweenLooks;
+  await keepRoom(services, Number(request.headers['content-length'] ?? 0));
 
   async function save(part: MultipartFile): Promise<void> {
     const name = (part.filename ?? '').replaceAll('\0', '').slice(-255);
@@ -77,6 +93,10 @@ async function receive(
           throw pastByteLimit(limits);
         }
         hash.update(chunk);
+        if (totalBytes > nextLookAt) {
+          nextLookAt += bytesBetweenLooks;
+          await keepRoom(services, bytesBetweenLooks);
+        }
         yield chunk;
       }
     }
@@ -133,6 +153,10 @@ export async function withUploads<Result>(
   } finally {
     await Promise.all(files.map(file => rm(file.path, {force: true})));
   }
+}
+
+export function sizeOfAll(files: UploadedFile[]): number {
+  return files.reduce((sum, file) => sum + file.size, 0);
 }
 
 /** The file of an endpoint that takes exactly one. */

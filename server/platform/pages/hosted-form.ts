@@ -4,6 +4,7 @@ import {reading, type Reading, type Services} from '../context.ts';
 import {refusalFor} from '../http/errors.ts';
 import {apiHeaders, pageHeaders} from '../http/headers.ts';
 import {languageOf} from '../http/language.ts';
+import {requesterOf} from '../http/requester.ts';
 import type {Refusal} from '../http/refusal.ts';
 import {formView, type Form, type Link} from './form-view.ts';
 import {html, type Html} from './html.ts';
@@ -18,6 +19,8 @@ export interface Visit extends Reading {
   address: string;
   /** The client's network address. */
   source: string;
+  /** Whether the visitor has stopped waiting for the answer. */
+  hasLeft?(): boolean;
   language: Language;
   headers: FastifyRequest['headers'];
 }
@@ -57,6 +60,7 @@ function visitOf(services: Services, request: FastifyRequest): Visit {
     address: request.url,
     source: request.ip,
     headers: request.headers,
+    hasLeft: requesterOf(request).hasLeft,
     language: languageOf(typed.lang ?? request.headers['accept-language']),
   };
 }

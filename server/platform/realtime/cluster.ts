@@ -1,9 +1,12 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {sql} from 'kysely';
 import type pg from 'pg';
+import {CommandError} from '../command-error.ts';
 import type {Services} from '../context.ts';
-import {openPool} from '../db/postgres-pool.ts';
+import {liveNodeNames, nodeNamePrefix} from '../db/live-servers.ts';
+import {openPool, timed, usualDeadlines} from '../db/postgres-pool.ts';
 import {relayTable} from '../db/postgres-whole.ts';
+import {fileStoreName} from '../storage/store-name.ts';
 
 /** The adapter never gives back a listening connection that died. */
 function reclaimDeadConnections(pool: pg.Pool): void {
@@ -32,7 +35,7 @@ function pipelineQueries(pool: pg.Pool): void {
     let client: pg.PoolClient | undefined;
     try {
       client = await connecting;
-      return await client.query(text, values);
+      return await client.query(timed(text, usualDeadlines), values);
     } finally {
       if (--unanswered === 0) {
         client?.release();
@@ -44,25 +47,35 @@ function pipelineQueries(pool: pg.Pool): void {
 
 /** Relays socket events between the nodes. Returns a function that stops it. */
 export async function joinCluster(
-  {database, realtime, log}: Services,
+  {database, realtime, log, settings}: Services,
   databaseUrl: string,
 ): Promise<() => Promise<void>> {
-  await database.transact(async ({db, lock}) => {
-    await lock('migrations');
-    await sql`create unlogged table if not exists ${sql.table(relayTable)} (
+  await database.transact(
+    async ({db, lock}) => {
+      await lock('migrations');
+      await sql`create unlogged table if not exists ${sql.table(relayTable)} (
       id bigserial primary key, created_at timestamptz default now(), payload bytea
     )`.execute(db);
-  });
+    },
+    {isLong: true},
+  );
   const errorHandler = (err: unknown): void =>
     log.warn({err}, 'Could not relay an event');
+  const name = nodeNamePrefix + (await fileStoreName(settings));
   // One connection listens and one publishes, which keeps events in order.
-  const pool = openPool(databaseUrl, errorHandler, 2);
+  const pool = openPool(databaseUrl, errorHandler, {max: 2, name});
   reclaimDeadConnections(pool);
   pipelineQueries(pool);
   const listening = new Promise(resolve => pool.once('release', resolve));
   realtime.adapter(createAdapter(pool, {tableName: relayTable, errorHandler}));
   await realtime.sockets.adapter.init();
   await listening;
+  // Asked once this node shows too, so that two that start together see each other.
+  if ((await liveNodeNames(database.db)).some(other => other !== name)) {
+    throw new CommandError(
+      'Another node on this database keeps its files somewhere else, so neither could open the files of the other. Give every node the same S3_URL, or one shared DATA_DIR.',
+    );
+  }
   return async () => {
     await realtime.sockets.adapter.close();
     await pool.end();

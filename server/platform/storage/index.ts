@@ -6,6 +6,7 @@ import {forgetOldKeys} from '../http/idempotency.ts';
 import {hourly} from '../jobs.ts';
 import type {Module} from '../module.ts';
 import {scratchFolder} from './scratch.ts';
+import {forgetOldUploads} from './upload-allowance.ts';
 
 async function sweepDiscardedFiles(services: Services): Promise<void> {
   const {db, now} = reading(services);
@@ -44,5 +45,6 @@ export const storageModule: Module = {
     {name: 'sweep discarded files', everyMs: hourly, run: sweepDiscardedFiles},
     {name: 'sweep scratch files', everyMs: hourly, run: sweepScratchFiles},
     forgetOldKeys,
+    forgetOldUploads,
   ],
 };

@@ -8,8 +8,14 @@ class S3Fault extends Error {
   readonly code = 'S3_UNAVAILABLE';
 }
 
+/** An upload gets the usual time, and a second more for each 100 kB. */
+const slowestBytesPerMs = 100;
+
 /** `address` is https://KEY:SECRET@host/bucket, with an optional ?region=. */
-export async function s3Store(address: string): Promise<FileStore> {
+export async function s3Store(
+  address: string,
+  deadlineMs = 30_000,
+): Promise<FileStore> {
   const {username, password, origin, pathname, searchParams} = new URL(address);
   const bucket = origin + pathname.replace(/\/$/, '');
   const client = new AwsClient({
@@ -20,16 +26,47 @@ export async function s3Store(address: string): Promise<FileStore> {
     retries: 2,
   });
 
+  /** Gives up the request if that step of it takes too long. */
+  function inTime<Result>(
+    step: Promise<Result>,
+    request: AbortController,
+    extraMs = 0,
+  ): Promise<Result> {
+    const timer = setTimeout(() => request.abort(), deadlineMs + extraMs);
+    return step
+      .catch(({cause}: Error) => {
+        throw new S3Fault(`${origin} does not answer`, {cause});
+      })
+      .finally(() => clearTimeout(timer));
+  }
+
+  /** Times each piece alone, since a slow phone may take long over the whole. */
+  async function* piecesOf(
+    {body}: Response,
+    request: AbortController,
+  ): AsyncIterable<Uint8Array> {
+    const reader = body?.getReader();
+    while (reader) {
+      const {done, value} = await inTime(reader.read(), request);
+      if (done) {
+        return;
+      }
+      yield value;
+    }
+  }
+
   async function send(
     storagePath: string,
-    init: RequestInit,
+    init: {method: string; body?: Blob},
     alsoFine?: number,
+    request = new AbortController(),
   ): Promise<Response> {
-    const response = await client
-      .fetch(`${bucket}/${storagePath}`, init)
-      .catch(() => {
-        throw new S3Fault(`${origin} does not answer`);
-      });
+    const {signal} = request;
+    const response = await inTime(
+      client.fetch(`${bucket}/${storagePath}`, {...init, signal}),
+      request,
+      (init.body?.size ?? 0) / slowestBytesPerMs,
+    );
     if (!response.ok && response.status !== alsoFine) {
       await response.body?.cancel();
       throw new S3Fault(`${bucket} answered ${response.status}`);
@@ -47,8 +84,16 @@ export async function s3Store(address: string): Promise<FileStore> {
       await rm(scratchFile);
     },
     async open(storagePath) {
-      const {body} = await send(storagePath, {method: 'GET'});
-      return Readable.from(body ?? [], {objectMode: false});
+      const request = new AbortController();
+      const response = await send(
+        storagePath,
+        {method: 'GET'},
+        undefined,
+        request,
+      );
+      return Readable.from(piecesOf(response, request), {
+        objectMode: false,
+      }).once('close', () => request.abort());
     },
     async sizeOf(storagePath) {
       const {ok, headers} = await send(storagePath, {method: 'HEAD'}, 404);

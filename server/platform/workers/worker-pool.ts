@@ -5,6 +5,8 @@ import type {Answer, ReportProgress, Request, Tasks} from './messages.ts';
 
 const threadsPerPool = 2;
 const keptIdleMs = 5000;
+/** A thread that grew by more ends at once, to make room for the next heavy work. */
+const maxIdleBytes = 80 * 1024 * 1024;
 const maxSilenceMs = 120_000;
 const maxHeapMb = 1024;
 /** The heap limit does not count buffers, where an inflated stream lands. */
@@ -114,8 +116,13 @@ export function workerPool<Known extends Tasks>(
     busy += 1;
     try {
       const worker = take();
+      const before = process.memoryUsage.rss();
       const answer = await ask(worker, {task, input}, onProgress);
-      rest(worker);
+      if (process.memoryUsage.rss() - before > maxIdleBytes) {
+        await worker.terminate();
+      } else {
+        rest(worker);
+      }
       if (answer.kind === 'refusal') {
         throw new Refusal(answer.status, answer.code, answer.phrase);
       }

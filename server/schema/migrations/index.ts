@@ -31,6 +31,7 @@ import leaving from './29-leaving.ts';
 import leaveTerms from './30-leave-terms.ts';
 import keptGrants from './31-kept-grants.ts';
 import privacyNotice from './32-privacy-notice.ts';
+import uploadAllowance from './33-upload-allowance.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -69,4 +70,5 @@ export const migrations: Record<string, Migration> = {
   '30-leave-terms': leaveTerms,
   '31-kept-grants': keptGrants,
   '32-privacy-notice': privacyNotice,
+  '33-upload-allowance': uploadAllowance,
 };

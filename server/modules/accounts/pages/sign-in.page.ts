@@ -65,10 +65,11 @@ export const signInPage: HostedForm = {
     };
   },
   async submit(visit) {
-    const {services, source, typed} = visit;
+    const {services, source, hasLeft, typed} = visit;
     const user = await checkPassword(services, {
       ...parseInput(credentials, typed),
       source,
+      hasLeft,
     });
     if (!user) {
       throw wrongCredentials();

@@ -1,0 +1,22 @@
+import {statfs} from 'node:fs/promises';
+import type {Settings} from '../settings.ts';
+
+const gigabyte = 1024 ** 3;
+
+export interface DiskRoom {
+  free_bytes: number;
+  total_bytes: number;
+  /** Uploads leave this much for the database, which signing in needs. */
+  reserve_bytes: number;
+  state: 'ok' | 'low' | 'full';
+}
+
+/** The room on the disk of DATA_DIR, which uploads pass through also with S3. */
+export async function diskRoom({dataDir}: Settings): Promise<DiskRoom> {
+  const {bavail, blocks, bsize} = await statfs(dataDir);
+  const [free_bytes, total_bytes] = [bavail * bsize, blocks * bsize];
+  const reserve_bytes = Math.floor(Math.min(gigabyte, total_bytes / 10));
+  const withRoom = free_bytes < 3 * reserve_bytes ? 'low' : 'ok';
+  const state = free_bytes < reserve_bytes ? 'full' : withRoom;
+  return {free_bytes, total_bytes, reserve_bytes, state};
+}
