@@ -37,12 +37,7 @@ export function openSqlite(
     whole: wholeSqlite(reader),
     async close() {
       await transact(async () => undefined).catch(onFault);
-      // The driver leaves the log in place. Emptying it makes the one file whole.
-      try {
-        writer.exec('pragma busy_timeout = 0; pragma wal_checkpoint(truncate)');
-      } catch (error) {
-        onFault(error);
-      }
+      // The writer last, so that it moves the log into the database file.
       new Set([reader, writer]).forEach(connection => connection.close());
     },
   };
