@@ -5,13 +5,13 @@ import {
   type Notification,
   notificationApi,
 } from '../../../contract/notifications.ts';
-import {openStatuses} from '../../../contract/tasks.ts';
 import {useFormat} from '../../hooks/use-format';
 import {newId} from '../../services/ids';
 import {alerts} from '../../services/push-alerts';
 import {skip, useRead} from '../../store/api';
 import {useMembership} from '../../store/session';
 import {type ShownTask, useStoredTasks} from '../../store/tasks';
+import {isMineToDo} from '../../store/tasks/tasks.retention';
 
 const leadMs = 60 * 60_000;
 
@@ -34,10 +34,7 @@ export function useDueReminders(): void {
   const tasks = useStoredTasks(
     useCallback(
       (task: ShownTask) =>
-        isWanted &&
-        task.due_at !== null &&
-        task.assignee_ids.includes(me) &&
-        openStatuses.includes(task.status),
+        isWanted && task.due_at !== null && isMineToDo(task, me),
       [isWanted, me],
     ),
   );

@@ -36,7 +36,7 @@ function claimed(task: Task, by: Claim): boolean {
     : by.matches(task);
 }
 
-function isMineToDo(task: Task, myId: string): boolean {
+export function isMineToDo(task: Task, myId: string): boolean {
   return (
     openStatuses.includes(task.status) && responsibleFor(task).includes(myId)
   );
