@@ -11,6 +11,7 @@ import {
   saying,
   text,
 } from './fields.ts';
+import type {Phrase} from './language.ts';
 import {halves} from './leave-count.ts';
 import type {Role} from './roles.ts';
 
@@ -102,6 +103,13 @@ export function mayOverrule(
 }
 
 /** Without a filter, a list has every request that the caller may see. */
+export const requestStatusNames: Record<RequestStatus, Phrase> = {
+  pending: {en: 'Pending', tr: 'Onay bekliyor'},
+  approved: {en: 'Approved', tr: 'Onaylandı'},
+  rejected: {en: 'Rejected', tr: 'Reddedildi'},
+  cancelled: {en: 'Cancelled', tr: 'İptal edildi'},
+};
+
 export const requestFilters = paging.extend({
   ...workplaceFilter.shape,
   membership_id: id.optional(),

@@ -139,6 +139,14 @@ export const payslipApi = {
     reply: pageOf(receipt),
     topics: ['payslips', 'members'],
   }),
+  memberReceipts: endpoint({
+    ...administration,
+    method: 'GET',
+    path: '/admin/payslip-receipts',
+    summary: 'The months in which one person has a payslip, latest first',
+    input: paging.extend({membership_id: id}),
+    reply: pageOf(receipt.pick({opened_at: true}).extend({period: z.string()})),
+  }),
   publish: endpoint({
     ...administration,
     method: 'POST',

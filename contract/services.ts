@@ -101,6 +101,7 @@ export const inventoryApi = resource({
     assigned_on: date.nullable().default(null),
   },
   later: {status: z.enum(inventoryStatuses).default('in_use')},
+  filters: {assignee_id: id.optional()},
   labels: {
     title: {en: 'Item', tr: 'Demirbaş'},
     serial_no: {en: 'Serial no', tr: 'Seri no'},

@@ -67,6 +67,8 @@ const deeper = {
   ],
   admin: [
     'admin/people/{members}',
+    'admin/people/{members}/edit',
+    'admin/people/{members}/leaving',
     'announcements/{announcements}/readers',
     ...tabsOf('portal', 'events surveys ideas gallery campaigns menu'),
     ...tabsOf('services', 'trainings postings inventory'),

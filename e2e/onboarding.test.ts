@@ -190,6 +190,8 @@ test('HR adds a person, edits them and deactivates them', async () => {
   const saved = async () =>
     (await admin.call(memberApi.list, {q: 'gul'})).items[0];
   const before = await saved();
+  await button(page, 'Edit').click();
+  await field('Full name').waitFor();
   await admin.call(memberApi.update, {
     id: before.id,
     position: 'Set meanwhile',
@@ -198,7 +200,7 @@ test('HR adds a person, edits them and deactivates them', async () => {
   await page.getByRole('radio', {name: 'Murat Şahin'}).click();
   await page.getByRole('checkbox', {name: 'Quality'}).click();
   await button(page, 'Save').click();
-  await button(page, /Gül Erdem/).click();
+  await button(page, 'Edit').waitFor();
   assert.deepEqual(await saved(), {
     ...before,
     email: 'gul@test.example',
@@ -206,9 +208,13 @@ test('HR adds a person, edits them and deactivates them', async () => {
     manager_id: chief.id,
     roles: ['employee', 'quality'],
   });
-  await button(page, 'Deactivate').click();
-  await agree(page, 'Deactivate');
-  await button(page, 'Reactivate').waitFor();
+  await button(page, 'Edit').click();
+  await page.getByLabel('Leaving date', {exact: true}).fill('2020-01-31');
+  await button(page, 'Save').click();
+  await shown(page, 'Gül Erdem loses access to this organisation at once.');
+  assert.equal((await saved()).active, true);
+  await button(page, 'Record the leaving').click();
+  await button(page, 'Rehire').waitFor();
   assert.equal((await saved()).active, false);
 });
 

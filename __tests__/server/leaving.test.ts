@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {chainApi} from '../../contract/approval-chains.ts';
 import {departmentApi} from '../../contract/departments.ts';
+import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveApi} from '../../contract/leave.ts';
 import {leavingApi, workKinds} from '../../contract/leaving.ts';
 import {memberApi} from '../../contract/members.ts';
@@ -158,6 +159,15 @@ test('undoing leaves out what no longer fits, and says what that was', async () 
   assert.deepEqual(kindsIn(cancelled), ['bookings']);
   const {status} = await admin.call(leaveApi.get, {id: office.approved.id});
   assert.equal(status, 'approved');
+});
+
+test('undoing after the unused days were paid out still restores annual leave', async () => {
+  const {admin, employee, setDate, state} = await withPlans();
+  const before = await state();
+  await setDate('2027-02-05');
+  await admin.call(leaveBalanceApi.payOut, {membership_id: employee.id});
+  await setDate(null);
+  assert.deepEqual(await state(), before);
 });
 
 test('a rehire restores nothing', async () => {

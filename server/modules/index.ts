@@ -22,6 +22,7 @@ import {monthEndModule} from './month-end/index.ts';
 import {notificationsModule} from './notifications/index.ts';
 import {organisationsModule} from './organisations/index.ts';
 import {overtimeModule} from './overtime/index.ts';
+import {ownRecordModule} from './own-record/index.ts';
 import {payslipsModule} from './payslips/index.ts';
 import {peopleImportModule} from './people-import/index.ts';
 import {performanceModule} from './performance/index.ts';
@@ -46,8 +47,6 @@ export const modules: Module[] = [
   organisationsModule,
   membersModule,
   departmentsModule,
-  // Before approvals, so that a leaver's work is handed over before it is rerouted.
-  leavingModule,
   joiningModule,
   peopleImportModule,
   storageModule,
@@ -64,6 +63,8 @@ export const modules: Module[] = [
   calendarFeedModule,
   overtimeModule,
   vehiclesModule,
+  // After leave, whose balance it restores into, and before approvals are rerouted.
+  leavingModule,
   approvalsModule,
   monthEndModule,
   payslipsModule,
@@ -76,6 +77,7 @@ export const modules: Module[] = [
   servicesModule,
   qualityModule,
   performanceModule,
+  ownRecordModule,
 ];
 
 /** Works all derived data out again from the records that it is derived from. */

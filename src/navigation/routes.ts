@@ -9,6 +9,7 @@ import {leaveRoutes} from '../screens/leave/routes';
 import {messagesRoutes} from '../screens/messages/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
 import {overtimeRoutes} from '../screens/overtime/routes';
+import {ownRecordRoutes} from '../screens/own-record/routes';
 import {payslipsRoutes} from '../screens/payslips/routes';
 import {performanceRoutes} from '../screens/performance/routes';
 import {portalRoutes} from '../screens/portal/routes';
@@ -32,6 +33,7 @@ const declared = {
   ...approvalsRoutes,
   ...overtimeRoutes,
   ...vehiclesRoutes,
+  ...ownRecordRoutes,
   ...payslipsRoutes,
   ...messagesRoutes,
   ...notificationsRoutes,

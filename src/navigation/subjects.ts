@@ -24,7 +24,7 @@ const subjectScreens: Record<NotificationSubject, (id: string) => Destination> =
     corrective_action: id => ['QualityEntry', {tab: 'actions', id}],
     evaluation: id => ['PerformanceEntry', {tab: 'evaluations', id}],
     hand_over: () => ['Tasks'],
-    leavers: () => ['AdminPeople'],
+    leavers: () => ['AdminLeavers'],
     account: () => ['Sessions'],
     mail: () => ['AdminMailProblems'],
     holidays: () => ['AdminHolidays'],

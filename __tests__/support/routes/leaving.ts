@@ -1,6 +1,9 @@
-import {admin, fresh, person, the, type Examples} from './example.ts';
+import {admin, fresh, members, person, the, type Examples} from './example.ts';
 
 export const leavingExamples: Examples = {
+  'GET /me/record': {who: members},
+  'PATCH /me/record': {who: members, input: {phone: '0555 000 00 00'}},
+  'GET /me/record/file': {who: members},
   'GET /admin/leavers': {who: admin},
   'GET /admin/members/:id/leaving': {
     who: admin,

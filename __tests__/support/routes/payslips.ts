@@ -59,6 +59,10 @@ export const payslipExamples: Examples = {
   },
   'GET /admin/payslip-months': {who: admin, shows: 'upload'},
   'GET /admin/payslips': {who: admin, input: {period: the('payslip', period)}},
+  'GET /admin/payslip-receipts': {
+    who: admin,
+    input: {membership_id: person('owner')},
+  },
   'POST /admin/payslips': {
     who: admin,
     input: {membership_id: person('owner'), period: month},

@@ -1,4 +1,7 @@
-import type {ApprovalStep, RequestStatus} from '../../../contract/approvals.ts';
+import {
+  requestStatusNames,
+  type ApprovalStep,
+} from '../../../contract/approvals.ts';
 import {addDays, dateIn, dayFirst} from '../../../contract/dates.ts';
 import type {Language, Phrase} from '../../../contract/language.ts';
 import {
@@ -14,13 +17,6 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {readDetail} from './detail.ts';
 import {loadWorkCalendars} from '../holidays/work-calendars.ts';
-
-const statusNames: Record<RequestStatus, Phrase> = {
-  pending: {en: 'Pending', tr: 'Onay bekliyor'},
-  approved: {en: 'Approved', tr: 'Onaylandı'},
-  rejected: {en: 'Rejected', tr: 'Reddedildi'},
-  cancelled: {en: 'Cancelled', tr: 'İptal edildi'},
-};
 
 const title: Phrase = {en: 'Leave form', tr: 'İzin Formu'};
 
@@ -54,7 +50,7 @@ async function describeSteps(
     .map(({approver_id, decided_by, decision, decided_at, reason}) =>
       [
         items.find(({id}) => id === (decided_by ?? approver_id))?.display_name,
-        statusNames[decision][language],
+        requestStatusNames[decision][language],
         decided_at && dayFirst(dateIn(decided_at, caller.time_zone)),
         reason,
       ]
@@ -109,7 +105,7 @@ export async function printLeaveForm(
       {en: 'Requested on', tr: 'Talep tarihi'},
       dayFirst(dateIn(leave.created_at, caller.time_zone)),
     ],
-    [{en: 'Status', tr: 'Durum'}, statusNames[leave.status][language]],
+    [{en: 'Status', tr: 'Durum'}, requestStatusNames[leave.status][language]],
     [
       {en: 'Approvals', tr: 'Onaylar'},
       await describeSteps(context, leave.steps),

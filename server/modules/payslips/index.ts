@@ -31,6 +31,7 @@ import {
   withdrawMonth,
   withdrawPayslip,
 } from './payslips.service.ts';
+import {listMemberReceipts} from './member-receipts.queries.ts';
 import {unseal} from './seals.ts';
 
 export const payslipsModule: Module = {
@@ -41,6 +42,7 @@ export const payslipsModule: Module = {
     write(payslipApi.unseal, unseal),
     read(payslipApi.months, listMonths),
     read(payslipApi.receipts, listReceipts),
+    read(payslipApi.memberReceipts, listMemberReceipts),
     staged(payslipApi.publish, publishOne),
     write(payslipApi.withdraw, withdrawPayslip),
     write(payslipApi.withdrawMonth, withdrawMonth),

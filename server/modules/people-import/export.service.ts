@@ -44,6 +44,7 @@ function peopleSheet(
   const departmentName = departmentWriter(departments);
   const cellsOf = (person: MemberRow): Record<ImportColumn, Cell> => ({
     ...person,
+    phone: person.phone_hidden ? null : person.phone,
     hire_date: person.hire_date && {date: person.hire_date},
     leaving_date: person.leaving_date && {date: person.leaving_date},
     department_id: departmentName(person.department_id),

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {inventoryApi} from '../../../contract/services.ts';
 import type {Tables} from '../../platform/db/tables.ts';
 import {notifierFor} from '../resources/notices.ts';
@@ -12,6 +13,8 @@ const tell = notifierFor<Tables['inventory_items']>(
 export const inventory = serveResource(inventoryApi, 'inventory_items', {
   sortKey: row => openFirst(row, row.status !== 'returned'),
   viewers: row => [row.assignee_id, 'admin'],
+  where: (_, {assignee_id}) =>
+    assignee_id ? sql`assignee_id = ${assignee_id}` : sql`true`,
   members: ['assignee_id'],
   async saved(tx, {before, after}) {
     if (before?.assignee_id !== after.assignee_id) {

@@ -55,7 +55,7 @@ export function PendingApprovalRow({
   const format = useFormat();
   const go = useGo();
   const me = useMembership().id;
-  const {nameOf} = useDirectory();
+  const {nameOf, leavers} = useDirectory();
   const {what, when} = useSummaryText()(approval.summary);
   // Hides the row as soon as the server confirms, before the list is fetched again.
   const [approvedId, setApprovedId] = useState<string>();
@@ -63,6 +63,7 @@ export function PendingApprovalRow({
     return null;
   }
   const caption = [
+    leavers.has(approval.requester_id) && t('leaving.hasLeft'),
     compact ? when : format.ago(approval.requested_at),
     approver_id &&
       approver_id !== me &&

@@ -16,34 +16,6 @@ interface Props {
   person: Member;
 }
 
-function ActiveSwitch({
-  person: {id, active, display_name: name},
-}: Props): ReactNode {
-  const {t} = useTranslation();
-  const confirm = useConfirm();
-  const [update, {busy}] = useWrite(memberApi.update);
-  const label = t(`peopleAdmin.access.${active ? 'deactivate' : 'reactivate'}`);
-  const [flip] = useAction(async () => {
-    const message = t('peopleAdmin.access.deactivateText', {name});
-    if (
-      !active ||
-      (await confirm({
-        title: label,
-        message,
-        confirmLabel: label,
-        danger: true,
-      }))
-    ) {
-      await update({id, active: !active});
-    }
-  });
-  return (
-    <Button danger={active} busy={busy} onPress={() => flip()}>
-      {label}
-    </Button>
-  );
-}
-
 /** A fresh invitation link, or for someone who has joined, a password link. */
 function NewLink({person: {id, joined, display_name: name}}: Props): ReactNode {
   const {t} = useTranslation();
@@ -140,7 +112,6 @@ export function AccessCard({person}: Props): ReactNode {
       subtitle={t(`peopleAdmin.access.${state}.text`, {login})}
       actions={
         <>
-          <ActiveSwitch person={person} />
           {active && <NewLink person={person} />}
           {state === 'not_joined' && <Invite person={person} />}
         </>

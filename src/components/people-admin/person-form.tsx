@@ -2,12 +2,12 @@ import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isEmail} from '../../../contract/accounts.ts';
 import {
+  memberLabels,
   newMember,
   type Colleague,
   type Member,
   type NewMember,
 } from '../../../contract/members.ts';
-import {roles} from '../../../contract/roles.ts';
 import {
   ChipsField,
   DateField,
@@ -16,15 +16,16 @@ import {
   TextField,
   useEndpointForm,
 } from '../form';
+import {DepartmentField, SiteField} from '../workplace/workplace-fields';
+import {useLanguage} from '../../context/language';
 import {useFormat} from '../../hooks/use-format';
+import {extraRoles, RolesField} from './roles-field';
 
 interface Props {
   person?: Member;
   /** `edited` names the fields that differ from when the form opened. */
   onSubmit: (values: NewMember, edited: (keyof NewMember)[]) => Promise<void>;
 }
-
-const extraRoles = roles.filter(role => role !== 'employee');
 
 function startingValues(person?: Member): NewMember {
   return {
@@ -36,6 +37,10 @@ function startingValues(person?: Member): NewMember {
     position: person?.position ?? null,
     phone: person?.phone ?? null,
     manager_id: person?.manager_id ?? null,
+    department_id: person?.department_id ?? null,
+    site: person?.site ?? null,
+    national_id: person?.national_id ?? null,
+    leaving_date: person?.leaving_date ?? null,
     roles: extraRoles.filter(role => person?.roles.includes(role)),
     hire_date: person?.hire_date ?? null,
     birth_date: person?.birth_date ?? null,
@@ -50,6 +55,7 @@ const schema = newMember.extend({
 
 export function PersonForm({person, onSubmit}: Props): ReactNode {
   const {t} = useTranslation();
+  const language = useLanguage();
   const format = useFormat();
   const [atFirst] = useState(() => startingValues(person));
   const form = useEndpointForm(schema, atFirst);
@@ -101,6 +107,8 @@ export function PersonForm({person, onSubmit}: Props): ReactNode {
         name="position"
         label={t('peopleAdmin.person.position')}
       />
+      <DepartmentField control={control} name="department_id" />
+      <SiteField control={control} name="site" />
       <MemberField
         control={control}
         name="manager_id"
@@ -108,22 +116,25 @@ export function PersonForm({person, onSubmit}: Props): ReactNode {
         optional
         only={others}
       />
-      <ChipsField
-        control={control}
-        name="roles"
-        multiple
-        label={t('peopleAdmin.person.roles')}
-        hint={t('peopleAdmin.person.rolesHint')}
-        options={extraRoles.map(value => ({
-          value,
-          label: t(`common.roles.${value}`),
-        }))}
-      />
+      <RolesField control={control} name="roles" />
       <DateField
         control={control}
         name="hire_date"
         optional
         label={t('peopleAdmin.person.hireDate')}
+      />
+      <DateField
+        control={control}
+        name="leaving_date"
+        optional
+        label={memberLabels.leaving_date[language]}
+      />
+      <TextField
+        control={control}
+        name="national_id"
+        label={memberLabels.national_id[language]}
+        hint={t('personPage.nationalIdHint')}
+        inputMode="numeric"
       />
       <DateField
         control={control}

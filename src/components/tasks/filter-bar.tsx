@@ -2,10 +2,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
 import {useViewer} from '../../store/session';
-import {SelectDialog, useMemberOptions} from '../form';
+import {SelectDialog} from '../form';
 import {DueDialog, useDueText} from './due-dialog';
 import {statusIcons} from './task-looks';
 import {useTaskLookups} from './task-lookups';
+import {useAssigneeOptions} from './use-assignee-options';
 import {useProjectOptions} from './task-options';
 import type {TasksParams} from './task-selection';
 import {Filter, FilterRow} from '../filter-chip';
@@ -71,7 +72,7 @@ export function FilterBar(props: Props): ReactNode {
   const {assignee_id, project_id, scope} = filters;
   const {t} = useTranslation();
   const {nameOf, projectName} = useTaskLookups();
-  const people = useMemberOptions();
+  const people = useAssigneeOptions();
   const projects = useProjectOptions(project_id);
   return (
     <FilterRow>

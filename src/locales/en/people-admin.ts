@@ -22,7 +22,7 @@ export const peopleAdmin = {
     },
     AdminPerson: {
       title: 'Person',
-      help: 'The hire and birth dates decide the annual leave entitlement, and the manager decides this person’s requests.\n\nDeactivating ends access at once and keeps the records. Resetting access signs the person out everywhere and gives them a link to choose a new password. Both are logged.\n\nA link that you hand over, or that goes to an address that you changed, does not open earlier payslips. The person sees a code on them, which a colleague who is not an administrator enters under Payslips.',
+      help: 'The person’s record, leave, overtime, payslip receipts and inventory in one place.\n\nRecord leaving shows what will happen before it ends their employment. Undo the leaving is for a mistake, and Rehire for someone who comes back. Resetting access signs the person out everywhere and gives them a link to choose a new password. All of this is logged.\n\nA link that you hand over, or that goes to an address that you changed, does not open earlier payslips. The person sees a code on them, which a colleague who is not an administrator enters under Payslips.',
     },
     AdminPayslips: {
       title: 'Payslip publishing',
@@ -115,10 +115,6 @@ export const peopleAdmin = {
       title: 'Deactivated',
       text: 'Cannot sign in. The records are kept.',
     },
-    deactivate: 'Deactivate',
-    deactivateText:
-      '{{name}} loses access at once, and approvals that wait for them are passed on. Leave and payroll records stay.',
-    reactivate: 'Reactivate',
     reset: 'Reset access',
     resetText:
       '{{name}} is signed out everywhere, their password stops working, and they get a link to choose a new one. If the link is shown to you, their earlier payslips stay sealed until a colleague confirms who holds the account. This is logged.',

@@ -24,7 +24,7 @@ export const peopleAdmin: typeof english = {
     },
     AdminPerson: {
       title: 'Personel kaydı',
-      help: 'Yıllık izin hakkı işe giriş ve doğum tarihine göre hesaplanır. Kişinin taleplerini yöneticisi onaylar.\n\nPasife almak erişimi hemen kapatır; kayıtlar saklanır. Erişimi sıfırlamak tüm oturumları kapatır ve yeni parola bağlantısı oluşturur. İki işlem de kayda geçer.\n\nElden verdiğiniz ya da değiştirdiğiniz bir adrese giden bağlantı önceki bordroları açmaz. Kişi bu bordrolarda bir kod görür; kurum yöneticisi olmayan bir çalışma arkadaşı bu kodu Bordrolarım ekranından girer.',
+      help: 'Kişinin kaydı, izinleri, fazla mesaileri, bordro teslim bilgileri ve zimmetleri bir arada.\n\nİşten ayrılış, kaydetmeden önce neler olacağını gösterir. Yanlışlıkla girilen ayrılışı geri alabilir, geri dönen çalışanı yeniden işe alabilirsiniz. Erişimi sıfırlamak tüm oturumları kapatır ve yeni parola bağlantısı oluşturur. Bu işlemlerin hepsi kayda geçer.\n\nElden verdiğiniz ya da değiştirdiğiniz bir adrese giden bağlantı önceki bordroları açmaz. Kişi bu bordrolarda bir kod görür; kurum yöneticisi olmayan bir çalışma arkadaşı bu kodu Bordrolarım ekranından girer.',
     },
     AdminPayslips: {
       title: 'Bordro dağıtımı',
@@ -110,10 +110,6 @@ export const peopleAdmin: typeof english = {
       text: 'Parolasını belirlemesi için davetini iletin.',
     },
     inactive: {title: 'Pasif', text: 'Giriş yapamaz. Kayıtları saklanır.'},
-    deactivate: 'Pasife al',
-    deactivateText:
-      '{{name}} için erişim hemen kapanır ve kendisinde bekleyen onaylar devredilir. İzin ve bordro kayıtları saklanır.',
-    reactivate: 'Yeniden etkinleştir',
     reset: 'Erişimi sıfırla',
     resetText:
       '{{name}} için tüm oturumlar kapatılır, eski parola geçersiz olur ve yeni parola bağlantısı oluşturulur. Bağlantı size gösterilirse önceki bordrolar, bir çalışma arkadaşı kişiyi doğrulayana kadar kilitli kalır. Bu işlem kayda geçer.',

@@ -60,6 +60,7 @@ function RequestLink({approval}: {approval: Approval}): ReactNode {
 
 export default function ApprovalDetail({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
+  const {leavers} = useDirectory();
   const read = useRead(approvalApi.get, {id});
   const stepId = read.data?.my_step_id;
   return (
@@ -70,7 +71,11 @@ export default function ApprovalDetail({id}: {id: string}): ReactNode {
             <DecidedFirst approval={approval} />
             <Card
               left={<Avatar name={approval.requester_name} />}
-              title={approval.requester_name}
+              title={
+                leavers.has(approval.requester_id)
+                  ? t('leaving.leaverName', {name: approval.requester_name})
+                  : approval.requester_name
+              }
               subtitle={t(`approvals.types.${approval.subject_type}`)}
               right={<RequestStatusChip status={approval.status} />}>
               <SubjectFacts approval={approval} />

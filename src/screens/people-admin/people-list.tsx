@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import {memberApi, type Member} from '../../../contract/members.ts';
 import {peopleImportApi} from '../../../contract/people-import.ts';
 import {Avatar} from '../../components/avatar';
@@ -11,6 +12,7 @@ import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import {StatusChip} from '../../components/status-chip';
 import {Tabs} from '../../components/tabs';
+import {WorkplaceBar} from '../../components/workplace/workplace-filter';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 
@@ -53,8 +55,13 @@ export default function PeopleList(): ReactNode {
   const go = useGo();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('active');
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
   const q = useSettled(query);
-  const read = useReadPages(memberApi.list, {q, ...filters[filter]});
+  const read = useReadPages(memberApi.list, {
+    q,
+    ...workplace,
+    ...filters[filter],
+  });
   const [saveExport, exporting] = useSaveReply(peopleImportApi.export);
   const options = (Object.keys(filters) as Filter[]).map(value => ({
     value,
@@ -64,7 +71,12 @@ export default function PeopleList(): ReactNode {
     <Screen
       scroll={false}
       search={{value: query, onChange: setQuery}}
-      top={<Tabs options={options} value={filter} onChange={setFilter} />}
+      top={
+        <>
+          <Tabs options={options} value={filter} onChange={setFilter} />
+          <WorkplaceBar value={workplace} onChange={setWorkplace} />
+        </>
+      }
       actions={[
         {
           icon: 'file-upload-outline',
@@ -96,9 +108,10 @@ export default function PeopleList(): ReactNode {
         renderItem={person => <PersonRow person={person} />}
         empty={{
           icon: 'account-search-outline',
-          title: q
-            ? t('common.noMatches')
-            : t(`peopleAdmin.people.empty.${filter}`),
+          title:
+            q || workplace.department_id || workplace.site
+              ? t('common.noMatches')
+              : t(`peopleAdmin.people.empty.${filter}`),
         }}
       />
     </Screen>

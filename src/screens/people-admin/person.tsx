@@ -1,51 +1,22 @@
-import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {
-  memberApi,
-  type Member,
-  type MemberChanges,
-  type NewMember,
-} from '../../../contract/members.ts';
+import type {ReactNode} from 'react';
+import {memberApi} from '../../../contract/members.ts';
 import {Loaded} from '../../components/loaded';
 import {AccessCard} from '../../components/people-admin/access-card';
-import {PersonForm} from '../../components/people-admin/person-form';
+import {EmploymentCard} from '../../components/people-admin/employment-card';
+import {PersonRecords} from '../../components/people-admin/person-records';
 import {Screen} from '../../components/screen';
-import {useToast} from '../../context/feedback';
-import {useGo} from '../../navigation/go';
-import {useEdit} from '../../hooks/use-edit';
 import {useRead} from '../../store/api';
-
-function Editor({person}: {person: Member}): ReactNode {
-  const {t} = useTranslation();
-  const toast = useToast();
-  const go = useGo();
-  const update = useEdit(memberApi.update);
-  const [seen] = useState(person);
-  const save = async (
-    values: NewMember,
-    edited: (keyof Member)[],
-  ): Promise<void> => {
-    const changes: MemberChanges = Object.fromEntries(
-      Object.entries(values).filter(([field]) =>
-        edited.some(name => name === field),
-      ),
-    );
-    await update({...changes, id: person.id}, seen);
-    toast.show(t('common.saved'));
-    go.back();
-  };
-  return <PersonForm person={person} onSubmit={save} />;
-}
 
 export default function Person({id}: {id: string}): ReactNode {
   const read = useRead(memberApi.get, {id});
   return (
-    <Screen title={read.data?.display_name}>
+    <Screen title={read.data?.display_name} read={read}>
       <Loaded read={read}>
         {person => (
           <>
+            <EmploymentCard person={person} />
             <AccessCard person={person} />
-            <Editor person={person} />
+            <PersonRecords membership_id={id} />
           </>
         )}
       </Loaded>

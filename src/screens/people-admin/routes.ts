@@ -31,9 +31,25 @@ export const peopleAdminRoutes = {
     load: () => import('./new-person'),
     access,
   }),
+  AdminLeavers: screen({
+    path: 'admin/leavers',
+    load: () => import('./leavers'),
+    access,
+    menu: {group: 'admin', icon: 'account-arrow-right-outline', order: 12},
+  }),
   AdminPerson: screen({
     path: 'admin/people/:id',
     load: () => import('./person'),
+    access,
+  }),
+  AdminEditPerson: screen({
+    path: 'admin/people/:id/edit',
+    load: () => import('./edit-person'),
+    access,
+  }),
+  AdminLeaving: screen({
+    path: 'admin/people/:id/leaving',
+    load: () => import('./leaving'),
     access,
   }),
   AdminPayslips: screen({

@@ -57,6 +57,8 @@ export function useServerAddress(): {address?: string; fixed: boolean} {
 export interface Directory {
   /** The active members. */
   colleagues: Colleague[];
+  /** Those who have left, by id. */
+  leavers: ReadonlySet<string>;
   /** Knows former members too. Empty for an id that it does not know yet. */
   nameOf(id: string | null | undefined): string;
 }
@@ -72,6 +74,7 @@ function directoryOf(everyone: Colleague[]): Directory {
     const names = new Map(everyone.map(each => [each.id, each.display_name]));
     directory = {
       colleagues: everyone.filter(each => each.active),
+      leavers: new Set(everyone.flatMap(each => (each.active ? [] : each.id))),
       nameOf: id => names.get(id ?? '') ?? '',
     };
     directories.set(everyone, directory);

@@ -1,0 +1,53 @@
+import type {leaving as english} from '../en/leaving';
+
+export const leaving: typeof english = {
+  screens: {
+    AdminLeaving: {
+      title: 'İşten ayrılış',
+      help: 'Son çalışma gününü seçin ve onaylamadan önce neler olacağını görün.\n\nO günden sonraki izinler, fazla mesailer, araç talepleri ve vekâletler hemen iptal edilir. Kişi o günün sonuna kadar çalışır. Ardından erişimi kapanır ve işleri seçtiğiniz kişilere geçer; bu kişilere hem şimdi hem de devir günü haber verilir.\n\nYönetici ya da departman yöneticisi olarak karar verdiği talepler, bağlı çalışanlarla ve departmanla birlikte devredilir. Kimseye devredilmeyen işler yöneticisinin listelerinde ve Ayrılanlar sayfasında kalır.',
+    },
+    AdminLeavers: {
+      title: 'Ayrılanlar',
+      help: 'Ayrılacak çalışanlar ile ayrıldığı hâlde üzerinde açık iş, zimmet ya da ayrılıştan sonraya kalan izin bulunanlar. Devretmek ya da iptal etmek için kişiyi açın.\n\nÜzerinde bir şey kalmayan kişi bu listeden çıkar.',
+    },
+  },
+  lastDay: 'Son çalışma günü',
+  atOnce: 'Erişimi hemen kapat',
+  atOnceHint: 'Aksi hâlde gece yarısı kapanır.',
+  unused: 'O gün itibarıyla kullanılmamış izin',
+  overdrawn: 'Hak edilenden {{days}} fazla kullanılmış',
+  toCancel: 'İptal edilecekler',
+  toCancelHint: 'Son günü aşan izin kısaltılır. Günler bakiyeye geri döner.',
+  cancelled: 'İptal edilenler',
+  toReturn: 'İade edilecekler',
+  toReturnHint: 'İade edildi olarak işaretlemek için demirbaşı açın.',
+  handOver: 'İş devri',
+  handOverLater: 'Son çalışma günü bitince uygulanır.',
+  handOverNow: 'Onayladığınız anda uygulanır.',
+  allTo: 'Tümünü devralacak kişi',
+  takerOf: 'Devralacak kişi: {{kind}}',
+  nothingLeft: 'İptal, iade ya da devir gerektiren bir şey yok.',
+  showAll: 'Tümünü göster ({{count}})',
+  record: 'Ayrılışı kaydet',
+  settle: 'Onayla',
+  endsAccess: '{{name}} bu kuruma erişimini hemen kaybeder.',
+  regainsAccess: '{{name}} o güne kadar yeniden erişim kazanır.',
+  recorded: '{{name}} için ayrılış kaydedildi',
+  start: 'İşten ayrılış',
+  open: 'Ayrılış ve devir',
+  hasLeft: 'İşten ayrıldı',
+  leaverName: '{{name}} (ayrıldı)',
+  due: 'Son çalışma günü: {{date}}',
+  left: '{{date}} tarihinde ayrıldı',
+  undo: 'Ayrılışı geri al',
+  undoText:
+    '{{name}} aslında ayrılmıyorsa bunu kullanın. Aynı çalışma dönemi sürer; ayrılışla iptal edilenler, hâlâ uygunsa geri gelir. Devredilmiş işler devralan kişide kalır.',
+  undone: '{{name}} için ayrılış geri alındı',
+  notRestored: 'Bunlar geri getirilemedi',
+  rehire: 'Yeniden işe al',
+  rehireDate: 'Yeni işe giriş tarihi',
+  rehireHint:
+    'Yeni bir çalışma dönemi başlar. Arada geçen süre kıdeme sayılmaz.',
+  groups: {due: 'Ayrılacaklar', left: 'Ayrılmış, işlemi bekleyenler'},
+  empty: 'Ayrılacak kimse yok; ayrılanlardan kalan bir iş de yok',
+};
