@@ -108,6 +108,16 @@ test('an administrator sets, tests and removes the identity provider', async t =
   );
   assert.match(await verdict.text(), /as unverified/);
   await screenshot(page, 'identity-provider');
+
+  const shared = await app.visit();
+  await button(shared, 'Sign in').click();
+  await shared.getByLabel('This is a shared computer').check();
+  const link = await shared
+    .getByRole('link', {name: 'Sign in with Test ID'})
+    .getAttribute('href');
+  const {headers} = await fetch(app.server.url + link, {redirect: 'manual'});
+  assert.match(headers.get('location'), /prompt=login/);
+
   await button(page, 'Remove provider').click();
   await inDialog(page, 'Remove').click();
   await button(page, 'Remove provider').waitFor({state: 'detached'});

@@ -73,6 +73,11 @@ function stopsAt({name, path, access}) {
       find: first(api.list, {kind: portalKinds[tab]}),
     }));
   }
+  if (name === 'LinkedRecord') {
+    return [
+      {name: 'TaskDetail', path: 'open/:org/task/:id', find: records.tasks},
+    ];
+  }
   if (name === 'LeaveLedger') {
     const find = first(leaveTypeApi.list);
     return [{...stop, path: path.replace(/:\w+/, ':id'), find}];
@@ -95,5 +100,8 @@ export async function linkTo({path, access, find}, client: Client, roles) {
     return undefined;
   }
   const id = path.includes(':id') ? await find(client) : 'unused';
-  return id && `hrtaskapproval://${path.replace(':id', id)}`;
+  return (
+    id &&
+    `hrtaskapproval://${path.replace(':id', id).replace(':org', client.org_id)}`
+  );
 }
