@@ -14,10 +14,19 @@ afterAll(wipeDisk);
 
 const failures = ['crashed', 'notLoaded', 'notAuthorised', 'offlineTitle'];
 
+/** A screen that was covered while it loaded keeps its spinner until it is shown again. */
+const screenOf = node =>
+  node && (node.props.route?.name ?? screenOf(node.parent));
+
 /** A PDF's spinner waits for the native viewer, which is not here. */
 function spinners({UNSAFE_root: root}) {
   const {Spinner} = require('../../src/components/loaded');
-  return root.findAllByType(Spinner).length - root.findAllByType('Pdf').length;
+  const shown = type =>
+    root
+      .findAllByType(type)
+      .filter(node => [shownScreen(), undefined, null].includes(screenOf(node)))
+      .length;
+  return shown(Spinner) - shown('Pdf');
 }
 
 async function faultsAt(app, name: string, link: string) {
