@@ -26,6 +26,7 @@ export type Topic =
   | 'quick_actions'
   | 'services'
   | 'sessions'
+  | 'task_templates'
   | 'tasks'
   | 'vehicles';
 

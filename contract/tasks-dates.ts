@@ -1,13 +1,5 @@
-import {
-  addDays,
-  addMonths,
-  dateIn,
-  daysBetween,
-  instantAt,
-  wallClock,
-  yearOf,
-} from './dates.ts';
-import {workingStatuses, type Repeat, type Task} from './tasks.ts';
+import {addDays, instantAt, wallClock} from './dates.ts';
+import {workingStatuses, type Task} from './tasks.ts';
 
 /** The time of day of a task that was given only a date. */
 export const defaultDueTime = '18:00';
@@ -63,38 +55,4 @@ export function dueOn(
 ): string {
   const time = dueAt ? wallClock(dueAt, timeZone).time : defaultDueTime;
   return instantAt(date, time, timeZone);
-}
-
-export interface Series {
-  repeat: Repeat;
-  /** The due time that the series counts from, so that it never drifts. */
-  repeat_from: string;
-  due_at: string;
-}
-
-function firstDateFrom(first: string, repeat: Repeat, from: string): string {
-  if (repeat === 'monthly') {
-    const monthOf = (date: string): number =>
-      yearOf(date) * 12 + Number(date.slice(5, 7));
-    const months = monthOf(from) - monthOf(first);
-    const date = addMonths(first, months);
-    return date >= from ? date : addMonths(first, months + 1);
-  }
-  const step = repeat === 'weekly' ? 7 : 1;
-  return addDays(first, Math.ceil(daysBetween(first, from) / step) * step);
-}
-
-/** The series' next due time after this one. Dates already past are skipped. */
-export function nextOccurrence(
-  {repeat, repeat_from, due_at}: Series,
-  today: string,
-  timeZone: string,
-): string {
-  const dayAfter = addDays(dateIn(due_at, timeZone), 1);
-  const date = firstDateFrom(
-    dateIn(repeat_from, timeZone),
-    repeat,
-    dayAfter > today ? dayAfter : today,
-  );
-  return dueOn(date, repeat_from, timeZone);
 }

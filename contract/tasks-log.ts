@@ -4,10 +4,12 @@ import {editEndpoint} from './edits.ts';
 import {endpoint} from './endpoint.ts';
 import {
   commaList,
+  date,
   id,
   instant,
   pageOf,
   paging,
+  requiredText,
   saying,
   text,
 } from './fields.ts';
@@ -24,6 +26,8 @@ const activity = entry.extend({
   kind: z.literal('activity'),
   body: z.string(),
   minutes: z.number().nullable(),
+  /** The date on which the work was done. */
+  worked_on: z.string(),
   edited_at: z.string().nullable(),
   attachments: z.array(attachment),
 });
@@ -34,7 +38,7 @@ export const editableFields = taskChanges.keyof().options;
 
 const fieldValues = task.partial();
 
-/** `from` and `to` hold only the fields that changed. */
+/** `from` and `to` hold only the fields, and the checklist's lines, that changed. */
 const edit = entry.extend({
   kind: z.literal('edit'),
   from: fieldValues,
@@ -45,7 +49,35 @@ const edit = entry.extend({
 
 export type TaskEdit = z.output<typeof edit>;
 
-const logEntry = z.discriminatedUnion('kind', [activity, edit]);
+/** The box in which a signature is drawn, and the most characters of its path. */
+export const signatureSize = {width: 600, height: 300, maxLength: 20_000};
+
+const signature = entry.extend({
+  kind: z.literal('signature'),
+  signer_name: z.string(),
+  /** An SVG path of straight lines, such as "M10 20L12 24", within `signatureSize`. */
+  drawing: z.string(),
+});
+
+export type Signature = z.output<typeof signature>;
+
+/** What remains of an entry that its author deleted. */
+const deletion = entry.extend({
+  kind: z.literal('deletion'),
+  was: z.enum(['activity', 'signature']),
+  /** The time that it had logged, which no longer counts. */
+  minutes: z.number().nullable(),
+  deleted_at: z.string(),
+});
+
+export type Deletion = z.output<typeof deletion>;
+
+const logEntry = z.discriminatedUnion('kind', [
+  activity,
+  edit,
+  signature,
+  deletion,
+]);
 
 export type LogEntry = z.output<typeof logEntry>;
 
@@ -61,12 +93,13 @@ const taskRecord = z.object({
 
 export type TaskRecord = z.output<typeof taskRecord>;
 
-const maxActivityMinutes = 24 * 60;
+export const minutesInDay = 24 * 60;
 
 const activityFields = z
   .object({
     body: text(5000),
-    minutes: z.number().int().min(0).max(maxActivityMinutes).nullable(),
+    minutes: z.number().int().min(0).max(minutesInDay).nullable(),
+    worked_on: date,
   })
   .partial();
 
@@ -78,11 +111,33 @@ export const emptyActivity = {
 export function hasContent({
   body,
   minutes,
-}: z.output<typeof activityFields>): boolean {
+}: Omit<z.output<typeof activityFields>, 'worked_on'>): boolean {
   return Boolean(body || minutes);
 }
 
-const labels = {minutes: {en: 'Minutes', tr: 'Dakika'}};
+export const futureWork = {
+  en: 'Work cannot be logged for a date that has not come yet.',
+  tr: 'Henüz gelmemiş bir tarihe çalışma kaydedilemez.',
+};
+
+const drawing = text(signatureSize.maxLength).refine(
+  path => /^(M\d{1,3} \d{1,3}(L\d{1,3} \d{1,3})+)+$/.test(path),
+  saying({en: 'Sign in the box.', tr: 'Kutunun içine imza atın.'}),
+);
+
+const labels = {
+  minutes: {en: 'Minutes', tr: 'Dakika'},
+  worked_on: {en: 'Date of the work', tr: 'Çalışma tarihi'},
+  signer_name: {en: 'Name of the signer', tr: 'İmzalayanın adı'},
+  drawing: {en: 'Signature', tr: 'İmza'},
+};
+
+/** `created_at` is when it was written, if that was offline. */
+const newEntry = {
+  task_id: id,
+  id: id.optional(),
+  created_at: instant.optional(),
+};
 
 const pageOfTask = paging.extend({task_id: id});
 
@@ -90,7 +145,7 @@ export const taskLogApi = {
   log: endpoint({
     method: 'GET',
     path: '/tasks/:task_id/log',
-    summary: "A task's activities and edits together, newest first",
+    summary: "A task's activities, edits and signatures, newest first",
     access: 'member',
     input: pageOfTask,
     reply: pageOf(logEntry),
@@ -120,7 +175,7 @@ export const taskLogApi = {
     summary: 'Log work. `created_at` is when it was written, if offline',
     access: 'member',
     input: activityFields
-      .extend({task_id: id, id: id.optional(), created_at: instant.optional()})
+      .extend(newEntry)
       .refine(hasContent, saying(emptyActivity, 'body')),
     reply: activity,
     topics: ['tasks'],
@@ -133,6 +188,35 @@ export const taskLogApi = {
     access: 'member',
     input: activityFields.extend({task_id: id, id}),
     reply: activity,
+    topics: ['tasks'],
+    labels,
+  }),
+  sign: endpoint({
+    method: 'POST',
+    path: '/tasks/:task_id/signatures',
+    summary: 'Add a signature that someone drew on my device',
+    access: 'member',
+    input: z.object({...newEntry, signer_name: requiredText(200), drawing}),
+    reply: signature,
+    topics: ['tasks'],
+    labels,
+  }),
+  deleteEntry: endpoint({
+    method: 'DELETE',
+    path: '/tasks/:task_id/log/:id',
+    summary: 'Delete an activity or a signature of mine. The log says so',
+    access: 'member',
+    input: z.object({task_id: id, id}),
+    reply: deletion,
+    topics: ['tasks'],
+  }),
+  myTime: endpoint({
+    method: 'GET',
+    path: '/logged-time',
+    summary: 'The minutes of each activity of mine on one date',
+    access: 'member',
+    input: z.object({worked_on: date}),
+    reply: pageOf(z.object({id, minutes: z.number()})),
     topics: ['tasks'],
     labels,
   }),

@@ -1,6 +1,7 @@
 import {addDays} from './dates.ts';
 import type {Phrase} from './language.ts';
 import {dueOn} from './tasks-dates.ts';
+import {noSeries, seriesAfter} from './tasks-series.ts';
 import {
   normalPriority,
   type QuickTaskDefaults,
@@ -51,7 +52,8 @@ export function blankTask(id: string, creatorId: string, now: string): Task {
     due_at: null,
     needs_approval: false,
     approval_required_by: null,
-    repeat: null,
+    ...noSeries,
+    checklist: [],
     total_minutes: 0,
     subtask_count: 0,
     subtasks_done: 0,
@@ -70,6 +72,7 @@ export function changedTask<Row extends Task>(
   const {needs_approval, status} = next;
   return {
     ...next,
+    ...seriesAfter(task, changes),
     status: statusAfter({needs_approval, status: task.status}, status),
     approval_required_by: needs_approval
       ? (task.approval_required_by ?? editorId)
@@ -91,7 +94,11 @@ export function mayLiftApproval(task: Task, viewer: TaskViewer): boolean {
 }
 
 export interface EditProblem {
-  code: 'approval_required' | 'approval_not_needed' | 'repeat_needs_due';
+  code:
+    | 'approval_required'
+    | 'approval_not_needed'
+    | 'repeat_needs_due'
+    | 'series_ends_early';
   field: keyof TaskChanges;
   phrase: Phrase;
 }
@@ -141,6 +148,17 @@ export function editProblem(
       phrase: {
         en: 'A repeating task needs a due date.',
         tr: 'Tekrarlanan görev için son tarih seçin.',
+      },
+    };
+  }
+  const lastDate = next.repeat && changes.repeat_until;
+  if (lastDate && lastDate < (next.due_at ?? '').slice(0, 10)) {
+    return {
+      code: 'series_ends_early',
+      field: 'repeat_until',
+      phrase: {
+        en: 'The series cannot end before this task is due.',
+        tr: 'Tekrar, bu görevin son tarihinden önce bitemez.',
       },
     };
   }

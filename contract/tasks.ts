@@ -15,6 +15,8 @@ import {
   requiredText,
   text,
 } from './fields.ts';
+import {languages} from './language.ts';
+import {checklist, checklistLine, mergeChecklist} from './tasks-checklist.ts';
 
 export const taskStatuses = [
   'todo',
@@ -68,6 +70,15 @@ export const task = z.object({
   /** Who switched `needs_approval` on. */
   approval_required_by: id.nullable(),
   repeat: z.enum(repeats).nullable(),
+  /** Every so many days, weeks or months. */
+  repeat_every: z.number(),
+  /** Of a weekly series, 1 being Monday. Empty means the weekday of `repeat_from`. */
+  repeat_weekdays: z.array(z.number()),
+  /** The last date on which the series may fall. */
+  repeat_until: z.string().nullable(),
+  /** The due time that the series counts from, so that it never drifts. */
+  repeat_from: z.string().nullable(),
+  checklist: z.array(checklistLine),
   total_minutes: z.number(),
   /** Direct subtasks that are not cancelled, whether or not the caller sees them. */
   subtask_count: z.number(),
@@ -124,14 +135,24 @@ export const taskChanges = z
     due_at: instant.nullable(),
     needs_approval: z.boolean(),
     repeat: z.enum(repeats).nullable(),
+    repeat_every: z.number().int().min(1).max(365),
+    repeat_weekdays: z
+      .array(z.number().int().min(1).max(7))
+      .max(7)
+      .overwrite(days => [...new Set(days)].sort()),
+    repeat_until: date.nullable(),
+    repeat_from: instant.nullable(),
+    checklist,
   })
   .partial();
 
 export type TaskChanges = z.output<typeof taskChanges>;
 
-export const newTask = taskChanges
-  .required({title: true})
-  .extend({id: id.optional()});
+export const newTask = taskChanges.required({title: true}).extend({
+  id: id.optional(),
+  /** A template, or a task to duplicate. The copies go to this task's assignees. */
+  subtasks_from: id.optional(),
+});
 
 export type NewTask = z.output<typeof newTask>;
 
@@ -180,6 +201,11 @@ export const taskLabels = {
   due_offset_days: {en: 'Days until due', tr: 'Son tarihe kalan gün'},
   needs_approval: {en: 'Needs approval', tr: 'Onay gerekli'},
   repeat: {en: 'Repeat', tr: 'Tekrar'},
+  repeat_every: {en: 'Interval', tr: 'Tekrar aralığı'},
+  repeat_weekdays: {en: 'Weekdays', tr: 'Günler'},
+  repeat_until: {en: 'Repeat until', tr: 'Tekrar bitişi'},
+  repeat_from: {en: 'Series start', tr: 'Tekrar başlangıcı'},
+  checklist: {en: 'Checklist', tr: 'Kontrol listesi'},
 };
 
 const isWorking = (status: unknown): boolean =>
@@ -236,10 +262,19 @@ export const taskApi = {
     summary: 'Change the given fields of a task',
     access: 'member',
     input: taskChanges.extend({id}),
-    merging: {status: mergeStatus},
+    merging: {status: mergeStatus, checklist: mergeChecklist},
     reply: savedTask,
     topics: ['tasks'],
     labels: taskLabels,
+  }),
+  report: endpoint({
+    method: 'GET',
+    path: '/tasks/:id/pdf',
+    summary: 'The work report: fields, checklist, log, photos and signatures',
+    access: 'member',
+    input: byId.extend({language: z.enum(languages).optional()}),
+    reply: fileReply,
+    topics: [],
   }),
   export: endpoint({
     method: 'GET',

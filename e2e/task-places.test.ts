@@ -4,7 +4,7 @@ import {tasksOf} from '../__tests__/support/tasks.ts';
 import {projectApi} from '../contract/projects.ts';
 import {taskApi} from '../contract/tasks.ts';
 import {startApp} from './support/index.ts';
-import {button, text, untilEqual} from './support/tasks.ts';
+import {button, fromMenu, text, untilEqual} from './support/tasks.ts';
 
 const app = await startApp();
 const org = await app.server.organisation();
@@ -50,7 +50,7 @@ test('a subtask in a closed project is refused in its form, and can go without t
   });
   await person.call(projectApi.update, {id: project.id, status: 'closed'});
   const page = await app.open(person, `/tasks/${id}`);
-  await button(page, 'Add subtask').click();
+  await fromMenu(page, 'Add subtask');
   await page.getByRole('textbox', {name: 'Title'}).fill('Rope');
   await button(page, 'Project: Yard').waitFor();
   await button(page, 'Create task').click();

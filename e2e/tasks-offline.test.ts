@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import type {Page} from 'playwright-core';
 import {sidewaysPhoto} from '../__tests__/support/pictures.ts';
 import {titlesOf} from '../__tests__/support/tasks.ts';
 import {taskLogApi} from '../contract/tasks-log.ts';
@@ -11,6 +10,8 @@ import {
   card,
   centreOf,
   column,
+  fromMenu,
+  goUnderground,
   pendingMarks,
   text,
   untilEqual,
@@ -18,19 +19,6 @@ import {
 
 const app = await startApp();
 const newTeam = async () => (await app.server.organisation()).team();
-
-/** Waits until the app and the task's log are on the device, then cuts the line. */
-async function goUnderground(page: Page, taskId: string) {
-  await page.evaluate('navigator.serviceWorker.ready');
-  await untilEqual(
-    () =>
-      page.evaluate(
-        `Object.keys(localStorage).some(key => key.endsWith('task-records/${taskId}'))`,
-      ),
-    true,
-  );
-  await page.context().setOffline(true);
-}
 
 test('acceptance 8: a card dragged offline stays moved and pending, and reaches the server', async () => {
   const {employee} = await newTeam();
@@ -142,7 +130,7 @@ test('a task, its subtask and an entry made offline arrive in order', async () =
   await page.getByLabel('Title').fill('Overhaul the pump');
   await button(page, 'Create task').click();
   await text(page, 'Nothing has been logged yet.').waitFor();
-  await button(page, 'Add subtask').click();
+  await fromMenu(page, 'Add subtask');
   await page.getByRole('textbox', {name: 'Title'}).fill('Order bearings');
   await button(page, 'Create task').click();
   await button(page, 'Finish: Order bearings').click();

@@ -90,7 +90,7 @@ test('a manager gives a task, the employee logs, corrects and finishes it, and t
   await button(site, 'Save').click();
   await button(site, 'Correct this entry').click();
   await site.getByRole('radio', {name: 'Other'}).click();
-  await field(site, 'Minutes').fill('95');
+  await field(site, 'Time spent').fill('1:35');
   await button(site, 'Save').click();
   await button(site, 'Finish').click();
 
@@ -263,8 +263,8 @@ test('a substitute can decide a task, and is offered no way to change it', async
   await employee.call(taskApi.update, {id, status: 'done'});
   const page = await open(colleague, `/tasks/${id}`);
   await button(page, 'Approve').waitFor();
-  await page.getByRole('heading', {name: 'Attachments'}).waitFor();
-  const changes = /^(Edit|Add subtask|Log work|More actions|Attach)/;
+  await page.getByRole('heading', {name: 'Activity'}).waitFor();
+  const changes = /^(Edit|Add subtask|Log work|Gallery|Signature|Due: )/;
   assert.equal(await button(page, changes).count(), 0);
   assert.equal(await page.getByRole('radio', {disabled: false}).count(), 0);
 });

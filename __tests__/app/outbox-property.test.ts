@@ -75,6 +75,73 @@ async function sharedEditing(org, me) {
   };
 }
 
+/** A technician's ticks, timers and signatures, made as the screens make them. */
+function fieldWork() {
+  const expected = new Map<
+    string,
+    {ticked: string[]; minutes: number; signers: string[]}
+  >();
+  const lines = ['a', 'b', 'c'].map(id => ({id, text: id, done: false}));
+
+  function on(app, id: string) {
+    require('../../src/locales');
+    const store = require('../../src/store/tasks');
+    const {selectTasksById} = require('../../src/store/tasks/tasks.selectors');
+    const task = app.select(selectTasksById).get(id);
+    const notes = expected.get(id) ?? {ticked: [], minutes: 0, signers: []};
+    expected.set(id, notes);
+    return {store, task, notes};
+  }
+
+  return {
+    lines,
+    tick(app, id: string, pick: number) {
+      const {store, task, notes} = on(app, id);
+      const line = task?.checklist[pick % lines.length];
+      if (line) {
+        app.dispatch(store.tickLine(task, line));
+        notes.ticked = notes.ticked.filter(each => each !== line.id);
+        notes.ticked.push(...(line.done ? [] : [line.id]));
+      }
+    },
+    /** Starts the timer, or stops the one that runs, perhaps since before a restart. */
+    time(app, id: string) {
+      const {store, task} = on(app, id);
+      const timer = app.select(store.selectTimer);
+      if (timer) {
+        app.dispatch(store.stopTimer(timer, 7));
+        on(app, timer.task.id).notes.minutes += 7;
+      } else if (task) {
+        app.dispatch(store.startTimer(task));
+      }
+    },
+    sign(app, id: string, _: number, signer_name: string) {
+      const {store, task, notes} = on(app, id);
+      if (task) {
+        app.dispatch(
+          store.addSignature(task, {signer_name, drawing: 'M1 1L9 9'}),
+        );
+        notes.signers.push(signer_name);
+      }
+    },
+    async check(member, ids: string[]) {
+      for (const id of ids.filter(each => expected.has(each))) {
+        const task = await member.call(taskApi.get, {id});
+        const log = await member.call(taskLogApi.log, {
+          task_id: id,
+          limit: 500,
+        });
+        const {ticked, minutes, signers} = expected.get(id)!;
+        expect([
+          task.checklist.filter(line => line.done).map(line => line.id),
+          task.total_minutes,
+          log.items.flatMap(entry => entry.signer_name ?? []).sort(),
+        ]).toEqual([ticked.sort(), minutes, signers]);
+      }
+    },
+  };
+}
+
 /** Uses the app, and notes what the server and the "not sent" list must end with. */
 async function startStory() {
   const {person, app: first} = await backend.signedIn();
@@ -90,6 +157,7 @@ async function startStory() {
     [person.a.id]: await sharedEditing(person.a, person.inA),
     [person.b.id]: await sharedEditing(person.b, person.inB),
   };
+  const work = fieldWork();
   const notSent: string[] = [];
   const orgId = () => app.select(app.session.selectOrgId);
   const text = (valid = true) => `${count++}`.padStart(valid ? 3 : 201, '0');
@@ -97,7 +165,10 @@ async function startStory() {
   function create(valid: boolean) {
     const title = text(valid);
     const assignee_ids = [shared[orgId()].colleague.id];
-    const {record} = queueOn(app).create(title, {assignee_ids});
+    const {record} = queueOn(app).create(title, {
+      assignee_ids,
+      checklist: work.lines,
+    });
     created[orgId()].push(record);
     if (valid) {
       expected[orgId()][record] = {title, log: [], files: []};
@@ -134,6 +205,13 @@ async function startStory() {
       }
     };
 
+  const inField = (kind: string) => (pick: number) => {
+    const ids = Object.keys(expected[orgId()]);
+    if (ids.length > 0) {
+      work[kind](app, ids[pick % ids.length], pick, text());
+    }
+  };
+
   const steps = {
     create: () => create(true),
     createInvalid: () => create(false),
@@ -141,6 +219,9 @@ async function startStory() {
     renameInvalid: onTask('rename', rename, false),
     log: onTask('log', (task, body) => task.log.push(body)),
     attach: onTask('attach', (task, name) => task.files.push(name)),
+    tick: inField('tick'),
+    time: inField('time'),
+    sign: inField('sign'),
     describe: editShared('description', 'phone'),
     colleagueDescribes: editShared('description', 'colleague'),
     bothDescribe: editShared('description', 'phone', 'colleague'),
@@ -191,6 +272,8 @@ async function startStory() {
     for (const editing of Object.values(shared)) {
       await editing.check(clashing);
     }
+    await work.check(person.inA, Object.keys(expected[person.a.id]));
+    await work.check(person.inB, Object.keys(expected[person.b.id]));
     expect(await tasksOnServer(person.inA)).toEqual(expected[person.a.id]);
     expect(await tasksOnServer(person.inB)).toEqual(expected[person.b.id]);
   }
@@ -210,6 +293,9 @@ const weights = {
   renameInvalid: 1,
   log: 4,
   attach: 3,
+  tick: 4,
+  time: 4,
+  sign: 2,
   describe: 2,
   colleagueDescribes: 2,
   bothDescribe: 3,

@@ -66,6 +66,30 @@ test('a task untouched for years and finished offline is among the recently fini
   await eventually(() => expect(recent.now().items).toHaveLength(1));
 });
 
+test('offline, a parent counts its subtasks as they are added and finished', async () => {
+  const {app, store, made, shown, edit} = await withTasks(['A']);
+  const parent_id = made[0].id;
+  const counts = () => [
+    shown(parent_id).subtasks_done,
+    shown(parent_id).subtask_count,
+  ];
+  backend.standIn.goOffline();
+  const id = app.dispatch(store.createTask({title: 'B', parent_id}, {id: ''}));
+  expect(counts()).toEqual([0, 1]);
+  edit(shown(id), {status: 'done'});
+  expect(counts()).toEqual([1, 1]);
+});
+
+test('a task that an earlier release stored has an empty checklist', async () => {
+  const {app, orgId, made, shown} = await withTasks(['A']);
+  const {tasks} = require('../../src/store/tasks/tasks.tables');
+  const older = {...made[0]};
+  delete older.checklist;
+  backend.standIn.goOffline();
+  app.dispatch(tasks.put(orgId, [older]));
+  expect(shown(older.id).checklist).toEqual([]);
+});
+
 test('a refused edit is rolled back and marked', async () => {
   const {made, shown, edit} = await withTasks(['A']);
   edit(made[0], {parent_id: made[0].id, title: 'Its own parent'});

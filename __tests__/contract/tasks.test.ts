@@ -8,7 +8,8 @@ import {
   instantAt,
   wallClock,
 } from '../../contract/dates.ts';
-import {dueGrouper, dueOn, nextOccurrence} from '../../contract/tasks-dates.ts';
+import {dueGrouper, dueOn} from '../../contract/tasks-dates.ts';
+import {nextOccurrence, noSeries} from '../../contract/tasks-series.ts';
 import {blankTask, quickTaskFields} from '../../contract/tasks-rules.ts';
 import {taskTree, treeRows} from '../../contract/tasks-tree.ts';
 import {
@@ -64,7 +65,13 @@ test('a series keeps its time and rhythm, and skips only dates that are past', (
         for (const delay of delays) {
           const previous = dateIn(due_at, zone);
           const today = addDays(previous, delay);
-          due_at = nextOccurrence({repeat, repeat_from, due_at}, today, zone);
+          due_at =
+            nextOccurrence(
+              {...noSeries, repeat, repeat_from},
+              due_at,
+              today,
+              zone,
+            ) ?? '';
           const {date, time} = wallClock(due_at, zone);
           assert.equal(time, '08:30');
           assert.ok(date > previous && date >= today);

@@ -40,3 +40,21 @@ export async function centreOf(target: Locator) {
   assert.ok(box);
   return {x: box.x + box.width / 2, y: box.y + box.height / 2};
 }
+
+/** Waits until the app and the task's log are on the device, then cuts the line. */
+export async function goUnderground(page: Page, taskId: string) {
+  await page.evaluate('navigator.serviceWorker.ready');
+  await untilEqual(
+    () =>
+      page.evaluate(
+        `Object.keys(localStorage).some(key => key.endsWith('task-records/${taskId}'))`,
+      ),
+    true,
+  );
+  await page.context().setOffline(true);
+}
+
+export async function fromMenu(page: Page, name: string) {
+  await button(page, 'More actions').click();
+  await page.getByRole('menuitem', {name}).click();
+}

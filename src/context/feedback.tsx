@@ -31,6 +31,7 @@ interface Feedback {
   confirm: (question: Question) => Promise<boolean>;
   show: (text: string, action?: ToastContent['action']) => void;
   showError: (error: unknown) => void;
+  hide: () => void;
   /** How much of the screen's lower edge a toast must leave uncovered. */
   keepClear: (height: number) => void;
 }
@@ -72,11 +73,13 @@ export function FeedbackProvider({children}: {children: ReactNode}): ReactNode {
   const [toast, setToast] = useState<ToastContent & {id: number}>();
   const [clearance, keepClear] = useState(0);
   const feedback = useMemo((): Feedback => {
+    let shown = 0;
     const show: Feedback['show'] = (text, action) =>
-      setToast(last => ({text, action, id: (last?.id ?? 0) + 1}));
+      setToast({text, action, id: ++shown});
     return {
       show,
       keepClear,
+      hide: () => setToast(undefined),
       showError: error => show(describeError(error)),
       confirm: question =>
         new Promise<boolean>(answer => setAsked({...question, answer})).finally(
@@ -124,6 +127,6 @@ export function useToastClearance(height: number): void {
   useFocusEffect(useCallback(() => keepClear(height), [keepClear, height]));
 }
 
-export function useToast(): Pick<Feedback, 'show' | 'showError'> {
+export function useToast(): Pick<Feedback, 'show' | 'showError' | 'hide'> {
   return useFeedback();
 }

@@ -17,12 +17,13 @@ type Props = ScrollViewProps & {
  * Props for a `ScrollView` that the keyboard makes shorter. iOS then scrolls a
  * one-line field into view by itself, but not a multi-line one.
  */
-export function useFieldInView(): Props {
-  const scroller = useRef<ScrollView>(null);
+export function useFieldInView(given?: RefObject<ScrollView | null>): Props {
+  const own = useRef<ScrollView>(null);
+  const scroller = given ?? own;
   const content = useRef<View>(null as never);
   const offset = useRef(0);
   if (Platform.OS !== 'ios') {
-    return {};
+    return {ref: scroller};
   }
   return {
     ref: scroller,

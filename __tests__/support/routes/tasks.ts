@@ -62,6 +62,7 @@ export const taskRecords: RecordKinds = {
     seenBy: team,
   },
   activity: {from: 'POST /tasks/:task_id/activities', seenBy: team},
+  template: {from: 'POST /task-templates', seenBy: owner},
   ...taskFiles.records,
   ...activityFiles.records,
 };
@@ -83,12 +84,20 @@ export const taskExamples: Examples = {
       project_id: the('project'),
       due_at: '2027-02-02T15:00:00Z',
       repeat: 'monthly',
+      checklist: [{id: 'a', text: secret, done: false}],
     },
   },
   'PATCH /tasks/:id': {
     who: team,
     input: {id: fresh('task'), parent_id: the('task'), status: 'done'},
   },
+  'GET /tasks/:id/pdf': {who: team, input: {id: the('task')}},
+  'GET /task-templates': {who: members, shows: 'template'},
+  'POST /task-templates': {
+    who: team,
+    input: {task_id: the('task'), name: secret},
+  },
+  'DELETE /task-templates/:id': {who: owner, input: {id: fresh('template')}},
   'GET /task-export': {who: members, shows: 'task'},
   'GET /task-records': {
     who: members,
@@ -113,6 +122,15 @@ export const taskExamples: Examples = {
     who: owner,
     input: {task_id: the('task'), id: fresh('activity'), minutes: 45},
   },
+  'POST /tasks/:task_id/signatures': {
+    who: team,
+    input: {task_id: the('task'), signer_name: secret, drawing: 'M1 1L9 9'},
+  },
+  'DELETE /tasks/:task_id/log/:id': {
+    who: owner,
+    input: {task_id: the('task'), id: fresh('activity')},
+  },
+  'GET /logged-time': {who: members, input: {worked_on: '2027-02-01'}},
   'GET /quick-task-defaults': {who: members},
   'PUT /quick-task-defaults': {
     who: members,

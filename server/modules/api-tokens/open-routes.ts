@@ -34,6 +34,7 @@ const forReading = [
   '/organisation',
   '/project-names',
   '/task-export',
+  '/task-templates',
   '/vehicles',
   '/workload',
 ];

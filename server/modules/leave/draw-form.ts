@@ -1,5 +1,5 @@
-import {grayscale, PageSizes, type PDFFont, type PDFPage} from 'pdf-lib';
-import {newPdf} from '../../platform/pdf-document.ts';
+import {grayscale, PageSizes, type PDFPage} from 'pdf-lib';
+import {newPdf, wrapText} from '../../platform/pdf-document.ts';
 
 interface SignedForm {
   organisation: string;
@@ -17,23 +17,6 @@ const size = 10;
 const leading = 14;
 const padding = 6;
 const signingRoom = 110;
-
-/** Breaks at spaces, and inside a word that is wider than the line. */
-function wrap(text: string, font: PDFFont, room: number): string[] {
-  return text.split(/\r?\n/).flatMap(paragraph => {
-    const lines: string[] = [];
-    let line = '';
-    for (const character of paragraph.replace(/\s/g, ' ')) {
-      if (font.widthOfTextAtSize(line + character, size) > room) {
-        const cut = line.lastIndexOf(' ') + 1 || line.length;
-        lines.push(line.slice(0, cut));
-        line = line.slice(cut);
-      }
-      line += character;
-    }
-    return [...lines, line];
-  });
-}
 
 function rule(page: PDFPage, x: number, y: number, length: number): void {
   page.drawLine({
@@ -59,7 +42,7 @@ export async function drawSignedForm(form: SignedForm): Promise<Buffer> {
     y -= by;
   };
 
-  for (const line of wrap(form.organisation, font, inner)) {
+  for (const line of wrapText(form.organisation, font, size, inner)) {
     advance(leading);
     page.drawText(line, {x: margin, y, size, font});
   }
@@ -70,7 +53,7 @@ export async function drawSignedForm(form: SignedForm): Promise<Buffer> {
   for (const [label, value] of form.rows) {
     rule(page, margin, y, inner);
     advance(padding);
-    wrap(value, font, inner - labelWidth).forEach((line, index) => {
+    wrapText(value, font, size, inner - labelWidth).forEach((line, index) => {
       advance(leading);
       page.drawText(index === 0 ? label : '', {
         x: margin,

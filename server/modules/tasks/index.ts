@@ -1,10 +1,13 @@
 import {taskLogApi} from '../../../contract/tasks-log.ts';
+import {taskTemplateApi} from '../../../contract/tasks-templates.ts';
 import {taskApi} from '../../../contract/tasks.ts';
 import {edit, heavyRead, read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {
   addActivity,
+  addSignature,
   correctActivity,
+  deleteEntry,
   lockOwnActivity,
 } from './activities.service.ts';
 import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
@@ -12,10 +15,18 @@ import {taskApproval} from './task-approval.ts';
 import {activityFiles, taskFiles} from './task-attachments.ts';
 import {exportTasks} from './task-export.ts';
 import {taskPage} from './task-lists.ts';
-import {listActivities, listLog, listRecords} from './task-log.queries.ts';
+import {
+  listActivities,
+  listLog,
+  listMyTime,
+  listRecords,
+} from './task-log.queries.ts';
 import {followManagers, followProjectOwner} from './follow-changes.ts';
 import {lockSeenTask} from './task-rows.ts';
 import {changeTask, createTask, showTask} from './tasks.service.ts';
+import {listTemplates} from './templates.queries.ts';
+import {removeTemplate, saveTemplate} from './templates.service.ts';
+import {workReport} from './report/work-report.ts';
 import {rebuildTasks} from './rebuild.ts';
 import {leaversTasks} from './leavers.ts';
 
@@ -26,6 +37,7 @@ export const tasksModule: Module = {
   routes: [
     read(taskApi.list, taskPage),
     read(taskApi.get, showTask),
+    read(taskApi.report, workReport),
     write(taskApi.create, createTask, concurrent),
     edit(taskApi.update, {
       current: (tx, {id}) => lockSeenTask(tx, id),
@@ -44,10 +56,16 @@ export const tasksModule: Module = {
     read(taskLogApi.activities, listActivities),
     write(taskLogApi.addActivity, addActivity, concurrent),
     edit(taskLogApi.correctActivity, {
-      current: async (tx, key) => (await lockOwnActivity(tx, key)).activity,
+      current: lockOwnActivity,
       save: correctActivity,
       ...concurrent,
     }),
+    write(taskLogApi.sign, addSignature, concurrent),
+    write(taskLogApi.deleteEntry, deleteEntry, concurrent),
+    read(taskLogApi.myTime, listMyTime),
+    read(taskTemplateApi.list, listTemplates),
+    write(taskTemplateApi.save, saveTemplate),
+    write(taskTemplateApi.remove, removeTemplate),
   ],
   attachmentOwners: {task: taskFiles, activity: activityFiles},
   approvalSubjects: {task: taskApproval},

@@ -1,6 +1,5 @@
 import {sql, type Expression, type SqlBool} from 'kysely';
 import type {LoggedPeriod} from '../../../contract/projects.ts';
-import {endOfDate, startOfDate} from '../../../contract/tasks-dates.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import {checkSheetSize} from './export-limits.ts';
 import {seenBy} from './task-viewers.ts';
@@ -11,7 +10,7 @@ import {worksIn} from '../members/workplace.queries.ts';
 
 export type LoggedTime = Pick<
   EntryRow,
-  'author_id' | 'created_at' | 'minutes' | 'body'
+  'author_id' | 'created_at' | 'worked_on' | 'minutes' | 'body'
 > &
   Pick<TaskRow, 'title' | 'project_id'>;
 
@@ -32,8 +31,8 @@ export function isInTeamOf(
 function isTeamsIn(caller: Caller, period: LoggedPeriod): Expression<SqlBool> {
   const {from, to} = period;
   return sql`e.author_id in (select id from memberships where ${isInTeamOf(caller, 'memberships', period)})
-    and e.created_at >= ${startOfDate(from, caller.time_zone)}
-    and e.created_at <= ${endOfDate(to, caller.time_zone)}`;
+    and e.worked_on >= ${from}
+    and e.worked_on <= ${to}`;
 }
 
 /** Measures the rows first, so that too many are refused before they fill the memory. */
@@ -57,7 +56,13 @@ async function loggedTime(
       .executeTakeFirstOrThrow(),
   );
   return entries
-    .select(['e.author_id', 'e.created_at', 'e.minutes', 'e.body'])
+    .select([
+      'e.author_id',
+      'e.created_at',
+      'e.worked_on',
+      'e.minutes',
+      'e.body',
+    ])
     .select(['t.title', 't.project_id'])
     .execute();
 }

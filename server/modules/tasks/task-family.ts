@@ -63,10 +63,11 @@ export async function checkParent(
 export async function updateParents(
   tx: Writing,
   before: TaskRow | undefined,
-  after: TaskRow,
+  after: TaskRow | undefined,
 ): Promise<void> {
-  for (const parentId of new Set([before?.parent_id, after.parent_id])) {
-    if (!parentId) {
+  const orgId = (after ?? before)?.org_id;
+  for (const parentId of new Set([before?.parent_id, after?.parent_id])) {
+    if (!orgId || !parentId) {
       continue;
     }
     const shareOf = (task?: TaskRow): {done: number; total: number} =>
@@ -76,7 +77,7 @@ export async function updateParents(
     const done = shareOf(after).done - shareOf(before).done;
     const total = shareOf(after).total - shareOf(before).total;
     if (done !== 0 || total !== 0) {
-      const parent = await lockAnyTask(tx, after.org_id, parentId);
+      const parent = await lockAnyTask(tx, orgId, parentId);
       await saveTask(tx, parent, {
         ...parent,
         subtasks_done: parent.subtasks_done + done,

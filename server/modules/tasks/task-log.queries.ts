@@ -1,11 +1,14 @@
 import {sql} from 'kysely';
 import type {Page, Paging} from '../../../contract/fields.ts';
+import {differingLines} from '../../../contract/tasks-checklist.ts';
 import {
   editableFields,
   type Activity,
   type LogEntry,
   type TaskRecord,
 } from '../../../contract/tasks-log.ts';
+import {seriesFields} from '../../../contract/tasks-series.ts';
+import type {Task} from '../../../contract/tasks.ts';
 import {approves, viewerOf} from '../approvals/visibility.ts';
 import {attachmentsOf} from '../attachments/attachments.queries.ts';
 import type {MemberReading, Reading, Writing} from '../../platform/context.ts';
@@ -27,8 +30,11 @@ const entryColumns = [
   'org_id',
   'task_id',
   'author_id',
+  'kind',
   'body',
   'minutes',
+  'worked_on',
+  'details',
   'edit',
   'created_at',
   'edited_at',
@@ -42,33 +48,56 @@ export const insertEntry = prepared((db, param: Params<EntryRow>) =>
   db.insertInto('task_entries').values(paramRow(param, entryColumns)),
 );
 
-const selectActivity = prepared(
+const selectEntry = prepared(
   (db, param: Params<{org_id: string; id: string}>) =>
     db
       .selectFrom('task_entries')
       .selectAll()
       .where('id', '=', param('id'))
-      .where('org_id', '=', param('org_id'))
-      .where('edit', 'is', null),
+      .where('org_id', '=', param('org_id')),
 );
 
-export async function findActivity(
+export async function findEntry(
   {db}: Reading,
   org_id: string,
   id: string,
 ): Promise<EntryRow | undefined> {
-  return (await selectActivity(db, {org_id, id}))[0];
+  return (await selectEntry(db, {org_id, id}))[0];
 }
 
-export async function updateActivity(
+export async function findActivity(
+  context: Reading,
+  orgId: string,
+  id: string,
+): Promise<EntryRow | undefined> {
+  const entry = await findEntry(context, orgId, id);
+  return entry?.kind === 'activity' ? entry : undefined;
+}
+
+export async function updateEntry(
   {db}: Writing,
-  {id, body, minutes, edited_at}: EntryRow,
+  {id, kind, body, minutes, worked_on, details, edited_at}: EntryRow,
 ): Promise<void> {
   await db
     .updateTable('task_entries')
-    .set({body, minutes, edited_at})
+    .set({kind, body, minutes, worked_on, details, edited_at})
     .where('id', '=', id)
     .execute();
+}
+
+/** What differs. A series is given whole, so that it can be put in words. */
+function editOf(before: TaskRow, after: TaskRow): EntryRow['edit'] {
+  const changed = differingKeys(before, after, editableFields);
+  const fields = seriesFields.some(field => changed.includes(field))
+    ? [...changed, ...seriesFields]
+    : changed;
+  const side = (task: TaskRow, other: TaskRow): Partial<Task> => ({
+    ...pick(task, fields),
+    ...(changed.includes('checklist') && {
+      checklist: differingLines(task.checklist, other.checklist),
+    }),
+  });
+  return {from: side(before, after), to: side(after, before)};
 }
 
 export async function logEdit(
@@ -76,15 +105,17 @@ export async function logEdit(
   {before, after}: {before: TaskRow; after: TaskRow},
   {author_id, body}: Pick<EntryRow, 'author_id' | 'body'>,
 ): Promise<void> {
-  const fields = differingKeys(before, after, editableFields);
   await insertEntry(tx.db, {
     id: newId(),
     org_id: after.org_id,
     task_id: after.id,
     author_id,
+    kind: 'edit',
     body,
     minutes: null,
-    edit: {from: pick(before, fields), to: pick(after, fields)},
+    worked_on: null,
+    details: null,
+    edit: editOf(before, after),
     created_at: after.updated_at,
     edited_at: null,
   });
@@ -110,25 +141,33 @@ export function presentActivity(
   attachments: Activity['attachments'] = [],
 ): Activity {
   const {id, task_id, author_id, created_at, body, minutes, edited_at} = row;
-  const entry = {id, task_id, author_id, created_at, body};
+  const worked_on = row.worked_on ?? '';
+  const entry = {id, task_id, author_id, created_at, body, worked_on};
   return {...entry, kind: 'activity', minutes, edited_at, attachments};
 }
 
-function presentEntry(
+export function presentEntry(
   row: EntryRow,
-  files: Map<string, Activity['attachments']>,
+  files?: Map<string, Activity['attachments']>,
 ): LogEntry {
-  const {id, task_id, author_id, created_at, body, edit} = row;
-  return edit
-    ? {id, task_id, author_id, created_at, body, kind: 'edit', ...edit}
-    : presentActivity(row, files.get(id));
+  const {id, task_id, author_id, created_at, body, edit, details} = row;
+  const entry = {id, task_id, author_id, created_at};
+  if (edit) {
+    return {...entry, kind: 'edit', body, ...edit};
+  }
+  if (!details) {
+    return presentActivity(row, files?.get(id));
+  }
+  return 'drawing' in details
+    ? {...entry, kind: 'signature', signer_name: body, ...details}
+    : {...entry, kind: 'deletion', ...details};
 }
 
 export function filesOfEntries(
   context: MemberReading,
   rows: EntryRow[],
 ): Promise<Map<string, Activity['attachments']>> {
-  const ids = rows.filter(row => !row.edit).map(row => row.id);
+  const ids = rows.filter(row => row.kind === 'activity').map(row => row.id);
   return attachmentsOf(context, context.caller.org_id, 'activity', ids);
 }
 
@@ -157,11 +196,43 @@ export async function listActivities(
     .selectFrom('task_entries')
     .selectAll()
     .where('task_id', '=', id)
-    .where('edit', 'is', null);
+    .where('kind', '=', 'activity');
   const page = await paged(query, input, logOrder);
   const files = await filesOfEntries(context, page.items);
   const items = page.items.map(row => presentActivity(row, files.get(row.id)));
   return {...page, items};
+}
+
+/** The start of a task's log, oldest first. */
+export function earliestEntries(
+  {db}: Reading,
+  taskId: string,
+  limit: number,
+): Promise<EntryRow[]> {
+  return db
+    .selectFrom('task_entries')
+    .selectAll()
+    .where('task_id', '=', taskId)
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}
+
+export async function listMyTime(
+  {db, caller}: MemberReading,
+  {worked_on}: {worked_on: string},
+): Promise<Page<{id: string; minutes: number}>> {
+  return wholeList(
+    await db
+      .selectFrom('task_entries')
+      .select(['id', 'minutes'])
+      .where('author_id', '=', caller.id)
+      .where('worked_on', '=', worked_on)
+      .where(sql<boolean>`minutes > 0`)
+      .$narrowType<{minutes: number}>()
+      .execute(),
+  );
 }
 
 /** One more than a page of each task's log, newest first. */

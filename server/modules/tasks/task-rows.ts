@@ -21,6 +21,7 @@ import {
   changeableBy,
   followChange,
   peopleBehind,
+  removeViewers,
   seenBy,
 } from './task-viewers.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
@@ -31,8 +32,9 @@ const rowColumns = [
   ...taskColumns,
   'org_id',
   'approver_ids',
-  'repeat_from',
+  'planned_at',
   'has_successor',
+  'successor_id',
   'search_text',
   'reply_json',
 ] as const;
@@ -69,8 +71,9 @@ export function taskRow(orgId: string, fields: Task): TaskRow {
     ...fields,
     org_id: orgId,
     approver_ids: [],
-    repeat_from: fields.repeat && fields.due_at,
+    planned_at: fields.repeat && fields.due_at,
     has_successor: false,
+    successor_id: null,
     search_text: searchText(fields),
     reply_json: asciiJson(presentTask(fields)),
   };
@@ -170,13 +173,23 @@ const insertRow = prepared((db, param: Params<TaskRow>) =>
   db.insertInto('tasks').values(paramRow(param, rowColumns)),
 );
 
-export async function insertTask(tx: Writing, row: TaskRow): Promise<TaskRow> {
+export async function insertTask(
+  tx: Writing,
+  fields: TaskRow,
+): Promise<TaskRow> {
+  const row = {...fields, reply_json: asciiJson(presentTask(fields))};
   await insertRow(tx.db, row);
   tellMembers(tx, await peopleBehind(tx, await addViewers(tx, row)), {
     topics: ['tasks'],
     id: row.id,
   });
   return row;
+}
+
+/** Only for a task that nothing refers to: it has no log, files or subtasks. */
+export async function deleteTask(tx: Writing, {id}: TaskRow): Promise<void> {
+  tellMembers(tx, await removeViewers(tx, id), {topics: ['tasks'], id});
+  await tx.db.deleteFrom('tasks').where('id', '=', id).execute();
 }
 
 const updateColumns = preparedByShape(

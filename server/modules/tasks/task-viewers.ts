@@ -210,6 +210,20 @@ export async function rebuildViewers(
   return peopleBehind(tx, [...former, ...rows]);
 }
 
+/** For a task that is being deleted. Gives those who saw it. */
+export async function removeViewers(
+  tx: Writing,
+  id: string,
+): Promise<string[]> {
+  const former = await tx.db
+    .deleteFrom('task_viewers')
+    .where('task_id', '=', id)
+    .returningAll()
+    .execute();
+  countViewers(tx, [], former);
+  return peopleBehind(tx, former);
+}
+
 const selectViewers = prepared((db, param: Params<{id: string}>) =>
   db
     .selectFrom('task_viewers')

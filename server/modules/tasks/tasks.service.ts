@@ -22,6 +22,7 @@ import {chosenMember} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {checkOpenProject} from '../projects/projects.queries.ts';
 import {followApproval} from './task-approval.ts';
+import {copySubtasks, withSubtasksOf} from './task-copies.ts';
 import {storeTask} from './task-effects.ts';
 import {checkParent} from './task-family.ts';
 import {listTasks} from './task-lists.ts';
@@ -38,7 +39,8 @@ import {
 } from './task-rows.ts';
 import {asLeader} from '../members/managers.queries.ts';
 import {warningsFor} from './task-warnings.ts';
-import type {TaskRow} from '../../schema/tables/tasks.ts';
+import {findBranch} from './templates.service.ts';
+import type {Branch, TaskRow} from '../../schema/tables/tasks.ts';
 
 function addedAssignees(before: Task | undefined, after: Task): string[] {
   return after.assignee_ids.filter(id => !before?.assignee_ids.includes(id));
@@ -96,6 +98,28 @@ async function apply(
   return followApproval(tx, before, stored);
 }
 
+/** Creates a task with copies of a branch's subtasks, for the same people. */
+async function applyWithSubtasks(
+  tx: MemberWriting,
+  row: TaskRow,
+  branch: Branch,
+): Promise<TaskRow> {
+  const top = await apply(tx, undefined, withSubtasksOf(row, branch));
+  const {id, parent_id, creator_id, assignee_ids, project_id} = top;
+  const timeZone = tx.caller.time_zone;
+  await copySubtasks(tx, {top, timeZone}, branch, ({needs_approval}) => ({
+    creator_id,
+    assignee_ids,
+    project_id,
+    approval_required_by: needs_approval ? creator_id : null,
+  }));
+  if (parent_id) {
+    // With its subtasks, the branch may now be too deep.
+    await checkParent(tx, id, parent_id);
+  }
+  return top;
+}
+
 /** Warns of assignees on leave, if the write changed assignees or the due time. */
 async function saved(
   tx: MemberWriting,
@@ -109,7 +133,7 @@ async function saved(
 
 export async function createTask(
   tx: MemberWriting,
-  {id: givenId, ...fields}: NewTask,
+  {id: givenId, subtasks_from, ...fields}: NewTask,
 ): Promise<SavedTask> {
   const {caller} = tx;
   if (givenId) {
@@ -122,7 +146,10 @@ export async function createTask(
   }
   const blank = blankTask(givenId ?? newId(), caller.id, tx.now.toISOString());
   const row = taskRow(caller.org_id, await checkedChange(tx, blank, fields));
-  return saved(tx, await apply(tx, undefined, row), fields);
+  const created = subtasks_from
+    ? await applyWithSubtasks(tx, row, await findBranch(tx, subtasks_from))
+    : await apply(tx, undefined, row);
+  return saved(tx, created, fields);
 }
 
 export async function changeTask(
@@ -137,9 +164,6 @@ export async function changeTask(
   }
   if (fields.includes('title') || fields.includes('description')) {
     changed.search_text = searchText(changed);
-  }
-  if (fields.includes('repeat') || fields.includes('due_at')) {
-    changed.repeat_from = changed.repeat && changed.due_at;
   }
   const after = await apply(tx, before, changed);
   await logEdit(tx, {before, after}, {author_id: tx.caller.id, body: ''});

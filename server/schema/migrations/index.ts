@@ -32,6 +32,8 @@ import leaveTerms from './30-leave-terms.ts';
 import keptGrants from './31-kept-grants.ts';
 import privacyNotice from './32-privacy-notice.ts';
 import uploadAllowance from './33-upload-allowance.ts';
+import taskWork from './34-task-work.ts';
+import workDates from './35-work-dates.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -71,4 +73,6 @@ export const migrations: Record<string, Migration> = {
   '31-kept-grants': keptGrants,
   '32-privacy-notice': privacyNotice,
   '33-upload-allowance': uploadAllowance,
+  '34-task-work': taskWork,
+  '35-work-dates': workDates,
 };

@@ -1,5 +1,11 @@
 import type {Project} from '../../../contract/projects.ts';
-import type {TaskEdit} from '../../../contract/tasks-log.ts';
+import type {
+  Deletion,
+  LogEntry,
+  Signature,
+  TaskEdit,
+} from '../../../contract/tasks-log.ts';
+import type {TaskTemplate} from '../../../contract/tasks-templates.ts';
 import type {
   QuickTaskDefaults,
   Task,
@@ -16,8 +22,11 @@ export interface TaskRow extends Task {
   org_id: string;
   /** Everyone who is or was asked to approve it. */
   approver_ids: string[];
-  repeat_from: string | null;
+  /** The due time that its series gave it. Moving this one task leaves it as it is. */
+  planned_at: string | null;
   has_successor: boolean;
+  /** Null for a successor that was made before its id was kept. */
+  successor_id: string | null;
   /** The task as a list shows it. A page is these, joined. */
   reply_json: string;
   search_text: string;
@@ -37,17 +46,50 @@ export interface ViewerRow {
 export type CountRow = Pick<ViewerRow, 'member_id' | 'tie' | 'org_id'> &
   Record<TaskStatus, number>;
 
-/** An activity, or with `edit`, a change that someone made. */
+/** An entry of a task's log. A signature's `body` is the name of its signer. */
 export interface EntryRow {
   id: string;
   org_id: string;
   task_id: string;
   author_id: string;
+  kind: LogEntry['kind'];
   body: string;
   minutes: number | null;
+  worked_on: string | null;
+  details:
+    | Pick<Signature, 'drawing'>
+    | Pick<Deletion, 'was' | 'minutes' | 'deleted_at'>
+    | null;
   edit: Pick<TaskEdit, 'from' | 'to'> | null;
   created_at: string;
   edited_at: string | null;
+}
+
+export const copiedFields = [
+  'id',
+  'parent_id',
+  'title',
+  'description',
+  'priority',
+  'needs_approval',
+  'checklist',
+  'due_at',
+] as const;
+
+export type CopiedTask = Pick<Task, (typeof copiedFields)[number]>;
+
+/** A task's subtasks on every level, each after its parent. */
+export interface Branch<Subtask = CopiedTask> extends Pick<
+  Task,
+  'id' | 'due_at'
+> {
+  subtasks: Subtask[];
+}
+
+export interface TemplateRow extends TaskTemplate {
+  org_id: string;
+  sort_name: string;
+  branch: Branch;
 }
 
 export interface TasksTables {
@@ -57,6 +99,7 @@ export interface TasksTables {
   task_viewers: ViewerRow;
   task_counts: CountRow;
   task_entries: EntryRow;
+  task_templates: TemplateRow;
   quick_task_defaults: QuickTaskDefaults & {
     membership_id: string;
     org_id: string;

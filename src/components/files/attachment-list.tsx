@@ -19,7 +19,7 @@ import {useMembership} from '../../store/session';
 import {layout, space} from '../../styles';
 import {Button} from '../button';
 import {Notice} from '../notice';
-import {Muted} from '../text';
+import {Muted, SectionTitle} from '../text';
 import {AttachButtons} from './attach-buttons';
 import {FileTile, previewSizes} from './file-row';
 import {AttachmentImage} from './picture';
@@ -32,6 +32,8 @@ interface Props extends KnownAttachments {
   access?: 'read' | 'attach' | 'manage';
   /** For a log entry or a message: photos as tiles, and nothing when empty. */
   strip?: boolean;
+  /** Makes it a section that is left out when empty. The page has the buttons to attach. */
+  title?: string;
   /** The id of a file that the page shows elsewhere. */
   except?: string;
 }
@@ -49,6 +51,7 @@ export function AttachmentList({
   owner,
   access = 'read',
   strip = false,
+  title,
   except,
   ...known
 }: Props): ReactNode {
@@ -62,7 +65,8 @@ export function AttachmentList({
     ({id}) => id !== except && !deleted.includes(id),
   );
   const isEmpty = stored.length + list.queued.length === 0;
-  if (strip && isEmpty) {
+  const isBare = strip || title !== undefined;
+  if (isBare && isEmpty) {
     return null;
   }
 
@@ -73,6 +77,7 @@ export function AttachmentList({
   const isTile = (each: Attachment): boolean => strip && each.has_thumbnail;
   return (
     <View style={styles.list}>
+      {title ? <SectionTitle title={title} /> : null}
       {stored.some(isTile) ? (
         <View style={layout.wrap}>
           {stored.filter(isTile).map(each => (
@@ -125,7 +130,7 @@ export function AttachmentList({
       {isEmpty && !list.error ? (
         <Muted>{t(list.loading ? 'common.loading' : 'files.none')}</Muted>
       ) : null}
-      {access === 'read' || strip ? null : <AttachTo owner={owner} />}
+      {access === 'read' || isBare ? null : <AttachTo owner={owner} />}
     </View>
   );
 }

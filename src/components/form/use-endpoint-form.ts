@@ -110,5 +110,8 @@ export function useEndpointForm<Values extends FieldValues>(
     }
   };
 
-  return {...form, submit, refusal};
+  const isCorrected =
+    refusal === t('common.form.checkFields') &&
+    Object.keys(form.formState.errors).length === 0;
+  return {...form, submit, refusal: isCorrected ? undefined : refusal};
 }

@@ -1,5 +1,5 @@
 import {useNavigationState, useRoute} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import type {ReactNode, RefObject} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {FAB} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,6 +16,8 @@ import {roomForFab, useRefreshControl, type Refreshable} from './scrolling';
 interface Props extends HeaderProps {
   /** Off when the content scrolls by itself, as a `List` does. */
   scroll?: boolean;
+  /** For a screen that scrolls its page to something. */
+  scrollRef?: RefObject<ScrollView | null>;
   /** A read to refresh when the page is pulled down. */
   read?: Refreshable;
   /** Stays under the app bar: tabs or filters. */
@@ -34,6 +36,7 @@ const barHeight = 78;
 /** The frame of every screen behind the sign-in. */
 export function Screen({
   scroll = true,
+  scrollRef,
   read,
   top,
   footer,
@@ -47,7 +50,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const topLevel = useNavigationState(state => state.type === 'tab');
   const hasBottomBar = !useIsWide() && topLevel;
-  const fieldInView = useFieldInView();
+  const fieldInView = useFieldInView(scrollRef);
   const refreshControl = useRefreshControl(read);
   useToastClearance(
     [hasBottomBar, fab, footer].filter(Boolean).length * barHeight,

@@ -1,10 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {taskTemplateApi} from '../../../contract/tasks-templates.ts';
 import {type Destination, useGo} from '../../navigation/go';
+import {useRead} from '../../store/api';
 import {layout} from '../../styles';
 import {ActionSheet} from '../action-sheet';
-import {Row} from '../rows';
+import {Row, RowGroup} from '../rows';
+import {TemplateRow} from './template-row';
+
+const mostTemplates = 3;
 
 /** The project or the calendar day in which a new task was started. */
 export interface TaskPlace {
@@ -21,6 +26,7 @@ interface Props {
 export function AddSheet({prefill, onDismiss}: Props): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
+  const templates = useRead(taskTemplateApi.list, {}).data?.items ?? [];
   const open = (...destination: Destination): void => {
     onDismiss();
     go.to(...destination);
@@ -47,6 +53,22 @@ export function AddSheet({prefill, onDismiss}: Props): ReactNode {
           onPress={() => open('Assistant', prefill)}
         />
       </View>
+      {templates.length > 0 ? (
+        <RowGroup title={t('tasks.screens.TaskTemplates.title')}>
+          {templates.slice(0, mostTemplates).map(template => (
+            <TemplateRow
+              key={template.id}
+              {...{template, open}}
+              place={prefill}
+            />
+          ))}
+          <Row
+            icon="bookmark-multiple-outline"
+            title={t('tasks.templates.all')}
+            onPress={() => open('TaskTemplates', prefill)}
+          />
+        </RowGroup>
+      ) : null}
     </ActionSheet>
   );
 }

@@ -1,15 +1,24 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addDays} from '../../../contract/dates.ts';
-import type {TaskFilters} from '../../../contract/tasks.ts';
+import {date as dateSchema} from '../../../contract/fields.ts';
+import {type TaskFilters, workingStatuses} from '../../../contract/tasks.ts';
 import {layout} from '../../styles';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Chip, ClockBox} from '../form';
 import {useFormat} from '../../hooks/use-format';
 
-export type DueRange = Pick<TaskFilters, 'due_from' | 'due_to'>;
+/** Only unfinished work is overdue, so that choice sets the status too. */
+export type DueRange<Status = string> = Pick<
+  TaskFilters,
+  'due_from' | 'due_to'
+> & {
+  status?: Status;
+};
+
+const unfinished = workingStatuses.join();
 
 const anyTime: DueRange = {due_from: undefined, due_to: undefined};
 
@@ -19,7 +28,7 @@ function usePresets(): {label: string; range: DueRange}[] {
   return [
     {
       label: t('tasks.groups.overdue'),
-      range: {...anyTime, due_to: addDays(today, -1)},
+      range: {...anyTime, due_to: addDays(today, -1), status: unfinished},
     },
     {label: t('tasks.groups.today'), range: {due_from: today, due_to: today}},
     {
@@ -29,10 +38,19 @@ function usePresets(): {label: string; range: DueRange}[] {
   ];
 }
 
-const isSame = (a: DueRange, b: DueRange): boolean =>
-  a.due_from === b.due_from && a.due_to === b.due_to;
+const isSame = (preset: DueRange, range: DueRange<unknown>): boolean =>
+  preset.due_from === range.due_from &&
+  preset.due_to === range.due_to &&
+  (!preset.status || preset.status === String(range.status));
 
-export function useDueText(range: DueRange): string | undefined {
+function isReversed({due_from, due_to}: DueRange): boolean {
+  const [from, to] = [due_from, due_to].map(
+    end => dateSchema.safeParse(end).data,
+  );
+  return Boolean(from && to && from > to);
+}
+
+export function useDueText(range: DueRange<unknown>): string | undefined {
   const {t} = useTranslation();
   const format = useFormat();
   const {due_from, due_to} = range;
@@ -56,9 +74,24 @@ interface Props {
 
 export function DueDialog({range, onChange, onDismiss}: Props): ReactNode {
   const {t} = useTranslation();
+  const presets = usePresets();
+  const [typed, setTyped] = useState<DueRange>({
+    due_from: range.due_from,
+    due_to: range.due_to,
+  });
+  const isOverdue = presets.some(
+    each => each.range.status && isSame(each.range, range),
+  );
   const choose = (chosen: DueRange): void => {
-    onChange(chosen);
+    onChange({...(isOverdue && {status: undefined}), ...chosen});
     onDismiss();
+  };
+  const type = (ends: DueRange): void => {
+    const next = {...typed, ...ends};
+    setTyped(next);
+    if (!isReversed(next)) {
+      onChange(next);
+    }
   };
   return (
     <Dialog
@@ -67,11 +100,13 @@ export function DueDialog({range, onChange, onDismiss}: Props): ReactNode {
       actions={
         <>
           <Button onPress={() => choose(anyTime)}>{t('common.clear')}</Button>
-          <Button onPress={onDismiss}>{t('common.done')}</Button>
+          <Button disabled={isReversed(typed)} onPress={onDismiss}>
+            {t('common.done')}
+          </Button>
         </>
       }>
       <View style={layout.wrap}>
-        {usePresets().map(preset => (
+        {presets.map(preset => (
           <Chip
             key={preset.label}
             label={preset.label}
@@ -84,15 +119,16 @@ export function DueDialog({range, onChange, onDismiss}: Props): ReactNode {
         optional
         mode="date"
         label={t('tasks.filters.from')}
-        value={range.due_from}
-        onChange={date => onChange({due_from: date ?? undefined})}
+        value={typed.due_from}
+        onChange={date => type({due_from: date ?? undefined})}
       />
       <ClockBox
         optional
         mode="date"
         label={t('tasks.filters.to')}
-        value={range.due_to}
-        onChange={date => onChange({due_to: date ?? undefined})}
+        value={typed.due_to}
+        error={isReversed(typed) ? t('tasks.filters.reversed') : undefined}
+        onChange={date => type({due_to: date ?? undefined})}
       />
     </Dialog>
   );

@@ -7,7 +7,7 @@ import {DueDialog, useDueText} from './due-dialog';
 import {statusIcons} from './task-looks';
 import {useTaskLookups} from './task-lookups';
 import {useAssigneeOptions} from './use-assignee-options';
-import {useProjectOptions} from './task-options';
+import {useEveryProjectOption} from './task-options';
 import type {TasksParams} from './task-selection';
 import {Filter, FilterRow} from '../filter-chip';
 import {WorkplaceChips} from '../workplace/workplace-filter';
@@ -73,7 +73,7 @@ export function FilterBar(props: Props): ReactNode {
   const {t} = useTranslation();
   const {nameOf, projectName} = useTaskLookups();
   const people = useAssigneeOptions();
-  const projects = useProjectOptions(project_id);
+  const projects = useEveryProjectOption();
   return (
     <FilterRow>
       <ScopeFilter {...props} />

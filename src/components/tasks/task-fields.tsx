@@ -1,4 +1,4 @@
-import {type ReactNode, useMemo} from 'react';
+import {type ReactNode, useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,12 +12,13 @@ import {taskTree, treeRows} from '../../../contract/tasks-tree.ts';
 import {
   newTask,
   openStatuses,
-  repeats,
   type Task,
+  type TaskChanges,
 } from '../../../contract/tasks.ts';
 import {useStoredTasks, useTaskViewer} from '../../store/tasks';
 import {layout} from '../../styles';
 import {AfterFirstPaint} from '../after-first-paint';
+import {Button} from '../button';
 import {
   Chip,
   ChipsField,
@@ -30,12 +31,19 @@ import {
 } from '../form';
 import type {Option} from '../tabs';
 import {useFormat} from '../../hooks/use-format';
+import {ChecklistField} from './checklist-field';
+import {SeriesFields} from './series-fields';
 import {LeaveWarnings} from './leave-warnings';
 import {usePriorityOptions, useProjectOptions} from './task-options';
 
 export type TaskValues = z.input<typeof newTask>;
 
-const inForm = newTask.omit({id: true, status: true});
+const inForm = newTask.omit({
+  id: true,
+  status: true,
+  repeat_from: true,
+  subtasks_from: true,
+});
 
 export function formValuesOf(task: Task): z.output<typeof inForm> {
   return inForm.parse(task);
@@ -84,7 +92,7 @@ function ParentField({form: {control}, task}: Props): ReactNode {
   );
 }
 
-function DueField({form}: Props): ReactNode {
+export function DueField({form}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {control} = form;
@@ -120,24 +128,51 @@ function DueField({form}: Props): ReactNode {
   );
 }
 
+/** Only a button, until the task has a checklist or is given one. */
+function OptionalChecklist({form: {control}}: Props): ReactNode {
+  const {t} = useTranslation();
+  const hasLines = Boolean(useWatch({control, name: 'checklist'})?.length);
+  const [shown, setShown] = useState<'filled' | 'asked'>();
+  if (hasLines && !shown) {
+    setShown('filled');
+  }
+  return shown ? (
+    <ChecklistField
+      control={control}
+      name="checklist"
+      autoFocus={shown === 'asked'}
+    />
+  ) : (
+    <View style={layout.row}>
+      <Button
+        compact
+        icon="format-list-checks"
+        onPress={() => setShown('asked')}>
+        {t('tasks.checklist.add')}
+      </Button>
+    </View>
+  );
+}
+
 export function TaskFields({form, task}: Props): ReactNode {
   const {t} = useTranslation();
   const viewer = useTaskViewer();
   const {control} = form;
-  const [assignee_ids, due_at, repeat] = useWatch({
+  const [assignee_ids, due_at] = useWatch({
     control,
-    name: ['assignee_ids', 'due_at', 'repeat'],
+    name: ['assignee_ids', 'due_at'],
   });
-  const field = <Name extends Exclude<keyof TaskValues, 'id'>>(
+  const field = <Name extends keyof TaskChanges>(
     name: Name,
   ): {control: typeof control; name: Name; label: string} => {
-    const key: Exclude<keyof TaskValues, 'id'> = name;
+    const key: keyof TaskChanges = name;
     return {control, name, label: t(`tasks.fields.${key}`)};
   };
   return (
     <>
       <TextField {...field('title')} autoFocus={!task} />
       <TextField {...field('description')} multiline />
+      <OptionalChecklist form={form} />
       <MemberField {...field('assignee_ids')} multiple />
       <DueField form={form} />
       <LeaveWarnings {...{assignee_ids, due_at}} />
@@ -149,15 +184,7 @@ export function TaskFields({form, task}: Props): ReactNode {
       />
       <AfterFirstPaint>
         <ParentField form={form} task={task} />
-        <ChipsField
-          {...field('repeat')}
-          optional
-          hint={repeat ? t('tasks.form.repeatHint') : undefined}
-          options={repeats.map(value => ({
-            value,
-            label: t(`tasks.repeats.${value}`),
-          }))}
-        />
+        <SeriesFields control={control} />
         <SwitchField
           {...field('needs_approval')}
           hint={t('tasks.form.approvalHint')}

@@ -24,6 +24,20 @@ export function useProjectOptions(chosen?: string | null): Option<string>[] {
   );
 }
 
+/** For a filter: closed projects too, which may still have open tasks. They come last. */
+export function useEveryProjectOption(): Option<string>[] {
+  const {t} = useTranslation();
+  const projects = useRead(projectApi.names, {}).data?.items;
+  const active = useProjectOptions();
+  return useMemo(() => {
+    const description = t('tasks.filters.closedProject');
+    const closed = (projects ?? [])
+      .filter(({status}) => status === 'closed')
+      .map(({id, name}) => ({value: id, label: name, description}));
+    return [...active, ...closed];
+  }, [projects, active, t]);
+}
+
 /** Refuses at once, offline too, a project that the server would refuse later. */
 export function useProjectCheck(): (id: string | null | undefined) => void {
   const projects = useRead(projectApi.names, {}).data?.items;

@@ -76,7 +76,7 @@ export function TaskSummary({task, omit}: SummaryProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const project = useTaskLookups().projectName(task.project_id);
-  const {status, priority, subtask_count, subtasks_done} = task;
+  const {status, priority, subtask_count, subtasks_done, checklist} = task;
   const closed = status === 'done' || status === 'cancelled';
   const tags: (TagProps | false | null)[] = [
     omit !== 'status' &&
@@ -96,6 +96,10 @@ export function TaskSummary({task, omit}: SummaryProps): ReactNode {
         icon: 'file-tree-outline',
         text: `${subtasks_done}/${subtask_count}`,
       },
+    checklist.length > 0 && {
+      icon: 'format-list-checks',
+      text: `${checklist.filter(line => line.done).length}/${checklist.length}`,
+    },
     usePeopleTag(task),
     omit !== 'project' && !!project && {icon: 'folder-outline', text: project},
   ];

@@ -1,5 +1,14 @@
+import {useTranslation} from 'react-i18next';
 import {baseFor, changedFields, mergeEdit} from '../../../contract/edits.ts';
-import {type Task, taskApi, type TaskChanges} from '../../../contract/tasks.ts';
+import {rhythmFields} from '../../../contract/tasks-series.ts';
+import {
+  openStatuses,
+  type Task,
+  taskApi,
+  type TaskChanges,
+} from '../../../contract/tasks.ts';
+import {useConfirm} from '../../context/feedback';
+import {useFormat} from '../../hooks/use-format';
 import {useSettleClash} from '../../hooks/use-settle-clash';
 import {localError} from '../../services/api-error';
 import {useAppDispatch} from '../../store';
@@ -16,6 +25,36 @@ type SaveTaskEdit = (
   replaces?: OutboxEntry,
 ) => Promise<void>;
 
+/** Asks whether a new due time is for this occurrence alone, and adds what moves the series. */
+function useSeriesChoice(): (
+  task: Task,
+  changes: TaskChanges,
+) => Promise<TaskChanges> {
+  const {t} = useTranslation();
+  const {dateOf} = useFormat();
+  const confirm = useConfirm();
+  return async (task, changes) => {
+    const {due_at} = changes;
+    const couldMove =
+      due_at &&
+      task.repeat &&
+      openStatuses.includes(task.status) &&
+      !rhythmFields.some(field => field in changes) &&
+      // Chosen weekdays fix the dates, so only the time of day could follow.
+      (task.repeat_weekdays.length === 0 ||
+        dateOf(due_at) === dateOf(task.due_at ?? due_at));
+    const movesAll =
+      couldMove &&
+      (await confirm({
+        title: t('tasks.series.moveTitle'),
+        message: t('tasks.series.moveMessage'),
+        confirmLabel: t('tasks.series.moveAll'),
+        cancelLabel: t('tasks.series.moveOne'),
+      }));
+    return movesAll ? {...changes, repeat_from: due_at} : changes;
+  };
+}
+
 /**
  * Queues a form's changes. A clash that the device already knows of is settled
  * first, while the form is still open. If the user backs out, it throws.
@@ -25,6 +64,7 @@ export function useSaveTaskEdit(): SaveTaskEdit {
   const viewer = useTaskViewer();
   const checkProject = useProjectCheck();
   const settle = useSettleClash(taskApi.update, useTaskValueText());
+  const withSeriesChoice = useSeriesChoice();
   return async (task, changes, seen, replaces) => {
     const input = {...changes, base: baseFor(changes, seen)};
     const {clashes} = mergeEdit(taskApi.update, input, task);
@@ -37,7 +77,9 @@ export function useSaveTaskEdit(): SaveTaskEdit {
     const left = changedFields<TaskChanges>(task, merged);
     checkProject(left.project_id);
     if (Object.keys(left).length > 0) {
-      dispatch(editTask(task, left, viewer, replaces));
+      dispatch(
+        editTask(task, await withSeriesChoice(task, left), viewer, replaces),
+      );
     } else if (replaces) {
       dispatch(discard(replaces.id));
     }

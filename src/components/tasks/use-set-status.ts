@@ -7,7 +7,7 @@ import {
 } from '../../../contract/tasks.ts';
 import {useConfirm, useToast} from '../../context/feedback';
 import {useAppDispatch} from '../../store';
-import {editTask} from '../../store/tasks';
+import {editTask, stopTimerOn} from '../../store/tasks';
 import {useTaskLookups} from './task-lookups';
 
 /** Changes a status in the next frame, offline too. Closing a task can be undone. */
@@ -29,6 +29,7 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
   const apply = (task: Task, wanted: TaskStatus): void => {
     const status = statusAfter(task, wanted);
     if (move(task, wanted) && status !== 'todo' && status !== 'in_progress') {
+      dispatch(stopTimerOn(task.id));
       const undo = {
         label: t('common.undo'),
         onPress: () => move({...task, status}, task.status),
@@ -37,13 +38,25 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
       const mayApprove =
         status === 'awaiting_approval' &&
         !responsibleFor(task).includes(viewer.id);
+      const outcome =
+        task.repeat && status === 'cancelled' ? 'skipped' : status;
       toast.show(
-        t(`tasks.moved.${mayApprove ? 'finished' : status}`, {
+        t(`tasks.moved.${mayApprove ? 'finished' : outcome}`, {
           title: task.title,
         }),
         workingStatuses.includes(task.status) ? undo : undefined,
       );
     }
+  };
+  const leftOpen = (task: Task): string => {
+    const lines = task.checklist.filter(line => !line.done).length;
+    const subtasks = task.subtask_count - task.subtasks_done;
+    return [
+      lines > 0 && t('tasks.detail.openLines', {count: lines}),
+      subtasks > 0 && t('tasks.detail.openSubtasks', {count: subtasks}),
+    ]
+      .filter(Boolean)
+      .join(' ');
   };
   return (task, wanted) => {
     if (statusAfter(task, wanted) === task.status) {
@@ -54,6 +67,16 @@ export function useSetStatus(): (task: Task, wanted: TaskStatus) => void {
         title: t('tasks.detail.reopenTitle'),
         message: t('tasks.detail.reopenMessage'),
         confirmLabel: t('tasks.detail.reopen'),
+      }).then(isSure => isSure && apply(task, wanted));
+    } else if (
+      wanted !== 'cancelled' &&
+      !workingStatuses.includes(wanted) &&
+      leftOpen(task)
+    ) {
+      void confirm({
+        title: t('tasks.detail.finishTitle', {title: task.title}),
+        message: leftOpen(task),
+        confirmLabel: t('tasks.detail.finishAnyway'),
       }).then(isSure => isSure && apply(task, wanted));
     } else {
       apply(task, wanted);

@@ -26,11 +26,11 @@ import {
 import {
   FormDialog,
   MemberField,
-  NumberField,
   SelectField,
   TextField,
   useEndpointForm,
 } from '../form';
+import {DurationField} from '../tasks/duration-field';
 import {formValuesOf, TaskFields} from '../tasks/task-fields';
 import {useProjectCheck} from '../tasks/task-options';
 import {useSaveTaskEdit} from '../tasks/use-save-task-edit';
@@ -100,7 +100,7 @@ export function ActivityDialog(
   const {entry} = props;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {task_id, body = '', minutes = null} = entry.input;
+  const {task_id, body = '', minutes = null, worked_on} = entry.input;
   const tasks = useStoredTasks()
     .filter(task => task.id === task_id || openStatuses.includes(task.status))
     .sort(compareTasks);
@@ -115,7 +115,7 @@ export function ActivityDialog(
     if (!task) {
       throw localError('depends_on_unsent');
     }
-    const fields = {body: values.body, minutes: values.minutes};
+    const fields = {body: values.body, minutes: values.minutes, worked_on};
     dispatch(logActivity(task, fields, entry));
   };
   return (
@@ -132,12 +132,7 @@ export function ActivityDialog(
         name="body"
         label={t('tasks.log.body')}
       />
-      <NumberField
-        control={control}
-        name="minutes"
-        keyboardType="number-pad"
-        label={t('tasks.log.minutes')}
-      />
+      <DurationField control={control} name="minutes" />
     </FormDialog>
   );
 }

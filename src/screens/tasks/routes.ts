@@ -25,6 +25,10 @@ export const tasksRoutes = {
     path: 'tasks/quick-defaults',
     load: () => import('./quick-task-defaults'),
   }),
+  TaskTemplates: screen({
+    path: 'tasks/templates',
+    load: () => import('./task-templates'),
+  }),
   TaskDetail: screen({
     path: 'tasks/:id',
     load: () => import('./task-detail'),

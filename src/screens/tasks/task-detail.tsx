@@ -2,9 +2,6 @@ import {type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {approvalApi} from '../../../contract/approvals.ts';
-import {mayLiftApproval} from '../../../contract/tasks-rules.ts';
-import {openStatuses, type Task} from '../../../contract/tasks.ts';
-import type {Actions} from '../../components/action-menu';
 import {AfterFirstPaint} from '../../components/after-first-paint';
 import {ApprovalTimeline} from '../../components/approvals/approval-timeline';
 import {DecisionBar} from '../../components/approvals/decision-bar';
@@ -15,14 +12,26 @@ import {Notice} from '../../components/notice';
 import {PendingMark} from '../../components/pending-mark';
 import {Screen} from '../../components/screen';
 import type {Refreshable} from '../../components/screen/scrolling';
+import {
+  Checklist,
+  ChecklistDialog,
+} from '../../components/tasks/detail/checklist';
+import {ReportDialog} from '../../components/tasks/detail/report-dialog';
 import {StatusPicker} from '../../components/tasks/detail/status-picker';
 import {Subtasks} from '../../components/tasks/detail/subtasks';
 import {TaskFacts} from '../../components/tasks/detail/task-facts';
 import {TaskLogSection} from '../../components/tasks/detail/task-log';
+import {TemplateDialog} from '../../components/tasks/detail/template-dialog';
+import {ToolRow} from '../../components/tasks/detail/tool-row';
+import {useBringIntoView} from '../../components/tasks/detail/use-bring-into-view';
+import {useDeleteEntry} from '../../components/tasks/detail/use-delete-entry';
+import {
+  type TaskDialog,
+  useTaskMenu,
+} from '../../components/tasks/detail/use-task-menu';
 import {WorkBar, type Writing} from '../../components/tasks/detail/work-bar';
-import {useSetStatus} from '../../components/tasks/use-set-status';
+import {TimerBar} from '../../components/tasks/timer-bar';
 import {SectionTitle, Text} from '../../components/text';
-import {useConfirm} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
 import {skip, useRead} from '../../store/api';
 import {useMembership} from '../../store/session';
@@ -31,37 +40,15 @@ import {
   useTask,
   useTaskLinks,
   useTaskLog,
-  useTaskViewer,
+  useTimer,
 } from '../../store/tasks';
 import {layout, space} from '../../styles';
 
-function useCancelAction(task: Task): Actions[number] {
-  const {t} = useTranslation();
-  const confirm = useConfirm();
-  const setStatus = useSetStatus();
-  const viewer = useTaskViewer();
-  const cancel = async (): Promise<void> => {
-    const isSure = await confirm({
-      title: t('tasks.detail.cancelTitle'),
-      message: t('tasks.detail.cancelMessage'),
-      confirmLabel: t('tasks.detail.cancel'),
-      cancelLabel: t('tasks.detail.keep'),
-      danger: true,
-    });
-    if (isSure) {
-      setStatus(task, 'cancelled');
-    }
-  };
-  return (
-    openStatuses.includes(task.status) &&
-    mayLiftApproval(task, viewer) && {
-      icon: 'close-circle-outline',
-      label: t('tasks.detail.cancel'),
-      danger: true,
-      onPress: cancel,
-    }
-  );
-}
+const dialogs = {
+  checklist: ChecklistDialog,
+  report: ReportDialog,
+  template: TemplateDialog,
+};
 
 interface DetailProps {
   task: ShownTask;
@@ -81,7 +68,12 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
   const isAwaited = status === 'awaiting_approval' && steps.length > 0;
   const approval = useRead(approvalApi.get, isAwaited ? {id} : skip);
   const myStep = approval.data?.my_step_id;
-  const cancel = useCancelAction(task);
+  const [dialog, setDialog] = useState<TaskDialog>();
+  const OpenDialog = dialog && dialogs[dialog];
+  const menu = useTaskMenu(task, {mayChange, mayCopy: !readOnly}, setDialog);
+  const deleteEntry = useDeleteEntry(task);
+  const {page, measure, bring} = useBringIntoView();
+  const isTiming = useTimer() !== undefined;
   const access = task.creator_id === myId ? 'manage' : 'attach';
   return (
     <Screen
@@ -93,60 +85,80 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
           onPress: () => go.to('TaskForm', {id}),
         },
       ]}
-      menu={[mayChange && cancel]}
+      menu={menu}
+      scrollRef={page}
+      top={isTiming && <TimerBar taskId={id} onLogged={() => bring('log')} />}
       footer={
         myStep && !writing ? (
           <DecisionBar stepId={myStep} />
         ) : readOnly && !writing ? null : (
-          <WorkBar task={task} writing={writing} onWrite={setWriting} />
+          <WorkBar
+            task={task}
+            writing={writing}
+            onWrite={setWriting}
+            onAdded={bring}
+          />
         )
       }>
-      {parent ? (
-        <Button
-          compact
-          icon="arrow-up-left"
-          style={styles.parent}
-          onPress={() => go.to('TaskDetail', {id: parent.id})}>
-          {parent.title}
-        </Button>
-      ) : null}
-      <View style={layout.row}>
-        <Text
-          selectable
-          role="heading"
-          aria-level={2}
-          variant="headlineSmall"
-          style={layout.fill}>
-          {task.title}
-        </Text>
-        <PendingMark state={task.sync} />
-      </View>
-      {status === 'cancelled' ? (
-        <Notice tone="neutral" text={t('tasks.detail.cancelled')} />
-      ) : null}
-      <StatusPicker task={task} readOnly={!mayChange} />
-      <TaskFacts task={task} totalMinutes={log.totalMinutes} />
-      {steps.length > 0 ? (
-        <>
-          <SectionTitle title={t('approvals.timeline.title')} />
-          <ApprovalTimeline steps={steps} />
-        </>
-      ) : null}
-      <AfterFirstPaint>
-        <Subtasks task={task} readOnly={!mayChange} />
-        <SectionTitle title={t('files.attachments')} />
-        <AttachmentList
-          owner={{owner_type: 'task', owner_id: id}}
-          access={readOnly ? 'read' : access}
-          {...log.files}
+      <View style={layout.stack} onLayout={measure}>
+        {parent ? (
+          <Button
+            compact
+            icon="arrow-up-left"
+            style={styles.parent}
+            onPress={() => go.to('TaskDetail', {id: parent.id})}>
+            {parent.title}
+          </Button>
+        ) : null}
+        <View style={layout.row}>
+          <Text
+            selectable
+            role="heading"
+            aria-level={2}
+            variant="headlineSmall"
+            style={layout.fill}>
+            {task.title}
+          </Text>
+          <PendingMark state={task.sync} />
+        </View>
+        {status === 'cancelled' ? (
+          <Notice tone="neutral" text={t('tasks.detail.cancelled')} />
+        ) : null}
+        <StatusPicker task={task} readOnly={!mayChange} />
+        <TaskFacts {...{task, mayChange}} totalMinutes={log.totalMinutes} />
+        {readOnly ? null : <ToolRow task={task} onAdded={bring} />}
+        {steps.length > 0 ? (
+          <>
+            <SectionTitle title={t('approvals.timeline.title')} />
+            <ApprovalTimeline steps={steps} />
+          </>
+        ) : null}
+        <Checklist
+          task={task}
+          onEdit={mayChange ? () => setDialog('checklist') : undefined}
         />
+        <AfterFirstPaint>
+          <Subtasks task={task} readOnly={!mayChange} />
+        </AfterFirstPaint>
+      </View>
+      <AfterFirstPaint>
         <TaskLogSection
           log={log}
           onCorrect={
             readOnly ? undefined : activity => setWriting(writing ?? {activity})
           }
+          onDelete={readOnly ? undefined : deleteEntry}
+        />
+        <AttachmentList
+          title={t('files.attachments')}
+          owner={{owner_type: 'task', owner_id: id}}
+          access={readOnly ? 'read' : access}
+          {...log.files}
         />
       </AfterFirstPaint>
+      {OpenDialog ? (
+        <OpenDialog task={task} onDismiss={() => setDialog(undefined)} />
+      ) : null}
     </Screen>
   );
 }

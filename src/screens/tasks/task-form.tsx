@@ -1,6 +1,8 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {changedFields} from '../../../contract/edits.ts';
+import {unticked} from '../../../contract/tasks-checklist.ts';
+import {taskTemplateApi} from '../../../contract/tasks-templates.ts';
 import {
   newTask,
   normalPriority,
@@ -16,6 +18,7 @@ import {
   useLeaveGuard,
 } from '../../components/form';
 import {Button} from '../../components/button';
+import {EmptyState} from '../../components/empty-state';
 import {NotLoaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
@@ -29,6 +32,7 @@ import {useSaveTaskEdit} from '../../components/tasks/use-save-task-edit';
 import {SectionTitle} from '../../components/text';
 import {useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
+import {useRead} from '../../store/api';
 import {useTask, useTaskViewer} from '../../store/tasks';
 
 /** What a new task starts with. */
@@ -53,10 +57,27 @@ function startingValues(prefill: Prefill, myId: string): TaskValues {
     priority: prefill.priority ?? normalPriority,
     needs_approval: false,
     repeat: null,
+    repeat_every: 1,
+    repeat_weekdays: [],
+    repeat_until: null,
+    checklist: [],
   };
 }
 
-function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
+/** A template, or a task that is being duplicated. */
+interface Original {
+  id: string;
+  fields: Partial<TaskValues>;
+  /** Says which subtasks come with it. Absent if it has none. */
+  subtasks?: string;
+}
+
+interface EditorProps extends Prefill {
+  task?: Task;
+  original?: Original;
+}
+
+function Editor({task, original, ...prefill}: EditorProps): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const toast = useToast();
@@ -65,7 +86,9 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
   const create = useCreateTask(draft);
   const saveEdit = useSaveTaskEdit();
   const [initial] = useState(() =>
-    task ? formValuesOf(task) : startingValues(prefill, viewer.id),
+    task
+      ? formValuesOf(task)
+      : {...startingValues(prefill, viewer.id), ...original?.fields},
   );
   const form = useEndpointForm(newTask, initial);
   useFormDraft(form);
@@ -80,7 +103,10 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
       go.back();
       return;
     }
-    const id = await create(newTask.parse(values));
+    const id = await create({
+      ...newTask.parse(values),
+      subtasks_from: original?.subtasks ? original.id : undefined,
+    });
     toast.show(t('tasks.form.created'));
     if (prefill.parent_id) {
       go.back();
@@ -103,6 +129,9 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
           </Button>
         </>
       }>
+      {original?.subtasks ? (
+        <Notice tone="info" icon="file-tree-outline" text={original.subtasks} />
+      ) : null}
       <TaskFields form={form} task={task} />
       <AfterFirstPaint>
         <SectionTitle title={t('files.attachments')} />
@@ -112,16 +141,21 @@ function Editor({task, ...prefill}: Prefill & {task?: Task}): ReactNode {
   );
 }
 
+/** Typed text outlasts the record being taken away. */
+function useLatest<Item>(item: Item | undefined): Item | undefined {
+  const [first, setFirst] = useState(item);
+  if (!first && item) {
+    setFirst(item);
+  }
+  return item ?? first;
+}
+
 function ExistingTask({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
   const read = useTask(id);
-  // Typed text outlasts the task being taken away.
-  const [first, setFirst] = useState(read.data);
-  if (!first && read.data) {
-    setFirst(read.data);
-  }
-  return first ? (
-    <Editor task={read.data ?? first} />
+  const task = useLatest(read.data);
+  return task ? (
+    <Editor task={task} />
   ) : (
     <Screen title={t('tasks.form.editTitle')}>
       <NotLoaded error={read.error} refresh={read.refresh} />
@@ -129,9 +163,61 @@ function ExistingTask({id}: {id: string}): ReactNode {
   );
 }
 
+function Duplicate({id}: {id: string}): ReactNode {
+  const {t} = useTranslation();
+  const read = useTask(id);
+  const task = useLatest(read.data);
+  if (!task) {
+    return (
+      <Screen>
+        <NotLoaded error={read.error} refresh={read.refresh} />
+      </Screen>
+    );
+  }
+  const fields = {...formValuesOf(task), checklist: unticked(task.checklist)};
+  const subtasks =
+    task.subtask_count > 0 ? t('tasks.form.copiesSubtasks') : undefined;
+  return <Editor original={{id, fields, subtasks}} />;
+}
+
+function FromTemplate({id, ...prefill}: Prefill & {id: string}): ReactNode {
+  const {t} = useTranslation();
+  const read = useRead(taskTemplateApi.list, {});
+  const template = useLatest(read.data?.items.find(each => each.id === id));
+  if (!template) {
+    return (
+      <Screen>
+        {read.data ? (
+          <EmptyState
+            icon="bookmark-outline"
+            title={t('tasks.form.noTemplate')}
+          />
+        ) : (
+          <NotLoaded error={read.error} refresh={read.refresh} />
+        )}
+      </Screen>
+    );
+  }
+  const {fields, subtask_count: count} = template;
+  const subtasks = count > 0 ? t('tasks.form.subtasks', {count}) : undefined;
+  return <Editor {...prefill} original={{id, fields, subtasks}} />;
+}
+
 export default function TaskForm({
   id,
+  copy_of,
+  template_id,
   ...prefill
-}: Prefill & {id?: string}): ReactNode {
-  return id ? <ExistingTask id={id} /> : <Editor {...prefill} />;
+}: Prefill & {id?: string; copy_of?: string; template_id?: string}): ReactNode {
+  if (id) {
+    return <ExistingTask id={id} />;
+  }
+  if (copy_of) {
+    return <Duplicate id={copy_of} />;
+  }
+  return template_id ? (
+    <FromTemplate {...prefill} id={template_id} />
+  ) : (
+    <Editor {...prefill} />
+  );
 }

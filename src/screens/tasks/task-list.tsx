@@ -15,6 +15,7 @@ import {
   type TasksParams,
   taskViews,
 } from '../../components/tasks/task-selection';
+import {TimerBar} from '../../components/tasks/timer-bar';
 import {useExport} from '../../components/tasks/use-export';
 import {useGo} from '../../navigation/go';
 
@@ -89,6 +90,11 @@ export default function Tasks(params: TasksParams): ReactNode {
         isNarrowed(filters) && clear,
         useExport(filters),
         {
+          icon: 'bookmark-multiple-outline',
+          label: t('tasks.screens.TaskTemplates.title'),
+          onPress: () => go.to('TaskTemplates'),
+        },
+        {
           icon: 'tune-variant',
           label: t('tasks.screens.QuickTaskDefaults.title'),
           onPress: () => go.to('QuickTaskDefaults'),
@@ -101,6 +107,7 @@ export default function Tasks(params: TasksParams): ReactNode {
       }}
       top={
         <>
+          <TimerBar />
           <Tabs
             value={view}
             options={taskViews.map(value => ({

@@ -6,6 +6,7 @@ import {
   sessionClosed,
   sessionOpened,
 } from '../session/session.reducer';
+import {withNewerFields} from './older-rows';
 import {type Row, Rows} from './rows';
 
 export interface RowAddress {
@@ -36,7 +37,10 @@ function applyChanges(state: TablesState, changes: RowChange[]): TablesState {
     if (orgId === state.orgId) {
       const before = state.tables[table]?.get(id);
       byTable[table] ??= new Map();
-      byTable[table].set(id, copyWithStructuralSharing(before, row));
+      byTable[table].set(
+        id,
+        copyWithStructuralSharing(before, row && withNewerFields(table, row)),
+      );
     }
   }
   let {tables} = state;

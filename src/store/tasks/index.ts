@@ -1,11 +1,16 @@
+export {useMinutesLogged} from './my-time';
 export {type ShownEntry, type TaskLog, useTaskLog} from './task-log';
 export {
+  addSignature,
   correctActivity,
   createTask,
+  deleteEntry,
   editTask,
   logActivity,
+  tickLine,
 } from './tasks.effects';
 export * from './tasks.hooks';
+export * from './timer';
 export {mostListed} from './tasks.loading';
 export type {ShownTask} from './tasks.selectors';
 export {useViewer as useTaskViewer} from '../session';

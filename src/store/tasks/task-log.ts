@@ -1,10 +1,7 @@
 import {useMemo, useState} from 'react';
 import type {Attachment} from '../../../contract/attachments.ts';
-import {
-  type Activity,
-  type LogEntry,
-  taskLogApi,
-} from '../../../contract/tasks-log.ts';
+import {dateIn} from '../../../contract/dates.ts';
+import {type LogEntry, taskLogApi} from '../../../contract/tasks-log.ts';
 import type {Task} from '../../../contract/tasks.ts';
 import {compareText} from '../../../contract/text.ts';
 import {skip, useReadPages} from '../api';
@@ -43,22 +40,53 @@ function minutesOf(entries: LogEntry[]): number {
 /** Keyed by id, so an activity shows once however far its delivery has got. */
 function merge(
   stored: LogEntry[],
-  delivered: Activity[],
+  delivered: LogEntry[],
   waiting: OutboxEntry[],
-  myId: string,
+  me: {id: string; time_zone: string},
 ): ShownEntry[] {
-  const byId = new Map<string, ShownEntry>(stored.map(each => [each.id, each]));
-  delivered.forEach(activity => byId.set(activity.id, activity));
+  const dateOf = (instant: string): string => dateIn(instant, me.time_zone);
+  const byId = new Map<string, ShownEntry>();
+  for (const entry of [...stored, ...delivered]) {
+    // What an earlier release stored has no date of its work.
+    const isOlder = entry.kind === 'activity' && !entry.worked_on;
+    byId.set(
+      entry.id,
+      isOlder ? {...entry, worked_on: dateOf(entry.created_at)} : entry,
+    );
+  }
+  const unsent = ({
+    record,
+    createdAt,
+    input,
+  }: OutboxEntry<{task_id: string}>): Pick<
+    ShownEntry,
+    'id' | 'task_id' | 'author_id' | 'created_at' | 'sync'
+  > => ({
+    id: record,
+    task_id: input.task_id,
+    author_id: me.id,
+    created_at: createdAt,
+    sync: 'pending',
+  });
   for (const entry of entriesFor(waiting, taskLogApi.addActivity)) {
-    const {body = '', minutes = null, task_id} = entry.input;
+    const {body = '', minutes = null, worked_on} = entry.input;
     byId.set(entry.record, {
-      ...{id: entry.record, task_id, body, minutes},
+      ...unsent(entry),
       kind: 'activity',
-      author_id: myId,
-      created_at: entry.createdAt,
+      body,
+      minutes,
+      worked_on: worked_on ?? dateOf(entry.createdAt),
       edited_at: null,
       attachments: [],
-      sync: 'pending',
+    });
+  }
+  for (const entry of entriesFor(waiting, taskLogApi.sign)) {
+    const {signer_name, drawing} = entry.input;
+    byId.set(entry.record, {
+      ...unsent(entry),
+      kind: 'signature',
+      signer_name,
+      drawing,
     });
   }
   for (const entry of entriesFor(waiting, taskLogApi.correctActivity)) {
@@ -68,13 +96,26 @@ function merge(
       byId.set(before.id, {...before, ...entry.input, ...mark});
     }
   }
+  for (const entry of entriesFor(waiting, taskLogApi.deleteEntry)) {
+    const before = byId.get(entry.record);
+    if (before?.kind === 'activity' || before?.kind === 'signature') {
+      byId.set(before.id, {
+        ...unsent(entry),
+        kind: 'deletion',
+        was: before.kind,
+        minutes: before.kind === 'activity' ? before.minutes : null,
+        created_at: before.created_at,
+        deleted_at: entry.createdAt,
+      });
+    }
+  }
   return [...byId.values()].sort((a, b) =>
     compareText(b.created_at, a.created_at),
   );
 }
 
 export function useTaskLog({id, total_minutes}: Task): TaskLog {
-  const myId = useMembership().id;
+  const me = useMembership();
   const record = useAppSelector(state => records.select(state).get(id));
   const isUnsent = useAppSelector(state => !tasks.select(state).get(id));
   const [whole, setWhole] = useState(false);
@@ -87,13 +128,18 @@ export function useTaskLog({id, total_minutes}: Task): TaskLog {
   const fetchedAt = pages.fetchedAt ?? record?.fetchedAt ?? 0;
   const added = useDeliveredSince(taskLogApi.addActivity, fetchedAt);
   const corrected = useDeliveredSince(taskLogApi.correctActivity, fetchedAt);
+  const signed = useDeliveredSince(taskLogApi.sign, fetchedAt);
+  const deleted = useDeliveredSince(taskLogApi.deleteEntry, fetchedAt);
   const waiting = useAppSelector(selectWaiting);
   const entries = useMemo(
     () =>
-      merge(stored, [...added, ...corrected], waiting, myId).filter(
-        entry => entry.task_id === id,
-      ),
-    [stored, added, corrected, waiting, myId, id],
+      merge(
+        stored,
+        [...added, ...corrected, ...signed, ...deleted],
+        waiting,
+        me,
+      ).filter(entry => entry.task_id === id),
+    [stored, added, corrected, signed, deleted, waiting, me, id],
   );
   const hasEarlier = Boolean(page?.next_cursor);
   const unseenMinutes =

@@ -1,7 +1,12 @@
 import i18next from 'i18next';
 import {baseFor} from '../../../contract/edits.ts';
 import type {Endpoint} from '../../../contract/endpoint.ts';
-import {type Activity, taskLogApi} from '../../../contract/tasks-log.ts';
+import type {ChecklistLine} from '../../../contract/tasks-checklist.ts';
+import {
+  type Activity,
+  type Signature,
+  taskLogApi,
+} from '../../../contract/tasks-log.ts';
 import {
   blankTask,
   editProblem,
@@ -22,7 +27,7 @@ import type {AppThunk, RootState} from '../store';
 import {selectTasksById} from './tasks.selectors';
 import {links, tasks} from './tasks.tables';
 
-function activeOrgId(state: RootState): string {
+export function activeOrgId(state: RootState): string {
   const orgId = selectOrgId(state);
   if (!orgId) {
     throw localError('signed_out');
@@ -50,6 +55,9 @@ function check(task: Task, changes: TaskChanges, viewer: TaskViewer): void {
 const lines = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join('\n');
 
+const lineText = ({text, done}: ChecklistLine): string =>
+  `${done ? '☑' : '☐'} ${text}`;
+
 /** Queues a new task, and gives its id. */
 export function createTask(
   fields: NewTask,
@@ -67,7 +75,11 @@ export function createTask(
         needs: [fields.parent_id],
         table: tasks,
         label: i18next.t('tasks.unsent.task'),
-        text: lines(fields.title, fields.description),
+        text: lines(
+          fields.title,
+          fields.description,
+          ...(fields.checklist ?? []).map(lineText),
+        ),
         replaces,
       }),
     );
@@ -106,6 +118,7 @@ export function editTask(
           changes.title,
           changes.description,
           status && i18next.t(`tasks.statuses.${status}`),
+          ...(changes.checklist ?? []).map(lineText),
         ),
         replaces,
       }),
@@ -113,10 +126,27 @@ export function editTask(
   };
 }
 
-export type ActivityFields = Partial<Pick<Activity, 'body' | 'minutes'>>;
+/** Ticks or unticks. Checklists merge line by line, so only this line is sent. */
+export function tickLine(task: Task, line: ChecklistLine): AppThunk {
+  const checklist = [{...line, done: !line.done}];
+  return queue({
+    endpoint: taskApi.update,
+    input: {id: task.id, checklist, base: {checklist: [line]}},
+    record: task.id,
+    table: tasks,
+    label: i18next.t('tasks.unsent.edit', {title: task.title}),
+    text: lines(...checklist.map(lineText)),
+  });
+}
+
+export type ActivityFields = Partial<
+  Pick<Activity, 'body' | 'minutes' | 'worked_on'>
+>;
+
+type NamedTask = Pick<Task, 'id' | 'title'>;
 
 function describeActivity(
-  {title}: Task,
+  {title}: NamedTask,
   {body, minutes}: ActivityFields,
 ): {label: string; text: string} {
   return {
@@ -130,12 +160,12 @@ function describeActivity(
 
 /** Queues an activity with the time at which it was written, and gives its id. */
 export function logActivity(
-  task: Task,
-  fields: ActivityFields,
+  task: NamedTask,
+  fields: ActivityFields & {id?: string},
   replaces?: OutboxEntry,
 ): AppThunk<string> {
   return dispatch => {
-    const id = replaces?.record ?? newId();
+    const id = replaces?.record ?? fields.id ?? newId();
     const created_at = replaces?.createdAt ?? new Date().toISOString();
     dispatch(
       queue({
@@ -162,5 +192,31 @@ export function correctActivity(
     record: id,
     needs: [task.id],
     ...describeActivity(task, changes),
+  });
+}
+
+export function addSignature(
+  {id: task_id, title}: Task,
+  {signer_name, drawing}: Pick<Signature, 'signer_name' | 'drawing'>,
+): AppThunk {
+  const [id, created_at] = [newId(), new Date().toISOString()];
+  return queue({
+    endpoint: taskLogApi.sign,
+    input: {id, task_id, created_at, signer_name, drawing},
+    record: id,
+    needs: [task_id],
+    label: i18next.t('tasks.unsent.signature', {title}),
+    text: signer_name,
+  });
+}
+
+export function deleteEntry({id: task_id, title}: Task, id: string): AppThunk {
+  return queue({
+    endpoint: taskLogApi.deleteEntry,
+    input: {id, task_id},
+    record: id,
+    needs: [task_id],
+    label: i18next.t('tasks.unsent.deletion', {title}),
+    text: '',
   });
 }

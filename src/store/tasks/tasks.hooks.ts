@@ -3,6 +3,7 @@ import {shallowEqual} from 'react-redux';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
 import {projectApi} from '../../../contract/projects.ts';
 import {taskMatcher} from '../../../contract/tasks-filters.ts';
+import {taskTemplateApi} from '../../../contract/tasks-templates.ts';
 import {type Task, taskApi, type TaskFilters} from '../../../contract/tasks.ts';
 import {type SyncResult, useRead, useSync} from '../api';
 import {invalidate} from '../api/reads.api';
@@ -10,6 +11,7 @@ import {useAppDispatch, useAppSelector} from '../hooks';
 import {entriesFor, selectWaiting} from '../outbox';
 import {useMembership, useViewer} from '../session';
 import type {Rows} from '../tables';
+import {withNewerFields} from '../tables/older-rows';
 import {taskListOf, type TaskTest} from './tasks.lists';
 import {loadTask, prefetchMyRecords, type Query} from './tasks.loading';
 import {claim, loadedLists, prune} from './tasks.retention';
@@ -44,6 +46,7 @@ export function useTasksKeptCurrent(): void {
   const viewer = useViewer();
   useRead(projectApi.names, {});
   useRead(taskApi.quickDefaults, {});
+  useRead(taskTemplateApi.list, {});
   useRead(leaveCalendarApi.away, {});
   useEffect(() => dispatch(followTaskChanges(org_id)), [dispatch, org_id]);
   useSync('tasks kept current', [taskLoads], orgId => async () => {
@@ -97,9 +100,13 @@ export function useTaskList(filterSets: TaskFilters[]): TaskList {
 
 /** Tasks from another read, with unsent changes and anything newer applied. */
 export function useWithPending(fetched: readonly Task[]): ShownTask[] {
+  const whole = useMemo(
+    () => fetched.map(task => withNewerFields('tasks', task)),
+    [fetched],
+  );
   return useAppSelector(state => {
     const shown = selectTasksById(state);
-    return fetched.map(task => {
+    return whole.map(task => {
       const stored = shown.get(task.id);
       return stored && (stored.sync || stored.updated_at >= task.updated_at)
         ? stored

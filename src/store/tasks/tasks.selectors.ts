@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {mergeEdit} from '../../../contract/edits.ts';
 import {blankTask, changedTask} from '../../../contract/tasks-rules.ts';
+import {shareOfProgress} from '../../../contract/tasks-tree.ts';
 import {taskApi, type Task} from '../../../contract/tasks.ts';
 import {
   entriesFor,
@@ -22,6 +23,29 @@ export interface ShownTask extends Task {
 
 export function selectMyId(state: RootState): string {
   return selectMembership(state)?.id ?? '';
+}
+
+/** Moves each parent's "1/3" as the unsent changes to its subtasks will. */
+function countInParents(
+  stored: Rows<ShownTask>,
+  edited: Map<string, ShownTask>,
+): void {
+  const count = (task: Task | undefined, sign: number): void => {
+    const id = task?.parent_id ?? '';
+    const parent = edited.get(id) ?? stored.get(id);
+    if (task && parent) {
+      const {done, total} = shareOfProgress(task);
+      edited.set(id, {
+        ...parent,
+        subtasks_done: parent.subtasks_done + sign * done,
+        subtask_count: parent.subtask_count + sign * total,
+      });
+    }
+  };
+  for (const task of [...edited.values()]) {
+    count(stored.get(task.id), -1);
+    count(task, 1);
+  }
 }
 
 function withEdits(
@@ -54,6 +78,7 @@ function withEdits(
       });
     }
   }
+  countInParents(stored, edited);
   return stored.with(edited);
 }
 

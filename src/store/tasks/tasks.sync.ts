@@ -59,13 +59,15 @@ export function loadList(
   };
 }
 
-/** The outbox names a delivered activity, not its task. */
+/** The outbox names a delivered entry of the log, not its task. */
 function taskIdOf(state: RootState, id: string): string {
   const delivered = [
     ...selectDeliveredSince(state, taskLogApi.addActivity),
     ...selectDeliveredSince(state, taskLogApi.correctActivity),
+    ...selectDeliveredSince(state, taskLogApi.sign),
+    ...selectDeliveredSince(state, taskLogApi.deleteEntry),
   ];
-  return delivered.find(activity => activity.id === id)?.task_id ?? id;
+  return delivered.find(entry => entry.id === id)?.task_id ?? id;
 }
 
 function unlessMissing(error: unknown): void {

@@ -4,24 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type * as z from 'zod';
 import {changedFields} from '../../../../contract/edits.ts';
+import {saying} from '../../../../contract/fields.ts';
 import {
   type Activity,
+  futureWork,
   hasContent,
   taskLogApi,
 } from '../../../../contract/tasks-log.ts';
 import type {Task} from '../../../../contract/tasks.ts';
-import {useToast} from '../../../context/feedback';
 import {useAppDispatch} from '../../../store';
 import {correctActivity, logActivity} from '../../../store/tasks';
 import {layout, space} from '../../../styles';
-import {Button} from '../../button';
+import {Button, IconButton} from '../../button';
 import {AttachIcon} from '../../files/attach-buttons';
 import {DraftFiles} from '../../files/draft-attachments';
 import type {AttachmentDraft} from '../../files/use-attachment-draft';
 import {
   Chip,
   type EndpointForm,
-  NumberField,
+  DateField,
   TextField,
   useEndpointForm,
   useFormDraft,
@@ -31,7 +32,10 @@ import {useConfirmDiscard} from '../../form/use-leave-guard';
 import {Notice} from '../../notice';
 import {useAction} from '../../../hooks/use-action';
 import {useFormat} from '../../../hooks/use-format';
+import {DurationField} from '../duration-field';
+import {LongDayNotice} from '../long-day-notice';
 import {CameraButton} from './camera-button';
+import {useDeleteEntry} from './use-delete-entry';
 
 const schema = taskLogApi.addActivity.input;
 
@@ -43,7 +47,11 @@ function TimeSpent({form}: {form: EndpointForm<Values>}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const {control} = form;
-  const minutes = useWatch({control, name: 'minutes'});
+  const [minutes, worked_on] = useWatch({
+    control,
+    name: ['minutes', 'worked_on'],
+  });
+  const [dating, setDating] = useState(false);
   const [typing, setTyping] = useState(
     !!minutes && !quickMinutes.includes(minutes),
   );
@@ -54,8 +62,8 @@ function TimeSpent({form}: {form: EndpointForm<Values>}): ReactNode {
   return (
     <>
       <View
-        role="radiogroup"
-        aria-label={t('tasks.log.timeSpent')}
+        role="group"
+        aria-label={t('tasks.log.quickTimes')}
         style={layout.wrap}>
         {quickMinutes.map(value => (
           <Chip
@@ -76,14 +84,25 @@ function TimeSpent({form}: {form: EndpointForm<Values>}): ReactNode {
           checked={typing}
           onPress={() => choose(null, !typing)}
         />
+        {dating || !worked_on ? null : (
+          <Chip
+            role="button"
+            icon="calendar-blank-outline"
+            label={format.day(worked_on)}
+            spokenLabel={`${t('tasks.log.date')}: ${format.day(worked_on)}`}
+            checked={false}
+            onPress={() => setDating(true)}
+          />
+        )}
       </View>
       {typing ? (
-        <NumberField
+        <DurationField control={control} name="minutes" autoFocus={!minutes} />
+      ) : null}
+      {dating ? (
+        <DateField
           control={control}
-          name="minutes"
-          keyboardType="number-pad"
-          autoFocus={!minutes}
-          label={t('tasks.log.minutes')}
+          name="worked_on"
+          label={t('tasks.log.date')}
         />
       ) : null}
     </>
@@ -95,7 +114,8 @@ interface Props {
   /** The entry to correct. Without one, a new entry is written. */
   activity?: Activity;
   draft: AttachmentDraft;
-  onClose: () => void;
+  /** Says where something new was added, if it was. */
+  onClose: (addedTo?: 'log' | 'files') => void;
 }
 
 /** Text, time and photos, all within a thumb's reach above the keyboard. */
@@ -103,15 +123,24 @@ export function ActivityEditor(props: Props): ReactNode {
   const {task, activity, draft, onClose} = props;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const toast = useToast();
+  const today = useFormat().today();
+  const deleteEntry = useDeleteEntry(task);
   const confirmDiscard = useConfirmDiscard();
   const {height} = useWindowDimensions();
   const initial = {
     body: activity?.body ?? '',
     minutes: activity?.minutes ?? null,
+    worked_on: activity?.worked_on ?? today,
   };
-  const form = useEndpointForm(schema, {task_id: task.id, ...initial});
+  const form = useEndpointForm(
+    schema.refine(
+      ({worked_on = today}) => worked_on <= today,
+      saying(futureWork, 'worked_on'),
+    ),
+    {task_id: task.id, ...initial},
+  );
   useFormDraft(form);
+  const typed = useWatch({control: form.control});
   const {isDirty, isSubmitting} = form.formState;
   const hasFiles = draft.files.length > 0;
   useLeaveGuard(hasFiles && !isDirty);
@@ -119,8 +148,8 @@ export function ActivityEditor(props: Props): ReactNode {
   const saved = useRef({id: activity?.id, fields: initial});
 
   const store = async (values: Values): Promise<void> => {
-    const {body = '', minutes = null} = schema.parse(values);
-    const fields = {body, minutes};
+    const {body = '', minutes = null, worked_on = today} = schema.parse(values);
+    const fields = {body, minutes, worked_on};
     const changes = changedFields(saved.current.fields, fields);
     let {id} = saved.current;
     if (!id) {
@@ -130,23 +159,25 @@ export function ActivityEditor(props: Props): ReactNode {
     }
     saved.current = {id, fields};
     await draft.attachTo({owner_type: 'activity', owner_id: id}, [task.id]);
-    toast.show(t('tasks.log.saved'));
-    onClose();
+    onClose(activity ? undefined : 'log');
   };
   const [save] = useAction(async () => {
     const {body, minutes} = form.getValues();
     if (hasFiles && !activity && !hasContent({body: body?.trim(), minutes})) {
       // A photo on its own belongs with the task's files.
       await draft.attachTo({owner_type: 'task', owner_id: task.id});
-      onClose();
+      onClose('files');
     } else {
       await form.submit(store);
     }
   });
+  const abandon = (): void => {
+    draft.files.forEach(draft.remove);
+    onClose();
+  };
   const cancel = async (): Promise<void> => {
     if ((!isDirty && !hasFiles) || (await confirmDiscard())) {
-      draft.files.forEach(draft.remove);
-      onClose();
+      abandon();
     }
   };
 
@@ -154,7 +185,7 @@ export function ActivityEditor(props: Props): ReactNode {
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={{maxHeight: height * 0.35}}
+        style={{maxHeight: height * 0.4}}
         contentContainerStyle={styles.fields}>
         <DraftFiles draft={draft} />
         <TextField
@@ -169,8 +200,21 @@ export function ActivityEditor(props: Props): ReactNode {
           <Notice tone="danger" text={form.refusal} />
         ) : null}
       </ScrollView>
+      <LongDayNotice
+        date={typed.worked_on}
+        minutes={typed.minutes}
+        activityId={activity?.id}
+      />
       <View style={layout.row}>
-        <CameraButton onFiles={draft.add} />
+        {activity ? (
+          <IconButton
+            icon="delete-outline"
+            label={t('tasks.log.delete.activity')}
+            onPress={async () => (await deleteEntry(activity)) && abandon()}
+          />
+        ) : (
+          <CameraButton onFiles={draft.add} />
+        )}
         <AttachIcon onFiles={draft.add} />
         <View style={layout.fill} />
         <Button onPress={cancel}>{t('common.cancel')}</Button>

@@ -23,7 +23,7 @@ export function Subtasks({
   const subtasks = useSubtasks(task.id);
   const [shown, setShown] = useState(shownAtOnce);
   const progress = taskTree([task, ...subtasks])[0]?.progress;
-  if (readOnly && subtasks.length === 0) {
+  if (subtasks.length + task.subtask_count === 0) {
     return null;
   }
   const add = (): void =>

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  type Activity,
-  editableFields,
-  type TaskEdit,
+import type {
+  Activity,
+  Signature,
+  TaskEdit,
 } from '../../../../contract/tasks-log.ts';
+import {useFormat} from '../../../hooks/use-format';
 import {useOnline} from '../../../store/connection';
 import {useDirectory, useMembership} from '../../../store/session';
 import type {ShownEntry, TaskLog} from '../../../store/tasks';
@@ -14,96 +15,88 @@ import {useAppTheme} from '../../../themes';
 import {Avatar} from '../../avatar';
 import {Button, IconButton} from '../../button';
 import {AttachmentList} from '../../files/attachment-list';
-import {Icon} from '../../icon';
 import {PendingMark} from '../../pending-mark';
 import {StatusChip} from '../../status-chip';
 import {Muted, SectionTitle, Text} from '../../text';
-import {useFormat} from '../../../hooks/use-format';
-import {useFieldText} from './use-field-text';
+import {DeletionNote, EditNote, markSize} from './log-notes';
+import {SignatureImage} from './signature';
 
-const markSize = 32;
-
-function EditEntry({edit}: {edit: TaskEdit}): ReactNode {
-  const {t} = useTranslation();
-  const {colors} = useAppTheme();
-  const format = useFormat();
-  const {nameOf} = useDirectory();
-  const textOf = useFieldText();
-  const lines = editableFields
-    .filter(field => field in edit.to)
-    .map(field => {
-      const [from, to] = [edit.from, edit.to].map(
-        values => textOf(field, values) || t('common.none'),
-      );
-      return field === 'description'
-        ? t('tasks.log.rewritten')
-        : `${t(`tasks.fields.${field}`)}: ${from} → ${to}`;
-    });
-  return (
-    <View role="listitem" style={styles.edit}>
-      <View style={styles.mark}>
-        <Icon source="history" size={18} color={colors.onSurfaceVariant} />
-      </View>
-      <View style={layout.fill}>
-        <Text variant="bodyMedium">{lines.join('\n')}</Text>
-        {edit.body ? <Text variant="bodyMedium">“{edit.body}”</Text> : null}
-        <Muted>
-          {nameOf(edit.author_id)} · {format.dateTime(edit.created_at)}
-        </Muted>
-      </View>
-    </View>
-  );
+/** Both are absent for someone who may only read the task. */
+interface Handlers {
+  onCorrect?: (activity: Activity) => void;
+  onDelete?: (signature: Signature) => void;
 }
 
-interface ActivityProps {
-  activity: Activity & Pick<ShownEntry, 'sync'>;
-  fetchedAt: number;
-  /** Absent for someone who may only read the task. */
-  onCorrect?: (activity: Activity) => void;
+interface CardProps {
+  entry: ShownEntry;
+  note?: string;
+  right: ReactNode;
+  children: ReactNode;
+}
+
+function EntryCard({entry, note, right, children}: CardProps): ReactNode {
+  const {colors} = useAppTheme();
+  const format = useFormat();
+  const name = useDirectory().nameOf(entry.author_id);
+  return (
+    <View
+      role="listitem"
+      style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
+      <View style={layout.row}>
+        <Avatar name={name} size={markSize} />
+        <View style={layout.fill}>
+          <Text variant="titleSmall">{name}</Text>
+          <Muted>
+            {format.dateTime(entry.created_at)}
+            {note ? ` · ${note}` : ''}
+          </Muted>
+        </View>
+        <PendingMark state={entry.sync} />
+        {right}
+      </View>
+      {children}
+    </View>
+  );
 }
 
 function ActivityEntry({
   activity,
   fetchedAt,
   onCorrect,
-}: ActivityProps): ReactNode {
+}: Handlers & {activity: Activity; fetchedAt: number}): ReactNode {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
   const format = useFormat();
-  const {id, author_id, body, minutes, created_at, edited_at} = activity;
-  const name = useDirectory().nameOf(author_id);
+  const {id, author_id, body, minutes, created_at, worked_on} = activity;
   const isMine = useMembership().id === author_id && onCorrect !== undefined;
+  const notes = [
+    worked_on !== format.dateOf(created_at) &&
+      t('tasks.log.workedOn', {date: format.inline.day(worked_on)}),
+    activity.edited_at && t('tasks.log.edited'),
+  ];
   return (
-    <View
-      role="listitem"
-      style={[styles.activity, {backgroundColor: colors.surfaceVariant}]}>
-      <View style={styles.heading}>
-        <Avatar name={name} size={markSize} />
-        <View style={layout.fill}>
-          <Text variant="titleSmall">{name}</Text>
-          <Muted>
-            {format.dateTime(created_at)}
-            {edited_at ? ` · ${t('tasks.log.edited')}` : ''}
-          </Muted>
-        </View>
-        <PendingMark state={activity.sync} />
-        {minutes ? (
-          <StatusChip
-            tone="info"
-            icon="timer-outline"
-            label={format.minutes(minutes)}
-          />
-        ) : null}
-        {isMine ? (
-          <IconButton
-            icon="pencil-outline"
-            size={18}
-            label={t('tasks.log.correct')}
-            style={styles.correct}
-            onPress={() => onCorrect(activity)}
-          />
-        ) : null}
-      </View>
+    <EntryCard
+      entry={activity}
+      note={notes.filter(Boolean).join(' · ')}
+      right={
+        <>
+          {minutes ? (
+            <StatusChip
+              tone="info"
+              icon="timer-outline"
+              label={format.minutes(minutes)}
+            />
+          ) : null}
+          {isMine ? (
+            <IconButton
+              icon="pencil-outline"
+              size={18}
+              label={t('tasks.log.correct')}
+              style={styles.action}
+              onPress={() => onCorrect(activity)}
+            />
+          ) : null}
+        </>
+      }>
       {body ? (
         <Text selectable variant="bodyMedium">
           {body}
@@ -116,19 +109,88 @@ function ActivityEntry({
         attachments={activity.attachments}
         fetchedAt={fetchedAt}
       />
-    </View>
+    </EntryCard>
   );
 }
 
-interface Props extends Pick<ActivityProps, 'onCorrect'> {
-  log: TaskLog;
+function SignatureEntry({
+  signature,
+  onDelete,
+}: Handlers & {signature: Signature}): ReactNode {
+  const {t} = useTranslation();
+  const isMine = useMembership().id === signature.author_id;
+  return (
+    <EntryCard
+      entry={signature}
+      right={
+        isMine && onDelete ? (
+          <IconButton
+            icon="delete-outline"
+            size={18}
+            label={t('tasks.log.delete.signature')}
+            style={styles.action}
+            onPress={() => onDelete(signature)}
+          />
+        ) : null
+      }>
+      <View style={styles.signature}>
+        <SignatureImage drawing={signature.drawing} />
+      </View>
+      <Text selectable variant="bodyMedium">
+        {t('tasks.signature.signedBy', {name: signature.signer_name})}
+      </Text>
+    </EntryCard>
+  );
+}
+
+type Row = Exclude<ShownEntry, TaskEdit> | [TaskEdit, ...TaskEdit[]];
+
+const isOnlyChecklist = ({to}: TaskEdit): boolean =>
+  Object.keys(to).join() === 'checklist';
+
+/** One person's ticks within an hour make one row, so that they do not bury the work. */
+function rowsOf(entries: ShownEntry[]): Row[] {
+  const rows: Row[] = [];
+  for (const entry of entries) {
+    const last = rows.at(-1);
+    if (entry.kind !== 'edit') {
+      rows.push(entry);
+    } else if (
+      Array.isArray(last) &&
+      [last[0], entry].every(isOnlyChecklist) &&
+      last[0].author_id === entry.author_id &&
+      Date.parse(last[0].created_at) - Date.parse(entry.created_at) < 3_600_000
+    ) {
+      last.push(entry);
+    } else {
+      rows.push([entry]);
+    }
+  }
+  return rows;
 }
 
 /** What was done and what was changed, newest first. */
-export function TaskLogSection({log, onCorrect}: Props): ReactNode {
+export function TaskLogSection({
+  log,
+  onCorrect,
+  onDelete,
+}: Handlers & {log: TaskLog}): ReactNode {
   const {t} = useTranslation();
   const online = useOnline();
   const {entries, fetchedAt, known, loadEarlier} = log;
+  const draw = (row: Row): ReactNode => {
+    if (Array.isArray(row)) {
+      return <EditNote key={row[0].id} edits={row} />;
+    }
+    if (row.kind === 'deletion') {
+      return <DeletionNote key={row.id} deletion={row} />;
+    }
+    return row.kind === 'signature' ? (
+      <SignatureEntry key={row.id} signature={row} onDelete={onDelete} />
+    ) : (
+      <ActivityEntry key={row.id} activity={row} {...{fetchedAt, onCorrect}} />
+    );
+  };
   return (
     <>
       <SectionTitle title={t('tasks.log.title')} />
@@ -137,17 +199,7 @@ export function TaskLogSection({log, onCorrect}: Props): ReactNode {
           role="list"
           aria-label={t('tasks.log.title')}
           style={layout.stack}>
-          {entries.map(entry =>
-            entry.kind === 'edit' ? (
-              <EditEntry key={entry.id} edit={entry} />
-            ) : (
-              <ActivityEntry
-                key={entry.id}
-                activity={entry}
-                {...{fetchedAt, onCorrect}}
-              />
-            ),
-          )}
+          {rowsOf(entries).map(draw)}
         </View>
       ) : null}
       {known && entries.length === 0 ? (
@@ -166,9 +218,7 @@ export function TaskLogSection({log, onCorrect}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  edit: {flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md},
-  mark: {width: markSize, alignItems: 'center', paddingTop: 2},
-  activity: {gap: space.sm, padding: space.md, borderRadius: cornerRadius},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  correct: {margin: -space.sm, marginLeft: -space.xs},
+  card: {gap: space.sm, padding: space.md, borderRadius: cornerRadius},
+  action: {margin: -space.sm, marginLeft: -space.xs},
+  signature: {maxWidth: 220},
 });

@@ -5,6 +5,7 @@ import type {ValueText} from '../../../hooks/use-settle-clash';
 import {useTasksById} from '../../../store/tasks';
 import {priorityKey} from '../task-looks';
 import {useTaskLookups} from '../task-lookups';
+import {useSeriesText} from '../use-series-text';
 
 type FieldText = (field: keyof TaskChanges, values: Partial<Task>) => string;
 
@@ -28,7 +29,13 @@ export function useFieldText(): FieldText {
     due_at: ({due_at}) => due_at && format.dateTime(due_at),
     needs_approval: ({needs_approval}) =>
       t(needs_approval ? 'common.yes' : 'common.no'),
-    repeat: ({repeat}) => repeat && t(`tasks.repeats.${repeat}`),
+    repeat: useSeriesText(),
+    repeat_every: ({repeat_every}) => repeat_every?.toString(),
+    repeat_weekdays: ({repeat_weekdays}) =>
+      repeat_weekdays?.map(format.weekday).join(', '),
+    repeat_until: ({repeat_until}) => repeat_until && format.date(repeat_until),
+    repeat_from: ({repeat_from}) => repeat_from && format.dateTime(repeat_from),
+    checklist: ({checklist}) => checklist?.map(line => line.text).join('\n'),
   };
   return (field, values) => writers[field](values) ?? '';
 }

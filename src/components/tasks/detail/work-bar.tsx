@@ -18,10 +18,12 @@ interface Props {
   task: Task;
   writing: Writing;
   onWrite: (writing: Writing) => void;
+  /** Lets the screen bring what was added into view. */
+  onAdded: (to: 'log' | 'files') => void;
 }
 
 /** The buttons at the foot of a task: take a photo, log work and finish. */
-export function WorkBar({task, writing, onWrite}: Props): ReactNode {
+export function WorkBar({task, writing, onWrite, onAdded}: Props): ReactNode {
   const {t} = useTranslation();
   const setStatus = useSetStatus();
   const draft = useAttachmentDraft();
@@ -31,7 +33,12 @@ export function WorkBar({task, writing, onWrite}: Props): ReactNode {
       <ActivityEditor
         {...{task, draft}}
         activity={writing.activity}
-        onClose={() => onWrite(undefined)}
+        onClose={addedTo => {
+          onWrite(undefined);
+          if (addedTo) {
+            onAdded(addedTo);
+          }
+        }}
       />
     );
   }
