@@ -12,7 +12,8 @@ import {
   text,
 } from './fields.ts';
 import type {Phrase} from './language.ts';
-import {halves} from './leave-count.ts';
+import {leaveSpan} from './leave-spans.ts';
+import {leaveUnits} from './leave-types.ts';
 import type {Role} from './roles.ts';
 
 export const subjectTypes = ['leave', 'overtime', 'vehicle', 'task'] as const;
@@ -118,14 +119,22 @@ export const requestFilters = paging.extend({
 
 export type RequestFilters = z.output<typeof requestFilters>;
 
+/** What the owner of approved leave asks for: an earlier last day, or with null to cancel it. */
+export const askedChange = z.object({
+  end: z.string().nullable(),
+  reason: z.string(),
+});
+
+export type AskedChange = z.output<typeof askedChange>;
+
 const summary = z.discriminatedUnion('type', [
-  z.object({
+  leaveSpan.extend({
     type: z.literal('leave'),
     leave_type_name: phrase,
-    start: z.string(),
-    end: z.string(),
-    half: z.enum(halves).nullable(),
     days: z.number(),
+    minutes: z.number().optional(),
+    /** Present when this round is about a change to the approved leave. */
+    change: askedChange.optional(),
   }),
   z.object({
     type: z.literal('overtime'),
@@ -147,6 +156,26 @@ const summary = z.discriminatedUnion('type', [
 /** What is asked for and when: enough to draw a row in any language. */
 export type Summary = z.output<typeof summary>;
 
+export function changeIn(asked: Summary): AskedChange | undefined {
+  return asked.type === 'leave' ? asked.change : undefined;
+}
+
+/** More was taken of a per-event type around these dates than one event allows. */
+export const eventExcess = z.object({days: z.number(), limit: z.number()});
+
+export type EventExcess = z.output<typeof eventExcess>;
+
+const leaveOutlook = z.object({
+  /** What is left once it is approved. Null for a type without a balance. */
+  balance: z.object({left: z.number(), unit: z.enum(leaveUnits)}).nullable(),
+  /** How many others in the requester's team have approved leave then. */
+  team_away: z.number(),
+  event_excess: eventExcess.nullable(),
+});
+
+/** What an approver needs beside a one-tap approval of leave. */
+export type LeaveOutlook = z.output<typeof leaveOutlook>;
+
 const request = z.object({
   subject_type: z.enum(subjectTypes),
   subject_id: id,
@@ -163,6 +192,7 @@ export const pendingApproval = request.extend({
   /** Someone else when the reader stands in for them. */
   approver_id: id.nullable(),
   decision: approvalStep.shape.decision,
+  outlook: leaveOutlook.optional(),
 });
 
 export type PendingApproval = z.output<typeof pendingApproval>;
@@ -179,7 +209,7 @@ export const waitingRequest = request
 /** One of the reader's own requests, and whom it waits for. */
 export type WaitingRequest = z.output<typeof waitingRequest>;
 
-const pastDecision = pendingApproval.extend({
+const pastDecision = pendingApproval.omit({outlook: true}).extend({
   reason: z.string().nullable(),
   decided_at: z.string().nullable(),
   /** Where the whole request stands now. Null once the reader no longer sees it. */

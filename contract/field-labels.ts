@@ -4,6 +4,7 @@ import type {Phrase} from './language.ts';
 export const fieldLabels = {
   body: {en: 'Text', tr: 'Metin'},
   date: {en: 'Date', tr: 'Tarih'},
+  days_vary: {en: 'Working days vary', tr: 'Çalışma günleri değişken'},
   days: {en: 'Days', tr: 'Gün'},
   description: {en: 'Description', tr: 'Açıklama'},
   display_name: {en: 'Name', tr: 'Ad soyad'},

@@ -1,16 +1,21 @@
 import * as z from 'zod';
+import {workplaceFilter} from './departments.ts';
 import {endpoint, fileReply} from './endpoint.ts';
-import {date, id, nothing, pageOf, period, phrase, text} from './fields.ts';
+import {
+  date,
+  id,
+  nothing,
+  pageOf,
+  period,
+  phrase,
+  saying,
+  text,
+} from './fields.ts';
 import {holiday} from './holidays.ts';
-import {halves} from './leave-count.ts';
+import {leaveSpan} from './leave-spans.ts';
 
 /** All that a colleague learns of someone's leave: never its type or note. */
-export const absence = z.object({
-  membership_id: id,
-  start: z.string(),
-  end: z.string(),
-  half: z.enum(halves).nullable(),
-});
+export const absence = leaveSpan.extend({membership_id: id});
 
 export type Absence = z.output<typeof absence>;
 
@@ -38,15 +43,29 @@ export const leaveCalendarApi = {
   month: endpoint({
     method: 'GET',
     path: '/leave/calendar',
-    summary: 'Who is away in a month, in my team or the whole organisation',
+    summary:
+      'Who is away in a month or a week, in my team or the whole organisation',
     access: 'member',
-    input: z.object({period, scope: z.enum(calendarScopes).default('team')}),
+    input: workplaceFilter
+      .extend({
+        period: period.optional(),
+        /** In place of `period`: the seven days from this date. */
+        week_from: date.optional(),
+        scope: z.enum(calendarScopes).default('team'),
+      })
+      .refine(
+        input => Boolean(input.period) !== Boolean(input.week_from),
+        saying(
+          {en: 'Choose a month or a week.', tr: 'Bir ay ya da hafta seçin.'},
+          'period',
+        ),
+      ),
     reply: z.object({
       entries: z.array(calendarEntry),
       holidays: z.array(holiday),
       work_days: z.array(z.number()),
     }),
-    topics: ['absences', 'leave', 'holidays', 'members'],
+    topics: ['absences', 'leave', 'holidays', 'members', 'departments'],
   }),
   feed: endpoint({
     method: 'GET',

@@ -1,18 +1,23 @@
 import * as z from 'zod';
-import {addDays, dayFirst, eachDate, weekdayOf} from './dates.ts';
+import {addDays, eachDate, weekdayOf} from './dates.ts';
 import {phrase} from './fields.ts';
 import type {Holiday} from './holidays.ts';
 import {formatNumber, type Phrase} from './language.ts';
+import {
+  halfOf,
+  halves,
+  noon,
+  spanContains,
+  type Half,
+  type LeaveSpan,
+} from './leave-spans.ts';
 
-export const halves = ['morning', 'afternoon'] as const;
-
-export type Half = (typeof halves)[number];
-
-/** `half` is the only part of the last date that is taken, if any. */
-export interface LeaveSpan {
-  start: string;
-  end: string;
-  half: Half | null;
+/** A span, with the facts of its request that change what it costs. */
+export interface CountedSpan extends LeaveSpan {
+  /** The dates ticked by someone whose days vary. They replace the work week. */
+  worked_dates?: string[] | null;
+  /** Approved sickness inside annual leave, which costs nothing. */
+  covered_by?: LeaveSpan[];
 }
 
 export const countedDay = z.object({
@@ -20,17 +25,22 @@ export const countedDay = z.object({
   kind: z.enum(['work', 'rest', 'holiday', 'half_holiday']),
   holiday: phrase.optional(),
   days: z.number(),
+  /** For leave in hours, which takes no days. */
+  minutes: z.number().optional(),
+  /** Other leave covers the date, or half of it, in this one's place. */
+  covered: z.boolean().optional(),
 });
 
 export type CountedDay = z.output<typeof countedDay>;
 
-type CalendarDay = Omit<CountedDay, 'date' | 'days'>;
+type CalendarDay = Pick<CountedDay, 'kind' | 'holiday'>;
 
-/** What each date is for one person. */
-export type WorkCalendar = (date: string) => CalendarDay;
+/** What each date is for one person. `isWorked` overrules their week. */
+export type WorkCalendar = (date: string, isWorked?: boolean) => CalendarDay;
 
 export interface LeaveCount {
   days: number;
+  minutes: number;
   breakdown: CountedDay[];
 }
 
@@ -39,9 +49,9 @@ export function workCalendar(
   holidays: Omit<Holiday, 'id'>[],
 ): WorkCalendar {
   const byDate = new Map(holidays.map(holiday => [holiday.date, holiday]));
-  return date => {
+  return (date, isWorked = workDays.includes(weekdayOf(date))) => {
     const holiday = byDate.get(date);
-    if (!workDays.includes(weekdayOf(date))) {
+    if (!isWorked) {
       return {kind: 'rest'};
     }
     if (!holiday) {
@@ -56,7 +66,12 @@ export function workCalendar(
 
 /** The calendar as it stood when these days were counted. */
 export function calendarAsCounted(breakdown: CountedDay[]): WorkCalendar {
-  const byDate = new Map(breakdown.map(day => [day.date, day]));
+  const byDate = new Map(
+    breakdown.map(({date, kind, holiday}) => [
+      date,
+      {kind, ...(holiday && {holiday})},
+    ]),
+  );
   return date => byDate.get(date) ?? {kind: 'rest'};
 }
 
@@ -71,48 +86,89 @@ export function sumDays(items: {days: number}[]): number {
   return items.reduce((total, item) => total + item.days, 0);
 }
 
-/** The counting rule: half a day for each worked half that the leave covers. */
+/** The halves of a date that the leave takes, whether or not they are worked. */
+export function halvesTaken(span: CountedSpan, date: string): Half[] {
+  return halves.filter(half => {
+    const part = halfOf(date, half);
+    return (
+      spanContains(span, part) &&
+      !span.covered_by?.some(other => spanContains(other, part))
+    );
+  });
+}
+
+function minuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+function workedMinutes(from: string, to: string, {kind}: CalendarDay): number {
+  const until = {
+    work: to,
+    half_holiday: to < noon ? to : noon,
+    holiday: from,
+    rest: from,
+  }[kind];
+  return Math.max(0, minuteOfDay(until) - minuteOfDay(from));
+}
+
+function countDay(
+  span: CountedSpan,
+  date: string,
+  day: CalendarDay,
+): CountedDay {
+  const {from_time, to_time, covered_by = []} = span;
+  if (from_time && to_time) {
+    return {
+      ...day,
+      date,
+      days: 0,
+      minutes: workedMinutes(from_time, to_time, day),
+    };
+  }
+  const taken = halvesTaken(span, date).filter(half =>
+    workedHalves[day.kind].includes(half),
+  );
+  const isCovered = covered_by.some(
+    ({start, end}) => start <= date && date <= end,
+  );
+  return {
+    ...day,
+    date,
+    days: taken.length / 2,
+    ...(isCovered && {covered: true}),
+  };
+}
+
+/** The counting rule: half a day for each worked half that the leave takes, or else its minutes. */
 export function countLeave(
-  {start, end, half}: LeaveSpan,
+  span: CountedSpan,
   calendar: WorkCalendar,
 ): LeaveCount {
-  const breakdown = eachDate(start, end).map(date => {
-    const day = calendar(date);
-    const taken = workedHalves[day.kind].filter(
-      worked => date !== end || half === null || worked === half,
-    );
-    return {...day, date, days: taken.length / 2};
-  });
-  return {days: sumDays(breakdown), breakdown};
-}
-
-/** A half day is the morning, unless a single date's afternoon is asked for. */
-export function spanOf(input: {
-  start: string;
-  end: string;
-  half_day?: boolean;
-  half?: Half | null;
-}): LeaveSpan {
-  const {start, end} = input;
-  const chosen = start === end ? input.half : null;
-  const isHalfDay = input.half_day ?? Boolean(input.half);
-  return {start, end, half: isHalfDay ? (chosen ?? 'morning') : null};
-}
-
-// Each half of a date as text that sorts by time.
-const firstHalf = ({start, half}: LeaveSpan): string =>
-  `${start}${half === 'afternoon' ? 2 : 1}`;
-const lastHalf = ({end, half}: LeaveSpan): string =>
-  `${end}${half === 'morning' ? 1 : 2}`;
-
-export function spansOverlap(a: LeaveSpan, b: LeaveSpan): boolean {
-  return firstHalf(a) <= lastHalf(b) && firstHalf(b) <= lastHalf(a);
-}
-
-export function spanContains(outer: LeaveSpan, inner: LeaveSpan): boolean {
-  return (
-    firstHalf(outer) <= firstHalf(inner) && lastHalf(inner) <= lastHalf(outer)
+  const breakdown = eachDate(span.start, span.end).map(date =>
+    countDay(span, date, calendar(date, span.worked_dates?.includes(date))),
   );
+  return {
+    days: sumDays(breakdown),
+    minutes: breakdown[0]?.minutes ?? 0,
+    breakdown,
+  };
+}
+
+export function isEmpty({
+  days,
+  minutes,
+}: Omit<LeaveCount, 'breakdown'>): boolean {
+  return days === 0 && minutes === 0;
+}
+
+/** What each date takes from a balance, in the type's unit. Hours are rounded up to the quarter. */
+export function chargesOf(
+  breakdown: CountedDay[],
+): {date: string; days: number}[] {
+  return breakdown.map(({date, days, minutes}) => ({
+    date,
+    days: minutes ? Math.ceil(minutes / 15) / 4 : days,
+  }));
 }
 
 /** The date that many working days after `date`. A half day is one. */
@@ -136,20 +192,24 @@ export function daysPhrase(days: number): Phrase {
   };
 }
 
-/** "14.06.2027 – 16.06.2027 (last day until noon)", for messages and forms. */
-export function spanPhrase({start, end, half}: LeaveSpan): Phrase {
-  const dates =
-    start === end ? dayFirst(start) : `${dayFirst(start)} – ${dayFirst(end)}`;
-  if (half === null) {
-    return {en: dates, tr: dates};
-  }
-  if (start !== end) {
-    return {
-      en: `${dates} (last day until noon)`,
-      tr: `${dates} (son gün öğlene kadar)`,
-    };
-  }
-  return half === 'morning'
-    ? {en: `${dates} (morning)`, tr: `${dates} (öğleden önce)`}
-    : {en: `${dates} (afternoon)`, tr: `${dates} (öğleden sonra)`};
+/** "1 h 30 min" */
+export function minutesPhrase(total: number): Phrase {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  const say = (hour: string, minute: string): string =>
+    [
+      hours > 0 && `${hours} ${hour}`,
+      (minutes > 0 || hours === 0) && `${minutes} ${minute}`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+  return {en: say('h', 'min'), tr: say('sa', 'dk')};
+}
+
+/** How long a request is: in days, or for leave in hours as a time. */
+export function lengthPhrase({
+  days,
+  minutes = 0,
+  from_time,
+}: LeaveSpan & {days: number; minutes?: number}): Phrase {
+  return from_time ? minutesPhrase(minutes) : daysPhrase(days);
 }

@@ -115,9 +115,10 @@ export const leaveTypeApi = {
     path: '/admin/leave-types',
     summary: 'Add a leave type. Its kind of limit is fixed from then on',
     access: ['admin'],
-    input: settings
-      .required({names: true})
-      .extend({limit: z.enum(leaveLimits)}),
+    input: settings.required({names: true}).extend({
+      limit: z.enum(leaveLimits),
+      unit: z.enum(leaveUnits).default('days'),
+    }),
     reply: leaveType,
     topics: ['leave'],
     labels,

@@ -53,6 +53,8 @@ const member = contact.extend({
   birth_date: z.string().nullable(),
   /** Null follows the organisation's week. */
   work_days: z.array(z.number()).nullable(),
+  /** They tick their working days on each request for leave. */
+  days_vary: z.boolean(),
   active: z.boolean(),
   /** Whether the invitation has been redeemed. */
   joined: z.boolean(),
@@ -78,6 +80,7 @@ export const memberChanges = z
     leaving_date: date.nullable(),
     birth_date: date.nullable(),
     work_days: workDays.nullable(),
+    days_vary: z.boolean(),
     active: z.boolean(),
   })
   .partial();

@@ -25,7 +25,7 @@ async function sickLeave() {
   return {...office, leave, id: leave.id, owner};
 }
 
-test('Sick, Maternity and a child’s treatment are the health types of a new organisation', async () => {
+test('Sick, Maternity, a child’s treatment and a doctor’s visit are the health types of a new organisation', async () => {
   const {admin} = await server.organisation();
   const {items} = await admin.call(leaveTypeApi.list);
   assert.deepEqual(
@@ -34,6 +34,7 @@ test('Sick, Maternity and a child’s treatment are the health types of a new or
       'Sick leave',
       'Maternity leave',
       'Treatment of a disabled or chronically ill child',
+      'Doctor’s visit',
     ],
   );
 });

@@ -71,11 +71,12 @@ async function assertMatchesLists(person: Client) {
       .filter(
         each => !each.request?.pending && each.membership_id !== person.id,
       )
-      .map(({membership_id, start, end, half}) => ({
+      .map(({membership_id, start, end, half, from_noon}) => ({
         membership_id,
         start,
         end,
         half,
+        from_noon,
       })),
   );
   return home;

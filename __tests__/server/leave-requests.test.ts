@@ -208,6 +208,7 @@ test('colleagues learn only who is away and until when', async () => {
     start: '2027-06-14',
     end: '2027-06-16',
     half: null,
+    from_noon: false,
   };
   const june = {period: '2027-06'};
   assert.deepEqual((await colleague.call(leaveCalendarApi.away)).items, [
@@ -215,7 +216,7 @@ test('colleagues learn only who is away and until when', async () => {
   ]);
   assert.deepEqual(
     (await colleague.call(leaveCalendarApi.month, june)).entries,
-    [{...absence, request: null}],
+    [{...absence, from_time: null, to_time: null, request: null}],
   );
   const {entries} = await manager.call(leaveCalendarApi.month, june);
   assert.deepEqual(

@@ -1,4 +1,9 @@
-import type {SubjectType, Verdict} from '../../contract/approvals.ts';
+import type {
+  LeaveOutlook,
+  SubjectType,
+  Summary,
+  Verdict,
+} from '../../contract/approvals.ts';
 import type {OwnerType} from '../../contract/attachments.ts';
 import type {MemberReading, Reading, Writing} from '../platform/context.ts';
 import type {Refusal} from '../platform/http/refusal.ts';
@@ -30,6 +35,8 @@ export interface Outcome extends SubjectKey {
   reason: string | null;
   /** Null when it was settled at once, or when nobody else could decide. */
   decided_by: string | null;
+  /** What was asked for. */
+  summary: Summary;
 }
 
 /** How a kind of record follows the decisions on it. */
@@ -43,6 +50,11 @@ export interface ApprovalSubject {
   obstacle?(tx: Writing, subject: SubjectKey): Promise<Refusal | undefined>;
   /** Runs when the people who are asked may have changed. Must not refuse. */
   approversChanged?(tx: Writing, subject: SubjectKey): Promise<void>;
+  /** What would follow from approving each of a page of requests, by subject. */
+  outlooks?(
+    context: MemberReading,
+    summaries: Map<string, Summary>,
+  ): Promise<Map<string, LeaveOutlook>>;
   /** Runs once, after the last approval or a rejection. Must not refuse. */
   settled(tx: Writing, outcome: Outcome): Promise<void>;
 }

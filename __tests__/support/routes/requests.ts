@@ -133,6 +133,47 @@ export const requestExamples: Examples = {
       reason: 'A',
     },
   },
+  'POST /leave recorded as approved': {
+    who: admin,
+    input: {...newLeave, membership_id: person('owner'), approved: true},
+  },
+  'POST /leave reporting the owner sick': {
+    who: teamAndAdmin,
+    input: {
+      ...newLeave,
+      leave_type_id: leaveType('Sick'),
+      membership_id: person('owner'),
+      note: '',
+    },
+  },
+  'POST /leave/:id/ask-to-cancel': {
+    who: ['owner'],
+    input: {id: fresh('approved leave'), reason: 'Plans changed'},
+  },
+  'DELETE /leave/:id/ask-to-cancel': {
+    who: ['owner'],
+    input: {
+      id: async ({office}) =>
+        (await office.run('POST /leave/:id/ask-to-cancel')).id,
+    },
+  },
+  'GET /admin/collective-leave': {who: admin},
+  'POST /admin/collective-leave': {
+    who: admin,
+    input: {
+      ...newLeave,
+      note: '',
+      membership_ids: call => [person('owner')(call)],
+    },
+  },
+  'POST /admin/collective-leave/:id/undo': {
+    who: admin,
+    input: {
+      id: async ({office}) =>
+        (await office.run('POST /admin/collective-leave')).id,
+      reason: 'Plans changed',
+    },
+  },
   ...leaveFiles.examples,
 
   'GET /leave/balances': {who: members},

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {RequestStatus, Verdict} from '../../../contract/approvals.ts';
-import type {Writing} from '../../platform/context.ts';
+import type {Reading, Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {Refusal} from '../../platform/http/refusal.ts';
@@ -12,8 +12,8 @@ import {deciders, saveSteps, type Round} from './rounds.ts';
 import {nobodyElse} from './wording.ts';
 
 export function subjectOf(
-  {services}: Writing,
-  request: RequestRow,
+  {services}: Reading,
+  request: Pick<RequestRow, 'subject_type'>,
 ): ApprovalSubject {
   const [subject] = services.modules.flatMap(
     module => module.approvalSubjects?.[request.subject_type] ?? [],
@@ -123,12 +123,13 @@ export async function settle(
   {decision, reason = null}: Verdict,
 ): Promise<Round> {
   const closed = await close(tx, round, decision, steps);
-  const {org_id, subject_id} = round.request;
+  const {org_id, subject_id, summary} = round.request;
   const last = steps.filter(step => step.state === 'decided').at(-1);
   const hasWaited = round.steps.length > 0;
   await subjectOf(tx, round.request).settled(tx, {
     org_id,
     subject_id,
+    summary,
     decision,
     reason,
     decided_by: (hasWaited && last?.decided_by) || null,

@@ -1,5 +1,9 @@
 import {linksFor, type ChainLink} from '../../../contract/approval-chains.ts';
-import type {Summary} from '../../../contract/approvals.ts';
+import {
+  changeIn,
+  type AskedChange,
+  type Summary,
+} from '../../../contract/approvals.ts';
 import type {Topic} from '../../../contract/events.ts';
 import type {MemberWriting, Reading, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
@@ -12,7 +16,7 @@ import {advance, close} from './advance.ts';
 import {auditOutcome, tellRound} from './notify-and-audit.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
 import {chainOf} from './chains.queries.ts';
-import {findLatestRequest, loadRound, startOf} from './rounds.ts';
+import {findLatestRequest, findRequests, loadRound, startOf} from './rounds.ts';
 
 export {isOpen, stepsOf} from './rounds.ts';
 
@@ -77,6 +81,53 @@ export async function requestApproval(
   }
 }
 
+/**
+ * Gives a first round, with no steps, to subjects that an administrator has
+ * recorded as approved.
+ */
+export async function recordApproved(
+  {db, now}: Writing,
+  subjects: NewRequest[],
+): Promise<void> {
+  const rows = subjects.map(
+    ({org_id, subject_id, requester_id, summary}): RequestRow => ({
+      id: newId(),
+      org_id,
+      subject_type: summary.type,
+      subject_id,
+      round: 1,
+      requester_id,
+      assignee_ids: [],
+      finished_by: null,
+      chain: [],
+      summary,
+      status: 'approved',
+      requested_at: now.toISOString(),
+    }),
+  );
+  await insertRows(db, 'approval_requests', rows);
+}
+
+/** The change to approved leave that waits for a decision, if there is one. */
+export async function waitingChange(
+  {db}: Reading,
+  key: SubjectKey,
+): Promise<AskedChange | undefined> {
+  const [request] = await findLatestRequest(db, key);
+  return request?.status === 'pending' ? changeIn(request.summary) : undefined;
+}
+
+/** Ends the round that waits. The subject, and its earlier rounds, stay as they are. */
+export async function withdrawWaitingRound(
+  tx: Writing,
+  key: SubjectKey,
+): Promise<void> {
+  const [request] = await findLatestRequest(tx.db, key);
+  if (request?.status === 'pending') {
+    await close(tx, await loadRound(tx, request), 'cancelled');
+  }
+}
+
 /** Moves a waiting task's steps away from people who were just assigned to it. */
 export async function addAssignees(
   tx: Writing,
@@ -130,12 +181,47 @@ export async function withdrawApproval(
   org_id: string,
   subject_id: string,
 ): Promise<void> {
-  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
-  const standsUntilCancelled =
-    request?.status === 'approved' && request.subject_type !== 'task';
-  if (request?.status === 'pending' || standsUntilCancelled) {
-    await close(tx, await loadRound(tx, request), 'cancelled');
+  for (const request of await findRequests(tx.db, {org_id, subject_id})) {
+    const {status, subject_type, round} = request;
+    const standsUntilCancelled =
+      status === 'approved' && subject_type !== 'task' && round === 1;
+    if (status === 'pending' || standsUntilCancelled) {
+      await close(tx, await loadRound(tx, request), 'cancelled');
+    }
   }
+}
+
+/** The same for many approved requests for leave. The caller refreshes screens. */
+export async function withdrawApprovals(
+  tx: Writing,
+  subjectIds: string[],
+): Promise<void> {
+  for (const ids of batches(subjectIds)) {
+    await tx.db
+      .updateTable('approval_requests')
+      .set({status: 'cancelled'})
+      .where('subject_id', 'in', ids)
+      .where('round', '=', 1)
+      .execute();
+    const later = await tx.db
+      .selectFrom('approval_requests')
+      .selectAll()
+      .where('subject_id', 'in', ids)
+      .where('round', '>', 1)
+      .execute();
+    for (const request of later.filter(({status}) => status === 'pending')) {
+      await close(tx, await loadRound(tx, request), 'cancelled');
+    }
+  }
+}
+
+/** A change that is decided keeps the dates that it was about. */
+function revised(request: RequestRow, summary: Summary | undefined): Summary {
+  const change = changeIn(request.summary);
+  if (!change || summary?.type !== 'leave') {
+    return summary ?? request.summary;
+  }
+  return request.status === 'pending' ? {...summary, change} : request.summary;
 }
 
 /** Updates what approvers' lists show when the subject itself changes. */
@@ -145,11 +231,14 @@ export async function updateSummary(
   subject_id: string,
   summary: Summary,
 ): Promise<void> {
-  const [request] = await findLatestRequest(tx.db, {org_id, subject_id});
-  if (request) {
+  const requests = await findRequests(tx.db, {org_id, subject_id});
+  // A task's earlier rounds keep the title that it had then.
+  for (const request of summary.type === 'task'
+    ? requests.slice(-1)
+    : requests) {
     await tx.db
       .updateTable('approval_requests')
-      .set({summary})
+      .set({summary: revised(request, summary)})
       .where('id', '=', request.id)
       .execute();
     const round = await loadRound(tx, request);
@@ -182,7 +271,7 @@ export async function updateSummaries(
       .values(
         requests.map(request => ({
           ...request,
-          summary: summaries.get(request.subject_id) ?? request.summary,
+          summary: revised(request, summaries.get(request.subject_id)),
         })),
       )
       .onConflict(conflict =>

@@ -9,6 +9,7 @@ import type {Page, Paging} from '../../../contract/fields.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {paged, readCursor, toPage} from '../../platform/db/paging.ts';
 import {paramsOf, prepared, type Params} from '../../platform/db/prepared.ts';
+import {subjectOf} from './advance.ts';
 import {principalsOf, seesRound, viewerOf, type Viewer} from './visibility.ts';
 
 const rowColumns = [
@@ -70,7 +71,17 @@ export async function listPending(
     after_id,
     limit: limit + 1,
   });
-  return toPage(rows, limit, row => [row.requested_at, row.id]);
+  const page = toPage(rows, limit, row => [row.requested_at, row.id]);
+  const leave = page.items.filter(row => row.subject_type === 'leave');
+  const outlooks = await subjectOf(context, {subject_type: 'leave'}).outlooks?.(
+    context,
+    new Map(leave.map(row => [row.subject_id, row.summary])),
+  );
+  const items = page.items.map(row => ({
+    ...row,
+    outlook: outlooks?.get(row.subject_id),
+  }));
+  return {...page, items};
 }
 
 const findCount = prepared((db, param: Params<Viewer>) =>

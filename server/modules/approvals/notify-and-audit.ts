@@ -12,9 +12,9 @@ import {findApprovers} from './visibility.ts';
 import {
   describe,
   joinLines,
+  nameOf,
   outcomeNames,
   stepApproved,
-  subjectNames,
 } from './wording.ts';
 import {leadersOf} from '../members/managers.queries.ts';
 
@@ -64,7 +64,7 @@ function notifyDeciders(
   state: Phrase,
 ): Promise<void> {
   const {org_id, subject_type, subject_id} = round.request;
-  const subject = subjectNames[subject_type];
+  const subject = nameOf(round.request.summary);
   return notify(tx, recipients, {
     org_id,
     type: subject_type,
@@ -120,7 +120,7 @@ export function notifyRequester(
       subject_id,
       title: inEachLanguage(
         language =>
-          `${subjectNames[subject_type][language]} ${outcomeNames[outcome][language]}`,
+          `${nameOf(round.request.summary)[language]} ${outcomeNames[outcome][language]}`,
       ),
       body: joinLines(described(round), reason),
     },
@@ -140,7 +140,7 @@ export function auditOutcome(
       ? stepApproved(progressOf(round.steps))
       : outcomeNames[status];
   const summary = inEachLanguage(language => {
-    const headline = `${requesterName(round)}: ${subjectNames[subject_type][language]}${status === 'pending' ? ',' : ''} ${outcome[language]}`;
+    const headline = `${requesterName(round)}: ${nameOf(round.request.summary)[language]}${status === 'pending' ? ',' : ''} ${outcome[language]}`;
     return subject_type === 'task'
       ? headline
       : [headline, details[language], reason].filter(Boolean).join(' · ');

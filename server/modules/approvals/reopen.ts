@@ -21,7 +21,7 @@ export async function reopenApproval(
   const [request] = await tx.db
     .updateTable('approval_requests')
     .set({status})
-    .where(eb => eb.and({org_id, subject_id, status: 'cancelled'}))
+    .where(eb => eb.and({org_id, subject_id, round: 1, status: 'cancelled'}))
     .returningAll()
     .execute();
   if (request) {

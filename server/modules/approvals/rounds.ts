@@ -99,6 +99,16 @@ export const findLatestRequest = prepared(
       .limit(1),
 );
 
+export const findRequests = prepared(
+  (db, param: Params<{org_id: string; subject_id: string}>) =>
+    db
+      .selectFrom('approval_requests')
+      .selectAll()
+      .where('subject_id', '=', param('subject_id'))
+      .where('org_id', '=', param('org_id'))
+      .orderBy('round'),
+);
+
 const findSteps = prepared(
   (db, param: Params<{subject_id: string; round: number}>) =>
     db

@@ -1,11 +1,13 @@
-import type {
-  SubjectType,
-  Summary,
-  Verdict,
+import {
+  changeIn,
+  type SubjectType,
+  type Summary,
+  type Verdict,
 } from '../../../contract/approvals.ts';
 import {dayFirst, wallClock} from '../../../contract/dates.ts';
 import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
-import {daysPhrase, spanPhrase} from '../../../contract/leave-count.ts';
+import {lengthPhrase} from '../../../contract/leave-count.ts';
+import {spanPhrase} from '../../../contract/leave-spans.ts';
 
 export const subjectNames: Record<SubjectType, Phrase> = {
   leave: {en: 'Leave request', tr: 'İzin talebi'},
@@ -13,6 +15,17 @@ export const subjectNames: Record<SubjectType, Phrase> = {
   vehicle: {en: 'Vehicle request', tr: 'Araç talebi'},
   task: {en: 'Task', tr: 'Görev'},
 };
+
+/** What a round is called in notifications and the audit log. */
+export function nameOf(summary: Summary): Phrase {
+  const change = changeIn(summary);
+  if (!change) {
+    return subjectNames[summary.type];
+  }
+  return change.end
+    ? {en: 'Request to shorten leave', tr: 'İzin kısaltma talebi'}
+    : {en: 'Request to cancel leave', tr: 'İzin iptal talebi'};
+}
 
 export const outcomeNames: Record<
   Verdict['decision'] | 'cancelled' | 'restored',
@@ -53,8 +66,12 @@ export function describe(summary: Summary, timeZone: string): Phrase {
   return inEachLanguage(language => {
     switch (summary.type) {
       case 'leave': {
-        const days = daysPhrase(summary.days)[language];
-        return `${summary.leave_type_name[language]}, ${spanPhrase(summary)[language]} (${days})`;
+        const days = lengthPhrase(summary)[language];
+        const newEnd = summary.change?.end;
+        const shorter = newEnd
+          ? ` → ${{en: 'last day', tr: 'son gün'}[language]} ${dayFirst(newEnd)}`
+          : '';
+        return `${summary.leave_type_name[language]}, ${spanPhrase(summary)[language]} (${days})${shorter}`;
       }
       case 'overtime':
         return `${dayFirst(summary.date)} ${summary.start} – ${summary.end}`;

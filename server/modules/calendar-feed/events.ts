@@ -1,6 +1,6 @@
 import type {ICalEventData} from 'ical-generator';
 import {addDays, addMonths} from '../../../contract/dates.ts';
-import {spanPhrase} from '../../../contract/leave-count.ts';
+import {spanPhrase} from '../../../contract/leave-spans.ts';
 import {workingStatuses} from '../../../contract/tasks.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {Download} from '../../platform/http/download.ts';
@@ -27,7 +27,8 @@ async function leaveEvents(context: MemberReading): Promise<ICalEventData[]> {
       request.status === 'pending'
         ? {en: 'Leave (pending)', tr: 'İzin (onay bekliyor)'}
         : {en: 'Leave', tr: 'İzin'};
-    const part = request.half ? `: ${spanPhrase(request)[language]}` : '';
+    const isPartial = request.half || request.from_noon || request.from_time;
+    const part = isPartial ? `: ${spanPhrase(request)[language]}` : '';
     return {
       id: request.id,
       allDay: true,

@@ -3,6 +3,7 @@ import type {Absence} from '../../../contract/leave-calendar.ts';
 import type {Caller, MemberReading} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import {isInTeam, teamOf, type Team} from '../leave/leave-filters.ts';
+import {mergeAbsences} from '../leave/merge-absences.ts';
 import {ledBy} from '../members/managers.queries.ts';
 
 const selectReport = prepared((db, param: Params<Caller>) =>
@@ -25,22 +26,23 @@ const selectAway = prepared((db, param: Params<Team & {today: string}>) =>
   db
     .selectFrom('memberships as m')
     .crossJoin('leave_requests as r')
-    .select(['r.membership_id', 'r.start', 'r.end', 'r.half'])
+    .select(['r.membership_id', 'r.start', 'r.end', 'r.half', 'r.from_noon'])
     .where(isInTeam(param))
     .where('m.id', '<>', param('own_id'))
     .where('m.active', '=', true)
     .whereRef('r.membership_id', '=', 'm.id')
     .whereRef('r.org_id', '=', 'm.org_id')
     .where('r.status', '=', sql.lit('approved'))
+    .where('r.from_time', 'is', null)
     .where('r.end', '>=', param('today'))
     .where('r.start', '<=', param('today'))
     .orderBy('m.sort_name')
     .orderBy('r.half', 'desc'),
 );
 
-export function teammatesAway(
+export async function teammatesAway(
   {db, caller}: MemberReading,
   today: string,
 ): Promise<Absence[]> {
-  return selectAway(db, {...teamOf(caller), today});
+  return mergeAbsences(await selectAway(db, {...teamOf(caller), today}));
 }

@@ -1,44 +1,52 @@
-import {dayFirst, yearOf} from '../../../contract/dates.ts';
+import {yearOf} from '../../../contract/dates.ts';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
-import {formatNumber, type Phrase} from '../../../contract/language.ts';
 import {
+  chargesOf,
   countLeave,
-  daysPhrase,
+  isEmpty,
+  type LeaveCount,
+} from '../../../contract/leave-count.ts';
+import {chargesFor} from '../../../contract/leave-ledger.ts';
+import {
   spanOf,
   spanPhrase,
   spansOverlap,
-  type LeaveCount,
-  type LeaveSpan,
-} from '../../../contract/leave-count.ts';
-import {chargesFor, statementOf} from '../../../contract/leave-ledger.ts';
-import type {Charge, leaveApi, LeavePreview} from '../../../contract/leave.ts';
+  type FullSpan,
+} from '../../../contract/leave-spans.ts';
+import type {leaveApi, LeavePreview} from '../../../contract/leave.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {yearsWithoutHolidays} from '../holidays/holidays.queries.ts';
 import {
   brokenRule,
   clash,
   forbidden,
+  invalidField,
   type Refusal,
 } from '../../platform/http/refusal.ts';
 import {outsideEmployment} from '../members/employment.ts';
+import {leadersOf} from '../members/managers.queries.ts';
 import {chosenMember} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
-import {
-  loadBalanceRecord,
-  type MemberBalanceRecord,
-} from './balance-records.ts';
-import type {LeaveTypeRow} from '../../schema/tables/leave.ts';
+import {loadBalanceRecord} from './balance-records.ts';
+import {overBalance} from './balance-refusal.ts';
+import {datesAround, eventExcessOf, overEventLimit} from './event-limit.ts';
+import type {LeaveRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
 import {liveRequestsOf} from './requests.queries.ts';
+import {approvedAnnual, daysReturnedBy, isSickness} from './sickness.ts';
 import {todayOf} from '../../platform/today.ts';
-import {chosenType} from './types.queries.ts';
+import {chosenType, loadLeaveTypes} from './types.queries.ts';
 import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 
 type Draft = ParsedInputOf<typeof leaveApi.preview>;
 
-interface Assessment extends LeaveCount {
+interface Assessment extends Pick<
+  LeavePreview,
+  'charges' | 'days_returned' | 'event_excess'
+> {
   member: MemberRow;
-  span: LeaveSpan;
-  charges: Charge[];
+  span: FullSpan;
+  worked_dates: string[] | null;
+  count: LeaveCount;
   refusal: Refusal | undefined;
 }
 
@@ -48,13 +56,7 @@ export const noWorkingTime = (): Refusal =>
     tr: 'Seçilen tarihlerde çalışma süresi yok.',
   });
 
-async function overlap(
-  context: MemberReading,
-  member: MemberRow,
-  span: LeaveSpan,
-): Promise<Refusal | undefined> {
-  const nearby = await liveRequestsOf(context, member, span.start, span.end);
-  const other = nearby.find(request => spansOverlap(request, span));
+function overlapWith(other: LeaveRow | undefined): Refusal | undefined {
   if (!other) {
     return undefined;
   }
@@ -66,68 +68,85 @@ async function overlap(
   });
 }
 
-function overEventLimit(
+/** A type in hours takes two times on one date, and a type in days takes none. */
+function wrongTimes(
+  {start, end, from_time, to_time}: Draft,
   type: LeaveTypeRow | undefined,
-  days: number,
 ): Refusal | undefined {
-  if (!type?.event_days || days <= type.event_days) {
-    return undefined;
+  const hasTimes = Boolean(from_time || to_time);
+  if (type ? type.unit === 'days' : !hasTimes) {
+    return hasTimes
+      ? invalidField('from_time', {
+          en: 'This type is counted in days. For a few hours, choose a type in hours.',
+          tr: 'Bu izin türü gün olarak sayılır. Birkaç saat için saatlik bir tür seçin.',
+        })
+      : undefined;
   }
-  const [asked, limit] = [daysPhrase(days), daysPhrase(type.event_days)];
-  return brokenRule('over_event_limit', {
-    en: `${asked.en} asked; ${type.names.en} gives at most ${limit.en}.`,
-    tr: `${asked.tr} istendi; ${type.names.tr} en fazla ${limit.tr} olabilir.`,
-  });
+  if (!from_time || !to_time) {
+    return invalidField(from_time ? 'to_time' : 'from_time', {
+      en: 'Enter when the leave begins and ends.',
+      tr: 'İznin başlangıç ve bitiş saatini girin.',
+    });
+  }
+  if (start !== end) {
+    return invalidField('end', {
+      en: 'Leave in hours lies on one date.',
+      tr: 'Saatlik izin tek bir güne girilir.',
+    });
+  }
+  return to_time > from_time
+    ? undefined
+    : invalidField('to_time', {
+        en: 'The end must be later than the start.',
+        tr: 'Bitiş saati başlangıçtan sonra olmalı.',
+      });
 }
 
-/** Says why less is left than the year's balance shows, when that is so. */
-function whyLess(charge: Charge, remaining: number): Phrase {
-  if (charge.before_grant) {
-    const due = dayFirst(charge.before_grant);
-    return {
-      en: ` The year's days are granted on ${due}.`,
-      tr: ` Yıllık izin ${due} tarihinde hak edilir.`,
-    };
+/** Someone whose days vary would have worked a single date that they ask for. */
+function workedDatesOf(
+  {days_vary}: MemberRow,
+  {start, end, worked_dates}: Draft,
+): string[] | null {
+  if (!days_vary) {
+    return null;
   }
-  return charge.left < remaining
-    ? {
-        en: ' The rest of the balance is needed for other booked days.',
-        tr: ' Bakiyenin kalanı planlanmış diğer izin günleri için ayrıldı.',
-      }
-    : {en: '', tr: ''};
+  const ticked = start === end ? [start] : [...new Set(worked_dates)];
+  return ticked.filter(date => start <= date && date <= end).sort();
 }
 
-function overBalance(
-  record: MemberBalanceRecord,
-  charges: Charge[],
-  today: string,
+function wrongTicks(
+  given: Draft['worked_dates'],
+  ticked: string[] | null,
 ): Refusal | undefined {
-  const short = charges.find(({days, left}) => days > left);
-  if (!short) {
-    return undefined;
+  if (!ticked && given?.length) {
+    return invalidField('worked_dates', {
+      en: 'Only someone whose working days vary ticks their dates.',
+      tr: 'Yalnızca çalışma günleri değişken olanlar gün işaretler.',
+    });
   }
-  const {year, days, left} = short;
-  const asked = daysPhrase(days);
-  const why = whyLess(
-    short,
-    statementOf(record, year, today).figures.remaining,
-  );
-  const named = charges.length > 1 || year !== yearOf(today);
-  return brokenRule('insufficient_balance', {
-    en: `Not enough leave${named ? ` in ${year}` : ''}: ${asked.en} asked, ${formatNumber(left, 'en')} left.${why.en}`,
-    tr: `${named ? `${year} yılı izin` : 'İzin'} bakiyesi yetersiz: ${asked.tr} istendi, ${daysPhrase(left).tr} kaldı.${why.tr}`,
-  });
+  return ticked?.length === 0
+    ? invalidField('worked_dates', {
+        en: 'Tick the dates that would have been working days.',
+        tr: 'İzin olmasaydı çalışılacak günleri işaretleyin.',
+      })
+    : undefined;
 }
 
-function requester(
+/** Oneself; for an administrator anyone; and for a manager a team member who is sick. */
+async function requester(
   context: MemberReading,
-  memberId: string = context.caller.id,
+  {membership_id = context.caller.id}: Draft,
+  type: LeaveTypeRow | undefined,
 ): Promise<MemberRow> {
   const {id, roles} = context.caller;
-  if (memberId !== id && !roles.includes('admin')) {
+  const mayFile =
+    membership_id === id ||
+    roles.includes('admin') ||
+    (type?.health && (await leadersOf(context, [membership_id])).includes(id));
+  if (!mayFile) {
     throw forbidden();
   }
-  return chosenMember(context, memberId, 'membership_id');
+  return chosenMember(context, membership_id, 'membership_id');
 }
 
 /** Counts a draft and checks it. The preview and the request both use it. */
@@ -136,23 +155,46 @@ export async function assess(
   draft: Draft,
   type: LeaveTypeRow | undefined,
 ): Promise<Assessment> {
-  const member = await requester(context, draft.membership_id);
+  const member = await requester(context, draft, type);
   const span = spanOf(draft);
-  const [calendarOf, record, overlapping] = await Promise.all([
+  const around = type?.event_days ? datesAround(span) : span;
+  const [calendarOf, record, nearby, types] = await Promise.all([
     loadWorkCalendars(context, member.org_id, span.start, span.end),
     type && loadBalanceRecord(context, member.id, type.id),
-    overlap(context, member, span),
+    liveRequestsOf(context, member, around.start, around.end),
+    type && isSickness(type) ? loadLeaveTypes(context, member.org_id) : [],
   ]);
-  const count = countLeave(span, calendarOf(member.work_days));
-  const charges = record ? chargesFor(record, count.breakdown) : [];
+  const worked_dates = workedDatesOf(member, draft);
+  const count = countLeave(
+    {...span, worked_dates},
+    calendarOf(member.work_days),
+  );
+  const charges = record ? chargesFor(record, chargesOf(count.breakdown)) : [];
+  const overlapping = nearby.filter(other => spansOverlap(other, span));
+  const covered = approvedAnnual(overlapping, types);
   const refusal =
-    count.days === 0
-      ? noWorkingTime()
-      : (outsideEmployment(member, span.start, span.end) ??
-        overlapping ??
-        overEventLimit(type, count.days) ??
-        (record && overBalance(record, charges, todayOf(context))));
-  return {...count, member, span, charges, refusal};
+    wrongTimes(draft, type) ??
+    wrongTicks(draft.worked_dates, worked_dates) ??
+    (isEmpty(count) ? noWorkingTime() : undefined) ??
+    outsideEmployment(member, span.start, span.end) ??
+    overlapWith(overlapping.find(other => !covered.includes(other))) ??
+    (type && overEventLimit(type, span, count, nearby)) ??
+    (record && overBalance(record, charges, todayOf(context)));
+  return {
+    member,
+    span,
+    worked_dates,
+    count,
+    charges,
+    days_returned: daysReturnedBy(span, covered),
+    event_excess: type
+      ? eventExcessOf(type, span, [
+          ...nearby,
+          {...span, ...count, leave_type_id: type.id},
+        ])
+      : null,
+    refusal,
+  };
 }
 
 export function yearsOf({start, end}: {start: string; end: string}): number[] {
@@ -166,15 +208,14 @@ export async function previewLeave(
   const type = draft.leave_type_id
     ? await chosenType(context, draft.leave_type_id)
     : undefined;
-  const {days, breakdown, charges, refusal} = await assess(
-    context,
-    draft,
-    type,
-  );
+  const {member, count, charges, days_returned, event_excess, refusal} =
+    await assess(context, draft, type);
   return {
-    days,
-    breakdown,
+    ...count,
     charges,
+    days_vary: member.days_vary,
+    days_returned,
+    event_excess,
     years_without_holidays: await yearsWithoutHolidays(
       context,
       context.caller.org_id,

@@ -2,29 +2,33 @@ import {sql} from 'kysely';
 import type {Absence} from '../../../contract/leave-calendar.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
+import {mergeAbsences} from './merge-absences.ts';
+
+// Leave of a few hours does not make someone away, so these leave it out.
 
 const findAbsences = prepared(
   (db, param: Params<{org_id: string; from: string; to: string}>) =>
     db
       .selectFrom('leave_requests as r')
       .innerJoin('memberships as m', 'm.id', 'r.membership_id')
-      .select(['membership_id', 'start', 'end', 'half'])
+      .select(['membership_id', 'start', 'end', 'half', 'from_noon'])
       .where('r.org_id', '=', param('org_id'))
       .where('m.active', '=', true)
       .where('status', '=', 'approved')
+      .where('from_time', 'is', null)
       .where('end', '>=', param('from'))
       .where('start', '<=', param('to'))
       .orderBy('end'),
 );
 
 /** Approved leave that touches the dates. Any colleague may be shown it. */
-export function absencesBetween(
+export async function absencesBetween(
   {db}: Reading,
   org_id: string,
   from: string,
   to: string = from,
 ): Promise<Absence[]> {
-  return findAbsences(db, {org_id, from, to});
+  return mergeAbsences(await findAbsences(db, {org_id, from, to}));
 }
 
 /** The last date of each absence on a date, by person. */
@@ -44,6 +48,7 @@ const findLeaveOn = prepared(
       .where('org_id', '=', param('org_id'))
       .where('membership_id', '=', param('id'))
       .where('status', '=', sql.lit('approved'))
+      .where('from_time', 'is', null)
       .where('end', '>=', param('date'))
       .where('start', '<=', param('date'))
       .orderBy('end'),
@@ -62,10 +67,11 @@ const findNextLeave = prepared(
   (db, param: Params<{org_id: string; id: string; today: string}>) =>
     db
       .selectFrom('leave_requests')
-      .select(['id', 'start', 'end', 'half', 'days', 'status'])
+      .select(['id', 'start', 'end', 'half', 'from_noon', 'days', 'status'])
       .where('org_id', '=', param('org_id'))
       .where('membership_id', '=', param('id'))
       .where('status', 'in', ['pending', 'approved'])
+      .where('from_time', 'is', null)
       .where('end', '>=', param('today'))
       .orderBy('end')
       .orderBy('start')

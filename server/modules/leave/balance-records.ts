@@ -2,7 +2,7 @@ import {setImmediate as otherRequestsTurn} from 'node:timers/promises';
 import {dateIn, yearOf} from '../../../contract/dates.ts';
 import {spellsOf} from '../../../contract/employment.ts';
 import type {LedgerLine} from '../../../contract/leave-balances.ts';
-import {sumDays} from '../../../contract/leave-count.ts';
+import {chargesOf, sumDays} from '../../../contract/leave-count.ts';
 import type {Earner} from '../../../contract/leave-entitlement.ts';
 import {
   noTotals,
@@ -106,7 +106,9 @@ function linesSince(
       year,
       date: begins,
       days: -sumDays(
-        breakdown.filter(({date}) => date >= begins && yearOf(date) === year),
+        chargesOf(breakdown).filter(
+          ({date}) => date >= begins && yearOf(date) === year,
+        ),
       ),
       reason: null,
       request_id: id,
@@ -142,7 +144,7 @@ export function recordsOf(facts: BalanceFacts): MemberBalanceRecord[] {
         lines,
         totals: totalsOf(lines),
         booked: bookings
-          .flatMap(({breakdown}) => breakdown)
+          .flatMap(({breakdown}) => chargesOf(breakdown))
           .filter(({date, days}) => days > 0 && date >= begins),
         advances: lines.filter(({kind}) => kind === 'advance'),
         paid_out: lines.filter(({kind}) => kind === 'paid_out'),

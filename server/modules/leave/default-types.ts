@@ -63,6 +63,14 @@ const inTurkey: NewType[] = [
     ...yearly({annual_days: 10, carry_cap: 0}),
     ...medical,
   },
+  {names: {tr: 'Saatlik izin', en: 'Hourly leave'}, unit: 'hours'},
+  {names: {tr: 'Vizite izni', en: 'Doctor’s visit'}, unit: 'hours', ...medical},
+  {
+    names: {tr: 'Süt izni', en: 'Nursing leave'},
+    unit: 'hours',
+    event_days: 1.5,
+  },
+  {names: {tr: 'İş arama izni', en: 'Leave to look for work'}, unit: 'hours'},
 ];
 
 export function countryTypes(country: Country): NewType[] {

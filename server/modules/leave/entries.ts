@@ -1,5 +1,5 @@
 import {yearOf} from '../../../contract/dates.ts';
-import type {CountedDay} from '../../../contract/leave-count.ts';
+import {chargesOf, type CountedDay} from '../../../contract/leave-count.ts';
 import type {Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
@@ -27,8 +27,8 @@ export function entriesFor(
   after: CountedDay[],
   line: Pick<EntryRow, 'kind'> & Partial<Pick<EntryRow, 'reason' | 'actor_id'>>,
 ): NewEntry[] {
-  const byDate = new Map(before.map(({date, days}) => [date, days]));
-  for (const {date, days} of after) {
+  const byDate = new Map(chargesOf(before).map(({date, days}) => [date, days]));
+  for (const {date, days} of chargesOf(after)) {
     byDate.set(date, (byDate.get(date) ?? 0) - days);
   }
   const {id: request_id, org_id, membership_id, leave_type_id} = request;

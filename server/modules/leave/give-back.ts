@@ -2,19 +2,19 @@ import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import {
   calendarAsCounted,
   countLeave,
+  isEmpty,
+  type LeaveCount,
+} from '../../../contract/leave-count.ts';
+import {
   spanContains,
   spanOf,
   spanPhrase,
-  type LeaveCount,
-} from '../../../contract/leave-count.ts';
-import type {
-  leaveApi,
-  LeaveChange,
-  LeaveRequest,
-} from '../../../contract/leave.ts';
-import {updateSummary, withdrawApproval} from '../approvals/engine.ts';
+  type FullSpan,
+} from '../../../contract/leave-spans.ts';
+import type {leaveApi, LeaveRequest} from '../../../contract/leave.ts';
+import {withdrawWaitingRound} from '../approvals/engine.ts';
 import {cancellingNeedsReason} from '../approvals/plain-requests.ts';
-import type {MemberWriting} from '../../platform/context.ts';
+import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {
   brokenRule,
   clash,
@@ -22,21 +22,21 @@ import {
   found,
   type Refusal,
 } from '../../platform/http/refusal.ts';
-import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
-import {summariser} from './summary.ts';
+import {auditAndNotifyOwner} from './notify-and-audit.ts';
 import {noWorkingTime} from './assess.ts';
-import {addEntries, entriesFor, releasePending} from './entries.ts';
+import {storeChange, type Cause} from './changes.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 import {
   findSeenRequest,
   readRequest,
   type SeenRequest,
 } from './requests.queries.ts';
+import {followSickness} from './sickness.ts';
 
 export function obstacleToCancelling(seen: SeenRequest): Refusal | undefined {
-  const {row, isOwner, isAdmin, oversees} = seen;
+  const {row, isOwner, isAdmin, isFiler, oversees} = seen;
   if (row.status === 'pending') {
-    return isOwner || isAdmin ? undefined : forbidden();
+    return isFiler || isAdmin ? undefined : forbidden();
   }
   if (row.status !== 'approved') {
     return clash('leave_closed', {
@@ -49,50 +49,92 @@ export function obstacleToCancelling(seen: SeenRequest): Refusal | undefined {
   }
   return isOwner
     ? clash('leave_approved', {
-        en: 'This leave is approved. Ask your approver or HR to cancel or shorten it.',
-        tr: 'Bu izin onaylandı. İptal ya da kısaltma için onaylayan yöneticinize veya İK’ya başvurun.',
+        en: 'This leave is approved. Open it and ask to cancel or shorten it.',
+        tr: 'Bu izin onaylandı. İzni açıp iptal ya da kısaltma talep edin.',
       })
     : forbidden();
 }
 
 export function obstacleToShortening(seen: SeenRequest): Refusal | undefined {
-  return seen.row.status === 'pending'
-    ? clash('leave_pending', {
-        en: 'Only approved leave can be shortened.',
-        tr: 'Yalnızca onaylanmış izin kısaltılabilir.',
-      })
-    : obstacleToCancelling(seen);
+  if (seen.row.status === 'pending') {
+    return clash('leave_pending', {
+      en: 'Only approved leave can be shortened.',
+      tr: 'Yalnızca onaylanmış izin kısaltılabilir.',
+    });
+  }
+  const inHours = (): Refusal =>
+    brokenRule('not_shorter', {
+      en: 'Leave in hours cannot be shortened. Cancel it and enter it again.',
+      tr: 'Saatlik izin kısaltılamaz. İptal edip yeniden girin.',
+    });
+  return (
+    obstacleToCancelling(seen) ?? (seen.row.from_time ? inHours() : undefined)
+  );
 }
 
-/** Stores the change, and returns to the balance whatever `kept` leaves out. */
+/** What a request would cost if only this part of it were kept. */
+export function countPart(row: LeaveRow, span: FullSpan): LeaveCount {
+  return countLeave({...row, ...span}, calendarAsCounted(row.breakdown));
+}
+
+export function checkShorter(row: LeaveRow, span: FullSpan): void {
+  if (
+    span.end < span.start ||
+    !spanContains(row, span) ||
+    spanContains(span, row)
+  ) {
+    const dates = spanPhrase(row);
+    throw brokenRule('not_shorter', {
+      en: `Choose a shorter period within ${dates.en}.`,
+      tr: `${dates.tr} içinde kalan daha kısa bir süre seçin.`,
+    });
+  }
+  if (isEmpty(countPart(row, span))) {
+    throw noWorkingTime();
+  }
+}
+
+/** Returns to the balance all of a request but the part that is kept. With none, it is cancelled. */
 export async function giveBack(
+  tx: Writing,
+  row: LeaveRow,
+  kept: FullSpan | null,
+  cause: Cause,
+): Promise<LeaveRow> {
+  if (kept && row.status === 'approved') {
+    // What its owner asked for was about the former dates.
+    await withdrawWaitingRound(tx, {org_id: row.org_id, subject_id: row.id});
+  }
+  const after = await (kept
+    ? storeChange(
+        tx,
+        row,
+        {...kept, ...countPart(row, kept)},
+        {...cause, kind: 'shortened'},
+      )
+    : storeChange(
+        tx,
+        row,
+        {status: 'cancelled'},
+        {...cause, kind: 'cancelled'},
+      ));
+  await followSickness(tx, row);
+  return after;
+}
+
+/** The same when the caller does it, which is logged, and which its owner is told. */
+export async function giveBackAndTell(
   tx: MemberWriting,
   row: LeaveRow,
-  columns: Partial<LeaveRow>,
-  kept: LeaveCount,
-  {kind, reason}: Pick<LeaveChange, 'kind' | 'reason'>,
-): Promise<void> {
-  const actor_id = tx.caller.id;
-  const change: LeaveChange = {
-    kind,
-    at: tx.now.toISOString(),
-    actor_id,
-    reason,
-    days_before: row.days,
-    days_after: kept.days,
-  };
-  await tx.db
-    .updateTable('leave_requests')
-    .set({...columns, changes: [...row.changes, change]})
-    .where('id', '=', row.id)
-    .execute();
-  if (row.status === 'pending') {
-    await releasePending(tx, [row.id]);
-    return;
-  }
-  const refund = {kind: 'refund', reason, actor_id} as const;
-  await addEntries(tx, entriesFor(row, row.breakdown, kept.breakdown, refund));
-  tellAbsences(tx, row.org_id);
+  kept: FullSpan | null,
+  reason: string | null,
+): Promise<LeaveRow> {
+  const after = await giveBack(tx, row, kept, {reason, actor_id: tx.caller.id});
+  const title = kept
+    ? {en: 'Leave shortened', tr: 'İzin kısaltıldı'}
+    : {en: 'Leave cancelled', tr: 'İzin iptal edildi'};
+  await auditAndNotifyOwner(tx, after, title, reason);
+  return after;
 }
 
 export async function cancelLeave(
@@ -109,16 +151,7 @@ export async function cancelLeave(
   if (!reason && !(isOwner && row.status === 'pending')) {
     throw cancellingNeedsReason();
   }
-  await giveBack(
-    tx,
-    row,
-    {status: 'cancelled'},
-    {days: 0, breakdown: []},
-    {kind: 'cancelled', reason},
-  );
-  await withdrawApproval(tx, row.org_id, row.id);
-  const title = {en: 'Leave cancelled', tr: 'İzin iptal edildi'};
-  await auditAndNotifyOwner(tx, row, title, reason);
+  await giveBackAndTell(tx, row, null, reason);
   return readRequest(tx, row.id);
 }
 
@@ -131,28 +164,8 @@ export async function shortenLeave(
   if (obstacle) {
     throw obstacle;
   }
-  const {row} = seen;
   const span = spanOf(input);
-  if (!spanContains(row, span) || spanContains(span, row)) {
-    const dates = spanPhrase(row);
-    throw brokenRule('not_shorter', {
-      en: `Choose a shorter period within ${dates.en}.`,
-      tr: `${dates.tr} içinde kalan daha kısa bir süre seçin.`,
-    });
-  }
-  const kept = countLeave(span, calendarAsCounted(row.breakdown));
-  if (kept.days === 0) {
-    throw noWorkingTime();
-  }
-  const {reason} = input;
-  await giveBack(tx, row, {...span, ...kept}, kept, {
-    kind: 'shortened',
-    reason,
-  });
-  const shortened = {...row, ...span, ...kept};
-  const summarise = await summariser(tx, row.org_id);
-  await updateSummary(tx, row.org_id, row.id, summarise(shortened));
-  const title = {en: 'Leave shortened', tr: 'İzin kısaltıldı'};
-  await auditAndNotifyOwner(tx, shortened, title, reason);
-  return readRequest(tx, row.id);
+  checkShorter(seen.row, span);
+  await giveBackAndTell(tx, seen.row, span, input.reason);
+  return readRequest(tx, input.id);
 }

@@ -1,3 +1,4 @@
+import {collectiveLeaveApi} from '../../../contract/collective-leave.ts';
 import {addMonths} from '../../../contract/dates.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
@@ -5,9 +6,10 @@ import {leaveRecordApi} from '../../../contract/leave-records.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {pageOfList, wholeList} from '../../platform/db/paging.ts';
-import {edit, read, write} from '../../platform/http/routes.ts';
+import {edit, read, staged, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {adjustBalance, allowAdvance} from './adjustments.ts';
+import {askToCancel, withdrawAsk} from './ask-to-cancel.ts';
 import {previewLeave} from './assess.ts';
 import {absencesBetween} from './away.ts';
 import {
@@ -16,10 +18,17 @@ import {
   readableMemberId,
   readLedger,
 } from './balances.ts';
+import {listCollectiveLeave} from './collective.queries.ts';
+import {
+  bookCollectiveLeave,
+  previewCollectiveLeave,
+  undoCollectiveLeave,
+} from './collective.ts';
 import {leaveAttachments, readDetail} from './detail.ts';
 import {followMembers, followOrganisation} from './follow-changes.ts';
 import {cancelLeave, shortenLeave} from './give-back.ts';
 import {payOut} from './pay-out.ts';
+import {leaveOutlooks} from './outlooks.ts';
 import {printLeaveForm} from './printed-form.ts';
 import {recountLeave} from './recount.ts';
 import {listRequests} from './requests.queries.ts';
@@ -41,6 +50,15 @@ export const leaveModule: Module = {
     write(leaveApi.create, requestLeave, {concurrent: true}),
     write(leaveApi.cancel, cancelLeave),
     write(leaveApi.shorten, shortenLeave),
+    write(leaveApi.askToCancel, askToCancel),
+    write(leaveApi.withdrawAsk, withdrawAsk),
+    read(collectiveLeaveApi.list, listCollectiveLeave),
+    staged(collectiveLeaveApi.book, (context, draft) =>
+      draft.dry_run
+        ? previewCollectiveLeave(context, draft)
+        : context.commit(tx => bookCollectiveLeave(tx, draft)),
+    ),
+    write(collectiveLeaveApi.undo, undoCollectiveLeave),
     read(leaveBalanceApi.list, async (context, input) => {
       const memberId = await readableMemberId(context, input.membership_id);
       const balances = await leaveBalances(context, memberId, input.year);
@@ -73,6 +91,7 @@ export const leaveModule: Module = {
   approvalSubjects: {
     leave: {
       lock: (tx, {requester_id}) => lockLeaveOf(tx, requester_id),
+      outlooks: leaveOutlooks,
       settled: settleLeave,
     },
   },

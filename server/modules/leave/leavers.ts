@@ -1,15 +1,12 @@
 import {addDays, yearOf} from '../../../contract/dates.ts';
-import {
-  calendarAsCounted,
-  countLeave,
-  sumDays,
-} from '../../../contract/leave-count.ts';
+import {isEmpty, chargesOf, sumDays} from '../../../contract/leave-count.ts';
+import {spanUntil} from '../../../contract/leave-spans.ts';
 import {statementOf} from '../../../contract/leave-ledger.ts';
 import type {Leaving} from '../../../contract/leaving.ts';
 import type {MemberReading, MemberWriting} from '../../platform/context.ts';
 import {found} from '../../platform/http/refusal.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
-import {updateSummary, withdrawApproval} from '../approvals/engine.ts';
+import {updateSummary} from '../approvals/engine.ts';
 import {reopenApproval} from '../approvals/reopen.ts';
 import {describe} from '../approvals/wording.ts';
 import type {LeaverPlans, LeavingMember} from '../members/leaving-hook.ts';
@@ -21,8 +18,10 @@ import {
   pendingEntries,
   releasePending,
 } from './entries.ts';
-import {giveBack} from './give-back.ts';
+import {countPart, giveBackAndTell} from './give-back.ts';
 import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
+import {loadLeaveRow} from './requests.queries.ts';
+import {followSickness} from './sickness.ts';
 import {summariser} from './summary.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
@@ -30,17 +29,16 @@ import {loadLeaveTypes} from './types.queries.ts';
 interface Saved {
   was: Pick<
     LeaveRow,
-    'id' | 'status' | 'end' | 'half' | 'days' | 'breakdown' | 'changes'
+    | 'id'
+    | 'status'
+    | 'end'
+    | 'half'
+    | 'from_noon'
+    | 'days'
+    | 'breakdown'
+    | 'changes'
   >;
   left: Pick<LeaveRow, 'status' | 'end'>;
-}
-
-function loadRow({db}: MemberReading, id: string): Promise<LeaveRow> {
-  return db
-    .selectFrom('leave_requests')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
 }
 
 async function refreshSummary(tx: MemberWriting, row: LeaveRow): Promise<void> {
@@ -55,33 +53,10 @@ async function endOn(
   end: string,
   reason: string,
 ): Promise<Saved['left']> {
-  const span = {start: row.start, end, half: null};
-  const kept =
-    row.start <= end
-      ? countLeave(span, calendarAsCounted(row.breakdown))
-      : {days: 0, breakdown: []};
-  if (kept.days === 0) {
-    await giveBack(tx, row, {status: 'cancelled'}, kept, {
-      kind: 'cancelled',
-      reason,
-    });
-    await withdrawApproval(tx, row.org_id, row.id);
-    const title = {en: 'Leave cancelled', tr: 'İzin iptal edildi'};
-    await auditAndNotifyOwner(tx, row, title, reason);
-    return {status: 'cancelled', end: row.end};
-  }
-  const shortened = {...row, ...span, ...kept};
-  await giveBack(tx, row, {...span, ...kept}, kept, {
-    kind: 'shortened',
-    reason,
-  });
-  if (row.status === 'pending') {
-    await addEntries(tx, pendingEntries(shortened));
-  }
-  await refreshSummary(tx, shortened);
-  const title = {en: 'Leave shortened', tr: 'İzin kısaltıldı'};
-  await auditAndNotifyOwner(tx, shortened, title, reason);
-  return {status: row.status, end};
+  const span = spanUntil(row, end);
+  const isKept = row.start <= end && !isEmpty(countPart(row, span));
+  const after = await giveBackAndTell(tx, row, isKept ? span : null, reason);
+  return {status: after.status, end: after.end};
 }
 
 /** The days that were taken away must pass as a new request would. */
@@ -94,7 +69,7 @@ async function stillFits(
   const start = row.status === 'cancelled' ? row.start : addDays(row.end, 1);
   const {refusal} = await assess(
     tx,
-    {...whole, start},
+    {...whole, start, from_noon: whole.from_noon && start === row.start},
     found(types.find(({id}) => id === row.leave_type_id)),
   );
   return !refusal || refusal.code === 'no_working_time';
@@ -120,15 +95,15 @@ export const leaversLeave: LeaverPlans<Saved> = {
     }));
   },
   async cancel(tx, {leaving_date}, id, reason) {
-    const row = await loadRow(tx, id);
-    const {status, end, half, days, breakdown, changes} = row;
+    const row = await loadLeaveRow(tx, id);
+    const {status, end, half, from_noon, days, breakdown, changes} = row;
     return {
-      was: {id, status, end, half, days, breakdown, changes},
+      was: {id, status, end, half, from_noon, days, breakdown, changes},
       left: await endOn(tx, row, leaving_date, reason),
     };
   },
   async restore(tx, member, {was, left}) {
-    const row = await loadRow(tx, was.id);
+    const row = await loadLeaveRow(tx, was.id);
     const whole = {...row, ...was};
     const isUntouched = row.status === left.status && row.end === left.end;
     if (!member.active || !isUntouched || !(await stillFits(tx, row, whole))) {
@@ -152,6 +127,7 @@ export const leaversLeave: LeaverPlans<Saved> = {
     }
     await refreshSummary(tx, whole);
     await reopenApproval(tx, row.id, whole.status);
+    await followSickness(tx, whole);
     const title = {en: 'Leave restored', tr: 'İzin geri yüklendi'};
     await auditAndNotifyOwner(tx, whole, title);
     return true;
@@ -176,7 +152,7 @@ export async function unusedLeave(
     .map(record => {
       const returning = later
         .filter(request => request.leave_type_id === record.type.id)
-        .flatMap(request => request.breakdown)
+        .flatMap(request => chargesOf(request.breakdown))
         .filter(({date}) => date > leaving_date && yearOf(date) === year);
       const {remaining, advance} = statementOf(
         record,

@@ -1,5 +1,6 @@
 import {inEachLanguage, type Phrase} from '../../../contract/language.ts';
-import {daysPhrase, spanPhrase} from '../../../contract/leave-count.ts';
+import {lengthPhrase} from '../../../contract/leave-count.ts';
+import {spanPhrase} from '../../../contract/leave-spans.ts';
 import {joinLines} from '../approvals/wording.ts';
 import {audit} from '../audit/audit.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
@@ -23,8 +24,7 @@ export async function auditAndNotifyOwner(
   const {id, org_id, membership_id} = row;
   const {display_name} = await loadMemberRow(tx, org_id, membership_id);
   const dates = inEachLanguage(
-    language =>
-      `${spanPhrase(row)[language]}, ${daysPhrase(row.days)[language]}`,
+    language => `${spanPhrase(row)[language]}, ${lengthPhrase(row)[language]}`,
   );
   await audit(tx, {
     area: 'leave',

@@ -7,8 +7,10 @@ import type {Language, Phrase} from '../../../contract/language.ts';
 import {
   addWorkingDays,
   daysPhrase,
-  spanPhrase,
+  lengthPhrase,
+  minutesPhrase,
 } from '../../../contract/leave-count.ts';
+import {spanPhrase} from '../../../contract/leave-spans.ts';
 import {maxLeaveLength, type LeaveDetail} from '../../../contract/leave.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {Download} from '../../platform/http/download.ts';
@@ -28,13 +30,13 @@ const signatures: Phrase[] = [
 
 async function backAtWork(
   context: MemberReading,
-  {end, half}: LeaveDetail,
+  {end, half, to_time}: LeaveDetail,
   {org_id, work_days}: MemberRow,
 ): Promise<string> {
   const horizon = addDays(end, maxLeaveLength);
   const calendarOf = await loadWorkCalendars(context, org_id, end, horizon);
   const calendar = calendarOf(work_days);
-  return half === 'morning' && calendar(end).kind === 'work'
+  return to_time || (half === 'morning' && calendar(end).kind === 'work')
     ? end
     : addWorkingDays(end, 1, calendar);
 }
@@ -46,7 +48,7 @@ async function describeSteps(
   const {items} = await listColleagues(context);
   const {language, caller} = context;
   return steps
-    .filter(({state}) => state !== 'skipped')
+    .filter(({state, round}) => round === 1 && state !== 'skipped')
     .map(({approver_id, decided_by, decision, decided_at, reason}) =>
       [
         items.find(({id}) => id === (decided_by ?? approver_id))?.display_name,
@@ -62,7 +64,10 @@ async function describeSteps(
 
 function describeBalances({balances}: LeaveDetail, language: Language): string {
   return balances
-    .map(({year, remaining}) => `${year}: ${daysPhrase(remaining)[language]}`)
+    .map(
+      ({year, remaining, unit}) =>
+        `${year}: ${(unit === 'hours' ? minutesPhrase(remaining * 60) : daysPhrase(remaining))[language]}`,
+    )
     .join('\n');
 }
 
@@ -90,7 +95,7 @@ export async function printLeaveForm(
     ],
     [{en: 'Leave type', tr: 'İzin türü'}, leave.type_names[language]],
     [{en: 'Dates', tr: 'İzin tarihleri'}, spanPhrase(leave)[language]],
-    [{en: 'Length', tr: 'İzin süresi'}, daysPhrase(leave.days)[language]],
+    [{en: 'Length', tr: 'İzin süresi'}, lengthPhrase(leave)[language]],
     [
       {en: 'Back at work', tr: 'İşe başlama tarihi'},
       dayFirst(await backAtWork(context, leave, owner)),

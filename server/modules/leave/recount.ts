@@ -5,9 +5,9 @@ import {
   calendarAsCounted,
   countLeave,
   daysPhrase,
-  spanPhrase,
   type WorkCalendar,
 } from '../../../contract/leave-count.ts';
+import {spanPhrase} from '../../../contract/leave-spans.ts';
 import {updateSummaries} from '../approvals/engine.ts';
 import type {Writing} from '../../platform/context.ts';
 import {paramsOf} from '../../platform/db/prepared.ts';
@@ -71,10 +71,10 @@ function recounted(
   today: string,
 ): LeaveRow {
   const asCounted = calendarAsCounted(row.breakdown);
-  const count = countLeave(row, date =>
+  const count = countLeave(row, (date, isWorked) =>
     row.status === 'approved' && date < today
       ? asCounted(date)
-      : calendar(date),
+      : calendar(date, isWorked),
   );
   const moved = count.breakdown.some(
     ({days}, index) => days !== row.breakdown[index]?.days,
@@ -103,6 +103,7 @@ async function storeRecounts(tx: Writing, recounts: Recount[]): Promise<void> {
       .onConflict(conflict =>
         conflict.column('id').doUpdateSet(eb => ({
           days: eb.ref('excluded.days'),
+          minutes: eb.ref('excluded.minutes'),
           breakdown: eb.ref('excluded.breakdown'),
           changes: eb.ref('excluded.changes'),
         })),

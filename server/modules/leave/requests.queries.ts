@@ -8,8 +8,14 @@ import {
   viewerOf,
   type Viewer,
 } from '../approvals/visibility.ts';
-import type {Caller, MemberReading, Reading} from '../../platform/context.ts';
+import type {
+  Caller,
+  MemberReading,
+  Reading,
+  Writing,
+} from '../../platform/context.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
+import {found} from '../../platform/http/refusal.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 
 const listedColumns = [
@@ -20,11 +26,16 @@ const listedColumns = [
   'r.start',
   'r.end',
   'r.half',
+  'r.from_noon',
+  'r.from_time',
+  'r.to_time',
   'r.days',
+  'r.minutes',
   'r.note',
   't.health',
   'r.status',
   'r.filed_by',
+  'r.collective_id',
   'r.created_at',
 ] as const;
 
@@ -79,6 +90,8 @@ export interface SeenRequest {
   row: LeaveRow;
   isOwner: boolean;
   isAdmin: boolean;
+  /** Its owner, or the manager or administrator who filed it for them. */
+  isFiler: boolean;
   /** An approver or administrator, who may cancel or shorten approved leave. */
   oversees: boolean;
 }
@@ -109,14 +122,20 @@ export async function findSeenRequest(
   const isOwner = row.membership_id === caller.id;
   const isAdmin = viewer.admin === 1;
   const oversees = isAdmin || (Boolean(isApprover) && !isOwner);
-  return {row, isOwner, isAdmin, oversees};
+  return {
+    row,
+    isOwner,
+    isAdmin,
+    isFiler: isOwner || row.filed_by === caller.id,
+    oversees,
+  };
 }
 
 const findLive = prepared(
   (db, param: Params<Record<'org_id' | 'id' | 'from' | 'to', string>>) =>
     db
       .selectFrom('leave_requests')
-      .select(['id', 'start', 'end', 'half', 'status'])
+      .selectAll()
       .where('org_id', '=', param('org_id'))
       .where('membership_id', '=', param('id'))
       .where('start', '<=', param('to'))
@@ -130,6 +149,58 @@ export function liveRequestsOf(
   {org_id, id}: {org_id: string; id: string},
   from: string,
   to: string,
-): Promise<Pick<LeaveRow, 'id' | 'start' | 'end' | 'half' | 'status'>[]> {
+): Promise<LeaveRow[]> {
   return findLive(db, {org_id, id, from, to});
+}
+
+const findRow = prepared((db, param: Params<{id: string}>) =>
+  db.selectFrom('leave_requests').selectAll().where('id', '=', param('id')),
+);
+
+/** It does not check who is asking. */
+export async function loadLeaveRow(
+  {db}: Reading,
+  id: string,
+): Promise<LeaveRow> {
+  return found((await findRow(db, {id}))[0]);
+}
+
+const setStatus = prepared(
+  (db, param: Params<Pick<LeaveRow, 'id' | 'status'>>) =>
+    db
+      .updateTable('leave_requests')
+      .set({status: param('status')})
+      .where('id', '=', param('id'))
+      .returningAll(),
+);
+
+export async function writeStatus(
+  {db}: Writing,
+  id: string,
+  status: LeaveRow['status'],
+): Promise<LeaveRow> {
+  return found((await setStatus(db, {id, status}))[0]);
+}
+
+export async function writeLeaveRow(
+  {db}: Writing,
+  {id, ...columns}: LeaveRow,
+): Promise<void> {
+  await db
+    .updateTable('leave_requests')
+    .set(columns)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** For up to a page of requests. It does not check who is asking. */
+export function loadLeaveRows(
+  {db}: Reading,
+  ids: string[],
+): Promise<LeaveRow[]> {
+  return db
+    .selectFrom('leave_requests')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
 }

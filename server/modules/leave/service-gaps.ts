@@ -1,7 +1,7 @@
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {Page} from '../../../contract/fields.ts';
 import type {Phrase} from '../../../contract/language.ts';
-import {spanPhrase} from '../../../contract/leave-count.ts';
+import {spanPhrase} from '../../../contract/leave-spans.ts';
 import type {
   EnteredGap,
   leaveRecordApi,

@@ -6,10 +6,20 @@ import {loadLeaveTypes} from './types.queries.ts';
 
 /** The line that approvers see. */
 export function summaryOf(
-  {start, end, half, days}: LeaveRow,
+  row: LeaveRow,
   type: LeaveTypeRow,
-): Summary {
-  return {type: 'leave', leave_type_name: type.names, start, end, half, days};
+): Extract<Summary, {type: 'leave'}> {
+  const {start, end, half, from_noon, from_time, to_time, days, minutes} = row;
+  return {
+    type: 'leave',
+    leave_type_name: type.names,
+    start,
+    end,
+    half,
+    days,
+    ...(from_noon && {from_noon}),
+    ...(from_time && {from_time, to_time, minutes}),
+  };
 }
 
 /** Loads an organisation's types once, to summarise any of its requests. */

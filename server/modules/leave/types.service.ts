@@ -123,6 +123,7 @@ export async function createType(
   const blank = newType(tx.caller.org_id, {
     names: fields.names,
     limit: fields.limit,
+    unit: fields.unit,
   });
   return saveType(tx, undefined, changedType(blank, fields, thisYear(tx)));
 }

@@ -77,6 +77,7 @@ export function newMemberRow(
     earlier_spells: [],
     birth_date: null,
     work_days: null,
+    days_vary: false,
     active: true,
     created_at: now.toISOString(),
   };
@@ -103,6 +104,7 @@ export function presentMember(row: MemberRow): Member {
     earlier_spells: row.earlier_spells,
     birth_date: row.birth_date,
     work_days: row.work_days,
+    days_vary: row.days_vary,
     active: row.active,
     joined: row.user_id !== null,
   };

@@ -1,5 +1,5 @@
 import {monthBounds} from '../../../contract/dates.ts';
-import {sumDays} from '../../../contract/leave-count.ts';
+import {halvesTaken, sumDays} from '../../../contract/leave-count.ts';
 import type {MonthOverview} from '../../../contract/month-end.ts';
 import type {OvertimeEntry} from '../../../contract/overtime.ts';
 import type {MemberReading} from '../../platform/context.ts';
@@ -44,22 +44,34 @@ async function leaveIn(
     .selectFrom('leave_requests as r')
     .innerJoin('memberships as m', 'm.id', 'r.membership_id')
     .select([...whose, 'r.leave_type_id', 'r.start', 'r.end', 'r.status'])
-    .select(['r.days', 'r.half', 'r.breakdown'])
+    .select([
+      'r.days',
+      'r.half',
+      'r.from_noon',
+      'r.from_time',
+      'r.covered_by',
+      'r.breakdown',
+    ])
     .where('r.org_id', '=', caller.org_id)
     .where('r.status', 'in', standing)
     .where(touches(paramsOf(periodOf(start, end))))
     .orderBy('m.sort_name')
     .orderBy('r.start')
     .execute();
-  return rows.map(({breakdown, half, ...row}) => {
-    const dates = breakdown.filter(day => day.date.startsWith(period));
-    const endsOnHalf = half !== null && row.end <= end;
-    return {
-      ...row,
-      days_in_month: sumDays(dates),
-      calendar_days_in_month: dates.length - (endsOnHalf ? 0.5 : 0),
-    };
-  });
+  return rows.map(
+    ({breakdown, half, from_noon, from_time, covered_by, ...row}) => {
+      const dates = breakdown.filter(day => day.date.startsWith(period));
+      const span = {...row, half, from_noon, covered_by};
+      const taken = from_time
+        ? []
+        : dates.flatMap(({date}) => halvesTaken(span, date));
+      return {
+        ...row,
+        days_in_month: sumDays(dates),
+        calendar_days_in_month: taken.length / 2,
+      };
+    },
+  );
 }
 
 function overtimeIn(

@@ -34,6 +34,7 @@ import privacyNotice from './32-privacy-notice.ts';
 import uploadAllowance from './33-upload-allowance.ts';
 import taskWork from './34-task-work.ts';
 import workDates from './35-work-dates.ts';
+import leaveRequests from './36-leave-requests.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -75,4 +76,5 @@ export const migrations: Record<string, Migration> = {
   '33-upload-allowance': uploadAllowance,
   '34-task-work': taskWork,
   '35-work-dates': workDates,
+  '36-leave-requests': leaveRequests,
 };

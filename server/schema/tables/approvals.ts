@@ -11,7 +11,7 @@ import type {
 } from '../../../contract/approvals.ts';
 import type {Substitution} from '../../../contract/substitutions.ts';
 
-/** One round of asking. Leave, overtime and vehicles only ever have one. */
+/** One round of asking. Overtime and vehicles have one. Later rounds of leave ask to change it. */
 export interface RequestRow {
   id: string;
   org_id: string;

@@ -1,10 +1,12 @@
 import type {RequestStatus} from '../../../contract/approvals.ts';
+import type {CollectiveLeave} from '../../../contract/collective-leave.ts';
 import type {Holiday} from '../../../contract/holidays.ts';
 import type {
   LedgerLine,
   recordedKinds,
 } from '../../../contract/leave-balances.ts';
-import type {CountedDay, LeaveSpan} from '../../../contract/leave-count.ts';
+import type {CountedDay} from '../../../contract/leave-count.ts';
+import type {FullSpan, LeaveSpan} from '../../../contract/leave-spans.ts';
 import type {KeptGrant} from '../../../contract/leave-ledger.ts';
 import type {EnteredGap} from '../../../contract/leave-records.ts';
 import type {DatedTerms, LeaveType} from '../../../contract/leave-types.ts';
@@ -28,12 +30,16 @@ export interface LeaveTypeRow extends Pick<
   terms: DatedTerms[];
 }
 
-export interface LeaveRow extends LeaveSpan {
+export interface LeaveRow extends FullSpan {
   id: string;
   org_id: string;
   membership_id: string;
   leave_type_id: string;
   days: number;
+  minutes: number;
+  worked_dates: string[] | null;
+  covered_by: LeaveSpan[];
+  collective_id: string | null;
   /** Each date as it was counted, which later calendars do not rewrite. */
   breakdown: CountedDay[];
   note: string;
@@ -69,6 +75,7 @@ export interface LeaveTables {
   leave_types: LeaveTypeRow;
   leave_requests: LeaveRow;
   leave_entries: EntryRow;
+  collective_leaves: Omit<CollectiveLeave, 'type_names'> & {org_id: string};
   service_gaps: ServiceGapRow;
   kept_grants: KeptGrantRow;
   /** Organisations whose administrators have yet to accept or decline the default terms. */

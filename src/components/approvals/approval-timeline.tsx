@@ -108,13 +108,18 @@ interface Props {
 export function ApprovalTimeline({steps, requestedAt}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const isRecorded = steps[0]?.round !== 1;
   return (
     <View role="list" aria-label={t('approvals.timeline.title')}>
       {requestedAt ? (
         <Stop
           tone="info"
           icon="send-outline"
-          title={t('approvals.timeline.requested')}
+          title={t(
+            isRecorded
+              ? 'approvals.timeline.recorded'
+              : 'approvals.timeline.requested',
+          )}
           caption={format.dateTime(requestedAt)}
           isLast={steps.length === 0}
         />
@@ -125,7 +130,11 @@ export function ApprovalTimeline({steps, requestedAt}: Props): ReactNode {
             <Stop
               tone="info"
               icon="replay"
-              title={t('approvals.timeline.sentAgain')}
+              title={t(
+                step.subject_type === 'leave'
+                  ? 'approvals.timeline.changeAsked'
+                  : 'approvals.timeline.sentAgain',
+              )}
               caption={t('approvals.timeline.round', {round: step.round})}
               isLast={false}
             />

@@ -12,6 +12,7 @@ import {Icon} from '../icon';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
 import {useFormat} from '../../hooks/use-format';
+import {LeaveOutlookLine} from './leave-outlook';
 import {useDecide} from './use-decide';
 import {useSummaryText} from './use-summary-text';
 
@@ -89,6 +90,9 @@ export function PendingApprovalRow({
             <Text variant="bodyMedium">{what}</Text>
             {when && !compact ? <Text variant="bodyMedium">{when}</Text> : null}
             {caption.length > 0 ? <Muted>{caption.join(' · ')}</Muted> : null}
+            {approval.outlook && (
+              <LeaveOutlookLine outlook={approval.outlook} />
+            )}
           </View>
           {selection ? (
             <Icon source={box} size={24} color={colors.primary} />

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../contract/approvals.ts';
 import {useLanguage} from '../../context/language';
+import {useChangeText} from '../leave/use-change-text';
+import {useLengthText} from '../leave/use-length-text';
 import {useSpanText} from '../leave/use-span-text';
 import {useFormat} from '../../hooks/use-format';
 
@@ -14,12 +16,20 @@ export function useSummaryText(): (summary: Summary) => SummaryText {
   const format = useFormat();
   const language = useLanguage();
   const spanText = useSpanText();
+  const lengthText = useLengthText();
+  const changeText = useChangeText();
   const {t} = useTranslation();
   return summary => {
     switch (summary.type) {
       case 'leave':
         return {
-          what: `${summary.leave_type_name[language]} · ${format.days(summary.days)}`,
+          what: [
+            summary.change && changeText(summary.change),
+            summary.leave_type_name[language],
+            lengthText(summary),
+          ]
+            .filter(Boolean)
+            .join(' · '),
           when: spanText(summary),
         };
       case 'overtime':

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {LeaveType} from '../../../contract/leave-types.ts';
 import type {LeavePreview} from '../../../contract/leave.ts';
 import {layout} from '../../styles';
 import {Card} from '../card';
@@ -8,11 +9,20 @@ import {Notice} from '../notice';
 import {Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
 import {DayByDay} from './day-by-day';
+import {EventExcessNotice} from './event-excess-notice';
+import {useAmountText} from './use-amount-text';
+
+interface Props {
+  preview: LeavePreview;
+  unit: LeaveType['unit'];
+}
 
 /** What a request would cost, and what would be left. */
-export function CostCard({preview}: {preview: LeavePreview}): ReactNode {
+export function CostCard({preview, unit}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const amount = useAmountText();
+  const inDays = unit === 'days';
   const {days, breakdown, charges, years_without_holidays, problem} = preview;
   // A year can have two parts, before and after leave is granted. The later one
   // has the final balance.
@@ -21,13 +31,22 @@ export function CostCard({preview}: {preview: LeavePreview}): ReactNode {
   );
   return (
     <Card
-      title={t('leave.count.title')}
+      title={t(inDays ? 'leave.count.title' : 'leave.length')}
       right={
         <Text variant="titleLarge" aria-live="polite">
-          {format.days(days)}
+          {inDays ? format.days(days) : format.minutes(preview.minutes)}
         </Text>
       }>
-      <DayByDay breakdown={breakdown} />
+      {inDays && <DayByDay breakdown={breakdown} />}
+      {preview.days_returned > 0 && (
+        <Notice
+          tone="info"
+          text={t('leave.count.returned', {
+            days: format.days(preview.days_returned),
+          })}
+        />
+      )}
+      <EventExcessNotice excess={problem ? null : preview.event_excess} />
       {problem
         ? null
         : yearEnds.map(charge => (
@@ -36,7 +55,7 @@ export function CostCard({preview}: {preview: LeavePreview}): ReactNode {
                 {t('leave.count.leftAfter', {year: charge.year})}
               </Text>
               <Text variant="titleMedium">
-                {format.days(charge.left - charge.days)}
+                {amount(charge.left - charge.days, unit)}
               </Text>
             </View>
           ))}

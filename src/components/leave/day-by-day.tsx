@@ -38,7 +38,7 @@ function Day({day}: {day: CountedDay}): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={`${format.longDate(day.date)}, ${t(`leave.count.${day.kind}`)}: ${format.days(day.days)}`}
+      aria-label={`${format.longDate(day.date)}, ${t(`leave.count.${day.covered ? 'covered' : day.kind}`)}: ${format.days(day.days)}`}
       style={[styles.cell, styles.day, {backgroundColor}]}>
       <Text variant="titleSmall" style={{color}}>
         {Number(day.date.slice(8))}
@@ -92,6 +92,9 @@ export function DayByDay({breakdown}: {breakdown: CountedDay[]}): ReactNode {
         </View>
       ))}
       <Holidays breakdown={shown.flat()} />
+      {breakdown.some(day => day.covered) && (
+        <Muted>{t('leave.count.coveredHint')}</Muted>
+      )}
       {shown.length < weeks.length ? (
         <Button onPress={() => setShowsAll(true)}>{t('common.seeAll')}</Button>
       ) : null}

@@ -5,7 +5,7 @@ import {useWrite} from '../../store/api';
 import {useMembership} from '../../store/session';
 import {Button} from '../button';
 import {ReasonDialog} from '../reason-dialog';
-import {Muted} from '../text';
+import {AskToCancel} from './ask-to-cancel';
 import {ShortenDialog} from './shorten-dialog';
 
 /** Cancelling with a reason and shortening, as far as the reader may. */
@@ -20,7 +20,7 @@ export function LeaveActions({leave}: {leave: LeaveDetail}): ReactNode {
     return null;
   }
   if (isMine && status === 'approved' && !may_cancel) {
-    return <Muted>{t('leave.cancel.askApprover')}</Muted>;
+    return <AskToCancel leave={leave} />;
   }
   return (
     <>

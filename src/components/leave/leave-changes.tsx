@@ -25,7 +25,14 @@ export function LeaveChanges({changes}: {changes: LeaveChange[]}): ReactNode {
             })}
           </Text>
           <Muted>
-            {`${nameOf(change.actor_id) || t('leave.changes.calendar')} · ${format.dateTime(change.at)}`}
+            {[
+              change.kind === 'recounted'
+                ? t('leave.changes.calendar')
+                : nameOf(change.actor_id),
+              format.dateTime(change.at),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Muted>
           {change.reason ? (
             <Text variant="bodyMedium">{change.reason}</Text>

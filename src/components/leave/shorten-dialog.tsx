@@ -15,12 +15,13 @@ interface Props {
 export function ShortenDialog({leave, onDismiss}: Props): ReactNode {
   const {t} = useTranslation();
   const [shorten] = useWrite(leaveApi.shorten);
-  const {id, start, end, half} = leave;
+  const {id, start, end, half, from_noon} = leave;
   const form = useEndpointForm(leaveApi.shorten, {
     id,
     start,
     end,
     half,
+    from_noon,
     reason: '',
   });
   return (

@@ -2,9 +2,9 @@ import {useEffect, useRef, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {halves, type LeaveSpan} from '../../../contract/leave-count.ts';
+import {halves, type LeaveSpan} from '../../../contract/leave-spans.ts';
 import {space} from '../../styles';
-import {Chips, DateField, SwitchRow} from '../form';
+import {Chips, DateField, SwitchField, SwitchRow, TimeField} from '../form';
 
 /** The dates and the half day, inside a `FormProvider`. */
 export function SpanFields(): ReactNode {
@@ -27,6 +27,17 @@ export function SpanFields(): ReactNode {
     }
   }, [start, getValues, setValue]);
 
+  // A single date's afternoon becomes a range that starts at noon.
+  const isSingle = start === end;
+  useEffect(() => {
+    if (isSingle) {
+      setValue('from_noon', false);
+    } else if (getValues('half') === 'afternoon') {
+      setValue('from_noon', true);
+      setValue('half', null);
+    }
+  }, [isSingle, getValues, setValue]);
+
   return (
     <>
       <View style={styles.dates}>
@@ -40,7 +51,7 @@ export function SpanFields(): ReactNode {
           </View>
         ))}
       </View>
-      {start === end ? (
+      {isSingle ? (
         <Chips
           label={t('leave.part.label')}
           value={half ?? 'whole'}
@@ -51,12 +62,43 @@ export function SpanFields(): ReactNode {
           }))}
         />
       ) : (
-        <SwitchRow
-          label={t('leave.part.untilNoon')}
-          value={half !== null}
-          onChange={isHalf => choose(isHalf ? 'morning' : null)}
-        />
+        <>
+          <SwitchField
+            control={control}
+            name="from_noon"
+            label={t('leave.part.fromNoon')}
+          />
+          <SwitchRow
+            label={t('leave.part.untilNoon')}
+            value={half !== null}
+            onChange={isHalf => choose(isHalf ? 'morning' : null)}
+          />
+        </>
       )}
+    </>
+  );
+}
+
+/** One date and two times, inside a `FormProvider`. */
+export function HourFields(): ReactNode {
+  const {t} = useTranslation();
+  const {control, setValue} = useFormContext<LeaveSpan>();
+  const start = useWatch({control, name: 'start'});
+  useEffect(() => setValue('end', start), [start, setValue]);
+  return (
+    <>
+      <DateField control={control} name="start" label={t('leave.date')} />
+      <View style={styles.dates}>
+        {(['from_time', 'to_time'] as const).map(name => (
+          <View key={name} style={styles.time}>
+            <TimeField
+              control={control}
+              name={name}
+              label={t(`leave.${name}`)}
+            />
+          </View>
+        ))}
+      </View>
     </>
   );
 }
@@ -64,4 +106,5 @@ export function SpanFields(): ReactNode {
 const styles = StyleSheet.create({
   dates: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
   date: {flexGrow: 1, flexBasis: 160},
+  time: {flexGrow: 1, flexBasis: 120},
 });

@@ -11,7 +11,11 @@ export function usePreview(
   schema: z.ZodType<Draft>,
   typed: Partial<Draft>,
 ): LeavePreview | undefined {
-  const {data: draft} = schema.safeParse({...typed, note: undefined});
+  const {data: draft} = schema.safeParse({
+    ...typed,
+    note: undefined,
+    address: undefined,
+  });
   const {data, loading} = useRead(leaveApi.preview, draft ?? skip);
   const [last, setLast] = useState(data);
   if (data && data !== last) {

@@ -13,6 +13,7 @@ import {
   DateField,
   Form,
   MemberField,
+  SwitchField,
   TextField,
   useEndpointForm,
 } from '../form';
@@ -45,6 +46,7 @@ function startingValues(person?: Member): NewMember {
     hire_date: person?.hire_date ?? null,
     birth_date: person?.birth_date ?? null,
     work_days: person?.work_days ?? [],
+    days_vary: person?.days_vary ?? false,
   };
 }
 
@@ -152,6 +154,12 @@ export function PersonForm({person, onSubmit}: Props): ReactNode {
           value,
           label: format.weekday(value),
         }))}
+      />
+      <SwitchField
+        control={control}
+        name="days_vary"
+        label={t('peopleAdmin.person.daysVary')}
+        hint={t('peopleAdmin.person.daysVaryHint')}
       />
       <TextField
         control={control}

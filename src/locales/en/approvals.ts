@@ -40,6 +40,8 @@ export const approvals = {
   timeline: {
     title: 'Approval chain',
     requested: 'Requested',
+    recorded: 'Recorded as approved',
+    changeAsked: 'Request to cancel or shorten leave',
     step: 'Step {{order}}: {{state}}',
     pending: 'waiting',
     approved: 'approved',
@@ -51,6 +53,13 @@ export const approvals = {
     nobodyElse: 'Nobody else in the organisation could decide.',
     sentAgain: 'Sent for approval again',
     round: 'Round {{round}}',
+  },
+  outlook: {
+    left: '{{amount}} left afterwards',
+    away_one: '{{count}} of the team away',
+    away_other: '{{count}} of the team away',
+    nobodyAway: 'Nobody else away',
+    excess: '{{days}} within a month; the limit is {{limit}}',
   },
   facts: {
     due: 'Due',

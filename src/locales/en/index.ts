@@ -3,6 +3,7 @@ export {announcements} from './announcements';
 export {approvals} from './approvals';
 export {approvalsAdmin} from './approvals-admin';
 export {assistant} from './assistant';
+export {collectiveLeave} from './collective-leave';
 export {common} from './common';
 export {departments} from './departments';
 export {files} from './files';

@@ -2,7 +2,7 @@ export const leaveAdmin = {
   screens: {
     AdminLeaveRequests: {
       title: 'Leave requests',
-      help: 'Every leave request in the organisation. Open one to cancel or shorten it, add a document or print its form.\n\nA request that you file for someone is checked against their balance and follows the usual approval chain.',
+      help: 'Every leave request in the organisation. Open one to cancel or shorten it, add a document or print its form.\n\nA request that you file for someone is checked against their balance and follows the usual approval chain, unless you record it as approved.',
     },
     AdminLeaveBalances: {
       title: 'Leave balances',

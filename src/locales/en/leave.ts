@@ -6,11 +6,11 @@ export const leave = {
     },
     LeaveForm: {
       title: 'Request leave',
-      help: 'Choose the first and the last day of your leave. The count appears day by day: days off and holidays cost nothing, and a half-day holiday costs half a day.\n\nOn a single date you can take just the morning or the afternoon. On several dates the last one can end at noon.\n\nPast dates are allowed, and one request can cover up to 366 calendar days. Sending needs a connection.',
+      help: 'Choose the first and the last day of your leave. The count appears day by day: days off and holidays cost nothing, and a half-day holiday costs half a day.\n\nOn a single date you can take just the morning or the afternoon. Several dates can begin and end at noon. For a few hours, choose a type in hours.\n\nIf you fall sick during annual leave, just request sick leave for those dates. Once it is approved, the annual days come back.\n\nPast dates are allowed, and one request can cover up to 366 calendar days. Sending needs a connection.',
     },
     LeaveDetail: {
       title: 'Leave request',
-      help: 'The approval chain shows who has decided and who is next. You can withdraw your own request while it waits.\n\nOnce it is approved, an approver or HR can cancel or shorten it, and the days return to the balance. The printer button gives a form to sign.',
+      help: 'The approval chain shows who has decided and who is next. You can withdraw your own request while it waits.\n\nOnce it is approved, you can ask to cancel or shorten it, and your approver decides. An approver or HR can also do so directly. The days return to the balance. The printer button gives a form to sign.',
     },
     LeaveLedger: {
       title: 'Balance',
@@ -22,19 +22,46 @@ export const leave = {
     },
     TeamCalendar: {
       title: 'Team calendar',
-      help: 'A dot marks each person who is away; an amber one is a request that still waits. Tap a day to see who, and tap it again for the whole month.\n\nYour team is your manager, those who report to them and those who report to you. Colleagues see only your approved dates, never the type of leave or your note.\n\nThe button at the top adds your own leave and due tasks to a calendar app.',
+      help: 'Each row is someone who is away, and the number under a date says how many are. An amber bar is a request that still waits, and a thin one is leave of a few hours. Under Everyone you can narrow it to a department or a site.\n\nYour team is your manager, those who report to them and those who report to you. Colleagues see only your approved dates, never the type of leave or your note.\n\nThe button at the top adds your own leave and due tasks to a calendar app.',
     },
   },
   request: 'Request leave',
   empty: 'No leave requests yet',
   emptyHint: 'You will see what a request costs before you send it.',
   coming: 'Coming up',
-  earlier: 'Earlier',
+  earlier: 'Past and closed',
+  reportSick: 'Report sick',
   person: 'Person',
   type: 'Leave type',
   start: 'First day',
   end: 'Last day',
+  date: 'Date',
+  from_time: 'From',
+  to_time: 'To',
   dates: 'Dates',
+  collectiveBy: 'Collective leave, booked by',
+  eventExcess:
+    'With other leave of this type within 30 days, this makes {{days}}. One event gives at most {{limit}}.',
+  workedDates: {
+    label: 'Which of these would have been working days?',
+    ticked: 'Ticked as working days',
+  },
+  record: {
+    label: 'Record as approved',
+    hint: 'It skips the approval chain, as for leave agreed on paper.',
+    submit: 'Record leave',
+  },
+  ask: {
+    cancel: 'Ask to cancel',
+    shorten: 'Ask to shorten',
+    message:
+      'Your leave stands until your approver agrees. The days then return to your balance.',
+    newEnd: 'New last day',
+    send: 'Send',
+    keep: 'Keep the leave as it is',
+    toCancel: 'Asks to cancel',
+    toShorten: 'Asks to end on {{date}}',
+  },
   length: 'Length',
   note: 'Note',
   address: 'Address on leave',
@@ -50,6 +77,7 @@ export const leave = {
   span: {
     morning: '{{dates}}, morning',
     afternoon: '{{dates}}, afternoon',
+    fromNoon: '{{dates}}, first day from noon',
     untilNoon: '{{dates}}, last day until noon',
   },
   part: {
@@ -57,11 +85,13 @@ export const leave = {
     whole: 'Whole day',
     morning: 'Morning',
     afternoon: 'Afternoon',
+    fromNoon: 'Half day: the first day begins at noon',
     untilNoon: 'Half day: the last day ends at noon',
   },
   limit: {
     yearly: '{{days}} a year',
     per_event: 'At most {{days}} per event',
+    per_day: 'At most {{days}} a day',
     unlimited: 'No limit',
   },
   balance: {
@@ -82,6 +112,10 @@ export const leave = {
     rest: 'day off',
     holiday: 'holiday',
     half_holiday: 'half-day holiday',
+    covered: 'covered by other leave',
+    coveredHint: 'Days that other leave covers are not charged.',
+    returned:
+      'Once this is approved, {{days}} of annual leave return to the balance.',
     fromOne: 'from 13:00',
     leftAfter: 'Left afterwards, {{year}}',
     noHolidays:
@@ -118,14 +152,15 @@ export const leave = {
     cancelled: 'Cancelled',
     shortened: 'Shortened from {{before}} to {{after}}',
     recounted: 'Counted again: {{before}} became {{after}}',
+    covered: 'Other leave covers some days: {{before}} became {{after}}',
+    uncovered:
+      'Other leave no longer covers some days: {{before}} became {{after}}',
     calendar: 'A holiday or the work week changed',
   },
   cancel: {
     title: 'Cancel leave',
     message: 'The days return to the balance, and the person is told why.',
     confirm: 'Cancel leave',
-    askApprover:
-      'To cancel or shorten approved leave, ask your approver or HR.',
   },
   shorten: {
     title: 'Shorten leave',
@@ -136,7 +171,10 @@ export const leave = {
     open: 'Team calendar',
     team: 'My team',
     organisation: 'Everyone',
-    wholeMonth: 'Away this month',
+    today: 'Go to today',
+    awayCount: 'People away',
+    previous: {week: 'Previous week', month: 'Previous month'},
+    next: {week: 'Next week', month: 'Next month'},
     away_one: '{{count}} person away',
     away_other: '{{count}} people away',
     nobody: 'Nobody is away',

@@ -100,6 +100,9 @@ export const peopleAdmin = {
     hireDate: 'Hire date',
     birthDate: 'Birth date',
     workDays: 'Own work days',
+    daysVary: 'Working days vary',
+    daysVaryHint:
+      'For shift work: they tick their working days on each request for leave.',
     workDaysHint: 'Choose none to follow the organisation’s week.',
     phone: 'Phone',
     email: 'Contact e-mail',

@@ -42,6 +42,8 @@ export const approvals: typeof english = {
   timeline: {
     title: 'Onay zinciri',
     requested: 'Talep edildi',
+    recorded: 'Onaylanmış olarak kaydedildi',
+    changeAsked: 'İzin iptali ya da kısaltma talebi',
     step: '{{order}}. adım: {{state}}',
     pending: 'bekliyor',
     approved: 'onaylandı',
@@ -53,6 +55,13 @@ export const approvals: typeof english = {
     nobodyElse: 'Kurumda karar verebilecek başka kimse yoktu.',
     sentAgain: 'Yeniden onaya gönderildi',
     round: '{{round}}. gönderim',
+  },
+  outlook: {
+    left: 'Kalan {{amount}}',
+    away_one: 'Ekipten {{count}} kişi izinli',
+    away_other: 'Ekipten {{count}} kişi izinli',
+    nobodyAway: 'Ekipte başka izinli yok',
+    excess: 'Bir ay içinde {{days}}; sınır {{limit}}',
   },
   facts: {
     due: 'Son tarih',

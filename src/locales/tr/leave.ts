@@ -8,11 +8,11 @@ export const leave: typeof english = {
     },
     LeaveForm: {
       title: 'İzin talep et',
-      help: 'İzninizin ilk ve son gününü seçin. Süre gün gün hesaplanır: hafta tatili ve resmî tatiller izinden düşülmez, arife gibi yarım günler yarım gün sayılır.\n\nTek günlük izinde yalnızca öğleden önceyi ya da öğleden sonrayı seçebilirsiniz. Birkaç günlük izinde son gün öğlen bitebilir.\n\nGeçmiş tarihli talep girilebilir; bir talep en fazla 366 takvim gününü kapsar. Göndermek için bağlantı gerekir.',
+      help: 'İzninizin ilk ve son gününü seçin. Süre gün gün hesaplanır: hafta tatili ve resmî tatiller izinden düşülmez, arife gibi yarım günler yarım gün sayılır.\n\nTek günlük izinde yalnızca öğleden önceyi ya da öğleden sonrayı seçebilirsiniz. Birkaç günlük izin öğlen başlayıp öğlen bitebilir. Birkaç saat için saatlik bir tür seçin.\n\nYıllık izindeyken hastalanırsanız o günler için hastalık izni talep etmeniz yeterlidir. Onaylanınca yıllık izin günleriniz iade edilir.\n\nGeçmiş tarihli talep girilebilir; bir talep en fazla 366 takvim gününü kapsar. Göndermek için bağlantı gerekir.',
     },
     LeaveDetail: {
       title: 'İzin talebi',
-      help: 'Onay zinciri kimin karar verdiğini ve sıranın kimde olduğunu gösterir. Talebinizi onay beklerken geri çekebilirsiniz.\n\nOnaylanmış izni onaylayan yönetici ya da İK iptal edebilir veya kısaltabilir; günler bakiyeye iade edilir. Yazıcı düğmesi imzalanacak izin formunu açar.',
+      help: 'Onay zinciri kimin karar verdiğini ve sıranın kimde olduğunu gösterir. Talebinizi onay beklerken geri çekebilirsiniz.\n\nOnaylanmış izninizin iptalini ya da kısaltılmasını talep edebilirsiniz; kararı onaylayan yöneticiniz verir. Yönetici ya da İK bunu doğrudan da yapabilir. Günler bakiyeye iade edilir. Yazıcı düğmesi imzalanacak izin formunu açar.',
     },
     LeaveLedger: {
       title: 'İzin dökümü',
@@ -24,19 +24,46 @@ export const leave: typeof english = {
     },
     TeamCalendar: {
       title: 'Ekip takvimi',
-      help: 'Her nokta izinli bir kişiyi, sarı nokta onay bekleyen bir talebi gösterir. Kimlerin izinli olduğunu görmek için güne, tüm aya dönmek için aynı güne yeniden dokunun.\n\nEkibiniz; yöneticiniz, ona bağlı çalışanlar ve size bağlı çalışanlardır. Çalışma arkadaşlarınız yalnızca onaylanmış izin tarihlerinizi görür; izin türünü ve açıklamanızı göremez.\n\nÜstteki düğme, izinlerinizi ve tarihli görevlerinizi takvim uygulamanıza ekler.',
+      help: 'Her satır izinli bir kişiyi, tarihin altındaki sayı o gün kaç kişinin izinli olduğunu gösterir. Sarı çubuk onay bekleyen talebi, ince çubuk saatlik izni belirtir. Tüm kurum sekmesinde departmana ya da işyerine göre filtreleyebilirsiniz.\n\nEkibiniz; yöneticiniz, ona bağlı çalışanlar ve size bağlı çalışanlardır. Çalışma arkadaşlarınız yalnızca onaylanmış izin tarihlerinizi görür; izin türünü ve açıklamanızı göremez.\n\nÜstteki düğme, izinlerinizi ve tarihli görevlerinizi takvim uygulamanıza ekler.',
     },
   },
   request: 'İzin talep et',
   empty: 'Henüz izin talebi yok',
   emptyHint: 'Göndermeden önce bakiyenizden kaç gün düşeceğini görürsünüz.',
   coming: 'Yaklaşanlar',
-  earlier: 'Öncekiler',
+  earlier: 'Geçmiş ve kapananlar',
+  reportSick: 'Hastalık bildir',
   person: 'Çalışan',
   type: 'İzin türü',
   start: 'İlk gün',
   end: 'Son gün',
+  date: 'Tarih',
+  from_time: 'Başlangıç',
+  to_time: 'Bitiş',
   dates: 'Tarihler',
+  collectiveBy: 'Toplu izin, kaydeden',
+  eventExcess:
+    '30 gün içindeki aynı tür izinlerle birlikte toplam {{days}} oluyor. Bir olay için en fazla {{limit}} verilir.',
+  workedDates: {
+    label: 'İzin olmasaydı hangi günler çalışılacaktı?',
+    ticked: 'Çalışma günü olarak işaretlenenler',
+  },
+  record: {
+    label: 'Onaylanmış olarak kaydet',
+    hint: 'Onay zincirine gitmez; örneğin kâğıt üzerinde onaylanmış izinler için.',
+    submit: 'İzni kaydet',
+  },
+  ask: {
+    cancel: 'İptal talep et',
+    shorten: 'Kısaltma talep et',
+    message:
+      'Yöneticiniz onaylayana kadar izniniz geçerlidir. Onaylanınca günler bakiyenize iade edilir.',
+    newEnd: 'Yeni son gün',
+    send: 'Gönder',
+    keep: 'Vazgeç, izin aynen kalsın',
+    toCancel: 'İptal talebi',
+    toShorten: 'Kısaltma talebi (son gün {{date}})',
+  },
   length: 'Süre',
   note: 'Açıklama',
   address: 'İzindeki adres',
@@ -53,6 +80,7 @@ export const leave: typeof english = {
   span: {
     morning: '{{dates}}, öğleden önce',
     afternoon: '{{dates}}, öğleden sonra',
+    fromNoon: '{{dates}}, ilk gün öğleden itibaren',
     untilNoon: '{{dates}}, son gün öğlene kadar',
   },
   part: {
@@ -60,11 +88,13 @@ export const leave: typeof english = {
     whole: 'Tam gün',
     morning: 'Öğleden önce',
     afternoon: 'Öğleden sonra',
+    fromNoon: 'Yarım gün: ilk gün öğlen başlar',
     untilNoon: 'Yarım gün: son gün öğlen biter',
   },
   limit: {
     yearly: 'Yılda {{days}}',
     per_event: 'Her seferinde en fazla {{days}}',
+    per_day: 'Günde en fazla {{days}}',
     unlimited: 'Sınırsız',
   },
   balance: {
@@ -85,6 +115,9 @@ export const leave: typeof english = {
     rest: 'hafta tatili',
     holiday: 'resmî tatil',
     half_holiday: 'yarım gün tatil',
+    covered: 'başka bir izne sayıldı',
+    coveredHint: 'Başka bir izne sayılan günler bakiyeden düşülmez.',
+    returned: 'Onaylanınca {{days}} yıllık izin bakiyeye iade edilir.',
     fromOne: '13:00’ten itibaren',
     leftAfter: 'İzin sonrası kalan ({{year}})',
     noHolidays:
@@ -121,14 +154,16 @@ export const leave: typeof english = {
     cancelled: 'İptal edildi',
     shortened: 'Kısaltıldı: önce {{before}}, şimdi {{after}}',
     recounted: 'Yeniden hesaplandı: önce {{before}}, şimdi {{after}}',
+    covered:
+      'Bazı günler başka bir izne sayıldı: önce {{before}}, şimdi {{after}}',
+    uncovered:
+      'Bazı günler artık başka bir izne sayılmıyor: önce {{before}}, şimdi {{after}}',
     calendar: 'Tatil günleri ya da çalışma haftası değişti',
   },
   cancel: {
     title: 'İzni iptal et',
     message: 'Günler bakiyeye iade edilir ve gerekçe çalışana bildirilir.',
     confirm: 'İzni iptal et',
-    askApprover:
-      'Onaylanmış izni iptal ettirmek ya da kısaltmak için onaylayan yöneticinize veya İK’ya başvurun.',
   },
   shorten: {
     title: 'İzni kısalt',
@@ -140,7 +175,10 @@ export const leave: typeof english = {
     open: 'Ekip takvimi',
     team: 'Ekibim',
     organisation: 'Tüm kurum',
-    wholeMonth: 'Bu ay izinli olanlar',
+    today: 'Bugüne git',
+    awayCount: 'İzinli sayısı',
+    previous: {week: 'Önceki hafta', month: 'Önceki ay'},
+    next: {week: 'Sonraki hafta', month: 'Sonraki ay'},
     away_one: '{{count}} kişi izinli',
     away_other: '{{count}} kişi izinli',
     nobody: 'İzinli kimse yok',

@@ -98,6 +98,9 @@ export const peopleAdmin: typeof english = {
     hireDate: 'İşe giriş tarihi',
     birthDate: 'Doğum tarihi',
     workDays: 'Kişiye özel çalışma günleri',
+    daysVary: 'Çalışma günleri değişken',
+    daysVaryHint:
+      'Vardiyalı çalışanlar için: her izin talebinde çalışacakları günleri işaretlerler.',
     workDaysHint: 'Boş bırakırsanız kurumun çalışma haftası geçerlidir.',
     phone: 'Telefon',
     email: 'İletişim e-postası',

@@ -1,6 +1,10 @@
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {approvalApi, type Approval} from '../../../contract/approvals.ts';
+import {
+  approvalApi,
+  changeIn,
+  type Approval,
+} from '../../../contract/approvals.ts';
 import {ApprovalTimeline} from '../../components/approvals/approval-timeline';
 import {DecisionBar} from '../../components/approvals/decision-bar';
 import {RequestStatusChip} from '../../components/approvals/request-status-chip';
@@ -76,7 +80,11 @@ export default function ApprovalDetail({id}: {id: string}): ReactNode {
                   ? t('leaving.leaverName', {name: approval.requester_name})
                   : approval.requester_name
               }
-              subtitle={t(`approvals.types.${approval.subject_type}`)}
+              subtitle={t(
+                changeIn(approval.summary)
+                  ? 'approvals.timeline.changeAsked'
+                  : `approvals.types.${approval.subject_type}`,
+              )}
               right={<RequestStatusChip status={approval.status} />}>
               <SubjectFacts approval={approval} />
             </Card>

@@ -5,14 +5,16 @@ import {
   requestStatus,
   type RequestStatus,
 } from '../../../contract/approvals.ts';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import {leaveApi, type LeaveRequest} from '../../../contract/leave.ts';
 import {RequestStatusChip} from '../../components/approvals/request-status-chip';
 import {MemberSelect, Select} from '../../components/form';
 import {PagedTable} from '../../components/leave-admin/paged-table';
+import {useLengthText} from '../../components/leave/use-length-text';
 import {useSpanText} from '../../components/leave/use-span-text';
 import {Screen} from '../../components/screen';
 import type {Column} from '../../components/table';
-import {useFormat} from '../../hooks/use-format';
+import {WorkplaceBar} from '../../components/workplace/workplace-filter';
 import {useLanguage} from '../../context/language';
 import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
@@ -21,7 +23,7 @@ import {layout} from '../../styles';
 
 function useColumns(): Column<LeaveRequest>[] {
   const {t} = useTranslation();
-  const format = useFormat();
+  const lengthText = useLengthText();
   const language = useLanguage();
   const spanText = useSpanText();
   const {nameOf} = useDirectory();
@@ -41,7 +43,7 @@ function useColumns(): Column<LeaveRequest>[] {
       title: t('leave.length'),
       width: 90,
       numeric: true,
-      cell: leave => format.days(leave.days),
+      cell: lengthText,
     },
     {
       title: t('leaveAdmin.requests.status'),
@@ -57,7 +59,9 @@ export default function AdminLeaveRequests(): ReactNode {
   const go = useGo();
   const [person, setPerson] = useState<string | null>(null);
   const [status, setStatus] = useState<RequestStatus | null>(null);
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
   const read = useReadPages(leaveApi.list, {
+    ...workplace,
     membership_id: person ?? undefined,
     status: status ?? undefined,
   });
@@ -65,6 +69,7 @@ export default function AdminLeaveRequests(): ReactNode {
     <Screen
       wide
       read={read}
+      top={<WorkplaceBar value={workplace} onChange={setWorkplace} />}
       fab={{
         icon: 'plus',
         label: t('leaveAdmin.requests.file'),

@@ -1,3 +1,4 @@
+import {collectiveLeaveApi} from '../../../contract/collective-leave.ts';
 import {holidayApi} from '../../../contract/holidays.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
@@ -10,6 +11,17 @@ export const leaveAdminRoutes = {
     load: () => import('./requests'),
     access: ['admin'],
     menu: {group: 'admin', icon: 'calendar-check-outline', order: 30},
+  }),
+  CollectiveLeave: screen({
+    path: 'admin/collective-leave',
+    load: () => import('./collective-list'),
+    access: collectiveLeaveApi.list.access,
+    menu: {group: 'admin', icon: 'account-multiple-minus-outline', order: 32},
+  }),
+  CollectiveLeaveForm: screen({
+    path: 'admin/collective-leave/new',
+    load: () => import('./collective-form'),
+    access: collectiveLeaveApi.book.access,
   }),
   AdminLeaveBalances: screen({
     path: 'admin/leave-balances',

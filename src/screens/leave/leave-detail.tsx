@@ -41,9 +41,11 @@ export default function LeaveDetail({id}: {id: string}): ReactNode {
             more={
               <>
                 <LeaveChanges changes={leave.changes} />
-                <Card title={t('leave.count.title')}>
-                  <DayByDay breakdown={leave.breakdown} />
-                </Card>
+                {leave.from_time ? null : (
+                  <Card title={t('leave.count.title')}>
+                    <DayByDay breakdown={leave.breakdown} />
+                  </Card>
+                )}
                 <Card title={t('leave.document.title')}>
                   <LeaveDocuments leave={leave} />
                 </Card>

@@ -7,6 +7,7 @@ import {
   useRequestScope,
 } from '../../components/approvals/request-list';
 import {BalanceCard} from '../../components/leave/balance-card';
+import {useLengthText} from '../../components/leave/use-length-text';
 import {useSpanText} from '../../components/leave/use-span-text';
 import {List} from '../../components/list';
 import {Screen} from '../../components/screen';
@@ -15,12 +16,14 @@ import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
 import {useGo} from '../../navigation/go';
 import {useRead, useReadPages} from '../../store/api';
+import {useViewer} from '../../store/session';
 
 function LeaveCard({leave}: {leave: LeaveRequest}): ReactNode {
   const go = useGo();
   const format = useFormat();
   const language = useLanguage();
   const spanText = useSpanText();
+  const lengthText = useLengthText();
   return (
     <RequestCard
       request={leave}
@@ -28,7 +31,7 @@ function LeaveCard({leave}: {leave: LeaveRequest}): ReactNode {
       subtitle={format.ago(leave.created_at)}
       onPress={() => go.to('LeaveDetail', {id: leave.id})}>
       <Text variant="bodyMedium" numberOfLines={2}>
-        {[leave.type_names[language], format.days(leave.days), leave.note]
+        {[leave.type_names[language], lengthText(leave), leave.note]
           .filter(Boolean)
           .join(' · ')}
       </Text>
@@ -43,8 +46,16 @@ export default function LeaveList(): ReactNode {
   const {filters, tabs} = useRequestScope();
   const balances = useRead(leaveBalanceApi.list, {});
   const requests = useReadPages(leaveApi.list, filters);
-  const whenIs = ({end}: LeaveRequest): string =>
-    t(end >= today ? 'leave.coming' : 'leave.earlier');
+  const leadsAnyone = useViewer().leadsAnyone();
+  const isComing = ({end, status}: LeaveRequest): boolean =>
+    end >= today && (status === 'pending' || status === 'approved');
+  const whenIs = (leave: LeaveRequest): string =>
+    t(isComing(leave) ? 'leave.coming' : 'leave.earlier');
+  // The server lists the latest first, but what comes next matters most.
+  const ownInOrder = [
+    ...requests.items.filter(isComing).reverse(),
+    ...requests.items.filter(leave => !isComing(leave)),
+  ];
   const refresh = async (): Promise<void> => {
     await Promise.all([balances.refresh(), requests.refresh()]);
   };
@@ -53,6 +64,11 @@ export default function LeaveList(): ReactNode {
       scroll={false}
       top={tabs}
       actions={[
+        leadsAnyone && {
+          icon: 'medical-bag',
+          label: t('leave.reportSick'),
+          onPress: () => go.to('LeaveForm', {by: 'manager'}),
+        },
         {
           icon: 'calendar-account-outline',
           label: t('leave.calendar.open'),
@@ -65,7 +81,7 @@ export default function LeaveList(): ReactNode {
         onPress: () => go.to('LeaveForm'),
       }}>
       <List
-        items={requests.items}
+        items={filters.membership_id ? ownInOrder : requests.items}
         read={{...requests, refresh}}
         keyOf={leave => leave.id}
         renderItem={leave => <LeaveCard leave={leave} />}
