@@ -42,6 +42,17 @@ export function averageScore(given: Scores): number | null {
   return all.length > 0 ? Math.round((sum / all.length) * 10) / 10 : null;
 }
 
+const statistics = z.object({
+  /** How many organisations the totals cover. */
+  organisations: z.number(),
+  done: z.number(),
+  open: z.number(),
+  /** Among the open ones. */
+  overdue: z.number(),
+});
+
+export type TaskStatistics = z.output<typeof statistics>;
+
 export const evaluationApi = resource({
   path: '/evaluations',
   name: 'evaluations',
@@ -51,20 +62,46 @@ export const evaluationApi = resource({
     subject_id: id,
     kind: z.enum(evaluationKinds).default('task'),
     period: requiredText(60),
+    /** The dates that its task figures cover. See `datesCovered`. */
+    period_start: date.nullable().default(null),
+    period_end: date.nullable().default(null),
     scores: scores.default({}),
     comment: text(5000).default(''),
   },
   later: {status: z.enum(['draft', 'submitted']).default('draft')},
-  shown: {evaluator_id: id},
+  shown: {
+    evaluator_id: id,
+    /** The task figures as they stood when it was submitted. */
+    statistics: statistics.nullable(),
+  },
   labels: {
     subject_id: {en: 'Person', tr: 'Değerlendirilen'},
     kind: {en: 'Kind', tr: 'Tür'},
+    period_start: {en: 'Tasks due from', tr: 'Dönem başlangıcı'},
+    period_end: {en: 'Tasks due until', tr: 'Dönem bitişi'},
     scores: {en: 'Scores', tr: 'Puanlar'},
     comment: {en: 'Comment', tr: 'Görüş'},
   },
 });
 
 export type Evaluation = ItemOf<typeof evaluationApi>;
+
+/** Its own dates; else the year that its period is, such as "2026"; else all time. */
+export function datesCovered({
+  period,
+  period_start,
+  period_end,
+}: Pick<Evaluation, 'period' | 'period_start' | 'period_end'>): {
+  from?: string;
+  to?: string;
+} {
+  const valid = (...dates: (string | null)[]): string | undefined =>
+    dates.map(each => date.safeParse(each).data).find(Boolean);
+  return {
+    from: valid(period_start, `${period}-01-01`),
+    to: valid(period_end, `${period}-12-31`),
+  };
+}
 
 export const goalApi = resource({
   path: '/goals',
@@ -95,17 +132,6 @@ export const jobAnalysisApi = resource({
   },
 });
 
-const statistics = z.object({
-  /** How many organisations the totals cover. */
-  organisations: z.number(),
-  done: z.number(),
-  open: z.number(),
-  /** Among the open ones. */
-  overdue: z.number(),
-});
-
-export type TaskStatistics = z.output<typeof statistics>;
-
 export const statisticsApi = {
   get: endpoint({
     method: 'GET',
@@ -113,7 +139,8 @@ export const statisticsApi = {
     summary:
       "Totals of a person's tasks: my own across my organisations, or this organisation's for someone I may evaluate",
     access: 'member',
-    input: byId,
+    /** A task lies in a period by its due date or, with none, its creation. */
+    input: byId.extend({from: date.optional(), to: date.optional()}),
     reply: statistics,
     topics: ['tasks'],
   }),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {endpoint} from './endpoint.ts';
 import {fieldLabels} from './field-labels.ts';
 import {byId, date, id, nothing, requiredText, saying, text} from './fields.ts';
-import {resource, storedInstant, type ItemOf} from './resources.ts';
+import {resource, storedInstant, whenFilter, type ItemOf} from './resources.ts';
 
 const kind = z.enum(['event', 'campaign', 'gallery', 'menu']);
 
@@ -22,7 +22,7 @@ export const portalItemApi = resource({
     /** The first picture among its attachments. */
     cover_id: id.nullable(),
   },
-  filters: {kind: kind.optional(), day: date.optional()},
+  filters: {kind: kind.optional(), day: date.optional(), ...whenFilter},
   labels: {
     kind: {en: 'Kind', tr: 'Tür'},
     body: fieldLabels.description,

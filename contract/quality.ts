@@ -41,6 +41,16 @@ export const revisionApi = {
     reply: nothing,
     topics: ['quality'],
   }),
+  withdraw: endpoint({
+    method: 'DELETE',
+    path: '/quality/revisions/:id',
+    summary:
+      'Withdraw the current revision, so that the one before it holds again',
+    access: ['quality'],
+    input: byId,
+    reply: nothing,
+    topics: ['quality'],
+  }),
   pdf: endpoint({
     method: 'GET',
     path: '/quality/revisions/:id/pdf',

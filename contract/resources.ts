@@ -41,6 +41,9 @@ export type Status = keyof typeof statusNames;
 /** A field's schema also describes replies, so its result needs a type. */
 export const storedInstant = instant.pipe(z.string());
 
+/** Upcoming is what has not ended before today, soonest first. Past is the rest, latest first. */
+export const whenFilter = {when: z.enum(['upcoming', 'past']).optional()};
+
 const entry = z.object({
   id,
   created_at: z.string(),

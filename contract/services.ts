@@ -1,6 +1,21 @@
 import * as z from 'zod';
-import {date, id, requiredText, text} from './fields.ts';
-import {resource, storedInstant} from './resources.ts';
+import {endpoint} from './endpoint.ts';
+import {
+  byId,
+  commaList,
+  date,
+  id,
+  instant,
+  nothing,
+  requiredText,
+  text,
+} from './fields.ts';
+import {
+  resource,
+  storedInstant,
+  whenFilter,
+  type ValuesOf,
+} from './resources.ts';
 
 const described = {
   title: requiredText(200),
@@ -8,6 +23,8 @@ const described = {
 };
 
 export const gatheringStatuses = ['planned', 'completed', 'cancelled'] as const;
+
+export const maxParticipants = 500;
 
 /** Trainings and meetings differ only in who arranges and who sees them. */
 const gathering = {
@@ -17,10 +34,11 @@ const gathering = {
     starts_at: storedInstant,
     ends_at: storedInstant.nullable().default(null),
     location: text(200).default(''),
-    assignee_ids: z.array(id).max(500).default([]),
+    assignee_ids: z.array(id).max(maxParticipants).default([]),
   },
   later: {status: z.enum(gatheringStatuses).default('planned')},
   shown: {organiser_id: id},
+  filters: whenFilter,
   labels: {
     starts_at: {en: 'Start', tr: 'Başlangıç'},
     ends_at: {en: 'End', tr: 'Bitiş'},
@@ -42,6 +60,56 @@ export const meetingApi = resource({
   name: 'meetings',
   writers: 'member',
 });
+
+export function isAhead(
+  {status, starts_at, ends_at}: ValuesOf<typeof meetingApi>,
+  now: Date,
+): boolean {
+  return status === 'planned' && (ends_at ?? starts_at) > now.toISOString();
+}
+
+const attendance = {
+  method: 'POST',
+  access: 'member',
+  input: byId,
+  reply: nothing,
+  topics: ['services'],
+} as const;
+
+export const gatheringActions = {
+  join: endpoint({
+    ...attendance,
+    path: '/services/trainings/:id/join',
+    summary: 'Join a training that is still ahead',
+  }),
+  leave: endpoint({
+    ...attendance,
+    path: '/services/trainings/:id/leave',
+    summary: 'Leave a training that is still ahead',
+  }),
+  decline: endpoint({
+    ...attendance,
+    path: '/services/meetings/:id/decline',
+    summary: 'Decline a meeting, and leave its participants',
+  }),
+  clashes: endpoint({
+    method: 'GET',
+    path: '/services/clashes',
+    summary:
+      'Whether a place or people are already booked for a meeting or training then',
+    access: 'member',
+    input: z.object({
+      starts_at: instant,
+      ends_at: instant.optional(),
+      location: text(200).default(''),
+      assignee_ids: commaList(id).default([]),
+      /** The meeting or training that is being changed. */
+      except: id.optional(),
+    }),
+    reply: z.object({place_taken: z.boolean(), busy_ids: z.array(id)}),
+    topics: ['services'],
+  }),
+};
 
 export const requestStatuses = [
   'open',

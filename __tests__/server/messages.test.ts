@@ -86,7 +86,7 @@ test('messages keep their order, and a repeated id is stored and announced once'
   );
   assert.deepEqual(await bodiesOf(manager, employee), bodies);
   assert.deepEqual(await manager.call(messageApi.unread), {count: 20});
-  assert.equal((await manager.call(notificationApi.list)).items.length, 20);
+  assert.equal((await manager.call(notificationApi.list)).items.length, 1);
   await manager.refused(409, messageApi.send, {
     ...sends[0],
     threadId: employee.id,

@@ -23,6 +23,7 @@ import {ScreenHost} from './screen-host';
 import {SideRail} from './tab-bars';
 import {TabScreens} from './tab-screens';
 import {useOpenRoutes} from './use-open-routes';
+import {useMessagesKeptCurrent} from '../store/messages';
 
 // The tabs' screens are in the stack too, so that a deeper screen can push one.
 const screens = routes.map(declared => (
@@ -34,6 +35,7 @@ const screens = routes.map(declared => (
 /** Work that goes on whichever screen is in front. */
 function BackgroundWork(): ReactNode {
   useTasksInBackground();
+  useMessagesKeptCurrent();
   useNotificationWork();
   useDueReminders();
   return null;

@@ -84,6 +84,28 @@ resource('meeting', '/services/meetings', {
   fields: gathering,
 });
 
+add({
+  records: {},
+  examples: {
+    'POST /services/trainings/:id/join': {
+      who: members,
+      input: {id: fresh('training')},
+    },
+    'POST /services/trainings/:id/leave': {
+      who: members,
+      input: {id: fresh('training')},
+    },
+    'POST /services/meetings/:id/decline': {
+      who: ['owner', 'colleague'],
+      input: {id: fresh('meeting')},
+    },
+    'GET /services/clashes': {
+      who: members,
+      input: {starts_at: atHour(10), location: 'Hall'},
+    },
+  },
+});
+
 const handlers = [...ownerAndAdmin, 'colleague'];
 
 resource('service request', '/services/requests', {
@@ -141,7 +163,7 @@ resource('draft evaluation', '/evaluations', {
   editors: ['manager'],
   fields: {
     subject_id: person('owner'),
-    period: '2027',
+    period: unique('Period '),
     scores,
     comment: secret,
   },
@@ -202,6 +224,17 @@ add({
       who: quality,
       input: {id: the('document')},
       files: [pdf],
+    },
+    'DELETE /quality/revisions/:id': {
+      who: quality,
+      input: {
+        id: async ({office}) =>
+          (
+            await office.run('GET /quality/documents/:id', {
+              changes: {id: (await office.make('document')).id},
+            })
+          ).revisions[0].id,
+      },
     },
     'GET /quality/revisions/:id/pdf': {
       who: members,

@@ -17,6 +17,7 @@ import {presentMember} from './member-rows.ts';
 import {notAnActiveMember} from './member-rules.ts';
 import {worksIn} from './workplace.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
+import {searchedDigits} from '../../../contract/phone.ts';
 
 const findMember = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
@@ -127,6 +128,17 @@ export async function listColleagues({
   return wholeList(await findColleagues(db, caller));
 }
 
+function hasShownPhone(query = ''): RawBuilder<SqlBool> {
+  const digits = searchedDigits(query);
+  const bare = [...' ()-.'].reduce(
+    (text, mark) => sql`replace(${text}, ${sql.lit(mark)}, '')`,
+    sql`phone`,
+  );
+  return digits
+    ? sql`(not phone_hidden and ${bare} like ${`%${digits}%`})`
+    : sql`false`;
+}
+
 export function listContacts(
   {db, caller}: MemberReading,
   input: ParsedInputOf<typeof memberApi.addressBook>,
@@ -141,7 +153,9 @@ export function listContacts(
     .where('org_id', '=', caller.org_id)
     .where('active', '=', true)
     .where(worksIn('memberships', input))
-    .where(holdsWords('search_text', input.q));
+    .where(eb =>
+      eb.or([holdsWords('search_text', input.q), hasShownPhone(input.q)]),
+    );
   return paged(query, input, ['sort_name', 'id']);
 }
 

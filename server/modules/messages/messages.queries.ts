@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Page, Paging} from '../../../contract/fields.ts';
 import type {Conversation} from '../../../contract/messages.ts';
 import type {MemberReading, Reading} from '../../platform/context.ts';
@@ -128,3 +129,13 @@ export function listConversations(
     .where('membership_id', '=', caller.id);
   return paged(query, paging, ['last_at', 'peer_id'], 'desc');
 }
+
+export const forgetThreadNotice = prepared(
+  (db, param: Params<{recipient_id: string; sender_id: string}>) =>
+    db
+      .deleteFrom('notifications')
+      // Spelled as in the partial index, so that both engines use it.
+      .where('type', '=', sql.lit('message'))
+      .where('membership_id', '=', param('recipient_id'))
+      .where('subject_id', '=', param('sender_id')),
+);

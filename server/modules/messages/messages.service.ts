@@ -26,6 +26,7 @@ import {
   findMessage,
   findMessagesBefore,
   findSide,
+  forgetThreadNotice,
   insertMessage,
   pairOf,
   readUpTo,
@@ -105,7 +106,7 @@ async function storeMessage(
   return row;
 }
 
-async function announce(
+async function tellOfMessage(
   tx: MemberWriting,
   row: MessageRow,
   files: Map<string, Attachment[]>,
@@ -116,6 +117,7 @@ async function announce(
   }
   tell(tx, recipient_id, 'unread:count', await countUnread(tx, recipient_id));
   const preview = previewOf(row.body);
+  await forgetThreadNotice(tx.db, row);
   await notify(tx, [recipient_id], {
     org_id,
     type: 'message',
@@ -143,7 +145,7 @@ export async function sendMessage(
   const row = earlier ?? (await storeMessage(tx, {id, ...input}));
   const files = await filesOf(tx, caller.org_id, [row]);
   if (!earlier) {
-    await announce(tx, row, files);
+    await tellOfMessage(tx, row, files);
   }
   return present(row, caller.id, files);
 }

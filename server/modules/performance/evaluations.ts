@@ -1,10 +1,18 @@
-import {criteria, evaluationApi} from '../../../contract/performance.ts';
+import {
+  criteria,
+  datesCovered,
+  evaluationApi,
+} from '../../../contract/performance.ts';
 import type {Tables} from '../../platform/db/tables.ts';
-import {forbidden, invalidField} from '../../platform/http/refusal.ts';
+import {clash, forbidden, invalidField} from '../../platform/http/refusal.ts';
 import {notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';
 import {openFirst} from '../resources/rules.ts';
 import {callerMayEvaluate} from './evaluators.ts';
+import {endsAfterStart} from '../../../contract/fields.ts';
+import {fold} from '../../../contract/text.ts';
+import type {Reading} from '../../platform/context.ts';
+import {taskStatistics} from './statistics.ts';
 
 type EvaluationRow = Tables['evaluations'];
 
@@ -31,19 +39,55 @@ function checkScores({kind, scores, status}: EvaluationRow): void {
   }
 }
 
+function checkPeriod({period_start, period_end}: EvaluationRow): void {
+  if (period_start && period_end && period_end < period_start) {
+    throw invalidField('period_end', endsAfterStart.params.phrase);
+  }
+}
+
+async function checkNotSubmitted(
+  {db}: Reading,
+  {org_id, evaluator_id, subject_id, kind, period}: EvaluationRow,
+): Promise<void> {
+  const submitted = await db
+    .selectFrom('evaluations')
+    .select('period')
+    .where(eb =>
+      eb.and({org_id, evaluator_id, subject_id, kind, status: 'submitted'}),
+    )
+    .execute();
+  if (submitted.some(other => fold(other.period) === fold(period))) {
+    const phrase = {
+      en: 'You have already submitted this evaluation of this person for this period.',
+      tr: 'Bu kişinin bu döneme ait değerlendirmesini zaten gönderdiniz.',
+    };
+    throw clash('already_submitted', phrase, 'period');
+  }
+}
+
 export const evaluations = serveResource(evaluationApi, 'evaluations', {
   sortKey: row => openFirst(row, row.status === 'draft'),
   viewers: row =>
     row.status === 'draft'
       ? [row.evaluator_id]
       : [row.evaluator_id, row.subject_id, 'admin'],
-  initial: tx => ({evaluator_id: tx.caller.id}),
+  initial: tx => ({evaluator_id: tx.caller.id, statistics: null}),
   members: ['subject_id'],
   rights(caller, row) {
     const edit = row.evaluator_id === caller.id;
     return {edit, remove: edit && row.status === 'draft'};
   },
   fixed: (_, row) => (row.status === 'draft' ? undefined : {reason: isFinal}),
+  async follows(tx, {after}) {
+    return after.status === 'submitted' && after.subject_id !== tx.caller.id
+      ? {
+          statistics: await taskStatistics(tx, {
+            id: after.subject_id,
+            ...datesCovered(after),
+          }),
+        }
+      : {};
+  },
   async check(tx, {after}) {
     if (!(await callerMayEvaluate(tx, after.subject_id))) {
       throw forbidden({
@@ -51,7 +95,11 @@ export const evaluations = serveResource(evaluationApi, 'evaluations', {
         tr: 'Bir çalışanı yalnızca yöneticisi ya da kurum yöneticisi değerlendirebilir.',
       });
     }
+    checkPeriod(after);
     checkScores(after);
+    if (after.status === 'submitted') {
+      await checkNotSubmitted(tx, after);
+    }
   },
   async saved(tx, {after}) {
     if (after.status === 'submitted') {

@@ -1,7 +1,11 @@
 import {sql} from 'kysely';
 import {dateIn} from '../../../contract/dates.ts';
-import type {TaskStatistics} from '../../../contract/performance.ts';
-import {startOfDate} from '../../../contract/tasks-dates.ts';
+import type {ParsedInputOf} from '../../../contract/endpoint.ts';
+import type {
+  statisticsApi,
+  TaskStatistics,
+} from '../../../contract/performance.ts';
+import {endOfDate, startOfDate} from '../../../contract/tasks-dates.ts';
 import {openStatuses, workingStatuses} from '../../../contract/tasks.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {forbidden} from '../../platform/http/refusal.ts';
@@ -29,9 +33,11 @@ async function coveredMemberships(
   return [{id, time_zone: caller.time_zone}];
 }
 
+const dated = sql<string>`(select coalesce(due_at, created_at) from tasks where id = task_id)`;
+
 export async function taskStatistics(
   context: MemberReading,
-  {id}: {id: string},
+  {id, from, to}: ParsedInputOf<typeof statisticsApi.get>,
 ): Promise<TaskStatistics> {
   const covered = await coveredMemberships(context, id);
   const totals = {organisations: covered.length, done: 0, open: 0, overdue: 0};
@@ -46,6 +52,12 @@ export async function taskStatistics(
       ])
       .where('member_id', '=', memberId)
       .where('tie', 'in', scopeRelations.mine)
+      .$if(from !== undefined, rows =>
+        rows.where(dated, '>=', startOfDate(from ?? '', time_zone)),
+      )
+      .$if(to !== undefined, rows =>
+        rows.where(dated, '<=', endOfDate(to ?? '', time_zone)),
+      )
       .groupBy('status')
       .execute();
     for (const {status, total, past} of groups) {

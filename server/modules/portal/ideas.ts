@@ -1,6 +1,6 @@
 import {ideaApi} from '../../../contract/portal.ts';
 import type {Tables} from '../../platform/db/tables.ts';
-import {answerTitle, notifierFor} from '../resources/notices.ts';
+import {answerTitle, idsWithRole, notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';
 import {isAdministrator, openFirst} from '../resources/rules.ts';
 
@@ -22,6 +22,13 @@ export const ideas = serveResource(ideaApi, 'ideas', {
     };
   },
   async saved(tx, revision) {
+    if (!revision.before) {
+      const name = tx.caller.display_name;
+      await tell(tx, revision.after, await idsWithRole(tx, 'admin'), {
+        en: `${name} sent an idea`,
+        tr: `${name} bir öneri gönderdi`,
+      });
+    }
     const title = answerTitle({en: 'Your idea', tr: 'Öneriniz'}, revision);
     if (title) {
       await tell(tx, revision.after, [revision.after.author_id], title);

@@ -7,6 +7,7 @@ import {serveResource} from '../resources/resource-service.ts';
 
 export const portalItems = serveResource(portalItemApi, 'portal_items', {
   sortKey: row => row.starts_at ?? row.published_at,
+  endsAt: sql.ref('sort_key'),
   initial: tx => ({published_at: tx.now.toISOString()}),
   where({caller}, {kind, day}) {
     const zone = caller.time_zone;

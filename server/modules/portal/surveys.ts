@@ -14,9 +14,13 @@ import type {
 import type {Tables} from '../../platform/db/tables.ts';
 import {clash, invalidField} from '../../platform/http/refusal.ts';
 import {serveResource} from '../resources/resource-service.ts';
+import {tellMembers} from '../../platform/realtime/realtime.ts';
+import {idsWithRole, notifierFor} from '../resources/notices.ts';
 
 type SurveyRow = Tables['surveys'];
 type Ballot = ParsedInputOf<typeof surveyActions.answer>;
+
+const tell = notifierFor<SurveyRow>('survey', row => row.title);
 
 const hasClosed = {en: 'This survey has closed.', tr: 'Bu anket kapandı.'};
 
@@ -58,6 +62,14 @@ export const surveys = serveResource(surveyApi, 'surveys', {
       throw invalidField('closes_at', {
         en: 'Choose a time in the future.',
         tr: 'İleri bir zaman seçin.',
+      });
+    }
+  },
+  async saved(tx, {before, after}) {
+    if (!before) {
+      await tell(tx, after, await idsWithRole(tx, 'employee'), {
+        en: 'A new survey',
+        tr: 'Yeni anket',
       });
     }
   },
@@ -129,12 +141,13 @@ export async function answerSurvey(
         Number(answers[index] === choice),
     ),
   );
-  // Telling everyone of each answer would make a whole factory fetch again.
+  // Only administrators are told, or each answer would make a whole factory fetch again.
   await tx.db
     .updateTable('surveys')
     .set({tally, response_count: before.response_count + 1})
     .where('id', '=', id)
     .execute();
+  tellMembers(tx, await idsWithRole(tx, 'admin'), {topics: ['portal']});
   return {};
 }
 

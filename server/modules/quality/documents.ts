@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import type {SelectQueryBuilder} from 'kysely';
 import {qualityDocumentApi} from '../../../contract/quality.ts';
 import {fold} from '../../../contract/text.ts';
@@ -20,6 +21,7 @@ import {
   keepFiles,
   storeFile,
 } from '../../platform/storage/stored-files.ts';
+import {hasPdfEnding} from '../../platform/pdf-ending.ts';
 
 type Joined = Tables & {
   r: Tables['quality_revisions'];
@@ -142,8 +144,40 @@ export async function uploadRevision(
       tr: 'Revizyon, PDF dosyası olmalı.',
     });
   }
+  if (!hasPdfEnding(await readFile(path))) {
+    throw invalidField('file', {
+      en: 'This PDF is cut short and cannot be read. Save or download it again.',
+      tr: 'Bu PDF eksik kaydedilmiş ve okunamıyor. Yeniden kaydedin ya da indirin.',
+    });
+  }
   const pdfPath = await storeFile(context.services, path);
   return context.commit(tx => publishRevision(tx, input, pdfPath));
+}
+
+export async function withdrawRevision(
+  tx: MemberWriting,
+  {id}: {id: string},
+): Promise<Record<string, never>> {
+  const {document_id, revision, pdf_path} = found(
+    await seenRevisions(tx)
+      .select(['r.document_id', 'r.revision', 'r.pdf_path'])
+      .where('r.id', '=', id)
+      .executeTakeFirst(),
+  );
+  const before = await documents.load(tx, document_id);
+  if (revision !== before.revision) {
+    throw clash('not_current', {
+      en: 'Only the current revision can be withdrawn.',
+      tr: 'Yalnızca güncel revizyon geri çekilebilir.',
+    });
+  }
+  await tx.db.deleteFrom('quality_revisions').where('id', '=', id).execute();
+  await discardFiles(tx, [pdf_path]);
+  await documents.store(tx, {
+    before,
+    after: {...before, revision: revision - 1},
+  });
+  return {};
 }
 
 export async function openRevision(

@@ -1,9 +1,14 @@
 import {revisionApi} from '../../../contract/quality.ts';
-import {read, staged} from '../../platform/http/routes.ts';
+import {read, staged, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {correctiveActions} from './actions.ts';
 import {qualityAudits} from './audits.ts';
-import {documents, openRevision, uploadRevision} from './documents.ts';
+import {
+  documents,
+  openRevision,
+  uploadRevision,
+  withdrawRevision,
+} from './documents.ts';
 import {rebuildResources} from '../resources/resources.queries.ts';
 import {leaversActions} from './leavers.ts';
 
@@ -11,6 +16,7 @@ export const qualityModule: Module = {
   routes: [
     ...documents.routes,
     staged(revisionApi.add, uploadRevision),
+    write(revisionApi.withdraw, withdrawRevision),
     read(revisionApi.pdf, openRevision),
     ...correctiveActions.routes,
     ...qualityAudits.routes,

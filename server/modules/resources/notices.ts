@@ -7,6 +7,8 @@ import type {Revision} from '../../platform/module.ts';
 import {notify} from '../notifications/notify.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
 import type {Stored} from '../../schema/tables/resources.ts';
+import type {Role} from '../../../contract/roles.ts';
+import {activeMembersWithRole} from '../members/members.queries.ts';
 
 type Notifier<Row> = (
   tx: MemberWriting,
@@ -72,4 +74,12 @@ export function answerTitle(
   return after.response && after.response !== before?.response
     ? {en: `${noun.en}: New reply`, tr: `${noun.tr}: Yeni yanıt`}
     : undefined;
+}
+
+export async function idsWithRole(
+  tx: MemberWriting,
+  role: Role,
+): Promise<string[]> {
+  const members = await activeMembersWithRole(tx, tx.caller.org_id, role);
+  return members.map(member => member.id);
 }

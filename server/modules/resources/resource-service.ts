@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {sql, type SqlBool} from 'kysely';
 import type {Page, Paging} from '../../../contract/fields.ts';
 import {
   fileAccess,
@@ -36,6 +37,8 @@ import {
 import type {Stored} from '../../schema/tables/resources.ts';
 import {rightsOver, type Rights} from './rights.ts';
 import type {Rules} from './rules.ts';
+import {startOfDate} from '../../../contract/tasks-dates.ts';
+import {todayOf} from '../../platform/today.ts';
 
 function valueOf(row: object | undefined, name: string): unknown {
   return row && Reflect.get(row, name);
@@ -118,9 +121,12 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     if (fixed && changed.some(name => isAmong(fixed.fields, name))) {
       throw clash('fixed', fixed.reason);
     }
-    return changed.length > 0
-      ? this.save(tx, {before, after: {...before, ...changes}})
-      : this.show(tx, before);
+    if (changed.length === 0) {
+      return this.show(tx, before);
+    }
+    const after = {...before, ...changes};
+    const following = await this.rules.follows?.(tx, {before, after});
+    return this.save(tx, {before, after: {...after, ...following}});
   }
 
   /** Writes a row without checking it, for a resource's own further routes. */
@@ -136,8 +142,19 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     context: MemberReading,
     input: Paging & T['filters'],
   ): Promise<Page<T['item']>> {
-    const filter = this.rules.where?.(context, input);
-    const page = await pageOfSeenRows(context, this.rules, input, filter);
+    const {where, endsAt, ascending} = this.rules;
+    const when = endsAt && valueOf(input, 'when');
+    const today = startOfDate(todayOf(context), context.caller.time_zone);
+    const page = await pageOfSeenRows(
+      context,
+      {...this.rules, ascending: when === 'upcoming' || ascending},
+      input,
+      [
+        where?.(context, input),
+        when === 'upcoming' && sql<SqlBool>`${endsAt} >= ${today}`,
+        when === 'past' && sql<SqlBool>`${endsAt} < ${today}`,
+      ].filter(filter => typeof filter === 'object'),
+    );
     return {...page, items: await this.present(context, page.items)};
   }
 
@@ -157,6 +174,7 @@ class ResourceService<T extends ResourceTypes, Row extends Stored> {
     }
     await deleteRow(tx, this.rules.table, id);
     await this.tell(tx, row.org_id, [row]);
+    await this.rules.removed?.(tx, row);
     return {};
   }
 

@@ -87,15 +87,25 @@ export async function pageOfSeenRows<Row extends Stored>(
   context: MemberReading,
   placement: Placement<Row>,
   paging: Paging,
-  filter: Expression<SqlBool> = sql`true`,
+  filters: Expression<SqlBool>[],
 ): Promise<Page<Row>> {
-  const rows = rowsOf(context, context.caller.org_id, placement).where(filter);
+  const rows = rowsOf(context, context.caller.org_id, placement).where(eb =>
+    eb.and(filters),
+  );
   const direction = placement.ascending ? 'asc' : 'desc';
   if (!placement.viewers) {
     return paged(rows, paging, ['sort_key', 'id'], direction);
   }
   // The viewers' index finds the page, so others' records cost nothing.
-  const seen = seenIds(context, placement).distinct();
+  const seen = seenIds(context, placement)
+    .distinct()
+    .$if(filters.length > 0, all =>
+      all.where(
+        'record_id',
+        'in',
+        rows.clearSelect().select('id').$castTo<{id: string}>(),
+      ),
+    );
   const page = await paged(seen, paging, ['sort_key', 'record_id'], direction);
   const ids = page.items.map(item => item.record_id);
   const loaded =

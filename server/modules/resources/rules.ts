@@ -28,6 +28,13 @@ export interface Placement<Row> {
 /** What is particular to one resource. Hooks run in the write's transaction. */
 export interface Rules<T extends ResourceTypes, Row> extends Placement<Row> {
   where?(context: MemberReading, filters: T['filters']): Expression<SqlBool>;
+  /** When a row is over, for a resource that has `whenFilter`. */
+  endsAt?: Expression<string>;
+  /** Further columns that follow from a change. */
+  follows?(
+    tx: MemberWriting,
+    change: Required<Revision<Row>>,
+  ): Partial<Row> | Promise<Partial<Row>>;
   /** The columns of a new row that the server sets. */
   initial?(tx: MemberWriting): Omit<Row, keyof Stored | keyof T['values']>;
   /** Fields that name members, who must be active here when they are chosen. */
@@ -48,6 +55,8 @@ export interface Rules<T extends ResourceTypes, Row> extends Placement<Row> {
   check?(tx: MemberWriting, revision: Revision<Row>): void | Promise<void>;
   saved?(tx: MemberWriting, revision: Revision<Row>): Promise<void>;
   removing?(tx: MemberWriting, row: Row): Promise<void>;
+  /** Runs once the row and its notifications are gone. */
+  removed?(tx: MemberWriting, row: Row): Promise<void>;
   /** Loads, once for a whole page, the parts of a reply that are no column. */
   derive?(
     context: MemberReading,

@@ -1,8 +1,7 @@
 import {serviceRequestApi} from '../../../contract/services.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import type {Tables} from '../../platform/db/tables.ts';
-import {activeMembersWithRole} from '../members/members.queries.ts';
-import {answerTitle, notifierFor} from '../resources/notices.ts';
+import {answerTitle, idsWithRole, notifierFor} from '../resources/notices.ts';
 import {serveResource} from '../resources/resource-service.ts';
 import {isAdministrator, openFirst} from '../resources/rules.ts';
 
@@ -17,9 +16,7 @@ async function handOver(tx: MemberWriting, row: RequestRow): Promise<void> {
       tr: 'Size bir hizmet talebi atandı',
     });
   }
-  const administrators = await activeMembersWithRole(tx, row.org_id, 'admin');
-  const ids = administrators.map(member => member.id);
-  return tell(tx, row, ids, {
+  return tell(tx, row, await idsWithRole(tx, 'admin'), {
     en: 'A service request needs an assignee',
     tr: 'Bir hizmet talebi sorumlu atanmasını bekliyor',
   });
@@ -37,7 +34,7 @@ export const serviceRequests = serveResource(
     rights(caller, row) {
       const rewords = row.requester_id === caller.id && row.status === 'open';
       const assigns = rewords || isAdministrator(caller);
-      const answers = row.assignee_id === caller.id;
+      const answers = row.assignee_id === caller.id || isAdministrator(caller);
       return {
         edit: [
           ...(rewords ? (['title', 'description'] as const) : []),

@@ -35,6 +35,7 @@ import uploadAllowance from './33-upload-allowance.ts';
 import taskWork from './34-task-work.ts';
 import workDates from './35-work-dates.ts';
 import leaveRequests from './36-leave-requests.ts';
+import plainParts from './37-plain-parts.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -77,4 +78,5 @@ export const migrations: Record<string, Migration> = {
   '34-task-work': taskWork,
   '35-work-dates': workDates,
   '36-leave-requests': leaveRequests,
+  '37-plain-parts': plainParts,
 };

@@ -29,7 +29,9 @@ export function chosenIn<Value extends Key>(
   if (selection.multiple) {
     return selection.value ?? [];
   }
-  return selection.value === null || selection.value === undefined
+  return selection.value === null ||
+    selection.value === undefined ||
+    selection.value === ''
     ? []
     : [selection.value];
 }

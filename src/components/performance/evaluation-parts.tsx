@@ -1,11 +1,13 @@
-import {useCallback, useEffect, type ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {useWatch, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Colleague} from '../../../contract/members.ts';
 import {
   criteria,
+  datesCovered,
   evaluationApi,
+  evaluationKinds,
   mayEvaluate,
   type Evaluation,
   type EvaluationKind,
@@ -22,7 +24,7 @@ import {Meter} from '../meter';
 import type {FieldKind, InputProps} from '../resources/view';
 import {Muted} from '../text';
 import {useAction} from '../../hooks/use-action';
-import {TaskTotals} from './task-totals';
+import {TaskTotals, TotalsCard} from './task-totals';
 
 const scale = [1, 2, 3, 4, 5].map(value => ({value, label: String(value)}));
 
@@ -33,6 +35,10 @@ function SubjectInput(props: InputProps): ReactNode {
     control: props.control,
     name: props.name,
   });
+  const [period, period_start, period_end] = useWatch({
+    control: props.control,
+    name: ['period', 'period_start', 'period_end'],
+  });
   const only = useCallback(
     (person: Colleague) => mayEvaluate({...viewer, roles}, person.id),
     [viewer, roles],
@@ -40,26 +46,65 @@ function SubjectInput(props: InputProps): ReactNode {
   return (
     <>
       <MemberField {...props} only={only} />
-      {id ? <TaskTotals id={id} /> : null}
+      {id ? (
+        <TaskTotals
+          id={id}
+          {...datesCovered({period, period_start, period_end})}
+        />
+      ) : null}
     </>
   );
 }
 
 export const subject: FieldKind<string> = {Input: SubjectInput};
 
+/** The two kinds have different criteria, so changing it clears the scores. */
+function KindInput(props: InputProps): ReactNode {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const {value, onChange} = useBinding<FieldValues, EvaluationKind>(props);
+  const given = useBinding<FieldValues, Scores>({
+    control: props.control,
+    name: 'scores',
+  });
+  const change = async (next: EvaluationKind | null): Promise<void> => {
+    const question = {
+      title: t('performance.clearTitle'),
+      message: t('performance.clearMessage'),
+      confirmLabel: t('performance.clear'),
+    };
+    if (
+      next !== value &&
+      next &&
+      (Object.keys(given.value ?? {}).length === 0 || (await confirm(question)))
+    ) {
+      given.onChange({});
+      onChange(next);
+    }
+  };
+  const options = evaluationKinds.map(each => ({
+    value: each,
+    label: t(`performance.kinds.${each}`),
+  }));
+  return (
+    <Chips
+      label={props.label}
+      options={options}
+      value={value}
+      onChange={change}
+    />
+  );
+}
+
+export const evaluationKind: FieldKind<EvaluationKind> = {
+  Input: KindInput,
+  inWords: (kind, {t}) => t(`performance.kinds.${kind}`),
+};
+
 function ScoresInput(props: InputProps): ReactNode {
   const {t} = useTranslation();
   const kind: EvaluationKind = useWatch({control: props.control, name: 'kind'});
   const {value, onChange, error} = useBinding<FieldValues, Scores>(props);
-  const asked: readonly string[] = criteria[kind];
-  const isOfOtherKind = Object.keys(value ?? {}).some(
-    criterion => !asked.includes(criterion),
-  );
-  useEffect(() => {
-    if (isOfOtherKind) {
-      onChange({});
-    }
-  }, [isOfOtherKind, onChange]);
   return (
     <FieldFrame error={error} hint={t('performance.scale')}>
       <View style={layout.stack}>
@@ -115,7 +160,16 @@ export function EvaluationPage({item}: {item: Evaluation}): ReactNode {
           />
         ))}
       </Card>
-      <TaskTotals id={item.subject_id} />
+      {item.statistics ? (
+        <TotalsCard
+          id={item.subject_id}
+          data={item.statistics}
+          note={t('performance.totals.asSubmitted')}
+        />
+      ) : null}
+      {item.status === 'draft' ? (
+        <TaskTotals id={item.subject_id} {...datesCovered(item)} />
+      ) : null}
       {item.may_edit.includes('status') ? <SubmitButton id={item.id} /> : null}
     </>
   );

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {
   averageScore,
   evaluationApi,
-  evaluationKinds,
   goalApi,
   jobAnalysisApi,
   mayEvaluate,
@@ -16,7 +15,12 @@ import * as kinds from '../resources/field-kinds';
 import {Meter} from '../meter';
 import {statusMark} from '../resources/status';
 import {resourceView, type FieldKind} from '../resources/view';
-import {EvaluationPage, scores, subject} from './evaluation-parts';
+import {
+  evaluationKind,
+  EvaluationPage,
+  scores,
+  subject,
+} from './evaluation-parts';
 import {TaskTotals} from './task-totals';
 
 function useOwnTotals(): {header: ReactNode} {
@@ -30,7 +34,9 @@ const evaluations = resourceView({
   fields: {
     subject_id: subject,
     period: kinds.heading,
-    kind: kinds.choice(evaluationKinds, kind => `performance.kinds.${kind}`),
+    period_start: kinds.day,
+    period_end: kinds.day,
+    kind: evaluationKind,
     scores,
     comment: kinds.paragraph,
   },

@@ -10,6 +10,7 @@ import type {Format} from '../format';
 import type {FieldKind, InputProps} from '../resources/view';
 import {Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
+import {useGo} from '../../navigation/go';
 
 export function noonOf(date: string, {zone}: Format): string {
   return instantAt(date, '12:00', zone);
@@ -38,20 +39,20 @@ function MenuDateInput(props: InputProps): ReactNode {
 export const menuDate: FieldKind<string | null> = {Input: MenuDateInput};
 
 /** The day whose menus are listed, and the arrows that change it. */
-export function useMenuDay(): {
+export function useMenuDay(day: string): {
   filters: {kind: 'menu'; day: string};
   header: ReactNode;
 } {
   const {t} = useTranslation();
   const format = useFormat();
-  const [day, setDay] = useState(format.today);
+  const go = useGo();
   const header = (
     <View style={layout.row}>
       <IconButton
         repeatable
         icon="chevron-left"
         label={t('portal.previousDay')}
-        onPress={() => setDay(addDays(day, -1))}
+        onPress={() => go.setParams({day: addDays(day, -1)})}
       />
       <Text
         variant="titleMedium"
@@ -63,7 +64,7 @@ export function useMenuDay(): {
         repeatable
         icon="chevron-right"
         label={t('portal.nextDay')}
-        onPress={() => setDay(addDays(day, 1))}
+        onPress={() => go.setParams({day: addDays(day, 1)})}
       />
     </View>
   );

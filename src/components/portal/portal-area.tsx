@@ -11,7 +11,7 @@ import type {ItemOf} from '../../../contract/resources.ts';
 import {AttachmentImage} from '../files/picture';
 import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
-import {statusMark, timeGroup} from '../resources/status';
+import {statusMark} from '../resources/status';
 import {
   resourceView,
   type Mark,
@@ -49,12 +49,12 @@ const events = resourceView({
   texts: 'portal.events',
   icon: 'calendar-star',
   fields: {...written, starts_at: kinds.inputOnly(kinds.dayAndTime)},
+  dated: true,
   preset: () => ({kind: 'event' as const}),
   useListing: () => ({filters: {kind: 'event' as const}}),
   summary: (item, words) => ({
     ...published(item, words),
     caption: [item.starts_at && words.format.dateTime(item.starts_at)],
-    group: timeGroup(item.starts_at ?? item.published_at, words),
   }),
 });
 
@@ -86,10 +86,10 @@ const menu = resourceView({
   texts: 'portal.menu',
   icon: 'silverware-fork-knife',
   fields: {starts_at: menuDate, ...written},
-  preset: ({t, format}) => ({
+  preset: ({t, format}, day) => ({
     kind: 'menu' as const,
     title: t('portal.lunch'),
-    starts_at: noonOf(format.today(), format),
+    starts_at: noonOf(day, format),
   }),
   useListing: useMenuDay,
   summary: ({title, body, starts_at}, {format}) => ({

@@ -22,6 +22,7 @@ interface Props {
 }
 
 function Totals({item}: Props): ReactNode {
+  const {t} = useTranslation();
   return item.questions.map(({text, options}, index) => (
     <Card key={index} title={text}>
       {options.map((option, choice) => {
@@ -29,7 +30,11 @@ function Totals({item}: Props): ReactNode {
         return (
           <Meter
             key={option}
-            label={option}
+            label={
+              item.my_answers?.[index] === choice
+                ? t('portal.survey.myAnswer', {option})
+                : option
+            }
             reading={String(count)}
             fraction={count / item.response_count}
           />

@@ -42,7 +42,10 @@ const actions = resourceView({
   statuses: actionStatuses,
   summary: (action, words) => ({
     title: action.finding,
-    mark: statusMark(action.status, words),
+    mark:
+      action.status !== 'closed' && action.due < words.format.today()
+        ? {label: words.t('quality.overdue'), tone: 'danger'}
+        : statusMark(action.status, words),
     caption: [words.t(`quality.kinds.${action.kind}`)],
     preview: words.t('quality.ownerAndDue', {
       name: words.nameOf(action.owner_id),

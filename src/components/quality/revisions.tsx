@@ -1,6 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {revisionApi, type QualityDocument} from '../../../contract/quality.ts';
+import {
+  revisionApi,
+  type DocumentRevision,
+  type QualityDocument,
+} from '../../../contract/quality.ts';
 import {useGo} from '../../navigation/go';
 import {localFiles, type LocalFile} from '../../services/local-file';
 import {useWrite} from '../../store/api';
@@ -13,6 +17,8 @@ import {Notice} from '../notice';
 import {Row, RowGroup} from '../rows';
 import {Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
+import {useConfirm} from '../../context/feedback';
+import {useAction} from '../../hooks/use-action';
 
 interface Props {
   item: QualityDocument;
@@ -69,6 +75,27 @@ function AddRevision({item}: Props): ReactNode {
   );
 }
 
+function WithdrawButton({id, revision}: DocumentRevision): ReactNode {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const [send] = useWrite(revisionApi.withdraw);
+  const label = t('quality.withdraw');
+  const [withdraw, busy] = useAction(async () => {
+    const agreed = await confirm({
+      title: t('quality.withdrawTitle', {number: revision}),
+      message: t('quality.withdrawMessage'),
+      confirmLabel: label,
+      danger: true,
+    });
+    return agreed && send({id});
+  });
+  return useMayCall(revisionApi.withdraw) ? (
+    <Button danger busy={busy} onPress={() => withdraw()}>
+      {label}
+    </Button>
+  ) : null;
+}
+
 export function Revisions({item}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
@@ -82,12 +109,15 @@ export function Revisions({item}: Props): ReactNode {
           title={t('quality.revision', {number: current.revision})}
           subtitle={format.date(format.dateOf(current.created_at))}
           actions={
-            <Button
-              mode="contained"
-              icon="file-pdf-box"
-              onPress={() => open(current.id)}>
-              {t('quality.read')}
-            </Button>
+            <>
+              <WithdrawButton {...current} />
+              <Button
+                mode="contained"
+                icon="file-pdf-box"
+                onPress={() => open(current.id)}>
+                {t('quality.read')}
+              </Button>
+            </>
           }>
           {current.note ? (
             <Text variant="bodyMedium">{current.note}</Text>

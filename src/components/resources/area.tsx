@@ -9,7 +9,8 @@ import {Tabs} from '../tabs';
 import {ResourceDetail} from './resource-detail';
 import {ResourceForm} from './resource-form';
 import {ResourceList} from './resource-list';
-import {useWords, type ResourceView} from './view';
+import {useWords, type ResourceView, type Words} from './view';
+import {date} from '../../../contract/fields.ts';
 
 /** A screen of tabs, one per resource, and the two screens that they open. */
 export interface Area {
@@ -20,12 +21,23 @@ export interface Area {
 interface TabsProps {
   area: Area;
   tab?: string;
+  day?: string;
   /** An extra first tab with content of its own. */
   first?: {label: string; content: ReactNode; fab?: Action | false};
   actions?: Actions;
 }
 
-export function AreaTabs({area, tab, first, actions}: TabsProps): ReactNode {
+function dayOrToday(day: string | undefined, {format}: Words): string {
+  return date.safeParse(day).data ?? format.today();
+}
+
+export function AreaTabs({
+  area,
+  tab,
+  day,
+  first,
+  actions,
+}: TabsProps): ReactNode {
   const words = useWords();
   const go = useGo();
   const options = [
@@ -43,7 +55,7 @@ export function AreaTabs({area, tab, first, actions}: TabsProps): ReactNode {
     view.mayAdd?.(words) !== false && {
       icon: 'plus',
       label: words.t(`${view.texts}.add`),
-      onPress: () => go.to(`${area.screens}Form`, {tab: shown}),
+      onPress: () => go.to(`${area.screens}Form`, {tab: shown, day}),
     };
   return (
     <Screen
@@ -61,6 +73,7 @@ export function AreaTabs({area, tab, first, actions}: TabsProps): ReactNode {
         <ResourceList
           key={shown}
           view={view}
+          day={dayOrToday(day, words)}
           onOpen={id => go.to(`${area.screens}Entry`, {tab: shown, id})}
         />
       ) : (
@@ -78,6 +91,7 @@ export interface EntryParams {
 export interface FormParams {
   tab: string;
   id?: string;
+  day?: string;
 }
 
 function viewOf({views}: Area, tab: string): ResourceView | undefined {
@@ -115,13 +129,21 @@ export function AreaForm({
   area,
   tab,
   id,
+  day,
 }: FormParams & {area: Area}): ReactNode {
+  const words = useWords();
   const go = useGo();
   const view = viewOf(area, tab);
   const open = (created: string): void =>
     go.replace(`${area.screens}Entry`, {tab, id: created});
   return view ? (
-    <ResourceForm key={tab} view={view} id={id} onCreated={open} />
+    <ResourceForm
+      key={tab}
+      view={view}
+      id={id}
+      day={dayOrToday(day, words)}
+      onCreated={open}
+    />
   ) : (
     <UnknownTab />
   );

@@ -49,6 +49,9 @@ function Editor({
           optional={view.api.fields[name]?.safeParse(null).success === true}
         />
       ))}
+      {view.FormNote ? (
+        <view.FormNote control={form.control} id={initial.id} />
+      ) : null}
       {children}
     </Form>
   );
@@ -57,10 +60,11 @@ function Editor({
 interface Props {
   view: ResourceView;
   id?: string;
+  day: string;
   onCreated: (id: string) => void;
 }
 
-function NewRecord({view, onCreated}: Props): ReactNode {
+function NewRecord({view, day, onCreated}: Props): ReactNode {
   const {api} = view;
   const words = useWords();
   const draft = useAttachmentDraft();
@@ -84,7 +88,7 @@ function NewRecord({view, onCreated}: Props): ReactNode {
   return (
     <Editor
       view={view}
-      initial={{...Object.fromEntries(blanks), ...view.preset?.(words)}}
+      initial={{...Object.fromEntries(blanks), ...view.preset?.(words, day)}}
       offered={Object.keys(api.fields)}
       onSubmit={save}>
       {api.files ? (

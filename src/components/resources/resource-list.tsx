@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useReadPages} from '../../store/api';
+import {skip, useReadPages} from '../../store/api';
 import {Card} from '../card';
 import {List} from '../list';
 import {StatusChip} from '../status-chip';
@@ -20,40 +20,58 @@ function Preview({preview}: Summary): ReactNode {
   );
 }
 
-/**
- * The server sends dated records latest first, but upcoming ones should show
- * soonest first.
- */
-function soonestFirst<Item extends Summary>(
-  cards: Item[],
-  upcoming: string,
-): Item[] {
-  return [
-    ...cards.filter(card => card.group === upcoming).reverse(),
-    ...cards.filter(card => card.group !== upcoming),
-  ];
-}
-
 interface Props {
   view: ResourceView;
+  day: string;
   onOpen: (id: string) => void;
 }
 
-export function ResourceList({view, onOpen}: Props): ReactNode {
+export function ResourceList({view, day, onOpen}: Props): ReactNode {
   const words = useWords();
-  const {filters = {}, header} = view.useListing?.() ?? {};
-  const read = useReadPages(view.api.list, filters);
-  const cards = read.items.map(item => ({
-    id: item.id,
-    ...view.summary(item, words),
-  }));
+  const {filters = {}, header} = view.useListing?.(day) ?? {};
+  const inPeriod = (when: 'upcoming' | 'past'): object => ({...filters, when});
+  const first = useReadPages(
+    view.api.list,
+    view.dated ? inPeriod('upcoming') : filters,
+  );
+  const past = useReadPages(
+    view.api.list,
+    view.dated ? inPeriod('past') : skip,
+  );
+  const showsPast = view.dated && first.data !== undefined && !first.hasMore;
+  const cardsOf = (
+    items: typeof first.items,
+    group: string,
+  ): (Summary & {id: string; group: string})[] =>
+    items.map(item => ({id: item.id, group, ...view.summary(item, words)}));
+  const cards = cardsOf(
+    first.items,
+    view.dated ? words.t('resources.upcoming') : '',
+  );
+  if (showsPast) {
+    const ahead = new Set(cards.map(card => card.id));
+    cards.push(
+      ...cardsOf(
+        past.items.filter(({id}) => !ahead.has(id)),
+        words.t('resources.past'),
+      ),
+    );
+  }
+  const read = showsPast
+    ? {
+        ...past,
+        async refresh() {
+          await Promise.all([first.refresh(), past.refresh()]);
+        },
+      }
+    : first;
   return (
     <List
-      items={soonestFirst(cards, words.t('resources.upcoming'))}
+      items={cards}
       read={read}
       header={header}
       keyOf={card => card.id}
-      sectionOf={card => card.group ?? ''}
+      sectionOf={card => card.group}
       renderItem={card => (
         <Card
           title={card.title}

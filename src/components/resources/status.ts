@@ -24,9 +24,3 @@ const tones: Record<Status, Tone> = {
 export function statusMark(status: Status, {language}: Words): Mark {
   return {label: statusNames[status][language], tone: tones[status]};
 }
-
-/** The heading over what is yet to come, today included, or over what is past. */
-export function timeGroup(instant: string, {t, format}: Words): string {
-  const isPast = format.dateOf(instant) < format.today();
-  return t(isPast ? 'resources.past' : 'resources.upcoming');
-}

@@ -62,8 +62,6 @@ export interface Summary {
   mark?: Mark | false;
   /** The card's body. Text is cut to a few lines. */
   preview?: ReactNode;
-  /** The heading that it is listed under. */
-  group?: string;
 }
 
 type TextsIn<Key> = Key extends `${infer Prefix}.singular` ? Prefix : never;
@@ -78,12 +76,16 @@ export interface ViewDeclaration<T extends ResourceTypes> {
   /** In the order of the form and the page. */
   fields: {[Name in keyof T['values']]?: FieldKind<T['values'][Name]>};
   summary(item: T['item'], words: Words): Summary;
-  /** What a new record starts with, besides the contract's defaults. */
-  preset?(words: Words): Partial<T['values']>;
+  /** What a new record starts with, besides the contract's defaults. `day` is the one that the list shows. */
+  preset?(words: Words, day: string): Partial<T['values']>;
   /** Narrows who is offered the add button. */
   mayAdd?(words: Words): boolean;
   /** The list's filters, and what stands above it. */
-  useListing?(): {filters?: T['filters']; header?: ReactNode};
+  useListing?(day: string): {filters?: T['filters']; header?: ReactNode};
+  /** Lists what is upcoming, and then what is past. The resource needs `whenFilter`. */
+  dated?: true;
+  /** Stands under the form's fields. `id` is that of the record being changed. */
+  FormNote?: ComponentType<{control: Control<FieldValues>; id?: string}>;
   /** The choices of a status that is changed on the record's page. */
   statuses?: readonly Status[];
   /** More of the record's page. */

@@ -10,6 +10,7 @@ import {IconButton} from '../button';
 import {List} from '../list';
 import {Row} from '../rows';
 import {SearchBox, useSettled} from '../search-box';
+import {dialString} from '../../../contract/phone.ts';
 
 function ContactRow({contact}: {contact: Contact}): ReactNode {
   const {t} = useTranslation();
@@ -28,7 +29,7 @@ function ContactRow({contact}: {contact: Contact}): ReactNode {
             <IconButton
               icon="phone-outline"
               label={t('services.call', {name})}
-              onPress={() => open(`tel:${phone.replace(/[^\d+,]/g, '')}`)}
+              onPress={() => open(`tel:${dialString(phone)}`)}
             />
           ) : null}
           {email ? (

@@ -12,27 +12,29 @@ import {
 } from '../../../contract/services.ts';
 import type {Area} from '../resources/area';
 import * as kinds from '../resources/field-kinds';
-import {statusMark, timeGroup} from '../resources/status';
+import {statusMark} from '../resources/status';
 import {resourceView, type ViewDeclaration} from '../resources/view';
+import {ClashNote, DeclineButton, end, TrainingButton} from './gathering-parts';
 
 const described = {title: kinds.heading, description: kinds.paragraph};
 
 const gathering: Pick<
   ViewDeclaration<TypesOf<typeof meetingApi>>,
-  'fields' | 'statuses' | 'summary'
+  'fields' | 'statuses' | 'summary' | 'dated' | 'FormNote'
 > = {
   fields: {
     ...described,
     starts_at: kinds.inputOnly(kinds.dayAndTime),
-    ends_at: kinds.inputOnly(kinds.dayAndTime),
+    ends_at: end,
     location: kinds.line,
     assignee_ids: kinds.members,
   },
   statuses: gatheringStatuses,
+  dated: true,
+  FormNote: ClashNote,
   summary: ({starts_at, ends_at, ...item}, words) => ({
     title: item.title,
     mark: statusMark(item.status, words),
-    group: timeGroup(starts_at, words),
     caption: [
       ends_at
         ? words.format.timeRange(starts_at, ends_at)
@@ -53,6 +55,7 @@ const trainings = resourceView({
   api: trainingApi,
   texts: 'services.trainings',
   icon: 'school-outline',
+  Extra: TrainingButton,
 });
 
 const meetings = resourceView({
@@ -60,6 +63,7 @@ const meetings = resourceView({
   api: meetingApi,
   texts: 'services.meetings',
   icon: 'account-group-outline',
+  Extra: DeclineButton,
 });
 
 const requests = resourceView({
@@ -86,15 +90,12 @@ const postings = resourceView({
   icon: 'briefcase-outline',
   fields: {...described, closes_on: kinds.day, assignee_id: kinds.member},
   statuses: postingStatuses,
-  summary: ({closes_on, ...posting}, words) => {
-    const hasExpired = closes_on !== null && closes_on < words.format.today();
-    return {
-      title: posting.title,
-      mark: statusMark(hasExpired ? 'closed' : posting.status, words),
-      caption: [words.format.ago(posting.created_at)],
-      preview: posting.description,
-    };
-  },
+  summary: (posting, words) => ({
+    title: posting.title,
+    mark: statusMark(posting.status, words),
+    caption: [words.format.ago(posting.created_at)],
+    preview: posting.description,
+  }),
 });
 
 const inventory = resourceView({

@@ -9,6 +9,7 @@ export const messages = {
       help: 'One tick means that the server has your message, and two that it has been read. A cloud means that it waits on this device, and goes when there is a connection.\n\nThe paper clip attaches photos and files of up to 25 MB each. In a browser, Enter sends and Shift+Enter starts a new line.',
     },
   },
+  readMark: 'Conversation marked as read',
   message: 'Message',
   new: 'New message',
   from: 'New message from {{name}}',

@@ -56,6 +56,10 @@ export const performance = {
   by: 'By {{name}}',
   draftHint: 'Only you can see this draft.',
   submit: 'Submit evaluation',
+  clearTitle: 'Clear the scores?',
+  clearMessage:
+    'The other kind has other criteria, so the scores that you gave are lost.',
+  clear: 'Change and clear',
   submitTitle: 'Submit this evaluation?',
   submitMessage:
     'The person will be able to read it, and it can no longer be changed or deleted.',
@@ -65,6 +69,7 @@ export const performance = {
   totals: {
     mine: 'My tasks',
     theirs: 'Their tasks',
+    asSubmitted: 'As they stood when it was submitted',
     here: 'In this organisation, to date',
     across: 'Across your {{total}} organisations. Only you see this.',
     done: 'Done',

@@ -71,6 +71,7 @@ export const portal = {
     answered: 'Answered',
     once: 'Answer every question. You can send your answers once, and only totals are shown.',
     send: 'Send answers',
+    myAnswer: '{{option}} (your answer)',
     thanks: 'Thank you. The totals appear when the survey closes.',
     tooFew:
       'Fewer than {{least}} people answered, so the totals stay hidden to protect their answers.',

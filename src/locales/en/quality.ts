@@ -46,6 +46,11 @@ export const quality = {
   publish: 'Publish',
   whatChanged: 'What changed',
   earlier: 'Earlier revisions',
+  overdue: 'Overdue',
+  withdraw: 'Withdraw',
+  withdrawTitle: 'Withdraw revision {{number}}?',
+  withdrawMessage:
+    'Its file is deleted. Staff then read the revision before it, if there is one.',
   noRevision:
     'Add the first revision as a PDF. Until then only quality staff see this document.',
   kinds: {

@@ -6,7 +6,7 @@ export const services = {
     },
     ServiceEntry: {
       title: 'Services',
-      help: 'If you may change this record, the pencil edits it and the menu deletes it.\n\nA service request is seen by whoever opened it, its assignee and the administrators. The assignee moves its status and writes the reply with the pencil. A meeting is seen only by its organiser and participants.',
+      help: 'If you may change this record, the pencil edits it and the menu deletes it.\n\nA service request is seen by whoever opened it, its assignee and the administrators. The assignee or an administrator moves its status and writes the reply with the pencil. A meeting is seen only by its organiser and participants.',
     },
     ServiceForm: {
       title: 'Services',
@@ -22,8 +22,12 @@ export const services = {
   mail: 'E-mail {{name}}',
   noApp: 'This device has no app for that.',
   attending: 'You are a participant',
+  placeTaken: '{{place}} is already booked at that time.',
+  peopleBusy: 'Already booked at that time: {{names}}.',
   unassigned: 'No assignee yet',
   trainings: {
+    join: 'Join',
+    leave: 'Leave the training',
     tab: 'Trainings',
     singular: 'Training',
     add: 'Add training',
@@ -31,6 +35,8 @@ export const services = {
     emptyHint: 'Planned trainings appear here.',
   },
   meetings: {
+    decline: 'Decline',
+    declineMessage: 'You leave the participants, and the organiser is told.',
     tab: 'Meetings',
     singular: 'Meeting',
     add: 'Plan a meeting',

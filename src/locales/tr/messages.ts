@@ -11,6 +11,7 @@ export const messages: typeof english = {
       help: 'Tek onay işareti mesajın sunucuya ulaştığını, çift işaret okunduğunu gösterir. Bulut simgeli mesaj bu cihazda bekler ve bağlantı gelince gönderilir.\n\nAtaş simgesiyle her biri en fazla 25 MB olan fotoğraf ve dosyalar ekleyebilirsiniz. Tarayıcıda Enter gönderir, Shift+Enter yeni satır açar.',
     },
   },
+  readMark: 'Yazışma okundu olarak işaretlendi',
   message: 'Mesaj',
   new: 'Yeni mesaj',
   from: '{{name}} size mesaj gönderdi',

@@ -58,6 +58,10 @@ export const performance: typeof english = {
   by: 'Değerlendiren: {{name}}',
   draftHint: 'Bu taslağı yalnızca siz görüyorsunuz.',
   submit: 'Değerlendirmeyi gönder',
+  clearTitle: 'Puanlar silinsin mi?',
+  clearMessage:
+    'Diğer türün ölçütleri farklı olduğu için verdiğiniz puanlar silinir.',
+  clear: 'Değiştir ve sil',
   submitTitle: 'Değerlendirme gönderilsin mi?',
   submitMessage:
     'Çalışan değerlendirmeyi okuyabilecek. Gönderdikten sonra değiştiremez ve silemezsiniz.',
@@ -67,6 +71,7 @@ export const performance: typeof english = {
   totals: {
     mine: 'Görevlerim',
     theirs: 'Çalışanın görevleri',
+    asSubmitted: 'Değerlendirmenin gönderildiği andaki durum',
     here: 'Bu kurumda, bugüne kadar',
     across: '{{total}} kurumunuzun toplamı. Yalnızca siz görürsünüz.',
     done: 'Tamamlanan',

@@ -73,6 +73,7 @@ export const portal: typeof english = {
     answered: 'Yanıtlandı',
     once: 'Tüm soruları yanıtlayın. Yanıtlar bir kez gönderilir ve yalnızca toplamlar gösterilir.',
     send: 'Yanıtları gönder',
+    myAnswer: '{{option}} (yanıtınız)',
     thanks: 'Teşekkür ederiz. Sonuçlar anket kapandığında görünür.',
     tooFew:
       'Katılım {{least}} kişinin altında kaldığı için, yanıtların gizliliği gereği sonuçlar gösterilmiyor.',

@@ -48,6 +48,11 @@ export const quality: typeof english = {
   publish: 'Yayımla',
   whatChanged: 'Revizyon açıklaması',
   earlier: 'Önceki revizyonlar',
+  overdue: 'Gecikti',
+  withdraw: 'Geri çek',
+  withdrawTitle: 'Revizyon {{number}} geri çekilsin mi?',
+  withdrawMessage:
+    'Dosyası silinir. Çalışanlar, varsa bir önceki revizyonu görür.',
   noRevision:
     'İlk revizyonu PDF olarak ekleyin. O zamana kadar bu dokümanı yalnızca kalite ekibi görür.',
   kinds: {

@@ -24,8 +24,12 @@ export const services: typeof english = {
   mail: 'E-posta gönder: {{name}}',
   noApp: 'Bu cihazda bu işlem için bir uygulama yok.',
   attending: 'Katılımcısınız',
+  placeTaken: '{{place}} o saatte dolu.',
+  peopleBusy: 'O saatte başka bir programı olanlar: {{names}}.',
   unassigned: 'Sorumlu atanmadı',
   trainings: {
+    join: 'Katıl',
+    leave: 'Kaydımı sil',
     tab: 'Eğitimler',
     singular: 'Eğitim',
     add: 'Eğitim ekle',
@@ -33,6 +37,9 @@ export const services: typeof english = {
     emptyHint: 'Planlanan eğitimler burada görünür.',
   },
   meetings: {
+    decline: 'Katılmayacağım',
+    declineMessage:
+      'Katılımcılardan çıkarsınız ve toplantıyı düzenleyene haber verilir.',
     tab: 'Toplantılar',
     singular: 'Toplantı',
     add: 'Toplantı planla',

@@ -1,10 +1,5 @@
-import {messageApi} from '../../../contract/messages.ts';
 import {screen} from '../../navigation/screen-route';
-import {useRead} from '../../store/api';
-
-function useUnreadMessages(): number {
-  return useRead(messageApi.unread, {}).data?.count ?? 0;
-}
+import {useUnreadMessages} from '../../store/messages';
 
 export const messagesRoutes = {
   Conversations: screen({

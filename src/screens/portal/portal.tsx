@@ -5,12 +5,20 @@ import {useWriteAnnouncement} from '../../components/announcements/use-write-ann
 import {portalArea} from '../../components/portal/portal-area';
 import {AreaTabs} from '../../components/resources/area';
 
-export default function Portal({tab}: {tab?: string}): ReactNode {
+export default function Portal({
+  tab,
+  day,
+}: {
+  tab?: string;
+  day?: string;
+}): ReactNode {
   const {t} = useTranslation();
   const announcements = {
     label: t('portal.announcements'),
     content: <AnnouncementList />,
     fab: useWriteAnnouncement(),
   };
-  return <AreaTabs area={portalArea} tab={tab} first={announcements} />;
+  return (
+    <AreaTabs area={portalArea} tab={tab} day={day} first={announcements} />
+  );
 }

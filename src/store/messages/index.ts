@@ -3,5 +3,7 @@ export {
   type ConversationLine,
   type UnsentMessage,
   useConversations,
+  useMessagesKeptCurrent,
   useThread,
+  useUnreadMessages,
 } from './messages.hooks';

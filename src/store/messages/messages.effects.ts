@@ -1,11 +1,13 @@
 import i18next from 'i18next';
 import {attachmentApi} from '../../../contract/attachments.ts';
 import {
+  type Conversation,
   type Message,
   messageApi,
   type NewMessage,
 } from '../../../contract/messages.ts';
 import {call} from '../../services/api';
+import {toApiError} from '../../services/api-error';
 import type {ChatChannel} from '../../services/chat';
 import {newId} from '../../services/ids';
 import {announceChange} from '../api/freshness';
@@ -78,6 +80,45 @@ export function loadMessages(
   return messages.load(orgId, async () => ({
     rows: (await call(messageApi.list, input, {orgId})).items,
   }));
+}
+
+/** Marks a thread as read now or, with no connection, as soon as there is one. */
+export function markRead(
+  orgId: string,
+  id: string,
+  position: number,
+): AppThunk<Promise<void>> {
+  const input = {id, position};
+  return async dispatch => {
+    await call(messageApi.markRead, input, {orgId}).catch((error: unknown) => {
+      if (toApiError(error).kind === 'offline') {
+        dispatch(
+          enqueue({
+            endpoint: messageApi.markRead,
+            input,
+            orgId,
+            record: id,
+            label: i18next.t('messages.readMark'),
+            text: '',
+          }),
+        );
+      }
+    });
+  };
+}
+
+/** Fetches those of the threads whose latest message the device does not have. */
+export function loadNewerThreads(
+  orgId: string,
+  conversations: Conversation[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const {id, last_at} of conversations) {
+      if ((selectStored(getState(), id)[0]?.created_at ?? '') < last_at) {
+        await dispatch(loadMessages(orgId, id));
+      }
+    }
+  };
 }
 
 /** The device keeps a thread's latest page, and fetches the rest when asked. */

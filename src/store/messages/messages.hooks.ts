@@ -5,13 +5,17 @@ import {
   messageApi,
   type NewMessage,
 } from '../../../contract/messages.ts';
-import {call, useRead, useReadPages, useSync} from '../api';
+import {skip, useRead, useReadPages, useSync} from '../api';
 import type {SyncResult} from '../api/use-sync';
-import {useOnline} from '../connection';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {type OutboxEntry, useUnsent} from '../outbox';
 import {useMembership} from '../session';
-import {forgetEarlier, loadMessages} from './messages.effects';
+import {
+  forgetEarlier,
+  loadMessages,
+  loadNewerThreads,
+  markRead,
+} from './messages.effects';
 import {selectUnbroken} from './messages.selectors';
 
 export type UnsentMessage = OutboxEntry<NewMessage>;
@@ -31,7 +35,6 @@ interface Thread extends SyncResult {
 export function useThread(id: string, watching: boolean): Thread {
   const dispatch = useAppDispatch();
   const orgId = useMembership().org_id;
-  const online = useOnline();
   // The socket's events keep it current, so only a gap makes it load again.
   const sync = useSync(`thread ${id}`, [], () => loadMessages(orgId, id));
   const marks = useRead(messageApi.readMarks, {id}).data;
@@ -46,12 +49,15 @@ export function useThread(id: string, watching: boolean): Thread {
   );
 
   const position = sent.find(each => each.sender_id === id)?.position ?? 0;
-  const hasUnread = position > (marks?.mine ?? 0);
+  const queued = useUnsent(messageApi.markRead).flatMap(({input}) =>
+    input.id === id ? (input.position ?? []) : [],
+  );
+  const hasUnread = position > Math.max(marks?.mine ?? 0, ...queued);
   useEffect(() => {
-    if (watching && online && hasUnread) {
-      call(messageApi.markRead, {id, position}, {orgId}).catch(() => undefined);
+    if (watching && hasUnread) {
+      void dispatch(markRead(orgId, id, position));
     }
-  }, [watching, online, hasUnread, id, position, orgId]);
+  }, [dispatch, watching, hasUnread, id, position, orgId]);
 
   const oldest = sent.at(-1)?.position ?? 1;
   return {
@@ -74,12 +80,48 @@ interface Conversations {
   lines: ConversationLine[];
 }
 
+/** The threads that were read here, of which the server has not yet heard. */
+function useReadOffline(): Set<string> {
+  return new Set(useUnsent(messageApi.markRead).map(({input}) => input.id));
+}
+
+export function useUnreadMessages(): number {
+  const total = useRead(messageApi.unread, {}).data?.count ?? 0;
+  const readHere = useReadOffline();
+  const {items} = useReadPages(
+    messageApi.conversations,
+    readHere.size > 0 ? {} : skip,
+  );
+  return items.reduce(
+    (left, {id, unread}) => Math.max(0, left - (readHere.has(id) ? unread : 0)),
+    total,
+  );
+}
+
+const threadsKept = 10;
+
+/** Keeps the list of threads, and the latest threads themselves, on the device. */
+export function useMessagesKeptCurrent(): void {
+  const dispatch = useAppDispatch();
+  const orgId = useMembership().org_id;
+  const {items} = useReadPages(messageApi.conversations, {});
+  useEffect(() => {
+    dispatch(loadNewerThreads(orgId, items.slice(0, threadsKept))).catch(
+      () => undefined,
+    );
+  }, [dispatch, orgId, items]);
+}
+
 /** My threads, with those that have a queued message at the top. */
 export function useConversations(): Conversations {
   const me = useMembership().id;
   const read = useReadPages(messageApi.conversations, {});
+  const readHere = useReadOffline();
   const lines = new Map<string, ConversationLine>(
-    read.items.map(item => [item.id, item]),
+    read.items.map(item => [
+      item.id,
+      readHere.has(item.id) ? {...item, unread: 0} : item,
+    ]),
   );
   for (const {input, text, createdAt, refusal} of useUnsent(messageApi.send)) {
     lines.set(input.threadId, {

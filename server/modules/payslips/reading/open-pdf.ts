@@ -4,6 +4,7 @@ import type {PartProblem} from '../../../../contract/payslip-batches.ts';
 import {batches} from '../../../platform/db/batches.ts';
 import {isolatePages, saved} from './page-copier.ts';
 import {layOutText, type PageText} from './page-text.ts';
+import {hasPdfEnding, pdfMarkerBytes} from '../../../platform/pdf-ending.ts';
 
 export class Unreadable extends Error {
   constructor(readonly problem: PartProblem) {
@@ -18,7 +19,6 @@ export interface OpenPdf {
   texts(): AsyncIterable<PageText>;
 }
 
-const markerBytes = 2048;
 const pagesPerReading = 100;
 const unbounded = 1_000_000;
 
@@ -60,10 +60,10 @@ async function openProtected(bytes: Buffer): Promise<OpenPdf> {
 }
 
 export async function openPdf(bytes: Buffer): Promise<OpenPdf> {
-  if (!bytes.subarray(0, markerBytes).includes('%PDF-')) {
+  if (!bytes.subarray(0, pdfMarkerBytes).includes('%PDF-')) {
     throw new Unreadable('not_pdf');
   }
-  if (!bytes.subarray(-markerBytes).includes('%%EOF')) {
+  if (!hasPdfEnding(bytes)) {
     throw new Unreadable('damaged');
   }
   const document = await PDFDocument.load(bytes, {
