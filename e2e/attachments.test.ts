@@ -50,6 +50,8 @@ async function choose(
       buffer,
       mimeType: name.endsWith('.jpg') ? 'image/jpeg' : '',
     })),
+    // Handing the browser 25 MB is slow on a busy machine.
+    {timeout: 90_000},
   );
   return chooser;
 }

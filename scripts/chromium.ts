@@ -9,11 +9,22 @@ const usualPlaces = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-/** The browser for tests: CHROMIUM_PATH, or else an installed one. */
+function onPath(command: string): string[] {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  return folders.map(folder => join(folder, command));
+}
+
+/** The whole browser: CHROMIUM_PATH, or else an installed one. */
 export function findChromium(): string | undefined {
-  const {CHROMIUM_PATH: chosen, PATH: folders = ''} = process.env;
-  const onPath = commands.flatMap(command =>
-    folders.split(delimiter).map(folder => join(folder, command)),
-  );
-  return chosen || [...onPath, ...usualPlaces].find(path => existsSync(path));
+  const places = [...commands.flatMap(onPath), ...usualPlaces];
+  return process.env.CHROMIUM_PATH || places.find(path => existsSync(path));
+}
+
+/** Chromium without its windows and toolbars, which cost a third of a test's CPU time. */
+export function findHeadlessShell(): string | undefined {
+  return onPath('chromium-headless-shell').find(path => existsSync(path));
+}
+
+export function findTestBrowser(): string | undefined {
+  return process.env.CHROMIUM_PATH || findHeadlessShell() || findChromium();
 }

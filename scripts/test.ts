@@ -70,7 +70,7 @@ async function withPostgres(
 // The slowest first, so that the cores finish together.
 const steps: Record<string, Step> = {
   async e2e(log) {
-    const browser = await requireProgram('chromium', log);
+    const browser = await requireProgram('chromium-headless-shell', log);
     await buildOnce(log);
     await nodeTests('e2e', only, log, {CHROMIUM_PATH: browser});
   },

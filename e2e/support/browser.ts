@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {chromium, type Browser, type Page} from 'playwright-core';
 import {testPassword} from '../../__tests__/support/sign-in.ts';
-import {findChromium} from '../../scripts/chromium.ts';
+import {findTestBrowser} from '../../scripts/chromium.ts';
 
 export interface PageOptions {
   language?: 'tr' | 'en';
@@ -15,7 +15,7 @@ export interface PageOptions {
 }
 
 export function launchBrowser() {
-  const executablePath = findChromium();
+  const executablePath = findTestBrowser();
   assert.ok(executablePath, 'Install Chromium, or set CHROMIUM_PATH.');
   return chromium.launch({executablePath});
 }

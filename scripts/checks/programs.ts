@@ -1,16 +1,18 @@
 import {existsSync} from 'node:fs';
-import {findChromium} from '../chromium.ts';
+import {findHeadlessShell, findTestBrowser} from '../chromium.ts';
 import {findPostgres} from '../postgres.ts';
 import type {StepLog} from './step.ts';
 
-// Each under the name of its Debian package.
+// Each under the name of its Debian package. `choose` may settle for another program.
 const programs = {
-  chromium: {
-    find: findChromium,
+  'chromium-headless-shell': {
+    find: findHeadlessShell,
+    choose: findTestBrowser,
     advice: 'Install Chromium or Chrome, or set CHROMIUM_PATH.',
   },
   postgresql: {
     find: findPostgres,
+    choose: findPostgres,
     advice:
       'Install PostgreSQL: `sudo apt-get install postgresql` or `brew install postgresql`.',
   },
@@ -36,7 +38,7 @@ export async function requireProgram(
   name: keyof typeof programs,
   log: StepLog,
 ): Promise<string> {
-  const {find, advice} = programs[name];
+  const {find, choose, advice} = programs[name];
   if (!find() && process.getuid?.() === 0 && existsSync(aptGet)) {
     // apt's complaint is in the log, and the advice follows it.
     lastInstall = lastInstall
@@ -44,7 +46,7 @@ export async function requireProgram(
       .catch(() => undefined);
     await lastInstall;
   }
-  const path = find();
+  const path = choose();
   if (!path) {
     throw new Error(advice);
   }
