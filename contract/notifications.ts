@@ -43,6 +43,7 @@ export const notificationSubjects = [
   'holidays',
   'account',
   'mail',
+  'server',
 ] as const;
 
 export type NotificationSubject = (typeof notificationSubjects)[number];

@@ -5,6 +5,7 @@ import {rm, writeFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {accountApi} from '../../contract/accounts.ts';
 import {attachmentApi} from '../../contract/attachments.ts';
+import {serverStatusApi} from '../../contract/server-status.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {startPostgres} from '../../scripts/postgres.ts';
 import {builtCli} from '../../scripts/server-process.ts';
@@ -125,6 +126,7 @@ test(
     }
     assert.equal(status, 507);
     await signIn(server.url, admin.login);
+    assert.notEqual((await admin.call(serverStatusApi.get)).disk.state, 'ok');
     await rm(`/proc/${server.pid}/root${DATA_DIR}/files`, {recursive: true});
 
     await admin.call(taskApi.create, {title: 'After'});

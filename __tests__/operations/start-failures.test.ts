@@ -3,6 +3,7 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {TLSSocket} from 'node:tls';
 import pg from 'pg';
+import {serverStatusApi} from '../../contract/server-status.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {startPostgres} from '../../scripts/postgres.ts';
 import {cert, key} from '../support/certificate.ts';
@@ -60,6 +61,10 @@ for (const [engine, DATABASE_URL] of [
     const server = await serve(settings);
     const {admin} = await setUp(server);
     assert.equal((await finish(['backup', file], settings)).code, 0);
+    assert.match(
+      (await admin.call(serverStatusApi.get)).last_backup_at,
+      /^2\d{3}-/,
+    );
     await admin.call(taskApi.create, {title: 'After the backup'});
     const restore = ['restore', file, '--replace'];
     await assertStops(restore, settings, /A server is running/);

@@ -3,6 +3,7 @@ import {rename, rm} from 'node:fs/promises';
 import {writeBackup, type BackupResult} from './backup-file/write-backup.ts';
 import {CommandError, stopWith} from '../platform/command-error.ts';
 import type {Settings} from '../platform/settings.ts';
+import {noteBackup} from '../platform/storage/last-backup.ts';
 import type {Store} from '../platform/store.ts';
 import {describeTotals, progressPrinter} from './progress.ts';
 import {withStore} from './with-store.ts';
@@ -43,5 +44,11 @@ export function backup(
         `${missing.length} files are missing from the file store and so from the backup, such as ${missing[0]}`,
       );
     }
+    // The backup is whole even if the server's own disk has no room for the note.
+    await noteBackup(store.files, settings, new Date()).catch((error: Error) =>
+      console.error(
+        `The status page will not show this backup: ${error.message}`,
+      ),
+    );
   });
 }

@@ -30,6 +30,7 @@ import {portalModule} from './portal/index.ts';
 import {projectsModule} from './projects/index.ts';
 import {qualityModule} from './quality/index.ts';
 import {secondFactorModule} from './second-factor/index.ts';
+import {serverStatusModule} from './server-status/index.ts';
 import {servicesModule} from './services/index.ts';
 import {storageModule} from '../platform/storage/index.ts';
 import {tasksModule} from './tasks/index.ts';
@@ -54,6 +55,7 @@ export const modules: Module[] = [
   notificationsModule,
   mailModule,
   mailProblemsModule,
+  serverStatusModule,
   attachmentsModule,
   projectsModule,
   tasksModule,

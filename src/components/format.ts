@@ -118,10 +118,12 @@ export function createFormat(
         .filter(Boolean)
         .join(' ');
     },
-    bytes: bytes =>
-      bytes < 2 ** 20
+    bytes(bytes) {
+      const [size, unit] = bytes < 2 ** 30 ? [2 ** 20, 'MB'] : [2 ** 30, 'GB'];
+      return bytes < 2 ** 20
         ? `${Math.ceil(bytes / 1024)} KB`
-        : `${format.number(Math.round((bytes / 2 ** 20) * 10) / 10)} MB`,
+        : `${format.number(Math.round((bytes / size) * 10) / 10)} ${unit}`;
+    },
   };
   return format;
 }

@@ -29,6 +29,7 @@ const subjectScreens: Record<NotificationSubject, (id: string) => Destination> =
     hand_over: () => ['Tasks'],
     leavers: () => ['AdminLeavers'],
     account: () => ['Sessions'],
+    server: () => ['AdminServerStatus'],
     mail: () => ['AdminMailProblems'],
     holidays: () => ['AdminHolidays'],
     deletion_request: () => ['DeletionRequests'],

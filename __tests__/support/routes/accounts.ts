@@ -165,6 +165,8 @@ export const accountExamples: Examples = {
     who: ['operator'],
     input: {name: 'Another', country: null, work_days: [1]},
   },
+  'GET /admin/server-status': {who: ['operator']},
+  'POST /admin/server-status/test-mail': {who: ['operator']},
   'PATCH /admin/organisation': {who: admin, input: {name: 'Renamed'}},
   'GET /admin/set-up': {who: admin},
   'GET /admin/audit': {who: admin},

@@ -1,9 +1,11 @@
 import type {Transporter} from 'nodemailer';
 import {mailDays} from '../../../contract/mail.ts';
 import {reading, transact, type Services, type Writing} from '../context.ts';
+import {newId} from '../db/ids.ts';
 import type {QueuedMail} from '../db/tables.ts';
 import {hourly} from '../jobs.ts';
 import {tellOrganisation} from '../realtime/realtime.ts';
+import type {Settings} from '../settings.ts';
 import {
   claimMail,
   deleteMail,
@@ -67,25 +69,46 @@ async function noteFailure(
   tx.services.log.warn({err: error, attempts, givenUp}, 'Could not send mail');
 }
 
+type Message = Pick<QueuedMail, 'id' | 'recipient' | 'subject' | 'body'>;
+
+async function send(
+  {publicUrl, mailFrom}: Settings,
+  transport: Transporter,
+  mail: Message,
+): Promise<void> {
+  const {hostname} = new URL(publicUrl);
+  await transport.sendMail({
+    from: mailFrom ?? {
+      name: 'Hr Task Approval',
+      address: `no-reply@${hostname}`,
+    },
+    to: {name: '', address: mail.recipient},
+    subject: mail.subject,
+    text: mail.body,
+    messageId: `<${mail.id}@${hostname}>`,
+  });
+}
+
+/** Sends one mail past the queue, and throws what went wrong. */
+export async function sendAtOnce(
+  settings: Settings,
+  url: string,
+  mail: Omit<Message, 'id'>,
+): Promise<void> {
+  const transport = await connectTo(url);
+  await send(settings, transport, {...mail, id: newId()}).finally(() =>
+    transport.close(),
+  );
+}
+
 /** Gives whether the mail server is worth trying with the next mail. */
 async function deliver(
   services: Services,
   transport: Transporter,
   mail: QueuedMail,
 ): Promise<boolean> {
-  const {publicUrl, mailFrom} = services.settings;
-  const {hostname} = new URL(publicUrl);
   try {
-    await transport.sendMail({
-      from: mailFrom ?? {
-        name: 'Hr Task Approval',
-        address: `no-reply@${hostname}`,
-      },
-      to: {name: '', address: mail.recipient},
-      subject: mail.subject,
-      text: mail.body,
-      messageId: `<${mail.id}@${hostname}>`,
-    });
+    await send(services.settings, transport, mail);
   } catch (error) {
     await transact(services, tx => noteFailure(tx, mail, error));
     return isAboutOneMail(error);

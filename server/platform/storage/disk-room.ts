@@ -1,15 +1,8 @@
 import {statfs} from 'node:fs/promises';
+import type {DiskRoom} from '../../../contract/server-status.ts';
 import type {Settings} from '../settings.ts';
 
 const gigabyte = 1024 ** 3;
-
-export interface DiskRoom {
-  free_bytes: number;
-  total_bytes: number;
-  /** Uploads leave this much for the database, which signing in needs. */
-  reserve_bytes: number;
-  state: 'ok' | 'low' | 'full';
-}
 
 /** The room on the disk of DATA_DIR, which uploads pass through also with S3. */
 export async function diskRoom({dataDir}: Settings): Promise<DiskRoom> {

@@ -25,6 +25,7 @@ export {projects} from './projects';
 export {quality} from './quality';
 export {resources} from './resources';
 export {security} from './security';
+export {serverStatus} from './server-status';
 export {services} from './services';
 export {settings} from './settings';
 export {sheetImport} from './sheet-import';

@@ -1,0 +1,26 @@
+export const serverStatus = {
+  screens: {
+    AdminServerStatus: {
+      title: 'Server status',
+      help: 'How the server is doing, for all of its organisations. Only its operator sees this page.\n\nWith several nodes, the disk shown is that of the node that answered.',
+    },
+  },
+  server: 'Server',
+  version: 'Version',
+  database: 'Database',
+  disk: 'Disk',
+  room: '{{free}} free of {{total}}',
+  low: 'Room is running out. Uploads stop when {{reserve}} is left.',
+  full: 'Uploads are refused, so that the database keeps its room. They work again once more than {{reserve}} is free.',
+  backup: 'Last backup',
+  noBackup: 'No backup has been made with “hr-task-approval backup”.',
+  oldBackup: 'That was more than a week ago.',
+  mail: 'E-mail',
+  noMail: 'The server sends no e-mail. Set SMTP_URL to turn it on.',
+  waiting: 'Waiting',
+  failed: 'Failed',
+  lastError: 'Last error',
+  sendTest: 'Send me a test e-mail',
+  sent: 'The mail server took the e-mail for {{recipient}}. Check that it arrives.',
+  notSent: 'The e-mail to {{recipient}} was not sent: {{error}}',
+};
