@@ -39,7 +39,7 @@ export const leftKindNames: Record<LeftKind, Phrase> = {
   projects: {en: 'Projects', tr: 'Projeler'},
   corrective_actions: {en: 'Corrective actions', tr: 'DÖF’ler'},
   service_requests: {en: 'Service requests', tr: 'Hizmet talepleri'},
-  departments: {en: 'Departments headed', tr: 'Yönettiği departmanlar'},
+  departments: {en: 'Departments', tr: 'Departmanlar'},
   reports: {en: 'Direct reports', tr: 'Bağlı çalışanlar'},
 };
 

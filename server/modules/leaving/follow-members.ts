@@ -3,11 +3,9 @@ import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import type {Revision} from '../../platform/module.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
-import {loadOrganisation} from '../organisations/organisations.queries.ts';
-import {loadMemberRow} from '../members/members.queries.ts';
 import {cancelPlans, restorePlans} from './cancellations.ts';
-import {callOffHandOver, handOver} from './hand-over.ts';
-import {dropHandOver, handOversOf, leaversIn} from './leaving.queries.ts';
+import {callOffHandOver, carryOutHandOver, onBehalfOf} from './hand-over.ts';
+import {handOversOf, leaversIn} from './leaving.queries.ts';
 import {tellOfStrandedWork} from './notices.ts';
 import {leftBehind} from './parts.ts';
 
@@ -17,33 +15,15 @@ function hasCaller(tx: Writing): tx is MemberWriting {
   return 'caller' in tx;
 }
 
-/** What a job does on the leaving date is done in the name of whoever arranged it. */
-async function onBehalfOf(
-  tx: Writing,
-  orgId: string,
-  memberId: string,
-): Promise<MemberWriting> {
-  const {time_zone, locale} = await loadOrganisation(tx, orgId);
-  const member = await loadMemberRow(tx, orgId, memberId);
-  const user_id = member.user_id ?? '';
-  return {
-    ...tx,
-    caller: {...member, user_id, time_zone, roles: ['admin']},
-    language: locale,
-  };
-}
-
 /** Carries out the planned hand-overs of those who left, and drops those of people who stay. */
 async function settleHandOvers(tx: Writing, changes: Change[]): Promise<void> {
   const members = new Map(changes.map(({after}) => [after.id, after]));
   for (const plan of await handOversOf(tx, [...members.keys()])) {
     const member = members.get(plan.membership_id);
     if (member?.active === false) {
-      await dropHandOver(tx, member.id);
-      const planner = await onBehalfOf(tx, plan.org_id, plan.planned_by);
-      await handOver(planner, member, plan.takers);
+      await carryOutHandOver(tx, plan);
     } else if (member?.leaving_date === null) {
-      await callOffHandOver(tx, member, plan.takers);
+      await callOffHandOver(tx, member);
     }
   }
 }

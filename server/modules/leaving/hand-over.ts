@@ -6,7 +6,9 @@ import {
 import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {indexBy} from '../../platform/index-by.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
+import type {HandOverRow} from '../../schema/tables/leaving.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
+import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {
   dropHandOver,
   handOversOf,
@@ -49,6 +51,34 @@ export async function handOver(
   }
 }
 
+/** What a job does on the leaving date is done in the name of whoever arranged it. */
+export async function onBehalfOf(
+  tx: Writing,
+  orgId: string,
+  memberId: string,
+): Promise<MemberWriting> {
+  const {time_zone, locale} = await loadOrganisation(tx, orgId);
+  const member = await loadMemberRow(tx, orgId, memberId);
+  const user_id = member.user_id ?? '';
+  return {
+    ...tx,
+    caller: {...member, user_id, time_zone, roles: ['admin']},
+    language: locale,
+  };
+}
+
+export async function carryOutHandOver(
+  tx: Writing,
+  {org_id, membership_id, planned_by, takers}: HandOverRow,
+): Promise<void> {
+  await dropHandOver(tx, membership_id);
+  await handOver(
+    await onBehalfOf(tx, org_id, planned_by),
+    await loadMemberRow(tx, org_id, membership_id),
+    takers,
+  );
+}
+
 /** Keeps the choice for the day, and tells those whose share of it changed. */
 export async function planHandOver(
   tx: MemberWriting,
@@ -75,13 +105,17 @@ export async function planHandOver(
   }
 }
 
+/** Tells the planned takers, except those who take over after all. */
 export async function callOffHandOver(
   tx: Writing,
   member: MemberRow,
-  takers: Takers,
+  replacement: Takers = {},
 ): Promise<void> {
+  const [plan] = await handOversOf(tx, [member.id]);
   await dropHandOver(tx, member.id);
-  for (const takerId of kindsByTaker(takers).keys()) {
-    await tellOfDroppedHandOver(tx, member, takerId);
+  for (const takerId of kindsByTaker(plan?.takers ?? {}).keys()) {
+    if (!kindsByTaker(replacement).has(takerId)) {
+      await tellOfDroppedHandOver(tx, member, takerId);
+    }
   }
 }

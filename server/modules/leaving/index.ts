@@ -1,6 +1,7 @@
 import {leavingApi} from '../../../contract/leaving.ts';
 import {read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
+import {departures} from './departures.ts';
 import {followMembers} from './follow-members.ts';
 import {
   listUnsettled,
@@ -14,5 +15,6 @@ export const leavingModule: Module = {
     write(leavingApi.record, recordLeaving),
     read(leavingApi.unsettled, listUnsettled),
   ],
+  jobs: [departures],
   membersChanged: followMembers,
 };

@@ -19,13 +19,12 @@ import {unusedLeave} from '../leave/leavers.ts';
 import {chosenMember, loadMemberRow} from '../members/members.queries.ts';
 import {changeMember} from '../members/members.service.ts';
 import {cancelPlans} from './cancellations.ts';
-import {handOver, planHandOver} from './hand-over.ts';
+import {callOffHandOver, handOver, planHandOver} from './hand-over.ts';
 import {
   cancellationsOf,
   everyLeaver,
   handOversOf,
   leaversIn,
-  writeHandOver,
 } from './leaving.queries.ts';
 import {countByKind} from './notices.ts';
 import {leftBehind} from './parts.ts';
@@ -88,15 +87,8 @@ export async function recordLeaving(
   );
   if (staysForNow) {
     await planHandOver(tx, {...before, leaving_date}, takers, {dateChanged});
-  } else if (before.active) {
-    // Deactivating them carries it out.
-    await writeHandOver(tx, {
-      membership_id: id,
-      org_id,
-      planned_by: tx.caller.id,
-      takers,
-    });
   } else {
+    await callOffHandOver(tx, before, takers);
     await handOver(tx, before, takers);
   }
   await changeMember(tx, {

@@ -6,7 +6,6 @@ import {
   mailInvitations,
   resetAccess,
 } from './access.service.ts';
-import {departures} from './departures.ts';
 import {changedMemberRow, presentMember} from './member-rows.ts';
 import {
   listColleagues,
@@ -37,7 +36,6 @@ export const membersModule: Module = {
     staged(memberApi.invitationSheet, invitationSheet),
     read(memberApi.setUp, describeSetUp),
   ],
-  jobs: [departures],
   rebuildDerived: ({db}) =>
     recomputeColumns(db, 'memberships', row => {
       const {search_text, sort_name} = changedMemberRow(row, {});

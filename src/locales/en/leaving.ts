@@ -24,7 +24,7 @@ export const leaving = {
   handOverLater: 'Takes effect once the last day has passed.',
   handOverNow: 'Takes effect as soon as you confirm.',
   allTo: 'Hand everything to',
-  takerOf: 'Who takes over: {{kind}}',
+  takerOf: '{{kind}} go to',
   nothingLeft: 'There is nothing to cancel, return or hand over.',
   showAll: 'Show all {{count}}',
   record: 'Record the leaving',

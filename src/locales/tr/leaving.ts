@@ -25,7 +25,7 @@ export const leaving: typeof english = {
   handOverLater: 'Son çalışma günü bitince uygulanır.',
   handOverNow: 'Onayladığınız anda uygulanır.',
   allTo: 'Tümünü devralacak kişi',
-  takerOf: 'Devralacak kişi: {{kind}}',
+  takerOf: 'Devralan: {{kind}}',
   nothingLeft: 'İptal, iade ya da devir gerektiren bir şey yok.',
   showAll: 'Tümünü göster ({{count}})',
   record: 'Ayrılışı kaydet',

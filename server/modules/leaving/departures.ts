@@ -2,12 +2,21 @@ import {addDays, dateIn} from '../../../contract/dates.ts';
 import {reading, transactIn, type Writing} from '../../platform/context.ts';
 import type {Job} from '../../platform/jobs.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
-import {activePastLeaving} from './members.queries.ts';
-import {saveMembers} from './save-member.ts';
+import {activePastLeaving} from '../members/members.queries.ts';
+import {saveMembers} from '../members/save-member.ts';
+import {carryOutHandOver} from './hand-over.ts';
+import {handOversOf} from './leaving.queries.ts';
 
 async function deactivateLeavers(tx: Writing, orgId: string): Promise<void> {
   const {time_zone} = await loadOrganisation(tx, orgId);
-  const leavers = await activePastLeaving(tx, dateIn(tx.now, time_zone), orgId);
+  const today = dateIn(tx.now, time_zone);
+  // Handing over first spares their approvals a detour to the administrators.
+  for (const {id} of await activePastLeaving(tx, today, orgId)) {
+    for (const plan of await handOversOf(tx, [id])) {
+      await carryOutHandOver(tx, plan);
+    }
+  }
+  const leavers = await activePastLeaving(tx, today, orgId);
   if (leavers.length > 0) {
     await saveMembers(
       tx,
