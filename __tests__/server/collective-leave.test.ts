@@ -111,6 +111,22 @@ test('it takes a department with those below, within employment, and the calenda
   assert.deepEqual(await awayIn({site: 'Elsewhere'}), []);
 });
 
+test('taking back a leaving does not bring back a shutdown that was undone', async () => {
+  const {admin, employee, leave_type_id, figures} = await leaveOffice(server);
+  const {id} = await admin.call(collectiveLeaveApi.book, {
+    ...shutdown,
+    leave_type_id,
+    everyone: true,
+  });
+  await admin.call(memberApi.update, {
+    id: employee.id,
+    leaving_date: '2027-07-30',
+  });
+  await admin.call(collectiveLeaveApi.undo, {id: id ?? '', reason: 'Test'});
+  await admin.call(memberApi.update, {id: employee.id, leaving_date: null});
+  assert.deepEqual(await figures(2027), [14, 0, 0, 14]);
+});
+
 test('it needs people of this organisation, and a type that suits', async () => {
   const {admin, leave_type_id, typeId} = await leaveOffice(server);
   const stranger = (await server.organisation()).admin;

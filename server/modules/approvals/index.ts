@@ -15,7 +15,7 @@ import {decide, decideMany, showApproval} from './decisions.ts';
 import {followMembers} from './follow-members.ts';
 import {countPending, listDecisions, listPending} from './inbox.ts';
 import {reminders} from './reminders.ts';
-import {reroute, rerouting} from './reroute.ts';
+import {followDepartments, rerouting} from './reroute.ts';
 import {
   endSubstitution,
   listSubstitutions,
@@ -59,6 +59,6 @@ export const approvalsModule: Module = {
   ],
   jobs: [rerouting, reminders],
   membersChanged: followMembers,
-  departmentsChanged: reroute,
+  departmentsChanged: followDepartments,
   leaving: {approvals: leaversApprovals, substitutions: leaversSubstitutions},
 };

@@ -49,6 +49,18 @@ export async function reroute(tx: Writing, orgId: string): Promise<void> {
   }
 }
 
+/** The same for the requests whose chain names a department's head. */
+export async function followDepartments(
+  tx: Writing,
+  orgId: string,
+): Promise<void> {
+  for (const round of await pendingRounds(tx, orgId)) {
+    if (round.request.chain.some(({kind}) => kind === 'department_head')) {
+      await advance(tx, round);
+    }
+  }
+}
+
 function needsRerouting(round: Round): boolean {
   const decided = round.steps.filter(step => !isOpen(step));
   return !isDeepStrictEqual(

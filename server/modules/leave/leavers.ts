@@ -12,6 +12,7 @@ import {describe} from '../approvals/wording.ts';
 import type {LeaverPlans, LeavingMember} from '../members/leaving-hook.ts';
 import {assess} from './assess.ts';
 import {loadBalanceRecords} from './balance-records.ts';
+import {findCollectiveLeave} from './collective.queries.ts';
 import {
   addEntries,
   entriesFor,
@@ -65,6 +66,12 @@ async function stillFits(
   row: LeaveRow,
   whole: LeaveRow,
 ): Promise<boolean> {
+  if (
+    row.collective_id &&
+    (await findCollectiveLeave(tx, row.collective_id))?.undone_at
+  ) {
+    return false;
+  }
   const types = await loadLeaveTypes(tx, row.org_id);
   const start = row.status === 'cancelled' ? row.start : addDays(row.end, 1);
   const {refusal} = await assess(

@@ -40,7 +40,7 @@ function Stop({
       </View>
       <View style={[styles.texts, !isLast && styles.spaced]}>
         <Text variant="titleSmall">{title}</Text>
-        <Muted>{caption}</Muted>
+        {caption ? <Muted>{caption}</Muted> : null}
         {note ? (
           <Text selectable variant="bodyMedium">
             {note}
@@ -135,7 +135,11 @@ export function ApprovalTimeline({steps, requestedAt}: Props): ReactNode {
                   ? 'approvals.timeline.changeAsked'
                   : 'approvals.timeline.sentAgain',
               )}
-              caption={t('approvals.timeline.round', {round: step.round})}
+              caption={
+                step.subject_type === 'leave'
+                  ? ''
+                  : t('approvals.timeline.round', {round: step.round})
+              }
               isLast={false}
             />
           ) : null}

@@ -35,7 +35,7 @@ export function LeaveOutlookLine({
       : colors.onSurfaceVariant;
   return (
     <Text variant="labelMedium" style={{color}}>
-      {parts.filter(Boolean).join(' · ')}
+      {parts.filter(Boolean).join('\n')}
     </Text>
   );
 }

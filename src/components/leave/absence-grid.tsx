@@ -90,9 +90,11 @@ interface BarProps {
   name: string;
   entry: CalendarEntry;
   days: GridDay[];
+  /** Sickness is drawn over part of it, and would cut its label. */
+  isCovered: boolean;
 }
 
-function Bar({name, entry, days}: BarProps): ReactNode {
+function Bar({name, entry, days, isCovered}: BarProps): ReactNode {
   const {t} = useTranslation();
   const {colors, tones} = useAppTheme();
   const go = useGo();
@@ -134,7 +136,7 @@ function Bar({name, entry, days}: BarProps): ReactNode {
       {request?.pending && !entry.from_time && (
         <Icon source="clock-outline" size={14} color={color} />
       )}
-      {length >= 4 && (
+      {length >= 4 && !isCovered && (
         <Text
           variant="labelSmall"
           numberOfLines={1}
@@ -189,7 +191,15 @@ export function GridRow({
           />
         ))}
         {person.entries.map((entry, index) => (
-          <Bar key={index} name={person.name} entry={entry} days={days} />
+          <Bar
+            key={index}
+            name={person.name}
+            entry={entry}
+            days={days}
+            isCovered={person.entries
+              .slice(index + 1)
+              .some(later => spansOverlap(later, entry))}
+          />
         ))}
       </View>
     </View>

@@ -6,6 +6,7 @@ import type {LeavePreview} from '../../../contract/leave.ts';
 import {layout} from '../../styles';
 import {Card} from '../card';
 import {Notice} from '../notice';
+import {Fact} from '../rows';
 import {Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
 import {DayByDay} from './day-by-day';
@@ -29,6 +30,11 @@ export function CostCard({preview, unit}: Props): ReactNode {
   const yearEnds = charges.filter(
     (charge, index) => charges[index + 1]?.year !== charge.year,
   );
+  if (!inDays && charges.length === 0) {
+    return (
+      <Fact label={t('leave.length')}>{format.minutes(preview.minutes)}</Fact>
+    );
+  }
   return (
     <Card
       title={t(inDays ? 'leave.count.title' : 'leave.length')}
