@@ -19,6 +19,9 @@ import {
 } from '../support/routes/places.ts';
 import {signIn} from '../support/sign-in.ts';
 import {differences, snapshotsOf} from '../support/snapshot.ts';
+import {departmentApi} from '../../contract/departments.ts';
+import {memberApi} from '../../contract/members.ts';
+import {projectApi} from '../../contract/projects.ts';
 
 // Each example in support/routes says who may make its call. Everyone else must
 // be refused, and no reply or event may hold a secret that is not its reader's.
@@ -51,7 +54,27 @@ for (const kind of Object.keys(recordKinds)) {
 
 const isRead = (example: string) => example.startsWith('GET');
 
+// The owner works in a department that the head heads, and the tasks are in the member's project.
+const [head, projectMember] = [await ours.join(), await ours.join()];
+const department = await people.admin.call(departmentApi.create, {
+  name: 'Plant',
+  head_id: head.id,
+});
+await people.admin.call(memberApi.update, {
+  id: people.owner.id,
+  department_id: department.id,
+});
+await people.manager.call(projectApi.update, {
+  id: (await ours.the('project')).id,
+  member_ids: [projectMember.id],
+});
+
+const isOfTasks = (text: string) => /task|activit/.test(text);
+
 const maySee = (name: string, kind: string) =>
+  (name === 'head' && maySee('manager', kind)) ||
+  (name === 'projectMember' &&
+    (isOfTasks(kind) ? maySee('manager', kind) : !recordKinds[kind].seenBy)) ||
   (recordKinds[kind].seenBy ?? members).includes(name) ||
   (name === 'operator' && maySee('admin', kind));
 
@@ -146,6 +169,33 @@ async function checkTheirIdsHere(example: string, request, foreign) {
   }
 }
 
+/** Neither may do more than a manager, and both read what the rulings give them. */
+async function checkHeadAndMember(example: string, request) {
+  const {who} = examples[example];
+  const isOfTeam =
+    who.includes('owner') &&
+    who.includes('manager') &&
+    !who.includes('colleague');
+  const isDecision = /^POST \/approvals/.test(example);
+  for (const [name, client] of Object.entries({head, projectMember})) {
+    const mustBeRefused =
+      isDecision ||
+      !who.includes('manager') ||
+      (name === 'projectMember' && isOfTeam && !isOfTasks(example));
+    if (mustBeRefused || isRead(example)) {
+      const {isRefused, told} = await send(example, name, client, request);
+      const mustOpen =
+        isOfTeam &&
+        isRead(example) &&
+        (name === 'head'
+          ? /task|activit|leave|overtime|vehicle|goal/
+          : /^GET \/(tasks|attachments)/
+        ).test(example);
+      assert.ok(mustBeRefused ? isRefused : !(mustOpen && isRefused), told);
+    }
+  }
+}
+
 async function checkExample(example: string) {
   const {who} = examples[example];
   const request = await ours.fill(example, people[who[0]]);
@@ -161,6 +211,8 @@ async function checkExample(example: string) {
   }
   await checkTheirIdsHere(example, request, foreign);
   assert.deepEqual(differences(before, await look()), []);
+
+  await checkHeadAndMember(example, request);
 
   if (!who.includes('outsider')) {
     await checkOurIdsAbroad(example, request);

@@ -192,7 +192,7 @@ export const accountExamples: Examples = {
     input: {
       login: () => `${randomUUID().slice(0, 8)}@test.example`,
       display_name: 'Invited Person',
-      manager_id: person('quality'),
+      manager_id: person('manager'),
       staff_no: call => (call.kind ? secret(call) : unique('S')(call)),
       roles: ['employee'],
       work_days: [1],
@@ -200,7 +200,7 @@ export const accountExamples: Examples = {
   },
   'PATCH /admin/members/:id': {
     who: admin,
-    input: {id: fresh('invitee'), manager_id: person('colleague')},
+    input: {id: fresh('invitee'), manager_id: person('manager')},
   },
   'POST /admin/members/:id/reset-access': {
     who: admin,

@@ -17,7 +17,7 @@ export const departmentExamples: Examples = {
   'GET /departments': {who: members},
   'POST /admin/departments': {
     who: admin,
-    input: {name: unique('Department '), head_id: person('quality')},
+    input: {name: unique('Department '), head_id: person('manager')},
   },
   'PATCH /admin/departments/:id': {
     who: admin,

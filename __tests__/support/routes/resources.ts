@@ -213,7 +213,7 @@ add({
       input: {id: fresh('survey')},
     },
     'PATCH /services/requests/:id answer': {
-      who: ['colleague'],
+      who: ['colleague', 'admin'],
       input: {id: fresh('service request'), status: 'resolved'},
     },
     'GET /quality/documents/:id draft': {
