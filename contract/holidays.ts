@@ -21,6 +21,16 @@ export const holiday = z.object({
 
 export type Holiday = z.output<typeof holiday>;
 
+export const newHoliday = z.object({
+  date,
+  name: requiredText(120),
+  half_day: z.boolean().default(false),
+  /** Without it, a date that is already a holiday is refused. */
+  replace: z.boolean().default(false),
+  /** For a date that has passed: approved leave on it gets the day back. */
+  give_back: z.boolean().default(false),
+});
+
 export const holidayApi = {
   list: endpoint({
     method: 'GET',
@@ -47,13 +57,9 @@ export const holidayApi = {
   save: endpoint({
     method: 'POST',
     path: '/admin/holidays',
-    summary: 'Add a holiday, or replace the one on that date',
+    summary: 'Add a holiday, or with `replace` change the one on that date',
     access: ['admin'],
-    input: z.object({
-      date,
-      name: requiredText(120),
-      half_day: z.boolean().default(false),
-    }),
+    input: newHoliday,
     reply: holiday,
     topics: ['holidays', 'leave'],
   }),

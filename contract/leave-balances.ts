@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {workplaceFilter} from './departments.ts';
 import {endpoint} from './endpoint.ts';
 import {
   id,
@@ -84,7 +85,7 @@ const memberBalances = z.object({
 
 export type MemberBalances = z.output<typeof memberBalances>;
 
-/** A person's manager and administrators may read their balances too. */
+/** A person's manager, department heads and administrators may read their balances too. */
 const whoseAndWhen = z.object({
   year: year.optional(),
   membership_id: id.optional(),
@@ -116,7 +117,11 @@ export const leaveBalanceApi = {
     path: '/admin/leave-balances',
     summary: "Everyone's balances for a year",
     access: ['admin'],
-    input: paging.extend({year: year.optional(), q: text(200).optional()}),
+    input: paging.extend({
+      ...workplaceFilter.shape,
+      year: year.optional(),
+      q: text(200).optional(),
+    }),
     reply: pageOf(memberBalances),
     topics: ['leave', 'members'],
     confidential: true,

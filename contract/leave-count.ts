@@ -3,6 +3,7 @@ import {addDays, eachDate, weekdayOf} from './dates.ts';
 import {phrase} from './fields.ts';
 import type {Holiday} from './holidays.ts';
 import {formatNumber, type Phrase} from './language.ts';
+import type {LeaveType} from './leave-types.ts';
 import {
   halfOf,
   halves,
@@ -212,4 +213,13 @@ export function lengthPhrase({
   from_time,
 }: LeaveSpan & {days: number; minutes?: number}): Phrase {
   return from_time ? minutesPhrase(minutes) : daysPhrase(days);
+}
+
+/** An amount of a balance or a limit, in its type's unit. */
+export function amountPhrase(amount: number, unit: LeaveType['unit']): Phrase {
+  if (unit === 'days') {
+    return daysPhrase(amount);
+  }
+  const {en, tr} = minutesPhrase(Math.abs(amount) * 60);
+  return amount < 0 ? {en: `-${en}`, tr: `-${tr}`} : {en, tr};
 }

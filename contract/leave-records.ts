@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import {endpoint} from './endpoint.ts';
+import {workplaceFilter} from './departments.ts';
+import {endpoint, fileReply} from './endpoint.ts';
 import {
   byId,
   date,
@@ -23,6 +24,28 @@ const enteredGap = z.object({
 export type EnteredGap = z.output<typeof enteredGap>;
 
 export const leaveRecordApi = {
+  register: endpoint({
+    method: 'GET',
+    path: '/admin/leave-register',
+    summary:
+      'The annual leave register of a person, a department, a site or everyone',
+    access: ['admin'],
+    input: workplaceFilter.extend({
+      membership_id: id.optional(),
+      format: z.enum(['pdf', 'xlsx']).default('pdf'),
+    }),
+    reply: fileReply,
+    topics: [],
+  }),
+  statement: endpoint({
+    method: 'GET',
+    path: '/admin/members/:id/leave-statement',
+    summary: "A leaver's unused annual leave, to print and sign",
+    access: ['admin'],
+    input: byId,
+    reply: fileReply,
+    topics: [],
+  }),
   gaps: endpoint({
     method: 'GET',
     path: '/admin/service-gaps',

@@ -156,6 +156,8 @@ test('HR files leave, then changes a holiday, the week, a type and a balance', a
   await field(page, 'Date').fill('2027-06-15');
   await field(page, 'Name').fill('Factory day');
   await press(page, 'Save');
+  await sees(page, 'Annual leave 2027: 9 days → 10 days');
+  await press(page, 'Apply');
   await page.getByRole('cell', {name: 'Factory day'}).waitFor();
   await assertAccessible(page);
   assert.deepEqual(await figures(2027), [14, 0, 4, 10]);
@@ -164,7 +166,12 @@ test('HR files leave, then changes a holiday, the week, a type and a balance', a
   await sees(page, 'Does Saturday count');
   await page.getByRole('checkbox', {name: 'Sat'}).click();
   await press(page, 'Save');
-  await sees(page, 'Saved');
+  await press(page, 'Go back');
+  await sees(page, 'Nothing has been saved yet.');
+  assert.deepEqual(await figures(2027), [14, 0, 4, 10]);
+  await press(page, 'Save');
+  await press(page, 'Apply');
+  await sees(page, /^Saved/);
   assert.ok((await admin.call(organisationApi.get)).work_week_confirmed);
   assert.deepEqual(await figures(2027), [14, 0, 5, 9]);
 
@@ -172,6 +179,7 @@ test('HR files leave, then changes a holiday, the week, a type and a balance', a
   await page.getByRole('cell', {name: 'Annual leave'}).click();
   await field(page, 'Days a year').fill('16');
   await press(page, 'Save');
+  await press(page, 'Apply');
   await page.getByRole('cell', {name: '16 days a year'}).waitFor();
   const [annual] = (await employee.call(leaveTypeApi.list)).items;
   assert.deepEqual([annual?.carry_cap, annual?.follows_law], [null, true]);

@@ -4,6 +4,8 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {gunzipSync} from 'node:zlib';
 import {approvalApi} from '../../contract/approvals.ts';
+import {leaveBalanceApi} from '../../contract/leave-balances.ts';
+import {leaveEffectApi} from '../../contract/leave-effects.ts';
 import {leaveTypeApi} from '../../contract/leave-types.ts';
 import {emptyPostgres} from '../support/database.ts';
 import {finish, scratchFolder, serve, stopAtEnd} from '../support/processes.ts';
@@ -85,4 +87,41 @@ test('the upgrade from format-2 marks the health types and keeps past decisions'
   const history = (await manager.call(approvalApi.history)).items;
   assert.ok(history.length > 0);
   assert.ok(history.every(line => line.summary.type === line.subject_type));
+});
+
+test('an upgraded organisation is offered the new terms, with their effect', async () => {
+  const {DATA_DIR} = await restored('format-2');
+  const server = stopAtEnd(
+    await startTestServer({
+      now: '2027-01-06T14:00:00Z',
+      settings: {dataDir: DATA_DIR},
+    }),
+  );
+  const admin = await signIn(server.url, 'admin@demo.example', {
+    password: 'demo-password',
+  });
+  assert.equal((await admin.call(leaveEffectApi.offer)).is_open, true);
+  const default_terms = {from_year: 2027};
+  const {changes} = await admin.call(leaveEffectApi.preview, {default_terms});
+  const newcomer = changes.find(each => each.display_name === 'Deniz Kurgu');
+  assert.deepEqual(
+    [newcomer?.before.remaining, newcomer?.after.remaining],
+    [14, 0],
+  );
+
+  await admin.call(leaveEffectApi.answerOffer, default_terms);
+  for (const {membership_id, year, after} of changes) {
+    const {items} = await admin.call(leaveBalanceApi.list, {
+      membership_id,
+      year,
+    });
+    const {remaining, advance, next_grant} = items[0] ?? assert.fail();
+    assert.deepEqual({remaining, advance, next_grant}, after);
+  }
+  const types = (await admin.call(leaveTypeApi.list)).items;
+  assert.deepEqual(
+    types.filter(type => !type.counts_as_service).map(type => type.names.en),
+    ['Unpaid leave', 'Fostering leave', 'Road leave'],
+  );
+  assert.equal((await admin.call(leaveEffectApi.offer)).is_open, false);
 });

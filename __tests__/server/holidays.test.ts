@@ -134,7 +134,7 @@ test('a changed holiday recounts pending and coming leave, and tells the owner',
   const bridge = {date: '2027-06-15', name: 'Bridge day'};
   const {id} = await admin.call(holidayApi.save, {...bridge, half_day: true});
   assert.equal(await daysOf(employee, coming), 2.5);
-  await admin.call(holidayApi.save, bridge);
+  await admin.call(holidayApi.save, {...bridge, replace: true});
   assert.equal(await daysOf(employee, coming), 2);
   assert.equal(await daysOf(employee, past), 2);
   assert.equal(await daysOf(employee, latePending), 1);

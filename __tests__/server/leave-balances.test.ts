@@ -185,9 +185,19 @@ test('no days are granted for the years that someone had left', async () => {
     [14],
   );
   await setDates(office, {active: true});
-  assert.deepEqual(await office.lines(2027), ['grant 14', 'paid_out -14']);
-  assert.deepEqual(await office.lines(2029), []);
-  assert.deepEqual(await office.lines(2030), ['grant 14']);
+  const {admin, employee, leave_type_id} = office;
+  for (const [year, days] of [
+    [2027, [14, -14]],
+    [2029, []],
+    [2030, [14]],
+  ] as const) {
+    const whose = {membership_id: employee.id, leave_type_id, year};
+    const {lines} = await admin.call(leaveBalanceApi.ledger, whose);
+    assert.deepEqual(
+      lines.map(line => line.days),
+      days,
+    );
+  }
 });
 
 test('someone entered as having left last year is granted nothing', async () => {

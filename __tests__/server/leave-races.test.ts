@@ -39,6 +39,7 @@ function perform(office: LeaveOffice, known: LeaveRequest[], given: Action) {
       date: start,
       name: reason,
       half_day: true,
+      replace: true,
     });
   }
   if (kind === 'deduct') {

@@ -79,7 +79,12 @@ declare module '../platform/module.ts' {
     departmentsChanged?(tx: Writing, orgId: string): Promise<void>;
     /** An administrator has ended a member's sessions, and their links must end too. */
     accessReset?(tx: Writing, memberId: string): Promise<void>;
-    holidayChanged?(tx: Writing, orgId: string, date: string): Promise<void>;
+    /** With `giveBack`, leave that was already taken on that date is counted again too. */
+    holidayChanged?(
+      tx: Writing,
+      orgId: string,
+      day: {date: string; giveBack?: boolean},
+    ): Promise<void>;
     projectHandedOver?(
       tx: Writing,
       projectId: string,

@@ -215,6 +215,14 @@ export const requestExamples: Examples = {
     who: admin,
     input: {id: fresh('service gap')},
   },
+  'POST /admin/leave-effects': {who: admin, input: {work_days: [1, 2, 3]}},
+  'GET /admin/leave-terms-offer': {who: admin},
+  'POST /admin/leave-terms-offer': {who: admin, input: {from_year: null}},
+  'GET /admin/leave-register': {
+    who: admin,
+    input: {membership_id: person('owner')},
+  },
+  'GET /admin/members/:id/leave-statement': {who: admin, input: {id: leaver}},
   'GET /leave/types': {who: members, shows: 'leave type'},
   'POST /admin/leave-types': {
     who: admin,
@@ -247,7 +255,10 @@ export const requestExamples: Examples = {
     shows: 'holiday',
   },
   'GET /admin/holidays/missing-years': {who: admin},
-  'POST /admin/holidays': {who: admin, input: {date: weekday(4), name: secret}},
+  'POST /admin/holidays': {
+    who: admin,
+    input: {date: weekday(4), name: secret, replace: true},
+  },
   'DELETE /admin/holidays/:id': {who: admin, input: {id: fresh('holiday')}},
   'GET /admin/month-end/:period': {who: admin, input: {period: '2027-02'}},
   'GET /admin/month-end/:period/file': {who: admin, input: {period: '2027-02'}},

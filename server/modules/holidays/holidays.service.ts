@@ -5,7 +5,7 @@ import {audit} from '../audit/audit.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
-import {found} from '../../platform/http/refusal.ts';
+import {clash, found} from '../../platform/http/refusal.ts';
 import type {OrganisationRow} from '../../schema/tables/organisations.ts';
 import {tellOrganisation} from '../../platform/realtime/realtime.ts';
 import {countryHolidays} from './country-holidays.ts';
@@ -25,19 +25,30 @@ export async function preloadHolidays(
   }
 }
 
-async function holidayChanged(tx: MemberWriting, date: string): Promise<void> {
+async function holidayChanged(
+  tx: MemberWriting,
+  day: {date: string; giveBack?: boolean},
+): Promise<void> {
   for (const module of tx.services.modules) {
-    await module.holidayChanged?.(tx, tx.caller.org_id, date);
+    await module.holidayChanged?.(tx, tx.caller.org_id, day);
   }
   tellOrganisation(tx, tx.caller.org_id, {topics: ['holidays']});
 }
 
 export async function saveHoliday(
   tx: MemberWriting,
-  {date, name, half_day}: ParsedInputOf<typeof holidayApi.save>,
+  input: ParsedInputOf<typeof holidayApi.save>,
 ): Promise<Holiday> {
+  const {date, name, half_day} = input;
   const {org_id} = tx.caller;
   const [before] = await holidaysBetween(tx, org_id, date, date);
+  if (before && !input.replace) {
+    const phrase = {
+      en: `${dayFirst(date)} is already a holiday: ${before.names.en}.`,
+      tr: `${dayFirst(date)} zaten tatil: ${before.names.tr}.`,
+    };
+    throw clash('holiday_exists', phrase, 'date');
+  }
   // A preloaded holiday keeps its translation until it is renamed.
   const names =
     before?.names[tx.language] === name ? before.names : {tr: name, en: name};
@@ -49,7 +60,7 @@ export async function saveHoliday(
       conflict.column('id').doUpdateSet({names, half_day}),
     )
     .execute();
-  await holidayChanged(tx, date);
+  await holidayChanged(tx, {date, giveBack: input.give_back});
   await audit(tx, {
     area: 'leave',
     subject_id: holiday.id,
@@ -73,7 +84,7 @@ export async function removeHoliday(
       .returning(['date', 'names'])
       .executeTakeFirst(),
   );
-  await holidayChanged(tx, date);
+  await holidayChanged(tx, {date});
   await audit(tx, {
     area: 'leave',
     subject_id: id,

@@ -5,7 +5,7 @@ import type {
   LeaveBalance,
   leaveBalanceApi,
 } from '../../../contract/leave-balances.ts';
-import {daysPhrase} from '../../../contract/leave-count.ts';
+import {amountPhrase} from '../../../contract/leave-count.ts';
 import {
   nextGrant,
   roomToDeduct,
@@ -15,13 +15,12 @@ import {audit} from '../audit/audit.ts';
 import type {MemberWriting} from '../../platform/context.ts';
 import {brokenRule, found, invalidField} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
-import {tellMembers} from '../../platform/realtime/realtime.ts';
 import type {EntryRow} from '../../schema/tables/leave.ts';
 import {
   loadBalanceRecord,
   type MemberBalanceRecord,
 } from './balance-records.ts';
-import {balanceOf} from './balances.ts';
+import {balanceOf, tellBalances} from './balances.ts';
 import {addEntries} from './entries.ts';
 import {todayOf} from '../../platform/today.ts';
 
@@ -59,7 +58,7 @@ export async function enterLine(
     subject_id: membership_id,
     summary: describe(member.display_name),
   });
-  tellMembers(tx, [membership_id, member.manager_id], {topics: ['leave']});
+  await tellBalances(tx, [membership_id]);
   const record = found(await loadBalanceRecord(tx, membership_id, type.id));
   return balanceOf(record, todayOf(tx), line.year);
 }
@@ -70,9 +69,10 @@ export async function adjustBalance(
 ): Promise<LeaveBalance> {
   const {year, days, reason} = input;
   const record = await chosenRecord(tx, input);
+  const {unit} = record.type;
   const room = roomToDeduct(record, year);
   if (-days > room) {
-    const [asked, left] = [daysPhrase(-days), daysPhrase(room)];
+    const [asked, left] = [amountPhrase(-days, unit), amountPhrase(room, unit)];
     const phrase = {
       en: `${asked.en} cannot be taken from ${year}: only ${left.en} left unbooked.`,
       tr: `${year} yılından ${asked.tr} düşülemez: kullanılmamış yalnızca ${left.tr} var.`,
@@ -81,7 +81,7 @@ export async function adjustBalance(
   }
   const change = inEachLanguage(
     language =>
-      `${record.type.names[language]} ${year}: ${days > 0 ? '+' : ''}${daysPhrase(days)[language]} (${reason})`,
+      `${record.type.names[language]} ${year}: ${days > 0 ? '+' : ''}${amountPhrase(days, unit)[language]} (${reason})`,
   );
   const line = {year, date: todayOf(tx), days, reason};
   return enterLine(tx, record, {...line, kind: 'adjustment'}, name => ({
@@ -95,12 +95,13 @@ export async function allowAdvance(
   input: Advance,
 ): Promise<LeaveBalance> {
   const record = await chosenRecord(tx, input);
+  const {unit} = record.type;
   const date = todayOf(tx);
   const year = yearOf(date);
   const {figures, overdrawn} = statementOf(record, year, date);
   const room = (nextGrant(record, date)?.days ?? 0) - figures.advance;
   if (input.days > room) {
-    const most = daysPhrase(Math.max(0, room));
+    const most = amountPhrase(Math.max(0, room), unit);
     const phrase = {
       en: `An advance must fit into the next grant, which has ${most.en} free.`,
       tr: `Avans, sıradaki hak edişi aşamaz. Verilebilecek avans: ${most.tr}.`,
@@ -108,7 +109,7 @@ export async function allowAdvance(
     throw brokenRule('over_next_grant', phrase, 'days');
   }
   const {reason} = input;
-  const asked = daysPhrase(input.days);
+  const asked = amountPhrase(input.days, unit);
   // The line also covers what was overdrawn, so the balance rises by all that was asked.
   const line = {year, date, days: input.days + overdrawn, reason};
   return enterLine(tx, record, {...line, kind: 'advance'}, name => ({

@@ -1,4 +1,5 @@
 import type {Compilable, Expression} from 'kysely';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import type {Reading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
@@ -12,11 +13,14 @@ import type {
   ServiceGapRow,
 } from '../../schema/tables/leave.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
+import {worksIn} from '../members/workplace.queries.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
 const memberColumns = [
   'id',
   'display_name',
+  'staff_no',
+  'national_id',
   'hire_date',
   'leaving_date',
   'earlier_spells',
@@ -31,6 +35,7 @@ const requestColumns = [
   'leave_type_id',
   'start',
   'end',
+  'days',
   'status',
   'breakdown',
 ] as const;
@@ -157,15 +162,17 @@ export async function loadBalanceFacts(
     }));
 }
 
-/** Everyone in the organisation, by name. */
+/** Everyone in the organisation or a part of it, leavers included, by name. */
 export async function everyMemberId(
   {db}: Reading,
   orgId: string,
+  workplace: WorkplaceFilter = {},
 ): Promise<string[]> {
   const rows = await db
     .selectFrom('memberships')
     .select('id')
     .where('org_id', '=', orgId)
+    .where(worksIn('memberships', workplace))
     .orderBy('sort_name')
     .execute();
   return rows.map(({id}) => id);

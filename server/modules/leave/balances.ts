@@ -12,8 +12,10 @@ import type {
 import {sumDays} from '../../../contract/leave-count.ts';
 import type {Grant} from '../../../contract/leave-entitlement.ts';
 import {statementOf, type Statement} from '../../../contract/leave-ledger.ts';
-import type {MemberReading} from '../../platform/context.ts';
+import type {MemberReading, Writing} from '../../platform/context.ts';
 import {found, notFound} from '../../platform/http/refusal.ts';
+import {tellMembers} from '../../platform/realtime/realtime.ts';
+import {leadersOf} from '../members/managers.queries.ts';
 import {listMembers, loadMemberRow} from '../members/members.queries.ts';
 import {
   loadBalanceRecord,
@@ -54,12 +56,18 @@ export async function readableMemberId(
 ): Promise<string> {
   const {caller} = context;
   if (memberId !== caller.id) {
-    const {manager_id} = await loadMemberRow(context, caller.org_id, memberId);
-    if (manager_id !== caller.id && !caller.roles.includes('admin')) {
+    await loadMemberRow(context, caller.org_id, memberId);
+    const leaders = await leadersOf(context, [memberId]);
+    if (!leaders.includes(caller.id) && !caller.roles.includes('admin')) {
       throw notFound();
     }
   }
   return memberId;
+}
+
+/** Makes the screens of everyone who may read these balances fetch again. */
+export async function tellBalances(tx: Writing, ids: string[]): Promise<void> {
+  tellMembers(tx, [...ids, ...(await leadersOf(tx, ids))], {topics: ['leave']});
 }
 
 function lawBehind(cause: NonNullable<Grant['raised_by']>): Phrase {

@@ -2,11 +2,18 @@ import {collectiveLeaveApi} from '../../../contract/collective-leave.ts';
 import {addMonths} from '../../../contract/dates.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
+import {leaveEffectApi} from '../../../contract/leave-effects.ts';
 import {leaveRecordApi} from '../../../contract/leave-records.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {pageOfList, wholeList} from '../../platform/db/paging.ts';
-import {edit, read, staged, write} from '../../platform/http/routes.ts';
+import {
+  edit,
+  heavyRead,
+  read,
+  staged,
+  write,
+} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
 import {adjustBalance, allowAdvance} from './adjustments.ts';
 import {askToCancel, withdrawAsk} from './ask-to-cancel.ts';
@@ -25,8 +32,11 @@ import {
   undoCollectiveLeave,
 } from './collective.ts';
 import {leaveAttachments, readDetail} from './detail.ts';
+import {previewEffect} from './effects.ts';
 import {followMembers, followOrganisation} from './follow-changes.ts';
 import {cancelLeave, shortenLeave} from './give-back.ts';
+import {printLeaversStatement} from './papers/leavers-statement.ts';
+import {printRegister} from './papers/register.ts';
 import {payOut} from './pay-out.ts';
 import {leaveOutlooks} from './outlooks.ts';
 import {printLeaveForm} from './printed-form.ts';
@@ -36,8 +46,9 @@ import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
 import {addGap, listGaps, removeGap} from './service-gaps.ts';
 import {readMonth} from './team-calendar.ts';
 import {thisYear, todayOf} from '../../platform/today.ts';
+import {answerOffer} from './terms-offer.ts';
 import {presentType} from './type-rows.ts';
-import {loadLeaveTypes} from './types.queries.ts';
+import {hasOffer, loadLeaveTypes} from './types.queries.ts';
 import {changeType, createType, showType} from './types.service.ts';
 import {leaversLeave} from './leavers.ts';
 
@@ -69,6 +80,8 @@ export const leaveModule: Module = {
     write(leaveBalanceApi.adjust, adjustBalance),
     write(leaveBalanceApi.advance, allowAdvance),
     write(leaveBalanceApi.payOut, payOut),
+    heavyRead(leaveRecordApi.register, printRegister),
+    read(leaveRecordApi.statement, printLeaversStatement),
     read(leaveRecordApi.gaps, listGaps),
     write(leaveRecordApi.addGap, addGap),
     write(leaveRecordApi.removeGap, removeGap),
@@ -76,6 +89,11 @@ export const leaveModule: Module = {
       const types = await loadLeaveTypes(context, context.caller.org_id);
       return wholeList(types.map(type => presentType(type, thisYear(context))));
     }),
+    read(leaveEffectApi.preview, previewEffect),
+    read(leaveEffectApi.offer, async context => ({
+      is_open: await hasOffer(context, context.caller.org_id),
+    })),
+    write(leaveEffectApi.answerOffer, answerOffer),
     write(leaveTypeApi.create, createType),
     edit(leaveTypeApi.update, {
       current: showType,
@@ -98,6 +116,6 @@ export const leaveModule: Module = {
   attachmentOwners: {leave: leaveAttachments},
   organisationChanged: followOrganisation,
   membersChanged: followMembers,
-  holidayChanged: (tx, orgId, date) => recountLeave(tx, orgId, {date}),
+  holidayChanged: recountLeave,
   leaving: {leave: leaversLeave},
 };

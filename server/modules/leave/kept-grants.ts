@@ -8,35 +8,45 @@ import type {BalanceFacts} from './balance-facts.queries.ts';
 import {eachPersonsFacts, recordsOf} from './balance-records.ts';
 import {loadLeaveTypes} from './types.queries.ts';
 
-/**
- * A pro rata grant follows the work week, so past years' grants are stored
- * when that changes. `asItWas` puts the former week back into the facts.
- */
+/** A pro rata grant follows the work week, so past years' are stored when that changes. */
+export function pastGrantsToKeep(
+  facts: BalanceFacts,
+  thisYear: number,
+): KeptGrantRow[] {
+  return recordsOf(facts).flatMap(record =>
+    [...grantsUpTo(record, thisYear - 1)]
+      .filter(
+        ([year]) =>
+          termsIn(record.terms, year)?.pro_rata &&
+          !record.kept.some(grant => grant.year === year),
+      )
+      .map(([year, {date, days}]) => ({
+        org_id: record.type.org_id,
+        membership_id: record.membership_id,
+        leave_type_id: record.type.id,
+        year,
+        date,
+        days,
+        carry_cap: null,
+      })),
+  );
+}
+
+/** `asItWas` puts the former week back into the facts. */
 export async function keepPastGrants(
   tx: Writing,
-  org_id: string,
+  orgId: string,
   memberIds: string[],
   asItWas: (facts: BalanceFacts) => BalanceFacts,
 ): Promise<void> {
-  const types = await loadLeaveTypes(tx, org_id);
+  const types = await loadLeaveTypes(tx, orgId);
   if (!types.some(({terms}) => terms.some(({pro_rata}) => pro_rata))) {
     return;
   }
   const rows: KeptGrantRow[] = [];
-  for await (const facts of eachPersonsFacts(tx, org_id, memberIds)) {
-    const lastYear = yearOf(dateIn(tx.now, facts.time_zone)) - 1;
-    for (const record of recordsOf(asItWas(facts))) {
-      const {membership_id, type, terms, kept} = record;
-      for (const [year, {date, days}] of grantsUpTo(record, lastYear)) {
-        if (
-          termsIn(terms, year)?.pro_rata &&
-          !kept.some(grant => grant.year === year)
-        ) {
-          const whose = {org_id, membership_id, leave_type_id: type.id};
-          rows.push({...whose, year, date, days, carry_cap: null});
-        }
-      }
-    }
+  for await (const facts of eachPersonsFacts(tx, orgId, memberIds)) {
+    const year = yearOf(dateIn(tx.now, facts.time_zone));
+    rows.push(...pastGrantsToKeep(asItWas(facts), year));
   }
   await insertRows(tx.db, 'kept_grants', rows);
 }

@@ -1,7 +1,7 @@
 import {addDays, yearOf} from '../../../contract/dates.ts';
 import {isEmpty, chargesOf, sumDays} from '../../../contract/leave-count.ts';
 import {spanUntil} from '../../../contract/leave-spans.ts';
-import {statementOf} from '../../../contract/leave-ledger.ts';
+import {unusedOnLeaving} from '../../../contract/leave-ledger.ts';
 import type {Leaving} from '../../../contract/leaving.ts';
 import type {MemberReading, MemberWriting} from '../../platform/context.ts';
 import {found} from '../../platform/http/refusal.ts';
@@ -161,14 +161,13 @@ export async function unusedLeave(
         .filter(request => request.leave_type_id === record.type.id)
         .flatMap(request => chargesOf(request.breakdown))
         .filter(({date}) => date > leaving_date && yearOf(date) === year);
-      const {remaining, advance} = statementOf(
-        record,
-        year,
-        leaving_date,
-      ).figures;
+      const spells = record.earner.spells.map((spell, index, all) =>
+        index === all.length - 1 ? {...spell, leaving_date} : spell,
+      );
+      const leaving = {...record, earner: {...record.earner, spells}};
       return {
         names: record.type.names,
-        days: remaining - advance + sumDays(returning),
+        days: unusedOnLeaving(leaving, leaving_date).days + sumDays(returning),
       };
     });
 }

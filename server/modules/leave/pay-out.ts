@@ -15,18 +15,22 @@ import {
 } from './balance-records.ts';
 import {addEntries, removePayOut} from './entries.ts';
 
+export function leavingDateOf({leaving_date}: MemberRow): string {
+  if (!leaving_date) {
+    throw clash('not_a_leaver', {
+      en: 'This person has no leaving date. Enter it in their record first.',
+      tr: 'Bu çalışanın işten ayrılış tarihi yok. Önce çalışan kaydına girin.',
+    });
+  }
+  return leaving_date;
+}
+
 export async function payOut(
   tx: MemberWriting,
   {membership_id}: {membership_id: string},
 ): Promise<LeaveBalance> {
   const member = await loadMemberRow(tx, tx.caller.org_id, membership_id);
-  const date = member.leaving_date;
-  if (!date) {
-    throw clash('not_a_leaver', {
-      en: 'Only leave of someone who has a leaving date can be paid out.',
-      tr: 'Yalnızca işten ayrılış tarihi girilmiş çalışanın izin ücreti ödenebilir.',
-    });
-  }
+  const date = leavingDateOf(member);
   const annual = found((await loadBalanceRecords(tx, [membership_id]))[0]);
   if ([...annual.totals.values()].some(({pending}) => pending > 0)) {
     throw clash('leave_pending', {

@@ -6,9 +6,9 @@ import {addDays, dateIn, dayFirst} from '../../../contract/dates.ts';
 import type {Language, Phrase} from '../../../contract/language.ts';
 import {
   addWorkingDays,
+  amountPhrase,
   daysPhrase,
   lengthPhrase,
-  minutesPhrase,
 } from '../../../contract/leave-count.ts';
 import {spanPhrase} from '../../../contract/leave-spans.ts';
 import {maxLeaveLength, type LeaveDetail} from '../../../contract/leave.ts';
@@ -17,7 +17,11 @@ import {Download} from '../../platform/http/download.ts';
 import {listColleagues, loadMemberRow} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
+import {loadDepartments} from '../departments/departments.queries.ts';
+import {found} from '../../platform/http/refusal.ts';
 import {readDetail} from './detail.ts';
+import {annualFactsOf} from './papers/form-facts.ts';
+import {findSeenRequest} from './requests.queries.ts';
 import {loadWorkCalendars} from '../holidays/work-calendars.ts';
 
 const title: Phrase = {en: 'Leave form', tr: 'İzin Formu'};
@@ -66,7 +70,7 @@ function describeBalances({balances}: LeaveDetail, language: Language): string {
   return balances
     .map(
       ({year, remaining, unit}) =>
-        `${year}: ${(unit === 'hours' ? minutesPhrase(remaining * 60) : daysPhrase(remaining))[language]}`,
+        `${year}: ${amountPhrase(remaining, unit)[language]}`,
     )
     .join('\n');
 }
@@ -82,24 +86,50 @@ export async function printLeaveForm(
     caller.org_id,
     leave.membership_id,
   );
-  // Only the owner and administrators may read the staff number and hire date.
+  // Only the owner and administrators may read what is in the person's record.
   const isInsider = owner.id === caller.id || caller.roles.includes('admin');
   const record = isInsider ? owner : undefined;
+  const {earned_on, road_days, away_until} = await annualFactsOf(
+    context,
+    leave,
+  );
+  const departments = await loadDepartments(context, caller.org_id);
+  const {address} = found(await findSeenRequest(context, id)).row;
   const rows: [Phrase, string | null | undefined][] = [
     [{en: 'Name', tr: 'Adı soyadı'}, owner.display_name],
+    [{en: 'National id', tr: 'T.C. kimlik no'}, record?.national_id],
+    [
+      {en: 'Department', tr: 'Departman'},
+      departments.get(owner.department_id ?? '')?.name,
+    ],
     [{en: 'Position', tr: 'Unvanı'}, owner.position],
     [{en: 'Staff no', tr: 'Sicil no'}, record?.staff_no],
     [
       {en: 'Hire date', tr: 'İşe giriş tarihi'},
       record?.hire_date && dayFirst(record.hire_date),
     ],
+    [
+      {en: 'Entitlement date', tr: 'İzne hak kazandığı tarih'},
+      record && earned_on && dayFirst(earned_on),
+    ],
     [{en: 'Leave type', tr: 'İzin türü'}, leave.type_names[language]],
     [{en: 'Dates', tr: 'İzin tarihleri'}, spanPhrase(leave)[language]],
     [{en: 'Length', tr: 'İzin süresi'}, lengthPhrase(leave)[language]],
     [
-      {en: 'Back at work', tr: 'İşe başlama tarihi'},
-      dayFirst(await backAtWork(context, leave, owner)),
+      {en: 'Road leave', tr: 'Yol izni'},
+      road_days ? daysPhrase(road_days)[language] : null,
     ],
+    [
+      {en: 'Back at work', tr: 'İşe başlama tarihi'},
+      dayFirst(
+        await backAtWork(
+          context,
+          {...leave, end: away_until ?? leave.end},
+          owner,
+        ),
+      ),
+    ],
+    [{en: 'Address on leave', tr: 'İzindeki adres'}, record && address],
     [
       {en: 'Balance when printed', tr: 'Güncel kalan izin'},
       describeBalances(leave, language),

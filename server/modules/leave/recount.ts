@@ -9,7 +9,7 @@ import {
 } from '../../../contract/leave-count.ts';
 import {spanPhrase} from '../../../contract/leave-spans.ts';
 import {updateSummaries} from '../approvals/engine.ts';
-import type {Writing} from '../../platform/context.ts';
+import type {Reading, Writing} from '../../platform/context.ts';
 import {paramsOf} from '../../platform/db/prepared.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {found} from '../../platform/http/refusal.ts';
@@ -27,24 +27,29 @@ import {
 import {periodOf, touches} from './leave-filters.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 import {liveStatuses} from './requests.queries.ts';
-import {loadWorkCalendars} from '../holidays/work-calendars.ts';
+import {
+  loadWorkCalendars,
+  type Supposition,
+} from '../holidays/work-calendars.ts';
 
 /** When neither field is given, the whole organisation's calendar changed. */
 interface Reach {
   date?: string;
+  /** Approved leave on `date` is counted again although it has passed. */
+  giveBack?: boolean;
   memberIds?: string[];
 }
 
-interface Recount {
+export interface Recount {
   before: LeaveRow;
   after: LeaveRow;
 }
 
 function openRequests(
-  {db}: Writing,
+  {db}: Reading,
   orgId: string,
   today: string,
-  {date, memberIds}: Reach,
+  {date, giveBack, memberIds}: Reach,
 ): Promise<(LeaveRow & {work_days: number[] | null})[]> {
   return db
     .selectFrom('leave_requests as r')
@@ -55,7 +60,9 @@ function openRequests(
     .where('status', 'in', liveStatuses)
     .where(eb =>
       eb.and([
-        eb('status', '=', 'pending').or('end', '>=', today),
+        ...(giveBack
+          ? []
+          : [eb('status', '=', 'pending').or('end', '>=', today)]),
         ...(date ? [touches(paramsOf(periodOf(date, date)))] : []),
         ...(memberIds ? [eb('membership_id', 'in', memberIds)] : []),
       ]),
@@ -65,16 +72,19 @@ function openRequests(
 
 /** Approved days that have passed stay as they were counted. */
 function recounted(
-  {now}: Writing,
+  {now}: Reading,
   row: LeaveRow,
   calendar: WorkCalendar,
   today: string,
+  givenBack: string | undefined,
 ): LeaveRow {
   const asCounted = calendarAsCounted(row.breakdown);
+  const stays = (date: string): boolean =>
+    row.status === 'approved' &&
+    date < today &&
+    (date !== givenBack || ['rest', 'holiday'].includes(asCounted(date).kind));
   const count = countLeave(row, (date, isWorked) =>
-    row.status === 'approved' && date < today
-      ? asCounted(date)
-      : calendar(date, isWorked),
+    stays(date) ? asCounted(date) : calendar(date, isWorked),
   );
   const moved = count.breakdown.some(
     ({days}, index) => days !== row.breakdown[index]?.days,
@@ -167,28 +177,46 @@ function tellOwners(
   });
 }
 
+/** The requests whose count would change. Nothing is stored. */
+export async function plannedRecounts(
+  context: Reading,
+  orgId: string,
+  reach: Reach,
+  supposition?: Supposition,
+): Promise<Recount[]> {
+  const {time_zone} = await loadOrganisation(context, orgId);
+  const today = dateIn(context.now, time_zone);
+  const requests = await openRequests(context, orgId, today, reach);
+  const dates = requests.flatMap(({start, end}) => [start, end]).sort();
+  const calendarOf = await loadWorkCalendars(
+    context,
+    orgId,
+    dates[0] ?? today,
+    dates.at(-1) ?? today,
+    supposition,
+  );
+  const givenBack = reach.giveBack ? reach.date : undefined;
+  return requests
+    .map(({work_days, ...before}) => ({
+      before,
+      after: recounted(
+        context,
+        before,
+        calendarOf(work_days),
+        today,
+        givenBack,
+      ),
+    }))
+    .filter(({before, after}) => !isDeepStrictEqual(before, after));
+}
+
 /** Counts pending and coming leave again after a holiday or a week changed. */
 export async function recountLeave(
   tx: Writing,
   orgId: string,
   reach: Reach = {},
 ): Promise<void> {
-  const {time_zone} = await loadOrganisation(tx, orgId);
-  const today = dateIn(tx.now, time_zone);
-  const requests = await openRequests(tx, orgId, today, reach);
-  const dates = requests.flatMap(({start, end}) => [start, end]).sort();
-  const calendarOf = await loadWorkCalendars(
-    tx,
-    orgId,
-    dates[0] ?? today,
-    dates.at(-1) ?? today,
-  );
-  const recounts = requests
-    .map(({work_days, ...before}) => ({
-      before,
-      after: recounted(tx, before, calendarOf(work_days), today),
-    }))
-    .filter(({before, after}) => !isDeepStrictEqual(before, after));
+  const recounts = await plannedRecounts(tx, orgId, reach);
   await storeRecounts(tx, recounts);
   const summarise = await summariser(tx, orgId);
   await updateSummaries(

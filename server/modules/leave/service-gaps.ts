@@ -11,11 +11,11 @@ import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {wholeList} from '../../platform/db/paging.ts';
 import {clash, found} from '../../platform/http/refusal.ts';
-import {tellMembers} from '../../platform/realtime/realtime.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {audit} from '../audit/audit.ts';
 import {outsideEmployment} from '../members/employment.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
+import {tellBalances} from './balances.ts';
 import {deleteGap, gapsOf} from './service-gaps.queries.ts';
 
 const datesOf = ({start, end}: {start: string; end: string}): Phrase =>
@@ -32,11 +32,11 @@ export async function listGaps(
 
 async function logGap(
   tx: MemberWriting,
-  {id, manager_id}: MemberRow,
+  {id}: MemberRow,
   summary: Phrase,
 ): Promise<void> {
   await audit(tx, {area: 'leave', subject_id: id, summary});
-  tellMembers(tx, [id, manager_id], {topics: ['leave']});
+  await tellBalances(tx, [id]);
 }
 
 export async function addGap(

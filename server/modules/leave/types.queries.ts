@@ -52,3 +52,19 @@ export async function storeType(
     .onConflict(conflict => conflict.column('id').doUpdateSet(type))
     .execute();
 }
+
+export async function hasOffer({db}: Reading, orgId: string): Promise<boolean> {
+  const rows = await db
+    .selectFrom('leave_terms_offers')
+    .select('org_id')
+    .where('org_id', '=', orgId)
+    .execute();
+  return rows.length > 0;
+}
+
+export async function closeOffer({db}: Writing, orgId: string): Promise<void> {
+  await db
+    .deleteFrom('leave_terms_offers')
+    .where('org_id', '=', orgId)
+    .execute();
+}

@@ -7,7 +7,7 @@ import {
   languages,
   type Language,
 } from '../../../contract/language.ts';
-import {daysPhrase} from '../../../contract/leave-count.ts';
+import {amountPhrase} from '../../../contract/leave-count.ts';
 import type {
   LeaveType,
   leaveTypeApi,
@@ -28,8 +28,8 @@ const maxTypes = 100;
 
 function describeRules(type: LeaveType, language: Language): string {
   const cap = formatNumber(type.carry_cap ?? 0, language);
-  const yearly = daysPhrase(type.annual_days);
-  const perEvent = daysPhrase(type.event_days ?? 0);
+  const yearly = amountPhrase(type.annual_days, type.unit);
+  const perEvent = amountPhrase(type.event_days ?? 0, type.unit);
   const isYearly = type.limit === 'yearly';
   return [
     isYearly && {en: `${yearly.en} a year`, tr: `yılda ${yearly.tr}`},
@@ -54,20 +54,29 @@ function describeRules(type: LeaveType, language: Language): string {
     .join(', ');
 }
 
-function checkName(type: LeaveTypeRow, others: LeaveTypeRow[]): void {
-  for (const language of languages) {
-    const name = type.names[language];
-    const isTaken = others.some(
+/** The language in which another type has the same name, if any. */
+export function sharedName(
+  type: LeaveTypeRow,
+  others: LeaveTypeRow[],
+): Language | undefined {
+  return languages.find(language =>
+    others.some(
       ({id, names}) =>
-        id !== type.id && nameKey(names[language]) === nameKey(name),
-    );
-    if (isTaken) {
-      const phrase = {
-        en: `There is already a leave type called ${name}, in use or retired.`,
-        tr: `${name} adında (kullanımda ya da kullanım dışı) bir izin türü zaten var.`,
-      };
-      throw clash('name_taken', phrase, `names.${language}`);
-    }
+        id !== type.id &&
+        nameKey(names[language]) === nameKey(type.names[language]),
+    ),
+  );
+}
+
+function checkName(type: LeaveTypeRow, others: LeaveTypeRow[]): void {
+  const language = sharedName(type, others);
+  if (language) {
+    const name = type.names[language];
+    const phrase = {
+      en: `There is already a leave type called ${name}, in use or retired.`,
+      tr: `${name} adında (kullanımda ya da kullanım dışı) bir izin türü zaten var.`,
+    };
+    throw clash('name_taken', phrase, `names.${language}`);
   }
 }
 

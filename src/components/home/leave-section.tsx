@@ -12,6 +12,7 @@ import {useAppTheme} from '../../themes';
 import {Row} from '../rows';
 import {Muted, Text} from '../text';
 import {Touchable} from '../touchable';
+import {useAmountText} from '../leave/use-amount-text';
 import {useFormat} from '../../hooks/use-format';
 import {Panel, Section} from './section';
 
@@ -22,6 +23,8 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
   const {colors, tones} = useAppTheme();
   const language = useLanguage();
   const format = useFormat();
+  const amountText = useAmountText();
+  const amount = (days: number): string => amountText(days, balance.unit);
   const go = useGo();
   const {type_names, remaining, pending, used, next_grant} = balance;
   const parts = [
@@ -30,12 +33,11 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
     {flex: used},
   ];
   const details = [
-    pending > 0 && t('home.leave.pending', {days: format.days(pending)}),
-    (used > 0 || !next_grant) &&
-      t('home.leave.used', {days: format.days(used)}),
+    pending > 0 && t('home.leave.pending', {days: amount(pending)}),
+    (used > 0 || !next_grant) && t('home.leave.used', {days: amount(used)}),
     next_grant &&
       t('leave.balance.nextGrant', {
-        days: format.days(next_grant.days),
+        days: amount(next_grant.days),
         date: format.date(next_grant.date),
       }),
   ];
@@ -49,7 +51,7 @@ function Balance({balance}: {balance: LeaveBalance}): ReactNode {
             {type_names[language]}
           </Text>
           <Text variant="titleLarge" style={[layout.shrink, styles.remaining]}>
-            {t('home.leave.left', {days: format.days(remaining)})}
+            {t('home.leave.left', {days: amount(remaining)})}
           </Text>
         </View>
         <View style={[styles.bar, {backgroundColor: colors.outlineVariant}]}>

@@ -8,8 +8,8 @@ import {
 import {useLanguage} from '../../context/language';
 import {useWrite} from '../../store/api';
 import {FormDialog, NumberField, TextField, useEndpointForm} from '../form';
+import {useAmountText} from '../leave/use-amount-text';
 import {Muted} from '../text';
-import {useFormat} from '../../hooks/use-format';
 
 export type HeldBalance = MemberBalances & LeaveBalance;
 
@@ -20,7 +20,7 @@ interface Props {
 
 export function AdjustDialog({balance, onDismiss}: Props): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
+  const amountText = useAmountText();
   const language = useLanguage();
   const [adjust] = useWrite(leaveBalanceApi.adjust);
   const {membership_id, leave_type_id, year} = balance;
@@ -40,14 +40,14 @@ export function AdjustDialog({balance, onDismiss}: Props): ReactNode {
         {t('leaveAdmin.balances.now', {
           type: balance.type_names[language],
           year,
-          days: format.days(balance.remaining),
+          days: amountText(balance.remaining, balance.unit),
         })}
       </Muted>
       <NumberField
         signed
         control={form.control}
         name="days"
-        label={t('leaveAdmin.balances.days')}
+        label={t(`leaveAdmin.balances.${balance.unit}`)}
         hint={t('leaveAdmin.balances.daysHint')}
       />
       <TextField

@@ -1,16 +1,22 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {yearOf} from '../../../contract/dates.ts';
 import type {InputOf} from '../../../contract/endpoint.ts';
 import {
   grantDays,
   leaveLimits,
   leaveTypeApi,
+  leaveUnits,
+  yearlyTerms,
   type LeaveType,
+  type YearlyTerms,
 } from '../../../contract/leave-types.ts';
 import {useEdit} from '../../hooks/use-edit';
+import {useFormat} from '../../hooks/use-format';
 import {useWrite} from '../../store/api';
 import {
+  Chips,
   ChipsField,
   FormDialog,
   NumberField,
@@ -18,38 +24,45 @@ import {
   TextField,
   useEndpointForm,
 } from '../form';
+import {useEffectCheck} from './use-effect-check';
 
 type Values = InputOf<typeof leaveTypeApi.create>;
 
 const blank: Values = {
   names: {tr: '', en: ''},
+  unit: 'days',
   limit: 'per_event',
   annual_days: 0,
   grant_on: 'new_year',
+  pro_rata: false,
   carry_cap: null,
   follows_law: false,
   event_days: null,
   needs_document: false,
   health: false,
+  counts_as_service: true,
   active: true,
 };
 
 function YearlyFields({control}: {control: Control<Values>}): ReactNode {
   const {t} = useTranslation();
   const onAnniversary = useWatch({control, name: 'grant_on'}) === 'anniversary';
+  const unit = useWatch({control, name: 'unit'}) ?? 'days';
   return (
     <>
       <NumberField
         control={control}
         name="annual_days"
-        label={t('leaveAdmin.types.annualDays')}
+        label={t(`leaveAdmin.types.aYear.${unit}`)}
       />
-      <SwitchField
-        control={control}
-        name="follows_law"
-        label={t('leaveAdmin.types.law')}
-        hint={t('leaveAdmin.types.lawHint')}
-      />
+      {unit === 'days' && (
+        <SwitchField
+          control={control}
+          name="follows_law"
+          label={t('leaveAdmin.types.law')}
+          hint={t('leaveAdmin.types.lawHint')}
+        />
+      )}
       <ChipsField
         control={control}
         name="grant_on"
@@ -60,6 +73,14 @@ function YearlyFields({control}: {control: Control<Values>}): ReactNode {
           label: t(`leaveAdmin.types.${value}`),
         }))}
       />
+      {onAnniversary ? null : (
+        <SwitchField
+          control={control}
+          name="pro_rata"
+          label={t('leaveAdmin.types.proRata')}
+          hint={t('leaveAdmin.types.proRataHint')}
+        />
+      )}
       <NumberField
         control={control}
         name="carry_cap"
@@ -83,13 +104,33 @@ export function TypeDialog({type, onDismiss}: Props): ReactNode {
   const form = useEndpointForm(leaveTypeApi.create, type ?? blank);
   const {control} = form;
   const limit = useWatch({control, name: 'limit'});
+  const unit = useWatch({control, name: 'unit'}) ?? 'days';
+  const thisYear = yearOf(useFormat().today());
+  const [from_year, setFromYear] = useState(thisYear);
+  const {check, dialog} = useEffectCheck();
+  const termsOf = (year: number): YearlyTerms =>
+    yearlyTerms.parse((year > thisYear && type?.next_terms) || type);
+  const chooseYear = (year: number): void => {
+    // The fields keep what has been typed, unless that year has terms of its own.
+    if (type?.next_terms) {
+      form.reset({...form.getValues(), ...termsOf(year)});
+    }
+    setFromYear(year);
+  };
+  const save = async (values: Values): Promise<void> => {
+    if (!type) {
+      await create(values);
+      return;
+    }
+    const changes = {...values, id: type.id, from_year};
+    await check({type: changes});
+    await update(changes, {...type, ...termsOf(from_year)});
+  };
   return (
     <FormDialog
       form={form}
       title={t(type ? 'leaveAdmin.types.edit' : 'leaveAdmin.types.add')}
-      onSubmit={(values, began) =>
-        type ? update({...values, id: type.id}, began) : create(values)
-      }
+      onSubmit={save}
       onDismiss={onDismiss}>
       <TextField
         control={control}
@@ -112,12 +153,34 @@ export function TypeDialog({type, onDismiss}: Props): ReactNode {
           }))}
         />
       )}
+      {type ? null : (
+        <ChipsField
+          control={control}
+          name="unit"
+          label={t('leaveAdmin.types.unit')}
+          options={leaveUnits.map(value => ({
+            value,
+            label: t(`leaveAdmin.balances.${value}`),
+          }))}
+        />
+      )}
+      {type?.limit === 'yearly' && (
+        <Chips
+          label={t('leaveAdmin.types.appliesFrom')}
+          value={from_year}
+          onChange={(year: number | null) => chooseYear(year ?? thisYear)}
+          options={[thisYear, thisYear + 1].map(year => ({
+            value: year,
+            label: t('leaveAdmin.types.fromYear', {year}),
+          }))}
+        />
+      )}
       {limit === 'yearly' && <YearlyFields control={control} />}
       {limit === 'per_event' && (
         <NumberField
           control={control}
           name="event_days"
-          label={t('leaveAdmin.types.eventDays')}
+          label={t(`leaveAdmin.types.perEvent.${unit}`)}
         />
       )}
       <SwitchField
@@ -131,11 +194,20 @@ export function TypeDialog({type, onDismiss}: Props): ReactNode {
         label={t('leaveAdmin.types.health')}
         hint={t('leaveAdmin.types.healthHint')}
       />
+      {unit === 'days' && (
+        <SwitchField
+          control={control}
+          name="counts_as_service"
+          label={t('leaveAdmin.types.service')}
+          hint={t('leaveAdmin.types.serviceHint')}
+        />
+      )}
       <SwitchField
         control={control}
         name="active"
         label={t('leaveAdmin.types.active')}
       />
+      {dialog}
     </FormDialog>
   );
 }

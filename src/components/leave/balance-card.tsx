@@ -8,6 +8,7 @@ import {useAppTheme} from '../../themes';
 import {Card} from '../card';
 import {Icon} from '../icon';
 import {Muted, Text} from '../text';
+import {useAmountText} from './use-amount-text';
 import {useFormat} from '../../hooks/use-format';
 
 interface Props {
@@ -18,6 +19,8 @@ interface Props {
 export function BalanceCard({balance, onPress}: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const amountText = useAmountText();
+  const amount = (days: number): string => amountText(days, balance.unit);
   const language = useLanguage();
   const {colors, tones} = useAppTheme();
   const {entitled, remaining, advance, next_grant} = balance;
@@ -36,7 +39,7 @@ export function BalanceCard({balance, onPress}: Props): ReactNode {
         )
       }>
       <View style={styles.headline}>
-        <Text variant="headlineMedium">{format.days(remaining)}</Text>
+        <Text variant="headlineMedium">{amount(remaining)}</Text>
         <Muted variant="bodyMedium">
           {t('leave.balance.leftOf', {entitled: format.number(entitled)})}
         </Muted>
@@ -62,14 +65,12 @@ export function BalanceCard({balance, onPress}: Props): ReactNode {
         ))}
       </View>
       {advance > 0 && (
-        <Muted>
-          {t('leave.balance.advance', {days: format.days(advance)})}
-        </Muted>
+        <Muted>{t('leave.balance.advance', {days: amount(advance)})}</Muted>
       )}
       {next_grant ? (
         <Muted>
           {t('leave.balance.nextGrant', {
-            days: format.days(next_grant.days),
+            days: amount(next_grant.days),
             date: format.date(next_grant.date),
           })}
         </Muted>

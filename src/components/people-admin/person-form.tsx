@@ -17,6 +17,7 @@ import {
   TextField,
   useEndpointForm,
 } from '../form';
+import {useEffectCheck} from '../leave-admin/use-effect-check';
 import {DepartmentField, SiteField} from '../workplace/workplace-fields';
 import {useLanguage} from '../../context/language';
 import {useFormat} from '../../hooks/use-format';
@@ -66,18 +67,23 @@ export function PersonForm({person, onSubmit}: Props): ReactNode {
     ({id}: Colleague) => id !== person?.id,
     [person?.id],
   );
-  const submit = (typed: NewMember): Promise<void> => {
-    const {login, email, work_days} = typed;
+  const {check, dialog} = useEffectCheck();
+  const submit = async (typed: NewMember): Promise<void> => {
+    const {login, email} = typed;
+    const work_days = typed.work_days?.length ? typed.work_days : null;
     const edited = newMember
       .keyof()
       .options.filter(
         field => String(typed[field] ?? '') !== String(atFirst[field] ?? ''),
       );
+    if (person && edited.includes('work_days')) {
+      await check({own_week: {membership_id: person.id, work_days}});
+    }
     return onSubmit(
       {
         ...typed,
         email: email || (isEmail(login) ? login : null),
-        work_days: work_days?.length ? work_days : null,
+        work_days,
       },
       edited,
     );
@@ -175,6 +181,7 @@ export function PersonForm({person, onSubmit}: Props): ReactNode {
         autoCapitalize="none"
         inputMode="email"
       />
+      {dialog}
     </Form>
   );
 }

@@ -8,15 +8,15 @@ export const leaveAdmin: typeof english = {
     },
     AdminLeaveBalances: {
       title: 'İzin bakiyeleri',
-      help: 'Kalan izin, hak edilenden kullanılan ve bekleyen günlerin düşülmesiyle bulunur. Yıllık hak ediş ve devir, izin türünün kurallarına göre hesaplanır; yıl sonunda işlem yapmanız gerekmez.\n\nBakiyeyi oluşturan satırları görmek için dökümü açın. Düzeltme, çalışanın da görebileceği bir gerekçeyle gün ekler ya da düşer; planlanmış günler düşülemez. Açılış bakiyeleri çalışan aktarımıyla girilir.',
+      help: 'Kalan izin, hak edilenden kullanılan ve bekleyen günlerin düşülmesiyle bulunur. Yıllık hak ediş ve devir, izin türünün kurallarına göre hesaplanır; yıl sonunda işlem yapmanız gerekmez.\n\nBakiyeyi oluşturan satırları görmek için dökümü açın. Düzeltme, çalışanın da görebileceği bir gerekçeyle gün ekler ya da düşer; planlanmış günler düşülemez. Açılış bakiyeleri çalışan aktarımıyla girilir.\n\nÇalışanın menüsünden avans izin verebilir, kıdeme sayılmayan günleri girebilir ve izin kayıt belgesini alabilirsiniz. İşten ayrılanlar için kullanılmayan izin dökümü alınır ve ücreti ödendi olarak işlenir. İki düğme, seçili departman ya da iş yerindeki herkesin kayıt belgesini verir.',
     },
     AdminLeaveTypes: {
       title: 'İzin türleri',
-      help: 'Yıllık türlerin bakiyesi olur; olay başına türlerde her talep sınırlanır; diğerleri sınırsızdır. Yıllık bir türdeki değişiklik bu yıldan itibaren geçerlidir. Devir sınırı ilk kez bu yıldan devreden günlere uygulanır.\n\nEvlilik, ölüm ve babalık izni için hazır gelen süreler ikincil kaynaklardan alınmıştır. Mevzuata ve sözleşmelerinize göre doğrulayın.',
+      help: 'Yıllık türlerin bakiyesi olur; olay başına türlerde her talep sınırlanır; diğerleri sınırsızdır. Yıllık bir türdeki değişiklik bu yıldan ya da gelecek yıldan başlar; kaydetmeden önce kimin bakiyesinin değişeceği gösterilir. Devir sınırı ilk kez bu yıldan devreden günlere uygulanır.\n\nEvlilik, ölüm ve babalık izni için hazır gelen süreler ikincil kaynaklardan alınmıştır. Mevzuata ve sözleşmelerinize göre doğrulayın.',
     },
     AdminHolidays: {
       title: 'Resmî tatiller',
-      help: 'Tatil günleri izinden düşülmez. 13:00’te başlayan yarım gün tatiller yarım gün izin sayılır.\n\nTatil eklediğinizde, değiştirdiğinizde ya da kaldırdığınızda bekleyen ve ileri tarihli izinler yeniden hesaplanır ve çalışanlara bildirilir. Geçmişte kalan onaylı günler değişmez.',
+      help: 'Tatil günleri izinden düşülmez. 13:00’te başlayan yarım gün tatiller yarım gün izin sayılır.\n\nTatil eklediğinizde, değiştirdiğinizde ya da kaldırdığınızda bekleyen ve ileri tarihli izinler yeniden hesaplanır ve çalışanlara bildirilir. Önce kimin bakiyesinin değişeceğini görürsünüz. Günü iade etmedikçe geçmişte kalan onaylı günler değişmez.',
     },
     AdminOrganisation: {
       title: 'Kurum ve çalışma haftası',
@@ -38,8 +38,12 @@ export const leaveAdmin: typeof english = {
     ledgerOf: 'Döküm: {{name}}',
     adjustFor: 'Düzelt: {{name}}',
     now: '{{type}} {{year}}: şu an kalan {{days}}.',
+    moreFor: 'Diğer işlemler: {{name}}',
+    advance: 'Avans',
+    next: 'Sıradaki hak ediş',
     days: 'Gün',
-    daysHint: 'Tam ya da yarım gün. Gün düşmek için başına eksi koyun.',
+    hours: 'Saat',
+    daysHint: 'Tam ya da buçuklu girin. Düşmek için başına eksi koyun.',
     reasonHint: 'Çalışan bu gerekçeyi izin dökümünde görür.',
   },
   types: {
@@ -54,15 +58,26 @@ export const leaveAdmin: typeof english = {
       per_event: 'Olay başına',
       unlimited: 'Sınırsız',
     },
-    annualDays: 'Yıllık gün sayısı',
-    eventDays: 'Olay başına gün',
+    unit: 'Birim',
+    aYear: {days: 'Yıllık gün sayısı', hours: 'Yıllık saat'},
+    perEvent: {days: 'Olay başına gün', hours: 'Olay başına saat'},
     grantOn: 'Hak ediş zamanı',
     new_year: '1 Ocak’ta',
     anniversary: 'İşe giriş yıl dönümünde',
     anniversaryHint:
       'İşe giriş tarihi girilmemiş çalışanlar 1 Ocak’ta hak eder.',
+    proRata: 'Orantılı',
+    proRataHint:
+      'Çalışılan her tam ay için on ikide biri, haftalık çalışma günüyle orantılı verilir.',
+    appliesFrom: 'Koşulların başlangıcı',
+    fromYear: '{{year}} yılından itibaren',
+    service: 'Kıdeme sayılır',
+    serviceHint:
+      'Sayılmazsa bu iznin her günü, yıllık izin hak ediş tarihini bir gün öteler.',
+    notService: 'Kıdeme sayılmaz',
     cap: 'Devir sınırı',
-    capHint: 'Tamamının devretmesi için boş bırakın.',
+    capHint:
+      'Tamamının devretmesi için boş bırakın. Yasal izin günleri hiçbir zaman yanmaz.',
     capped: 'En fazla {{days}} devreder',
     uncapped: 'Tamamı devreder',
     law: 'Kıdem ve yaşa göre yasal alt sınır',
@@ -84,6 +99,10 @@ export const leaveAdmin: typeof english = {
     whole: 'Tam gün',
     editOne: 'Düzenle: {{date}}',
     removeOne: 'Kaldır: {{date}}',
+    replaces: '{{date}} zaten tatil: {{name}}. Kaydederseniz onun yerini alır.',
+    giveBack: 'Günü iade et',
+    giveBackHint:
+      'Bu tarih geçti. O gün izinde olanların bakiyesine gün geri eklenir.',
     removeTitle: 'Bu tatil kaldırılsın mı?',
     removeMessage:
       '{{date}} olağan bir gün olur; o güne denk gelen bekleyen ve ileri tarihli izinler yeniden hesaplanır.',
@@ -94,6 +113,59 @@ export const leaveAdmin: typeof english = {
     missing:
       '{{year}} yılı için tatil tanımlı değil; izinlerde tatil günleri iş günü sayılır.',
     none: '{{year}} yılında tanımlı tatil yok',
+  },
+  effect: {
+    title: 'Bu değişikliğin etkisi',
+    people_one: 'Bir çalışanın bakiyesi değişiyor.',
+    people_other: '{{count}} çalışanın bakiyesi değişiyor.',
+    nobody: 'Kimsenin bakiyesi değişmiyor.',
+    recounted_one: 'Bir talep yeniden hesaplanır ve sahibine bildirilir.',
+    recounted_other:
+      '{{count}} talep yeniden hesaplanır ve sahiplerine bildirilir.',
+    apply: 'Uygula',
+    back: 'Geri dön',
+    notSaved: 'Henüz hiçbir şey kaydedilmedi.',
+  },
+  offer: {
+    title: 'Yıllık izin için yeni koşullar',
+    turkey:
+      'İş Kanunu’na göre yıllık izin her işe giriş yıl dönümünde hak edilir; ücretsiz izin bu tarihi öteler. Kurumunuzda hâlâ kurulumdaki koşullar geçerli. Her çalışanın önceki ve sonraki bakiyesini görüp karar verin.',
+    elsewhere:
+      'Yeni kurumlarda yıllık izin, çalışılan aylar ve haftalık çalışma günüyle orantılı verilir. Kurumunuzda hâlâ kurulumdaki koşullar geçerli. Her çalışanın önceki ve sonraki bakiyesini görüp karar verin.',
+    effect:
+      'Yıllık izin, {{year}} yılından itibaren yeni koşullara göre verilir. Ücretsiz izinler, geçmiştekiler dâhil, kıdeme sayılmaz; eksik hazır izin türleri eklenir.',
+    see: '{{year}} için etkisini gör',
+    keep: 'Koşullarımız kalsın',
+    keepMessage:
+      'Bu öneri kaldırılır. Koşulları İzin türleri sayfasından yine değiştirebilirsiniz.',
+  },
+  advance: {
+    action: 'Avans izin ver',
+    title: 'Avans izin: {{name}}',
+    how: 'Bakiye hemen artar. Kullanılan günler sıradaki hak edişten düşülür; kullanılmayanlar o gün sona erer.',
+  },
+  gaps: {
+    action: 'Kıdeme sayılmayan günler',
+    title: 'Sayılmayan günler: {{name}}',
+    how: 'Her takvim günü, bu ve sonraki tüm hak ediş tarihlerini öteler. Ücretsiz izin ve iki çalışma dönemi arasındaki süre kendiliğinden düşülür. Hastalığın yalnızca bildirim süresini altı hafta aşan kısmını girin.',
+    cause: 'Neden',
+    causes: {
+      sickness: 'Hastalık',
+      military: 'Askerlik',
+      force_majeure: 'Zorlayıcı sebep',
+      absence: 'Devamsızlık',
+      other: 'Diğer',
+    },
+  },
+  papers: {
+    pdf: 'İzin kayıt belgesi (PDF)',
+    xlsx: 'İzin kayıt belgesi (Excel)',
+    all: {pdf: 'Kayıt belgeleri (PDF)', xlsx: 'Kayıt belgeleri (Excel)'},
+    statement: 'Kullanılmayan izin dökümü',
+    payOut: 'Ödendi olarak işle',
+    payOutMessage:
+      '{{name}} için yıllık izin, dökümdeki gün sayısı kadar bir “ücreti ödendi” satırıyla kapatılır. Ödeme yapılmaz.',
+    paidOut: '{{name}} için kullanılmayan izin ödendi olarak işlendi.',
   },
   organisation: {
     name: 'Kurum adı',

@@ -2,51 +2,39 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {yearOf} from '../../../contract/dates.ts';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
-import {IconButton} from '../../components/button';
-import {
-  AdjustDialog,
-  type HeldBalance,
-} from '../../components/leave-admin/adjust-dialog';
+import {leaveRecordApi} from '../../../contract/leave-records.ts';
+import {Button} from '../../components/button';
+import {useSaveReply} from '../../components/files/use-save-reply';
+import {Chips} from '../../components/form';
+import type {HeldBalance} from '../../components/leave-admin/adjust-dialog';
 import {PagedTable} from '../../components/leave-admin/paged-table';
+import {TermsOffer} from '../../components/leave-admin/terms-offer';
+import {useBalanceActions} from '../../components/leave-admin/use-balance-actions';
+import {useAmountText} from '../../components/leave/use-amount-text';
 import {YearStepper} from '../../components/leave/year-stepper';
 import {Screen} from '../../components/screen';
 import {useSettled} from '../../components/search-box';
 import type {Column} from '../../components/table';
+import {WorkplaceBar} from '../../components/workplace/workplace-filter';
 import {useFormat} from '../../hooks/use-format';
 import {useLanguage} from '../../context/language';
-import {useGo} from '../../navigation/go';
 import {useReadPages} from '../../store/api';
 import {layout} from '../../styles';
 
 const figures = ['entitled', 'used', 'pending', 'remaining'] as const;
 
 function useColumns(
-  onAdjust: (row: HeldBalance) => void,
+  buttons: (row: HeldBalance) => ReactNode,
 ): Column<HeldBalance>[] {
   const {t} = useTranslation();
-  const go = useGo();
   const format = useFormat();
-  const language = useLanguage();
-  const buttons = (row: HeldBalance): ReactNode => {
-    const {membership_id, leave_type_id, year, display_name: name} = row;
-    return (
-      <View style={layout.row}>
-        <IconButton
-          icon="book-open-outline"
-          label={t('leaveAdmin.balances.ledgerOf', {name})}
-          onPress={() =>
-            go.to('LeaveLedger', {membership_id, leave_type_id, year})
-          }
-        />
-        <IconButton
-          icon="plus-minus-variant"
-          label={t('leaveAdmin.balances.adjustFor', {name})}
-          onPress={() => onAdjust(row)}
-        />
-      </View>
-    );
-  };
+  const amountText = useAmountText();
+  const next = ({next_grant: grant, unit}: HeldBalance): string | null =>
+    grant && `${format.date(grant.date)}\n${amountText(grant.days, unit)}`;
+  const advanced = ({advance, unit}: HeldBalance): string | null =>
+    advance > 0 ? amountText(advance, unit) : null;
   return [
     {
       title: t('leave.person'),
@@ -64,23 +52,17 @@ function useColumns(
       width: 110,
       cell: row => row.hire_date && format.date(row.hire_date),
     },
-    {
-      title: t('leave.type'),
-      width: 130,
-      cell: ({type_names, advance}) =>
-        advance > 0
-          ? `${type_names[language]}\n${t('leaveAdmin.balances.advanced', {days: format.days(advance)})}`
-          : type_names[language],
-    },
     ...figures.map(figure => ({
       title: t(`leave.balance.${figure}`),
-      width: 96,
+      width: 84,
       numeric: true,
       cell: (row: HeldBalance) => format.number(row[figure]),
     })),
+    {title: t('leaveAdmin.balances.advance'), width: 80, cell: advanced},
+    {title: t('leaveAdmin.balances.next'), width: 120, cell: next},
     {
       title: t('leaveAdmin.balances.actions'),
-      width: 120,
+      width: 160,
       numeric: true,
       cell: buttons,
     },
@@ -89,33 +71,61 @@ function useColumns(
 
 export default function AdminLeaveBalances(): ReactNode {
   const {t} = useTranslation();
+  const language = useLanguage();
   const [year, setYear] = useState(yearOf(useFormat().today()));
   const [query, setQuery] = useState('');
-  const [adjusting, setAdjusting] = useState<HeldBalance>();
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
+  const [chosen, choose] = useState<string | null>(null);
   const q = useSettled(query);
-  const read = useReadPages(leaveBalanceApi.everyone, {year, q});
+  const read = useReadPages(leaveBalanceApi.everyone, {year, q, ...workplace});
+  const types = read.items[0]?.balances ?? [];
+  const typeId = chosen ?? types[0]?.leave_type_id ?? null;
+  const {buttonsFor, dialog} = useBalanceActions();
+  const [saveRegisters, printing] = useSaveReply(leaveRecordApi.register);
   return (
     <Screen
       wide
       read={read}
       search={{value: query, onChange: setQuery}}
       top={<YearStepper year={year} onChange={setYear} />}>
+      <TermsOffer />
+      <WorkplaceBar value={workplace} onChange={setWorkplace} />
+      <View style={layout.wrap}>
+        {(['pdf', 'xlsx'] as const).map(format => (
+          <Button
+            key={format}
+            icon={format === 'pdf' ? 'file-pdf-box' : 'file-excel-outline'}
+            mode="outlined"
+            disabled={printing}
+            onPress={() => saveRegisters({...workplace, format})}>
+            {t(`leaveAdmin.papers.all.${format}`)}
+          </Button>
+        ))}
+      </View>
+      {types.length > 1 && (
+        <Chips
+          label={t('leave.type')}
+          value={typeId}
+          onChange={choose}
+          options={types.map(({leave_type_id, type_names}) => ({
+            value: leave_type_id,
+            label: type_names[language],
+          }))}
+        />
+      )}
       <PagedTable
         label={t('leaveAdmin.screens.AdminLeaveBalances.title')}
         read={read}
         items={read.items.flatMap(person =>
-          person.balances.map(balance => ({...person, ...balance})),
+          person.balances
+            .filter(({leave_type_id}) => leave_type_id === typeId)
+            .map(balance => ({...person, ...balance})),
         )}
-        columns={useColumns(setAdjusting)}
-        keyOf={row => row.membership_id + row.leave_type_id}
+        columns={useColumns(buttonsFor)}
+        keyOf={row => row.membership_id}
         empty={{icon: 'account-search-outline', title: t('common.noMatches')}}
       />
-      {adjusting && (
-        <AdjustDialog
-          balance={adjusting}
-          onDismiss={() => setAdjusting(undefined)}
-        />
-      )}
+      {dialog}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {organisationApi} from '../../../contract/organisations.ts';
 import {IconButton} from '../../components/button';
 import {HolidayDialog} from '../../components/leave-admin/holiday-dialog';
 import {PagedTable} from '../../components/leave-admin/paged-table';
+import {useEffectCheck} from '../../components/leave-admin/use-effect-check';
 import {YearStepper} from '../../components/leave/year-stepper';
 import {Notice} from '../../components/notice';
 import {Screen} from '../../components/screen';
@@ -14,30 +15,17 @@ import type {Column} from '../../components/table';
 import {Muted} from '../../components/text';
 import {useAction} from '../../hooks/use-action';
 import {useFormat} from '../../hooks/use-format';
-import {useConfirm} from '../../context/feedback';
 import {useLanguage} from '../../context/language';
 import {useRead, useWrite} from '../../store/api';
 import {layout} from '../../styles';
 
-function useColumns(onEdit: (holiday: Holiday) => void): Column<Holiday>[] {
+function useColumns(
+  onEdit: (holiday: Holiday) => void,
+  remove: (holiday: Holiday) => void,
+): Column<Holiday>[] {
   const {t} = useTranslation();
   const format = useFormat();
   const language = useLanguage();
-  const confirm = useConfirm();
-  const [send] = useWrite(holidayApi.remove);
-  const [remove] = useAction(async ({id, date}: Holiday) => {
-    const sure = await confirm({
-      title: t('leaveAdmin.holidays.removeTitle'),
-      message: t('leaveAdmin.holidays.removeMessage', {
-        date: format.date(date),
-      }),
-      confirmLabel: t('common.remove'),
-      danger: true,
-    });
-    if (sure) {
-      await send({id});
-    }
-  });
   const buttons = (holiday: Holiday): ReactNode => {
     const date = format.date(holiday.date);
     return (
@@ -83,11 +71,25 @@ function useColumns(onEdit: (holiday: Holiday) => void): Column<Holiday>[] {
 
 export default function AdminHolidays(): ReactNode {
   const {t} = useTranslation();
-  const [year, setYear] = useState(yearOf(useFormat().today()));
+  const format = useFormat();
+  const [year, setYear] = useState(yearOf(format.today()));
   const [editing, setEditing] = useState<{holiday?: Holiday}>();
   const read = useRead(holidayApi.list, {year});
   const gaps = useRead(holidayApi.missingYears, {}).data;
   const country = useRead(organisationApi.get, {}).data?.country;
+  const {agrees, dialog} = useEffectCheck();
+  const [send] = useWrite(holidayApi.remove);
+  const [remove] = useAction(async ({id, date}: Holiday) => {
+    const question = {
+      title: t('leaveAdmin.holidays.removeTitle'),
+      warning: () =>
+        t('leaveAdmin.holidays.removeMessage', {date: format.date(date)}),
+      confirmLabel: t('common.remove'),
+    };
+    if (await agrees({removed_holiday: {date}}, question)) {
+      await send({id});
+    }
+  });
   return (
     <Screen
       wide
@@ -112,7 +114,7 @@ export default function AdminHolidays(): ReactNode {
         label={t('leaveAdmin.screens.AdminHolidays.title')}
         read={read}
         items={read.data?.items ?? []}
-        columns={useColumns(holiday => setEditing({holiday}))}
+        columns={useColumns(holiday => setEditing({holiday}), remove)}
         keyOf={holiday => holiday.id}
         empty={{
           icon: 'flag-off-outline',
@@ -129,6 +131,7 @@ export default function AdminHolidays(): ReactNode {
           onDismiss={() => setEditing(undefined)}
         />
       )}
+      {dialog}
     </Screen>
   );
 }

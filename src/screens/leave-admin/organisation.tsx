@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {isSameValue} from '../../../contract/edits.ts';
 import {
   mondayToFriday,
   organisationApi,
@@ -14,6 +15,7 @@ import {
   useEndpointForm,
 } from '../../components/form';
 import {OrganisationFields} from '../../components/leave-admin/organisation-fields';
+import {useEffectCheck} from '../../components/leave-admin/use-effect-check';
 import {Loaded} from '../../components/loaded';
 import {Notice} from '../../components/notice';
 import {Fact} from '../../components/rows';
@@ -39,6 +41,7 @@ function Settings({organisation, refresh}: SettingsProps): ReactNode {
     time_zone,
     work_days,
   });
+  const {check, dialog} = useEffectCheck();
   const {reset, formState} = form;
   // A newer copy replaces the form's values, unless something has been typed.
   useEffect(() => {
@@ -50,6 +53,9 @@ function Settings({organisation, refresh}: SettingsProps): ReactNode {
     <Form
       form={form}
       onSubmit={async (values, began) => {
+        if (!isSameValue(values.work_days, began.work_days)) {
+          await check({work_days: values.work_days});
+        }
         await update(values, began);
         await refresh();
         toast.show(t('common.saved'));
@@ -61,6 +67,7 @@ function Settings({organisation, refresh}: SettingsProps): ReactNode {
         <OrganisationFields />
       </FormProvider>
       <Fact label={t('leaveAdmin.organisation.country')}>{country}</Fact>
+      {dialog}
     </Form>
   );
 }
