@@ -32,6 +32,14 @@ export const leaveBalance = z.object({
 
 export type LeaveBalance = z.output<typeof leaveBalance>;
 
+/** Annual leave, which comes first, and any other balance once it has been used. */
+export function isProminent(
+  {used, pending}: LeaveBalance,
+  place: number,
+): boolean {
+  return place === 0 || used + pending > 0;
+}
+
 /** Lines that record an event. */
 export const recordedKinds = [
   'opening',

@@ -6,6 +6,7 @@ import {
   prominentAnnouncements,
 } from '../announcements/announcements.queries.ts';
 import {countPending, listOwnWaiting, listPending} from '../approvals/inbox.ts';
+import {isProminent} from '../../../contract/leave-balances.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {together} from '../../platform/db/together.ts';
 import {nextHoliday} from '../holidays/holidays.queries.ts';
@@ -47,9 +48,7 @@ export async function readHome(
     inbox: approvals(context),
     waiting_requests: listOwnWaiting(context, ownRequestsShown),
     leave_balances: leaveBalances(context, caller.id).then(balances =>
-      balances.filter(
-        ({used, pending}, place) => place === 0 || used + pending > 0,
-      ),
+      balances.filter(isProminent),
     ),
     next_leave: nextLeave(context, caller, today),
     next_holiday: nextHoliday(context, caller.org_id, today),

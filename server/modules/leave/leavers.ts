@@ -141,7 +141,7 @@ export const leaversLeave: LeaverPlans<Saved> = {
   },
 };
 
-/** Each balance as it would stand on the leaving date, once later leave has come back. */
+/** Annual leave, the only balance that is paid out, as it would stand on the leaving date, once later leave has come back. */
 export async function unusedLeave(
   context: MemberReading,
   {id, org_id, leaving_date}: LeavingMember,
@@ -154,20 +154,18 @@ export async function unusedLeave(
     .where('end', '>', leaving_date)
     .execute();
   const year = yearOf(leaving_date);
-  return (await loadBalanceRecords(context, [id]))
-    .filter(({type}) => type.active)
-    .map(record => {
-      const returning = later
-        .filter(request => request.leave_type_id === record.type.id)
-        .flatMap(request => chargesOf(request.breakdown))
-        .filter(({date}) => date > leaving_date && yearOf(date) === year);
-      const spells = record.earner.spells.map((spell, index, all) =>
-        index === all.length - 1 ? {...spell, leaving_date} : spell,
-      );
-      const leaving = {...record, earner: {...record.earner, spells}};
-      return {
-        names: record.type.names,
-        days: unusedOnLeaving(leaving, leaving_date).days + sumDays(returning),
-      };
-    });
+  return (await loadBalanceRecords(context, [id])).slice(0, 1).map(record => {
+    const returning = later
+      .filter(request => request.leave_type_id === record.type.id)
+      .flatMap(request => chargesOf(request.breakdown))
+      .filter(({date}) => date > leaving_date && yearOf(date) === year);
+    const spells = record.earner.spells.map((spell, index, all) =>
+      index === all.length - 1 ? {...spell, leaving_date} : spell,
+    );
+    const leaving = {...record, earner: {...record.earner, spells}};
+    return {
+      names: record.type.names,
+      days: unusedOnLeaving(leaving, leaving_date).days + sumDays(returning),
+    };
+  });
 }

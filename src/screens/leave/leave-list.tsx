@@ -6,7 +6,7 @@ import {
   RequestCard,
   useRequestScope,
 } from '../../components/approvals/request-list';
-import {BalanceCard} from '../../components/leave/balance-card';
+import {BalanceList} from '../../components/leave/balance-list';
 import {useLengthText} from '../../components/leave/use-length-text';
 import {useSpanText} from '../../components/leave/use-span-text';
 import {List} from '../../components/list';
@@ -87,16 +87,9 @@ export default function LeaveList(): ReactNode {
         renderItem={leave => <LeaveCard leave={leave} />}
         sectionOf={filters.membership_id ? whenIs : undefined}
         header={
-          filters.membership_id &&
-          balances.data?.items.map(balance => (
-            <BalanceCard
-              key={balance.leave_type_id}
-              balance={balance}
-              onPress={() =>
-                go.to('LeaveLedger', {leave_type_id: balance.leave_type_id})
-              }
-            />
-          ))
+          filters.membership_id && (
+            <BalanceList items={balances.data?.items ?? []} />
+          )
         }
         empty={{
           icon: 'beach',
