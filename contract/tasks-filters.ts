@@ -1,5 +1,6 @@
 import type {WorkplaceFilter} from './departments.ts';
 import {endOfDate, startOfDate} from './tasks-dates.ts';
+import {hasLabel} from './tasks-labels.ts';
 import {responsibleFor, type TaskViewer} from './tasks-rules.ts';
 import type {Task, TaskFilters} from './tasks.ts';
 import {compareText, fold, searchMatcher} from './text.ts';
@@ -58,6 +59,7 @@ export function taskMatcher(
     (!scope || responsibleFor(task).some(inScope)) &&
     (!(filters.department_id ?? filters.site) ||
       responsibleFor(task).some(person => viewer.worksIn(person, filters))) &&
+    (!filters.label || hasLabel(task.labels, filters.label)) &&
     task.updated_at >= (filters.updated_from ?? '') &&
     dueKey(task) >= from &&
     dueKey(task) <= to &&

@@ -3,6 +3,11 @@ import type {TaskStatus} from './tasks.ts';
 
 // What the server's documents call a task's values.
 
+/** "#128", or nothing for a task that has not reached the server. */
+export function numberText(number: number | null): string {
+  return number === null ? '' : `#${number}`;
+}
+
 export const statusNames: Record<TaskStatus, Phrase> = {
   todo: {en: 'To do', tr: 'Yapılacak'},
   in_progress: {en: 'In progress', tr: 'Devam ediyor'},

@@ -41,6 +41,7 @@ export function statusAfter(
 export function blankTask(id: string, creatorId: string, now: string): Task {
   return {
     id,
+    number: null,
     project_id: null,
     parent_id: null,
     title: '',
@@ -54,6 +55,7 @@ export function blankTask(id: string, creatorId: string, now: string): Task {
     approval_required_by: null,
     ...noSeries,
     checklist: [],
+    labels: [],
     total_minutes: 0,
     subtask_count: 0,
     subtasks_done: 0,

@@ -10,6 +10,7 @@ export const templateFields = task.pick({
   priority: true,
   needs_approval: true,
   checklist: true,
+  labels: true,
   repeat: true,
   repeat_every: true,
   repeat_weekdays: true,

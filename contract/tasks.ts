@@ -17,6 +17,7 @@ import {
 } from './fields.ts';
 import {languages} from './language.ts';
 import {checklist, checklistLine, mergeChecklist} from './tasks-checklist.ts';
+import {label, labelList} from './tasks-labels.ts';
 
 export const taskStatuses = [
   'todo',
@@ -57,6 +58,8 @@ export type TaskScope = (typeof taskScopes)[number];
 
 export const task = z.object({
   id,
+  /** Short, and unique in its organisation. Null only on a device that has yet to send the task. */
+  number: z.number().nullable(),
   project_id: id.nullable(),
   parent_id: id.nullable(),
   title: z.string(),
@@ -79,6 +82,7 @@ export const task = z.object({
   /** The due time that the series counts from, so that it never drifts. */
   repeat_from: z.string().nullable(),
   checklist: z.array(checklistLine),
+  labels: z.array(z.string()),
   total_minutes: z.number(),
   /** Direct subtasks that are not cancelled, whether or not the caller sees them. */
   subtask_count: z.number(),
@@ -143,6 +147,7 @@ export const taskChanges = z
     repeat_until: date.nullable(),
     repeat_from: instant.nullable(),
     checklist,
+    labels: labelList,
   })
   .partial();
 
@@ -169,6 +174,7 @@ const taskFilters = z
     due_from: dueBound,
     due_to: dueBound,
     updated_from: instant,
+    label,
     q: text(200),
     ...workplaceFilter.shape,
   })
@@ -206,6 +212,9 @@ export const taskLabels = {
   repeat_until: {en: 'Repeat until', tr: 'Tekrar bitişi'},
   repeat_from: {en: 'Series start', tr: 'Tekrar başlangıcı'},
   checklist: {en: 'Checklist', tr: 'Kontrol listesi'},
+  labels: {en: 'Labels', tr: 'Etiketler'},
+  label: {en: 'Label', tr: 'Etiket'},
+  number: {en: 'Number', tr: 'Numara'},
 };
 
 const isWorking = (status: unknown): boolean =>

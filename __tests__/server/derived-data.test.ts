@@ -24,7 +24,7 @@ const [admin, ...people] = await Promise.all(
 );
 
 const derivedColumns = {
-  tasks: ['reply_json', 'search_text'],
+  tasks: ['reply_json', 'search_text', 'label_keys'],
   memberships: ['search_text', 'sort_name'],
   projects: ['search_text', 'sort_name'],
   announcements: ['search_text', 'excerpt'],
@@ -81,7 +81,7 @@ const actions = {
       assignee_ids: n % 3 ? [other.id] : [],
       needs_approval: n % 2 === 0,
     }),
-  rename: edit((_, __, n) => ({title: `Çark ${n}`})),
+  rename: edit((_, __, n) => ({title: `Çark ${n}`, labels: [`Hat ${n}`]})),
   status: edit((_, __, n) => ({status: pick(taskStatuses, n)})),
   finish: edit(() => ({status: 'done'})),
   assign: edit((_, other) => ({assignee_ids: [other.id]})),

@@ -41,7 +41,7 @@ test('a stored repeating task keeps its rhythm, and stored work gets its local d
   });
   await database.close();
   await postgres?.stop();
-  assert.deepEqual(task.checklist, []);
+  assert.deepEqual([task.checklist, task.labels, task.number], [[], [], 1]);
   assert.equal(
     nextOccurrence(
       task,

@@ -8,8 +8,8 @@ import {addViewers} from './task-viewers.ts';
 export async function rebuildTasks(tx: Transaction): Promise<void> {
   const {db} = tx;
   await recomputeColumns(db, 'tasks', row => {
-    const {reply_json, search_text} = taskRow(row.org_id, row);
-    return {reply_json, search_text};
+    const {reply_json, search_text, label_keys} = taskRow(row.org_id, row);
+    return {reply_json, search_text, label_keys};
   });
   await db.deleteFrom('task_viewers').execute();
   await db.deleteFrom('task_counts').execute();

@@ -31,6 +31,7 @@ import {
 import {headedBy} from '../members/managers.queries.ts';
 import {worksIn} from '../members/workplace.queries.ts';
 import {projectsJoinedBy} from '../projects/project-members.queries.ts';
+import {labelKeys} from './task-rows.ts';
 import {seenBy} from './task-viewers.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
@@ -48,6 +49,7 @@ interface Shape {
   inProject: boolean;
   underParent: boolean;
   recent: boolean;
+  labelled: boolean;
   inDepartment: boolean;
   atSite: boolean;
 }
@@ -61,6 +63,7 @@ interface Values {
   department_id: string;
   site: string;
   updated_from: string;
+  label_key: string;
   after_key: string;
   after_id: string;
   last_key: string;
@@ -162,11 +165,14 @@ function sifted(
         sql`v.member_id in (${idsOf(groups, param)}) and v.tie in (${literals(relations)})`,
     ),
   ];
+  const hasLabel = shape.labelled
+    ? sql`replace(t.label_keys, ${param('label_key')}, '') <> t.label_keys`
+    : sql`true`;
   const parts = viewers.map(
     isViewer => sql`
       select distinct v.due_key, v.task_id from ${source} v.task_id = t.id and ${isViewer}
         and v.status in (${literals(shape.statuses)})
-        and t.updated_at >= ${param('updated_from')}
+        and t.updated_at >= ${param('updated_from')} and ${hasLabel}
         and ${conditions(shape, param)} and ${holdsWords('t.search_text', q)}`,
   );
   return sql.join(parts, sql` union `);
@@ -181,7 +187,7 @@ function pageQuery(
   q?: string,
 ): Compilable<Found> {
   const keys =
-    q || shape.underParent || shape.recent
+    q || shape.underParent || shape.recent || shape.labelled
       ? sifted(shape, param, q)
       : mergedRuns(shape, param);
   const query = sql<Found>`
@@ -253,6 +259,7 @@ async function shapeOf(
     inProject: filters.project_id !== undefined,
     underParent: filters.parent_id !== undefined,
     recent: filters.updated_from !== undefined,
+    labelled: filters.label !== undefined,
     inDepartment: filters.department_id !== undefined,
     atSite: filters.site !== undefined,
   };
@@ -276,6 +283,7 @@ export async function taskPage(
     department_id: input.department_id ?? '',
     site: input.site ?? '',
     updated_from: input.updated_from ?? '',
+    label_key: labelKeys([input.label ?? '']),
     after_key: key < from ? from : key,
     after_id: key < from ? '' : id,
     last_key: to,

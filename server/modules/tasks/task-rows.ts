@@ -1,6 +1,7 @@
 import type {Topic} from '../../../contract/events.ts';
 import {searchText} from '../../../contract/tasks-filters.ts';
 import {task, type Task} from '../../../contract/tasks.ts';
+import {fold} from '../../../contract/text.ts';
 import {approves, viewerOf, type Viewer} from '../approvals/visibility.ts';
 import type {
   MemberReading,
@@ -36,6 +37,7 @@ const rowColumns = [
   'has_successor',
   'successor_id',
   'search_text',
+  'label_keys',
   'reply_json',
 ] as const;
 
@@ -66,6 +68,11 @@ export function presentTask(row: Task): Task {
   return pick(row, taskColumns);
 }
 
+/** Each label stands between line breaks, which no label holds. */
+export function labelKeys(labels: string[]): string {
+  return labels.map(label => `\n${fold(label)}\n`).join('');
+}
+
 export function taskRow(orgId: string, fields: Task): TaskRow {
   return {
     ...fields,
@@ -75,6 +82,7 @@ export function taskRow(orgId: string, fields: Task): TaskRow {
     has_successor: false,
     successor_id: null,
     search_text: searchText(fields),
+    label_keys: labelKeys(fields.labels),
     reply_json: asciiJson(presentTask(fields)),
   };
 }
@@ -173,11 +181,27 @@ const insertRow = prepared((db, param: Params<TaskRow>) =>
   db.insertInto('tasks').values(paramRow(param, rowColumns)),
 );
 
+/** Gives new tasks of one organisation its next numbers, in their order. */
+export async function numbered<Rows extends TaskRow[]>(
+  tx: Writing,
+  rows: [...Rows],
+): Promise<Rows> {
+  const name = `tasks ${rows[0]?.org_id}`;
+  const first = await tx.services.database.drawNumbers(tx, {
+    name,
+    count: rows.length,
+  });
+  return rows.map((fields, index) => {
+    const row = {...fields, number: first + index};
+    return {...row, reply_json: asciiJson(presentTask(row))};
+  }) as Rows;
+}
+
 export async function insertTask(
   tx: Writing,
   fields: TaskRow,
 ): Promise<TaskRow> {
-  const row = {...fields, reply_json: asciiJson(presentTask(fields))};
+  const [row] = await numbered(tx, [fields]);
   await insertRow(tx.db, row);
   tellMembers(tx, await peopleBehind(tx, await addViewers(tx, row)), {
     topics: ['tasks'],
@@ -211,6 +235,7 @@ export async function saveTask(
   const time = Math.max(tx.now.getTime(), Date.parse(before.updated_at) + 1);
   const after = {...changed, updated_at: new Date(time).toISOString()};
   after.reply_json = asciiJson(presentTask(after));
+  after.label_keys = labelKeys(after.labels);
   await updateColumns(tx.db, differingKeys(before, after, rowColumns), after);
   const viewers = await followChange(tx, before, after);
   tellMembers(tx, viewers, {topics, id: after.id});

@@ -27,6 +27,7 @@ const inherited = [
   'project_id',
   'parent_id',
   'priority',
+  'labels',
   'needs_approval',
   'approval_required_by',
   ...seriesFields,

@@ -1,4 +1,5 @@
 import type {Kysely} from 'kysely';
+import type {Draw} from './counters.ts';
 import type {Tables} from './tables.ts';
 
 export type Db = Kysely<Tables>;
@@ -43,6 +44,11 @@ export interface Database {
     work: (tx: Transaction) => Promise<Result>,
     options?: TransactOptions,
   ): Promise<Result>;
+  /**
+   * Takes a run of numbers that nobody else gets, and gives the first. Writers
+   * do not wait for each other's commits, so one that is undone may leave a gap.
+   */
+  drawNumbers(tx: Transaction, draw: Draw): Promise<number>;
   whole: WholeStore;
   close(): Promise<void>;
 }

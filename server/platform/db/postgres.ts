@@ -1,4 +1,5 @@
 import {fairQueue} from '../fair-queue.ts';
+import {advanceCounterAtOnce, firstDrawn} from './counters.ts';
 import type {Database} from './database.ts';
 import {queryBuilder} from './dialect.ts';
 import {faultCode} from './faults.ts';
@@ -18,6 +19,9 @@ export function openPostgres(
   // Two pools, so that writes that wait for a lock cannot hold up the reads.
   const writers = openPool(url, onFault, {deadlines});
   const readers = openPool(url, onFault, {deadlines});
+  // A writer asks for a number while it holds a connection, so this has its own.
+  const counting = openPool(url, onFault, {deadlines, max: 2});
+  const counters = queryBuilder(runnerOn(counting, deadlines));
   // An organisation whose lock is held leaves connections for everyone else.
   const inTurn = fairQueue({
     atOnce: poolSize,
@@ -50,9 +54,11 @@ export function openPostgres(
     db: queryBuilder(runnerOn(readers, deadlines)),
     transact: (work, {orgId, isLong = false} = {}) =>
       inTurn({id: orgId ?? Symbol()}, () => retrying(work, isLong)),
+    drawNumbers: async (_, draw) =>
+      firstDrawn(await advanceCounterAtOnce(counters, draw), draw),
     whole: wholePostgres(readers),
     async close() {
-      await Promise.all([writers.end(), readers.end()]);
+      await Promise.all([writers.end(), readers.end(), counting.end()]);
     },
   };
 }

@@ -1,4 +1,5 @@
 import {DatabaseSync} from '@photostructure/sqlite';
+import {advanceCounter, firstDrawn} from './counters.ts';
 import type {Database} from './database.ts';
 import {queryBuilder} from './dialect.ts';
 import {groupCommitter} from './sqlite-commits.ts';
@@ -34,6 +35,8 @@ export function openSqlite(
     engine: 'sqlite',
     db: queryBuilder(committedReader(writer, reader)),
     transact,
+    drawNumbers: async ({db}, draw) =>
+      firstDrawn(await advanceCounter(db, draw), draw),
     whole: wholeSqlite(reader),
     async close() {
       await transact(async () => undefined).catch(onFault);

@@ -27,6 +27,7 @@ export interface QueuedMail extends Mail {
 /** The platform's own tables. `schema/tables` adds the product's. */
 export interface Tables {
   migrations: {name: string};
+  counters: {name: string; last: number};
   idempotency_keys: {
     user_id: string;
     key: string;

@@ -36,6 +36,7 @@ import taskWork from './34-task-work.ts';
 import workDates from './35-work-dates.ts';
 import leaveRequests from './36-leave-requests.ts';
 import plainParts from './37-plain-parts.ts';
+import taskNumbers from './38-task-numbers.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -79,4 +80,5 @@ export const migrations: Record<string, Migration> = {
   '35-work-dates': workDates,
   '36-leave-requests': leaveRequests,
   '37-plain-parts': plainParts,
+  '38-task-numbers': taskNumbers,
 };

@@ -30,6 +30,8 @@ export interface TaskRow extends Task {
   /** The task as a list shows it. A page is these, joined. */
   reply_json: string;
   search_text: string;
+  /** Its labels, folded, for the filter. */
+  label_keys: string;
 }
 
 export interface ViewerRow {
@@ -73,6 +75,7 @@ export const copiedFields = [
   'priority',
   'needs_approval',
   'checklist',
+  'labels',
   'due_at',
 ] as const;
 

@@ -4,6 +4,7 @@ import {type TaskFilters, taskStatuses} from '../../../contract/tasks.ts';
 import {useViewer} from '../../store/session';
 import {SelectDialog} from '../form';
 import {DueDialog, useDueText} from './due-dialog';
+import {useKnownLabels} from './labels-field';
 import {statusIcons} from './task-looks';
 import {useTaskLookups} from './task-lookups';
 import {useAssigneeOptions} from './use-assignee-options';
@@ -66,6 +67,27 @@ function StatusFilter({filters: {status}, onChange}: Props): ReactNode {
   );
 }
 
+/** Out of sight until some task has a label. */
+function LabelFilter({filters: {label}, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  const known = useKnownLabels();
+  return known.length > 0 || label ? (
+    <Filter
+      label={t('tasks.labels.one')}
+      text={label}
+      dialog={shared => (
+        <SelectDialog
+          {...shared}
+          optional
+          options={known.map(value => ({value, label: value}))}
+          value={label}
+          onChange={value => onChange({label: value ?? undefined})}
+        />
+      )}
+    />
+  ) : null;
+}
+
 /** One row of filters, each of which shows what it is set to. */
 export function FilterBar(props: Props): ReactNode {
   const {params, filters, onChange} = props;
@@ -115,6 +137,7 @@ export function FilterBar(props: Props): ReactNode {
           />
         )}
       />
+      <LabelFilter {...props} />
       <WorkplaceChips
         value={filters}
         onChange={workplace =>

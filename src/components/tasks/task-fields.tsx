@@ -32,6 +32,7 @@ import {
 import type {Option} from '../tabs';
 import {useFormat} from '../../hooks/use-format';
 import {ChecklistField} from './checklist-field';
+import {LabelsField} from './labels-field';
 import {SeriesFields} from './series-fields';
 import {LeaveWarnings} from './leave-warnings';
 import {usePriorityOptions, useProjectOptions} from './task-options';
@@ -183,6 +184,7 @@ export function TaskFields({form, task}: Props): ReactNode {
         options={useProjectOptions(form.formState.defaultValues?.project_id)}
       />
       <AfterFirstPaint>
+        <LabelsField control={control} name="labels" />
         <ParentField form={form} task={task} />
         <SeriesFields control={control} />
         <SwitchField

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import {addDays} from '../../../contract/dates.ts';
 import {date, id} from '../../../contract/fields.ts';
 import {startOfDate} from '../../../contract/tasks-dates.ts';
+import {label} from '../../../contract/tasks-labels.ts';
 import {
   openStatuses,
   type TaskFilters,
@@ -24,6 +25,7 @@ export interface TasksParams {
   project_id?: string;
   department_id?: string;
   site?: string;
+  label?: string;
   due_from?: string;
   due_to?: string;
 }
@@ -51,6 +53,7 @@ export function filtersFrom(params: TasksParams, search: string): TaskFilters {
     project_id,
     department_id: valid(id, params.department_id),
     site: valid(siteName, params.site),
+    label: valid(label, params.label),
     status: status.length > 0 ? status : undefined,
     due_from: valid(date, params.due_from),
     due_to: valid(date, params.due_to),

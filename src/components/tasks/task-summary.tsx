@@ -2,13 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
+import {numberText} from '../../../contract/tasks-names.ts';
 import {normalPriority, type Task} from '../../../contract/tasks.ts';
 import type {ShownTask} from '../../store/tasks';
 import {layout, space} from '../../styles';
 import {taskStatusTones, type Tone, useAppTheme} from '../../themes';
 import {Icon} from '../icon';
 import {PendingMark} from '../pending-mark';
-import {Text} from '../text';
+import {Muted, Text} from '../text';
 import {priorityKey} from './task-looks';
 import {useTaskLookups} from './task-lookups';
 
@@ -102,6 +103,10 @@ export function TaskSummary({task, omit}: SummaryProps): ReactNode {
     },
     usePeopleTag(task),
     omit !== 'project' && !!project && {icon: 'folder-outline', text: project},
+    task.labels.length > 0 && {
+      icon: 'tag-outline',
+      text: task.labels.join(', '),
+    },
   ];
   return (
     <View style={styles.summary}>
@@ -117,6 +122,7 @@ export function TaskSummary({task, omit}: SummaryProps): ReactNode {
           {task.title}
         </Text>
         <PendingMark state={task.sync} />
+        <Muted style={styles.number}>{numberText(task.number)}</Muted>
       </View>
       {tags.some(Boolean) ? (
         <View style={styles.tags}>
@@ -130,6 +136,7 @@ export function TaskSummary({task, omit}: SummaryProps): ReactNode {
 const styles = StyleSheet.create({
   summary: {gap: space.xs},
   title: {flex: 1, lineHeight: 22},
+  number: {alignSelf: 'flex-start', lineHeight: 22},
   closed: {textDecorationLine: 'line-through'},
   tags: {
     flexDirection: 'row',

@@ -50,6 +50,12 @@ export const tasks = {
     repeat_until: 'Repeat until',
     repeat_from: 'Series start',
     checklist: 'Checklist',
+    labels: 'Labels',
+  },
+  labels: {
+    one: 'Label',
+    hint: 'Put a comma between labels.',
+    limits: 'A task takes up to {{labels}} labels of {{length}} characters.',
   },
   assignee: 'Assignee',
   count_one: '{{count}} task',

@@ -52,6 +52,13 @@ export const tasks: typeof english = {
     repeat_until: 'Tekrar bitişi',
     repeat_from: 'Tekrar başlangıcı',
     checklist: 'Kontrol listesi',
+    labels: 'Etiketler',
+  },
+  labels: {
+    one: 'Etiket',
+    hint: 'Etiketleri virgülle ayırın.',
+    limits:
+      'Bir göreve en çok {{length}} karakterlik {{labels}} etiket eklenebilir.',
   },
   assignee: 'Sorumlu',
   count_one: '{{count}} görev',

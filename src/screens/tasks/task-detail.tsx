@@ -2,6 +2,7 @@ import {type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {approvalApi} from '../../../contract/approvals.ts';
+import {numberText} from '../../../contract/tasks-names.ts';
 import {AfterFirstPaint} from '../../components/after-first-paint';
 import {ApprovalTimeline} from '../../components/approvals/approval-timeline';
 import {DecisionBar} from '../../components/approvals/decision-bar';
@@ -31,7 +32,7 @@ import {
 } from '../../components/tasks/detail/use-task-menu';
 import {WorkBar, type Writing} from '../../components/tasks/detail/work-bar';
 import {TimerBar} from '../../components/tasks/timer-bar';
-import {SectionTitle, Text} from '../../components/text';
+import {Muted, SectionTitle, Text} from '../../components/text';
 import {useGo} from '../../navigation/go';
 import {skip, useRead} from '../../store/api';
 import {useMembership} from '../../store/session';
@@ -120,6 +121,9 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
             {task.title}
           </Text>
           <PendingMark state={task.sync} />
+          <Muted selectable variant="titleMedium">
+            {numberText(task.number)}
+          </Muted>
         </View>
         {status === 'cancelled' ? (
           <Notice tone="neutral" text={t('tasks.detail.cancelled')} />

@@ -61,6 +61,7 @@ function startingValues(prefill: Prefill, myId: string): TaskValues {
     repeat_weekdays: [],
     repeat_until: null,
     checklist: [],
+    labels: [],
   };
 }
 

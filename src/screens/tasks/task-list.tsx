@@ -23,6 +23,7 @@ const noFilters: TasksParams = {
   status: undefined,
   assignee_id: undefined,
   project_id: undefined,
+  label: undefined,
   due_from: undefined,
   due_to: undefined,
 };

@@ -3,7 +3,7 @@ import type {Row} from './rows';
 
 /** By table, the fields that rows stored by an earlier release lack. */
 const newerFields: Record<string, object> = {
-  tasks: {...noSeries, checklist: []},
+  tasks: {...noSeries, checklist: [], labels: [], number: null},
 };
 
 /** Lets a stored row be shown offline, before the server has sent it again. */

@@ -3,7 +3,11 @@ import {dayFirst, wallClock} from '../../../../contract/dates.ts';
 import type {Language} from '../../../../contract/language.ts';
 import {lineChanges} from '../../../../contract/tasks-checklist.ts';
 import type {LogEntry} from '../../../../contract/tasks-log.ts';
-import {priorityNames, statusNames} from '../../../../contract/tasks-names.ts';
+import {
+  numberText,
+  priorityNames,
+  statusNames,
+} from '../../../../contract/tasks-names.ts';
 import {taskLabels, type Task} from '../../../../contract/tasks.ts';
 import type {Block, Report} from './blocks.ts';
 import {reportWords} from './words.ts';
@@ -121,7 +125,10 @@ export function composeReport(facts: ReportFacts): Report {
   const label = (field: keyof typeof taskLabels): string =>
     taskLabels[field][language];
   const blocks: Block[] = [
-    {kind: 'note', text: joined(facts.organisation, words.report)},
+    {
+      kind: 'note',
+      text: joined(facts.organisation, words.report, numberText(task.number)),
+    },
     {kind: 'title', text: task.title},
     ...factBlock(words.status, statusNames[task.status][language]),
     ...factBlock(
@@ -131,6 +138,7 @@ export function composeReport(facts: ReportFacts): Report {
     ...factBlock(label('due_at'), task.due_at && timeOf(task.due_at)),
     ...factBlock(label('priority'), priorityNames[task.priority]?.[language]),
     ...factBlock(label('project_id'), facts.project),
+    ...factBlock(label('labels'), task.labels.join(', ')),
     ...section(words.description, textBlock(task.description)),
     ...section(
       label('checklist'),

@@ -105,7 +105,7 @@ export function TaskFacts({task, totalMinutes, mayChange}: Props): ReactNode {
             field="priority"
             text={textOf('priority', task)}
           />
-          {(['project_id', 'repeat'] as const).map(field => (
+          {(['project_id', 'labels', 'repeat'] as const).map(field => (
             <Fact key={field} label={t(`tasks.fields.${field}`)}>
               {textOf(field, task)}
             </Fact>

@@ -35,6 +35,7 @@ export function useFieldText(): FieldText {
       repeat_weekdays?.map(format.weekday).join(', '),
     repeat_until: ({repeat_until}) => repeat_until && format.date(repeat_until),
     repeat_from: ({repeat_from}) => repeat_from && format.dateTime(repeat_from),
+    labels: ({labels}) => labels?.join(', '),
     checklist: ({checklist}) => checklist?.map(line => line.text).join('\n'),
   };
   return (field, values) => writers[field](values) ?? '';
