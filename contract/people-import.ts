@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {workplaceFilter} from './departments.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {fieldLabels} from './field-labels.ts';
-import {nothing} from './fields.ts';
+import {byId, nothing} from './fields.ts';
 import type {Phrase} from './language.ts';
 import {
   importInput,
@@ -11,7 +11,7 @@ import {
   sheetReport,
 } from './sheet-import.ts';
 
-/** The columns of the template and the export, in order. */
+/** The columns of the template, in order. The export has all but the remaining leave. */
 export const columnTitles = {
   display_name: {en: 'Name', tr: 'Ad Soyad'},
   email: fieldLabels.email,
@@ -25,6 +25,7 @@ export const columnTitles = {
   birth_date: {en: 'Birth date', tr: 'Doğum Tarihi'},
   manager_id: {en: 'Manager', tr: 'Yönetici'},
   opening_balance: {en: 'Opening balance', tr: 'Devreden İzin'},
+  remaining_leave: {en: 'Remaining leave', tr: 'Kalan İzin'},
   phone: {en: 'Phone', tr: 'Telefon'},
   roles: {en: 'Roles', tr: 'Roller'},
   work_days: {en: 'Work days', tr: 'Çalışma Günleri'},
@@ -72,6 +73,7 @@ const person = rowPlace.extend({
   site: z.string().nullable(),
   manager_name: z.string().nullable(),
   opening_balance: z.number().nullable(),
+  remaining_leave: z.number().nullable(),
   /** Null for someone new. */
   changes: z.array(z.enum(importColumns)).nullable(),
   differences: z.array(difference),
@@ -87,6 +89,8 @@ const report = sheetReport.extend({
   /** Saved people who lose their access, and leavers who get it back. */
   deactivated: someNames,
   reactivated: someNames,
+  /** New people with a year of service, to whom the file gives no annual leave. */
+  starting_at_zero: someNames,
   /** The first of those added or changed, as they were understood. */
   people: z.array(person),
 });
@@ -104,6 +108,15 @@ export const peopleImportApi = {
     topics: ['members', 'memberships', 'leave', 'departments'],
     confidential: true,
     upload: importUpload,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/admin/members/:id',
+    summary: 'Remove a person who has never joined and has no history',
+    access: ['admin'],
+    input: byId,
+    reply: nothing,
+    topics: ['members', 'audit'],
   }),
   template: endpoint({
     method: 'GET',

@@ -56,3 +56,20 @@ test('HR chooses a sheet, maps a column and says who a row is', async () => {
     '11',
   );
 });
+
+test('a manager brings in tasks on a phone, and says who an unknown name is', async () => {
+  const org = await app.server.organisation();
+  const chief = await org.join({roles: ['manager']});
+  await org.join({display_name: 'Ali Ak'});
+  const page = await app.open(chief, '/tasks/import', {width: 390});
+  await choose(
+    page,
+    'isler.csv',
+    Buffer.from('Başlık;Sorumlu;Son Tarih\nKazan bakımı;A. Ak;05.03.2027'),
+  );
+  await page.getByRole('radio', {name: /^Ali Ak/}).click();
+  await page.getByRole('row', {name: /Kazan bakımı.*Ali Ak/}).waitFor();
+  await screenshot(page, 'import-tasks');
+  await page.getByRole('button', {name: 'Import 1 task'}).click();
+  await page.getByText('1 task added').waitFor();
+});

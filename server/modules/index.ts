@@ -12,6 +12,7 @@ import {holidaysModule} from './holidays/index.ts';
 import {homeModule} from './home/index.ts';
 import {identityProvidersModule} from './identity-providers/index.ts';
 import {joiningModule} from './joining/index.ts';
+import {leaveImportModule} from './leave-import/index.ts';
 import {leaveModule} from './leave/index.ts';
 import {leavingModule} from './leaving/index.ts';
 import {mailModule} from '../platform/mail/index.ts';
@@ -33,6 +34,7 @@ import {secondFactorModule} from './second-factor/index.ts';
 import {serverStatusModule} from './server-status/index.ts';
 import {servicesModule} from './services/index.ts';
 import {storageModule} from '../platform/storage/index.ts';
+import {taskImportModule} from './task-import/index.ts';
 import {tasksModule} from './tasks/index.ts';
 import {vehiclesModule} from './vehicles/index.ts';
 import {workloadModule} from './workload/index.ts';
@@ -59,9 +61,11 @@ export const modules: Module[] = [
   attachmentsModule,
   projectsModule,
   tasksModule,
+  taskImportModule,
   workloadModule,
   holidaysModule,
   leaveModule,
+  leaveImportModule,
   calendarFeedModule,
   overtimeModule,
   vehiclesModule,

@@ -5,6 +5,7 @@ import {approvalsRoutes} from '../screens/approvals/routes';
 import {assistantRoutes} from '../screens/assistant/routes';
 import {filesRoutes} from '../screens/files/routes';
 import {homeRoutes} from '../screens/home/routes';
+import {importRoutes} from '../screens/imports/routes';
 import {leaveRoutes} from '../screens/leave/routes';
 import {messagesRoutes} from '../screens/messages/routes';
 import {notificationsRoutes} from '../screens/notifications/routes';
@@ -27,6 +28,7 @@ const declared = {
   ...homeRoutes,
   ...announcementsRoutes,
   ...tasksRoutes,
+  ...importRoutes,
   ...projectsRoutes,
   ...filesRoutes,
   ...leaveRoutes,

@@ -11,6 +11,7 @@ import {startTestServer} from '../server.ts';
 import {accountExamples, accountRecords} from './accounts.ts';
 import {communicationExamples, communicationRecords} from './communication.ts';
 import {departmentExamples, departmentRecords} from './departments.ts';
+import {importExamples} from './imports.ts';
 import {leavingExamples} from './leaving.ts';
 import {payslipExamples, payslipRecords} from './payslips.ts';
 import {requestExamples, requestRecords} from './requests.ts';
@@ -20,6 +21,7 @@ import {taskExamples, taskRecords} from './tasks.ts';
 export const examples = {
   ...accountExamples,
   ...departmentExamples,
+  ...importExamples,
   ...leavingExamples,
   ...taskExamples,
   ...requestExamples,

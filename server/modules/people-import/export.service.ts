@@ -51,16 +51,20 @@ function peopleSheet(
     birth_date: person.birth_date && {date: person.birth_date},
     manager_id: logins.get(person.manager_id ?? ''),
     opening_balance: openingBalances.get(person.id),
+    remaining_leave: null,
     ...valuesInWords(person, language),
   });
   return sheet(
     sheetName,
     people.map(cellsOf),
-    importColumns.map(column => ({
-      title: columnTitles[column],
-      width: 22,
-      value: cells => cells[column],
-    })),
+    // An export that is read back in must not start the balances again.
+    importColumns
+      .filter(column => people.length === 0 || column !== 'remaining_leave')
+      .map(column => ({
+        title: columnTitles[column],
+        width: 22,
+        value: cells => cells[column],
+      })),
   );
 }
 

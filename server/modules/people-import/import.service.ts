@@ -11,10 +11,7 @@ import type {ReadSheet} from '../../platform/sheets/reading/read-sheet.ts';
 import {checkTree} from '../departments/department-rules.ts';
 import {loadDepartments} from '../departments/departments.queries.ts';
 import {saveDepartments} from '../departments/departments.service.ts';
-import {
-  readOpeningBalances,
-  setOpeningBalances,
-} from '../leave/opening-balances.ts';
+import {startingAtZero} from '../leave/opening-balances.ts';
 import {tellOfAddressChanges} from '../members/access-notices.ts';
 import {takenUserNames} from '../members/logins.queries.ts';
 import {auditMembers, changedFields} from '../members/member-changes.ts';
@@ -25,6 +22,7 @@ import type {Revision} from '../../platform/module.ts';
 import {workerPool} from '../../platform/workers/worker-pool.ts';
 import {Findings, withoutRows} from '../sheet-import/findings.ts';
 import {readUpload} from '../sheet-import/read-upload.ts';
+import {loadBalances, saveBalances} from './balances.ts';
 import type {ImportTasks} from './people-import.worker.ts';
 import {planImport, type Plan} from './plan.ts';
 import type {PersonFields} from './people-sheet.ts';
@@ -56,7 +54,8 @@ async function plan(
     now: context.now,
     people: await allMemberRows(context, org_id),
     departments: await loadDepartments(context, org_id),
-    openingBalances: await readOpeningBalances(context),
+    balances: await loadBalances(context),
+    startsAtZero: await startingAtZero(context),
     userNames: await takenUserNames(context),
   };
   const planned = await planImport(context, sheet, saved, findings);
@@ -82,15 +81,7 @@ async function save(
     newDepartments.map(after => ({after})),
   );
   await saveMembers(tx, org_id, revisions);
-  await setOpeningBalances(
-    tx,
-    rows
-      .filter(({changes}) => changes.includes('opening_balance'))
-      .map(({after, fields}) => ({
-        member: after,
-        days: fields.opening_balance ?? 0,
-      })),
-  );
+  await saveBalances(tx, rows);
   await auditMembers(tx, revisions.filter(changesAccess));
   await tellOfAddressChanges(tx, revisions);
   await audit(tx, {

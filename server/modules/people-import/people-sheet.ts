@@ -11,6 +11,7 @@ import {
   readCode,
   readDays,
   readText,
+  readYesNo,
 } from '../../platform/sheets/reading/cells.ts';
 import {readDate} from '../../platform/sheets/reading/dates.ts';
 import {columnKinds} from '../../platform/sheets/reading/headers.ts';
@@ -21,12 +22,7 @@ import {
   type SheetRequest,
   type Values,
 } from '../../platform/sheets/reading/read-sheet.ts';
-import {
-  readActive,
-  readManager,
-  readRoles,
-  readWorkDays,
-} from './person-cells.ts';
+import {readManager, readRoles, readWorkDays} from './person-cells.ts';
 import {fullName, personColumns} from '../sheet-import/person-columns.ts';
 import {guideName} from './template-guide.ts';
 
@@ -36,6 +32,7 @@ const personFields = memberChanges.extend({
   manager_id: requiredText(254).optional(),
   department_id: requiredText(1500).optional(),
   opening_balance: halfDays.optional(),
+  remaining_leave: halfDays.optional(),
 });
 
 export type PersonFields = z.output<typeof personFields>;
@@ -92,6 +89,12 @@ const columns = columnKinds(peopleHeadings, {
       'opening leave balance|carried over|devreden izin gunu|devreden izin bakiyesi|devreden yillik izin|devir izin|acilis bakiyesi',
     read: readDays,
   },
+  remaining_leave: {
+    synonyms:
+      'leave remaining|leave balance|days left|kalan izin gunu|kalan yillik izin|kalan izin hakki|kalan izin bakiyesi|izin bakiyesi',
+    vague: 'kalan',
+    read: readDays,
+  },
   phone: {
     synonyms:
       'phone number|mobile|mobile phone|work phone|work mobile|office phone|telephone|telephone number|cell number|tel|telefon no|telefon numarasi|cep telefonu|cep tel|is telefonu|gsm',
@@ -104,7 +107,7 @@ const columns = columnKinds(peopleHeadings, {
   active: {
     synonyms: 'enabled|account enabled|calisma durumu',
     vague: 'status|durum|durumu',
-    read: readActive,
+    read: readYesNo,
   },
 });
 

@@ -80,19 +80,3 @@ export function readWorkDays(cell: Cell): number[] | BadCell {
       })
     : [...new Set(days)];
 }
-
-export function readActive(cell: Cell): boolean | BadCell {
-  const text = fold(textOf(cell));
-  if (
-    /^(yes|y|true|1|active|evet|e|dogru|aktif|calisiyor|enabled|employed|onboarding)$/.test(
-      text,
-    )
-  ) {
-    return true;
-  }
-  return /^(no|n|false|0|inactive|left|hayir|h|yanlis|pasif|ayrildi|disabled|suspended|archived|terminated|former)$/.test(
-    text,
-  )
-    ? false
-    : new BadCell({en: 'Write Yes or No.', tr: 'Evet ya da Hayır yazın.'});
-}

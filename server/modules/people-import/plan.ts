@@ -1,5 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
-import {dateIn, yearOf} from '../../../contract/dates.ts';
+import {dateIn} from '../../../contract/dates.ts';
 import type {Department} from '../../../contract/departments.ts';
 import type {MemberChanges} from '../../../contract/members.ts';
 import {
@@ -14,7 +14,6 @@ import type {
   SheetRow,
 } from '../../platform/sheets/reading/read-sheet.ts';
 import type {Departments} from '../departments/departments.queries.ts';
-import {openingYear} from '../leave/opening-balances.ts';
 import {brokenLoginRules, userNamer} from '../members/logins.ts';
 import {changedFields} from '../members/member-changes.ts';
 import {
@@ -27,6 +26,12 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import type {Revision} from '../../platform/module.ts';
 import {placeInWords, type Findings} from '../sheet-import/findings.ts';
 import {fullName} from '../sheet-import/person-columns.ts';
+import {
+  changedBalances,
+  refuseLateOpenings,
+  withOneBalance,
+  type Balances,
+} from './balances.ts';
 import {finderOf, findManager, identify, type Doubt} from './identities.ts';
 import {settleNamesakes} from './namesakes.ts';
 import type {PersonFields} from './people-sheet.ts';
@@ -39,7 +44,8 @@ export interface Saved {
   now: Date;
   people: MemberRow[];
   departments: Departments;
-  openingBalances: Map<string, number>;
+  balances: Balances;
+  startsAtZero: (member: MemberRow) => boolean;
   /** In every organisation, since one login is one account. */
   userNames: Set<string>;
 }
@@ -71,6 +77,7 @@ function ownFields(
   delete own.manager_id;
   delete own.department_id;
   delete own.opening_balance;
+  delete own.remaining_leave;
   return own;
 }
 
@@ -268,39 +275,12 @@ function linkManagers(
   }
 }
 
-function changesOf(
-  {before, after, fields}: PlannedRow,
-  saved: Saved,
-): ImportColumn[] {
-  const days = fields.opening_balance;
-  const balanceChanges =
-    days !== undefined && days !== (saved.openingBalances.get(after.id) ?? 0);
+function changesOf(row: PlannedRow, saved: Saved): ImportColumn[] {
+  const {before, after} = row;
   return [
     ...(before ? changedFields(before, after).filter(isImportColumn) : []),
-    ...(balanceChanges ? (['opening_balance'] as const) : []),
+    ...changedBalances(row, saved.balances),
   ];
-}
-
-/** A later year's carried-over figure is in the ledger already, and would count twice. */
-function refuseLateOpenings(
-  rows: PlannedRow[],
-  {now, time_zone}: Saved,
-  findings: Findings,
-): void {
-  const thisYear = yearOf(dateIn(now, time_zone));
-  for (const row of rows) {
-    const {before, changes} = row;
-    const year =
-      before && changes.includes('opening_balance')
-        ? openingYear(before, time_zone)
-        : thisYear;
-    if (year < thisYear) {
-      findings.complain(row, 'opening_balance', {
-        en: `This person's ledger began in ${year} and carries days over by itself. Empty this cell, and correct a balance with an adjustment.`,
-        tr: `Bu kişinin izin kaydı ${year} yılında başladı ve devir kendiliğinden hesaplanıyor. Hücreyi boş bırakın; bakiyeyi düzeltme kaydıyla değiştirin.`,
-      });
-    }
-  }
 }
 
 /** The name and the login may come from other columns, which then get their problems. */
@@ -324,7 +304,10 @@ export async function planImport(
   findings: Findings,
 ): Promise<Plan> {
   const rows = await placeRows(
-    sheet.rows.map(withTitlesForAll),
+    sheet.rows.map(row => ({
+      ...withTitlesForAll(row),
+      fields: withOneBalance(row, findings),
+    })),
     saved,
     findings,
   );
@@ -363,7 +346,12 @@ export async function planImport(
     );
   }
   const planned = rows.map(row => ({...row, changes: changesOf(row, saved)}));
-  refuseLateOpenings(planned, saved, findings);
+  refuseLateOpenings(
+    planned,
+    saved,
+    dateIn(saved.now, saved.time_zone),
+    findings,
+  );
   return {
     saved,
     rows: planned,

@@ -6,6 +6,7 @@ import type {
 } from '../../../contract/people-import.ts';
 import {importLimits} from '../../../contract/sheet-import.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
+import type {BalanceColumn} from './balances.ts';
 import {valuesInWords} from './person-values.ts';
 import type {Plan, PlannedRow} from './plan.ts';
 import {departmentWriter} from './workplaces.ts';
@@ -22,16 +23,23 @@ function differencesOf(
   }
   const valuesOf = (
     person: MemberRow,
-    opening_balance = 0,
+    {
+      opening_balance = 0,
+      remaining_leave,
+    }: Partial<Record<BalanceColumn, number>>,
   ): Record<ImportColumn, Difference['before']> => ({
     ...person,
     ...valuesInWords(person, language),
     manager_id: people.get(person.manager_id ?? '')?.display_name ?? null,
     department_id: departmentName(person.department_id),
     opening_balance,
+    remaining_leave: remaining_leave ?? null,
   });
-  const old = valuesOf(before, saved.openingBalances.get(before.id));
-  const now = valuesOf(after, fields.opening_balance);
+  const old = valuesOf(before, {
+    opening_balance: saved.balances.opening_balance.get(before.id),
+    remaining_leave: saved.balances.remaining_leave.get(before.id),
+  });
+  const now = valuesOf(after, fields);
   return changes.map(column => ({
     column,
     before: old[column],
@@ -47,6 +55,7 @@ type Outcome = Pick<
   | 'new_departments'
   | 'deactivated'
   | 'reactivated'
+  | 'starting_at_zero'
   | 'people'
 >;
 
@@ -62,15 +71,17 @@ export function reportOn(
     ({before, changes}) => !before || changes.length > 0,
   );
   const added = rows.filter(({before}) => !before).length;
-  const becoming = (active: boolean): Outcome['deactivated'] => {
-    const names = rows
-      .filter(
-        ({changes, after}) =>
-          changes.includes('active') && after.active === active,
-      )
-      .map(({after}) => after.display_name);
+  const namesOf = (
+    isMeant: (row: PlannedRow) => boolean,
+  ): Outcome['deactivated'] => {
+    const names = rows.filter(isMeant).map(({after}) => after.display_name);
     return {count: names.length, names: names.slice(0, listed)};
   };
+  const becoming = (active: boolean): Outcome['deactivated'] =>
+    namesOf(
+      ({changes, after}) =>
+        changes.includes('active') && after.active === active,
+    );
   return {
     added,
     changed: affected.length - added,
@@ -80,6 +91,13 @@ export function reportOn(
     ),
     deactivated: becoming(false),
     reactivated: becoming(true),
+    starting_at_zero: namesOf(
+      ({before, after, fields}) =>
+        !before &&
+        after.active &&
+        (fields.opening_balance ?? fields.remaining_leave) === undefined &&
+        plan.saved.startsAtZero(after),
+    ),
     people: affected.slice(0, listed).map(planned => {
       const {sheet, row, before, after, fields, changes} = planned;
       return {
@@ -94,6 +112,7 @@ export function reportOn(
         site: after.site,
         manager_name: people.get(after.manager_id ?? '')?.display_name ?? null,
         opening_balance: fields.opening_balance ?? null,
+        remaining_leave: fields.remaining_leave ?? null,
         changes: before ? changes : null,
         differences: differencesOf(plan, planned, departmentName, language),
       };

@@ -46,6 +46,10 @@ export const guide: Record<ImportColumn, Phrase> = {
     en: 'Annual leave left from earlier years, in whole or half days.',
     tr: 'Önceki yıllardan kalan yıllık izin; tam ya da yarım gün olarak.',
   },
+  remaining_leave: {
+    en: 'Annual leave left today. Fill in this or the opening balance.',
+    tr: 'Bugün itibarıyla kalan yıllık izin. Bunu ya da devreden izni doldurun.',
+  },
   phone: {en: 'Shown in the address book.', tr: 'Rehberde görünür.'},
   roles: {
     en: 'Manager, Quality or Administrator, separated by commas.',

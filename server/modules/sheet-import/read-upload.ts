@@ -23,6 +23,7 @@ export async function readUpload<Fields>(
   const reading = await inWorker({
     path: onlyUpload(uploads).path,
     today: dateIn(now, caller.time_zone),
+    timeZone: caller.time_zone,
     language,
     writesDayFirst: writesDayFirst(country),
     choices,

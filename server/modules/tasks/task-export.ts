@@ -2,12 +2,11 @@ import {setImmediate} from 'node:timers/promises';
 import {dateIn, wallClock} from '../../../contract/dates.ts';
 import {fieldLabels} from '../../../contract/field-labels.ts';
 import {maxPageSize} from '../../../contract/fields.ts';
-import type {Phrase} from '../../../contract/language.ts';
+import {priorityNames, statusNames} from '../../../contract/tasks-names.ts';
 import {
   taskLabels,
   type Task,
   type TaskFilters,
-  type TaskStatus,
 } from '../../../contract/tasks.ts';
 import {compareText} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
@@ -17,16 +16,10 @@ import {listColleagues} from '../members/members.queries.ts';
 import {listProjectNames} from '../projects/projects.queries.ts';
 import {sheet, xlsxDownload, type Sheet} from '../../platform/sheets/sheets.ts';
 import {checkSheetSize} from './export-limits.ts';
+import {finishingTimes} from './finishing-times.queries.ts';
+import {timeSheetName} from './sheet-names.ts';
 import {listTasks} from './task-lists.ts';
 import {timeOnTasks, type LoggedTime} from './logged-time.ts';
-
-const statusNames: Record<TaskStatus, Phrase> = {
-  todo: {en: 'To do', tr: 'Yapılacak'},
-  in_progress: {en: 'In progress', tr: 'Devam ediyor'},
-  awaiting_approval: {en: 'Awaiting approval', tr: 'Onay bekliyor'},
-  done: {en: 'Done', tr: 'Tamamlandı'},
-  cancelled: {en: 'Cancelled', tr: 'İptal edildi'},
-};
 
 export const minutesTitle = {en: 'Minutes logged', tr: 'Harcanan süre (dk)'};
 
@@ -72,7 +65,10 @@ export async function taskSheets(
     ...people.map(({id, display_name}) => [id, display_name] as const),
     ...projects.map(({id, name}) => [id, name] as const),
   ]);
-  time.sort((a, b) => compareText(a.created_at, b.created_at));
+  time.sort((a, b) =>
+    compareText(a.worked_on + a.created_at, b.worked_on + b.created_at),
+  );
+  const finished = await finishingTimes(context, tasks);
   const zone = context.caller.time_zone;
   const project = {
     title: taskLabels.project_id,
@@ -92,7 +88,11 @@ export async function taskSheets(
         title: fieldLabels.status,
         value: task => statusNames[task.status][context.language],
       },
-      {title: taskLabels.priority, width: 10, value: task => task.priority},
+      {
+        title: taskLabels.priority,
+        width: 10,
+        value: task => priorityNames[task.priority]?.[context.language],
+      },
       {
         title: taskLabels.due_at,
         value: ({due_at}) => due_at && wallClock(due_at, zone),
@@ -111,9 +111,19 @@ export async function taskSheets(
         width: 60,
         value: task => task.description,
       },
+      {
+        title: {en: 'Completed', tr: 'Tamamlanma'},
+        value({id}) {
+          const at = finished.get(id);
+          return at && wallClock(at, zone);
+        },
+      },
     ]),
-    sheet({en: 'Logged time', tr: 'Harcanan süre'}, time, [
-      {title: fieldLabels.date, value: row => wallClock(row.created_at, zone)},
+    sheet(timeSheetName, time, [
+      {
+        title: fieldLabels.date,
+        value: ({worked_on}) => worked_on && {date: worked_on},
+      },
       {
         title: fieldLabels.membership_id,
         value: row => names.get(row.author_id),

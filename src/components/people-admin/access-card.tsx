@@ -11,6 +11,7 @@ import {useSaveReply} from '../files/use-save-reply';
 import {TextBox} from '../form';
 import {Muted} from '../text';
 import {useAction} from '../../hooks/use-action';
+import {RemoveRecord} from './remove-record';
 
 interface Props {
   person: Member;
@@ -112,6 +113,7 @@ export function AccessCard({person}: Props): ReactNode {
       subtitle={t(`peopleAdmin.access.${state}.text`, {login})}
       actions={
         <>
+          {!joined && <RemoveRecord person={person} />}
           {active && <NewLink person={person} />}
           {state === 'not_joined' && <Invite person={person} />}
         </>

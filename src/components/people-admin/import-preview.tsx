@@ -9,9 +9,9 @@ import {
 } from '../../../contract/people-import.ts';
 import {useLanguage} from '../../context/language';
 import {Notice} from '../notice';
-import {FirstOf, rowKey, useRowColumn} from '../sheet-import/findings';
+import {PreviewTable} from '../sheet-import/preview-table';
 import {StatusChip} from '../status-chip';
-import {Table, type Column} from '../table';
+import type {Column} from '../table';
 import {Muted, Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
 
@@ -34,14 +34,13 @@ function DifferenceLine({column, before, after}: Difference): ReactNode {
   );
 }
 
-function People({people}: {people: ImportedPerson[]}): ReactNode {
+function People({people, added, changed}: ImportReport): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const language = useLanguage();
   const title = (column: keyof typeof columnTitles): string =>
     columnTitles[column][language];
   const columns: Column<ImportedPerson>[] = [
-    useRowColumn(people),
     {
       title: title('display_name'),
       width: 160,
@@ -92,47 +91,49 @@ function People({people}: {people: ImportedPerson[]}): ReactNode {
       width: 140,
       cell: ({manager_name}) => manager_name,
     },
-    {
-      title: title('opening_balance'),
-      width: 110,
-      numeric: true,
-      cell: ({opening_balance: days}) =>
-        days === null ? null : format.number(days),
-    },
+    ...(['opening_balance', 'remaining_leave'] as const).map(
+      (column): Column<ImportedPerson> => ({
+        title: title(column),
+        width: 110,
+        numeric: true,
+        cell: ({[column]: days}) =>
+          days === null ? null : format.number(days),
+      }),
+    ),
   ];
   return (
-    <Table
+    <PreviewTable
       label={t('peopleAdmin.screens.AdminPeople.title')}
-      columns={columns.filter(({cell}) =>
-        people.some(person => cell(person) !== null),
-      )}
+      columns={columns}
       items={people}
-      keyOf={rowKey}
+      total={added + changed}
     />
   );
 }
 
 export function ImportPreview({report}: {report: ImportReport}): ReactNode {
   const {t} = useTranslation();
-  const {people, added, changed, new_departments} = report;
+  const {new_departments} = report;
   return (
     <>
-      {(['deactivated', 'reactivated'] as const).map(change => {
-        const {count, names} = report[change];
-        const listed = [...names, ...(count > names.length ? ['…'] : [])];
-        return (
-          count > 0 && (
-            <Notice
-              key={change}
-              tone="warning"
-              text={t(`sheetImport.people.${change}`, {
-                count,
-                names: listed.join(', '),
-              })}
-            />
-          )
-        );
-      })}
+      {(['deactivated', 'reactivated', 'starting_at_zero'] as const).map(
+        change => {
+          const {count, names} = report[change];
+          const listed = [...names, ...(count > names.length ? ['…'] : [])];
+          return (
+            count > 0 && (
+              <Notice
+                key={change}
+                tone="warning"
+                text={t(`sheetImport.people.${change}`, {
+                  count,
+                  names: listed.join(', '),
+                })}
+              />
+            )
+          );
+        },
+      )}
       {new_departments.length > 0 && (
         <Notice
           tone="info"
@@ -141,8 +142,7 @@ export function ImportPreview({report}: {report: ImportReport}): ReactNode {
           })}
         />
       )}
-      <People people={people} />
-      <FirstOf shown={people.length} total={added + changed} />
+      <People {...report} />
     </>
   );
 }

@@ -1,44 +1,18 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {
   ImportProblem,
   ImportQuestion,
-  RowPlace,
   SheetReport,
 } from '../../../contract/sheet-import.ts';
-import {layout} from '../../styles';
-import {Chips, Select} from '../form';
+import {space} from '../../styles';
+import {Select} from '../form';
 import {Notice} from '../notice';
-import {Table, type Column} from '../table';
-import {Muted, Text} from '../text';
-
-/** The first column of every table of a preview. */
-export function useRowColumn(items: RowPlace[]): Column<RowPlace> {
-  const {t} = useTranslation();
-  return {
-    title: t('sheetImport.row'),
-    width: items.some(({sheet}) => sheet) ? 140 : 60,
-    cell: ({sheet, row}) => (sheet ? `${sheet}, ${row}` : row),
-  };
-}
-
-export function rowKey({sheet, row}: RowPlace): string {
-  return `${sheet} ${row}`;
-}
-
-export function FirstOf({
-  shown,
-  total,
-}: {
-  shown: number;
-  total: number;
-}): ReactNode {
-  const {t} = useTranslation();
-  return (
-    shown < total && <Muted>{t('sheetImport.firstOf', {shown, total})}</Muted>
-  );
-}
+import {ChoiceRow} from '../rows';
+import type {Column} from '../table';
+import {Text} from '../text';
+import {PreviewTable} from './preview-table';
 
 interface QuestionProps {
   question: ImportQuestion;
@@ -46,24 +20,35 @@ interface QuestionProps {
   onChange: (answer: string | null) => void;
 }
 
-const mostChips = 5;
+const mostInView = 5;
 
 function Question({
   question: {text, options},
-  ...selection
+  value,
+  onChange,
 }: QuestionProps): ReactNode {
   const {t} = useTranslation();
-  return options.length > mostChips ? (
-    <View style={layout.stack}>
-      <Text variant="bodyMedium">{text}</Text>
-      <Select
-        label={t('sheetImport.answer')}
-        options={options}
-        {...selection}
-      />
+  return (
+    <View style={styles.question}>
+      <Text variant="titleSmall">{text}</Text>
+      {options.length > mostInView ? (
+        <Select
+          label={t('sheetImport.answer')}
+          {...{options, value, onChange}}
+        />
+      ) : (
+        <View role="radiogroup" aria-label={text}>
+          {options.map(option => (
+            <ChoiceRow
+              key={option.value}
+              title={option.label}
+              checked={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </View>
+      )}
     </View>
-  ) : (
-    <Chips label={text} options={options} {...selection} />
   );
 }
 
@@ -79,7 +64,6 @@ export function Findings({report, answers, onAnswers}: Props): ReactNode {
   const problems = report.problems.filter(({question}) => !question);
   const open = report.problems.length - problems.length;
   const columns: Column<ImportProblem>[] = [
-    useRowColumn(problems),
     {title: t('sheetImport.column'), width: 150, cell: ({column}) => column},
     {title: t('sheetImport.problem'), width: 480, cell: ({message}) => message},
   ];
@@ -104,14 +88,10 @@ export function Findings({report, answers, onAnswers}: Props): ReactNode {
               count: report.problem_count - open,
             })}
           />
-          <Table
+          <PreviewTable
             label={t('sheetImport.problem')}
             columns={columns}
             items={problems}
-            keyOf={(_, index) => String(index)}
-          />
-          <FirstOf
-            shown={problems.length}
             total={report.problem_count - open}
           />
         </>
@@ -119,3 +99,5 @@ export function Findings({report, answers, onAnswers}: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({question: {gap: space.sm, maxWidth: 640}});

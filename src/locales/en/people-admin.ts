@@ -10,7 +10,7 @@ export const peopleAdmin = {
     },
     AdminPeopleImport: {
       title: 'Import people',
-      help: 'Choose an XLSX or CSV file with a header row in Turkish or English. Only the name is required. Dates are read day first.\n\nYou see a preview before anything is saved, and a file with problems saves nothing.\n\nPeople are recognised by staff number or e-mail address, so importing again only applies what changed. An empty cell or a missing column never erases anything.',
+      help: 'Choose an XLSX or CSV file with a header row in Turkish or English. Only the name is required. A column that is not recognised can be matched in the preview.\n\nYou see a preview before anything is saved, and a file with problems saves nothing.\n\nPeople are recognised by national id, staff number or e-mail address, so importing again only applies what changed. An empty cell or a missing column never erases anything.',
     },
     AdminInvitations: {
       title: 'Invitations',

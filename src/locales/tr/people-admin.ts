@@ -12,7 +12,7 @@ export const peopleAdmin: typeof english = {
     },
     AdminPeopleImport: {
       title: 'Personel aktar',
-      help: 'Başlıkları Türkçe ya da İngilizce olan bir XLSX veya CSV dosyası seçin. Yalnızca ad soyad zorunludur. Tarihler gün.ay.yıl sırasıyla okunur.\n\nKaydetmeden önce önizleme gösterilir; hatalı bir dosyadan hiçbir şey kaydedilmez.\n\nKişiler sicil numarası ya da e-postayla tanınır; yeniden aktarımda yalnızca değişenler işlenir. Boş hücre ya da eksik sütun hiçbir bilgiyi silmez.',
+      help: 'Başlıkları Türkçe ya da İngilizce olan bir XLSX veya CSV dosyası seçin. Yalnızca ad soyad zorunludur. Tanınmayan sütunları önizlemede eşleştirebilirsiniz.\n\nKaydetmeden önce önizleme gösterilir; hatalı bir dosyadan hiçbir şey kaydedilmez.\n\nKişiler T.C. kimlik no, sicil numarası ya da e-postayla tanınır; yeniden aktarımda yalnızca değişenler işlenir. Boş hücre ya da eksik sütun hiçbir bilgiyi silmez.',
     },
     AdminInvitations: {
       title: 'Davetler',

@@ -70,6 +70,13 @@ export default function AdminLeaveRequests(): ReactNode {
       wide
       read={read}
       top={<WorkplaceBar value={workplace} onChange={setWorkplace} />}
+      menu={[
+        {
+          icon: 'file-upload-outline',
+          label: t('sheetImport.screens.AdminLeaveImport.title'),
+          onPress: () => go.to('AdminLeaveImport'),
+        },
+      ]}
       fab={{
         icon: 'plus',
         label: t('leaveAdmin.requests.file'),

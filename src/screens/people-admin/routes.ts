@@ -21,6 +21,11 @@ export const peopleAdminRoutes = {
     load: () => import('./people-import'),
     access,
   }),
+  AdminLeaveImport: screen({
+    path: 'admin/leave/import',
+    load: () => import('./leave-import'),
+    access,
+  }),
   AdminInvitations: screen({
     path: 'admin/people/invitations',
     load: () => import('./invitations'),

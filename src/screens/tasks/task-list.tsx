@@ -91,6 +91,11 @@ export default function Tasks(params: TasksParams): ReactNode {
         isNarrowed(filters) && clear,
         useExport(filters),
         {
+          icon: 'file-upload-outline',
+          label: t('sheetImport.screens.TaskImport.title'),
+          onPress: () => go.to('TaskImport'),
+        },
+        {
           icon: 'bookmark-multiple-outline',
           label: t('tasks.screens.TaskTemplates.title'),
           onPress: () => go.to('TaskTemplates'),

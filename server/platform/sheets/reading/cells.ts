@@ -5,6 +5,7 @@ import type {Cell} from './lines.ts';
 
 export interface CellContext {
   today: string;
+  timeZone: string;
   /** How the column's slashed dates are read, and whether that is more than the country's custom. */
   dates: {order: DateOrder; isCertain: boolean};
 }
@@ -100,4 +101,21 @@ export function readDays(cell: Cell): number | BadCell {
         en: 'Write a number of days, such as 12.5.',
         tr: 'Gün sayısını 12,5 gibi yazın.',
       });
+}
+
+/** Also takes the words with which lists say whether someone is active. */
+export function readYesNo(cell: Cell): boolean | BadCell {
+  const text = fold(textOf(cell));
+  if (
+    /^(yes|y|true|1|active|evet|e|dogru|aktif|calisiyor|enabled|employed|onboarding)$/.test(
+      text,
+    )
+  ) {
+    return true;
+  }
+  return /^(no|n|false|0|inactive|left|hayir|h|yanlis|pasif|ayrildi|disabled|suspended|archived|terminated|former)$/.test(
+    text,
+  )
+    ? false
+    : new BadCell({en: 'Write Yes or No.', tr: 'Evet ya da Hayır yazın.'});
 }

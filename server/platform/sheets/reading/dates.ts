@@ -83,7 +83,7 @@ export function readDate(
   }
   const americanClock =
     !dates.isCertain &&
-    /^\d{1,2}\/.* [ap]m$/.test(text) &&
+    /^\d{1,2}\/\d.* [ap]m$/.test(text) &&
     day !== month &&
     Number(day) <= 12;
   if ((Number(month) > 12 && Number(day) <= 12) || americanClock) {
@@ -101,5 +101,21 @@ export function readDate(
     : new BadCell({
         en: 'This is not a date. Write it as 31.12.2024 or 2024-12-31.',
         tr: 'Geçerli bir tarih değil. 31.12.2024 ya da 2024-12-31 biçiminde yazın.',
+      });
+}
+
+/** The time of day beside a date, as HH:mm. A date alone has midnight. */
+export function readTime(cell: Cell): string | BadCell {
+  const text = cell instanceof Date ? cell.toJSON() : textOf(cell);
+  const [, hours = '0', minutes = '00', half] =
+    /(\d{1,2}):(\d\d)[\d:.]* ?([ap]m|öö|ös)?/i.exec(text) ?? [];
+  const hour = half
+    ? (Number(hours) % 12) + (/pm|ös/i.test(half) ? 12 : 0)
+    : Number(hours);
+  return hour < 24 && Number(minutes) < 60
+    ? `${String(hour).padStart(2, '0')}:${minutes}`
+    : new BadCell({
+        en: 'Write the time as 14:30.',
+        tr: 'Saati 14:30 biçiminde yazın.',
       });
 }

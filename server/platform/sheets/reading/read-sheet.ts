@@ -35,6 +35,7 @@ import {
 export interface SheetRequest {
   path: string;
   today: string;
+  timeZone: string;
   language: Language;
   writesDayFirst: boolean;
   choices: ImportChoices;
@@ -83,9 +84,9 @@ const noRows: Obstacle = {
   },
 };
 
-/** Empty rows, a header printed again, and a closing total. */
+/** Empty rows, a drawn line, a header printed again, and a closing total. */
 function isFurniture(texts: string[], {header}: Table<string>): boolean {
-  const first = texts.find(text => !isBlank(text));
+  const first = texts.find(text => !isBlank(text) && /[\p{L}\d]/u.test(text));
   return (
     first === undefined ||
     header.headings.every(
@@ -145,7 +146,7 @@ function readTable<Heading extends string, Fields>(
     sheet: string | null;
   },
   kind: SheetKind<Heading, Fields>,
-  {today, language}: SheetRequest,
+  {today, timeZone, language}: SheetRequest,
 ): void {
   const {header, sheet} = table;
   const headings: (string | undefined)[] = header.headings;
@@ -156,6 +157,7 @@ function readTable<Heading extends string, Fields>(
   );
   const contexts = table.dates.map((column): CellContext => ({
     today,
+    timeZone,
     dates: column?.dates ?? {order: 'day_first', isCertain: false},
   }));
   for (const {cells, row} of table.body) {
