@@ -18,7 +18,8 @@ const help = `Usage: hr-task-approval COMMAND
   --help         Print this
 
 Settings are environment variables: PORT, HOST, PUBLIC_URL, DATA_DIR,
-DATABASE_URL, S3_URL, SMTP_URL, MAIL_FROM, ASSISTANT_URL and LOG_LEVEL.`;
+DATABASE_URL, S3_URL, SMTP_URL, MAIL_FROM, ASSISTANT_URL,
+ASSISTANT_MODEL, ASSISTANT_KEY and LOG_LEVEL.`;
 
 type Command = (
   settings: Settings,
