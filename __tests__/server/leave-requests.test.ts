@@ -239,7 +239,9 @@ test('colleagues learn only who is away and until when', async () => {
   );
   const seenBy = async (who: typeof manager) =>
     (await who.call(leaveApi.get, {id: theirs.id})).team_away;
-  assert.deepEqual(await seenBy(colleague), [{...absence, request: null}]);
+  assert.deepEqual(await seenBy(colleague), [
+    {...absence, from_time: null, to_time: null, request: null},
+  ]);
   assert.equal((await seenBy(manager)).length, 2);
 });
 

@@ -248,7 +248,10 @@ export async function updateSummary(
       .where(
         'step_id',
         'in',
-        round.steps.map(({id}) => id),
+        tx.db
+          .selectFrom('approval_steps')
+          .select('id')
+          .where(eb => eb.and({subject_id, round: request.round})),
       )
       .execute();
     await tellRound(tx, round);
