@@ -187,7 +187,7 @@ test('one occurrence is moved in place, and time is typed, warned about and dele
   await page.getByLabel('Date of the work').fill(addDays(today, -1));
   await text(page, /^That makes/).waitFor({state: 'detached'});
   await button(page, 'Save').click();
-  await text(page, /work done yesterday/).waitFor();
+  await text(page, 'Work done yesterday').waitFor();
 
   await button(page, 'Correct this entry').last().click();
   await button(page, 'Delete this entry').click();

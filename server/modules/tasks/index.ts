@@ -37,7 +37,7 @@ export const tasksModule: Module = {
   routes: [
     read(taskApi.list, taskPage),
     read(taskApi.get, showTask),
-    read(taskApi.report, workReport),
+    heavyRead(taskApi.report, workReport),
     write(taskApi.create, createTask, concurrent),
     edit(taskApi.update, {
       current: (tx, {id}) => lockSeenTask(tx, id),

@@ -127,7 +127,7 @@ function Running({timer, taskId, onLogged}: Props & {timer: Timer}): ReactNode {
         label={t('tasks.timer.discard')}
         onPress={discard}
       />
-      <Button mode="contained" icon="stop" onPress={() => stop()}>
+      <Button mode="contained" onPress={() => stop()}>
         {t('tasks.timer.stop')}
       </Button>
       {asking ? (

@@ -192,7 +192,7 @@ export const tasks = {
     timeHint: 'Write it as 1:30, as hours (1.5) or as minutes (90).',
     timeLimit: 'Enter a time of up to 24 hours.',
     date: 'Date of the work',
-    workedOn: 'work done {{date}}',
+    workedOn: 'Work done {{date}}',
     longDay:
       'That makes {{total}} of your work on {{date}}, which is more than a day. Check the time and the date.',
     delete: {activity: 'Delete this entry', signature: 'Delete this signature'},

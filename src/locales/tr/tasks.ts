@@ -197,7 +197,7 @@ export const tasks: typeof english = {
     timeHint: '1:30 biçiminde, saat (1,5) ya da dakika (90) olarak yazın.',
     timeLimit: 'En fazla 24 saatlik bir süre girin.',
     date: 'Çalışma tarihi',
-    workedOn: 'çalışma: {{date}}',
+    workedOn: 'Çalışma tarihi: {{date}}',
     longDay:
       'Bununla {{date}} tarihindeki çalışmanız {{total}} oluyor ve bir günü aşıyor. Süreyi ve tarihi kontrol edin.',
     delete: {activity: 'Bu kaydı sil', signature: 'Bu imzayı sil'},

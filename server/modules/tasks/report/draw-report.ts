@@ -1,4 +1,11 @@
-import {grayscale, LineCapStyle, PageSizes, rgb, type Color} from 'pdf-lib';
+import {
+  grayscale,
+  LineCapStyle,
+  PageSizes,
+  rgb,
+  type Color,
+  type PDFPage,
+} from 'pdf-lib';
 import {signatureSize} from '../../../../contract/tasks-log.ts';
 import {newPdf, wrapText} from '../../../platform/pdf-document.ts';
 import type {Block, Report} from './blocks.ts';
@@ -31,12 +38,18 @@ const leadingOf = ({size}: Style): number => size * 1.45;
 export async function drawReport(report: Report): Promise<Uint8Array> {
   const {document, font} = await newPdf();
   document.setTitle(report.title);
-  let page = document.addPage(PageSizes.A4);
+  // Naming the font at each line instead would list it in the page each time.
+  function newPage(): PDFPage {
+    const added = document.addPage(PageSizes.A4);
+    added.setFont(font);
+    return added;
+  }
+  let page = newPage();
   let y = height - margin;
 
   function makeRoom(needed: number): void {
     if (y - needed < margin) {
-      page = document.addPage(PageSizes.A4);
+      page = newPage();
       y = height - margin;
     }
   }
@@ -45,7 +58,7 @@ export async function drawReport(report: Report): Promise<Uint8Array> {
     for (const line of wrapText(text, font, style.size, inner - indent)) {
       makeRoom(leadingOf(style));
       y -= leadingOf(style);
-      page.drawText(line, {x: margin + indent, y, font, ...style});
+      page.drawText(line, {x: margin + indent, y, ...style});
     }
   }
 
@@ -53,7 +66,7 @@ export async function drawReport(report: Report): Promise<Uint8Array> {
   function writeBeside(text: string, style: Style): void {
     const leading = leadingOf(styles.text);
     makeRoom(2 * leading);
-    page.drawText(text, {x: margin, y: y - leading, font, ...style});
+    page.drawText(text, {x: margin, y: y - leading, ...style});
   }
 
   function rule(length: number): void {
@@ -136,7 +149,6 @@ export async function drawReport(report: Report): Promise<Uint8Array> {
     each.drawText(`${report.footer} · ${index + 1}/${pages.length}`, {
       x: margin,
       y: margin / 2,
-      font,
       ...styles.note,
     }),
   );

@@ -227,6 +227,7 @@ export function ActivityEditor(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fields: {gap: space.sm},
+  // The padding is room for the label that floats above the first field.
+  fields: {gap: space.sm, paddingTop: space.sm},
   body: {minHeight: 72},
 });

@@ -68,17 +68,24 @@ function ActivityEntry({
   const format = useFormat();
   const {id, author_id, body, minutes, created_at, worked_on} = activity;
   const isMine = useMembership().id === author_id && onCorrect !== undefined;
-  const notes = [
-    worked_on !== format.dateOf(created_at) &&
-      t('tasks.log.workedOn', {date: format.inline.day(worked_on)}),
-    activity.edited_at && t('tasks.log.edited'),
-  ];
+  const isLate = worked_on !== format.dateOf(created_at);
   return (
     <EntryCard
       entry={activity}
-      note={notes.filter(Boolean).join(' · ')}
+      note={activity.edited_at ? t('tasks.log.edited') : undefined}
       right={
-        <>
+        isMine ? (
+          <IconButton
+            icon="pencil-outline"
+            size={18}
+            label={t('tasks.log.correct')}
+            style={styles.action}
+            onPress={() => onCorrect(activity)}
+          />
+        ) : null
+      }>
+      {minutes || isLate ? (
+        <View style={layout.wrap}>
           {minutes ? (
             <StatusChip
               tone="info"
@@ -86,17 +93,13 @@ function ActivityEntry({
               label={format.minutes(minutes)}
             />
           ) : null}
-          {isMine ? (
-            <IconButton
-              icon="pencil-outline"
-              size={18}
-              label={t('tasks.log.correct')}
-              style={styles.action}
-              onPress={() => onCorrect(activity)}
-            />
+          {isLate ? (
+            <Muted>
+              {t('tasks.log.workedOn', {date: format.inline.day(worked_on)})}
+            </Muted>
           ) : null}
-        </>
-      }>
+        </View>
+      ) : null}
       {body ? (
         <Text selectable variant="bodyMedium">
           {body}
