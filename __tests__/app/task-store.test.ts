@@ -23,10 +23,12 @@ async function withTasks(titles: string[]) {
   });
   await eventually(() => expect(list.now()).toHaveLength(titles.length));
   const shown = id => list.now().find(task => task.id === id);
+  const {selectTasksById} = require('../../src/store/tasks/tasks.selectors');
+  const stored = id => app.select(selectTasksById).get(id);
   const viewer = {id: client.id, leads: () => false};
   const edit = (task, changes) =>
     app.dispatch(store.editTask(task, changes, viewer));
-  return {app, client, orgId: a.id, store, made, list, shown, edit};
+  return {app, client, orgId: a.id, store, made, list, shown, stored, edit};
 }
 
 test('an edit shows before it is sent, changes no other row, and outlasts a refetch', async () => {
@@ -67,27 +69,27 @@ test('a task untouched for years and finished offline is among the recently fini
 });
 
 test('offline, a parent counts its subtasks as they are added and finished', async () => {
-  const {app, store, made, shown, edit} = await withTasks(['A']);
+  const {app, store, made, stored, edit} = await withTasks(['A']);
   const parent_id = made[0].id;
   const counts = () => [
-    shown(parent_id).subtasks_done,
-    shown(parent_id).subtask_count,
+    stored(parent_id).subtasks_done,
+    stored(parent_id).subtask_count,
   ];
   backend.standIn.goOffline();
   const id = app.dispatch(store.createTask({title: 'B', parent_id}, {id: ''}));
   expect(counts()).toEqual([0, 1]);
-  edit(shown(id), {status: 'done'});
+  edit(stored(id), {status: 'done'});
   expect(counts()).toEqual([1, 1]);
 });
 
 test('a task that an earlier release stored has an empty checklist', async () => {
-  const {app, orgId, made, shown} = await withTasks(['A']);
+  const {app, orgId, made, stored} = await withTasks(['A']);
   const {tasks} = require('../../src/store/tasks/tasks.tables');
   const older = {...made[0]};
   delete older.checklist;
   backend.standIn.goOffline();
   app.dispatch(tasks.put(orgId, [older]));
-  expect(shown(older.id).checklist).toEqual([]);
+  expect(stored(older.id).checklist).toEqual([]);
 });
 
 test('a refused edit is rolled back and marked', async () => {
