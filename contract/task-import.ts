@@ -18,7 +18,8 @@ export const taskHeadings = {
   status: fieldLabels.status,
   priority: taskLabels.priority,
   description: fieldLabels.description,
-  key: {en: 'Number', tr: 'Numara'},
+  labels: taskLabels.labels,
+  key: taskLabels.number,
   archived: {en: 'Archived', tr: 'Arşivlendi'},
   completed: {en: 'Marked complete', tr: 'Tamamlandı işareti'},
 };
@@ -31,6 +32,7 @@ const importedTask = rowPlace.extend({
   project: z.string().nullable(),
   status: z.enum(taskStatuses),
   priority: z.number(),
+  labels: z.array(z.string()),
   due_at: z.string().nullable(),
 });
 

@@ -68,7 +68,7 @@ test('a Jira export is read, with questions about what is unknown', async () => 
   const {chief, ali} = await crew();
   const file = [
     'Summary,Issue key,Issue id,Issue Type,Status,Project key,Project name,Priority,Assignee,Reporter,Created,Due date,Labels,Labels,Description',
-    'Replace pump,OPS-1,10001,Task,Done,OPS,Operations,Highest,Ali Ak,X,01/Feb/27 9:00 AM,12/Mar/29 12:00 AM,,,',
+    'Replace pump,OPS-1,10001,Task,Done,OPS,Operations,Highest,Ali Ak,X,01/Feb/27 9:00 AM,12/Mar/29 12:00 AM,pump,hall,',
     'Check valve,OPS-2,10002,Task,Waiting for parts,OPS,Operations,Medium,A. Ak,X,01/Feb/27 9:00 AM,12/Mar/27 2:30 PM,,,',
   ].join('\n');
   const {questions} = await preview(chief, file);
@@ -86,6 +86,13 @@ test('a Jira export is read, with questions about what is unknown', async () => 
   await ali.refused(422, taskImportApi.import, {answers}, upload(file));
   await send(chief, file, {answers});
   const [project, ...others] = (await chief.call(projectApi.list, {})).items;
+  assert.deepEqual(
+    (await tasksOf(ali)).map(({number, labels}) => [number > 0, labels]),
+    [
+      [true, []],
+      [true, ['pump', 'hall']],
+    ],
+  );
   assert.deepEqual([project.name, others], ['Operations', []]);
   assert.deepEqual(
     (await tasksOf(ali)).map(task => [
@@ -148,9 +155,13 @@ test('the export names priority and completion, and reads back in here and elsew
     description: 'a\nb',
   });
   await ali.call(taskApi.update, {id, status: 'done'});
-  await chief.call(taskApi.create, {title: 'Vana'});
+  await chief.call(taskApi.create, {title: 'Vana', labels: ['a', 'b']});
   const [titles, first] = await readSheet(
     Buffer.from(await chief.call(taskApi.export, {})),
+  );
+  assert.equal(
+    first[titles.indexOf('Number')],
+    (await chief.call(taskApi.get, {id})).number,
   );
   assert.equal(first[titles.indexOf('Priority')], 'High');
   assert.equal(
@@ -161,6 +172,7 @@ test('the export names priority and completion, and reads back in here and elsew
     (await tasksOf(client)).map(task => [
       task.title,
       task.description,
+      task.labels,
       task.status,
       task.priority,
       task.due_at,
@@ -176,6 +188,9 @@ test('the export names priority and completion, and reads back in here and elsew
     await send(other.chief, file);
     assert.deepEqual(await portable(other.chief), await portable(chief));
   }
+  const older = await chief.call(taskApi.export, {});
+  await chief.call(taskApi.update, {id, due_at: null});
+  assert.equal((await send(chief, older)).added, 0);
 });
 
 test('a large file sent twice at once is saved once', async () => {

@@ -27,7 +27,8 @@ function likeness(
 /**
  * The rows that are not saved yet. A row's id follows from its cells, so a file
  * that is sent again, also after an interruption, adds only what is missing.
- * A task made in another way is known by its title, project, due time and assignees.
+ * A task made in another way is known by its number and title, or by its title,
+ * project, due time and assignees.
  */
 export async function newRows(
   context: MemberReading,
@@ -61,8 +62,19 @@ export async function newRows(
     context,
     open.map(({fields}) => fields.title),
   );
+  const others = saved.filter(({id}) => !taken.has(id));
+  const byNumber = new Map(
+    others.map(task => [`${task.number} ${task.title}`, task]),
+  );
+  const exported = new Map(
+    open.map(row => [
+      row,
+      byNumber.get(`${row.fields.key?.replace('#', '')} ${row.fields.title}`),
+    ]),
+  );
+  const claimed = new Set(exported.values());
   const lookalikes = indexBy(
-    saved.filter(({id}) => !taken.has(id)),
+    others.filter(task => !claimed.has(task)),
     task =>
       likeness(
         task.title,
@@ -71,5 +83,7 @@ export async function newRows(
         task.assignee_ids.map(id => assignees.nameOf(id)),
       ),
   );
-  return open.filter(({looks}) => !lookalikes.get(looks)?.pop());
+  return open.filter(
+    row => !exported.get(row) && !lookalikes.get(row.looks)?.pop(),
+  );
 }

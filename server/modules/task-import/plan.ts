@@ -149,6 +149,7 @@ export async function planTasks(
       priority:
         (fields.priority && priorityOf(place, fields.priority)) ||
         normalPriority,
+      labels: fields.labels,
       due_at: fields.due ?? null,
     };
   }

@@ -5,7 +5,7 @@ import {seenBy} from '../tasks/task-viewers.ts';
 
 export type SavedTask = Pick<
   Task,
-  'id' | 'title' | 'project_id' | 'assignee_ids' | 'due_at'
+  'id' | 'number' | 'title' | 'project_id' | 'assignee_ids' | 'due_at'
 >;
 
 /** Titles have no index, so each statement reads all of the organisation's tasks. */
@@ -20,7 +20,14 @@ export async function seenTasksTitled(
     tasks.push(
       await db
         .selectFrom('tasks')
-        .select(['id', 'title', 'project_id', 'assignee_ids', 'due_at'])
+        .select([
+          'id',
+          'number',
+          'title',
+          'project_id',
+          'assignee_ids',
+          'due_at',
+        ])
         .where('org_id', '=', caller.org_id)
         .where('title', 'in', batch)
         .where(seenBy(caller.id, 'tasks.id'))

@@ -38,6 +38,7 @@ const savedFields = [
   'assignee_ids',
   'status',
   'priority',
+  'labels',
   'due_at',
 ] as const;
 
@@ -49,6 +50,7 @@ const shownFields = [
   'project',
   'status',
   'priority',
+  'labels',
   'due_at',
 ] as const;
 

@@ -3,6 +3,7 @@ import {addMonths, instantAt} from '../../../contract/dates.ts';
 import {instant, text} from '../../../contract/fields.ts';
 import {taskHeadings, type TaskHeading} from '../../../contract/task-import.ts';
 import {defaultDueTime} from '../../../contract/tasks-dates.ts';
+import {labelList, labelsFrom} from '../../../contract/tasks-labels.ts';
 import {taskChanges} from '../../../contract/tasks.ts';
 import {checkInput} from '../../../contract/validation.ts';
 import {
@@ -33,6 +34,7 @@ const taskFields = z.object({
   project: text(120).optional(),
   status: text(120).optional(),
   priority: text(120).optional(),
+  labels: labelList.default([]),
   key: text(120).optional(),
   archived: z.boolean().optional(),
   completed: z.boolean().optional(),
@@ -113,8 +115,13 @@ const taskSheet: SheetKind<TaskHeading, TaskFields> = {
       vague: 'notes|not|notlar',
       read: readParagraphs,
     },
+    labels: {
+      synonyms: 'label|tags|etiket',
+      several: 'all',
+      read: cell => labelsFrom(textOf(cell)),
+    },
     key: {
-      synonyms: 'issue key|card id|task number|gorev no',
+      synonyms: 'number|numara|issue key|card id|task number|gorev no',
       vague: 'key|id|no',
       several: 'first',
       read: readText,

@@ -118,6 +118,8 @@ export async function taskSheets(
           return at && wallClock(at, zone);
         },
       },
+      {title: taskLabels.number, width: 10, value: task => task.number},
+      {title: taskLabels.labels, value: task => task.labels.join(', ')},
     ]),
     sheet(timeSheetName, time, [
       {

@@ -44,6 +44,11 @@ function Preview({tasks, added}: TaskImportReport): ReactNode {
       width: 90,
       cell: task => priorityNames[task.priority]?.[language],
     },
+    {
+      title: title('labels'),
+      width: 140,
+      cell: task => task.labels.join(', ') || null,
+    },
   ];
   return (
     <PreviewTable
