@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {daysBetween} from './dates.ts';
 import {workplaceFilter} from './departments.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {
@@ -9,6 +10,7 @@ import {
   nothing,
   pageOf,
   requiredText,
+  saying,
 } from './fields.ts';
 import {gapCauses} from './leave-service.ts';
 
@@ -71,7 +73,18 @@ export const leaveRecordApi = {
         cause: z.enum(gapCauses),
         reason: requiredText(500),
       })
-      .refine(({start, end}) => start <= end, endsAfterStart),
+      .refine(({start, end}) => start <= end, endsAfterStart)
+      // A mistyped year would otherwise put off every grant for good.
+      .refine(
+        ({start, end}) => daysBetween(start, end) < 366,
+        saying(
+          {
+            en: 'Enter at most a year at a time.',
+            tr: 'Bir defada en fazla bir yıllık süre girin.',
+          },
+          'end',
+        ),
+      ),
     reply: enteredGap,
     topics: ['leave'],
     labels: {cause: {en: 'Cause', tr: 'Neden'}},

@@ -166,6 +166,8 @@ test('HR files leave, then changes a holiday, the week, a type and a balance', a
   await sees(page, 'Does Saturday count');
   await page.getByRole('checkbox', {name: 'Sat'}).click();
   await press(page, 'Save');
+  await sees(page, 'What this changes');
+  await assertAccessible(page);
   await press(page, 'Go back');
   await sees(page, 'Nothing has been saved yet.');
   assert.deepEqual(await figures(2027), [14, 0, 4, 10]);

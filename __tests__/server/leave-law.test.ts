@@ -93,6 +93,7 @@ test('days that HR enters as not counting postpone the date, once', async () => 
     ...gap,
     start: '2019-01-01',
   });
+  await admin.refused(422, leaveRecordApi.addGap, {...gap, end: '2072-05-24'});
   await earns(20, '2027-09-23');
   await admin.call(leaveRecordApi.removeGap, {id});
   await earns(20, '2027-09-01');
