@@ -172,7 +172,12 @@ export function chargesOf(
   }));
 }
 
-/** The date that many working days after `date`. A half day is one. */
+/** A half day is one too. */
+export function isWorkingDay(date: string, calendar: WorkCalendar): boolean {
+  return workedHalves[calendar(date).kind].length > 0;
+}
+
+/** The date that many working days after `date`. */
 export function addWorkingDays(
   date: string,
   count: number,
@@ -181,7 +186,7 @@ export function addWorkingDays(
   let reached = date;
   for (let left = count; left > 0;) {
     reached = addDays(reached, 1);
-    left -= workedHalves[calendar(reached).kind].length > 0 ? 1 : 0;
+    left -= isWorkingDay(reached, calendar) ? 1 : 0;
   }
   return reached;
 }

@@ -19,6 +19,7 @@ export type NotificationType = (typeof notificationTypes)[number];
 /** What tapping a notification opens; `subject_id` is that record's id. */
 export const notificationSubjects = [
   'task',
+  'tasks_due',
   'approval',
   'substitution',
   'leave',
@@ -68,6 +69,8 @@ export const notification = z.object({
   type: z.enum(notificationTypes),
   subject_type: z.enum(notificationSubjects),
   subject_id: id,
+  /** The entry of a task's log that it is about. */
+  entry_id: id.optional(),
   title: z.string(),
   body: z.string(),
   read: z.boolean(),

@@ -29,6 +29,8 @@ const activity = entry.extend({
   /** The date on which the work was done. */
   worked_on: z.string(),
   edited_at: z.string().nullable(),
+  /** Those who were told of a mention. Absent when there are none. */
+  mention_ids: z.array(id).optional(),
   attachments: z.array(attachment),
 });
 
@@ -128,6 +130,7 @@ const drawing = text(signatureSize.maxLength).refine(
 const labels = {
   minutes: {en: 'Minutes', tr: 'Dakika'},
   worked_on: {en: 'Date of the work', tr: 'Çalışma tarihi'},
+  mention_ids: {en: 'Mentions', tr: 'Bahsedilenler'},
   signer_name: {en: 'Name of the signer', tr: 'İmzalayanın adı'},
   drawing: {en: 'Signature', tr: 'İmza'},
 };
@@ -138,6 +141,14 @@ const newEntry = {
   id: id.optional(),
   created_at: instant.optional(),
 };
+
+export const mostMentions = 20;
+
+const mentions = z
+  .array(id)
+  .max(mostMentions)
+  .optional()
+  .describe('Whom `body` mentions. Any who do not see the task are left out');
 
 const pageOfTask = paging.extend({task_id: id});
 
@@ -175,7 +186,7 @@ export const taskLogApi = {
     summary: 'Log work. `created_at` is when it was written, if offline',
     access: 'member',
     input: activityFields
-      .extend(newEntry)
+      .extend({...newEntry, mention_ids: mentions})
       .refine(hasContent, saying(emptyActivity, 'body')),
     reply: activity,
     topics: ['tasks'],

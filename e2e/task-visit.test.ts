@@ -41,7 +41,7 @@ async function sign(page: Page) {
   await page.mouse.up();
 }
 
-test('a monthly service goes from a template, through an offline visit, to the PDF and next month', async () => {
+test('a monthly service goes from a template, through an offline visit, to the manager’s notice, the PDF and next month', async () => {
   const {manager, employee} = await newTeam();
   const first = await manager.call(taskApi.create, {
     title: 'Boiler service',
@@ -75,6 +75,8 @@ test('a monthly service goes from a template, through an offline visit, to the P
   await button(office, 'Create task').click();
   await untilEqual(async () => (await tasksOf(employee)).length, 2);
   const [{id}] = await tasksOf(employee, {q: 'Boiler 2'});
+
+  await office.goto('/notifications');
 
   const site = await app.open(employee, '/tasks', {serviceWorker: true});
   await goUnderground(site, id);
@@ -120,6 +122,8 @@ test('a monthly service goes from a template, through an offline visit, to the P
   await button(site, 'Finish').click();
   await site.context().setOffline(false);
 
+  await button(office, /finished: Boiler 2 service/).click();
+  await office.getByTestId('marked-entry').getByText(/Done/).waitFor();
   await office.getByRole('radio', {name: 'Done', checked: true}).waitFor();
   await text(office, 'Ticked: Clean the burner, Test the valve').waitFor();
   await fromMenu(office, 'Work report');

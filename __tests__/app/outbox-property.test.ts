@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {accountApi} from '../../contract/accounts.ts';
+import {notificationApi} from '../../contract/notifications.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {eventually} from '../support/eventually.ts';
@@ -142,6 +143,49 @@ function fieldWork() {
   };
 }
 
+/** Mentions of a colleague, and changes to many tasks with their Undo. */
+function teamWork(me, colleague) {
+  const mentions: string[] = [];
+  const dues = new Map<string, string | null>();
+
+  function on(app, ids: string[]) {
+    require('../../src/locales');
+    const {selectTasksById} = require('../../src/store/tasks/tasks.selectors');
+    const held = app.select(selectTasksById);
+    const tasks = ids.flatMap(id => held.get(id) ?? []);
+    return {store: require('../../src/store/tasks'), tasks};
+  }
+
+  return {
+    mention(app, id: string, body: string) {
+      const fields = {body, mention_ids: [colleague.id]};
+      app.dispatch(on(app, []).store.logActivity({id, title: ''}, fields));
+      mentions.push(body);
+    },
+    moveAll(app, ids: string[], pick: number) {
+      const {store, tasks} = on(app, ids);
+      const edit = wanted => {
+        wanted.forEach(({task, changes}) => dues.set(task.id, changes.due_at));
+        const viewer = {id: me.id, leads: () => false};
+        return app.dispatch(store.editTasks(wanted, viewer));
+      };
+      const due_at = `2030-01-0${pick + 1}T15:00:00.000Z`;
+      const {undo} = edit(tasks.map(task => ({task, changes: {due_at}})));
+      if (pick % 2) {
+        edit(undo);
+      }
+    },
+    async check() {
+      const {items} = await colleague.call(notificationApi.list, {limit: 500});
+      const heard = items.filter(({title}) => /mentioned|bahsetti/.test(title));
+      expect(heard.map(({body}) => body).sort()).toEqual(mentions);
+      for (const [id, due_at] of dues) {
+        expect((await me.call(taskApi.get, {id})).due_at).toBe(due_at);
+      }
+    },
+  };
+}
+
 /** Uses the app, and notes what the server and the "not sent" list must end with. */
 async function startStory() {
   const {person, app: first} = await backend.signedIn();
@@ -158,6 +202,10 @@ async function startStory() {
     [person.b.id]: await sharedEditing(person.b, person.inB),
   };
   const work = fieldWork();
+  const team = {
+    [person.a.id]: teamWork(person.inA, shared[person.a.id].colleague),
+    [person.b.id]: teamWork(person.inB, shared[person.b.id].colleague),
+  };
   const notSent: string[] = [];
   const orgId = () => app.select(app.session.selectOrgId);
   const text = (valid = true) => `${count++}`.padStart(valid ? 3 : 201, '0');
@@ -222,6 +270,16 @@ async function startStory() {
     tick: inField('tick'),
     time: inField('time'),
     sign: inField('sign'),
+    mention(pick: number) {
+      const ids = Object.keys(expected[orgId()]);
+      const [id, body] = [ids[pick % ids.length], text()];
+      if (id) {
+        team[orgId()].mention(app, id, body);
+        expected[orgId()][id].log.push(body);
+      }
+    },
+    moveAll: (pick: number) =>
+      team[orgId()].moveAll(app, Object.keys(expected[orgId()]), pick),
     describe: editShared('description', 'phone'),
     colleagueDescribes: editShared('description', 'colleague'),
     bothDescribe: editShared('description', 'phone', 'colleague'),
@@ -272,6 +330,9 @@ async function startStory() {
     for (const editing of Object.values(shared)) {
       await editing.check(clashing);
     }
+    for (const each of Object.values(team)) {
+      await each.check();
+    }
     await work.check(person.inA, Object.keys(expected[person.a.id]));
     await work.check(person.inB, Object.keys(expected[person.b.id]));
     expect(await tasksOnServer(person.inA)).toEqual(expected[person.a.id]);
@@ -296,6 +357,8 @@ const weights = {
   tick: 4,
   time: 4,
   sign: 2,
+  mention: 3,
+  moveAll: 3,
   describe: 2,
   colleagueDescribes: 2,
   bothDescribe: 3,

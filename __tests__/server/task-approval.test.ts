@@ -89,6 +89,7 @@ test('the assignee is told of the assignment and of the decision', async () => {
     items.map(item => [item.type, item.subject_id, item.body.en]),
     [
       ['task', t.id, 'Guard'],
+      ['task', t.id, 'Assignees: Test Employee, Test Colleague'],
       ['task', t.id, 'Guard'],
     ],
   );

@@ -92,6 +92,11 @@ export const taskExamples: Examples = {
     input: {id: fresh('task'), parent_id: the('task'), status: 'done'},
   },
   'GET /tasks/:id/pdf': {who: team, input: {id: the('task')}},
+  'GET /tasks/:task_id/people': {who: team, input: {task_id: the('task')}},
+  'POST /tasks/:task_id/following': {
+    who: team,
+    input: {task_id: the('task'), following: true},
+  },
   'GET /task-templates': {who: members, shows: 'template'},
   'POST /task-templates': {
     who: team,

@@ -23,6 +23,8 @@ export interface Notice extends Pick<
   /** One id for all, or each recipient's own, such as their payslip. */
   subject_id: string | ((memberId: string) => string);
   body?: Phrase | ((memberId: string) => Phrase);
+  entry_id?: string | null;
+  changes?: number;
 }
 
 export function presentNotification(
@@ -30,13 +32,22 @@ export function presentNotification(
   language: Language,
 ): Notification {
   const {id, org_id, type, subject_type, subject_id, read, created_at} = row;
-  const [title, body] = [row.title[language], row.body[language]];
+  const earlier = row.changes - 1;
+  const tally = {
+    en: `and ${earlier} earlier ${earlier === 1 ? 'change' : 'changes'}`,
+    tr: `ve önceki ${earlier} değişiklik`,
+  };
+  const title = row.title[language];
+  const body = [row.body[language], earlier > 0 && tally[language]]
+    .filter(Boolean)
+    .join('\n');
   return {
     id,
     org_id,
     type,
     subject_type,
     subject_id,
+    entry_id: row.entry_id ?? undefined,
     title,
     body,
     read,
@@ -66,6 +77,8 @@ async function notifyBatch(
       subject_id:
         typeof subject_id === 'string' ? subject_id : subject_id(recipient.id),
       body,
+      entry_id: notice.entry_id ?? null,
+      changes: notice.changes ?? 0,
       in_app: inboxOnly || (recipient.in_app ?? defaultChannels.in_app),
       push: !inboxOnly && (recipient.push ?? defaultChannels.push),
       read: false,
@@ -87,12 +100,13 @@ async function notifyBatch(
     }
     if (recipient.address && (recipient.email ?? defaultChannels.email)) {
       const {url} = requestParts({method: 'POST', path: `/${recordPath}`}, row);
+      const query = row.entry_id ? `?entry_id=${row.entry_id}` : '';
       mails.push({
         org_id: notice.org_id,
         purpose: 'notice',
         recipient: recipient.address,
         subject: `${recipient.name}: ${notice.title[language]}`,
-        body: `${notice.title[language]}\n${body[language]}\n\n${tx.services.settings.publicUrl}${url}`,
+        body: `${notice.title[language]}\n${body[language]}\n\n${tx.services.settings.publicUrl}${url}${query}`,
       });
     }
   }

@@ -18,6 +18,9 @@ import {
   notFound,
 } from '../../platform/http/refusal.ts';
 import {removeAttachmentsOf} from '../attachments/attachments.queries.ts';
+import {tellOfComment, withdrawQuotes} from './follower-notices.ts';
+import {activeAmong} from './followers.queries.ts';
+import {thoseWhoSee} from './followers.ts';
 import {wasLatelyAssigned} from './former-assignees.ts';
 import {
   filesOfEntries,
@@ -64,7 +67,23 @@ function addMinutes(
 
 const sameEntry = ['task_id', 'author_id', 'kind'] as const;
 
-type NewEntry = {task_id: string; id?: string; created_at?: string};
+interface NewEntry {
+  task_id: string;
+  id?: string;
+  created_at?: string;
+  mention_ids?: string[];
+}
+
+/** Work written offline is not refused because someone it names has since lost sight of the task. */
+async function mentionable(
+  tx: MemberWriting,
+  task: TaskRow,
+  named: string[] = [],
+): Promise<string[] | null> {
+  const others = [...new Set(named)].filter(id => id !== tx.caller.id);
+  const ids = await activeAmong(tx, await thoseWhoSee(tx, task, others));
+  return ids.length > 0 ? ids : null;
+}
 
 /** Adds an entry to the log, or finds the one that an earlier try added. */
 async function addEntry(
@@ -90,14 +109,22 @@ async function addEntry(
     edit: null,
     created_at,
     edited_at: null,
+    mention_ids: null,
     ...contentOf(created_at),
   };
   const earlier = input.id && (await findEntry(tx, caller.org_id, id));
   if (earlier && differingKeys(earlier, row, sameEntry).length === 0) {
     return earlier;
   }
+  const isComment = row.kind === 'activity' && row.body !== '';
+  if (isComment) {
+    row.mention_ids = await mentionable(tx, task, input.mention_ids);
+  }
   await insertEntry(tx.db, row);
   await addMinutes(tx, task, row.minutes ?? 0);
+  if (isComment) {
+    await tellOfComment(tx, task, row);
+  }
   return row;
 }
 
@@ -174,6 +201,9 @@ export async function correctActivity(
   }
   checkWorkDate(tx, changes.worked_on);
   await updateEntry(tx, after);
+  if (after.body !== entry.body) {
+    await withdrawQuotes(tx, after);
+  }
   await addMinutes(tx, task, (after.minutes ?? 0) - (entry.minutes ?? 0));
   return withFiles(tx, after);
 }
@@ -201,6 +231,7 @@ export async function deleteEntry(
     details: {was, minutes, deleted_at: tx.now.toISOString()},
   };
   await updateEntry(tx, after);
+  await withdrawQuotes(tx, after);
   await removeAttachmentsOf(tx, org_id, 'activity', [id]);
   await addMinutes(tx, task, -(minutes ?? 0));
   return presentEntry(after) as Deletion;

@@ -1,3 +1,4 @@
+import {taskFollowerApi} from '../../../contract/tasks-followers.ts';
 import {taskLogApi} from '../../../contract/tasks-log.ts';
 import {taskTemplateApi} from '../../../contract/tasks-templates.ts';
 import {taskApi} from '../../../contract/tasks.ts';
@@ -10,6 +11,8 @@ import {
   deleteEntry,
   lockOwnActivity,
 } from './activities.service.ts';
+import {chooseFollowing, showPeople} from './followers.ts';
+import {morningNotices} from './morning-notice.ts';
 import {loadQuickDefaults, saveQuickDefaults} from './quick-defaults.ts';
 import {taskApproval} from './task-approval.ts';
 import {activityFiles, taskFiles} from './task-attachments.ts';
@@ -63,10 +66,13 @@ export const tasksModule: Module = {
     write(taskLogApi.sign, addSignature, concurrent),
     write(taskLogApi.deleteEntry, deleteEntry, concurrent),
     read(taskLogApi.myTime, listMyTime),
+    read(taskFollowerApi.people, showPeople),
+    write(taskFollowerApi.follow, chooseFollowing, concurrent),
     read(taskTemplateApi.list, listTemplates),
     write(taskTemplateApi.save, saveTemplate),
     write(taskTemplateApi.remove, removeTemplate),
   ],
+  jobs: [morningNotices],
   attachmentOwners: {task: taskFiles, activity: activityFiles},
   approvalSubjects: {task: taskApproval},
   membersChanged: followManagers,

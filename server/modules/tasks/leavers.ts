@@ -1,5 +1,6 @@
 import {workingStatuses} from '../../../contract/tasks.ts';
 import {titled, type LeaverWork} from '../members/leaving-hook.ts';
+import {tellOfEdit} from './follower-notices.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
 import {scopeRelations} from './task-relations.ts';
@@ -26,7 +27,12 @@ export const leaversTasks: LeaverWork = {
       const others = before.assignee_ids.filter(each => each !== leaver.id);
       const assignee_ids = [...new Set([...others, taker.id])];
       const after = await storeTask(tx, before, {...before, assignee_ids});
-      await logEdit(tx, {before, after}, {author_id: tx.caller.id, body: ''});
+      const [edit, author] = [{before, after}, tx.caller];
+      const entry_id = await logEdit(tx, edit, {
+        author_id: author.id,
+        body: '',
+      });
+      await tellOfEdit(tx, edit, {author, entry_id, alreadyTold: [taker.id]});
     }
   },
 };

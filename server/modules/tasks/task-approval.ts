@@ -14,6 +14,9 @@ import {
 import type {MemberWriting} from '../../platform/context.ts';
 import type {ApprovalSubject} from '../hooks.ts';
 import {asLeader} from '../members/managers.queries.ts';
+import {loadMemberRow} from '../members/members.queries.ts';
+import {tellOfEdit} from './follower-notices.ts';
+import {requestersOf} from './followers.queries.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
 import {lockAnyTask, lockTask, saveTask} from './task-rows.ts';
@@ -84,7 +87,15 @@ export const taskApproval: ApprovalSubject = {
     const after = await storeTask(tx, before, {...before, status});
     if (decided_by) {
       const entry = {author_id: decided_by, body: reason ?? ''};
-      await logEdit(tx, {before, after}, entry);
+      await tellOfEdit(
+        tx,
+        {before, after},
+        {
+          author: await loadMemberRow(tx, org_id, decided_by),
+          entry_id: await logEdit(tx, {before, after}, entry),
+          alreadyTold: await requestersOf(tx, after),
+        },
+      );
     }
   },
 

@@ -38,6 +38,7 @@ const entryColumns = [
   'edit',
   'created_at',
   'edited_at',
+  'mention_ids',
 ] as const;
 
 const logOrder = ['created_at', 'id'];
@@ -100,13 +101,15 @@ function editOf(before: TaskRow, after: TaskRow): EntryRow['edit'] {
   return {from: side(before, after), to: side(after, before)};
 }
 
+/** Gives the id of the entry. */
 export async function logEdit(
   tx: Writing,
   {before, after}: {before: TaskRow; after: TaskRow},
   {author_id, body}: Pick<EntryRow, 'author_id' | 'body'>,
-): Promise<void> {
+): Promise<string> {
+  const id = newId();
   await insertEntry(tx.db, {
-    id: newId(),
+    id,
     org_id: after.org_id,
     task_id: after.id,
     author_id,
@@ -118,7 +121,9 @@ export async function logEdit(
     edit: editOf(before, after),
     created_at: after.updated_at,
     edited_at: null,
+    mention_ids: null,
   });
+  return id;
 }
 
 export function editsSince(
@@ -143,7 +148,15 @@ export function presentActivity(
   const {id, task_id, author_id, created_at, body, minutes, edited_at} = row;
   const worked_on = row.worked_on ?? '';
   const entry = {id, task_id, author_id, created_at, body, worked_on};
-  return {...entry, kind: 'activity', minutes, edited_at, attachments};
+  const mention_ids = row.mention_ids ?? undefined;
+  return {
+    ...entry,
+    kind: 'activity',
+    minutes,
+    edited_at,
+    mention_ids,
+    attachments,
+  };
 }
 
 export function presentEntry(

@@ -9,6 +9,7 @@ import {found} from '../../platform/http/refusal.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {findProject} from '../projects/projects.queries.ts';
+import {copyChoices} from './followers.queries.ts';
 import {subtasksBelow} from './task-branch.queries.ts';
 import {copySubtasks, subtasksToCopy, withSubtasksOf} from './task-copies.ts';
 import {
@@ -70,6 +71,7 @@ async function addSuccessor(
     due_at,
   });
   const top = await insertTask(tx, withSubtasksOf(next, branch));
+  await copyChoices(tx, task, top);
   await copySubtasks(tx, {top, timeZone}, branch, async subtask => ({
     ...pick(subtask, ['creator_id', 'project_id', 'approval_required_by']),
     assignee_ids: await stillActive(tx, subtask),

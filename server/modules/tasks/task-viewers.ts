@@ -231,6 +231,13 @@ const selectViewers = prepared((db, param: Params<{id: string}>) =>
     .where('task_id', '=', param('id')),
 );
 
+export async function everyoneWhoSees(
+  context: Reading,
+  task: TaskRow,
+): Promise<string[]> {
+  return peopleBehind(context, await selectViewers(context.db, task));
+}
+
 const moveViewers = prepared(
   (db, param: Params<Pick<ViewerRow, 'task_id' | 'status' | 'due_key'>>) =>
     db

@@ -21,6 +21,8 @@ import {brokenRule, forbidden, found} from '../../platform/http/refusal.ts';
 import {chosenMember} from '../members/members.queries.ts';
 import {notify} from '../notifications/notify.ts';
 import {checkOpenProject} from '../projects/projects.queries.ts';
+import {tellOfEdit} from './follower-notices.ts';
+import {forgetStops} from './followers.queries.ts';
 import {followApproval} from './task-approval.ts';
 import {copySubtasks, withSubtasksOf} from './task-copies.ts';
 import {storeTask} from './task-effects.ts';
@@ -166,7 +168,15 @@ export async function changeTask(
     changed.search_text = searchText(changed);
   }
   const after = await apply(tx, before, changed);
-  await logEdit(tx, {before, after}, {author_id: tx.caller.id, body: ''});
+  const author = tx.caller;
+  const edit = {before, after};
+  const entry_id = await logEdit(tx, edit, {author_id: author.id, body: ''});
+  const added = addedAssignees(before, after);
+  if (added.length > 0) {
+    // Whoever is given the task follows it, though they had stopped before.
+    await forgetStops(tx, after, added);
+  }
+  await tellOfEdit(tx, edit, {author, entry_id, alreadyTold: added});
   return saved(tx, after, changes);
 }
 

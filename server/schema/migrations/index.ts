@@ -37,6 +37,7 @@ import workDates from './35-work-dates.ts';
 import leaveRequests from './36-leave-requests.ts';
 import plainParts from './37-plain-parts.ts';
 import taskNumbers from './38-task-numbers.ts';
+import taskFollowers from './39-task-followers.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration = string | ((db: Db) => Promise<void>);
@@ -81,4 +82,5 @@ export const migrations: Record<string, Migration> = {
   '36-leave-requests': leaveRequests,
   '37-plain-parts': plainParts,
   '38-task-numbers': taskNumbers,
+  '39-task-followers': taskFollowers,
 };

@@ -5,10 +5,16 @@ import type {
   NotificationType,
 } from '../../../contract/notifications.ts';
 
-export interface NotificationRow extends Omit<Notification, 'title' | 'body'> {
+export interface NotificationRow extends Omit<
+  Notification,
+  'title' | 'body' | 'entry_id'
+> {
   membership_id: string;
   title: Phrase;
   body: Phrase;
+  entry_id: string | null;
+  /** How many changes it stands for. 0 for a notice that is never updated. */
+  changes: number;
   /** Shown in the inbox. A row that is only pushed is kept for catching up. */
   in_app: boolean;
   push: boolean;

@@ -65,6 +65,17 @@ export interface EntryRow {
   edit: Pick<TaskEdit, 'from' | 'to'> | null;
   created_at: string;
   edited_at: string | null;
+  mention_ids: string[] | null;
+}
+
+/** Someone who follows a task without being its creator or assignee, or who has stopped. */
+export interface FollowerRow {
+  task_id: string;
+  member_id: string;
+  org_id: string;
+  follows: boolean;
+  /** False when a comment or a mention made them a follower. */
+  chosen: boolean;
 }
 
 export const copiedFields = [
@@ -102,6 +113,8 @@ export interface TasksTables {
   task_viewers: ViewerRow;
   task_counts: CountRow;
   task_entries: EntryRow;
+  task_followers: FollowerRow;
+  task_mornings: {org_id: string; sent_on: string};
   task_templates: TemplateRow;
   quick_task_defaults: QuickTaskDefaults & {
     membership_id: string;

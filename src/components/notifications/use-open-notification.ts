@@ -17,7 +17,7 @@ import {
 
 export type NotifiedRecord = Pick<
   Notification,
-  'org_id' | 'subject_type' | 'subject_id'
+  'org_id' | 'subject_type' | 'subject_id' | 'entry_id'
 >;
 
 function markRead({org_id: orgId, subject_id}: NotifiedRecord): void {

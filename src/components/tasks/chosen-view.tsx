@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {monthBounds} from '../../../contract/dates.ts';
 import type {TaskFilters} from '../../../contract/tasks.ts';
+import {useMembership} from '../../store/session';
 import {mostListed, useTaskList} from '../../store/tasks';
 import {space} from '../../styles';
 import type {EmptyStateProps} from '../empty-state';
@@ -11,6 +12,8 @@ import {useFormat} from '../../hooks/use-format';
 import {BoardView} from './board/board-view';
 import {CalendarView} from './calendar-view';
 import {ListView} from './list-view';
+import {SelectionBar} from './many/selection-bar';
+import type {Selection} from './many/use-selection';
 import {currentWork, dueWithin, type taskViews} from './task-selection';
 import {TreeView} from './tree-view';
 
@@ -21,6 +24,8 @@ interface Props {
   /** The calendar's day. */
   date: string;
   onSelectDate: (date: string) => void;
+  /** Only the list view selects. */
+  selection: Selection;
 }
 
 /**
@@ -33,6 +38,7 @@ export function ChosenView({
   empty,
   date,
   onSelectDate,
+  selection,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
@@ -41,8 +47,11 @@ export function ChosenView({
       ? dueWithin(filters, monthBounds(date.slice(0, 7)))
       : currentWork(filters, format.today(), format.zone),
   );
+  const myId = useMembership().id;
+  const holderId =
+    filters.assignee_id ?? (filters.scope === 'mine' ? myId : undefined);
   const views = {
-    list: <ListView {...{list, empty}} />,
+    list: <ListView {...{list, empty, selection}} />,
     kanban: <BoardView {...{list, empty}} />,
     calendar: <CalendarView {...{list, date}} onSelect={onSelectDate} />,
     tree: <TreeView {...{list, empty}} />,
@@ -58,6 +67,9 @@ export function ChosenView({
         </View>
       ) : null}
       {views[view]}
+      {view === 'list' && selection.ids ? (
+        <SelectionBar listed={list.items} {...{selection, holderId}} />
+      ) : null}
     </>
   );
 }

@@ -1,23 +1,24 @@
-import {type ReactNode, useMemo} from 'react';
+import {type ReactNode, useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dueGroups} from '../../../contract/tasks-dates.ts';
 import type {ShownTask} from '../../store/tasks';
 import {List} from '../list';
+import type {Selection} from './many/use-selection';
 import {useTaskLookups} from './task-lookups';
 import {TaskRow} from './task-row';
 import {idOf, type ViewProps} from './view-props';
 
-const drawRow = (task: ShownTask): ReactNode => <TaskRow task={task} />;
-
-const drawInProject = (task: ShownTask): ReactNode => (
-  <TaskRow task={task} omit="project" />
-);
+interface Props extends ViewProps {
+  projectCard?: ReactNode;
+  selection?: Selection;
+}
 
 export function ListView({
   list,
   empty,
   projectCard,
-}: ViewProps & {projectCard?: ReactNode}): ReactNode {
+  selection,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const {groupOf} = useTaskLookups();
   const grouped = useMemo(() => {
@@ -41,12 +42,23 @@ export function ListView({
       sectionOf: (task: ShownTask) => headings.get(groupOf(task)) ?? '',
     };
   }, [list.items, groupOf, t]);
+  const omit = projectCard ? 'project' : undefined;
+  const drawRow = useCallback(
+    (task: ShownTask) => (
+      <TaskRow
+        {...{task, omit}}
+        selected={selection?.ids?.has(task.id)}
+        onSelect={selection?.toggle}
+      />
+    ),
+    [omit, selection],
+  );
   return (
     <List
       {...grouped}
       read={list}
       keyOf={idOf}
-      renderItem={projectCard ? drawInProject : drawRow}
+      renderItem={drawRow}
       header={projectCard}
       empty={empty}
     />

@@ -45,21 +45,42 @@ interface Props extends Pick<SummaryProps, 'omit'> {
   right?: ReactNode;
   /** Shown under the summary. */
   progress?: ReactNode;
+  /** Given only while the user is selecting tasks. */
+  selected?: boolean;
+  /** Lets a long press select the task. */
+  onSelect?: (id: string) => void;
 }
 
-function RowCard({task, right, progress, omit}: Props): ReactNode {
+function RowCard(props: Props): ReactNode {
+  const {task, right, progress, omit, selected, onSelect} = props;
   const {colors} = useAppTheme();
   const go = useGo();
+  const isSelecting = selected !== undefined;
+  const select = onSelect && ((): void => onSelect(task.id));
   return (
     <View style={[styles.card, {backgroundColor: colors.surfaceVariant}]}>
       <Touchable
-        role="button"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
         style={styles.body}
-        onPress={() => go.to('TaskDetail', {id: task.id})}>
+        onLongPress={select}
+        onPress={
+          isSelecting ? select : () => go.to('TaskDetail', {id: task.id})
+        }>
         <TaskSummary task={task} omit={omit} />
         {progress}
       </Touchable>
-      <StatusMark task={task} />
+      {isSelecting ? (
+        <View style={[layout.centred, styles.mark, styles.untouchable]}>
+          <Icon
+            source={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={24}
+            color={selected ? colors.primary : colors.onSurfaceVariant}
+          />
+        </View>
+      ) : (
+        <StatusMark task={task} />
+      )}
       {right}
     </View>
   );
@@ -83,6 +104,7 @@ const styles = StyleSheet.create({
     height: touchTarget,
     borderRadius: touchTarget / 2,
   },
+  untouchable: {pointerEvents: 'none'},
   body: {
     flex: 1,
     gap: space.sm,

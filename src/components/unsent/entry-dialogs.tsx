@@ -17,6 +17,7 @@ import {localError} from '../../services/api-error';
 import {useAppDispatch} from '../../store';
 import {enqueueMessage} from '../../store/messages';
 import type {OutboxEntry} from '../../store/outbox';
+import {useDirectory} from '../../store/session';
 import {
   createTask,
   logActivity,
@@ -31,6 +32,7 @@ import {
   useEndpointForm,
 } from '../form';
 import {DurationField} from '../tasks/duration-field';
+import {mentionsIn} from '../tasks/following/mentions';
 import {formValuesOf, TaskFields} from '../tasks/task-fields';
 import {useProjectCheck} from '../tasks/task-options';
 import {useSaveTaskEdit} from '../tasks/use-save-task-edit';
@@ -100,6 +102,7 @@ export function ActivityDialog(
   const {entry} = props;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {nameOf} = useDirectory();
   const {task_id, body = '', minutes = null, worked_on} = entry.input;
   const tasks = useStoredTasks()
     .filter(task => task.id === task_id || openStatuses.includes(task.status))
@@ -116,7 +119,8 @@ export function ActivityDialog(
       throw localError('depends_on_unsent');
     }
     const fields = {body: values.body, minutes: values.minutes, worked_on};
-    dispatch(logActivity(task, fields, entry));
+    const mention_ids = mentionsIn({...entry.input, ...fields}, nameOf);
+    dispatch(logActivity(task, {...fields, mention_ids}, entry));
   };
   return (
     <FormDialog {...useFrame(props)} form={form} onSubmit={send}>

@@ -2,11 +2,11 @@ export const tasks = {
   screens: {
     Tasks: {
       title: 'Tasks',
-      help: 'The four views show the same tasks, under the same filters and search. Tap the circle beside a task to finish it. Finished tasks stay in view for 14 days; search, or filter by status, to find older ones.\n\nOn the Kanban board, hold a card and drag it to another column, or use the card’s menu.\n\nYour open tasks stay on this device, so you can read, search and change them with no connection. A cloud marks a change that is waiting to be sent.',
+      help: 'The four views show the same tasks, under the same filters and search. Tap the circle beside a task to finish it. Finished tasks stay in view for 14 days; search, or filter by status, to find older ones.\n\nHold a task in the list to select it, then change many at once.\n\nOn the Kanban board, hold a card and drag it to another column, or use the card’s menu.\n\nYour open tasks stay on this device, so you can read, search and change them with no connection. A cloud marks a change that is waiting to be sent.',
     },
     TaskDetail: {
       title: 'Task',
-      help: 'Tap a status to change it. A task that needs approval waits for its approver when you finish it, and comes back to you if it is rejected.\n\nUse “Log work” to note what was done, the time it took and any photos. You can correct or delete your own entries later. The timer goes on while the app is closed, and logs its time when you stop it.\n\nTap the due date, assignees or priority to change them. The menu adds a checklist or a subtask, and makes a work report, a duplicate or a template.\n\nEverything but reports and saving templates works with no connection. It is kept on this device, even if the app closes, and is sent when you are back online.',
+      help: 'Tap a status to change it. A task that needs approval waits for its approver when you finish it, and comes back to you if it is rejected.\n\nUse “Log work” to note what was done, the time it took and any photos. You can correct or delete your own entries later. The timer goes on while the app is closed, and logs its time when you stop it.\n\nType @ in an entry to mention someone. The creator, the assignees and anyone who comments follow the task, and hear of its comments and changes. Follow or stop in the menu.\n\nTap the due date, assignees or priority to change them. The menu adds a checklist or a subtask, and makes a work report, a duplicate or a template.\n\nEverything but reports and saving templates works with no connection. It is kept on this device, even if the app closes, and is sent when you are back online.',
     },
     TaskForm: {
       title: 'New task',

@@ -53,12 +53,20 @@ const dialogs = {
 
 interface DetailProps {
   task: ShownTask;
+  /** The entry of the log to open it at. */
+  entry?: string;
   read: Refreshable;
   writing: Writing;
   setWriting: (writing: Writing) => void;
 }
 
-function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
+function Detail({
+  task,
+  entry,
+  read,
+  writing,
+  setWriting,
+}: DetailProps): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const {id, status} = task;
@@ -148,6 +156,8 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
       <AfterFirstPaint>
         <TaskLogSection
           log={log}
+          markedId={entry}
+          onMarked={offset => bring('log', offset)}
           onCorrect={
             readOnly ? undefined : activity => setWriting(writing ?? {activity})
           }
@@ -167,14 +177,20 @@ function Detail({task, read, writing, setWriting}: DetailProps): ReactNode {
   );
 }
 
-export default function TaskDetail({id}: {id: string}): ReactNode {
+export default function TaskDetail({
+  id,
+  entry,
+}: {
+  id: string;
+  entry?: string;
+}): ReactNode {
   const read = useTask(id);
   const [writing, setWriting] = useState<Writing>();
   // An entry that is being written outlasts the task being taken away.
   const last = useRef(read.data);
   last.current = read.data ?? (writing && last.current);
   return last.current ? (
-    <Detail task={last.current} {...{read, writing, setWriting}} />
+    <Detail task={last.current} {...{entry, read, writing, setWriting}} />
   ) : (
     <Screen>
       <NotLoaded error={read.error} refresh={read.refresh} />

@@ -8,6 +8,7 @@ import {Tabs} from '../../components/tabs';
 import {AddSheet} from '../../components/tasks/add-sheet';
 import {ChosenView} from '../../components/tasks/chosen-view';
 import {FilterBar} from '../../components/tasks/filter-bar';
+import {useSelection} from '../../components/tasks/many/use-selection';
 import {useTaskLookups} from '../../components/tasks/task-lookups';
 import {
   filtersFrom,
@@ -29,10 +30,14 @@ const noFilters: TasksParams = {
 };
 
 type AddingProps = ComponentProps<typeof Screen> &
-  Pick<ComponentProps<typeof AddSheet>, 'prefill'>;
+  Pick<ComponentProps<typeof AddSheet>, 'prefill'> & {isSelecting: boolean};
 
 /** Holds the sheet's state, so that opening it redraws neither filters nor tasks. */
-function ScreenWithAdding({prefill, ...screen}: AddingProps): ReactNode {
+function ScreenWithAdding({
+  prefill,
+  isSelecting,
+  ...screen
+}: AddingProps): ReactNode {
   const {t} = useTranslation();
   const [adding, setAdding] = useState(false);
   const open = (): void => setAdding(true);
@@ -40,7 +45,13 @@ function ScreenWithAdding({prefill, ...screen}: AddingProps): ReactNode {
     <>
       <Screen
         {...screen}
-        fab={{icon: 'plus', label: t('tasks.add.title'), onPress: open}}
+        fab={
+          !isSelecting && {
+            icon: 'plus',
+            label: t('tasks.add.title'),
+            onPress: open,
+          }
+        }
       />
       {adding ? (
         <AddSheet prefill={prefill} onDismiss={() => setAdding(false)} />
@@ -59,6 +70,7 @@ export default function Tasks(params: TasksParams): ReactNode {
   const date = chosenDate ?? format.today();
   const view = taskViews.find(each => each === params.view) ?? 'list';
   const filters = filtersFrom(params, useSettled(search));
+  const selection = useSelection();
 
   const change = (next: TasksParams): void => go.setParams({...next});
   const clear = {
@@ -86,9 +98,18 @@ export default function Tasks(params: TasksParams): ReactNode {
     <ScreenWithAdding
       scroll={false}
       wide
+      isSelecting={view === 'list' && selection.ids !== undefined}
       search={{value: search, onChange: setSearch, label: t('tasks.search')}}
       menu={[
         isNarrowed(filters) && clear,
+        {
+          icon: 'checkbox-multiple-marked-outline',
+          label: t('manyTasks.start'),
+          onPress: () => {
+            change({view: 'list'});
+            selection.set([]);
+          },
+        },
         useExport(filters),
         {
           icon: 'file-upload-outline',
@@ -125,7 +146,10 @@ export default function Tasks(params: TasksParams): ReactNode {
           <FilterBar {...{params, filters}} onChange={change} />
         </>
       }>
-      <ChosenView {...{view, filters, empty, date}} onSelectDate={setDate} />
+      <ChosenView
+        {...{view, filters, empty, date, selection}}
+        onSelectDate={setDate}
+      />
     </ScreenWithAdding>
   );
 }

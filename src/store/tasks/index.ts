@@ -1,4 +1,6 @@
+export {editTasks, handOver, type ManyEdited} from './edit-many';
 export {useMinutesLogged} from './my-time';
+export {useTaskPeople} from './task-people';
 export {type ShownEntry, type TaskLog, useTaskLog} from './task-log';
 export {
   addSignature,

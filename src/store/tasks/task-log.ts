@@ -69,7 +69,7 @@ function merge(
     sync: 'pending',
   });
   for (const entry of entriesFor(waiting, taskLogApi.addActivity)) {
-    const {body = '', minutes = null, worked_on} = entry.input;
+    const {body = '', minutes = null, worked_on, mention_ids} = entry.input;
     byId.set(entry.record, {
       ...unsent(entry),
       kind: 'activity',
@@ -77,6 +77,7 @@ function merge(
       minutes,
       worked_on: worked_on ?? dateOf(entry.createdAt),
       edited_at: null,
+      mention_ids,
       attachments: [],
     });
   }

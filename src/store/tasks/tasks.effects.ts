@@ -161,7 +161,7 @@ function describeActivity(
 /** Queues an activity with the time at which it was written, and gives its id. */
 export function logActivity(
   task: NamedTask,
-  fields: ActivityFields & {id?: string},
+  fields: ActivityFields & Partial<Pick<Activity, 'id' | 'mention_ids'>>,
   replaces?: OutboxEntry,
 ): AppThunk<string> {
   return dispatch => {

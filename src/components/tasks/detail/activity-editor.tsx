@@ -2,6 +2,7 @@ import {type ReactNode, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {TextInput} from 'react-native-paper';
 import type * as z from 'zod';
 import {changedFields} from '../../../../contract/edits.ts';
 import {saying} from '../../../../contract/fields.ts';
@@ -13,6 +14,7 @@ import {
 } from '../../../../contract/tasks-log.ts';
 import type {Task} from '../../../../contract/tasks.ts';
 import {useAppDispatch} from '../../../store';
+import {useDirectory} from '../../../store/session';
 import {correctActivity, logActivity} from '../../../store/tasks';
 import {layout, space} from '../../../styles';
 import {Button, IconButton} from '../../button';
@@ -33,6 +35,11 @@ import {Notice} from '../../notice';
 import {useAction} from '../../../hooks/use-action';
 import {useFormat} from '../../../hooks/use-format';
 import {DurationField} from '../duration-field';
+import {
+  mentionsIn,
+  MentionSuggestions,
+  startMention,
+} from '../following/mentions';
 import {LongDayNotice} from '../long-day-notice';
 import {CameraButton} from './camera-button';
 import {useDeleteEntry} from './use-delete-entry';
@@ -124,6 +131,7 @@ export function ActivityEditor(props: Props): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const today = useFormat().today();
+  const {nameOf} = useDirectory();
   const deleteEntry = useDeleteEntry(task);
   const confirmDiscard = useConfirmDiscard();
   const {height} = useWindowDimensions();
@@ -137,7 +145,7 @@ export function ActivityEditor(props: Props): ReactNode {
       ({worked_on = today}) => worked_on <= today,
       saying(futureWork, 'worked_on'),
     ),
-    {task_id: task.id, ...initial},
+    {task_id: task.id, ...initial, mention_ids: []},
   );
   useFormDraft(form);
   const typed = useWatch({control: form.control});
@@ -153,7 +161,8 @@ export function ActivityEditor(props: Props): ReactNode {
     const changes = changedFields(saved.current.fields, fields);
     let {id} = saved.current;
     if (!id) {
-      id = dispatch(logActivity(task, fields));
+      const mention_ids = mentionsIn(values, nameOf);
+      id = dispatch(logActivity(task, {...fields, mention_ids}));
     } else if (Object.keys(changes).length > 0) {
       dispatch(correctActivity(task, {id, ...saved.current.fields}, changes));
     }
@@ -194,7 +203,18 @@ export function ActivityEditor(props: Props): ReactNode {
           name="body"
           label={t('tasks.log.body')}
           style={styles.body}
+          right={
+            activity ? undefined : (
+              <TextInput.Icon
+                icon="at"
+                size={28}
+                accessibilityLabel={t('following.mention')}
+                onPress={() => startMention(form)}
+              />
+            )
+          }
         />
+        {activity ? null : <MentionSuggestions {...{task, form}} />}
         <TimeSpent form={form} />
         {form.refusal && !form.formState.errors.body ? (
           <Notice tone="danger" text={form.refusal} />

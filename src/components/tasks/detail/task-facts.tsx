@@ -11,6 +11,7 @@ import {Fact} from '../../rows';
 import {StatusChip} from '../../status-chip';
 import {Text} from '../../text';
 import {Touchable} from '../../touchable';
+import {useFollowerNames} from '../following/use-following';
 import {LeaveWarnings} from '../leave-warnings';
 import {useTaskLookups} from '../task-lookups';
 import {fieldDialogs} from './field-dialogs';
@@ -75,6 +76,7 @@ export function TaskFacts({task, totalMinutes, mayChange}: Props): ReactNode {
   const {t} = useTranslation();
   const {format, nameOf, groupOf} = useTaskLookups();
   const textOf = useFieldText();
+  const followers = useFollowerNames(task);
   const overdue = groupOf(task) === 'overdue';
   const due = textOf('due_at', task) || t('tasks.groups.undated');
   return (
@@ -116,6 +118,7 @@ export function TaskFacts({task, totalMinutes, mayChange}: Props): ReactNode {
           <Fact label={t('tasks.detail.creator')}>
             {nameOf(task.creator_id)}
           </Fact>
+          <Fact label={t('following.followers')}>{followers}</Fact>
           <Fact label={t('tasks.detail.timeLogged')}>
             {totalMinutes > 0 && format.minutes(totalMinutes)}
           </Fact>

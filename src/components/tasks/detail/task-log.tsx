@@ -18,6 +18,7 @@ import {AttachmentList} from '../../files/attachment-list';
 import {PendingMark} from '../../pending-mark';
 import {StatusChip} from '../../status-chip';
 import {Muted, SectionTitle, Text} from '../../text';
+import {MarkedEntry} from '../following/marked-entry';
 import {DeletionNote, EditNote, markSize} from './log-notes';
 import {SignatureImage} from './signature';
 
@@ -69,6 +70,8 @@ function ActivityEntry({
   const {id, author_id, body, minutes, created_at, worked_on} = activity;
   const isMine = useMembership().id === author_id && onCorrect !== undefined;
   const isLate = worked_on !== format.dateOf(created_at);
+  const {nameOf} = useDirectory();
+  const names = activity.mention_ids?.map(nameOf).join(', ');
   return (
     <EntryCard
       entry={activity}
@@ -105,6 +108,7 @@ function ActivityEntry({
           {body}
         </Text>
       ) : null}
+      {names ? <Muted>{t('following.mentioned', {names})}</Muted> : null}
       <AttachmentList
         strip
         owner={{owner_type: 'activity', owner_id: id}}
@@ -172,12 +176,21 @@ function rowsOf(entries: ShownEntry[]): Row[] {
   return rows;
 }
 
+interface SectionProps extends Handlers {
+  log: TaskLog;
+  /** The entry that a notification was about. */
+  markedId?: string;
+  onMarked: (offset: number) => void;
+}
+
 /** What was done and what was changed, newest first. */
 export function TaskLogSection({
   log,
   onCorrect,
   onDelete,
-}: Handlers & {log: TaskLog}): ReactNode {
+  markedId,
+  onMarked,
+}: SectionProps): ReactNode {
   const {t} = useTranslation();
   const online = useOnline();
   const {entries, fetchedAt, known, loadEarlier} = log;
@@ -194,6 +207,14 @@ export function TaskLogSection({
       <ActivityEntry key={row.id} activity={row} {...{fetchedAt, onCorrect}} />
     );
   };
+  const drawOrMark = (row: Row): ReactNode =>
+    [row].flat().some(({id}) => id === markedId) ? (
+      <MarkedEntry key={markedId} onPlaced={onMarked}>
+        {draw(row)}
+      </MarkedEntry>
+    ) : (
+      draw(row)
+    );
   return (
     <>
       <SectionTitle title={t('tasks.log.title')} />
@@ -202,7 +223,7 @@ export function TaskLogSection({
           role="list"
           aria-label={t('tasks.log.title')}
           style={layout.stack}>
-          {rowsOf(entries).map(draw)}
+          {rowsOf(entries).map(drawOrMark)}
         </View>
       ) : null}
       {known && entries.length === 0 ? (

@@ -7,36 +7,13 @@ import type {LocalFile} from '../../../services/local-file';
 import {useAppDispatch} from '../../../store';
 import {enqueueAttachments} from '../../../store/attachments';
 import {startTimer, useTimer} from '../../../store/tasks';
-import {cornerRadius, layout, space, touchTarget} from '../../../styles';
+import {cornerRadius, layout} from '../../../styles';
 import {useAppTheme} from '../../../themes';
 import {useDroppedFiles} from '../../files/use-dropped-files';
 import {useFilePicker} from '../../files/use-file-picker';
-import {Icon} from '../../icon';
 import {Text} from '../../text';
-import {Touchable} from '../../touchable';
+import {Tool} from '../tool';
 import {SignatureDialog} from './signature';
-
-interface ToolProps {
-  icon: string;
-  label: string;
-  disabled?: boolean;
-  onPress: () => void;
-}
-
-function Tool({icon, label, ...press}: ToolProps): ReactNode {
-  const {colors} = useAppTheme();
-  const color = press.disabled ? colors.onSurfaceDisabled : colors.primary;
-  return (
-    <Touchable {...press} aria-label={label} style={styles.tool}>
-      <View style={layout.centred}>
-        <Icon source={icon} size={22} color={color} />
-        <Text variant="labelSmall" style={[layout.centredText, {color}]}>
-          {label}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
 
 interface Props {
   task: Task;
@@ -115,12 +92,5 @@ export function ToolRow({task, onAdded}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tools: {flexDirection: 'row', borderWidth: 1, borderRadius: cornerRadius},
-  tool: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: touchTarget,
-    paddingVertical: space.sm,
-    borderRadius: cornerRadius,
-  },
   drop: {borderRadius: cornerRadius, pointerEvents: 'none'},
 });

@@ -6,7 +6,8 @@ interface BringIntoView {
   page: RefObject<ScrollView | null>;
   /** The `onLayout` of all that is above the log. */
   measure: (event: LayoutChangeEvent) => void;
-  bring: (place: 'log' | 'files') => void;
+  /** `offset` is how far down the log to go. */
+  bring: (place: 'log' | 'files', offset?: number) => void;
 }
 
 /** Long enough for the new row to be laid out, and for the keyboard to go. */
@@ -20,13 +21,13 @@ export function useBringIntoView(): BringIntoView {
   return {
     page,
     measure: event => (logTop.current = event.nativeEvent.layout.height),
-    bring(place) {
+    bring(place, offset = 0) {
       // An earlier toast would cover what was added.
       toast.hide();
       setTimeout(
         () =>
           place === 'log'
-            ? page.current?.scrollTo({y: logTop.current})
+            ? page.current?.scrollTo({y: logTop.current + offset})
             : page.current?.scrollToEnd(),
         settleMs,
       );

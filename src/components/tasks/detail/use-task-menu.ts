@@ -6,6 +6,7 @@ import {useAction} from '../../../hooks/use-action';
 import {useGo} from '../../../navigation/go';
 import {useTaskViewer} from '../../../store/tasks';
 import type {Actions} from '../../action-menu';
+import {useFollowAction} from '../following/use-following';
 import {useSaveTaskEdit} from '../use-save-task-edit';
 import {useSetStatus} from '../use-set-status';
 
@@ -63,8 +64,10 @@ export function useTaskMenu(
   const {t} = useTranslation();
   const go = useGo();
   const endings = useEndings(task);
+  const follow = useFollowAction(task);
   const {id, project_id, checklist, subtask_count} = task;
   return [
+    follow,
     mayChange &&
       checklist.length === 0 && {
         icon: 'format-list-checks',
