@@ -46,6 +46,10 @@ export async function applyMigrations(
   const rows = await db.selectFrom('migrations').select('name').execute();
   const applied = rows.map(row => row.name);
   refuseUnknownMigrations(applied);
+  if (engine === 'postgres') {
+    // PostgreSQL cannot alter a table while checks of its keys are put off.
+    await sql`set constraints all immediate`.execute(db);
+  }
   for (const [name, migration] of Object.entries(migrations)) {
     if (wanted.includes(name) && !applied.includes(name)) {
       await apply(db, engine, migration);
