@@ -34,6 +34,7 @@ const derivedColumns = {
 const derivedTables = [
   'task_viewers',
   'task_counts',
+  'search_texts',
   'resource_viewers',
   'department_tree',
 ];
@@ -47,7 +48,11 @@ async function stored() {
       row =>
         table !== 'task_counts' || taskStatuses.some(each => row[each] !== 0),
     );
-    lines.push(...telling.map(row => `${table} ${JSON.stringify(row)}`));
+    lines.push(
+      ...telling.map(
+        row => `${table} ${JSON.stringify({...row, rowid: undefined})}`,
+      ),
+    );
   }
   return lines.sort();
 }

@@ -30,6 +30,7 @@ import {performanceModule} from './performance/index.ts';
 import {portalModule} from './portal/index.ts';
 import {projectsModule} from './projects/index.ts';
 import {qualityModule} from './quality/index.ts';
+import {searchModule} from './search/index.ts';
 import {secondFactorModule} from './second-factor/index.ts';
 import {serverStatusModule} from './server-status/index.ts';
 import {servicesModule} from './services/index.ts';
@@ -76,6 +77,7 @@ export const modules: Module[] = [
   payslipsModule,
   announcementsModule,
   homeModule,
+  searchModule,
   messagesModule,
   assistantModule,
   deletionModule,

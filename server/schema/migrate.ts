@@ -19,7 +19,7 @@ async function apply(
   migration: Migration,
 ): Promise<void> {
   if (typeof migration !== 'string') {
-    return migration(db);
+    return migration(db, engine);
   }
   for (const statement of statementsFor(engine, migration)) {
     await sql.raw(statement).execute(db);

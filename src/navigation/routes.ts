@@ -16,6 +16,7 @@ import {performanceRoutes} from '../screens/performance/routes';
 import {portalRoutes} from '../screens/portal/routes';
 import {projectsRoutes} from '../screens/projects/routes';
 import {qualityRoutes} from '../screens/quality/routes';
+import {searchRoutes} from '../screens/search/routes';
 import {servicesRoutes} from '../screens/services/routes';
 import {settingsRoutes} from '../screens/settings/routes';
 import {tasksRoutes} from '../screens/tasks/routes';
@@ -26,6 +27,7 @@ import type {ScreenRoute} from './screen-route';
 const declared = {
   ...accountRoutes,
   ...homeRoutes,
+  ...searchRoutes,
   ...announcementsRoutes,
   ...tasksRoutes,
   ...importRoutes,

@@ -70,6 +70,7 @@ export const taskRecords: RecordKinds = {
 export const taskExamples: Examples = {
   'GET /tasks': {who: members, shows: 'task'},
   'GET /tasks searched': {who: members, input: {q: 'secret'}, shows: 'task'},
+  'GET /search': {who: members, input: {q: 'secret'}},
   'GET /tasks filtered': {
     who: members,
     input: {assignee_id: person('owner'), project_id: the('project')},

@@ -33,6 +33,7 @@ const forReading = [
   '/members',
   '/organisation',
   '/project-names',
+  '/search',
   '/task-export',
   '/task-templates',
   '/vehicles',

@@ -175,6 +175,22 @@ export async function listProjects(
   return {...page, items: await overviewsOf(context, page.items)};
 }
 
+/** Without their progress, which a search does not show. */
+export function projectsHolding(
+  {db, caller}: MemberReading,
+  q: string,
+  limit: number,
+): Promise<ProjectRow[]> {
+  return db
+    .selectFrom('projects')
+    .selectAll()
+    .where('org_id', '=', caller.org_id)
+    .where(holdsWords('search_text', q))
+    .orderBy('sort_name')
+    .limit(limit)
+    .execute();
+}
+
 export async function listProjectNames({
   db,
   caller,

@@ -22,6 +22,7 @@ import {tellOfComment, withdrawQuotes} from './follower-notices.ts';
 import {activeAmong} from './followers.queries.ts';
 import {thoseWhoSee} from './followers.ts';
 import {wasLatelyAssigned} from './former-assignees.ts';
+import {forgetTexts} from './search-texts.queries.ts';
 import {
   filesOfEntries,
   findEntry,
@@ -233,6 +234,7 @@ export async function deleteEntry(
   await updateEntry(tx, after);
   await withdrawQuotes(tx, after);
   await removeAttachmentsOf(tx, org_id, 'activity', [id]);
+  await forgetTexts(tx.db, {task_id: task.id, source_id: id, kind: 'file'});
   await addMinutes(tx, task, -(minutes ?? 0));
   return presentEntry(after) as Deletion;
 }

@@ -2,6 +2,7 @@ import type {Writing} from '../../platform/context.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
+import {indexTasks} from './search-texts.queries.ts';
 import {numbered} from './task-rows.ts';
 import {addViewers, peopleBehind} from './task-viewers.ts';
 
@@ -13,6 +14,7 @@ export async function insertTasks(
   if (tasks.length > 0) {
     const rows = await numbered(tx, tasks);
     await insertRows(tx.db, 'tasks', rows);
+    await indexTasks(tx.db, rows);
     const viewers = await peopleBehind(tx, await addViewers(tx, ...rows));
     tellMembers(tx, viewers, {topics: ['tasks']});
   }

@@ -1,6 +1,7 @@
 import type {Transaction} from '../../platform/db/database.ts';
 import {everyRow, recomputeColumns} from '../../platform/db/every-row.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
+import {rebuildSearchTexts} from './search-texts.queries.ts';
 import {taskRow} from './task-rows.ts';
 import {addViewers} from './task-viewers.ts';
 
@@ -16,4 +17,5 @@ export async function rebuildTasks(tx: Transaction): Promise<void> {
   for await (const tasks of everyRow<TaskRow>(db, 'tasks')) {
     await addViewers(tx, ...tasks);
   }
+  await rebuildSearchTexts(db);
 }

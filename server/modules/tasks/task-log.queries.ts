@@ -12,6 +12,7 @@ import type {Task} from '../../../contract/tasks.ts';
 import {approves, viewerOf} from '../approvals/visibility.ts';
 import {attachmentsOf} from '../attachments/attachments.queries.ts';
 import type {MemberReading, Reading, Writing} from '../../platform/context.ts';
+import type {Db} from '../../platform/db/database.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {paged, toPage, wholeList} from '../../platform/db/paging.ts';
 import {
@@ -21,6 +22,7 @@ import {
   type Params,
 } from '../../platform/db/prepared.ts';
 import {found} from '../../platform/http/refusal.ts';
+import {forgetTexts, indexEntries} from './search-texts.queries.ts';
 import {differingKeys, findReadableTask, pick} from './task-rows.ts';
 import {seenBy} from './task-viewers.ts';
 import type {EntryRow, TaskRow} from '../../schema/tables/tasks.ts';
@@ -45,9 +47,14 @@ const logOrder = ['created_at', 'id'];
 
 const entriesPerRecord = 30;
 
-export const insertEntry = prepared((db, param: Params<EntryRow>) =>
+const insertRow = prepared((db, param: Params<EntryRow>) =>
   db.insertInto('task_entries').values(paramRow(param, entryColumns)),
 );
+
+export async function insertEntry(db: Db, row: EntryRow): Promise<void> {
+  await insertRow(db, row);
+  await indexEntries(db, [row]);
+}
 
 const selectEntry = prepared(
   (db, param: Params<{org_id: string; id: string}>) =>
@@ -75,10 +82,10 @@ export async function findActivity(
   return entry?.kind === 'activity' ? entry : undefined;
 }
 
-export async function updateEntry(
-  {db}: Writing,
-  {id, kind, body, minutes, worked_on, details, edited_at}: EntryRow,
-): Promise<void> {
+export async function updateEntry({db}: Writing, row: EntryRow): Promise<void> {
+  const {id, task_id, kind, body, minutes, worked_on, details, edited_at} = row;
+  await forgetTexts(db, {task_id, source_id: id, kind: 'log'});
+  await indexEntries(db, [row]);
   await db
     .updateTable('task_entries')
     .set({kind, body, minutes, worked_on, details, edited_at})

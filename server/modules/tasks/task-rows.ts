@@ -17,6 +17,7 @@ import {
 import {forbidden, found} from '../../platform/http/refusal.ts';
 import {asciiJson} from '../../platform/http/written-json.ts';
 import {tellMembers} from '../../platform/realtime/realtime.ts';
+import {indexTasks, reindexTask} from './search-texts.queries.ts';
 import {
   addViewers,
   changeableBy,
@@ -203,6 +204,7 @@ export async function insertTask(
 ): Promise<TaskRow> {
   const [row] = await numbered(tx, [fields]);
   await insertRow(tx.db, row);
+  await indexTasks(tx.db, [row]);
   tellMembers(tx, await peopleBehind(tx, await addViewers(tx, row)), {
     topics: ['tasks'],
     id: row.id,
@@ -211,7 +213,9 @@ export async function insertTask(
 }
 
 /** Only for a task that nothing refers to: it has no log, files or subtasks. */
-export async function deleteTask(tx: Writing, {id}: TaskRow): Promise<void> {
+export async function deleteTask(tx: Writing, row: TaskRow): Promise<void> {
+  const {id} = row;
+  await reindexTask(tx.db, row);
   tellMembers(tx, await removeViewers(tx, id), {topics: ['tasks'], id});
   await tx.db.deleteFrom('tasks').where('id', '=', id).execute();
 }
@@ -237,6 +241,7 @@ export async function saveTask(
   after.reply_json = asciiJson(presentTask(after));
   after.label_keys = labelKeys(after.labels);
   await updateColumns(tx.db, differingKeys(before, after, rowColumns), after);
+  await reindexTask(tx.db, before, after);
   const viewers = await followChange(tx, before, after);
   tellMembers(tx, viewers, {topics, id: after.id});
   return after;

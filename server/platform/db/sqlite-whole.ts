@@ -2,14 +2,14 @@ import type {DatabaseSyncInstance} from '@photostructure/sqlite';
 import {sql} from 'kysely';
 import type {Db, Row, WholeStore} from './database.ts';
 import {queryBuilder} from './dialect.ts';
+import {sqliteIndex} from './full-text.ts';
 import {statementRunner} from './sqlite-statements.ts';
 
 async function tableNames(db: Db): Promise<string[]> {
   const {rows} = await sql<{name: string}>`
     select name from sqlite_schema
-    where type = 'table' and name not like 'sqlite%' order by rowid`.execute(
-    db,
-  );
+    where type = 'table' and name not like 'sqlite%'
+      and name not like ${`${sqliteIndex}%`} order by rowid`.execute(db);
   return rows.map(row => row.name);
 }
 
@@ -50,6 +50,7 @@ export function wholeSqlite(reader: DatabaseSyncInstance): WholeStore {
       for (const table of (await tableNames(db)).reverse()) {
         await db.schema.dropTable(table).execute();
       }
+      await db.schema.dropTable(sqliteIndex).ifExists().execute();
     },
     async loadUnordered(db, load) {
       await deferForeignKeys(db);

@@ -1,4 +1,4 @@
-import type {Db} from '../../platform/db/database.ts';
+import type {Database, Db} from '../../platform/db/database.ts';
 import accounts from './01-accounts.ts';
 import records from './02-records.ts';
 import notifications from './03-notifications.ts';
@@ -38,9 +38,11 @@ import leaveRequests from './36-leave-requests.ts';
 import plainParts from './37-plain-parts.ts';
 import taskNumbers from './38-task-numbers.ts';
 import taskFollowers from './39-task-followers.ts';
+import search from './40-search.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
-export type Migration = string | ((db: Db) => Promise<void>);
+export type Migration =
+  string | ((db: Db, engine: Database['engine']) => Promise<void>);
 
 /** In order. A released one never changes. */
 export const migrations: Record<string, Migration> = {
@@ -83,4 +85,5 @@ export const migrations: Record<string, Migration> = {
   '37-plain-parts': plainParts,
   '38-task-numbers': taskNumbers,
   '39-task-followers': taskFollowers,
+  '40-search': search,
 };

@@ -106,7 +106,18 @@ export interface TemplateRow extends TaskTemplate {
   branch: Branch;
 }
 
+/** One searchable text of a task: its own wording, an entry of its log, or a file's name. */
+export interface SearchTextRow {
+  task_id: string;
+  /** The task or entry. For a file, the one that it is attached to. */
+  source_id: string;
+  kind: 'task' | 'log' | 'file';
+  created_at: string;
+  terms: string;
+}
+
 export interface TasksTables {
+  search_texts: SearchTextRow;
   projects: ProjectRow;
   project_members: {project_id: string; member_id: string; org_id: string};
   tasks: TaskRow;

@@ -6,6 +6,7 @@ import {useDirectory} from '../../store/session';
 import {space} from '../../styles';
 import {useAppTheme, type Tone} from '../../themes';
 import {Icon} from '../icon';
+import {Linked} from '../linked-text';
 import {Muted, Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
 import {statusLooks} from './request-status-chip';
@@ -43,7 +44,7 @@ function Stop({
         {caption ? <Muted>{caption}</Muted> : null}
         {note ? (
           <Text selectable variant="bodyMedium">
-            {note}
+            <Linked text={note} />
           </Text>
         ) : null}
       </View>

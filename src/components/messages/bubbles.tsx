@@ -11,6 +11,7 @@ import {Button} from '../button';
 import {AttachmentList} from '../files/attachment-list';
 import {Icon} from '../icon';
 import {PendingMark} from '../pending-mark';
+import {Linked} from '../linked-text';
 import {Muted, Text} from '../text';
 import {useFormat} from '../../hooks/use-format';
 
@@ -48,7 +49,7 @@ function Bubble(props: Props): ReactNode {
       ) : null}
       {body ? (
         <Text selectable variant="bodyLarge">
-          {body}
+          <Linked text={body} />
         </Text>
       ) : null}
       <View style={[layout.row, styles.mine]}>

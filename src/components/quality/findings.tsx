@@ -11,6 +11,7 @@ import {choice, paragraph} from '../resources/field-kinds';
 import {RepeatedFields} from '../resources/repeated-fields';
 import type {FieldKind, InputProps} from '../resources/view';
 import {StatusChip} from '../status-chip';
+import {Linked} from '../linked-text';
 import {Text} from '../text';
 
 const blank: Finding = {text: '', severity: 'minor'};
@@ -59,7 +60,7 @@ function FindingCard({finding}: {finding: Finding}): ReactNode {
         label={t(`quality.severities.${finding.severity}`)}
       />
       <Text selectable variant="bodyMedium">
-        {finding.text}
+        <Linked text={finding.text} />
       </Text>
     </Card>
   );

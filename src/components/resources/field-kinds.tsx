@@ -8,6 +8,7 @@ import {
   MemberField,
   TextField,
 } from '../form';
+import {Linked} from '../linked-text';
 import {Text} from '../text';
 import type {FieldKind, InputProps} from './view';
 
@@ -27,7 +28,7 @@ export const paragraph: FieldKind<string> = {
   section: text =>
     text ? (
       <Text selectable variant="bodyLarge">
-        {text}
+        <Linked text={text} />
       </Text>
     ) : null,
 };

@@ -10,7 +10,7 @@ import {useOpenRoutes} from '../../navigation/use-open-routes';
 import {layout, space, touchTarget} from '../../styles';
 import {useAppTheme} from '../../themes';
 import {ActionMenu, present, type Actions} from '../action-menu';
-import {IconButton} from '../button';
+import {Button, IconButton} from '../button';
 import {HelpButton} from '../help-button';
 import {SearchBox, type SearchProps} from '../search-box';
 import {Title, TitleWithSwitcher} from './title';
@@ -56,9 +56,16 @@ function Tools({
 }: Props & {onSearch?: () => void}): ReactNode {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
+  const go = useGo();
   const shortcuts = useOpenRoutes(topLevel ? withShortcut : []);
   const icons = present([
-    onSearch && {icon: 'magnify', label: t('common.search'), onPress: onSearch},
+    onSearch
+      ? {icon: 'magnify', label: t('common.search'), onPress: onSearch}
+      : topLevel && {
+          icon: 'magnify',
+          label: t('search.everywhere'),
+          onPress: () => go.to('Search'),
+        },
     ...(actions ?? []),
   ]);
   const listed = present(menu);
@@ -121,6 +128,11 @@ export function Header(props: Props): ReactNode {
             }}
           />
         </View>
+        {topLevel ? (
+          <Button compact onPress={() => go.to('Search', {q: search.value})}>
+            {t('search.widen')}
+          </Button>
+        ) : null}
       </Appbar.Header>
     );
   }

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {memberApi, type Contact} from '../../../contract/members.ts';
-import {useToast} from '../../context/feedback';
+import {useOpenLink} from '../../hooks/use-open-link';
 import {useReadPages} from '../../store/api';
 import {layout, space} from '../../styles';
 import {Avatar} from '../avatar';
@@ -14,10 +14,8 @@ import {dialString} from '../../../contract/phone.ts';
 
 function ContactRow({contact}: {contact: Contact}): ReactNode {
   const {t} = useTranslation();
-  const toast = useToast();
   const {display_name: name, position, phone, email} = contact;
-  const open = (url: string): void =>
-    void Linking.openURL(url).catch(() => toast.show(t('services.noApp')));
+  const open = useOpenLink();
   return (
     <Row
       title={name}
@@ -46,9 +44,9 @@ function ContactRow({contact}: {contact: Contact}): ReactNode {
 }
 
 /** The address book with its search box. It scrolls by itself. */
-export function Contacts(): ReactNode {
+export function Contacts({q = ''}: {q?: string}): ReactNode {
   const {t} = useTranslation();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(q);
   const read = useReadPages(memberApi.addressBook, {q: useSettled(query)});
   return (
     <View style={layout.fill}>

@@ -26,6 +26,7 @@ export {portal} from './portal';
 export {projects} from './projects';
 export {quality} from './quality';
 export {resources} from './resources';
+export {search} from './search';
 export {security} from './security';
 export {serverStatus} from './server-status';
 export {services} from './services';

@@ -16,6 +16,7 @@ import {Notice} from '../../components/notice';
 import {Row} from '../../components/rows';
 import {Screen} from '../../components/screen';
 import {StatusChip} from '../../components/status-chip';
+import {Linked} from '../../components/linked-text';
 import {Muted, Text} from '../../components/text';
 import {useAction} from '../../hooks/use-action';
 import {useFormat} from '../../hooks/use-format';
@@ -164,7 +165,7 @@ function Article({item}: {item: Announcement}): ReactNode {
       </View>
       <Divider />
       <Text selectable variant="bodyLarge">
-        {item.body}
+        <Linked text={item.body} />
       </Text>
       <AnnouncementFiles id={item.id} />
       {item.needs_confirmation && item.confirmed_at && item.author_id !== me ? (

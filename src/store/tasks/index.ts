@@ -12,6 +12,7 @@ export {
   tickLine,
 } from './tasks.effects';
 export * from './tasks.hooks';
+export {useStoredTaskHits} from './tasks.search';
 export * from './timer';
 export {mostListed} from './tasks.loading';
 export type {ShownTask} from './tasks.selectors';

@@ -9,6 +9,7 @@ import {Divider} from '../../divider';
 import {Icon} from '../../icon';
 import {Fact} from '../../rows';
 import {StatusChip} from '../../status-chip';
+import {Linked} from '../../linked-text';
 import {Text} from '../../text';
 import {Touchable} from '../../touchable';
 import {useFollowerNames} from '../following/use-following';
@@ -85,7 +86,7 @@ export function TaskFacts({task, totalMinutes, mayChange}: Props): ReactNode {
         {task.description ? (
           <View style={layout.stack}>
             <Text selectable variant="bodyLarge">
-              {task.description}
+              <Linked text={task.description} />
             </Text>
             <Divider />
           </View>

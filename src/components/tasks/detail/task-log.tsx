@@ -17,6 +17,7 @@ import {Button, IconButton} from '../../button';
 import {AttachmentList} from '../../files/attachment-list';
 import {PendingMark} from '../../pending-mark';
 import {StatusChip} from '../../status-chip';
+import {Linked} from '../../linked-text';
 import {Muted, SectionTitle, Text} from '../../text';
 import {MarkedEntry} from '../following/marked-entry';
 import {DeletionNote, EditNote, markSize} from './log-notes';
@@ -105,7 +106,7 @@ function ActivityEntry({
       ) : null}
       {body ? (
         <Text selectable variant="bodyMedium">
-          {body}
+          <Linked text={body} />
         </Text>
       ) : null}
       {names ? <Muted>{t('following.mentioned', {names})}</Muted> : null}
