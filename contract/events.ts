@@ -14,6 +14,7 @@ export type Topic =
   | 'members'
   | 'memberships'
   | 'messages'
+  | 'month_end'
   | 'notifications'
   | 'organisation'
   | 'overtime'

@@ -1,17 +1,23 @@
 import * as z from 'zod';
 import {cancelling, plainRequest, requestFilters} from './approvals.ts';
+import {addDays} from './dates.ts';
 import {endpoint} from './endpoint.ts';
 import {
   byId,
   date,
+  id,
   pageOf,
   requiredText,
   saying,
   time,
   year,
 } from './fields.ts';
+import type {WorkCalendar} from './leave-count.ts';
+import {noon} from './leave-spans.ts';
 
 const maxMinutes = 720;
+
+const maxPeopleAtOnce = 100;
 
 /** Turkey's Labour Law 4857, article 41. Passing it warns and does not block. */
 export const yearlyLimitMinutes = 270 * 60;
@@ -40,7 +46,51 @@ export function shiftsOverlap(one: Shift, other: Shift): boolean {
   return from < otherTo && otherFrom < to;
 }
 
-export const newOvertime = z
+/** How much of a shift lies inside another stretch of time. */
+export function minutesWithin(shift: Shift, stretch: Shift): number {
+  const [[from, to], [opens, closes]] = [boundsOf(shift), boundsOf(stretch)];
+  return Math.max(0, Math.min(to, closes) - Math.max(from, opens));
+}
+
+/** The date on which it begins, and the next if it passes midnight. */
+export function datesOf(shift: Shift): string[] {
+  return shift.ends_next_day && shift.end !== '00:00'
+    ? [shift.date, addDays(shift.date, 1)]
+    : [shift.date];
+}
+
+export const dayTypes = ['working_day', 'day_off', 'holiday'] as const;
+
+export type DayType = (typeof dayTypes)[number];
+
+export type MinutesByDayType = Record<DayType, number>;
+
+/** A holiday counts as one even on a day off. A half-day holiday begins at noon. */
+export function splitByDayType(
+  shift: Shift,
+  calendar: WorkCalendar,
+): MinutesByDayType {
+  const split = {working_day: 0, day_off: 0, holiday: 0};
+  for (const day of datesOf(shift)) {
+    const {kind} = calendar(day, true);
+    const holidayFrom =
+      kind === 'holiday' ? '00:00' : kind === 'half_holiday' ? noon : '24:00';
+    const usual = calendar(day).kind === 'rest' ? 'day_off' : 'working_day';
+    split[usual] += minutesWithin(shift, {
+      date: day,
+      start: '00:00',
+      end: holidayFrom,
+    });
+    split.holiday += minutesWithin(shift, {
+      date: day,
+      start: holidayFrom,
+      end: '24:00',
+    });
+  }
+  return split;
+}
+
+const hoursWorked = z
   .object({
     date,
     start: time,
@@ -69,7 +119,18 @@ export const newOvertime = z
     ),
   );
 
+export const newOvertime = hoursWorked.safeExtend({
+  /** For their manager, a head above them or an administrator. */
+  membership_id: id.optional(),
+});
+
 export type NewOvertime = z.output<typeof newOvertime>;
+
+const overtimeOfSeveral = hoursWorked.safeExtend({
+  membership_ids: z.array(id).min(1).max(maxPeopleAtOnce),
+});
+
+export type OvertimeOfSeveral = z.output<typeof overtimeOfSeveral>;
 
 const overtimeEntry = plainRequest.extend({
   date: z.string(),
@@ -77,17 +138,31 @@ const overtimeEntry = plainRequest.extend({
   end: z.string(),
   ends_next_day: z.boolean(),
   minutes: z.number(),
+  minutes_by_day_type: z.record(z.enum(dayTypes), z.number()),
   reason: z.string(),
+  /** Who entered it: its owner, or someone on their behalf. */
+  filed_by: id,
 });
 
 export type OvertimeEntry = z.output<typeof overtimeEntry>;
 
+const warning = z.object({
+  code: z.enum([
+    'yearly_overtime_limit',
+    'on_leave',
+    'daily_limit',
+    'night_limit',
+    'far_ahead',
+  ]),
+  message: z.string(),
+});
+
+export type OvertimeWarning = z.output<typeof warning>;
+
 const overtimeDetail = overtimeEntry.extend({
   /** The owner's pending and approved minutes in the entry's year. */
   year_minutes: z.number(),
-  warnings: z.array(
-    z.object({code: z.literal('yearly_overtime_limit'), message: z.string()}),
-  ),
+  warnings: z.array(warning),
 });
 
 export type OvertimeDetail = z.output<typeof overtimeDetail>;
@@ -118,7 +193,7 @@ export const overtimeApi = {
     access: 'member',
     input: byId,
     reply: overtimeDetail,
-    topics: ['overtime'],
+    topics: ['overtime', 'holidays', 'leave'],
   }),
   create: endpoint({
     method: 'POST',
@@ -128,6 +203,17 @@ export const overtimeApi = {
     input: newOvertime,
     reply: overtimeDetail,
     topics: ['overtime', 'approvals'],
+  }),
+  createForSeveral: endpoint({
+    method: 'POST',
+    path: '/overtime/several',
+    summary:
+      'Record the same overtime for several people: for all, or for none',
+    access: 'member',
+    input: overtimeOfSeveral,
+    reply: z.object({items: z.array(overtimeDetail)}),
+    topics: ['overtime', 'approvals'],
+    labels: {membership_ids: {en: 'Who worked', tr: 'Mesai yapanlar'}},
   }),
   cancel: endpoint({
     method: 'POST',

@@ -1,6 +1,7 @@
 import {approvalApi} from '../../../contract/approvals.ts';
 import {leaveTypeApi} from '../../../contract/leave-types.ts';
 import {memberApi} from '../../../contract/members.ts';
+import {monthAfter, monthEndApi} from '../../../contract/month-end.ts';
 import {approve} from '../approvals.ts';
 import {
   admin,
@@ -43,6 +44,19 @@ const ownersBalance = {
 };
 
 const typeName = call => `${secret(call)} ${call.serial}`;
+
+async function monthToSend(call) {
+  const {last_sent} = await call.office.people.admin.call(monthEndApi.sending, {
+    period: '1999-01',
+  });
+  return monthAfter(last_sent ?? '2000-01');
+}
+
+async function monthJustSent(call) {
+  const period = await monthToSend(call);
+  await call.office.people.admin.call(monthEndApi.markSent, {period});
+  return period;
+}
 
 /** Someone new who has left with annual leave unused. */
 async function leaver(call) {
@@ -262,6 +276,19 @@ export const requestExamples: Examples = {
   'DELETE /admin/holidays/:id': {who: admin, input: {id: fresh('holiday')}},
   'GET /admin/month-end/:period': {who: admin, input: {period: '2027-02'}},
   'GET /admin/month-end/:period/file': {who: admin, input: {period: '2027-02'}},
+  'GET /admin/month-end/:period/pending': {
+    who: admin,
+    input: {period: '2027-02'},
+  },
+  'GET /admin/month-end/:period/sent': {who: admin, input: {period: '2027-02'}},
+  'POST /admin/month-end/:period/sent': {
+    who: admin,
+    input: {period: monthToSend},
+  },
+  'DELETE /admin/month-end/:period/sent': {
+    who: admin,
+    input: {period: monthJustSent},
+  },
 
   'GET /overtime': {who: members, shows: 'overtime'},
   'GET /overtime/total': {who: members, input: {year: 2027}},
@@ -269,6 +296,16 @@ export const requestExamples: Examples = {
   'POST /overtime': {
     who: members,
     input: {date: weekday(0), start: '18:00', end: '20:00', reason: secret},
+  },
+  'POST /overtime/several': {
+    who: teamAndAdmin,
+    input: {
+      membership_ids: [person('owner')],
+      date: weekday(0),
+      start: '18:00',
+      end: '20:00',
+      reason: 'Stocktaking',
+    },
   },
   'POST /overtime/:id/cancel approved': {
     who: approverAndAdmin,

@@ -1,131 +1,180 @@
 import {monthBounds} from '../../../contract/dates.ts';
-import {halvesTaken, sumDays} from '../../../contract/leave-count.ts';
-import type {MonthOverview} from '../../../contract/month-end.ts';
-import type {OvertimeEntry} from '../../../contract/overtime.ts';
-import type {MemberReading} from '../../platform/context.ts';
+import type {Employment} from '../../../contract/employment.ts';
+import type {MonthScope, PendingRequest} from '../../../contract/month-end.ts';
+import type {MemberReading, MemberWriting} from '../../platform/context.ts';
+import {insertRows} from '../../platform/db/insert-rows.ts';
 import {paramsOf} from '../../platform/db/prepared.ts';
-import {periodOf, touches} from '../leave/leave-filters.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 import type {LeaveRow} from '../../schema/tables/leave.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
+import type {SentMonthRow} from '../../schema/tables/month-end.ts';
+import {periodOf, touches} from '../leave/leave-filters.ts';
+import {worksIn} from '../members/workplace.queries.ts';
 
-export type Whose = Pick<MemberRow, 'staff_no' | 'display_name'> & {
-  membership_id: string;
+const personColumns = [
+  'id',
+  'staff_no',
+  'display_name',
+  'national_id',
+  'site',
+  'active',
+  'work_days',
+  'hire_date',
+  'leaving_date',
+  'earlier_spells',
+] as const;
+
+export type Person = Pick<MemberRow, (typeof personColumns)[number]> & {
+  department: string | null;
 };
 
-type LeaveLine = Whose &
-  Pick<LeaveRow, 'leave_type_id' | 'start' | 'end' | 'days' | 'status'> & {
-    days_in_month: number;
-    /** Days off included, as social security counts sick and unpaid leave. */
-    calendar_days_in_month: number;
-  };
-
-type OvertimeLine = Whose &
-  Pick<
-    OvertimeEntry,
-    'date' | 'start' | 'end' | 'minutes' | 'reason' | 'status'
-  >;
-
-export interface Month {
-  leave: LeaveLine[];
-  overtime: OvertimeLine[];
-  pending: number;
+/** In name order, with those who have left: they may still be owed pay. */
+export function peopleIn(
+  {db, caller}: MemberReading,
+  scope: MonthScope,
+): Promise<Person[]> {
+  return db
+    .selectFrom('memberships as m')
+    .leftJoin('departments as d', 'd.id', 'm.department_id')
+    .select(personColumns.map(column => `m.${column}` as const))
+    .select('d.name as department')
+    .where('m.org_id', '=', caller.org_id)
+    .where(worksIn('m', scope))
+    .orderBy('m.sort_name')
+    .orderBy('m.id')
+    .execute();
 }
 
-const standing = ['pending', 'approved'] as const;
+const leaveColumns = [
+  'membership_id',
+  'leave_type_id',
+  'start',
+  'end',
+  'half',
+  'from_noon',
+  'from_time',
+  'to_time',
+  'covered_by',
+  'breakdown',
+] as const;
 
-const whose = ['r.membership_id', 'm.staff_no', 'm.display_name'] as const;
+export type ApprovedLeave = Pick<LeaveRow, (typeof leaveColumns)[number]> &
+  Employment;
 
-async function leaveIn(
+export function approvedLeaveIn(
   {db, caller}: MemberReading,
   period: string,
-): Promise<LeaveLine[]> {
+): Promise<ApprovedLeave[]> {
   const {start, end} = monthBounds(period);
-  const rows = await db
+  return db
     .selectFrom('leave_requests as r')
     .innerJoin('memberships as m', 'm.id', 'r.membership_id')
-    .select([...whose, 'r.leave_type_id', 'r.start', 'r.end', 'r.status'])
-    .select([
-      'r.days',
-      'r.half',
-      'r.from_noon',
-      'r.from_time',
-      'r.covered_by',
-      'r.breakdown',
-    ])
+    .select(leaveColumns.map(column => `r.${column}` as const))
+    .select(['m.hire_date', 'm.leaving_date', 'm.earlier_spells'])
     .where('r.org_id', '=', caller.org_id)
-    .where('r.status', 'in', standing)
+    .where('r.status', '=', 'approved')
     .where(touches(paramsOf(periodOf(start, end))))
-    .orderBy('m.sort_name')
     .orderBy('r.start')
+    .orderBy('r.from_time')
     .execute();
-  return rows.map(
-    ({breakdown, half, from_noon, from_time, covered_by, ...row}) => {
-      const dates = breakdown.filter(day => day.date.startsWith(period));
-      const span = {...row, half, from_noon, covered_by};
-      const taken = from_time
-        ? []
-        : dates.flatMap(({date}) => halvesTaken(span, date));
-      return {
-        ...row,
-        days_in_month: sumDays(dates),
-        calendar_days_in_month: taken.length / 2,
-      };
-    },
-  );
 }
 
-function overtimeIn(
+const overtimeColumns = [
+  'membership_id',
+  'date',
+  'start',
+  'end',
+  'ends_next_day',
+  'minutes',
+  'reason',
+  'work_days',
+] as const;
+
+export function approvedOvertimeIn(
   {db, caller}: MemberReading,
   period: string,
-): Promise<OvertimeLine[]> {
+): Promise<
+  Pick<Tables['overtime_entries'], (typeof overtimeColumns)[number]>[]
+> {
   const {start, end} = monthBounds(period);
   return db
-    .selectFrom('overtime_entries as r')
-    .innerJoin('memberships as m', 'm.id', 'r.membership_id')
-    .select([...whose, 'r.date', 'r.start', 'r.end', 'r.minutes', 'r.reason'])
-    .select('r.status')
-    .where('r.org_id', '=', caller.org_id)
-    .where('r.status', 'in', standing)
-    .where(eb => eb.between('r.date', start, end))
-    .orderBy('m.sort_name')
-    .orderBy('r.date')
-    .orderBy('r.start')
+    .selectFrom('overtime_entries')
+    .select(overtimeColumns)
+    .where('org_id', '=', caller.org_id)
+    .where('status', '=', 'approved')
+    .where(eb => eb.between('date', start, end))
+    .orderBy('date')
+    .orderBy('start')
     .execute();
 }
 
-/** What was approved for a month, and how much is still undecided. */
-export async function loadMonth(
-  context: MemberReading,
-  period: string,
-): Promise<Month> {
-  const leave = await leaveIn(context, period);
-  const overtime = await overtimeIn(context, period);
-  const isApproved = (line: LeaveLine | OvertimeLine): boolean =>
-    line.status === 'approved';
-  return {
-    leave: leave.filter(isApproved),
-    overtime: overtime.filter(isApproved),
-    pending: [...leave, ...overtime].filter(line => !isApproved(line)).length,
-  };
+/** Earliest first. */
+export async function pendingIn(
+  {db, caller}: MemberReading,
+  scope: MonthScope,
+): Promise<PendingRequest[]> {
+  const {start, end} = monthBounds(scope.period);
+  const leave = await db
+    .selectFrom('leave_requests as r')
+    .innerJoin('memberships as m', 'm.id', 'r.membership_id')
+    .select(['r.id', 'r.membership_id', 'r.start', 'r.end'])
+    .where('r.org_id', '=', caller.org_id)
+    .where('r.status', '=', 'pending')
+    .where(touches(paramsOf(periodOf(start, end))))
+    .where(worksIn('m', scope))
+    .execute();
+  const overtime = await db
+    .selectFrom('overtime_entries as r')
+    .innerJoin('memberships as m', 'm.id', 'r.membership_id')
+    .select(['r.id', 'r.membership_id', 'r.date as start', 'r.date as end'])
+    .where('r.org_id', '=', caller.org_id)
+    .where('r.status', '=', 'pending')
+    .where(eb => eb.between('r.date', start, end))
+    .where(worksIn('m', scope))
+    .execute();
+  return [
+    ...leave.map(row => ({...row, type: 'leave' as const})),
+    ...overtime.map(row => ({...row, type: 'overtime' as const})),
+  ].sort((a, b) => a.start.localeCompare(b.start));
 }
 
-export function totalsOf({leave, overtime, pending}: Month): MonthOverview {
-  return {
-    leave_days: leave.reduce((sum, line) => sum + line.days_in_month, 0),
-    overtime_minutes: overtime.reduce((sum, line) => sum + line.minutes, 0),
-    pending,
-  };
-}
+export type SentMonth = Omit<SentMonthRow, 'org_id' | 'lines'>;
 
-/** In name order, with those who have left: they may still be owed pay. */
-export function everyoneOnRecord({
-  db,
-  caller,
-}: MemberReading): Promise<(Whose & {active: boolean})[]> {
+/** Oldest first. */
+export function sentMonths({db, caller}: MemberReading): Promise<SentMonth[]> {
   return db
-    .selectFrom('memberships')
-    .select(['id as membership_id', 'staff_no', 'display_name', 'active'])
+    .selectFrom('sent_months')
+    .select(['period', 'sent_at', 'sent_by', 'corrections'])
     .where('org_id', '=', caller.org_id)
-    .orderBy('sort_name')
+    .orderBy('period')
+    .execute();
+}
+
+export async function linesAsSent(
+  {db, caller}: MemberReading,
+  period: string,
+): Promise<SentMonthRow['lines'] | undefined> {
+  const row = await db
+    .selectFrom('sent_months')
+    .select('lines')
+    .where(eb => eb.and({org_id: caller.org_id, period}))
+    .executeTakeFirst();
+  return row?.lines;
+}
+
+export function insertSentMonth(
+  {db}: MemberWriting,
+  row: SentMonthRow,
+): Promise<void> {
+  return insertRows(db, 'sent_months', [row]);
+}
+
+export async function deleteSentMonth(
+  {db, caller}: MemberWriting,
+  period: string,
+): Promise<void> {
+  await db
+    .deleteFrom('sent_months')
+    .where(eb => eb.and({org_id: caller.org_id, period}))
     .execute();
 }

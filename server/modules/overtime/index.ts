@@ -2,9 +2,11 @@ import {overtimeApi} from '../../../contract/overtime.ts';
 import {setPlainStatus} from '../approvals/plain-requests.ts';
 import {read, write} from '../../platform/http/routes.ts';
 import type {Module} from '../../platform/module.ts';
-import {listOvertime, minutesInYear} from './overtime.queries.ts';
+import {minutesInYear} from './overtime.queries.ts';
 import {
   cancelOvertime,
+  listOvertime,
+  recordForSeveral,
   recordOvertime,
   showOvertime,
 } from './overtime.service.ts';
@@ -18,6 +20,7 @@ export const overtimeModule: Module = {
     })),
     read(overtimeApi.get, showOvertime),
     write(overtimeApi.create, recordOvertime),
+    write(overtimeApi.createForSeveral, recordForSeveral),
     write(overtimeApi.cancel, cancelOvertime),
   ],
   approvalSubjects: {

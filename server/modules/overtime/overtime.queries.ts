@@ -1,17 +1,19 @@
 import {addDays} from '../../../contract/dates.ts';
 import type {Shift} from '../../../contract/overtime.ts';
 import {requestReader} from '../approvals/request-lists.ts';
-import type {MemberReading} from '../../platform/context.ts';
+import type {MemberReading, Writing} from '../../platform/context.ts';
+import type {Tables} from '../../platform/db/tables.ts';
 
 const liveStatuses = ['pending', 'approved'] as const;
 
-export const {list: listOvertime, load: loadOvertime} = requestReader(
+export const {list: listEntries, load: loadEntry} = requestReader(
   {type: 'overtime', table: 'overtime_entries', start: 'date'},
   db =>
     db
       .selectFrom('overtime_entries as r')
       .select(['id', 'membership_id', 'status', 'created_at', 'cancellation'])
-      .select(['date', 'start', 'end', 'ends_next_day', 'minutes', 'reason']),
+      .select(['date', 'start', 'end', 'ends_next_day', 'minutes', 'reason'])
+      .select(['filed_by', 'work_days']),
 );
 
 /** The member's pending and approved entries that could touch one on that date. */
@@ -44,4 +46,11 @@ export async function minutesInYear(
     .where('status', 'in', liveStatuses)
     .executeTakeFirst();
   return row?.minutes ?? 0;
+}
+
+export async function insertEntry(
+  {db}: Writing,
+  row: Tables['overtime_entries'],
+): Promise<void> {
+  await db.insertInto('overtime_entries').values(row).execute();
 }

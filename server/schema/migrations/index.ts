@@ -39,6 +39,7 @@ import plainParts from './37-plain-parts.ts';
 import taskNumbers from './38-task-numbers.ts';
 import taskFollowers from './39-task-followers.ts';
 import search from './40-search.ts';
+import monthEnd from './41-month-end.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration =
@@ -86,4 +87,5 @@ export const migrations: Record<string, Migration> = {
   '38-task-numbers': taskNumbers,
   '39-task-followers': taskFollowers,
   '40-search': search,
+  '41-month-end': monthEnd,
 };

@@ -10,6 +10,7 @@ import type {LeaveTables} from './leave.ts';
 import type {LeavingTables} from './leaving.ts';
 import type {MembersTables} from './members.ts';
 import type {MessagesTables} from './messages.ts';
+import type {MonthEndTables} from './month-end.ts';
 import type {NotificationsTables} from './notifications.ts';
 import type {OrganisationsTables} from './organisations.ts';
 import type {OvertimeTables} from './overtime.ts';
@@ -37,6 +38,7 @@ declare module '../../platform/db/tables.ts' {
       LeavingTables,
       MembersTables,
       MessagesTables,
+      MonthEndTables,
       NotificationsTables,
       OrganisationsTables,
       OvertimeTables,

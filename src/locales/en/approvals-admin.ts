@@ -14,7 +14,7 @@ export const approvalsAdmin = {
     },
     AdminMonthEnd: {
       title: 'Month-end export',
-      help: 'A month’s approved leave and overtime, for payroll. The Excel file has three sheets: totals for each person, each leave, and each overtime entry. A CSV file holds one of them.\n\nLeave that spans two months is split by day. Overtime that passes midnight belongs to the date on which it began.',
+      help: 'A month’s approved leave and overtime, for payroll. The Excel file has a sheet each for totals, leave, overtime, people by days, corrections and the key to its codes. A CSV file holds one of them.\n\nLeave that spans two months is split by day. Overtime that passes midnight belongs to the date on which it began.\n\nMark a month as sent when it goes to payroll. Its figures then stay as they are, and later changes appear as corrections in the next month’s file.',
     },
   },
   person: 'Person',
@@ -62,11 +62,44 @@ export const approvalsAdmin = {
       '{{count}} request in this month is still pending, and is left out of the export.',
     pending_other:
       '{{count}} requests in this month are still pending, and are left out of the export.',
+    notAttendance:
+      'The export holds approved absences and overtime, not attendance.',
+    waiting: 'Pending requests',
+    show: 'Show',
+    hide: 'Hide',
+    firstOnly: 'The first {{shown}} are shown.',
+    sending: {
+      title: 'Sending to payroll',
+      open: 'Not sent yet. Once it is marked as sent, later changes go into the next month’s file as corrections.',
+      inOrder: 'Months are marked as sent in order. The next is {{month}}.',
+      sent: 'Marked as sent by {{name}}, {{at}}. Its figures no longer change.',
+      corrections_one:
+        'This file carries {{count}} correction to earlier months.',
+      corrections_other:
+        'This file carries {{count}} corrections to earlier months.',
+      mark: {
+        action: 'Mark as sent',
+        title: 'Mark {{month}} as sent?',
+        message:
+          'The whole organisation’s figures are fixed as they are now, and their file is downloaded. Give payroll that file: an earlier one may be out of date.',
+        confirm: 'Mark and download',
+      },
+      reopen: {
+        action: 'Reopen the month',
+        title: 'Reopen {{month}}?',
+        message:
+          'Do this only if payroll has not used the file. Changes since it was sent return to this month, and are no longer listed as corrections.',
+        confirm: 'Reopen',
+      },
+    },
     xlsx: 'Download for Excel',
     csv: {
       totals: 'Totals (CSV)',
       leave: 'Leave (CSV)',
       overtime: 'Overtime (CSV)',
+      days: 'People by days (CSV)',
+      corrections: 'Corrections (CSV)',
+      key: 'Key (CSV)',
     },
   },
 };

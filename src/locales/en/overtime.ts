@@ -6,7 +6,7 @@ export const overtime = {
     },
     OvertimeForm: {
       title: 'Record overtime',
-      help: 'Enter the date on which the work began, its hours and why it was needed. If it passed midnight, switch on “Ends next day”.\n\nAn entry is at most 12 hours and cannot overlap another. Passing 270 hours in a year gives a warning, and the entry can still be sent.',
+      help: 'Enter the date on which the work began, its hours and why it was needed. If it passed midnight, switch on “Ends next day”.\n\nAn entry is at most 12 hours and cannot overlap another. A day of leave, more than 11 hours in a day or 7.5 at night, a date far ahead and more than 270 hours in a year each give a warning, and the entry can still be sent.\n\nManagers and HR can choose several people. Each gets an entry of their own, and is told.',
     },
     OvertimeDetail: {
       title: 'Overtime entry',
@@ -15,6 +15,15 @@ export const overtime = {
   },
   add: 'Record overtime',
   empty: 'No overtime recorded',
+  who: 'Who worked',
+  filedBy: 'Entered by',
+  entered: 'Recorded for {{people}} people.',
+  done: 'Done',
+  dayTypes: {
+    working_day: 'On a working day',
+    day_off: 'On a day off',
+    holiday: 'On a holiday',
+  },
   date: 'Date',
   start: 'Start',
   end: 'End',

@@ -16,7 +16,7 @@ export const approvalsAdmin: typeof english = {
     },
     AdminMonthEnd: {
       title: 'Ay sonu dökümü',
-      help: 'Bordro için bir ayın onaylanmış izinleri ve fazla mesaileri. Excel dosyasında üç sayfa bulunur: kişi bazında toplamlar, izinler ve fazla mesai kayıtları. Her CSV dosyası bunlardan birini içerir.\n\nİki aya yayılan izin günlere göre bölünür. Gece yarısını geçen fazla mesai, başladığı güne yazılır.',
+      help: 'Bordro için bir ayın onaylanmış izinleri ve fazla mesaileri. Excel dosyasında toplamlar, izinler, fazla mesailer, puantaj, düzeltmeler ve kodların açıklamaları ayrı sayfalardadır. Her CSV dosyası bunlardan birini içerir.\n\nİki aya yayılan izin günlere göre bölünür. Gece yarısını geçen fazla mesai, başladığı güne yazılır.\n\nDökümü bordroya verirken ayı gönderildi olarak işaretleyin. O ayın rakamları artık değişmez; sonraki değişiklikler izleyen ayın dosyasında düzeltme olarak yer alır.',
     },
   },
   person: 'Kişi',
@@ -64,11 +64,42 @@ export const approvalsAdmin: typeof english = {
       'Bu aya ait {{count}} talep onay beklediği için dökümde yer almıyor.',
     pending_other:
       'Bu aya ait {{count}} talep onay beklediği için dökümde yer almıyor.',
+    notAttendance:
+      'Döküm onaylanmış izinleri ve fazla mesaileri içerir; devam kaydı değildir.',
+    waiting: 'Onay bekleyen talepler',
+    show: 'Göster',
+    hide: 'Gizle',
+    firstOnly: 'İlk {{shown}} talep gösteriliyor.',
+    sending: {
+      title: 'Bordroya gönderim',
+      open: 'Henüz gönderilmedi. Gönderildi olarak işaretlendikten sonraki değişiklikler, izleyen ayın dosyasına düzeltme olarak yazılır.',
+      inOrder: 'Aylar sırayla işaretlenir. Sıradaki ay: {{month}}.',
+      sent: '{{name}} gönderildi olarak işaretledi ({{at}}). Bu ayın rakamları artık değişmez.',
+      corrections_one: 'Bu dosyada önceki aylara ait {{count}} düzeltme var.',
+      corrections_other: 'Bu dosyada önceki aylara ait {{count}} düzeltme var.',
+      mark: {
+        action: 'Gönderildi olarak işaretle',
+        title: '{{month}} gönderildi olarak işaretlensin mi?',
+        message:
+          'Bütün kurumun rakamları şu anki haliyle sabitlenir ve dosya indirilir. Bordroya bu dosyayı verin; daha önce indirilenler güncel olmayabilir.',
+        confirm: 'İşaretle ve indir',
+      },
+      reopen: {
+        action: 'Ayı yeniden aç',
+        title: '{{month}} yeniden açılsın mı?',
+        message:
+          'Bunu yalnızca dosya bordroda kullanılmadıysa yapın. Gönderimden sonraki değişiklikler bu aya döner ve artık düzeltme olarak listelenmez.',
+        confirm: 'Yeniden aç',
+      },
+    },
     xlsx: 'Excel olarak indir',
     csv: {
       totals: 'Toplamlar (CSV)',
       leave: 'İzinler (CSV)',
       overtime: 'Fazla mesailer (CSV)',
+      days: 'Puantaj (CSV)',
+      corrections: 'Düzeltmeler (CSV)',
+      key: 'Açıklamalar (CSV)',
     },
   },
 };

@@ -8,7 +8,7 @@ export const overtime: typeof english = {
     },
     OvertimeForm: {
       title: 'Fazla mesai gir',
-      help: 'Çalışmanın başladığı tarihi, saatlerini ve gerekçesini girin. Çalışma gece yarısını geçtiyse “Ertesi gün bitiyor” seçeneğini açın.\n\nBir kayıt en fazla 12 saat olabilir ve başka bir kayıtla çakışamaz. Yılda 270 saat aşılırsa uyarı verilir; kayıt yine de gönderilebilir.',
+      help: 'Çalışmanın başladığı tarihi, saatlerini ve gerekçesini girin. Çalışma gece yarısını geçtiyse “Ertesi gün bitiyor” seçeneğini açın.\n\nBir kayıt en fazla 12 saat olabilir ve başka bir kayıtla çakışamaz. İzinli güne denk gelen, günde 11, gecede 7,5 ya da yılda 270 saati aşan ve çok ileri tarihli kayıtlar için uyarı verilir; kayıt yine de gönderilebilir.\n\nYöneticiler ve İK birden çok kişi seçebilir. Her kişi için ayrı kayıt açılır ve kendisine haber verilir.',
     },
     OvertimeDetail: {
       title: 'Fazla mesai kaydı',
@@ -17,6 +17,15 @@ export const overtime: typeof english = {
   },
   add: 'Fazla mesai gir',
   empty: 'Fazla mesai kaydı yok',
+  who: 'Mesai yapanlar',
+  filedBy: 'Kaydı giren',
+  entered: '{{people}} kişi için kaydedildi.',
+  done: 'Tamam',
+  dayTypes: {
+    working_day: 'İş gününde',
+    day_off: 'Hafta tatilinde',
+    holiday: 'Resmî tatilde',
+  },
   date: 'Tarih',
   start: 'Başlangıç',
   end: 'Bitiş',

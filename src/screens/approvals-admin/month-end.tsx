@@ -2,16 +2,19 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addMonths} from '../../../contract/dates.ts';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import type {InputOf} from '../../../contract/endpoint.ts';
 import {monthEndApi, monthEndSheets} from '../../../contract/month-end.ts';
 import {Button, IconButton} from '../../components/button';
 import {Card} from '../../components/card';
 import {useSaveReply} from '../../components/files/use-save-reply';
 import {Loaded} from '../../components/loaded';
-import {Notice} from '../../components/notice';
+import {PendingRequests} from '../../components/month-end/pending-requests';
+import {SendingCard} from '../../components/month-end/sending-card';
 import {Fact} from '../../components/rows';
 import {Screen} from '../../components/screen';
-import {Text} from '../../components/text';
+import {Muted, Text} from '../../components/text';
+import {WorkplaceBar} from '../../components/workplace/workplace-filter';
 import {useFormat} from '../../hooks/use-format';
 import {useRead} from '../../store/api';
 import {layout} from '../../styles';
@@ -43,9 +46,13 @@ export default function MonthEnd(): ReactNode {
     Number(today.slice(8)) <= closingDay ? -1 : 0,
   );
   const period = addMonths(today, offset).slice(0, 7);
-  const read = useRead(monthEndApi.overview, {period});
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
+  const scope = {...workplace, period};
+  const read = useRead(monthEndApi.overview, scope);
   return (
-    <Screen read={read}>
+    <Screen
+      read={read}
+      top={<WorkplaceBar value={workplace} onChange={setWorkplace} />}>
       <View style={layout.row}>
         <IconButton
           repeatable
@@ -73,15 +80,13 @@ export default function MonthEnd(): ReactNode {
               <Fact label={t('approvals.types.overtime')}>
                 {format.minutes(overtime_minutes)}
               </Fact>
+              <Muted>{t('approvalsAdmin.monthEnd.notAttendance')}</Muted>
             </Card>
             {pending > 0 ? (
-              <Notice
-                tone="warning"
-                text={t('approvalsAdmin.monthEnd.pending', {count: pending})}
-              />
+              <PendingRequests scope={scope} count={pending} />
             ) : null}
             <ExportButton
-              period={period}
+              {...scope}
               format="xlsx"
               label={t('approvalsAdmin.monthEnd.xlsx')}
             />
@@ -89,13 +94,14 @@ export default function MonthEnd(): ReactNode {
               {monthEndSheets.map(sheet => (
                 <ExportButton
                   key={sheet}
-                  period={period}
+                  {...scope}
                   format="csv"
                   sheet={sheet}
                   label={t(`approvalsAdmin.monthEnd.csv.${sheet}`)}
                 />
               ))}
             </View>
+            <SendingCard scope={scope} />
           </>
         )}
       </Loaded>
