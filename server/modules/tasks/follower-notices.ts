@@ -87,11 +87,14 @@ const isReassigned = ({before, after}: Edit): boolean =>
 
 async function dueLine(tx: Writing, {before, after}: Edit): Promise<Phrase> {
   const {time_zone} = await loadOrganisation(tx, after.org_id);
-  const [from, to] = [before, after].map(({due_at}) => {
-    const due = due_at && wallClock(due_at, time_zone);
-    return due ? `${dayFirst(due.date)} ${due.time}` : '–';
-  });
-  return {en: `Due: ${from} → ${to}`, tr: `Son tarih: ${from} → ${to}`};
+  if (!after.due_at) {
+    return {en: 'No due date', tr: 'Son tarih yok'};
+  }
+  const times = [before, after]
+    .flatMap(({due_at}) => (due_at ? wallClock(due_at, time_zone) : []))
+    .map(({date, time}) => `${dayFirst(date)} ${time}`)
+    .join(' → ');
+  return {en: `Due: ${times}`, tr: `Son tarih: ${times}`};
 }
 
 async function assigneeLine(tx: Writing, {after}: Edit): Promise<Phrase> {
