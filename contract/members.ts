@@ -167,7 +167,12 @@ export const memberApi = {
     path: '/admin/members',
     summary: 'The personnel records',
     access: ['admin'],
-    input: search.extend({active: flag.optional(), joined: flag.optional()}),
+    input: search.extend({
+      active: flag.optional(),
+      joined: flag.optional(),
+      /** A whole staff number, whatever its leading zeros, or a national id. */
+      number: text(40).optional(),
+    }),
     reply: pageOf(member),
     topics: ['members'],
     confidential: true,

@@ -26,6 +26,7 @@ export const notificationSubjects = [
   'overtime',
   'vehicle',
   'payslip',
+  'payslip_objections',
   'announcement',
   'thread',
   'service_request',

@@ -3,21 +3,21 @@ import {editEndpoint} from './edits.ts';
 import {endpoint, fileReply} from './endpoint.ts';
 import {byId, flag, id, nothing, pageOf, paging, period} from './fields.ts';
 import type {Phrase} from './language.ts';
-import {administration, payslipLimits, receipt} from './payslips.ts';
+import {administration, obstacle, payslipLimits, receipt} from './payslips.ts';
 
 /** Why some pages were given to nobody. */
 export const partProblems = {
   no_number: {
-    en: 'No staff number was found on it.',
-    tr: 'Üzerinde sicil numarası bulunamadı.',
+    en: 'No staff number or national id was found on it.',
+    tr: 'Üzerinde sicil ya da T.C. kimlik numarası bulunamadı.',
   },
   unknown_number: {
-    en: 'Nobody has this staff number.',
-    tr: 'Bu sicil numarası hiçbir çalışana ait değil.',
+    en: 'Nobody has the staff number or national id on it.',
+    tr: 'Üzerindeki sicil ya da T.C. kimlik numarası hiçbir çalışana ait değil.',
   },
   unclear: {
-    en: 'Its staff numbers, names and file name do not point to one person.',
-    tr: 'Sicil numarası, ad ve dosya adı aynı kişiyi göstermiyor.',
+    en: 'Its numbers, names and file name do not point to one person.',
+    tr: 'Numaralar, ad ve dosya adı aynı kişiyi göstermiyor.',
   },
   repeated: {
     en: 'This person already has other pages in the upload.',
@@ -62,7 +62,11 @@ const part = z.object({
   numbers: z.array(z.string()),
   problem: z.enum(Object.keys(partProblems) as PartProblem[]).nullable(),
   membership_id: id.nullable(),
-  matched_by: z.enum(['page', 'file_name', 'hand']).nullable(),
+  matched_by: z.enum(['page', 'national_id', 'file_name', 'hand']).nullable(),
+  /** Whom its name points to. It is nobody's until HR confirms that. */
+  suggested_id: id.nullable(),
+  /** What keeps its owner from opening it. */
+  obstacle: obstacle.nullable(),
 });
 
 /** Neighbouring pages of one uploaded file that belong together. */
@@ -81,6 +85,8 @@ const batch = z.object({
   matched: z.number(),
   /** Of those, the ones who already have one for the month. */
   replacing: z.number(),
+  /** Of those matched, the ones who have left or have not joined. */
+  unreachable: z.number(),
   /** Matched parts that name another month than `period`, and one such month. */
   misdated: z.number(),
   printed_period: z.string().nullable(),
@@ -88,6 +94,8 @@ const batch = z.object({
   unmatched: z.number(),
   /** Of those, pages with no number that follow a matched page. */
   continuable: z.number(),
+  /** Of the unmatched, those whose name suggests a person. */
+  suggested: z.number(),
   /** Active people who would still have no payslip. */
   missing: z.number(),
 });
@@ -120,7 +128,12 @@ export const payslipBatchApi = {
     method: 'GET',
     path: '/admin/payslip-batches/:id/parts',
     summary: "An upload's pages, and whom they were matched to",
-    input: paging.extend({id, matched: flag.optional()}),
+    input: paging.extend({
+      id,
+      matched: flag.optional(),
+      suggested: flag.optional(),
+      unreachable: flag.optional(),
+    }),
     reply: pageOf(part),
   }),
   missing: endpoint({
@@ -140,6 +153,23 @@ export const payslipBatchApi = {
     summary: 'Look at pages that are not yet published',
     input: byId,
     reply: fileReply,
+  }),
+  printout: endpoint({
+    ...administration,
+    method: 'GET',
+    path: '/admin/payslip-batches/:id/printout',
+    summary: 'One PDF of the unpublished payslips of people who cannot sign in',
+    input: byId,
+    reply: fileReply,
+  }),
+  confirmSuggestions: endpoint({
+    ...administration,
+    method: 'POST',
+    path: '/admin/payslip-batches/:id/confirm-suggestions',
+    summary:
+      'Give each suggested part to its person, as previewed at that revision',
+    input: z.object({id, revision: z.number().int()}),
+    reply: batch,
   }),
   assign: editEndpoint({
     ...administration,

@@ -115,7 +115,7 @@ test('from an empty server to an invited employee opening their own payslip', as
     ['Sicil No: 1042', 'Işıl Koç', 'Net 90.042,00'],
     ['Sicil No: 42', 'Çağrı Yıldız', 'Net 41.042,00'],
     ['Sayfa 2/2'],
-    ['Ömer Ünal', 'Net 38.000,00'],
+    ['Ö. Ünal', 'Net 38.000,00'],
   );
   await choose(hr, button(hr, 'Choose files'), 'bordro.pdf', payroll);
   await shown(hr, 'bordro.pdf, page 4');
@@ -129,14 +129,14 @@ test('from an empty server to an invited employee opening their own payslip', as
     .getByRole('dialog')
     .getByRole('button', {name: /Ömer Ünal/})
     .click();
-  await button(hr, 'Matched 3').click();
+  await button(hr, 'Cannot receive 3').click();
   await shown(hr, /bordro.pdf, pages 2–3/);
   await look(hr, 'matched');
   await button(hr, 'Publish 3 payslips').click();
   await shown(hr, /1 person still has no payslip/);
   await look(hr, 'publish');
   await agree(hr, 'Publish');
-  await shown(hr, '0042 · Not opened yet');
+  await shown(hr, '0042 · Has not joined · Not opened yet');
 
   const phone = await empty.visit(invitation, {language: 'tr'});
   await phone.locator('[name=password]').fill(testPassword);
@@ -155,7 +155,7 @@ test('from an empty server to an invited employee opening their own payslip', as
   ]);
   const payslipId = phone.url().split('/').at(-1);
   await button(phone, 'Geri').click();
-  await button(phone, /Yayım tarihi: .*\d{4}$/).waitFor();
+  await button(phone, /Onay bekliyor$/).waitFor();
   const stored = await phone.context().storageState({indexedDB: true});
   assert.doesNotMatch(JSON.stringify(stored), /size_bytes|application\/pdf/);
 

@@ -58,6 +58,8 @@ test('the owner lists payslips by month, and the first opening is recorded once'
     period,
     published: 1,
     opened: 1,
+    acknowledged: 0,
+    objected: 0,
     batch_id: null,
   });
 });

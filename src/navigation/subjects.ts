@@ -17,6 +17,7 @@ const subjectScreens: Record<
   overtime: id => ['OvertimeDetail', {id}],
   vehicle: id => ['VehicleRequestDetail', {id}],
   payslip: id => ['PayslipViewer', {id}],
+  payslip_objections: () => ['AdminPayslips'],
   announcement: id => ['AnnouncementDetail', {id}],
   thread: id => ['Thread', {id}],
   idea: id => ['PortalEntry', {tab: 'ideas', id}],

@@ -1,7 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import {memberApi} from '../../../contract/members.ts';
 import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {payslipApi} from '../../../contract/payslips.ts';
-import {pdfOf} from '../payslips.ts';
+import {pdfOf, uploadMonth} from '../payslips.ts';
 import {afterReset} from '../sign-in.ts';
 import {
   admin,
@@ -22,6 +23,25 @@ async function part({office}) {
   const {id} = await office.the('upload');
   const {items} = await office.people.admin.call(payslipBatchApi.parts, {id});
   return items[0].id;
+}
+
+async function openedPayslip({office}) {
+  const {id} = await office.make('payslip');
+  await office.people.owner.call(payslipApi.pdf, {id});
+  return id;
+}
+
+async function uploadForNewcomer({office, serial}) {
+  const {admin: hr} = office.people;
+  const staff_no = `N${serial}`;
+  await hr.call(memberApi.create, {
+    login: `newcomer.${randomUUID()}`,
+    display_name: 'New Comer',
+    staff_no,
+  });
+  const content = await pdfOf([`Sicil No: ${staff_no}`]);
+  return (await uploadMonth(hr, month({serial}), [{name: 'a.pdf', content}]))
+    .id;
 }
 
 async function sealedColleague({office}) {
@@ -53,6 +73,10 @@ export const payslipExamples: Examples = {
   'GET /payslips': {who: members, shows: 'payslip'},
   'GET /payslips/:id': {who: owner, input: {id: the('payslip')}},
   'GET /payslips/:id/pdf': {who: owner, input: {id: the('payslip')}},
+  'POST /payslips/:id/acknowledge': {
+    who: owner,
+    input: {id: openedPayslip, objection: 'Example'},
+  },
   'POST /payslip-confirmations': {
     who: members.filter(name => name !== 'admin'),
     input: sealedColleague,
@@ -62,6 +86,14 @@ export const payslipExamples: Examples = {
   'GET /admin/payslip-receipts': {
     who: admin,
     input: {membership_id: person('owner')},
+  },
+  'GET /admin/payslip-receipts/:period': {
+    who: admin,
+    input: {period: the('payslip', period)},
+  },
+  'POST /admin/payslip-months/:period/reminders': {
+    who: admin,
+    input: {period: the('payslip', period)},
   },
   'POST /admin/payslips': {
     who: admin,
@@ -82,6 +114,14 @@ export const payslipExamples: Examples = {
   'GET /admin/payslip-batches/:id/parts': onUpload,
   'GET /admin/payslip-batches/:id/missing': onUpload,
   'POST /admin/payslip-batches/:id/continue-pages': onUpload,
+  'GET /admin/payslip-batches/:id/printout': {
+    who: admin,
+    input: {id: uploadForNewcomer},
+  },
+  'POST /admin/payslip-batches/:id/confirm-suggestions': {
+    who: admin,
+    input: {id: fresh('upload'), revision: 0},
+  },
   'GET /admin/payslip-parts/:id/pdf': {who: admin, input: {id: part}},
   'PATCH /admin/payslip-parts/:id': {
     who: admin,

@@ -35,11 +35,13 @@ async function closePayslips(
     .selectFrom('memberships')
     .select('id')
     .where(eb => eb.and(owner));
-  await db
-    .updateTable('payslips')
-    .set({account_deleted: true})
-    .where('membership_id', 'in', memberships)
-    .execute();
+  for (const table of ['payslips', 'earlier_receipts'] as const) {
+    await db
+      .updateTable(table)
+      .set({account_deleted: true})
+      .where('membership_id', 'in', memberships)
+      .execute();
+  }
 }
 
 /** An ended membership elsewhere keeps no account alive: nobody could ask there. */

@@ -18,6 +18,7 @@ import {notAnActiveMember} from './member-rules.ts';
 import {worksIn} from './workplace.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {searchedDigits} from '../../../contract/phone.ts';
+import {hasStaffNumber} from './staff-numbers.queries.ts';
 
 const findMember = prepared((db, param: Params<{org_id: string; id: string}>) =>
   db
@@ -163,7 +164,7 @@ export async function listMembers(
   {db, caller}: MemberReading,
   input: ParsedInputOf<typeof memberApi.list>,
 ): Promise<Page<Member>> {
-  const {q = '', active, joined} = input;
+  const {q = '', number = '', active, joined} = input;
   const query = db
     .selectFrom('memberships')
     .selectAll()
@@ -173,8 +174,16 @@ export async function listMembers(
       eb.or([
         holdsWords('search_text', q),
         holdsWords('login', q),
-        eb('staff_no', '=', q),
+        hasStaffNumber('staff_no', q),
       ]),
+    )
+    .$if(number !== '', rows =>
+      rows.where(eb =>
+        eb.or([
+          hasStaffNumber('staff_no', number),
+          eb('national_id', '=', number),
+        ]),
+      ),
     )
     .$if(joined !== undefined, rows =>
       rows.where('user_id', joined ? 'is not' : 'is', null),

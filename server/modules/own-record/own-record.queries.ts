@@ -8,7 +8,6 @@ export interface OwnRecords {
   leave: Typed<Tables['leave_requests']>[];
   overtime: Tables['overtime_entries'][];
   trips: (Tables['vehicle_requests'] & {plate: string})[];
-  payslips: Pick<Tables['payslips'], 'period' | 'opened_at'>[];
   inventory: Tables['inventory_items'][];
   evaluations: Tables['evaluations'][];
   goals: Tables['goals'][];
@@ -44,12 +43,6 @@ export async function loadOwnRecords({
       .where('r.org_id', '=', org_id)
       .where('r.membership_id', '=', id)
       .orderBy('r.from_at')
-      .execute(),
-    payslips: await db
-      .selectFrom('payslips')
-      .select(['period', 'opened_at'])
-      .where(eb => eb.and({...mine, account_deleted: false}))
-      .orderBy('period')
       .execute(),
     inventory: await db
       .selectFrom('inventory_items')

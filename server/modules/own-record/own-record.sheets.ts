@@ -19,6 +19,7 @@ import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadDepartments} from '../departments/departments.queries.ts';
 import {leaveBalances} from '../leave/balances.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
+import {ownReceiptsSheet} from '../payslips/receipts-file.ts';
 import {loadOwnRecords} from './own-record.queries.ts';
 
 const labels = {...fieldLabels, ...memberLabels};
@@ -118,10 +119,7 @@ export async function ownRecordFile(
       column({en: 'Destination', tr: 'Gidilecek yer'}, row => row.destination),
       column({en: 'Purpose', tr: 'Amaç'}, row => row.purpose, 40),
     ]),
-    sheet({en: 'Payslips', tr: 'Bordrolar'}, records.payslips, [
-      column(labels.period, row => row.period),
-      column({en: 'First opened', tr: 'İlk açılış'}, row => at(row.opened_at)),
-    ]),
+    await ownReceiptsSheet(context),
     sheet({en: 'Inventory', tr: 'Zimmetler'}, records.inventory, [
       column({en: 'Item', tr: 'Demirbaş'}, row => row.title, 32),
       column({en: 'Serial no', tr: 'Seri no'}, row => row.serial_no),

@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import {type payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {audit} from '../audit/audit.ts';
@@ -6,24 +7,38 @@ import {
   type MemberReading,
   type Services,
 } from '../../platform/context.ts';
-import {brokenRule, clash, found} from '../../platform/http/refusal.ts';
+import {Download} from '../../platform/http/download.ts';
+import {brokenRule, found} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {indexBy} from '../../platform/index-by.ts';
 import {storeFiles} from '../../platform/storage/stored-files.ts';
-import {loadBatch, loadParts} from './batches.queries.ts';
+import {loadBatch, loadParts, loadUnreachableParts} from './batches.queries.ts';
 import {monthName} from './month-name.ts';
 import {publishPayslips, type PayslipFile} from './payslips.service.ts';
 import type {BatchRow, PartRow} from '../../schema/tables/payslips.ts';
 import {fetchSources, runPdfTask, withScratchFolder} from './pdf-work.ts';
 import type {Source} from './reading/uploaded-files.ts';
-import {removeBatch} from './batches.service.ts';
+import {checkRevision, removeBatch} from './batches.service.ts';
 
 function fileOf(part: PartRow): PayslipFile {
   return {
     membership_id: found(part.membership_id ?? undefined),
     pdf_path: found(part.pdf_path ?? undefined),
     size_bytes: part.size_bytes,
+    sha256: part.sha256,
   };
+}
+
+function fetchParts(
+  services: Services,
+  parts: PartRow[],
+  folder: string,
+): Promise<Source[]> {
+  const stored = parts.map(part => ({
+    name: part.file_name,
+    storage_path: fileOf(part).pdf_path,
+  }));
+  return fetchSources(services, stored, folder);
 }
 
 function joinedFiles(
@@ -33,19 +48,16 @@ function joinedFiles(
   return withScratchFolder(services, async folder => {
     const sources: Source[][] = [];
     for (const parts of groups) {
-      const stored = parts.map(part => ({
-        name: part.file_name,
-        storage_path: fileOf(part).pdf_path,
-      }));
-      sources.push(await fetchSources(services, stored, folder));
+      sources.push(await fetchParts(services, parts, folder));
     }
     const joined = await runPdfTask('joinParts', {groups: sources, folder});
     const paths = await storeFiles(
       services,
       joined.map(pdf => pdf.path),
     );
-    return joined.map(({path, size_bytes}, index) => ({
+    return joined.map(({path, size_bytes, sha256}, index) => ({
       ...fileOf(found(groups[index]?.[0])),
+      sha256,
       pdf_path: found(paths.get(path)),
       size_bytes,
     }));
@@ -80,12 +92,7 @@ export async function publishBatch(
     seen?.revision === revision ? await filesToPublish(context, seen) : [];
   return context.commit(async tx => {
     const batch = await loadBatch(tx, id);
-    if (batch.revision !== revision) {
-      throw clash('preview_changed', {
-        en: 'Someone has changed the matches. Check them again, then publish.',
-        tr: 'Eşleşmeler bu arada değiştirildi. Yeniden kontrol edip yayımlayın.',
-      });
-    }
+    checkRevision(batch, revision);
     if (files.length === 0) {
       throw brokenRule('nothing_matched', {
         en: 'No page is matched to a person yet.',
@@ -104,5 +111,31 @@ export async function publishBatch(
       },
     });
     return {published: files.length};
+  });
+}
+
+/** After publishing only the owner can open a payslip, so this is HR's last chance to print it. */
+export async function printUnreachable(
+  context: MemberReading,
+  {id}: {id: string},
+): Promise<Download> {
+  const {services, language} = context;
+  const batch = await loadBatch(context, id);
+  const parts = await loadUnreachableParts(context, batch);
+  if (parts.length === 0) {
+    throw brokenRule('nothing_to_print', {
+      en: 'Everyone who is matched can open their payslip in the app.',
+      tr: 'Eşleşen herkes bordrosunu uygulamadan açabilir.',
+    });
+  }
+  const content = await withScratchFolder(services, async folder => {
+    const groups = [await fetchParts(services, parts, folder)];
+    const [joined] = await runPdfTask('joinParts', {groups, folder});
+    return readFile(found(joined).path);
+  });
+  const name = {en: 'Payslips to hand over', tr: 'Elden verilecek bordrolar'};
+  return new Download(content, {
+    name: `${name[language]} ${batch.period}.pdf`,
+    mime: 'application/pdf',
   });
 }

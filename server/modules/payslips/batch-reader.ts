@@ -102,6 +102,7 @@ function partRows(
       printed_period: period ?? null,
       follows_id: (mayContinue && rows.at(-1)?.id) || null,
       pdf_path: (pdf && stored.get(pdf.path)) ?? null,
+      sha256: pdf?.sha256 ?? null,
       size_bytes: pdf?.size_bytes ?? 0,
     });
   }

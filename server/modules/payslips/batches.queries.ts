@@ -7,10 +7,11 @@ import type {
   payslipBatchApi,
 } from '../../../contract/payslip-batches.ts';
 import type {Receipt} from '../../../contract/payslips.ts';
-import type {MemberReading} from '../../platform/context.ts';
+import type {MemberReading, MemberWriting} from '../../platform/context.ts';
 import {paged} from '../../platform/db/paging.ts';
 import {notFound} from '../../platform/http/refusal.ts';
 import type {BatchRow, PartRow} from '../../schema/tables/payslips.ts';
+import {obstacleOfMember} from './obstacle.ts';
 
 export function loadBatch(
   {db, caller}: MemberReading,
@@ -64,6 +65,55 @@ export function loadParts(
     .execute();
 }
 
+export function loadUnreachableParts(
+  {db}: MemberReading,
+  batch: BatchRow,
+): Promise<PartRow[]> {
+  return db
+    .selectFrom('payslip_parts as part')
+    .innerJoin('memberships as m', 'm.id', 'part.membership_id')
+    .selectAll('part')
+    .where('part.batch_id', '=', batch.id)
+    .where(obstacleOfMember, 'is not', null)
+    .orderBy('m.sort_name')
+    .orderBy('m.id')
+    .orderBy('part.id')
+    .execute();
+}
+
+/** Once HR has decided on a part, neither it nor its new owner is suggested any more. */
+export async function dropSuggestions(
+  {db}: MemberWriting,
+  {
+    id,
+    batch_id,
+    membership_id,
+  }: Pick<PartRow, 'id' | 'batch_id' | 'membership_id'>,
+): Promise<void> {
+  await db
+    .updateTable('payslip_parts')
+    .set({suggested_id: null})
+    .where('batch_id', '=', batch_id)
+    .where(eb => eb('id', '=', id).or('suggested_id', '=', membership_id))
+    .execute();
+}
+
+export async function acceptSuggestions(
+  {db}: MemberWriting,
+  batch: BatchRow,
+): Promise<void> {
+  await db
+    .updateTable('payslip_parts')
+    .set(eb => ({
+      membership_id: eb.ref('suggested_id'),
+      matched_by: 'hand',
+      suggested_id: null,
+    }))
+    .where('batch_id', '=', batch.id)
+    .where('suggested_id', 'is not', null)
+    .execute();
+}
+
 /** Whether the membership `m` is active and would be left without a payslip. */
 function isMissing({id, org_id, period}: BatchRow): Expression<SqlBool> {
   return sql`m.org_id = ${org_id} and m.active
@@ -81,6 +131,7 @@ export async function describeBatch(
   const totals = await db
     .selectFrom('payslip_parts as part')
     .leftJoin('payslip_parts as previous', 'previous.id', 'part.follows_id')
+    .leftJoin('memberships as m', 'm.id', 'part.membership_id')
     .leftJoin('payslips as p', join =>
       join
         .onRef('p.membership_id', '=', 'part.membership_id')
@@ -89,6 +140,12 @@ export async function describeBatch(
     .select(({fn}) => [
       fn.count<number>('part.membership_id').distinct().as('matched'),
       fn.count<number>('p.id').distinct().as('replacing'),
+      fn
+        .count<number>('m.id')
+        .distinct()
+        .filterWhere(obstacleOfMember, 'is not', null)
+        .as('unreachable'),
+      fn.count<number>('part.suggested_id').as('suggested'),
       fn
         .countAll<number>()
         .filterWhere('part.membership_id', 'is', null)
@@ -128,24 +185,38 @@ export async function describeBatch(
 
 export async function listParts(
   context: MemberReading,
-  {id, matched, ...paging}: ParsedInputOf<typeof payslipBatchApi.parts>,
+  {
+    id,
+    matched,
+    suggested,
+    unreachable,
+    ...paging
+  }: ParsedInputOf<typeof payslipBatchApi.parts>,
 ): Promise<Page<BatchPart>> {
   const batch = await loadBatch(context, id);
   const query = context.db
-    .selectFrom('payslip_parts')
-    .select(['id', 'file_name', 'first_page', 'page_count', 'numbers'])
-    .select(['problem', 'membership_id', 'matched_by'])
+    .selectFrom('payslip_parts as part')
+    .leftJoin('memberships as m', 'm.id', 'part.membership_id')
+    .select(['part.id', 'file_name', 'first_page', 'page_count', 'numbers'])
+    .select(['problem', 'membership_id', 'matched_by', 'suggested_id'])
+    .select(obstacleOfMember.as('obstacle'))
     .where('batch_id', '=', batch.id)
     .$if(matched !== undefined, rows =>
       rows.where('membership_id', matched ? 'is not' : 'is', null),
+    )
+    .$if(suggested !== undefined, rows =>
+      rows.where('suggested_id', suggested ? 'is not' : 'is', null),
+    )
+    .$if(unreachable !== undefined, rows =>
+      rows.where(obstacleOfMember, unreachable ? 'is not' : 'is', null),
     );
-  return paged(query, paging, ['id']);
+  return paged(query, paging, ['part.id']);
 }
 
 export async function listMissing(
   context: MemberReading,
   {id, ...paging}: ParsedInputOf<typeof payslipBatchApi.missing>,
-): Promise<Page<Omit<Receipt, 'payslip_id' | 'opened_at'>>> {
+): Promise<Page<Pick<Receipt, 'membership_id' | 'display_name' | 'staff_no'>>> {
   const query = context.db
     .selectFrom('memberships as m')
     .select(['m.id as membership_id', 'm.display_name', 'm.staff_no'])

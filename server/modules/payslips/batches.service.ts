@@ -28,7 +28,9 @@ import {
 } from '../../platform/storage/stored-files.ts';
 import {readBatch, removeSources} from './batch-reader.ts';
 import {
+  acceptSuggestions,
   describeBatch,
+  dropSuggestions,
   loadBatch,
   loadPart,
   otherPartOf,
@@ -141,6 +143,15 @@ export async function viewPart(
   });
 }
 
+export function checkRevision(batch: BatchRow, previewed: number): void {
+  if (batch.revision !== previewed) {
+    throw clash('preview_changed', {
+      en: 'Someone has changed the matches. Check them, then try again.',
+      tr: 'Eşleşmeler bu arada değiştirildi. Kontrol edip yeniden deneyin.',
+    });
+  }
+}
+
 async function corrected(tx: MemberWriting, id: string): Promise<PayslipBatch> {
   await tx.db
     .updateTable('payslip_batches')
@@ -179,7 +190,18 @@ export async function assignPart(
     })
     .where('id', '=', id)
     .execute();
+  await dropSuggestions(tx, {id, batch_id, membership_id});
   return corrected(tx, batch_id);
+}
+
+export async function confirmSuggestions(
+  tx: MemberWriting,
+  {id, revision}: ParsedInputOf<typeof payslipBatchApi.confirmSuggestions>,
+): Promise<PayslipBatch> {
+  const batch = await loadBatch(tx, id);
+  checkRevision(batch, revision);
+  await acceptSuggestions(tx, batch);
+  return corrected(tx, id);
 }
 
 export async function continuePages(

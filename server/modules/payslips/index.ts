@@ -1,9 +1,15 @@
 import {payslipBatchApi} from '../../../contract/payslip-batches.ts';
 import {payslipApi} from '../../../contract/payslips.ts';
-import {edit, read, staged, write} from '../../platform/http/routes.ts';
+import {
+  edit,
+  heavyRead,
+  read,
+  staged,
+  write,
+} from '../../platform/http/routes.ts';
 import {hourly} from '../../platform/jobs.ts';
 import type {Module} from '../../platform/module.ts';
-import {publishBatch} from './batch-publishing.ts';
+import {printUnreachable, publishBatch} from './batch-publishing.ts';
 import {resumeBatches} from './batch-reader.ts';
 import {
   describeBatch,
@@ -13,6 +19,7 @@ import {
 } from './batches.queries.ts';
 import {
   assignPart,
+  confirmSuggestions,
   continuePages,
   discardBatch,
   discardOldBatches,
@@ -22,7 +29,6 @@ import {
 import {
   listMonths,
   listOwnPayslips,
-  listReceipts,
   showOwnPayslip,
 } from './payslips.queries.ts';
 import {
@@ -31,7 +37,9 @@ import {
   withdrawMonth,
   withdrawPayslip,
 } from './payslips.service.ts';
-import {listMemberReceipts} from './member-receipts.queries.ts';
+import {receiptsFile} from './receipts-file.ts';
+import {listMemberReceipts, listReceipts} from './receipts.queries.ts';
+import {acknowledge, remind} from './receipts.service.ts';
 import {unseal} from './seals.ts';
 
 export const payslipsModule: Module = {
@@ -39,10 +47,13 @@ export const payslipsModule: Module = {
     read(payslipApi.list, listOwnPayslips),
     read(payslipApi.get, showOwnPayslip),
     read(payslipApi.pdf, openPayslip),
+    staged(payslipApi.acknowledge, acknowledge),
     write(payslipApi.unseal, unseal),
     read(payslipApi.months, listMonths),
     read(payslipApi.receipts, listReceipts),
     read(payslipApi.memberReceipts, listMemberReceipts),
+    heavyRead(payslipApi.receiptsFile, receiptsFile),
+    write(payslipApi.remind, remind),
     staged(payslipApi.publish, publishOne),
     write(payslipApi.withdraw, withdrawPayslip),
     write(payslipApi.withdrawMonth, withdrawMonth),
@@ -51,6 +62,8 @@ export const payslipsModule: Module = {
     read(payslipBatchApi.parts, listParts),
     read(payslipBatchApi.missing, listMissing),
     read(payslipBatchApi.partPdf, viewPart),
+    heavyRead(payslipBatchApi.printout, printUnreachable),
+    write(payslipBatchApi.confirmSuggestions, confirmSuggestions),
     edit(payslipBatchApi.assign, {
       current: async (tx, {id}) => ({
         ...(await loadPart(tx, id)),

@@ -1,25 +1,18 @@
 import type {SelectQueryBuilder} from 'kysely';
-import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {Page, Paging} from '../../../contract/fields.ts';
-import type {
-  Payslip,
-  payslipApi,
-  PayslipMonth,
-  Receipt,
-} from '../../../contract/payslips.ts';
+import type {Payslip, PayslipMonth} from '../../../contract/payslips.ts';
 import {compareText} from '../../../contract/text.ts';
 import type {MemberReading} from '../../platform/context.ts';
 import {paged, wholeList} from '../../platform/db/paging.ts';
-import {holdsWords} from '../../platform/db/search.ts';
 import type {Tables} from '../../platform/db/tables.ts';
-import {notFound} from '../../platform/http/refusal.ts';
+import {notFound, Refusal} from '../../platform/http/refusal.ts';
 import type {PayslipRow} from '../../schema/tables/payslips.ts';
 import type {Person} from './reading/roster.ts';
-import {ownSeal, type Seal} from './seals.ts';
+import {isSealed, ownSeal, type Seal} from './seals.ts';
 
 export function presentPayslip(row: PayslipRow, seal?: Seal): Payslip {
   const {id, membership_id, period, size_bytes, published_at, opened_at} = row;
-  const seal_code = seal && published_at <= seal.until ? seal.code : null;
+  const seal_code = seal && isSealed(row, seal) ? seal.code : null;
   return {
     id,
     membership_id,
@@ -27,6 +20,9 @@ export function presentPayslip(row: PayslipRow, seal?: Seal): Payslip {
     size_bytes,
     published_at,
     opened_at,
+    acknowledged_at: row.acknowledged_at,
+    objection: seal_code ? null : row.objection,
+    corrected: row.corrected,
     seal_code,
   };
 }
@@ -42,13 +38,27 @@ function ownPayslips({
     .where(eb => eb.and({membership_id: caller.id, account_deleted: false}));
 }
 
-export function loadOwnPayslip(
+function loadOwnPayslip(
   context: MemberReading,
   id: string,
 ): Promise<PayslipRow> {
   return ownPayslips(context)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
+}
+
+export async function loadUnsealedPayslip(
+  context: MemberReading,
+  id: string,
+): Promise<PayslipRow> {
+  const payslip = await loadOwnPayslip(context, id);
+  if (isSealed(payslip, await ownSeal(context))) {
+    throw new Refusal(403, 'payslip_sealed', {
+      en: 'This payslip is sealed, because HR reset or changed how you sign in. It opens once a colleague confirms that the account is yours.',
+      tr: 'İK giriş bilgilerinizi sıfırladığı ya da değiştirdiği için bu bordro kilitli. Bir çalışma arkadaşınız hesabın sizde olduğunu doğrulayınca açılır.',
+    });
+  }
+  return payslip;
 }
 
 export async function showOwnPayslip(
@@ -77,7 +87,7 @@ export function loadPeople(
 ): Promise<Person[]> {
   return db
     .selectFrom('memberships')
-    .select(['id', 'display_name', 'staff_no'])
+    .select(['id', 'display_name', 'staff_no', 'national_id'])
     .where('org_id', '=', orgId)
     .execute();
 }
@@ -92,6 +102,8 @@ export async function listMonths({
       'period',
       fn.countAll<number>().as('published'),
       fn.count<number>('opened_at').as('opened'),
+      fn.count<number>('acknowledged_at').as('acknowledged'),
+      fn.count<number>('objection').as('objected'),
     ])
     .where('org_id', '=', caller.org_id)
     .groupBy('period')
@@ -109,32 +121,10 @@ export async function listMonths({
         period,
         published: 0,
         opened: 0,
+        acknowledged: 0,
+        objected: 0,
         ...totals.find(row => row.period === period),
         batch_id: uploads.find(row => row.period === period)?.id ?? null,
       })),
   );
-}
-
-export function listReceipts(
-  {db, caller}: MemberReading,
-  {period, state, q = '', ...paging}: ParsedInputOf<typeof payslipApi.receipts>,
-): Promise<Page<Receipt>> {
-  const query = db
-    .selectFrom('memberships as m')
-    .leftJoin('payslips as p', join =>
-      join.onRef('p.membership_id', '=', 'm.id').on('p.period', '=', period),
-    )
-    .select(['m.id as membership_id', 'm.display_name', 'm.staff_no'])
-    .select(['p.id as payslip_id', 'p.opened_at'])
-    .where('m.org_id', '=', caller.org_id)
-    .where(eb => eb('m.active', '=', true).or('p.id', 'is not', null))
-    .where(eb =>
-      eb.or([holdsWords('m.search_text', q), eb('m.staff_no', '=', q)]),
-    )
-    .$if(state !== undefined, rows =>
-      rows
-        .where('p.id', state === 'missing' ? 'is' : 'is not', null)
-        .where('p.opened_at', state === 'opened' ? 'is not' : 'is', null),
-    );
-  return paged(query, paging, ['m.sort_name', 'm.id']);
 }

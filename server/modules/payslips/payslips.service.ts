@@ -1,3 +1,4 @@
+import {createReadStream} from 'node:fs';
 import type {ParsedInputOf} from '../../../contract/endpoint.ts';
 import type {Phrase} from '../../../contract/language.ts';
 import type {payslipApi, PublishedPayslip} from '../../../contract/payslips.ts';
@@ -10,8 +11,10 @@ import {
 } from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
 import {newId} from '../../platform/db/ids.ts';
+import {insertRows} from '../../platform/db/insert-rows.ts';
+import {indexBy} from '../../platform/index-by.ts';
 import {Download} from '../../platform/http/download.ts';
-import {clash, found, Refusal} from '../../platform/http/refusal.ts';
+import {clash, found} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {onlyUpload} from '../../platform/http/uploads.ts';
 import {loadMemberRow, namedMember} from '../members/members.queries.ts';
@@ -22,20 +25,21 @@ import {
   keepFiles,
   storeFile,
 } from '../../platform/storage/stored-files.ts';
+import {sha256Of} from './file-hash.ts';
 import {monthName} from './month-name.ts';
 import {
-  loadOwnPayslip,
   loadPeople,
+  loadUnsealedPayslip,
   presentPayslip,
 } from './payslips.queries.ts';
 import type {PayslipRow} from '../../schema/tables/payslips.ts';
 import {runPdfTask} from './pdf-work.ts';
-import {ownSeal} from './seals.ts';
+import {earlierFiles, keepReceipts} from './receipts.queries.ts';
 import {tellAdministrators} from './tell-administrators.ts';
 
 export type PayslipFile = Pick<
   PayslipRow,
-  'membership_id' | 'pdf_path' | 'size_bytes'
+  'membership_id' | 'pdf_path' | 'size_bytes' | 'sha256'
 >;
 
 /** Removes the payslips that match, with their files and notifications. */
@@ -80,6 +84,37 @@ async function removePayslips(
   return removed;
 }
 
+/** A payslip that nobody opened leaves no receipt when it is withdrawn. */
+async function withdraw(
+  tx: MemberWriting,
+  filter: {id?: string; period?: string},
+): Promise<PayslipRow[]> {
+  const removed = await removePayslips(tx, filter);
+  await keepReceipts(
+    tx,
+    removed.filter(row => row.opened_at),
+    'withdrawn',
+  );
+  return removed;
+}
+
+/** Tells each owner, with a notice that opens their own payslip. */
+export async function announce(
+  tx: MemberWriting,
+  payslips: Pick<PayslipRow, 'id' | 'membership_id'>[],
+  title: Phrase,
+): Promise<void> {
+  const ids = new Map(payslips.map(row => [row.membership_id, row.id]));
+  await notify(tx, [...ids.keys()], {
+    org_id: tx.caller.org_id,
+    type: 'payslip',
+    subject_type: 'payslip',
+    subject_id: ownerId => found(ids.get(ownerId)),
+    title,
+  });
+  tellMembers(tx, [...ids.keys()], {topics: ['payslips']});
+}
+
 /** Gives each person their file, in place of any they have for the month. */
 export async function publishPayslips(
   tx: MemberWriting,
@@ -87,39 +122,56 @@ export async function publishPayslips(
   files: PayslipFile[],
 ): Promise<{published: PayslipRow[]; replaced: number}> {
   const {org_id} = tx.caller;
-  const published_at = tx.now.toISOString();
+  let replaced = 0;
+  for (const batch of batches(files)) {
+    const owners = batch.map(file => file.membership_id);
+    const removed = await removePayslips(tx, {period}, owners);
+    await keepReceipts(tx, removed, 'replaced');
+    replaced += removed.length;
+  }
+  const earlier = indexBy(
+    await earlierFiles(tx, period),
+    row => row.membership_id,
+  );
   const published = files.map(file => ({
     ...file,
     id: newId(),
     org_id,
     period,
-    published_at,
+    published_at: tx.now.toISOString(),
+    // The same file again, as after a seal, corrects nothing.
+    corrected: (earlier.get(file.membership_id) ?? []).some(
+      ({sha256}) => sha256 !== file.sha256,
+    ),
     opened_at: null,
+    acknowledged_at: null,
+    wording: null,
+    objection: null,
+    reminded_at: null,
     account_deleted: false,
   }));
-  let replaced = 0;
-  for (const batch of batches(published)) {
-    const owners = batch.map(row => row.membership_id);
-    replaced += (await removePayslips(tx, {period}, owners)).length;
-    await tx.db.insertInto('payslips').values(batch).execute();
-  }
+  await insertRows(tx.db, 'payslips', published);
   await keepFiles(
     tx,
     files.map(file => file.pdf_path),
   );
-  const ids = new Map(published.map(row => [row.membership_id, row.id]));
   const month = monthName(period);
-  await notify(tx, [...ids.keys()], {
-    org_id,
-    type: 'payslip',
-    subject_type: 'payslip',
-    subject_id: ownerId => found(ids.get(ownerId)),
-    title: {
+  await announce(
+    tx,
+    published.filter(row => !row.corrected),
+    {
       en: `Your payslip for ${month.en} is ready`,
       tr: `${month.tr} bordronuz hazır`,
     },
-  });
-  tellMembers(tx, [...ids.keys()], {topics: ['payslips']});
+  );
+  await announce(
+    tx,
+    published.filter(row => row.corrected),
+    {
+      en: `Your payslip for ${month.en} has been corrected`,
+      tr: `${month.tr} bordronuz düzeltildi`,
+    },
+  );
   await tellAdministrators(tx, org_id);
   return {published, replaced};
 }
@@ -138,7 +190,7 @@ export async function publishOne(
 ): Promise<PublishedPayslip> {
   const {services, caller} = context;
   const source = onlyUpload(context.uploads);
-  const {display_name, staff_no} = await namedMember(
+  const {display_name, staff_no, national_id} = await namedMember(
     context,
     membership_id,
     'membership_id',
@@ -147,15 +199,16 @@ export async function publishOne(
   const {printed = period} = await runPdfTask('checkPayslip', {
     source,
     people,
-    owner: {id: membership_id, display_name, staff_no},
+    owner: {id: membership_id, display_name, staff_no, national_id},
   });
   const warning = printed === period ? undefined : otherMonth(printed, period);
   if (warning && strict) {
     throw clash('other_month', warning);
   }
+  const sha256 = await sha256Of(createReadStream(source.path));
   const pdf_path = await storeFile(services, source.path);
   return context.commit(async tx => {
-    const file = {membership_id, pdf_path, size_bytes: source.size};
+    const file = {membership_id, pdf_path, size_bytes: source.size, sha256};
     const {published, replaced} = await publishPayslips(tx, period, [file]);
     const month = monthName(period);
     await audit(tx, {
@@ -180,7 +233,7 @@ export async function withdrawPayslip(
   {id}: {id: string},
 ): Promise<Record<string, never>> {
   const {org_id, membership_id, period, opened_at} = found(
-    (await removePayslips(tx, {id}))[0],
+    (await withdraw(tx, {id}))[0],
   );
   const {display_name} = await loadMemberRow(tx, org_id, membership_id);
   const month = monthName(period);
@@ -200,7 +253,7 @@ export async function withdrawMonth(
   tx: MemberWriting,
   {period}: {period: string},
 ): Promise<Record<string, never>> {
-  const removed = await removePayslips(tx, {period});
+  const removed = await withdraw(tx, {period});
   const {org_id} = found(removed[0]);
   const opened = removed.filter(row => row.opened_at).length;
   const month = monthName(period);
@@ -221,14 +274,10 @@ export async function openPayslip(
   {id}: {id: string},
 ): Promise<Download> {
   const {services, caller, language} = context;
-  const payslip = await loadOwnPayslip(context, id);
-  const {pdf_path, period, size_bytes, opened_at} = payslip;
-  if (presentPayslip(payslip, await ownSeal(context)).seal_code) {
-    throw new Refusal(403, 'payslip_sealed', {
-      en: 'This payslip is sealed, because HR reset or changed how you sign in. It opens once a colleague confirms that the account is yours.',
-      tr: 'İK giriş bilgilerinizi sıfırladığı ya da değiştirdiği için bu bordro kilitli. Bir çalışma arkadaşınız hesabın sizde olduğunu doğrulayınca açılır.',
-    });
-  }
+  const {pdf_path, period, size_bytes, opened_at} = await loadUnsealedPayslip(
+    context,
+    id,
+  );
   const content = await services.files.open(pdf_path);
   if (!opened_at) {
     await transact(services, async tx => {

@@ -23,6 +23,13 @@ export interface Seal {
   code: string;
 }
 
+export function isSealed(
+  {published_at}: {published_at: string},
+  seal: Seal,
+): boolean {
+  return published_at <= seal.until;
+}
+
 /** It tells the session on the owner's own screen from any other of the account. */
 function codeOf({id}: SessionRow): string {
   const number = hash('sha256', id, 'buffer').readUInt32BE();

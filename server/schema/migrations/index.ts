@@ -40,6 +40,7 @@ import taskNumbers from './38-task-numbers.ts';
 import taskFollowers from './39-task-followers.ts';
 import search from './40-search.ts';
 import monthEnd from './41-month-end.ts';
+import payslipReceipts from './42-payslip-receipts.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration =
@@ -88,4 +89,5 @@ export const migrations: Record<string, Migration> = {
   '39-task-followers': taskFollowers,
   '40-search': search,
   '41-month-end': monthEnd,
+  '42-payslip-receipts': payslipReceipts,
 };

@@ -3,14 +3,21 @@ import type {
   BatchPart,
   PayslipBatch,
 } from '../../../contract/payslip-batches.ts';
-import type {Payslip} from '../../../contract/payslips.ts';
+import type {KeptReceipt, Payslip} from '../../../contract/payslips.ts';
 
 export interface PayslipRow extends Omit<Payslip, 'seal_code'> {
   org_id: string;
   /** Kept for the record, and shown to no later account. */
   account_deleted: boolean;
   pdf_path: string;
+  sha256: string | null;
+  wording: string | null;
+  reminded_at: string | null;
 }
+
+/** A payslip's receipt, whether the payslip stands or has been replaced or withdrawn. */
+export type ReceiptRow = KeptReceipt &
+  Pick<PayslipRow, 'org_id' | 'membership_id' | 'account_deleted'>;
 
 export interface BatchRow extends Pick<
   PayslipBatch,
@@ -30,16 +37,18 @@ interface InBatch {
   batch_id: string;
 }
 
-export interface PartRow extends BatchPart, InBatch {
+export interface PartRow extends Omit<BatchPart, 'obstacle'>, InBatch {
   /** The part before it, for a page that could be that one's continuation. */
   follows_id: string | null;
   printed_period: string | null;
   pdf_path: string | null;
+  sha256: string | null;
   size_bytes: number;
 }
 
 export interface PayslipsTables {
   payslips: PayslipRow;
+  earlier_receipts: ReceiptRow;
   payslip_batches: BatchRow;
   payslip_sources: InBatch & {id: string; name: string; storage_path: string};
   payslip_parts: PartRow;

@@ -13,6 +13,7 @@ interface Props {
   title?: string;
   subtitle?: string;
   menu?: Actions;
+  footer?: ReactNode;
   /** The other files of the same record. */
   siblings?: Steps;
   /** A smaller picture to show until the file is here, or when offline. */

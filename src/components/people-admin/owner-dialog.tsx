@@ -9,18 +9,20 @@ import {Loaded} from '../loaded';
 import {Row} from '../rows';
 import {SearchBox, useSettled} from '../search-box';
 import {Muted} from '../text';
-import {describePerson} from './describe-person';
 
 interface Props {
   onChoose: (membershipId: string) => void;
   onDismiss: () => void;
 }
 
-/** Unlike the usual picker, it shows staff numbers and finds people who have left. */
+/** Unlike the usual picker, it tells namesakes apart and finds people who have left. */
 export function OwnerDialog({onChoose, onDismiss}: Props): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const read = useRead(memberApi.list, {q: useSettled(query), limit: 20});
+  const typed = useSettled(query).trim();
+  // Digits are a number, and must not find every login that holds them.
+  const search = /^\d{1,40}$/.test(typed) ? {number: typed} : {q: typed};
+  const read = useRead(memberApi.list, {...search, limit: 20});
   return (
     <Dialog
       title={t('peopleAdmin.upload.whose')}
@@ -40,7 +42,15 @@ export function OwnerDialog({onChoose, onDismiss}: Props): ReactNode {
                 <Row
                   key={person.id}
                   title={person.display_name}
-                  description={describePerson(person)}
+                  description={[
+                    person.staff_no,
+                    person.position,
+                    person.site,
+                    person.login,
+                    !person.active && t('payslips.obstacles.left'),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   onPress={() => onChoose(person.id)}
                 />
               ))

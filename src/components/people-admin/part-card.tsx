@@ -76,19 +76,25 @@ export function MatchedRow({
   onAssign,
   onLeaveOut,
 }: Props & {onLeaveOut: () => void}): ReactNode {
-  const {id, membership_id, matched_by} = part;
+  const {id, membership_id, suggested_id, matched_by, obstacle} = part;
   const {t} = useTranslation();
   const go = useGo();
-  const name = useDirectory().nameOf(membership_id ?? '');
+  const name = useDirectory().nameOf(membership_id ?? suggested_id ?? '');
   const [place, numbers] = usePlace(part);
   const how =
     matched_by === 'hand' || matched_by === 'file_name'
       ? t(`peopleAdmin.upload.by.${matched_by}`)
-      : numbers;
+      : matched_by === 'national_id'
+        ? t('payslips.preview.byNationalId')
+        : suggested_id
+          ? t('payslips.preview.byName')
+          : numbers;
   return (
     <Row
       title={name}
-      description={`${how} · ${place}`}
+      description={[obstacle && t(`payslips.obstacles.${obstacle}`), how, place]
+        .filter(Boolean)
+        .join(' · ')}
       right={
         <ActionMenu
           label={`${t('common.moreActions')}: ${name}`}

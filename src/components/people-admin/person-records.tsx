@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {leaveBalanceApi} from '../../../contract/leave-balances.ts';
 import {leaveApi} from '../../../contract/leave.ts';
 import {overtimeApi} from '../../../contract/overtime.ts';
-import {payslipApi} from '../../../contract/payslips.ts';
+import {notASignature, payslipApi} from '../../../contract/payslips.ts';
 import {statusNames} from '../../../contract/resources.ts';
 import {inventoryApi} from '../../../contract/services.ts';
 import {useLanguage} from '../../context/language';
@@ -16,6 +16,7 @@ import {RequestStatusChip} from '../approvals/request-status-chip';
 import {Button} from '../button';
 import {Card} from '../card';
 import {Loaded} from '../loaded';
+import {useReceiptText} from '../payslips/use-receipt-text';
 import {Row} from '../rows';
 import {Muted} from '../text';
 
@@ -28,6 +29,7 @@ interface CardProps<Item> {
   read: Parameters<typeof Loaded<{items: Item[]}>>[0]['read'];
   /** Rows that come before the records. */
   lead?: ReactNode;
+  note?: string;
   row: (item: Item) => ReactNode;
 }
 
@@ -40,6 +42,7 @@ function RecordsCard<Item>({
   title,
   read,
   lead,
+  note,
   row,
 }: CardProps<Item>): ReactNode {
   const {t} = useTranslation();
@@ -48,6 +51,7 @@ function RecordsCard<Item>({
   return (
     <Card
       title={title}
+      subtitle={note}
       actions={
         hasMore && (
           <Button onPress={() => setShown(limit)}>
@@ -116,6 +120,7 @@ export function PersonRecords({membership_id}: Props): ReactNode {
   const language = useLanguage();
   const format = useFormat();
   const go = useGo();
+  const receiptText = useReceiptText();
   return (
     <>
       <LeaveRecords membership_id={membership_id} />
@@ -135,16 +140,15 @@ export function PersonRecords({membership_id}: Props): ReactNode {
       <RecordsCard
         title={t('personPage.payslips')}
         read={useRead(payslipApi.memberReceipts, {membership_id, limit})}
-        row={({period, opened_at}) => (
+        note={notASignature[language]}
+        row={receipt => (
           <Row
-            key={period}
-            title={format.month(period)}
-            description={
-              opened_at
-                ? t('personPage.opened', {when: format.dateTime(opened_at)})
-                : t('personPage.unopened')
-            }
-            onPress={() => go.to('AdminPayslipMonth', {period})}
+            key={receipt.id}
+            title={format.month(receipt.period)}
+            description={receiptText(receipt, [
+              receipt.ended_as && t(`payslips.endings.${receipt.ended_as}`),
+            ])}
+            onPress={() => go.to('AdminPayslipMonth', {period: receipt.period})}
           />
         )}
       />

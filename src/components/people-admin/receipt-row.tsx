@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {payslipApi, type Receipt} from '../../../contract/payslips.ts';
+import {
+  payslipApi,
+  stateOfReceipt,
+  type Receipt,
+} from '../../../contract/payslips.ts';
 import {useConfirm, useToast} from '../../context/feedback';
 import {ApiError} from '../../services/api-error';
 import {localFiles, type LocalFile} from '../../services/local-file';
@@ -9,6 +13,7 @@ import {useWrite} from '../../store/api';
 import {useAppTheme} from '../../themes';
 import {ActionMenu, type Actions} from '../action-menu';
 import {Icon} from '../icon';
+import {useReceiptText} from '../payslips/use-receipt-text';
 import {Row} from '../rows';
 import {useAction} from '../../hooks/use-action';
 import {useFormat} from '../../hooks/use-format';
@@ -114,7 +119,9 @@ export function useReceiptActions(
 }
 
 const looks = {
-  opened: {icon: 'check-circle', tone: 'success'},
+  acknowledged: {icon: 'check-circle', tone: 'success'},
+  objected: {icon: 'comment-alert-outline', tone: 'danger'},
+  opened: {icon: 'email-open-outline', tone: 'info'},
   unopened: {icon: 'email-outline', tone: 'info'},
   missing: {icon: 'file-hidden', tone: 'warning'},
 } as const;
@@ -126,14 +133,18 @@ export function ReceiptRow({
   receipt: Receipt;
   actions: Actions;
 }): ReactNode {
-  const {display_name, staff_no, payslip_id, opened_at} = receipt;
+  const {display_name, staff_no, payslip_id, corrected, obstacle} = receipt;
   const {t} = useTranslation();
   const {tones} = useAppTheme();
-  const format = useFormat();
-  const state = opened_at ? 'opened' : payslip_id ? 'unopened' : 'missing';
-  const status = t(`peopleAdmin.month.states.${state}`, {
-    when: opened_at && format.inline.dateTime(opened_at),
-  });
+  const receiptText = useReceiptText();
+  const state = payslip_id ? stateOfReceipt(receipt) : 'missing';
+  const description = payslip_id
+    ? receiptText(receipt, [
+        staff_no,
+        obstacle && t(`payslips.obstacles.${obstacle}`),
+        corrected && t('payslips.corrected'),
+      ])
+    : [staff_no, t('payslips.states.missing')].filter(Boolean).join(' · ');
   return (
     <Row
       left={
@@ -144,7 +155,7 @@ export function ReceiptRow({
         />
       }
       title={display_name}
-      description={[staff_no, status].filter(Boolean).join(' · ')}
+      description={description}
       right={
         <ActionMenu
           actions={actions}

@@ -18,12 +18,28 @@ import {Tabs} from '../tabs';
 import {useAction} from '../../hooks/use-action';
 import {OwnerDialog} from './owner-dialog';
 import {MatchedRow, UnmatchedCard} from './part-card';
+import {PrintOffer, SuggestionsOffer} from './preview-offers';
 
 interface Props {
   batch: PayslipBatch;
 }
 
-const tabs = ['matched', 'unmatched', 'missing'] as const;
+const tabs = [
+  'matched',
+  'unreachable',
+  'suggested',
+  'unmatched',
+  'missing',
+] as const;
+
+type Tab = (typeof tabs)[number];
+
+const filters = {
+  matched: {matched: true, unreachable: false},
+  unreachable: {unreachable: true},
+  suggested: {suggested: true},
+  unmatched: {matched: false, suggested: false},
+};
 
 const idOf = ({id}: BatchPart): string => id;
 
@@ -81,9 +97,16 @@ function useAssignPart(): (
   };
 }
 
-function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
+function Parts({
+  batch,
+  group,
+}: Props & {group: keyof typeof filters}): ReactNode {
   const {t} = useTranslation();
-  const read = useReadPages(payslipBatchApi.parts, {id: batch.id, matched});
+  const read = useReadPages(payslipBatchApi.parts, {
+    id: batch.id,
+    ...filters[group],
+  });
+  const matched = group !== 'unmatched';
   const [choosingFor, setChoosingFor] = useState<BatchPart>();
   const assignPart = useAssignPart();
   const [assign] = useAction(
@@ -94,6 +117,8 @@ function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
   );
   return (
     <>
+      {group === 'suggested' && <SuggestionsOffer batch={batch} />}
+      {group === 'unreachable' && <PrintOffer batch={batch} />}
       <List
         rows={matched}
         read={read}
@@ -103,16 +128,21 @@ function Parts({batch, matched}: Props & {matched: boolean}): ReactNode {
           !matched && batch.continuable > 0 && <ContinueOffer batch={batch} />
         }
         empty={
-          matched
+          matched && batch.matched + batch.suggested > 0
             ? {
-                icon: 'file-question-outline',
-                title: t('peopleAdmin.upload.empty.matched'),
-                hint: t('peopleAdmin.upload.checkNumbers'),
+                icon: 'account-search-outline',
+                title: t('peopleAdmin.month.nobody'),
               }
-            : {
-                icon: 'check-all',
-                title: t('peopleAdmin.upload.empty.unmatched'),
-              }
+            : matched
+              ? {
+                  icon: 'file-question-outline',
+                  title: t('peopleAdmin.upload.empty.matched'),
+                  hint: t('peopleAdmin.upload.checkNumbers'),
+                }
+              : {
+                  icon: 'check-all',
+                  title: t('peopleAdmin.upload.empty.unmatched'),
+                }
         }
         renderItem={part => {
           const props = {part, onAssign: () => setChoosingFor(part)};
@@ -160,12 +190,27 @@ function Missing({batch: {id}}: Props): ReactNode {
 /** Who would get what. It opens on whatever needs a decision. */
 export function UploadPreview({batch}: Props): ReactNode {
   const {t} = useTranslation();
-  const [tab, setTab] = useState<(typeof tabs)[number]>(
-    batch.unmatched > 0 ? 'unmatched' : 'matched',
+  const {suggested, unreachable, missing} = batch;
+  const counts = {
+    matched: batch.matched - unreachable,
+    unreachable,
+    suggested,
+    unmatched: batch.unmatched - suggested,
+    missing,
+  };
+  const firstToCheck = (
+    ['suggested', 'unmatched', 'unreachable'] as const
+  ).find(value => counts[value] > 0);
+  const [chosen, setTab] = useState<Tab>();
+  const shown = tabs.filter(
+    value =>
+      counts[value] > 0 || (value !== 'suggested' && value !== 'unreachable'),
   );
-  const options = tabs.map(value => ({
+  const tab =
+    shown.find(value => value === chosen) ?? firstToCheck ?? 'matched';
+  const options = shown.map(value => ({
     value,
-    label: `${t(`peopleAdmin.upload.tabs.${value}`)} ${batch[value]}`,
+    label: `${t(`payslips.preview.tabs.${value}`)} ${counts[value]}`,
   }));
   return (
     <>
@@ -175,7 +220,7 @@ export function UploadPreview({batch}: Props): ReactNode {
       {tab === 'missing' ? (
         <Missing batch={batch} />
       ) : (
-        <Parts key={tab} batch={batch} matched={tab === 'matched'} />
+        <Parts key={tab} batch={batch} group={tab} />
       )}
     </>
   );

@@ -26,11 +26,11 @@ export const peopleAdmin = {
     },
     AdminPayslips: {
       title: 'Payslip publishing',
-      help: 'Choose the month, then upload what your payroll program gives you: one PDF for everyone, a PDF per person, or a ZIP of them.\n\nPages are matched to people by staff number. Nobody sees anything until you have checked the matches and published.\n\nAfter publishing, only the owner can open a payslip. You see who has opened theirs.',
+      help: 'Choose the month, then upload what your payroll program gives you: one PDF for everyone, a PDF per person, or a ZIP of them.\n\nPages are matched to people by staff number or national id. Nobody sees anything until you have checked the matches and published.\n\nAfter publishing, only the owner can open a payslip. You see who has opened and acknowledged theirs.',
     },
     AdminPayslipUpload: {
       title: 'Check and publish',
-      help: 'Matched pages go to the person shown. Unmatched pages go to nobody, unless you look at them and choose the person. Missing people have no page in this upload.\n\nPublishing delivers every matched payslip at once, or none if something fails.\n\nAn upload that is not published is deleted after 14 days.',
+      help: 'Matched pages go to the person shown. Suggested pages match only by name, and wait for you to confirm them. Unmatched pages go to nobody, unless you look at them and choose the person. Missing people have no page in this upload.\n\nPeople who have left or have not joined cannot open theirs, so print those first.\n\nPublishing delivers every matched payslip at once, or none if something fails.\n\nAn upload that is not published is deleted after 14 days.',
     },
     AdminPayslipPart: {
       title: 'Unpublished pages',
@@ -38,7 +38,7 @@ export const peopleAdmin = {
     },
     AdminPayslipMonth: {
       title: 'Payslips of a month',
-      help: 'Shows who has a payslip for this month and when they first opened it. You cannot open it yourself.\n\nUse a person’s menu to upload a missing payslip, replace a wrong one or withdraw it.',
+      help: 'Shows who has a payslip for this month and who has opened it, acknowledged it or objected. You cannot open it yourself.\n\nReminders go to those who have not acknowledged, at most once a day. The menu saves the month’s receipts as PDF or XLSX.\n\nUse a person’s menu to upload a missing payslip, replace a wrong one or withdraw it.',
     },
   },
   setUp: {
@@ -160,20 +160,8 @@ export const peopleAdmin = {
     empty: 'No payslips have been published yet.',
     unpublished: 'Not published',
     checkIt: 'Check the upload and publish it',
-    opened: '{{opened}} of {{published}} opened',
   },
   month: {
-    tabs: {
-      all: 'All',
-      unopened: 'Unopened',
-      opened: 'Opened',
-      missing: 'Missing',
-    },
-    states: {
-      opened: 'Opened {{when}}',
-      unopened: 'Not opened yet',
-      missing: 'No payslip',
-    },
     nobody: 'Nobody is in this group',
     upload: 'Upload a payslip',
     uploadText:
@@ -181,31 +169,30 @@ export const peopleAdmin = {
     publishAnyway: 'Publish anyway',
     replace: 'Replace',
     replaceText:
-      '{{file}} replaces the {{month}} payslip of {{name}}, who is notified. The earlier one is deleted.',
+      '{{file}} replaces the {{month}} payslip of {{name}}, who is asked to acknowledge it. The earlier file is deleted, and its receipt is kept.',
     withdraw: 'Withdraw',
     withdrawText:
       'The {{month}} payslip of {{name}} is deleted. This cannot be undone.',
     withdrawAll: 'Withdraw the whole month',
     withdrawAllText:
-      'Every payslip for {{month}} is deleted, with the record of who opened theirs. This cannot be undone.',
+      'Every payslip for {{month}} is deleted. The receipts of those that were opened are kept. This cannot be undone.',
   },
   upload: {
     reading: 'Reading the pages: {{percent}}%',
     readingHint:
       'You can leave this page. The upload will wait for you under its month.',
     failed: 'The upload could not be read',
-    tabs: {matched: 'Matched', unmatched: 'Unmatched', missing: 'Missing'},
     empty: {
       matched: 'No page was matched',
       unmatched: 'Every page has an owner',
       missing: 'Everyone gets a payslip',
     },
     checkNumbers:
-      'Check that people’s staff numbers are the ones on the payslips.',
+      'Check that people’s staff numbers or national ids are the ones on the payslips.',
     pages_one: '{{file}}, page {{from}}',
     pages_other: '{{file}}, pages {{from}}–{{to}}',
     numbers: 'Staff no {{numbers}}',
-    noStaffNo: 'Has no staff number, so nothing can match',
+    noStaffNo: 'Has no staff number',
     by: {file_name: 'By file name', hand: 'Chosen by hand'},
     look: 'Look',
     assign: 'Choose the person',
@@ -214,7 +201,7 @@ export const peopleAdmin = {
     whose: 'Whose payslip is this?',
     mergeTitle: 'Add these pages to their payslip?',
     merge: 'Add the pages',
-    findPerson: 'Name or staff number',
+    findPerson: 'Name, staff number or national id',
     misdated_one:
       '{{count}} payslip says {{printed}}, but would be published for {{month}}. If the month is wrong, discard this upload and start again.',
     misdated_other:

@@ -11,8 +11,6 @@ export const personPage = {
   ledger: 'Open the ledger',
   overtime: 'Overtime',
   payslips: 'Payslips',
-  opened: 'Opened {{when}}',
-  unopened: 'Not opened yet',
   inventory: 'Inventory',
   none: 'Nothing is recorded.',
   more: 'Show more',

@@ -28,11 +28,11 @@ export const peopleAdmin: typeof english = {
     },
     AdminPayslips: {
       title: 'Bordro dağıtımı',
-      help: 'Dönemi seçin ve bordro programınızın çıktısını yükleyin: herkesi içeren tek PDF, kişi başına birer PDF ya da bunların ZIP dosyası.\n\nSayfalar sicil numarasıyla eşleştirilir. Siz kontrol edip yayımlayana kadar kimse bir şey görmez.\n\nYayımlanan bordroyu yalnızca sahibi açabilir. Siz kimlerin açtığını görürsünüz.',
+      help: 'Dönemi seçin ve bordro programınızın çıktısını yükleyin: herkesi içeren tek PDF, kişi başına birer PDF ya da bunların ZIP dosyası.\n\nSayfalar sicil ya da T.C. kimlik numarasıyla eşleştirilir. Siz kontrol edip yayımlayana kadar kimse bir şey görmez.\n\nYayımlanan bordroyu yalnızca sahibi açabilir. Siz kimlerin açtığını ve teslim aldığını görürsünüz.',
     },
     AdminPayslipUpload: {
       title: 'Kontrol ve yayım',
-      help: 'Eşleşen sayfalar adı yazan kişiye gider. Eşleşmeyenler, siz inceleyip kişiyi seçmedikçe kimseye gitmez. Eksikler, bu yüklemede sayfası olmayan çalışanlardır.\n\nEşleşen bordroların tamamı aynı anda yayımlanır; bir sorun çıkarsa hiçbiri yayımlanmaz.\n\nYayımlanmayan yükleme 14 gün sonra silinir.',
+      help: 'Eşleşen sayfalar adı yazan kişiye gider. Önerilenlerde yalnızca ad eşleşir; onayınızı bekler. Eşleşmeyenler, siz inceleyip kişiyi seçmedikçe kimseye gitmez. Eksikler, bu yüklemede sayfası olmayan çalışanlardır.\n\nİşten ayrılanlar ve henüz katılmayanlar bordrolarını açamaz; onlarınkini önce yazdırın.\n\nEşleşen bordroların tamamı aynı anda yayımlanır; bir sorun çıkarsa hiçbiri yayımlanmaz.\n\nYayımlanmayan yükleme 14 gün sonra silinir.',
     },
     AdminPayslipPart: {
       title: 'Yayımlanmamış sayfalar',
@@ -40,7 +40,7 @@ export const peopleAdmin: typeof english = {
     },
     AdminPayslipMonth: {
       title: 'Dönem bordroları',
-      help: 'Bu dönemde kimin bordrosu olduğunu ve ilk ne zaman açtığını gösterir. Bordroyu siz açamazsınız.\n\nEksik bordroyu yüklemek, hatalı olanı değiştirmek ya da geri çekmek için kişinin menüsünü kullanın.',
+      help: 'Bu dönemde kimin bordrosu olduğunu; kimin açtığını, teslim aldığını ya da itiraz ettiğini gösterir. Bordroyu siz açamazsınız.\n\nHatırlatma, teslim onayı vermeyenlere günde en çok bir kez gider. Dönemin teslim kayıtlarını menüden PDF ya da XLSX olarak kaydedebilirsiniz.\n\nEksik bordroyu yüklemek, hatalı olanı değiştirmek ya da geri çekmek için kişinin menüsünü kullanın.',
     },
   },
   setUp: {
@@ -156,15 +156,8 @@ export const peopleAdmin: typeof english = {
     empty: 'Henüz bordro yayımlanmadı.',
     unpublished: 'Yayımlanmadı',
     checkIt: 'Yüklemeyi kontrol edip yayımlayın',
-    opened: '{{published}} bordrodan {{opened}} tanesi açıldı',
   },
   month: {
-    tabs: {all: 'Tümü', unopened: 'Açmayan', opened: 'Açan', missing: 'Eksik'},
-    states: {
-      opened: 'Açtı: {{when}}',
-      unopened: 'Henüz açmadı',
-      missing: 'Bordrosu yok',
-    },
     nobody: 'Bu grupta kimse yok',
     upload: 'Bordro yükle',
     uploadText:
@@ -172,31 +165,30 @@ export const peopleAdmin: typeof english = {
     publishAnyway: 'Yine de yayımla',
     replace: 'Değiştir',
     replaceText:
-      '{{file}}, {{name}} için {{month}} bordrosunun yerine geçer ve kendisine bildirilir. Önceki bordro silinir.',
+      '{{file}}, {{name}} için {{month}} bordrosunun yerine geçer ve kendisinden yeniden teslim onayı istenir. Önceki dosya silinir, teslim kaydı saklanır.',
     withdraw: 'Geri çek',
     withdrawText:
       '{{name}} için {{month}} bordrosu silinir. Bu işlem geri alınamaz.',
     withdrawAll: 'Tüm dönemi geri çek',
     withdrawAllText:
-      '{{month}} bordrolarının tamamı, açılma kayıtlarıyla birlikte silinir. Bu işlem geri alınamaz.',
+      '{{month}} bordrolarının tamamı silinir. Açılmış olanların teslim kayıtları saklanır. Bu işlem geri alınamaz.',
   },
   upload: {
     reading: 'Sayfalar okunuyor: %{{percent}}',
     readingHint:
       'Bu sayfadan ayrılabilirsiniz. Yükleme, ilgili dönemin altında sizi bekler.',
     failed: 'Yükleme okunamadı',
-    tabs: {matched: 'Eşleşen', unmatched: 'Eşleşmeyen', missing: 'Eksik'},
     empty: {
       matched: 'Hiçbir sayfa eşleşmedi',
       unmatched: 'Her sayfanın sahibi belli',
       missing: 'Herkesin bordrosu var',
     },
     checkNumbers:
-      'Personel kayıtlarındaki sicil numaralarının bordrodakilerle aynı olduğunu kontrol edin.',
+      'Personel kayıtlarındaki sicil ya da T.C. kimlik numaralarının bordrodakilerle aynı olduğunu kontrol edin.',
     pages_one: '{{file}}, sayfa {{from}}',
     pages_other: '{{file}}, sayfa {{from}}–{{to}}',
     numbers: 'Sicil no {{numbers}}',
-    noStaffNo: 'Sicil numarası olmadığı için eşleşemez',
+    noStaffNo: 'Sicil numarası yok',
     by: {file_name: 'Dosya adından', hand: 'Elle seçildi'},
     look: 'İncele',
     assign: 'Kişiyi seç',
@@ -205,7 +197,7 @@ export const peopleAdmin: typeof english = {
     whose: 'Bu bordro kimin?',
     mergeTitle: 'Bu sayfalar bordrosuna eklensin mi?',
     merge: 'Sayfaları ekle',
-    findPerson: 'Ad ya da sicil no',
+    findPerson: 'Ad, sicil no ya da T.C. kimlik no',
     misdated_one:
       '{{count}} bordroda başka bir dönem yazıyor ({{printed}}); oysa {{month}} için yayımlanacak. Ay yanlışsa bu yüklemeyi silip yeniden başlayın.',
     misdated_other:

@@ -13,8 +13,6 @@ export const personPage: typeof english = {
   ledger: 'Hareketleri gör',
   overtime: 'Fazla mesai',
   payslips: 'Bordrolar',
-  opened: 'Açıldı: {{when}}',
-  unopened: 'Henüz açılmadı',
   inventory: 'Zimmetler',
   none: 'Kayıt yok.',
   more: 'Daha fazla göster',

@@ -22,6 +22,20 @@ export default function PayslipList(): ReactNode {
   const read = useReadPages(payslipApi.list, {});
   const [confirming, setConfirming] = useState(false);
   const isAdministrator = useMembership().roles.includes('admin');
+  const markOf = ({
+    seal_code,
+    opened_at,
+    acknowledged_at,
+    corrected,
+  }: Payslip): ReactNode => {
+    if (seal_code) {
+      return <StatusChip tone="warning" label={t('payslips.sealed.mark')} />;
+    }
+    const mark = opened_at ? 'toAcknowledge' : corrected ? 'corrected' : 'new';
+    return acknowledged_at ? undefined : (
+      <StatusChip tone="info" label={t(`payslips.${mark}`)} />
+    );
+  };
   if (read.items.length === 0 && read.error?.kind === 'offline') {
     return (
       <Screen>
@@ -58,21 +72,15 @@ export default function PayslipList(): ReactNode {
           title: t('payslips.empty'),
           hint: t('payslips.emptyHint'),
         }}
-        renderItem={({id, period, published_at, opened_at, seal_code}) => (
+        renderItem={payslip => (
           <Row
-            icon={opened_at ? 'file-document-outline' : 'file-document'}
-            title={format.month(period)}
+            icon={payslip.opened_at ? 'file-document-outline' : 'file-document'}
+            title={format.month(payslip.period)}
             description={t('payslips.publishedOn', {
-              date: format.date(format.dateOf(published_at)),
+              date: format.date(format.dateOf(payslip.published_at)),
             })}
-            right={
-              seal_code ? (
-                <StatusChip tone="warning" label={t('payslips.sealed.mark')} />
-              ) : opened_at ? undefined : (
-                <StatusChip tone="info" label={t('payslips.new')} />
-              )
-            }
-            onPress={() => go.to('PayslipViewer', {id})}
+            right={markOf(payslip)}
+            onPress={() => go.to('PayslipViewer', {id: payslip.id})}
           />
         )}
       />

@@ -3,6 +3,7 @@ import {payslipApi} from '../../../contract/payslips.ts';
 import {FileViewer} from '../../components/files/file-viewer';
 import {useDownloadedFile} from '../../components/files/use-downloaded-file';
 import {useHasLeftApp} from '../../components/files/use-has-left-app';
+import {ReceiptBar} from '../../components/payslips/receipt-bar';
 import {SealedPayslip} from '../../components/payslips/sealed-payslip';
 import {
   useHiddenFromPictures,
@@ -34,6 +35,11 @@ export default function PayslipViewer({id}: {id: string}): ReactNode {
   return (
     <FileViewer
       title={data && format.month(data.period)}
+      footer={
+        data && !withdrawn && (opened ?? download.file) ? (
+          <ReceiptBar payslip={data} />
+        ) : undefined
+      }
       opened={withdrawn ? undefined : opened}
       download={withdrawn ? {error, refresh} : download}
     />

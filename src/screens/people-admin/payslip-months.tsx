@@ -15,7 +15,8 @@ import {useRead} from '../../store/api';
 function MonthCards({
   period,
   published,
-  opened,
+  acknowledged,
+  objected,
   batch_id,
 }: PayslipMonth): ReactNode {
   const {t} = useTranslation();
@@ -39,10 +40,23 @@ function MonthCards({
       {published > 0 && (
         <Card
           title={title}
-          onPress={() => go.to('AdminPayslipMonth', {period})}>
+          right={
+            objected > 0 && (
+              <StatusChip
+                tone="danger"
+                label={t('payslips.month.objections', {count: objected})}
+              />
+            )
+          }
+          onPress={() =>
+            go.to('AdminPayslipMonth', {
+              period,
+              show: objected > 0 ? 'objections' : undefined,
+            })
+          }>
           <Meter
-            label={t('peopleAdmin.months.opened', {opened, published})}
-            fraction={opened / published}
+            label={t('payslips.month.acknowledged', {acknowledged, published})}
+            fraction={acknowledged / published}
           />
         </Card>
       )}

@@ -34,7 +34,7 @@ function useMisdatedText(batch: PayslipBatch | undefined): string | undefined {
 }
 
 function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
-  const {id, revision, period, matched} = batch;
+  const {id, revision, period, matched, unreachable} = batch;
   const {t} = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -43,18 +43,26 @@ function PublishButton({batch}: {batch: PayslipBatch}): ReactNode {
   const [send, {busy}] = useWrite(payslipBatchApi.publish);
   const misdated = useMisdatedText(batch);
   const [publish] = useAction(async () => {
+    const totals = {...batch, matched: matched - unreachable};
     const consequences = (
       ['matched', 'replacing', 'unmatched', 'missing'] as const
     )
-      .filter(total => batch[total] > 0)
+      .filter(total => totals[total] > 0)
       .map(total =>
-        t(`peopleAdmin.upload.outcome.${total}`, {count: batch[total]}),
+        t(`peopleAdmin.upload.outcome.${total}`, {count: totals[total]}),
       );
     const isSure = await confirm({
       title: t('peopleAdmin.upload.publishTitle', {
         month: format.month(period),
       }),
-      message: [misdated, ...consequences].filter(Boolean).join('\n'),
+      message: [
+        misdated,
+        ...consequences,
+        unreachable > 0 &&
+          t('payslips.preview.unreachableOutcome', {count: unreachable}),
+      ]
+        .filter(Boolean)
+        .join('\n'),
       confirmLabel: t('peopleAdmin.upload.publishNow'),
     });
     if (isSure) {

@@ -24,7 +24,7 @@ function withoutPeriod(name: string, period: string): string {
   );
 }
 
-/** The one person whose staff number is in a file's name, if the name can mean nothing else. */
+/** The one person whose staff number or national id is in a file's name, if the name can mean nothing else. */
 export function personInFileName(
   fileName: string,
   period: string,
@@ -38,7 +38,10 @@ export function personInFileName(
     whole.length > 0
       ? whole
       : numbers.length === 1
-        ? numbers.flatMap(roster.withNumber)
+        ? numbers.flatMap(number => [
+            ...roster.withNumber(number),
+            ...roster.withNationalId(number),
+          ])
         : [];
   if (!person || others.length > 0) {
     return undefined;

@@ -6,9 +6,17 @@ import {wordsOf} from '../../../platform/words.ts';
 import type {Evidence} from './page-evidence.ts';
 import {showsName} from './printed-name.ts';
 import {type Person, type Roster} from './roster.ts';
-import {hasOtherName, showsSeveralPeople} from './several-people.ts';
+import {
+  differInNationalId,
+  hasOtherName,
+  hasOtherNationalId,
+  showsSeveralPeople,
+} from './several-people.ts';
 
-export interface Match extends Omit<BatchPart, 'id' | 'file_name'> {
+export interface Match extends Omit<
+  BatchPart,
+  'id' | 'file_name' | 'obstacle'
+> {
   /** The page could be the next page of the payslip before it, but does not say so. */
   mayContinue?: boolean;
 }
@@ -21,7 +29,7 @@ const pagesToTellLetterhead = 3;
 const payslipHeadingWord =
   /^(?:ucret|maas|hesap|bordro(?:su)?|pusula(?:si)?|kazanclar|kesintiler|odemeler|yasal|ozel|ek|diger|ve|sayfa|payslip|pay|slip|earnings|deductions|and|page|\d+)$/;
 
-type Verdict = {owner: Person} | {problem: PartProblem};
+type Verdict = {owner: Person; by?: 'national_id'} | {problem: PartProblem};
 
 /** Whether the page's names disagree with its supposed owner, as when a number was reused. */
 function contradicts(
@@ -38,6 +46,7 @@ function contradicts(
     : shown[0] && shown.at(-1);
   return (
     hasOtherName(page, owner) ||
+    hasOtherNationalId(page, owner) ||
     (!isNamed &&
       (byFileName !== owner ||
         page.named.some(person => person !== owner) ||
@@ -50,6 +59,31 @@ function listsPeople({named}: Evidence): boolean {
   return new Set(named.map(person => person.display_name)).size > 2;
 }
 
+/** For a page whose staff number, if it has one, does not settle whose it is. */
+function judgeByNationalId(
+  page: Evidence,
+  roster: Roster,
+  byFileName?: Person,
+): Verdict | undefined {
+  const [owner, ...others] = page.nationalIds.flatMap(({holders}) => holders);
+  if (!owner) {
+    return undefined;
+  }
+  const numbersAgree = page.numbers
+    .map(roster.withNumber)
+    .every(
+      people =>
+        people.includes(owner) || (people.length === 0 && !owner.staff_no),
+    );
+  return others.length === 0 &&
+    numbersAgree &&
+    !page.isCompanyList &&
+    !page.isSummary &&
+    !contradicts(page, owner, byFileName)
+    ? {owner, by: 'national_id'}
+    : {problem: 'unclear'};
+}
+
 function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
   if (
     showsSeveralPeople(page) ||
@@ -57,7 +91,7 @@ function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
   ) {
     return {problem: 'several_people'};
   }
-  if (page.numbers.length === 0) {
+  if (page.numbers.length === 0 && page.nationalIds.length === 0) {
     return {problem: page.hasText ? 'no_number' : 'scanned'};
   }
   const holders = page.numbers.map(roster.withNumber);
@@ -67,13 +101,37 @@ function judge(page: Evidence, roster: Roster, byFileName?: Person): Verdict {
     return {problem: 'several_people'};
   }
   if (!owner) {
-    return {problem: holders.flat().length > 0 ? 'unclear' : 'unknown_number'};
+    return (
+      judgeByNationalId(page, roster, byFileName) ?? {
+        problem: holders.flat().length > 0 ? 'unclear' : 'unknown_number',
+      }
+    );
   }
   return page.isCompanyList ||
     contradicts(page, owner, byFileName) ||
     holders.some(people => !people.includes(owner))
     ? {problem: 'unclear'}
     : {owner};
+}
+
+/** The one colleague whom a page without a staff number names, if nothing on it says otherwise. */
+function suggestionFor(
+  page: Evidence,
+  byFileName?: Person,
+): Person | undefined {
+  if (
+    page.numbers.length > 0 ||
+    page.isCompanyList ||
+    page.isSummary ||
+    showsSeveralPeople(page) ||
+    listsPeople(page)
+  ) {
+    return undefined;
+  }
+  const fitting = page.named.filter(
+    person => !contradicts(page, person, byFileName),
+  );
+  return fitting.length === 1 ? fitting[0] : undefined;
 }
 
 function couldBelongTo(page: Evidence, owner: Person): boolean {
@@ -143,6 +201,24 @@ function withoutLetterhead(pages: Evidence[], roster: Roster): Evidence[] {
   }));
 }
 
+/** A sole trader's national id stands on every page, beside those of several employees. */
+function withoutEmployersId(pages: Evidence[]): Evidence[] {
+  const printed = pages
+    .map(page => page.nationalIds.map(({id}) => id))
+    .filter(ids => ids.length > 0);
+  const employers =
+    new Set(printed.flat()).size > pagesToTellLetterhead
+      ? (printed[0] ?? []).filter(id => printed.every(ids => ids.includes(id)))
+      : [];
+  // On a single page, or on copies of one, every id would seem to be the employer's.
+  return employers.length === 1
+    ? pages.map(page => ({
+        ...page,
+        nationalIds: page.nationalIds.filter(({id}) => id !== employers[0]),
+      }))
+    : pages;
+}
+
 function matchOf(
   verdict: Verdict,
   first_page: number,
@@ -151,13 +227,14 @@ function matchOf(
   const place = {
     first_page,
     page_count: 1,
+    suggested_id: null,
     numbers: numbers.slice(0, 5).map(number => number.slice(0, 40)),
   };
   return 'owner' in verdict
     ? {
         ...place,
         membership_id: verdict.owner.id,
-        matched_by: 'page',
+        matched_by: verdict.by ?? 'page',
         problem: null,
       }
     : {
@@ -183,7 +260,11 @@ function matchWholeFile(
           !showsSeveralPeople(page) &&
           !page.isCompanyList;
   };
-  if (pages.length > longestPayslip || !pages.every(agrees)) {
+  if (
+    pages.length > longestPayslip ||
+    differInNationalId(pages) ||
+    !pages.every(agrees)
+  ) {
     return undefined;
   }
   const numbers = [...new Set(pages.flatMap(page => page.numbers))];
@@ -205,24 +286,40 @@ export function matchPages(
     return [whole];
   }
   const matches: Match[] = [];
-  let owner: Person | undefined;
-  for (const [index, page] of withoutLetterhead(pages, roster).entries()) {
+  // Whose pages came last, whether matched or only suggested, and the first of them.
+  let run: {owner: Person; first: Evidence} | undefined;
+  for (const [index, page] of withoutEmployersId(
+    withoutLetterhead(pages, roster),
+  ).entries()) {
     const verdict = judge(page, roster, byFileName);
     const last = matches.at(-1);
-    const mayContinue = owner !== undefined && couldBelongTo(page, owner);
+    const mayContinue =
+      run !== undefined &&
+      couldBelongTo(page, run.owner) &&
+      !differInNationalId([run.first, page]);
     const carriesOn =
-      last?.membership_id &&
+      last &&
       ('owner' in verdict
-        ? verdict.owner === owner
-        : mayContinue &&
+        ? last.membership_id === verdict.owner.id &&
+          !differInNationalId([run?.first ?? page, page])
+        : (last.membership_id ?? last.suggested_id) &&
+          mayContinue &&
           saysItContinues(page, pages[index - 1] ?? page, last.page_count));
     if (carriesOn) {
       last.page_count += 1;
-    } else {
-      matches.push({...matchOf(verdict, index + 1, page.numbers), mayContinue});
-      owner =
-        'owner' in verdict ? verdict.owner : mayContinue ? owner : undefined;
+      continue;
     }
+    const suggested =
+      'owner' in verdict || mayContinue
+        ? undefined
+        : suggestionFor(page, byFileName);
+    matches.push({
+      ...matchOf(verdict, index + 1, page.numbers),
+      suggested_id: suggested?.id ?? null,
+      mayContinue,
+    });
+    const owner = 'owner' in verdict ? verdict.owner : suggested;
+    run = owner ? {owner, first: page} : mayContinue ? run : undefined;
   }
   return matches;
 }

@@ -52,7 +52,7 @@ function nameAtStart(text: string, fewestWords: number): string | undefined {
 }
 
 /** Whether the words before a label, or the heading above it, name another party. */
-function belongsToOtherParty(
+export function belongsToOtherParty(
   {page, row, line, place}: Label,
   before: string,
 ): boolean {

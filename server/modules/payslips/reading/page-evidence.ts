@@ -1,6 +1,7 @@
 import {wordsOf} from '../../../platform/words.ts';
 import {namesSignatory} from './form-words.ts';
 import {nameFields, type NameField} from './name-labels.ts';
+import {nationalIdsOn} from './national-ids.ts';
 import {lineText, type PageText} from './page-text.ts';
 import {nameLines} from './printed-name.ts';
 import {printedPeriod} from './printed-period.ts';
@@ -12,6 +13,8 @@ export interface Evidence {
   hasText: boolean;
   /** Labelled as a staff number, or written on a line with its owner's name. */
   numbers: string[];
+  /** Each with the colleagues whose records hold it. */
+  nationalIds: {id: string; holders: Person[]}[];
   staffFields: StaffField[];
   nameFields: NameField[];
   /** The same "Net" label stands on it with different sums. */
@@ -29,6 +32,8 @@ export interface Evidence {
   nameLines: string;
   /** It has a place for a staff number, or sums up the whole payroll. */
   standsAlone: boolean;
+  /** It sums up the whole payroll. */
+  isSummary: boolean;
   /** It is headed as a list or a total of the whole company. */
   isCompanyList: boolean;
 }
@@ -96,9 +101,14 @@ export function evidenceOn(page: PageText, roster: Roster): Evidence {
   const position = pagePosition.exec(text);
   const words = [...new Set(wordsOf(text))].join(' ');
   const isCompanyList = companyList.test(text);
+  const isSummary = summary.test(text);
   return {
     hasText: words !== '',
     numbers: [...new Set(numbers)],
+    nationalIds: nationalIdsOn(page).map(id => ({
+      id,
+      holders: roster.withNationalId(id),
+    })),
     staffFields: fields,
     nameFields: nameFields(page, roster),
     hasSeveralNetPays: hasSeveralNetPays(text),
@@ -110,7 +120,8 @@ export function evidenceOn(page: PageText, roster: Roster): Evidence {
     period: printedPeriod(text),
     continuedHeading: continued.exec(text)?.[1],
     nameLines: nameLines(lines),
-    standsAlone: hasStaffLabel(page) || isCompanyList || summary.test(text),
+    standsAlone: hasStaffLabel(page) || isCompanyList || isSummary,
+    isSummary,
     isCompanyList,
   };
 }

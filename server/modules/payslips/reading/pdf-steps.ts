@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {
@@ -16,12 +16,13 @@ import {type Roster} from './roster.ts';
 export interface WrittenPdf {
   path: string;
   size_bytes: number;
+  sha256: string;
 }
 
 export function write(folder: string, bytes: Uint8Array): WrittenPdf {
   const file = path.join(folder, randomUUID());
   writeFileSync(file, bytes);
-  return {path: file, size_bytes: bytes.length};
+  return {path: file, size_bytes: bytes.length, sha256: hash('sha256', bytes)};
 }
 
 export function refusalOf(fileName: string, problem: PartProblem): Refusal {

@@ -6,10 +6,12 @@ export interface Person {
   id: string;
   display_name: string;
   staff_no: string | null;
+  national_id: string | null;
 }
 
 export interface Roster {
   withNumber(staffNo: string): Person[];
+  withNationalId(nationalId: string): Person[];
   /** Everyone whose full name stands in these words, surname first or last. */
   namedIn(words: string[]): Person[];
 }
@@ -27,8 +29,10 @@ export function rosterOf(people: Person[]): Roster {
   const nameWords = new Set(
     people.flatMap(person => wordsOf(person.display_name)),
   );
+  const byNationalId = indexBy(people, person => person.national_id);
   return {
     withNumber: staffNumberFinder(people),
+    withNationalId: nationalId => byNationalId.get(nationalId) ?? [],
     namedIn: words =>
       words.flatMap((word, start) =>
         nameWords.has(word)

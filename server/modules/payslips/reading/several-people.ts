@@ -11,6 +11,7 @@ import type {Person} from './roster.ts';
 export function showsSeveralPeople({
   staffFields,
   nameFields,
+  nationalIds,
   hasSeveralNetPays,
 }: Evidence): boolean {
   const differInNumber = [
@@ -28,7 +29,7 @@ export function showsSeveralPeople({
   ].some(([first, ...rest]) =>
     rest.some(({name}) => !isSameName(name, first?.name ?? '')),
   );
-  return differInNumber || differInName;
+  return differInNumber || differInName || nationalIds.length > 1;
 }
 
 /** Whether the name that a page gives as the employee's is someone else's. */
@@ -42,5 +43,21 @@ export function hasOtherName(
     printed !== '' &&
     !showsName(printed, display_name) &&
     !isSameName(printed, display_name)
+  );
+}
+
+/** An id that nobody's record holds may be that of an owner whose record has none. */
+export function hasOtherNationalId(
+  {nationalIds}: Evidence,
+  {national_id}: Person,
+): boolean {
+  return nationalIds.some(({id, holders}) =>
+    national_id ? id !== national_id : holders.length > 0,
+  );
+}
+
+export function differInNationalId(pages: Evidence[]): boolean {
+  return (
+    new Set(pages.flatMap(page => page.nationalIds.map(({id}) => id))).size > 1
   );
 }

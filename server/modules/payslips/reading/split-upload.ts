@@ -1,5 +1,6 @@
 import {payslipLimits} from '../../../../contract/payslips.ts';
 import {brokenRule, Refusal, tooLarge} from '../../../platform/http/refusal.ts';
+import {indexBy} from '../../../platform/index-by.ts';
 import type {ReportProgress} from '../../../platform/workers/messages.ts';
 import {personInFileName} from './file-names.ts';
 import {matchPages, type Match} from './matching.ts';
@@ -96,6 +97,7 @@ function unreadPart(file_name: string, error: unknown): ReadPart {
     problem: problemBehind(error),
     membership_id: null,
     matched_by: null,
+    suggested_id: null,
   };
 }
 
@@ -147,6 +149,19 @@ function markRepeats(parts: ReadPart[]): ReadPart[] {
   });
 }
 
+/** A name on two payslips may be a namesake's, so neither is suggested. */
+function withoutDoubtfulSuggestions(parts: ReadPart[]): ReadPart[] {
+  const claims = indexBy(
+    parts,
+    part => part.membership_id ?? part.suggested_id,
+  );
+  return parts.map(part =>
+    claims.get(part.suggested_id ?? '')?.length === 1
+      ? part
+      : {...part, suggested_id: null},
+  );
+}
+
 function refuseIfNothingRead([first, ...rest]: ReadPart[]): void {
   if (!first) {
     throw brokenRule('not_pdf', {
@@ -179,6 +194,6 @@ export function splitUpload(
       );
     }
     refuseIfNothingRead(found.flat());
-    return markRepeats(found.flat());
+    return withoutDoubtfulSuggestions(markRepeats(found.flat()));
   });
 }

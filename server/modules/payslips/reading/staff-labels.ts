@@ -39,7 +39,7 @@ function valueAtStart(text: string): string | undefined {
 }
 
 /** "T.C. No / Sicil No : 123… / 42" becomes a cell for each label and value. */
-function unpaired(line: Cell[]): Cell[] {
+export function unpaired(line: Cell[]): Cell[] {
   return line.flatMap((cell, place) => {
     const [heading = '', ...rest] = cell.text.split(':');
     const labels = heading.split('/');

@@ -3,7 +3,12 @@ import {withoutLeadingZeros} from '../../members/staff-numbers.ts';
 import type {Evidence} from './page-evidence.ts';
 import {showsName} from './printed-name.ts';
 import type {Person, Roster} from './roster.ts';
-import {hasOtherName, showsSeveralPeople} from './several-people.ts';
+import {
+  differInNationalId,
+  hasOtherName,
+  hasOtherNationalId,
+  showsSeveralPeople,
+} from './several-people.ts';
 
 /** A colleague whose staff number is on the page, or whose name is at its name label. */
 function colleagueOn(
@@ -55,6 +60,7 @@ export function objectionTo(
   }
   if (
     pagesDifferInNumber(pages) ||
+    differInNationalId(pages) ||
     pages.some(page => showsSeveralPeople(page) || page.isCompanyList)
   ) {
     return {
@@ -63,11 +69,16 @@ export function objectionTo(
     };
   }
   if (
-    pages.some(page => hasOtherName(page, owner) || hasOtherNumber(page, owner))
+    pages.some(
+      page =>
+        hasOtherName(page, owner) ||
+        hasOtherNumber(page, owner) ||
+        hasOtherNationalId(page, owner),
+    )
   ) {
     return {
-      en: `has a name or staff number that is not that of ${owner.display_name}`,
-      tr: `${owner.display_name} adlı çalışana ait olmayan bir ad ya da sicil numarası taşıyor`,
+      en: `has a name or number that is not that of ${owner.display_name}`,
+      tr: `${owner.display_name} adlı çalışana ait olmayan bir ad ya da numara taşıyor`,
     };
   }
   return undefined;
