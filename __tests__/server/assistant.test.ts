@@ -147,6 +147,14 @@ const notes = [
   ['Bayramdan sonra pazartesi başla', null, 3],
   ['Meet on the second Monday of next month', null, 3],
   ['Deliver on Tuesday 15 January', null, 3],
+  ["15 Ocak'tan 3 gün önce hatırlat", null, 3],
+  ['Cumadan iki iş günü sonra ara', null, 3],
+  ['Check it in a week and a half', null, 3],
+  ['Yarın üç buçukta gel', null, 3],
+  ['Yarın saat 3 buçukta gel', null, 3],
+  ['Yarın saat onda gel', null, 3],
+  ['Come tomorrow, half past 3', null, 3],
+  ['Yarın bir buçuk ton kum al', '2027-01-07 18:00', 3],
 ];
 
 for (const [note, due, priority, title] of notes) {

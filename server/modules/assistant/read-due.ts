@@ -11,7 +11,7 @@ import {
   tellsOfThePast,
   withSurroundings,
 } from './dates/surroundings.ts';
-import {clockTime, timePatterns} from './dates/times.ts';
+import {clockTime, hasTimeInWords, timePatterns} from './dates/times.ts';
 import {turkishDates} from './dates/turkish.ts';
 import {
   blanked,
@@ -99,7 +99,11 @@ export function readDue(note: Note, reader: Reader): Due {
     ),
   );
   const [hour, secondHour] = hours.filter(applies);
-  if (secondHour || (named.length > 0 && !day?.date)) {
+  if (
+    secondHour ||
+    hasTimeInWords(note.folded) ||
+    (named.length > 0 && !day?.date)
+  ) {
     return none;
   }
   const used = [day, hour]

@@ -56,6 +56,10 @@ const number = `(?:\\d+|${turkishNumbers}|${englishNumbers})`;
 const numberBefore = new RegExp(
   `(?<![\\w'])(?:${turkishNumbers}|${englishNumbers}|\\d+ ?-) $`,
 );
+// As in "a week and a half" and "15 Ocak'tan 3 gün önce".
+const offsetAfter = new RegExp(
+  `^ (?:and a half|(?:${number} )+(?:is gunu|gun|hafta|ay) (?:once|evvel|sonra))`,
+);
 const startsWithCounted = new RegExp(
   `^(?:${number}|\\w+days?|pazartesi|sali|carsamba|persembe|cuma|pazar)`,
 );
@@ -71,6 +75,7 @@ export function isPartOfMore(folded: string, found: Found): boolean {
   const after = folded.slice(found.end, found.end + nearby).replace(/ +/g, ' ');
   return (
     dateWordBefore.test(before) ||
+    offsetAfter.test(after) ||
     (!found.parts.until && dateWordAfter.test(after)) ||
     (numberBefore.test(before) &&
       startsWithCounted.test(folded.slice(found.start)))

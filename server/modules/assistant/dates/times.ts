@@ -1,4 +1,6 @@
-import type {Found} from '../note.ts';
+import {words, type Found} from '../note.ts';
+import {englishNumbers} from './english.ts';
+import {turkishNumbers} from './turkish.ts';
 
 export const timePatterns = [
   '(?:saat )?(?<hour>[01]?\\d|2[0-3]):(?<minute>[0-5]\\d)(?: )?(?<half>am|pm)?',
@@ -10,6 +12,21 @@ export const timePatterns = [
   '(?<=at )(?<hour>1[0-2]|[1-9])(?! (?!on |tomorrow|today|tonight)[a-z])',
   'oglen|ogleye|noon',
 ];
+
+const timeInWords = words(
+  [
+    "bucuk'?ta|bucug'?a",
+    'ceyrek (?:gece|kala|var)',
+    `saat (?:${turkishNumbers})'?[dty]?[aeiu]`,
+    '(?:half|quarter) past|quarter to',
+    `${englishNumbers} (?:o'clock|pm|am)`,
+  ].join('|'),
+);
+
+/** A time such as "üç buçukta" is not read, and the usual hour would be wrong for it. */
+export function hasTimeInWords(folded: string): boolean {
+  return folded.search(timeInWords) >= 0;
+}
 
 /** The time as HH:mm, or nothing for the small hours, which could be on either of two dates. */
 export function clockTime(
