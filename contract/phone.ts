@@ -1,14 +1,17 @@
-const extension =
-  /\s*(?:[,;#/x(]|ext\.?|dahili|dah\.?|int\.?)[\s:.(]*(?:ext\.?|dahili|dah\.?)?[\s:.]*(\d{1,6})\)?\s*$/i;
+/** The shortest whole number. A slash before that many digits only follows an area code. */
+const wholeNumber = /^(?:\D*\d){7}/;
+
+/** Whatever word or mark stands before it: "dahili", "D:", "ext." or a slash. */
+const extension = /[,;#/(a-z]\D*(\d{1,6})\)?\s*$/i;
 
 /** What a phone dials. The comma makes it wait before the extension. */
 export function dialString(phone: string): string {
-  const [ending = '', digits] = extension.exec(phone) ?? [];
-  const [first = ''] = phone
-    .slice(0, phone.length - ending.length)
-    .split(/[/,;]/);
+  const [start = phone] = wholeNumber.exec(phone) ?? [];
+  const rest = phone.slice(start.length);
+  const [ending = '', digits] = extension.exec(rest) ?? [];
+  const [end = ''] = rest.slice(0, rest.length - ending.length).split(/[/,;]/);
   return (
-    first.replace('(0)', '').replace(/[^\d+]/g, '') +
+    (start + end).replace('(0)', '').replace(/[^\d+]/g, '') +
     (digits ? `,${digits}` : '')
   );
 }
