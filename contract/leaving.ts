@@ -18,6 +18,7 @@ export const workKinds = [
   'projects',
   'corrective_actions',
   'service_requests',
+  'job_postings',
   'departments',
   'reports',
 ] as const;
@@ -39,6 +40,7 @@ export const leftKindNames: Record<LeftKind, Phrase> = {
   projects: {en: 'Projects', tr: 'Projeler'},
   corrective_actions: {en: 'Corrective actions', tr: 'DÖF’ler'},
   service_requests: {en: 'Service requests', tr: 'Hizmet talepleri'},
+  job_postings: {en: 'Job postings', tr: 'İş ilanları'},
   departments: {en: 'Departments', tr: 'Departmanlar'},
   reports: {en: 'Direct reports', tr: 'Bağlı çalışanlar'},
 };

@@ -11,7 +11,11 @@ import {notificationApi} from '../../contract/notifications.ts';
 import {overtimeApi} from '../../contract/overtime.ts';
 import {projectApi} from '../../contract/projects.ts';
 import {correctiveActionApi} from '../../contract/quality.ts';
-import {inventoryApi, serviceRequestApi} from '../../contract/services.ts';
+import {
+  inventoryApi,
+  jobPostingApi,
+  serviceRequestApi,
+} from '../../contract/services.ts';
 import {substitutionApi} from '../../contract/substitutions.ts';
 import {taskApi} from '../../contract/tasks.ts';
 import {vehicleApi, vehicleRequestApi} from '../../contract/vehicles.ts';
@@ -222,6 +226,13 @@ async function withWork() {
   });
   await quality.call(serviceRequestApi.create, {title: 'Lamp', assignee_id});
   await admin.call(inventoryApi.create, {title: 'Laptop', assignee_id});
+  for (const closes_on of [null, '2027-01-31']) {
+    await admin.call(jobPostingApi.create, {
+      title: 'Welder',
+      assignee_id,
+      closes_on,
+    });
+  }
   await admin.call(departmentApi.create, {name: 'Press', head_id: leaver.id});
   return {
     ...office,

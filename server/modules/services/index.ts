@@ -4,7 +4,11 @@ import {inventory} from './inventory.ts';
 import {jobPostings} from './job-postings.ts';
 import {serviceRequests} from './requests.ts';
 import {rebuildResources} from '../resources/resources.queries.ts';
-import {leaversInventory, leaversServiceRequests} from './leavers.ts';
+import {
+  leaversInventory,
+  leaversPostings,
+  leaversServiceRequests,
+} from './leavers.ts';
 import {gatheringActions} from '../../../contract/services.ts';
 import {read, write} from '../../platform/http/routes.ts';
 import {declineMeeting, joinTraining, leaveTraining} from './attendance.ts';
@@ -31,5 +35,6 @@ export const servicesModule: Module = {
   leaving: {
     inventory: leaversInventory,
     service_requests: leaversServiceRequests,
+    job_postings: leaversPostings,
   },
 };

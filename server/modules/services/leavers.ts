@@ -1,10 +1,12 @@
 import {found} from '../../platform/http/refusal.ts';
+import {todayOf} from '../../platform/today.ts';
 import {
   titled,
   type LeaverWork,
   type LeftBehind,
 } from '../members/leaving-hook.ts';
 import {findRow} from '../resources/resources.queries.ts';
+import {jobPostings} from './job-postings.ts';
 import {serviceRequests} from './requests.ts';
 
 export const leaversInventory: LeftBehind = {
@@ -39,6 +41,36 @@ export const leaversServiceRequests: LeaverWork = {
       const before = found(await findRow(tx, taker.org_id, rules, id));
       const after = {...before, assignee_id: taker.id};
       await serviceRequests.store(tx, {before, after});
+    }
+  },
+};
+
+/** The postings that still send applicants to the leaver. */
+export const leaversPostings: LeaverWork = {
+  find: async (context, leavers) =>
+    titled(
+      await context.db
+        .selectFrom('job_postings as p')
+        .innerJoin(leavers, 'leaver.id', 'p.assignee_id')
+        .select(['p.id', 'leaver.id as leaver_id', 'p.title'])
+        .where('p.org_id', '=', context.caller.org_id)
+        .where('p.status', '=', 'open')
+        .where(eb =>
+          eb('p.closes_on', 'is', null).or(
+            'p.closes_on',
+            '>=',
+            todayOf(context),
+          ),
+        )
+        .orderBy('p.id')
+        .execute(),
+    ),
+  async handOver(tx, ids, {taker}) {
+    for (const id of ids) {
+      const {rules} = jobPostings;
+      const before = found(await findRow(tx, taker.org_id, rules, id));
+      const after = {...before, assignee_id: taker.id};
+      await jobPostings.store(tx, {before, after});
     }
   },
 };
