@@ -24,6 +24,19 @@ const closedStatuses = taskStatuses.filter(
   status => !openStatuses.includes(status),
 );
 
+/** Asks for whole words, because a common word as a prefix costs the index many times more. */
+async function areCommonWords(
+  {db, services}: MemberReading,
+  terms: Term[],
+): Promise<boolean> {
+  const words = terms.map(({text}) => ({text, isPrefix: false}));
+  const texts = textsWith(services.database.engine, words, mostFromIndex);
+  const {rows} = await sql<{
+    count: number;
+  }>`select count(*) as count from (${texts}) s`.execute(db);
+  return rows[0]?.count === mostFromIndex;
+}
+
 async function fromIndex(
   {db, caller, services}: MemberReading,
   terms: Term[],
@@ -91,9 +104,11 @@ export async function matchesOf(
   context: MemberReading,
   terms: Term[],
 ): Promise<Match[]> {
-  const {seen, isWhole} = await fromIndex(context, terms);
-  if (isWhole) {
-    return bestOfEach(seen);
+  if (!(await areCommonWords(context, terms))) {
+    const {seen, isWhole} = await fromIndex(context, terms);
+    if (isWhole) {
+      return bestOfEach(seen);
+    }
   }
   const open = bestOfEach(await amongOwn(context, terms, openStatuses));
   return open.length > mostHits.task
