@@ -56,6 +56,8 @@ export function taskMatcher(
     (!project_id || task.project_id === project_id) &&
     (!parent_id || task.parent_id === parent_id) &&
     (!assignee || task.assignee_ids.includes(assignee)) &&
+    (!filters.responsible_id ||
+      responsibleFor(task).includes(filters.responsible_id)) &&
     (!scope || responsibleFor(task).some(inScope)) &&
     (!(filters.department_id ?? filters.site) ||
       responsibleFor(task).some(person => viewer.worksIn(person, filters))) &&

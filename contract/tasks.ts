@@ -168,6 +168,8 @@ const taskFilters = z
   .object({
     scope: z.enum(taskScopes),
     assignee_id: z.union([z.literal('me'), id]),
+    /** As `assignee_id`, and also what the person made and assigned to nobody. */
+    responsible_id: id,
     project_id: id,
     parent_id: id,
     status: commaList(z.enum(taskStatuses)),

@@ -122,6 +122,7 @@ const sometimes = <Value>(value: fc.Arbitrary<Value>) =>
 const someFilters = fc.record({
   scope: sometimes(fc.constantFrom(...taskScopes)),
   assignee_id: sometimes(fc.constantFrom('me', ...ids)),
+  responsible_id: sometimes(fc.constantFrom(...ids)),
   project_id: sometimes(fc.constant(project.id)),
   parent_id: sometimes(fc.constant(parent.id)),
   status: sometimes(fc.shuffledSubarray([...taskStatuses])),
@@ -154,7 +155,7 @@ test('the phone’s filter picks what the server lists, in the same order', asyn
         filled += Number(expected.length > 0);
       },
     ),
-    {seed: 7, numRuns: 450},
+    {seed: 7, numRuns: 550},
   );
   assert.ok(filled > 100, `only ${filled} lists had tasks`);
 });

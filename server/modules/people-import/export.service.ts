@@ -1,5 +1,5 @@
 import {
-  pathToTop,
+  passesWorkplace,
   type WorkplaceFilter,
 } from '../../../contract/departments.ts';
 import {type Language, type Phrase} from '../../../contract/language.ts';
@@ -70,19 +70,13 @@ function peopleSheet(
 
 export async function exportPeople(
   context: MemberReading,
-  {format, department_id, site}: WorkplaceFilter & {format: 'xlsx' | 'csv'},
+  {format, ...workplace}: WorkplaceFilter & {format: 'xlsx' | 'csv'},
 ): Promise<Download> {
   const {language, caller} = context;
   const everyone = await allMemberRows(context, caller.org_id);
   const departments = await loadDepartments(context, caller.org_id);
-  const isChosen = (person: MemberRow): boolean =>
-    (!site || person.site === site) &&
-    (!department_id ||
-      pathToTop(departments, person.department_id).some(
-        ({id}) => id === department_id,
-      ));
   const people = peopleSheet(
-    everyone.filter(isChosen),
+    everyone.filter(person => passesWorkplace(departments, workplace, person)),
     {
       logins: new Map(everyone.map(({id, login}) => [id, login])),
       departments,

@@ -46,6 +46,8 @@ interface Shape {
   statuses: TaskStatus[];
   /** When the index read is a colleague's: how the caller must see a task. */
   callerScope: TaskScope | 'all' | undefined;
+  /** The index read is an assignee's, so `responsible_id` is tested row by row. */
+  withResponsible: boolean;
   inProject: boolean;
   underParent: boolean;
   recent: boolean;
@@ -58,6 +60,7 @@ interface Values {
   /** Whose part of the index is read. */
   member_id: string;
   caller_id: string;
+  responsible_id: string;
   project_id: string | undefined;
   parent_id: string | undefined;
   department_id: string;
@@ -97,6 +100,8 @@ function conditions(shape: Shape, param: Params<Values>): RawBuilder<SqlBool> {
     sql`v.due_key <= ${param('last_key')}`,
     shape.inProject && sql`v.project_id = ${param('project_id')}`,
     (shape.inDepartment || shape.atSite) && isOfWorkplace(shape, param),
+    shape.withResponsible &&
+      seenBy(param('responsible_id'), 'v.task_id', 'mine'),
     shape.callerScope &&
       seenBy(param('caller_id'), 'v.task_id', shape.callerScope),
   ];
@@ -246,16 +251,21 @@ async function shapeOf(
   filters: TaskFilters,
   assignee: string | undefined,
 ): Promise<Shape> {
-  const isOwnList = assignee === context.caller.id && filters.scope !== 'team';
+  const person = assignee ?? filters.responsible_id;
+  const isOwnList = person === context.caller.id && filters.scope !== 'team';
   return {
-    ...(assignee
-      ? {relations: assignedRelations, groups: []}
+    ...(person
+      ? {
+          relations: assignee ? assignedRelations : scopeRelations.mine,
+          groups: [],
+        }
       : await sourcesOf(context, filters)),
     engine: context.services.database.engine,
     statuses: taskStatuses.filter(
       status => !filters.status?.length || filters.status.includes(status),
     ),
-    callerScope: assignee && !isOwnList ? (filters.scope ?? 'all') : undefined,
+    callerScope: person && !isOwnList ? (filters.scope ?? 'all') : undefined,
+    withResponsible: Boolean(assignee && filters.responsible_id),
     inProject: filters.project_id !== undefined,
     underParent: filters.parent_id !== undefined,
     recent: filters.updated_from !== undefined,
@@ -276,8 +286,9 @@ export async function taskPage(
   const [key = '', id = ''] = cursor ? readCursor(cursor, 2) : [];
   const shape = await shapeOf(context, input, assignee);
   const values: Values = {
-    member_id: assignee ?? caller.id,
+    member_id: assignee ?? input.responsible_id ?? caller.id,
     caller_id: caller.id,
+    responsible_id: input.responsible_id ?? '',
     project_id: input.project_id,
     parent_id: input.parent_id,
     department_id: input.department_id ?? '',

@@ -33,7 +33,7 @@ import {WorkplaceBar} from '../../components/workplace/workplace-filter';
 import {useLanguage} from '../../context/language';
 import {useFormat} from '../../hooks/use-format';
 import {useRead} from '../../store/api';
-import {useDirectory} from '../../store/session';
+import {useDepartments, useDirectory, useMembership} from '../../store/session';
 import {layout, space, useIsWide} from '../../styles';
 
 type Calendar = ReplyOf<typeof leaveCalendarApi.month>;
@@ -82,10 +82,16 @@ export default function TeamCalendar(): ReactNode {
   const format = useFormat();
   const language = useLanguage();
   const {nameOf} = useDirectory();
+  const myId = useMembership().id;
   const stride = useIsWide() ? 'month' : 'week';
   const [date, setDate] = useState(format.today());
   const [scope, setScope] = useState<(typeof calendarScopes)[number]>('team');
   const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
+  // A small team needs no filter, but a head's can be the whole factory.
+  const isHead = [...useDepartments().values()].some(
+    each => each.head_id === myId,
+  );
+  const hasFilter = scope === 'organisation' || isHead;
   const [showsLink, setShowsLink] = useState(false);
   const period = date.slice(0, 7);
   const {start, end} =
@@ -93,7 +99,7 @@ export default function TeamCalendar(): ReactNode {
   const read = useRead(leaveCalendarApi.month, {
     scope,
     ...(stride === 'month' ? {period} : {week_from: start}),
-    ...(scope === 'organisation' && workplace),
+    ...(hasFilter && workplace),
   });
   const {data} = read;
   const days = useMemo(
@@ -136,7 +142,7 @@ export default function TeamCalendar(): ReactNode {
               label: t(`leave.calendar.${value}`),
             }))}
           />
-          {scope === 'organisation' && (
+          {hasFilter && (
             <WorkplaceBar value={workplace} onChange={setWorkplace} />
           )}
         </>

@@ -93,7 +93,7 @@ export default function PeopleList(): ReactNode {
         icon: 'download-outline',
         label: t('peopleAdmin.people.export', {format: format.toUpperCase()}),
         disabled: exporting,
-        onPress: () => saveExport({format}),
+        onPress: () => saveExport({...workplace, format}),
       }))}
       fab={{
         icon: 'account-plus-outline',

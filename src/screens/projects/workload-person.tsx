@@ -1,6 +1,5 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {responsibleFor} from '../../../contract/tasks-rules.ts';
 import {workingStatuses, type Task} from '../../../contract/tasks.ts';
 import {IconButton} from '../../components/button';
 import {List} from '../../components/list';
@@ -14,20 +13,15 @@ export default function WorkloadPerson({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
   const {nameOf} = useDirectory();
   const [moving, setMoving] = useState<Task>();
-  // A filter by assignee would miss what they made for themselves and left unassigned.
-  const list = useTaskList([{scope: 'team', status: workingStatuses}]);
-  const tasks = useMemo(
-    () => list.items.filter(task => responsibleFor(task).includes(id)),
-    [list.items, id],
-  );
+  const list = useTaskList([{responsible_id: id, status: workingStatuses}]);
   return (
     <Screen
       scroll={false}
       title={nameOf(id) || undefined}
-      subtitle={t('projects.openTasks', {count: tasks.length})}>
+      subtitle={t('projects.openTasks', {count: list.items.length})}>
       <List
         read={list}
-        items={tasks}
+        items={list.items}
         keyOf={task => task.id}
         empty={{
           icon: 'checkbox-marked-circle-outline',
