@@ -93,6 +93,57 @@ test('a head changes tasks, but decides no request whose chain does not name the
   });
 });
 
+test('a head who works in their own department gains nothing over themselves', async () => {
+  const {admin, head, employee, plant} = await factory();
+  await admin.call(memberApi.update, {id: head.id, department_id: plant.id});
+  const {id} = await employee.call(taskApi.create, {
+    title: 'Audit',
+    assignee_ids: [head.id],
+    needs_approval: true,
+  });
+  await head.refused(403, taskApi.update, {id, needs_approval: false});
+  await head.refused(403, taskApi.update, {id, status: 'cancelled'});
+
+  const types = (await head.call(leaveTypeApi.list)).items;
+  const sick = await head.call(leaveApi.create, {
+    leave_type_id: types.find(type => type.health).id,
+    membership_id: head.id,
+    start: '2027-02-01',
+    end: '2027-02-01',
+  });
+  assert.equal(sick.status, 'pending');
+  await head.refused(403, approvalApi.decide, {
+    id: sick.steps[0].id,
+    decision: 'approved',
+  });
+  await assertCountsMatchLists(head);
+});
+
+test('a head who reports someone sick does not approve it for the manager', async () => {
+  const {head, employee} = await factory();
+  const types = (await head.call(leaveTypeApi.list)).items;
+  const sick = await head.call(leaveApi.create, {
+    leave_type_id: types.find(type => type.health).id,
+    membership_id: employee.id,
+    start: '2027-02-01',
+    end: '2027-02-01',
+  });
+  assert.equal(sick.status, 'pending');
+});
+
+test('a leaver’s open work stays in the head’s counts, workload and lists', async () => {
+  const {admin, head, employee} = await factory();
+  await admin.call(memberApi.update, {id: employee.id, active: false});
+  await assertCountsMatchLists(head);
+  const period = {from: '2027-02-01', to: '2027-02-07'};
+  const [row] = (await head.call(projectApi.workload, period)).items;
+  assert.equal(row.open, 1);
+  assert.deepEqual(await titlesOf(head, {responsible_id: employee.id}), [
+    'Pump',
+  ]);
+  assert.deepEqual(await titlesOf(admin, {responsible_id: employee.id}), []);
+});
+
 test('requests and the workload filter by department and site', async () => {
   const {admin, head, plant} = await factory();
   const other = await admin.call(departmentApi.create, {name: 'Office'});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {chainApi} from '../../contract/approval-chains.ts';
+import {approvalApi} from '../../contract/approvals.ts';
 import {departmentApi} from '../../contract/departments.ts';
 import {leaveBalanceApi} from '../../contract/leave-balances.ts';
 import {leaveApi} from '../../contract/leave.ts';
@@ -183,17 +184,40 @@ test('a rehire restores nothing', async () => {
   assert.equal(status, 'cancelled');
 });
 
+/** As the upgrade leaves them: with a leaving date, and nothing cancelled. */
+function storeAsLeaver({id}) {
+  return server.services.database.transact(({db}) =>
+    db
+      .updateTable('memberships')
+      .set({active: false, leaving_date: '2027-01-20'})
+      .where('id', '=', id)
+      .execute(),
+  );
+}
+
+test('a stored leaver’s later leave and booking can be rejected, but not approved', async () => {
+  const {admin, employee, manager, ask} = await leaveOffice(server);
+  const van = await admin.call(vehicleApi.create, {name: 'Van', plate: 'T 1'});
+  const requests = [
+    await ask('2027-04-12'),
+    await employee.call(vehicleRequestApi.create, trip(van.id, '2027-02-16')),
+  ];
+  await storeAsLeaver(employee);
+  for (const {steps} of requests) {
+    const {id} = steps[0];
+    await manager.refused(422, approvalApi.decide, {id, decision: 'approved'});
+    await manager.call(approvalApi.decide, {
+      id,
+      decision: 'rejected',
+      reason: 'Left',
+    });
+  }
+});
+
 test('the later leave of a stored leaver is listed until HR settles it', async () => {
   const {admin, employee, take} = await leaveOffice(server);
   await take('2027-04-05');
-  const stored = {active: false, leaving_date: '2027-01-20'};
-  await server.services.database.transact(({db}) =>
-    db
-      .updateTable('memberships')
-      .set(stored)
-      .where('id', '=', employee.id)
-      .execute(),
-  );
+  await storeAsLeaver(employee);
   await server.runJobs();
   const [listed] = (await admin.call(leavingApi.unsettled)).items;
   assert.deepEqual(listed?.left_behind, [{kind: 'leave', count: 1}]);

@@ -42,7 +42,12 @@ import {leaveOutlooks} from './outlooks.ts';
 import {printLeaveForm} from './printed-form.ts';
 import {recountLeave} from './recount.ts';
 import {listRequests} from './requests.queries.ts';
-import {lockLeaveOf, requestLeave, settleLeave} from './requests.service.ts';
+import {
+  lockLeaveOf,
+  obstacleToApproving,
+  requestLeave,
+  settleLeave,
+} from './requests.service.ts';
 import {addGap, listGaps, removeGap} from './service-gaps.ts';
 import {readMonth} from './team-calendar.ts';
 import {thisYear, todayOf} from '../../platform/today.ts';
@@ -109,6 +114,7 @@ export const leaveModule: Module = {
   approvalSubjects: {
     leave: {
       lock: (tx, {requester_id}) => lockLeaveOf(tx, requester_id),
+      obstacle: obstacleToApproving,
       outlooks: leaveOutlooks,
       settled: settleLeave,
     },

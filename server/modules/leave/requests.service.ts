@@ -4,8 +4,10 @@ import type {leaveApi, LeaveRequest} from '../../../contract/leave.ts';
 import {requestApproval} from '../approvals/engine.ts';
 import type {MemberWriting, Writing} from '../../platform/context.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
-import {forbidden} from '../../platform/http/refusal.ts';
-import type {Outcome} from '../hooks.ts';
+import {forbidden, type Refusal} from '../../platform/http/refusal.ts';
+import type {Outcome, SubjectKey} from '../hooks.ts';
+import {outsideEmployment} from '../members/employment.ts';
+import {loadMemberRow} from '../members/members.queries.ts';
 import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
 import {summaryOf} from './summary.ts';
 import {applyChange} from './ask-to-cancel.ts';
@@ -18,7 +20,7 @@ import {
   releasePending,
 } from './entries.ts';
 import type {LeaveRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
-import {readRequest, writeStatus} from './requests.queries.ts';
+import {loadLeaveRow, readRequest, writeStatus} from './requests.queries.ts';
 import {followSickness} from './sickness.ts';
 import {chosenType} from './types.queries.ts';
 
@@ -121,6 +123,24 @@ export async function requestLeave(
     ? recordAsApproved(tx, row)
     : sendForApproval(tx, row, type));
   return readRequest(tx, row.id);
+}
+
+/** The upgrade left the later requests of earlier leavers waiting. Giving days back is always possible. */
+export async function obstacleToApproving(
+  tx: Writing,
+  {org_id, subject_id}: SubjectKey,
+): Promise<Refusal | undefined> {
+  const {status, membership_id, start, end} = await loadLeaveRow(
+    tx,
+    subject_id,
+  );
+  return status === 'pending'
+    ? outsideEmployment(
+        await loadMemberRow(tx, org_id, membership_id),
+        start,
+        end,
+      )
+    : undefined;
 }
 
 /** Its days were reserved when it was sent, so approving needs no second check of the balance. */

@@ -5,7 +5,6 @@ import {
   type CancelledRequest,
 } from '../approvals/reopen.ts';
 import {spanBetween} from '../approvals/wording.ts';
-import {afterLeaving} from '../members/employment.ts';
 import {titled, type LeaverPlans} from '../members/leaving-hook.ts';
 import {tellOfBooking, vehicleSubject} from './vehicles.service.ts';
 
@@ -37,16 +36,11 @@ export const leaversBookings: LeaverPlans<CancelledRequest> = {
     tellOfBooking(tx, leaver.org_id);
     return cancelForLeaving(tx, 'vehicle_requests', id, reason);
   },
-  async restore(tx, member, saved) {
-    const {org_id, time_zone} = tx.caller;
-    const booking = await tx.db
-      .selectFrom('vehicle_requests')
-      .select('to_at')
-      .where('id', '=', saved.id)
-      .executeTakeFirstOrThrow();
-    const obstacle =
-      afterLeaving(member, lastDayOf(booking, time_zone)) ??
-      (await vehicleSubject.obstacle?.(tx, {org_id, subject_id: saved.id}));
+  async restore(tx, {org_id}, saved) {
+    const obstacle = await vehicleSubject.obstacle?.(tx, {
+      org_id,
+      subject_id: saved.id,
+    });
     if (!obstacle) {
       await restoreAfterLeaving(tx, 'vehicle_requests', saved);
       tellOfBooking(tx, org_id);

@@ -124,11 +124,16 @@ export const vehicleSubject: ApprovalSubject = {
   async obstacle(tx, {org_id, subject_id}) {
     const request = await tx.db
       .selectFrom('vehicle_requests')
-      .select(['vehicle_id', 'from_at', 'to_at'])
+      .select(['membership_id', 'vehicle_id', 'from_at', 'to_at'])
       .where('id', '=', subject_id)
       .executeTakeFirstOrThrow();
     const vehicle = found(await findVehicle(tx, org_id, request.vehicle_id));
-    return whyUnavailable(tx, org_id, vehicle, request);
+    const member = await loadMemberRow(tx, org_id, request.membership_id);
+    const {time_zone} = await loadOrganisation(tx, org_id);
+    return (
+      afterLeaving(member, lastDayOf(request, time_zone)) ??
+      whyUnavailable(tx, org_id, vehicle, request)
+    );
   },
   async settled(tx, {org_id, subject_id, decision}) {
     await setPlainStatus(tx, 'vehicle_requests', subject_id, decision);
