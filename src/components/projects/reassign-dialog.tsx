@@ -6,8 +6,8 @@ import type {Task} from '../../../contract/tasks.ts';
 import {useToast} from '../../context/feedback';
 import {useRead} from '../../store/api';
 import {useAppDispatch} from '../../store';
-import {useDirectory} from '../../store/session';
-import {editTask, useTaskViewer} from '../../store/tasks';
+import {useDirectory, useViewer} from '../../store/session';
+import {editTask} from '../../store/tasks';
 import {SelectDialog} from '../form';
 import type {Option} from '../tabs';
 import {useFormat} from '../../hooks/use-format';
@@ -28,7 +28,7 @@ function useCandidates(
   const {t} = useTranslation();
   const format = useFormat();
   const {colleagues} = useDirectory();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const today = format.today();
   const loads = useRead(projectApi.workload, periodOf('thisWeek', today)).data;
   const absences = useRead(leaveCalendarApi.away, {}).data;
@@ -60,7 +60,7 @@ export function ReassignDialog(props: Props): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const {nameOf} = useDirectory();
   const assign = (before: string[], assignee_ids: string[]): void =>
     dispatch(editTask({...task, assignee_ids: before}, {assignee_ids}, viewer));

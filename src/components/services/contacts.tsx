@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import {memberApi, type Contact} from '../../../contract/members.ts';
 import {useOpenLink} from '../../hooks/use-open-link';
 import {useReadPages} from '../../store/api';
@@ -10,6 +11,7 @@ import {IconButton} from '../button';
 import {List} from '../list';
 import {Row} from '../rows';
 import {SearchBox, useSettled} from '../search-box';
+import {WorkplaceBar} from '../workplace/workplace-filter';
 import {dialString} from '../../../contract/phone.ts';
 
 function ContactRow({contact}: {contact: Contact}): ReactNode {
@@ -47,11 +49,16 @@ function ContactRow({contact}: {contact: Contact}): ReactNode {
 export function Contacts({q = ''}: {q?: string}): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useState(q);
-  const read = useReadPages(memberApi.addressBook, {q: useSettled(query)});
+  const [workplace, setWorkplace] = useState<WorkplaceFilter>({});
+  const read = useReadPages(memberApi.addressBook, {
+    q: useSettled(query),
+    ...workplace,
+  });
   return (
     <View style={layout.fill}>
       <View style={styles.search}>
         <SearchBox value={query} onChange={setQuery} />
+        <WorkplaceBar value={workplace} onChange={setWorkplace} />
       </View>
       <List
         rows
@@ -66,6 +73,10 @@ export function Contacts({q = ''}: {q?: string}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+  search: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   buttons: {flexDirection: 'row', marginHorizontal: -space.md},
 });

@@ -15,7 +15,8 @@ import {
   type Task,
   type TaskChanges,
 } from '../../../contract/tasks.ts';
-import {useStoredTasks, useTaskViewer} from '../../store/tasks';
+import {useViewer} from '../../store/session';
+import {useStoredTasks} from '../../store/tasks';
 import {layout} from '../../styles';
 import {AfterFirstPaint} from '../after-first-paint';
 import {Button} from '../button';
@@ -157,7 +158,7 @@ function OptionalChecklist({form: {control}}: Props): ReactNode {
 
 export function TaskFields({form, task}: Props): ReactNode {
   const {t} = useTranslation();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const {control} = form;
   const [assignee_ids, due_at] = useWatch({
     control,

@@ -10,8 +10,7 @@ import {projectApi} from '../../../contract/projects.ts';
 import {dueGrouper} from '../../../contract/tasks-dates.ts';
 import type {TaskViewer} from '../../../contract/tasks-rules.ts';
 import {useRead} from '../../store/api';
-import {type Directory, useDirectory} from '../../store/session';
-import {useTaskViewer} from '../../store/tasks';
+import {type Directory, useDirectory, useViewer} from '../../store/session';
 import type {Format} from '../format';
 import {useFormat} from '../../hooks/use-format';
 
@@ -39,7 +38,7 @@ export function TaskLookupsProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const format = useFormat();
   const today = useToday(format);
   const {nameOf} = useDirectory();

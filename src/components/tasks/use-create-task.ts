@@ -2,12 +2,8 @@ import {useRef} from 'react';
 import {changedFields} from '../../../contract/edits.ts';
 import {type NewTask, taskChanges} from '../../../contract/tasks.ts';
 import {useAppDispatch} from '../../store';
-import {
-  createTask,
-  editTask,
-  useTasksById,
-  useTaskViewer,
-} from '../../store/tasks';
+import {useViewer} from '../../store/session';
+import {createTask, editTask, useTasksById} from '../../store/tasks';
 import type {AttachmentDraft} from '../files/use-attachment-draft';
 import {useProjectCheck} from './task-options';
 
@@ -16,7 +12,7 @@ export function useCreateTask(
   draft: AttachmentDraft,
 ): (fields: NewTask) => Promise<string> {
   const dispatch = useAppDispatch();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const held = useTasksById();
   // If a file could not be kept, saving again must not make a second task.
   const created = useRef<string>(undefined);

@@ -13,7 +13,8 @@ import {useSettleClash} from '../../hooks/use-settle-clash';
 import {localError} from '../../services/api-error';
 import {useAppDispatch} from '../../store';
 import {discard, type OutboxEntry} from '../../store/outbox';
-import {editTask, useTaskViewer} from '../../store/tasks';
+import {useViewer} from '../../store/session';
+import {editTask} from '../../store/tasks';
 import {useTaskValueText} from './detail/use-field-text';
 import {useProjectCheck} from './task-options';
 
@@ -61,7 +62,7 @@ function useSeriesChoice(): (
  */
 export function useSaveTaskEdit(): SaveTaskEdit {
   const dispatch = useAppDispatch();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const checkProject = useProjectCheck();
   const settle = useSettleClash(taskApi.update, useTaskValueText());
   const withSeriesChoice = useSeriesChoice();

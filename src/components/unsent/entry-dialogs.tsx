@@ -17,13 +17,8 @@ import {localError} from '../../services/api-error';
 import {useAppDispatch} from '../../store';
 import {enqueueMessage} from '../../store/messages';
 import type {OutboxEntry} from '../../store/outbox';
-import {useDirectory} from '../../store/session';
-import {
-  createTask,
-  logActivity,
-  useStoredTasks,
-  useTaskViewer,
-} from '../../store/tasks';
+import {useDirectory, useViewer} from '../../store/session';
+import {createTask, logActivity, useStoredTasks} from '../../store/tasks';
 import {
   FormDialog,
   MemberField,
@@ -56,7 +51,7 @@ function useFrame({entry, onDismiss}: Props<Endpoint>): {
 export function NewTaskDialog(props: Props<typeof taskApi.create>): ReactNode {
   const {entry} = props;
   const dispatch = useAppDispatch();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const checkProject = useProjectCheck();
   const blank = blankTask(entry.record, viewer.id, entry.createdAt);
   const task = {...blank, ...entry.input};

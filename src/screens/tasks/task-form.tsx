@@ -33,7 +33,8 @@ import {SectionTitle} from '../../components/text';
 import {useToast} from '../../context/feedback';
 import {useGo} from '../../navigation/go';
 import {useRead} from '../../store/api';
-import {useTask, useTaskViewer} from '../../store/tasks';
+import {useViewer} from '../../store/session';
+import {useTask} from '../../store/tasks';
 
 /** What a new task starts with. */
 interface Prefill {
@@ -82,7 +83,7 @@ function Editor({task, original, ...prefill}: EditorProps): ReactNode {
   const {t} = useTranslation();
   const go = useGo();
   const toast = useToast();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const draft = useAttachmentDraft();
   const create = useCreateTask(draft);
   const saveEdit = useSaveTaskEdit();

@@ -9,18 +9,13 @@ import {
 } from '../../../contract/tasks.ts';
 import {useRead, type ReadResult} from '../api';
 import {useAppSelector} from '../hooks';
-import {useMembership} from '../session';
-import {
-  useStoredTasks,
-  useTaskViewer,
-  useWithPending,
-  type ShownTask,
-} from '../tasks';
+import {useMembership, useViewer} from '../session';
+import {useStoredTasks, useWithPending, type ShownTask} from '../tasks';
 import {taskListOf} from '../tasks/tasks.lists';
 import {tasks} from '../tasks/tasks.tables';
 
 function useMatcher(filters: TaskFilters): (task: Task) => boolean {
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const zone = useMembership().time_zone;
   return useMemo(
     () => taskMatcher(filters, viewer, zone),

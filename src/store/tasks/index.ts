@@ -16,4 +16,3 @@ export {useStoredTaskHits} from './tasks.search';
 export * from './timer';
 export {mostListed} from './tasks.loading';
 export type {ShownTask} from './tasks.selectors';
-export {useViewer as useTaskViewer} from '../session';

@@ -4,7 +4,7 @@ import {openStatuses, type Task} from '../../../../contract/tasks.ts';
 import {useConfirm, useToast} from '../../../context/feedback';
 import {useAction} from '../../../hooks/use-action';
 import {useGo} from '../../../navigation/go';
-import {useTaskViewer} from '../../../store/tasks';
+import {useViewer} from '../../../store/session';
 import type {Actions} from '../../action-menu';
 import {useFollowAction} from '../following/use-following';
 import {useSaveTaskEdit} from '../use-save-task-edit';
@@ -19,7 +19,7 @@ function useEndings(task: Task): Actions {
   const toast = useToast();
   const setStatus = useSetStatus();
   const saveEdit = useSaveTaskEdit();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const isSure = (what: 'cancel' | 'skip' | 'end'): Promise<boolean> =>
     confirm({
       title: t(`tasks.detail.${what}Title`),

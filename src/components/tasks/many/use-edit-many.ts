@@ -2,12 +2,8 @@ import {useTranslation} from 'react-i18next';
 import type {Task, TaskChanges} from '../../../../contract/tasks.ts';
 import {useToast} from '../../../context/feedback';
 import {useAppDispatch} from '../../../store';
-import {
-  editTasks,
-  type ManyEdited,
-  stopTimerOn,
-  useTaskViewer,
-} from '../../../store/tasks';
+import {useViewer} from '../../../store/session';
+import {editTasks, type ManyEdited, stopTimerOn} from '../../../store/tasks';
 
 type EditMany = (changesOf: (task: Task) => TaskChanges) => void;
 
@@ -31,7 +27,7 @@ export function useEditMany(
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const viewer = useTaskViewer();
+  const viewer = useViewer();
   const takeBack = (undo: ManyEdited['undo']): void => {
     const {refused} = dispatch(editTasks(undo, viewer));
     toast.show(refused[0]?.reason ?? t('manyTasks.undone'));
