@@ -31,6 +31,25 @@ test('XLSX keeps text as text, and numbers and dates as themselves', async () =>
   assert.ok(xml && !strFromU8(xml).includes('<f>'));
 });
 
+test('a long and wide XLSX sheet keeps every cell in its place', async () => {
+  const rows = Array.from({length: 250}, (_, row) =>
+    Array.from({length: 60}, (__, place) =>
+      place % 7 === 1 ? null : row * 100 + place,
+    ),
+  );
+  const columns = Array.from({length: 60}, (_, place) => ({
+    title,
+    value: (row: Cell[]) => row[place],
+  }));
+  const {content} = await xlsxDownload(
+    'test',
+    [sheet(title, rows, columns)],
+    'en',
+  );
+  assert.ok(Buffer.isBuffer(content));
+  assert.deepEqual((await readSheet(content)).slice(1), rows);
+});
+
 test('CSV opens in Turkish Excel, and no text in it is a formula', async () => {
   const cells = [
     '=1+1\nmore',

@@ -1,8 +1,6 @@
 import {dayFirst, type WallClock} from '../../../contract/dates.ts';
 import type {Language, Phrase} from '../../../contract/language.ts';
 import {Download} from '../http/download.ts';
-import {workerPool} from '../workers/worker-pool.ts';
-import type {SheetTasks} from './sheets.worker.ts';
 
 /** Text, a number, or a date with or without a time of day. */
 export type Cell =
@@ -34,17 +32,14 @@ export function sheet<Row>(
   };
 }
 
-const inWorker = workerPool<SheetTasks>('sheets', import.meta.url);
-
 /** `fileName` has no extension. */
 export async function xlsxDownload(
   fileName: string,
   sheets: Sheet[],
   language: Language,
 ): Promise<Download> {
-  const content = Buffer.from(
-    await inWorker('writeWorkbook', {sheets, language}),
-  );
+  const {writeWorkbook} = await import('./write-workbook.ts');
+  const content = await writeWorkbook(sheets, language);
   return new Download(content, {
     name: `${fileName}.xlsx`,
     mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
