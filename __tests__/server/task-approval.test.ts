@@ -316,3 +316,42 @@ test('a substitute reads the task that they are to decide, but cannot change it'
   await substitute.call(taskLogApi.log, {task_id: t.id});
   await substitute.refused(404, taskApi.update, {id: t.id, title: 'Mine'});
 });
+
+test('an assignee cannot get round approval by assigning all who could give it', async () => {
+  const t = await guardedTask();
+  const {id, employee, colleague, manager, org} = t;
+  const assignee_ids = [employee.id, colleague.id, manager.id, org.admin.id];
+  const refused = async changes =>
+    assert.equal(
+      (await employee.refused(422, taskApi.update, {id, ...changes})).code,
+      'no_approver_left',
+    );
+  await refused({assignee_ids, status: 'done'});
+
+  await org.admin.call(chainApi.set, {
+    subject_type: 'task',
+    steps: [{kind: 'manager'}, {kind: 'admin'}],
+  });
+  await t.move('done');
+  await refused({assignee_ids});
+  await decide(colleague, 'approved');
+  await refused({assignee_ids: [employee.id, org.admin.id]});
+  assert.equal(await t.status(), 'awaiting_approval');
+  await decide(org.admin, 'rejected', 'Still leaks');
+
+  await employee.call(taskApi.update, {id, assignee_ids});
+  await refused({status: 'done'});
+});
+
+test('whoever required approval can finish a task that nobody else could approve', async () => {
+  const {admin, join} = await server.organisation();
+  const employee = await join();
+  const {id} = await admin.call(taskApi.create, {
+    title: 'Together',
+    needs_approval: true,
+    assignee_ids: [employee.id, admin.id],
+  });
+  await employee.refused(422, taskApi.update, {id, status: 'done'});
+  const task = await admin.call(taskApi.update, {id, status: 'done'});
+  assert.equal(task.status, 'done');
+});

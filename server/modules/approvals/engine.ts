@@ -16,6 +16,7 @@ import {advance, close} from './advance.ts';
 import {auditOutcome, tellRound} from './notify-and-audit.ts';
 import type {RequestRow} from '../../schema/tables/approvals.ts';
 import {chainOf} from './chains.queries.ts';
+import {planSteps} from './plan.ts';
 import {findLatestRequest, findRequests, loadRound, startOf} from './rounds.ts';
 
 export {isOpen, stepsOf} from './rounds.ts';
@@ -142,6 +143,20 @@ export async function addAssignees(
     .where('id', '=', request.id)
     .execute();
   await advance(tx, await loadRound(tx, {...request, assignee_ids}));
+}
+
+/** Whether the latest round ended only because those left to ask are assignees. */
+export async function lacksOnlyAssignees(
+  tx: MemberWriting,
+  key: SubjectKey,
+): Promise<boolean> {
+  const request = found((await findLatestRequest(tx.db, key))[0]);
+  const round = await loadRound(tx, request);
+  const decided = round.steps.filter(step => step.decided_by);
+  return (
+    decided.every(step => step.decided_by !== tx.caller.id) &&
+    planSteps({...request, assignee_ids: []}, decided, round).length > 0
+  );
 }
 
 /** Refreshes the open screens of those who see the subject's request. */

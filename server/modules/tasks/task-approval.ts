@@ -5,6 +5,7 @@ import {
 import {
   addAssignees,
   isOpen,
+  lacksOnlyAssignees,
   requestApproval,
   stepsOf,
   updateSummary,
@@ -12,6 +13,7 @@ import {
   type NewRequest,
 } from '../approvals/engine.ts';
 import type {MemberWriting} from '../../platform/context.ts';
+import {brokenRule} from '../../platform/http/refusal.ts';
 import type {ApprovalSubject} from '../hooks.ts';
 import {asLeader} from '../members/managers.queries.ts';
 import {loadMemberRow} from '../members/members.queries.ts';
@@ -48,6 +50,24 @@ async function peopleOf(tx: MemberWriting, task: TaskRow): Promise<People> {
   };
 }
 
+/** Assigning a task to all who could approve it would lift the requirement, so it takes that right. */
+async function checkNotBypassed(
+  tx: MemberWriting,
+  task: TaskRow,
+): Promise<void> {
+  const {org_id, id, approval_required_by} = task;
+  const caller = await asLeader(tx, tx.caller.id, [approval_required_by]);
+  if (
+    !mayLiftApproval(task, caller) &&
+    (await lacksOnlyAssignees(tx, {org_id, subject_id: id}))
+  ) {
+    throw brokenRule('no_approver_left', {
+      en: 'Nobody could approve this task, because everyone who might is an assignee. Take one of them off it, or ask the person who required approval to finish it.',
+      tr: 'Onay verebilecek herkes görevin sorumlusu olduğu için görevi onaylayacak kimse kalmıyor. Birini sorumlulardan çıkarın ya da görevi onay şartını koyan kişinin tamamlamasını isteyin.',
+    });
+  }
+}
+
 /** Asks for approval or withdraws the request, as a stored change calls for. */
 export async function followApproval(
   tx: MemberWriting,
@@ -75,7 +95,11 @@ export async function followApproval(
     }
   }
   // The engine may have named approvers, or decided it at once.
-  return lockAnyTask(tx, org_id, id);
+  const task = await lockAnyTask(tx, org_id, id);
+  if (waits && task.status === 'done') {
+    await checkNotBypassed(tx, task);
+  }
+  return task;
 }
 
 export const taskApproval: ApprovalSubject = {
