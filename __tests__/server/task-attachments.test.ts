@@ -76,3 +76,29 @@ test('a key that comes again with other bytes of the same size is refused', asyn
     );
   }
 });
+
+test('an id that comes again with other bytes is refused, also without a key', async () => {
+  const task = await employee.call(taskApi.create, {title: 'Boiler'});
+  const input = {
+    owner_type: 'task',
+    owner_id: task.id,
+    id: randomUUID(),
+  } as const;
+  const sending = content => ({files: [{name: 'a.txt', content}]});
+  const first = await employee.call(
+    attachmentApi.upload,
+    input,
+    sending('one'),
+  );
+  const {code} = await employee.refused(
+    409,
+    attachmentApi.upload,
+    input,
+    sending('two'),
+  );
+  assert.equal(code, 'id_in_use');
+  assert.deepEqual(
+    await employee.call(attachmentApi.upload, input, sending('one')),
+    first,
+  );
+});

@@ -23,6 +23,7 @@ import {
   forbidden,
   found,
   notFound,
+  type Refusal,
 } from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {onlyUpload} from '../../platform/http/uploads.ts';
@@ -37,7 +38,10 @@ import {
 import type {AttachmentRow} from '../../schema/tables/attachments.ts';
 import {storeContent} from './content.ts';
 
-type Upload = ParsedInputOf<typeof attachmentApi.upload> & {id: string};
+type Upload = ParsedInputOf<typeof attachmentApi.upload> & {
+  id: string;
+  sha256: string;
+};
 type Access = 'read' | 'attach' | 'manage';
 
 function ruleFor({services}: Reading, owner: AttachmentOwner): OwnerRule {
@@ -80,11 +84,18 @@ async function loadVisible(
   return {row, access: await accessTo(context, row)};
 }
 
+function idInUse(): Refusal {
+  return clash('id_in_use', {
+    en: 'Another attachment already has this id.',
+    tr: 'Bu kimlik başka bir ek için kullanılmış.',
+  });
+}
+
 /** Refuses an upload that is not allowed, and recognises one sent before. */
 async function admit(
   context: MemberReading,
   upload: Upload,
-): Promise<Attachment | undefined> {
+): Promise<AttachmentRow | undefined> {
   const {caller} = context;
   const access = await accessToUpload(context, upload);
   const earlier = await findAttachment(context, caller.org_id, upload.id);
@@ -98,10 +109,15 @@ async function admit(
     earlier.uploaded_by !== caller.id ||
     earlier.owner_id !== upload.owner_id
   ) {
-    throw clash('id_in_use', {
-      en: 'Another attachment already has this id.',
-      tr: 'Bu kimlik başka bir ek için kullanılmış.',
-    });
+    throw idInUse();
+  }
+  return earlier;
+}
+
+/** Other bytes under the same id would be dropped unseen, so they are refused. */
+function repeated(earlier: AttachmentRow, {sha256}: Upload): Attachment {
+  if (earlier.sha256 && earlier.sha256 !== sha256) {
+    throw idInUse();
   }
   return attachment.parse(earlier);
 }
@@ -123,11 +139,11 @@ export async function uploadAttachment(
   const {caller, services} = context;
   const file = onlyUpload(context.uploads);
   const name = input.name ?? (file.name || 'file');
-  const upload = {...input, id: input.id ?? newId(), name};
+  const upload = {...input, id: input.id ?? newId(), name, sha256: file.sha256};
   const earlier = await admit(context, upload);
   if (earlier) {
     // Committed all the same, so that a key sent with other bytes is refused.
-    return context.commit(async () => earlier);
+    return context.commit(async () => repeated(earlier, upload));
   }
   const content = await storeContent(
     services,
@@ -137,11 +153,12 @@ export async function uploadAttachment(
   );
   const uploader = {org_id: caller.org_id, uploaded_by: caller.id};
   // Storing takes time, in which the record may go or a repeat may arrive.
-  return context.commit(
-    async tx =>
-      (await admit(tx, upload)) ??
-      attach(tx, {...upload, ...content, ...uploader}),
-  );
+  return context.commit(async tx => {
+    const meanwhile = await admit(tx, upload);
+    return meanwhile
+      ? repeated(meanwhile, upload)
+      : attach(tx, {...upload, ...content, ...uploader});
+  });
 }
 
 type GeneratedFile = AttachmentOwner &

@@ -41,6 +41,7 @@ import taskFollowers from './39-task-followers.ts';
 import search from './40-search.ts';
 import monthEnd from './41-month-end.ts';
 import payslipReceipts from './42-payslip-receipts.ts';
+import attachmentHashes from './43-attachment-hashes.ts';
 
 /** SQL that both engines accept, or a function where they share none, as for JSON. */
 export type Migration =
@@ -90,4 +91,5 @@ export const migrations: Record<string, Migration> = {
   '40-search': search,
   '41-month-end': monthEnd,
   '42-payslip-receipts': payslipReceipts,
+  '43-attachment-hashes': attachmentHashes,
 };

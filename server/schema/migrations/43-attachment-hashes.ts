@@ -1,0 +1,3 @@
+export default `
+alter table attachments add column sha256 text;
+`;
