@@ -211,3 +211,24 @@ test('after a reset of access, neither the old password nor a link asked for ear
   );
   assert.equal((await fetch(linkIn(body))).status, 410);
 });
+
+test('a new login takes all reset links with it, and a new e-mail address only those of Reset access', async context => {
+  const {admin, join} = await server.organisation();
+  const {id, login} = await join();
+  const mailTo = withMail(server, context);
+  const linksTo = async (address: string) =>
+    (await mailTo(address)).filter(({body}) => /http\S+reset/.test(body))
+      .length;
+  const [moved, second] = [`moved.${login}`, `second.${login}`];
+  const askForLinks = async () => {
+    for (const typed of [login, moved, second]) {
+      await postForm(`${server.url}/forgot-password`, {login: typed});
+    }
+    await admin.call(memberApi.resetAccess, {id});
+    return Promise.all([login, moved, second].map(linksTo));
+  };
+  await admin.call(memberApi.update, {id, login: moved});
+  assert.deepEqual(await askForLinks(), [0, 2, 0]);
+  await admin.call(memberApi.update, {id, email: second});
+  assert.deepEqual(await askForLinks(), [0, 3, 1]);
+});

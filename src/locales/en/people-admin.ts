@@ -106,7 +106,8 @@ export const peopleAdmin = {
     workDaysHint: 'Choose none to follow the organisation’s week.',
     phone: 'Phone',
     email: 'Contact e-mail',
-    emailHint: 'Only if it differs from the login.',
+    emailHint:
+      'Only if it differs from the login. If their mailbox has changed, change the login instead.',
   },
   access: {
     joined: {title: 'Has joined', text: 'Signs in as {{login}}'},

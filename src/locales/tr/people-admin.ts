@@ -104,7 +104,8 @@ export const peopleAdmin: typeof english = {
     workDaysHint: 'Boş bırakırsanız kurumun çalışma haftası geçerlidir.',
     phone: 'Telefon',
     email: 'İletişim e-postası',
-    emailHint: 'Yalnızca giriş adından farklıysa.',
+    emailHint:
+      'Yalnızca giriş adından farklıysa. Kişinin e-posta adresi değiştiyse giriş adını değiştirin.',
   },
   access: {
     joined: {title: 'Katıldı', text: 'Giriş adı: {{login}}'},
