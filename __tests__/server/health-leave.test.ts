@@ -92,3 +92,22 @@ test('marking a type as health hides the notes that it already has', async () =>
   await admin.call(leaveTypeApi.update, {id: leave_type_id, health: true});
   assert.equal((await manager.call(leaveApi.get, {id})).note, '');
 });
+
+test('the reason for asking to cancel reaches the approver, but no notification or log', async () => {
+  const {employee, manager, leave, id} = await sickLeave();
+  const reason = 'Fictional recovery';
+  await decide(manager, leave);
+  await employee.call(leaveApi.askToCancel, {id, reason});
+  const seen = await manager.call(leaveApi.get, {id});
+  assert.deepEqual([seen.asked_change?.reason, seen.note], [reason, '']);
+  const [step] = (await manager.call(approvalApi.pending)).items;
+  await manager.call(approvalApi.decide, {id: step?.id, decision: 'approved'});
+  assert.equal((await employee.call(leaveApi.get, {id})).status, 'cancelled');
+  for (const table of ['notifications', 'audit_entries'] as const) {
+    const rows = await server.services.database.db
+      .selectFrom(table)
+      .selectAll()
+      .execute();
+    assert.ok(!JSON.stringify(rows).includes(reason));
+  }
+});

@@ -54,6 +54,7 @@ function AskDialog({
         control={form.control}
         name="reason"
         label={t('common.reason')}
+        hint={leave.health ? t('leave.healthReasonHint') : undefined}
       />
     </FormDialog>
   );

@@ -41,7 +41,11 @@ export function LeaveActions({leave}: {leave: LeaveDetail}): ReactNode {
         <ReasonDialog
           danger
           title={t('leave.cancel.title')}
-          message={t('leave.cancel.message')}
+          message={t(
+            leave.health
+              ? 'leave.cancel.healthMessage'
+              : 'leave.cancel.message',
+          )}
           confirmLabel={t('leave.cancel.confirm')}
           onConfirm={reason => cancel({id, reason})}
           onDismiss={close}

@@ -40,6 +40,7 @@ export function ShortenDialog({leave, onDismiss}: Props): ReactNode {
         control={form.control}
         name="reason"
         label={t('common.reason')}
+        hint={leave.health ? t('leave.healthReasonHint') : undefined}
       />
     </FormDialog>
   );

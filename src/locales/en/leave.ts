@@ -65,6 +65,7 @@ export const leave = {
   length: 'Length',
   note: 'Note',
   address: 'Address on leave',
+  healthReasonHint: 'Approvers can read this, so leave health details out.',
   addressHint: 'Optional. It appears only on the printed form.',
   filedBy: 'Filed by',
   teamAway: 'Also away in the team',
@@ -160,6 +161,8 @@ export const leave = {
   cancel: {
     title: 'Cancel leave',
     message: 'The days return to the balance, and the person is told why.',
+    healthMessage:
+      'The days return to the balance, and the person is told why. Approvers can read the reason, so leave health details out.',
     confirm: 'Cancel leave',
   },
   shorten: {

@@ -67,6 +67,7 @@ export const leave: typeof english = {
   length: 'Süre',
   note: 'Açıklama',
   address: 'İzindeki adres',
+  healthReasonHint: 'Bunu onaylayanlar da okuyabilir; sağlık bilgisi yazmayın.',
   addressHint: 'İsteğe bağlı. Yalnızca basılı formda yer alır.',
   filedBy: 'Talebi giren',
   teamAway: 'Ekipte aynı tarihte izinli',
@@ -163,6 +164,8 @@ export const leave: typeof english = {
   cancel: {
     title: 'İzni iptal et',
     message: 'Günler bakiyeye iade edilir ve gerekçe çalışana bildirilir.',
+    healthMessage:
+      'Günler bakiyeye iade edilir ve gerekçe çalışana bildirilir. Gerekçeyi onaylayanlar da okuyabilir; sağlık bilgisi yazmayın.',
     confirm: 'İzni iptal et',
   },
   shorten: {
