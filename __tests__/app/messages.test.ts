@@ -65,6 +65,24 @@ test('a refused message keeps its text, and goes when it is retried', async () =
   expect(bodies(await received())).toEqual(['Are you there?']);
 });
 
+test('a refused message that is edited goes once, as edited', async () => {
+  const {a, app, inA, peer, effects, send, shown} = await chatting();
+  const other = await a.join();
+  await a.admin.call(memberApi.update, {id: peer.id, active: false});
+  const refused = send('Are you there?');
+  await expect(app.outbox.whenDelivered(refused)).rejects.toMatchObject({
+    kind: 'refused',
+  });
+  const values = {...refused.input, threadId: other.id, body: 'Can you help?'};
+  await app.outbox.whenDelivered(
+    app.dispatch(effects.enqueueMessage(a.id, values, refused)),
+  );
+  const {items} = await other.call(messageApi.list, {id: inA.id});
+  expect(bodies(items)).toEqual(['Can you help?']);
+  expect(app.select(app.outbox.selectRefused)).toEqual([]);
+  expect(shown()).toEqual([]);
+});
+
 test('a later text waits for an earlier message, which goes without its cancelled file', async () => {
   const {a, app, send, received} = await chatting();
   backend.standIn.goOffline();
