@@ -11,15 +11,8 @@ update approval_steps
     where r.id = approval_steps.request_id)
   where decided_by is not null;
 
--- An approver is a stored viewer of a task only while it waits. Viewers with
--- tie 5 are not counted in task_counts.
+-- An approver is a stored viewer of a task only while it waits. The viewers
+-- are rebuilt from this column.
 update tasks set approver_ids = '[]'
   where status <> 'awaiting_approval' and cast(approver_ids as varchar) <> '[]';
-delete from task_viewers where tie = 5 and exists (
-  select 1 from tasks t
-    join memberships creator on creator.id = t.creator_id
-    left join projects p on p.id = t.project_id
-  where t.id = task_viewers.task_id and t.status <> 'awaiting_approval'
-    and task_viewers.member_id not in (
-      creator.id, coalesce(creator.manager_id, ''), coalesce(p.owner_id, '')));
 `;
