@@ -122,6 +122,13 @@ export const closedProject = {
   tr: 'Bu proje kapatılmış ya da bulunamadı. Başka bir proje seçin.',
 };
 
+const projectName = project.pick({id: true, name: true, status: true}).extend({
+  /** The caller is its owner or a member, and so sees all its tasks. */
+  joined: z.boolean(),
+});
+
+export type ProjectName = z.output<typeof projectName>;
+
 export const projectApi = {
   names: endpoint({
     method: 'GET',
@@ -129,7 +136,7 @@ export const projectApi = {
     summary: "Every project's name at once, for pickers and use offline",
     access: 'member',
     input: z.object({}),
-    reply: pageOf(project.pick({id: true, name: true, status: true})),
+    reply: pageOf(projectName),
     topics: ['projects'],
   }),
   list: endpoint({

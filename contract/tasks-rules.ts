@@ -24,6 +24,21 @@ export function responsibleFor(
   return task.assignee_ids.length > 0 ? task.assignee_ids : [task.creator_id];
 }
 
+/** Who sees a task, apart from its approvers, whom only the server knows. */
+export function sightOf(
+  viewer: TaskViewer,
+  projects: {id: string; joined: boolean}[],
+): (task: Task) => boolean {
+  const joined = new Set(
+    projects.filter(each => each.joined).map(({id}) => id),
+  );
+  return ({project_id, creator_id, assignee_ids}) =>
+    joined.has(project_id ?? '') ||
+    [creator_id, ...assignee_ids].some(
+      id => id === viewer.id || viewer.leads(id),
+    );
+}
+
 /** What asking for a status gives: "done" may have to wait for approval. */
 export function statusAfter(
   task: Pick<Task, 'status' | 'needs_approval'>,

@@ -9,6 +9,7 @@ import {
 import {memberApi} from '../../contract/members.ts';
 import {projectApi} from '../../contract/projects.ts';
 import {compareTasks, taskMatcher} from '../../contract/tasks-filters.ts';
+import {sightOf} from '../../contract/tasks-rules.ts';
 import {
   taskApi,
   taskScopes,
@@ -170,13 +171,12 @@ test('each person lists exactly the tasks that the rule of who sees gives', asyn
       .map(task => task.id)
       .sort();
   for (const [index, person] of people.entries()) {
-    const viewer = viewerOf(person);
-    const sees = task =>
-      [task.creator_id, ...task.assignee_ids].some(
-        id => id === person.id || viewer.leads(id),
-      ) ||
-      (task.project_id !== null &&
-        [colleague, head, projectMember].includes(person));
+    const {items: projects} = await person.call(projectApi.names);
+    assert.deepEqual(
+      projects.map(each => each.joined),
+      [[colleague, head, projectMember].includes(person)],
+    );
+    const sees = sightOf(viewerOf(person), projects);
     assert.deepEqual(
       unasked(lists[index]),
       unasked([...all.values()].filter(sees)),

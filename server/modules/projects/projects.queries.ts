@@ -1,9 +1,10 @@
-import {sql} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 import {dateIn} from '../../../contract/dates.ts';
 import type {Page} from '../../../contract/fields.ts';
 import {
   closedProject,
   type Project,
+  type ProjectName,
   type ProjectOverview,
   type ProjectSearch,
 } from '../../../contract/projects.ts';
@@ -194,13 +195,18 @@ export function projectsHolding(
 export async function listProjectNames({
   db,
   caller,
-}: MemberReading): Promise<Page<Pick<Project, 'id' | 'name' | 'status'>>> {
+}: MemberReading): Promise<Page<ProjectName>> {
   const rows = await db
     .selectFrom('projects')
     .select(['id', 'name', 'status'])
+    .select(
+      sql<SqlBool>`owner_id = ${caller.id} or id in (${projectsJoinedBy(caller.id)})`.as(
+        'joined',
+      ),
+    )
     .where('org_id', '=', caller.org_id)
     .orderBy('sort_name')
     .orderBy('id')
     .execute();
-  return wholeList(rows);
+  return wholeList(rows.map(row => ({...row, joined: Boolean(row.joined)})));
 }

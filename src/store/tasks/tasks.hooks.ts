@@ -1,7 +1,6 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {leaveCalendarApi} from '../../../contract/leave-calendar.ts';
-import {projectApi} from '../../../contract/projects.ts';
 import {taskMatcher} from '../../../contract/tasks-filters.ts';
 import {taskTemplateApi} from '../../../contract/tasks-templates.ts';
 import {type Task, taskApi, type TaskFilters} from '../../../contract/tasks.ts';
@@ -12,6 +11,7 @@ import {entriesFor, selectWaiting} from '../outbox';
 import {useMembership, useViewer} from '../session';
 import type {Rows} from '../tables';
 import {withNewerFields} from '../tables/older-rows';
+import {useLostTasksForgotten} from './lost-tasks';
 import {taskListOf, type TaskTest} from './tasks.lists';
 import {loadTask, prefetchMyRecords, type Query} from './tasks.loading';
 import {claim, loadedLists, prune} from './tasks.retention';
@@ -44,7 +44,7 @@ export function useTasksKeptCurrent(): void {
   const dispatch = useAppDispatch();
   const {org_id, time_zone} = useMembership();
   const viewer = useViewer();
-  useRead(projectApi.names, {});
+  useLostTasksForgotten();
   useRead(taskApi.quickDefaults, {});
   useRead(taskTemplateApi.list, {});
   useRead(leaveCalendarApi.away, {});

@@ -62,6 +62,25 @@ function invalidateListsOf(dropped: Task[]): AppThunk {
   };
 }
 
+/** Removes the tasks that I no longer see, with their logs. Unsent work keeps its task. */
+export function forget(orgId: string, isLost: TaskTest): AppThunk {
+  return (dispatch, getState) => {
+    const lost = selectSortedTasks(getState()).filter(
+      task => !task.sync && !isOpened(task.id) && isLost(task),
+    );
+    if (lost.length > 0) {
+      dispatch(invalidateListsOf(lost));
+      dispatch(
+        tasks.remove(
+          orgId,
+          lost.map(task => task.id),
+        ),
+      );
+      dispatch(prune(orgId));
+    }
+  };
+}
+
 /** Removes tasks and logs beyond the limits, the oldest first. */
 export function prune(orgId: string): AppThunk {
   return (dispatch, getState) => {
