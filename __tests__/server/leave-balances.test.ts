@@ -21,11 +21,20 @@ const setDates = ({admin, employee}: LeaveOffice, changes: MemberChanges) =>
 const setTerms = ({admin, leave_type_id}: LeaveOffice, terms: object) =>
   admin.call(leaveTypeApi.update, {id: leave_type_id, ...terms});
 
-test('a new member has 14 days from the year they join, and earlier leave is history', async () => {
-  const {figures, take} = await leaveOffice(server);
+test('a new member has 14 days from the year they join, and only HR enters earlier leave, as history', async () => {
+  const {admin, employee, draft, figures, refuse} = await leaveOffice(server);
   assert.deepEqual(await figures(2027), [14, 0, 0, 14]);
   assert.deepEqual(await figures(2026), [0, 0, 0, 0]);
-  await take('2026-12-28', '2027-01-05');
+  const {code, message} = await refuse(422, '2026-12-28', '2027-01-05');
+  assert.equal(code, 'insufficient_balance');
+  assert.match(message, /begins on 01.01.2027. Ask HR/);
+  const earlier = draft('2026-12-28', '2027-01-05');
+  await admin.refused(422, leaveApi.create, earlier);
+  await admin.call(leaveApi.create, {
+    ...earlier,
+    membership_id: employee.id,
+    approved: true,
+  });
   assert.deepEqual(await figures(2026), [0, 0, 0, 0]);
   assert.deepEqual(await figures(2027), [14, 2, 0, 12]);
 });

@@ -45,7 +45,13 @@ async function veteran() {
     cause: 'military',
     reason: 'Test',
   });
-  await take('2026-12-14', '2026-12-18');
+  await admin.call(
+    leaveApi.create,
+    office.draft('2026-12-14', '2026-12-18', {
+      membership_id: employee.id,
+      approved: true,
+    }),
+  );
   const leave = await take('2027-06-14', '2027-06-25', {address: 'Datça'});
   await take('2027-06-28', '2027-06-29', {leave_type_id: typeId('Road')});
   await office.ask('2027-09-06');

@@ -28,7 +28,7 @@ import {leadersOf} from '../members/managers.queries.ts';
 import {chosenMember} from '../members/members.queries.ts';
 import type {MemberRow} from '../../schema/tables/members.ts';
 import {loadBalanceRecord} from './balance-records.ts';
-import {overBalance} from './balance-refusal.ts';
+import {beforeBalance, overBalance} from './balance-refusal.ts';
 import {datesAround, eventExcessOf, overEventLimit} from './event-limit.ts';
 import type {LeaveRow, LeaveTypeRow} from '../../schema/tables/leave.ts';
 import {liveRequestsOf} from './requests.queries.ts';
@@ -169,7 +169,10 @@ export async function assess(
     {...span, worked_dates},
     calendarOf(member.work_days),
   );
-  const charges = record ? chargesFor(record, chargesOf(count.breakdown)) : [];
+  const charged = chargesOf(count.breakdown);
+  const charges = record ? chargesFor(record, charged) : [];
+  const mayEnterHistory =
+    context.caller.roles.includes('admin') && member.id !== context.caller.id;
   const overlapping = nearby.filter(other => spansOverlap(other, span));
   const covered = approvedAnnual(overlapping, types);
   const refusal =
@@ -179,6 +182,7 @@ export async function assess(
     outsideEmployment(member, span.start, span.end) ??
     overlapWith(overlapping.find(other => !covered.includes(other))) ??
     (type && overEventLimit(type, span, count, nearby)) ??
+    (record && !mayEnterHistory ? beforeBalance(record, charged) : undefined) ??
     (record && overBalance(record, charges, todayOf(context)));
   return {
     member,

@@ -1,7 +1,7 @@
 import {dayFirst, yearOf} from '../../../contract/dates.ts';
 import {formatNumber, type Phrase} from '../../../contract/language.ts';
 import {daysPhrase, minutesPhrase} from '../../../contract/leave-count.ts';
-import {statementOf} from '../../../contract/leave-ledger.ts';
+import {statementOf, type DatedDays} from '../../../contract/leave-ledger.ts';
 import type {Charge} from '../../../contract/leave.ts';
 import {brokenRule, type Refusal} from '../../platform/http/refusal.ts';
 import type {MemberBalanceRecord} from './balance-records.ts';
@@ -21,6 +21,20 @@ function whyLess(charge: Charge, remaining: number): Phrase {
         tr: ' Bakiyenin kalanı planlanmış diğer izin günleri için ayrıldı.',
       }
     : {en: '', tr: ''};
+}
+
+/** No balance pays for such days, so a request for them would cost nothing. */
+export function beforeBalance(
+  {begins}: MemberBalanceRecord,
+  charged: DatedDays[],
+): Refusal | undefined {
+  if (!charged.some(({date, days}) => days > 0 && date < begins)) {
+    return undefined;
+  }
+  return brokenRule('insufficient_balance', {
+    en: `This balance begins on ${dayFirst(begins)}. Ask HR to record leave from before that date.`,
+    tr: `Bu izin bakiyesi ${dayFirst(begins)} tarihinde başlıyor. Daha önceki izinlerin kaydı için İK’ya başvurun.`,
+  });
 }
 
 export function overBalance(
