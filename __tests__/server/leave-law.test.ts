@@ -129,6 +129,15 @@ test('undoing a leaving takes its pay-out back', async () => {
   assert.deepEqual(await linesIn(2027), ['grant 14']);
 });
 
+test('a pay-out is taken back also after its leaving date was corrected', async () => {
+  const {admin, whose, change, linesIn} = await employing({});
+  await change({leaving_date: '2027-11-30'});
+  await admin.call(leaveBalanceApi.payOut, whose);
+  await change({leaving_date: '2027-12-15'});
+  await change({leaving_date: null});
+  assert.deepEqual(await linesIn(2027), ['grant 14']);
+});
+
 test('a year that ends on the leaving date is earned, and one day less is not', async () => {
   const {admin, whose, change, linesIn} = await employing({
     hire_date: '2027-01-01',

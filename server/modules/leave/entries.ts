@@ -6,6 +6,7 @@ import {newId} from '../../platform/db/ids.ts';
 import {insertRows} from '../../platform/db/insert-rows.ts';
 import {prepared, type Params} from '../../platform/db/prepared.ts';
 import type {EntryRow, LeaveRow} from '../../schema/tables/leave.ts';
+import type {MemberRow} from '../../schema/tables/members.ts';
 
 type NewEntry = Omit<EntryRow, 'id'>;
 
@@ -80,13 +81,14 @@ export async function markTaken({db}: Writing, id: string): Promise<void> {
   await takePending(db, {id});
 }
 
+/** Of the current spell, whichever leaving date it was entered under. */
 export async function removePayOut(
   {db}: Writing,
-  {org_id, id}: {org_id: string; id: string},
-  date: string,
+  {org_id, id, hire_date}: Pick<MemberRow, 'org_id' | 'id' | 'hire_date'>,
 ): Promise<void> {
   await db
     .deleteFrom('leave_entries')
-    .where(eb => eb.and({org_id, membership_id: id, kind: 'paid_out', date}))
+    .where(eb => eb.and({org_id, membership_id: id, kind: 'paid_out'}))
+    .where('date', '>=', hire_date ?? '')
     .execute();
 }

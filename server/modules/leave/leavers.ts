@@ -1,5 +1,12 @@
+import {isDeepStrictEqual} from 'node:util';
 import {addDays, yearOf} from '../../../contract/dates.ts';
-import {isEmpty, chargesOf, sumDays} from '../../../contract/leave-count.ts';
+import {
+  calendarAsCounted,
+  chargesOf,
+  countLeave,
+  isEmpty,
+  sumDays,
+} from '../../../contract/leave-count.ts';
 import {spanUntil} from '../../../contract/leave-spans.ts';
 import {unusedOnLeaving} from '../../../contract/leave-ledger.ts';
 import type {Leaving} from '../../../contract/leaving.ts';
@@ -21,7 +28,8 @@ import {
 } from './entries.ts';
 import {countPart, giveBackAndTell} from './give-back.ts';
 import {auditAndNotifyOwner, tellAbsences} from './notify-and-audit.ts';
-import {loadLeaveRow} from './requests.queries.ts';
+import {recountLeave} from './recount.ts';
+import {loadLeaveRow, writeLeaveRow} from './requests.queries.ts';
 import {followSickness} from './sickness.ts';
 import {summariser} from './summary.ts';
 import {loadLeaveTypes} from './types.queries.ts';
@@ -55,9 +63,24 @@ async function endOn(
   reason: string,
 ): Promise<Saved['left']> {
   const span = spanUntil(row, end);
-  const isKept = row.start <= end && !isEmpty(countPart(row, span));
+  // Days that sickness covers cost nothing now, but would if it were cancelled.
+  const isKept =
+    row.start <= end && !isEmpty(countPart({...row, covered_by: []}, span));
   const after = await giveBackAndTell(tx, row, isKept ? span : null, reason);
   return {status: after.status, end: after.end};
+}
+
+/** The request at its former length, with the sickness that lies in it by now. */
+function madeWhole(row: LeaveRow, was: Saved['was']): LeaveRow {
+  const whole = {...row, ...was};
+  const count = countLeave(
+    whole,
+    calendarAsCounted([...was.breakdown, ...row.breakdown]),
+  );
+  // Imported history keeps the days that its sheet gave.
+  return isDeepStrictEqual(count.breakdown, was.breakdown)
+    ? whole
+    : {...whole, ...count};
 }
 
 /** The days that were taken away must pass as a new request would. */
@@ -88,10 +111,13 @@ export const leaversLeave: LeaverPlans<Saved> = {
     const rows = await context.db
       .selectFrom('leave_requests as r')
       .innerJoin(leavers, 'leaver.id', 'r.membership_id')
+      .innerJoin('leave_types as t', 't.id', 'r.leave_type_id')
       .selectAll('r')
       .where('r.org_id', '=', org_id)
       .where('r.status', 'in', ['pending', 'approved'])
       .whereRef('r.end', '>', 'leaver.leaving_date')
+      // What is cancelled first is restored last, and only sickness may enter other leave.
+      .orderBy('t.health', 'desc')
       .orderBy('r.start')
       .execute();
     const summarise = await summariser(context, org_id);
@@ -111,16 +137,15 @@ export const leaversLeave: LeaverPlans<Saved> = {
   },
   async restore(tx, member, {was, left}) {
     const row = await loadLeaveRow(tx, was.id);
-    const whole = {...row, ...was};
-    const isUntouched = row.status === left.status && row.end === left.end;
+    const whole = madeWhole(row, was);
+    const isUntouched =
+      row.status === left.status &&
+      row.start === was.breakdown[0]?.date &&
+      row.end === left.end;
     if (!member.active || !isUntouched || !(await stillFits(tx, row, whole))) {
       return false;
     }
-    await tx.db
-      .updateTable('leave_requests')
-      .set(was)
-      .where('id', '=', row.id)
-      .execute();
+    await writeLeaveRow(tx, whole);
     if (whole.status === 'pending') {
       await releasePending(tx, [row.id]);
       await addEntries(tx, pendingEntries(whole));
@@ -137,6 +162,8 @@ export const leaversLeave: LeaverPlans<Saved> = {
     await followSickness(tx, whole);
     const title = {en: 'Leave restored', tr: 'İzin geri yüklendi'};
     await auditAndNotifyOwner(tx, whole, title);
+    // A holiday or the work week may have changed while the days were away.
+    await recountLeave(tx, row.org_id, {memberIds: [member.id]});
     return true;
   },
 };

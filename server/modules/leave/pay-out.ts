@@ -70,7 +70,7 @@ export async function followSpells(
     }
     if (after.earlier_spells.length <= before.earlier_spells.length) {
       if (!after.leaving_date || (after.active && !before.active)) {
-        await removePayOut(tx, after, left);
+        await removePayOut(tx, before);
       }
     } else if (daysBetween(left, after.hire_date ?? left) > 1) {
       leftOn.set(after.id, left);
