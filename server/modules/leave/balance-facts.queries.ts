@@ -1,4 +1,9 @@
-import type {Compilable, Expression} from 'kysely';
+import type {
+  AliasableExpression,
+  Compilable,
+  Expression,
+  SqlBool,
+} from 'kysely';
 import type {WorkplaceFilter} from '../../../contract/departments.ts';
 import type {Reading} from '../../platform/context.ts';
 import type {Db} from '../../platform/db/database.ts';
@@ -86,6 +91,22 @@ const findMembers = forMembers((db, {org_id, ids}) =>
     .innerJoin('organisations as o', 'o.id', 'm.org_id')
     .select(memberColumns.map(name => `m.${name}` as const))
     .select(['o.time_zone', 'o.work_days as organisation_week'])
+    .select(eb => {
+      const hasRowsIn = (
+        table: 'service_gaps' | 'kept_grants',
+      ): AliasableExpression<SqlBool> =>
+        eb.exists(
+          eb
+            .selectFrom(table)
+            .select('membership_id')
+            .whereRef('org_id', '=', 'm.org_id')
+            .whereRef('membership_id', '=', 'm.id'),
+        );
+      return [
+        hasRowsIn('service_gaps').as('has_gaps'),
+        hasRowsIn('kept_grants').as('has_kept'),
+      ];
+    })
     .where('m.org_id', '=', org_id)
     .where('m.id', 'in', ids),
 );
@@ -138,28 +159,42 @@ export async function loadBalanceFacts(
   }
   const {db} = context;
   const who = {org_id, ids};
-  const {members, types, entries, bookings, gaps, kept} = await together({
-    members: findMembers(db, who).then(rows => indexBy(rows, row => row.id)),
+  const {people, types, entries, bookings} = await together({
+    people: findMembers(db, who),
     types: loadLeaveTypes(context, org_id),
     entries: findEntries(db, who).then(byMember),
     bookings: findBookings(db, who).then(byMember),
-    gaps: findGaps(db, who).then(byMember),
-    kept: findKept(db, who).then(byMember),
   });
+  // Most people have neither, and Home reads a balance every time.
+  const gaps = byMember(
+    people.some(row => row.has_gaps) ? await findGaps(db, who) : [],
+  );
+  const kept = byMember(
+    people.some(row => row.has_kept) ? await findKept(db, who) : [],
+  );
+  const members = indexBy(people, row => row.id);
   return ids
     .flatMap(id => members.get(id) ?? [])
-    .map(({time_zone, organisation_week, ...member}) => ({
-      member,
-      time_zone,
-      organisation_week,
-      types,
-      entries: (entries.get(member.id) ?? []).sort((a, b) =>
-        a.id < b.id ? -1 : 1,
-      ),
-      bookings: bookings.get(member.id) ?? [],
-      gaps: gaps.get(member.id) ?? [],
-      kept: kept.get(member.id) ?? [],
-    }));
+    .map(
+      ({
+        time_zone,
+        organisation_week,
+        has_gaps: _gaps,
+        has_kept: _kept,
+        ...member
+      }) => ({
+        member,
+        time_zone,
+        organisation_week,
+        types,
+        entries: (entries.get(member.id) ?? []).sort((a, b) =>
+          a.id < b.id ? -1 : 1,
+        ),
+        bookings: bookings.get(member.id) ?? [],
+        gaps: gaps.get(member.id) ?? [],
+        kept: kept.get(member.id) ?? [],
+      }),
+    );
 }
 
 /** Everyone in the organisation or a part of it, leavers included, by name. */
