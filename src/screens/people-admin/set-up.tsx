@@ -9,6 +9,7 @@ import {organisationApi} from '../../../contract/organisations.ts';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Icon} from '../../components/icon';
+import {useEffectCheck} from '../../components/leave-admin/use-effect-check';
 import {Loaded} from '../../components/loaded';
 import {Meter} from '../../components/meter';
 import {Screen} from '../../components/screen';
@@ -29,9 +30,12 @@ const screens = {
 function SaturdayButtons(): ReactNode {
   const {t} = useTranslation();
   const [update] = useWrite(organisationApi.update);
-  const [choose, busy] = useAction((work_days: number[]) =>
-    update({work_days}),
-  );
+  const {agrees, dialog} = useEffectCheck();
+  const [choose, busy] = useAction(async (work_days: number[]) => {
+    if (await agrees({work_days})) {
+      await update({work_days});
+    }
+  });
   return (
     <>
       <Button
@@ -46,6 +50,7 @@ function SaturdayButtons(): ReactNode {
         onPress={() => choose([1, 2, 3, 4, 5, 6])}>
         {t('peopleAdmin.setUp.withSaturday')}
       </Button>
+      {dialog}
     </>
   );
 }
