@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {approvalApi} from '../../contract/approvals.ts';
+import {leavingApi} from '../../contract/leaving.ts';
+import {memberApi} from '../../contract/members.ts';
 import {notificationApi} from '../../contract/notifications.ts';
+import {peopleImportApi} from '../../contract/people-import.ts';
 import {projectApi} from '../../contract/projects.ts';
 import {taskFollowerApi} from '../../contract/tasks-followers.ts';
 import {taskLogApi} from '../../contract/tasks-log.ts';
@@ -166,6 +169,62 @@ test('choices carry over to the next occurrence, which can still be taken back',
   assert.deepEqual(people.follower_ids, [employee.id, colleague.id]);
   await change(employee, {status: 'todo'});
   assert.equal((await tasksOf(employee)).length, 1);
+});
+
+test('whoever takes over a leaver’s series follows it, and gets its subtasks next time', async () => {
+  const {id, admin, employee, manager, colleague, say, change, follow} =
+    await job({repeat: 'weekly'});
+  for (const assignee_ids of [[], [employee.id]]) {
+    await employee.call(taskApi.create, {
+      title: 'Filter',
+      parent_id: id,
+      status: 'done',
+      assignee_ids,
+    });
+  }
+  await follow(colleague, false);
+  await admin.call(leavingApi.record, {
+    id: employee.id,
+    leaving_date: '2027-01-29',
+    takers: {tasks: colleague.id},
+  });
+  await news(colleague);
+  await say(manager, 'Yours now');
+  assert.deepEqual(await news(colleague), ['commented: Pump']);
+  await change(colleague, {status: 'done'});
+  const next = await tasksOf(colleague, {scope: 'mine', status: ['todo']});
+  assert.deepEqual(
+    next.map(task => task.title),
+    ['Pump', 'Filter', 'Filter'],
+  );
+});
+
+test('a member of the project puts no subtask under a task that is not theirs', async () => {
+  const {id, colleague} = await job();
+  await colleague.refused(422, taskApi.create, {title: 'Part', parent_id: id});
+  const own = await colleague.call(taskApi.create, {title: 'Part'});
+  await colleague.refused(422, taskApi.update, {id: own.id, parent_id: id});
+});
+
+test('a follower who was entered by mistake can be removed', async () => {
+  const {id, admin, employee, manager, say} = await job();
+  const mistake = await admin.call(memberApi.create, {
+    display_name: 'Mistake',
+    login: 'mistake',
+  });
+  const project_id = (await manager.call(taskApi.get, {id})).project_id;
+  await manager.call(projectApi.update, {
+    id: project_id,
+    member_ids: [mistake.id],
+  });
+  await say(employee, 'Help', {mention_ids: [mistake.id]});
+  const followers = async () =>
+    (await employee.call(taskFollowerApi.people, {task_id: id})).follower_ids;
+  assert.ok((await followers()).includes(mistake.id));
+  await manager.call(projectApi.update, {id: project_id, member_ids: []});
+  await admin.call(peopleImportApi.remove, {id: mistake.id});
+  await say(employee, 'Never mind');
+  assert.deepEqual(await followers(), [manager.id, employee.id]);
 });
 
 test('an approval tells each follower once', async () => {

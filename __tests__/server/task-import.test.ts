@@ -202,3 +202,26 @@ test('a large file sent twice at once is saved once', async () => {
   const [one, two] = await Promise.all([send(chief, file), send(chief, file)]);
   assert.equal(one.added + two.added, 600);
 });
+
+test('an import that fails halfway says how far it got, and the same file adds the rest', async t => {
+  const {chief, ali} = await crew();
+  const rows = Array.from({length: 260}, (_, row) => `Job ${row};Ali Ak`);
+  const file = ['Title;Assignee', ...rows].join('\n');
+  t.mock
+    .method(server.services.database, 'drawNumbers')
+    .mock.mockImplementationOnce(() => Promise.reject(new Error('Full')), 1);
+  const {message} = await chief.refused(
+    409,
+    taskImportApi.import,
+    {},
+    upload(file),
+  );
+  assert.match(message, /250 of 260/);
+  const {items} = await ali.call(notificationApi.list, {});
+  assert.deepEqual(
+    items.map(({body}) => body),
+    ['Job 0, and 249 more'],
+  );
+  const again = await send(chief, file);
+  assert.deepEqual([again.added, again.unchanged], [10, 250]);
+});

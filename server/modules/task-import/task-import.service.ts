@@ -14,6 +14,7 @@ import {
   type MemberWriting,
 } from '../../platform/context.ts';
 import {batches} from '../../platform/db/batches.ts';
+import {clash} from '../../platform/http/refusal.ts';
 import type {Staging} from '../../platform/http/routes.ts';
 import {indexBy} from '../../platform/index-by.ts';
 import {workerPool} from '../../platform/workers/worker-pool.ts';
@@ -128,15 +129,44 @@ async function tellAssignees(
   });
 }
 
+/** If a step fails, the earlier ones stay, so their assignees and the sender are told. */
+async function saveInSteps(
+  {caller, language, services}: Staging<Caller>,
+  tasks: PlannedTask[],
+): Promise<PlannedTask[]> {
+  const write = <Result>(
+    work: (tx: MemberWriting) => Promise<Result>,
+  ): Promise<Result> =>
+    transact(services, tx => work({...tx, caller, language}));
+  const added: PlannedTask[] = [];
+  const projects = new Map<string, string>();
+  try {
+    for (const step of batches(tasks, tasksPerStep)) {
+      added.push(...(await write(tx => saveStep(tx, step, projects))));
+      await setImmediate();
+    }
+    return added;
+  } catch (err) {
+    if (added.length === 0) {
+      throw err;
+    }
+    services.log.error({err}, 'A task import stopped halfway');
+    await write(tx => tellAssignees(tx, added));
+    throw clash('import_interrupted', {
+      en: `The import stopped after ${added.length} of ${tasks.length} tasks. Send the same file again to add the rest.`,
+      tr: `İçe aktarma yarıda kaldı; ${tasks.length} görevden ${added.length} tanesi kaydedildi. Kalanları eklemek için aynı dosyayı yeniden gönderin.`,
+    });
+  }
+}
+
 export async function importTasks(
   context: Staging<Caller>,
   {dry_run, ...choices}: ImportInput,
 ): Promise<TaskImportReport> {
-  const {caller, language, services} = context;
   const sheet = await readUpload(context, choices, request =>
     inWorker('readTaskSheet', request),
   );
-  const findings = new Findings(sheet, choices.answers, language);
+  const findings = new Findings(sheet, choices.answers, context.language);
   const {tasks, unchanged} = await planTasks(context, sheet.rows, findings);
   if (dry_run) {
     const shown = tasks
@@ -151,16 +181,7 @@ export async function importTasks(
     };
   }
   findings.refuseIfAny();
-  const added: PlannedTask[] = [];
-  const projects = new Map<string, string>();
-  for (const step of batches(tasks, tasksPerStep)) {
-    added.push(
-      ...(await transact(services, tx =>
-        saveStep({...tx, caller, language}, step, projects),
-      )),
-    );
-    await setImmediate();
-  }
+  const added = await saveInSteps(context, tasks);
   return context.commit(async tx => {
     await tellAssignees(tx, added);
     return withoutRows({

@@ -1,6 +1,7 @@
 import {workingStatuses} from '../../../contract/tasks.ts';
 import {titled, type LeaverWork} from '../members/leaving-hook.ts';
 import {tellOfEdit} from './follower-notices.ts';
+import {forgetStops} from './followers.queries.ts';
 import {storeTask} from './task-effects.ts';
 import {logEdit} from './task-log.queries.ts';
 import {scopeRelations} from './task-relations.ts';
@@ -32,6 +33,7 @@ export const leaversTasks: LeaverWork = {
         author_id: author.id,
         body: '',
       });
+      await forgetStops(tx, after, [taker.id]);
       await tellOfEdit(tx, edit, {author, entry_id, alreadyTold: [taker.id]});
     }
   },

@@ -2,7 +2,12 @@ import {sql} from 'kysely';
 import {maxTaskDepth, shareOfProgress} from '../../../contract/tasks-tree.ts';
 import type {MemberWriting, Reading, Writing} from '../../platform/context.ts';
 import {brokenRule, invalidField} from '../../platform/http/refusal.ts';
-import {findSeenTask, lockAnyTask, saveTask} from './task-rows.ts';
+import {
+  findSeenTask,
+  lockAnyTask,
+  mayChangeTask,
+  saveTask,
+} from './task-rows.ts';
 import type {TaskRow} from '../../schema/tables/tasks.ts';
 
 /** The task and those above it. */
@@ -38,6 +43,12 @@ export async function checkParent(
     throw invalidField('parent_id', {
       en: 'The parent task does not exist, or you cannot see it.',
       tr: 'Üst görev bulunamadı ya da görüntüleme yetkiniz yok.',
+    });
+  }
+  if (!(await mayChangeTask(tx, parentId))) {
+    throw invalidField('parent_id', {
+      en: 'You can only comment on the parent task, so you cannot add subtasks to it.',
+      tr: 'Üst göreve yalnızca yorum yazabilirsiniz; alt görev ekleyemezsiniz.',
     });
   }
   const above = await lineOf(tx, parentId);

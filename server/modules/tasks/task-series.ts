@@ -1,15 +1,14 @@
 import {dateIn} from '../../../contract/dates.ts';
 import {unticked} from '../../../contract/tasks-checklist.ts';
-import {blankTask} from '../../../contract/tasks-rules.ts';
+import {blankTask, responsibleFor} from '../../../contract/tasks-rules.ts';
 import {nextOccurrence, seriesFields} from '../../../contract/tasks-series.ts';
 import {openStatuses} from '../../../contract/tasks.ts';
 import type {Writing} from '../../platform/context.ts';
 import {newId} from '../../platform/db/ids.ts';
 import {found} from '../../platform/http/refusal.ts';
-import {loadMemberRow} from '../members/members.queries.ts';
 import {loadOrganisation} from '../organisations/organisations.queries.ts';
 import {findProject} from '../projects/projects.queries.ts';
-import {copyChoices} from './followers.queries.ts';
+import {activeAmong, copyChoices} from './followers.queries.ts';
 import {subtasksBelow} from './task-branch.queries.ts';
 import {copySubtasks, subtasksToCopy, withSubtasksOf} from './task-copies.ts';
 import {
@@ -34,14 +33,21 @@ const inherited = [
   ...seriesFields,
 ] as const;
 
-async function stillActive(tx: Writing, task: TaskRow): Promise<string[]> {
-  const active: string[] = [];
-  for (const id of task.assignee_ids) {
-    if ((await loadMemberRow(tx, task.org_id, id)).active) {
-      active.push(id);
-    }
-  }
-  return active;
+async function stillActive(tx: Writing, ids: string[]): Promise<string[]> {
+  const active = await activeAmong(tx, ids);
+  return ids.filter(id => active.includes(id));
+}
+
+/** A leaver's finished subtask is not handed over, so its copy goes to whoever has the series now. */
+async function assigneesOfCopy(
+  tx: Writing,
+  subtask: TaskRow,
+  top: TaskRow,
+): Promise<string[]> {
+  const staying = await stillActive(tx, responsibleFor(subtask));
+  return staying.length > 0
+    ? subtask.assignee_ids.filter(id => staying.includes(id))
+    : stillActive(tx, responsibleFor(top));
 }
 
 /** Stores the occurrence after this one, unless the series or its project has ended. */
@@ -66,7 +72,7 @@ async function addSuccessor(
   const next = taskRow(org_id, {
     ...blankTask(newId(), task.creator_id, tx.now.toISOString()),
     ...pick(task, inherited),
-    assignee_ids: await stillActive(tx, task),
+    assignee_ids: await stillActive(tx, task.assignee_ids),
     checklist: unticked(task.checklist),
     due_at,
   });
@@ -74,7 +80,7 @@ async function addSuccessor(
   await copyChoices(tx, task, top);
   await copySubtasks(tx, {top, timeZone}, branch, async subtask => ({
     ...pick(subtask, ['creator_id', 'project_id', 'approval_required_by']),
-    assignee_ids: await stillActive(tx, subtask),
+    assignee_ids: await assigneesOfCopy(tx, subtask, top),
   }));
   return top;
 }
