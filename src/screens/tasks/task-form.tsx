@@ -167,6 +167,7 @@ function ExistingTask({id}: {id: string}): ReactNode {
 
 function Duplicate({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
+  const viewer = useViewer();
   const read = useTask(id);
   const task = useLatest(read.data);
   if (!task) {
@@ -176,7 +177,14 @@ function Duplicate({id}: {id: string}): ReactNode {
       </Screen>
     );
   }
-  const fields = {...formValuesOf(task), checklist: unticked(task.checklist)};
+  // Someone who was only given a subtask may not be allowed to add to its parent.
+  const keepsParent =
+    task.creator_id === viewer.id || viewer.leads(task.creator_id);
+  const fields = {
+    ...formValuesOf(task),
+    parent_id: keepsParent ? task.parent_id : null,
+    checklist: unticked(task.checklist),
+  };
   const subtasks =
     task.subtask_count > 0 ? t('tasks.form.copiesSubtasks') : undefined;
   return <Editor original={{id, fields, subtasks}} />;
