@@ -38,7 +38,7 @@ async function openListening(person, path) {
 }
 
 test('cancelling the only file of a message leaves no empty message', async () => {
-  const {employee, manager} = await org.team();
+  const {employee, manager} = await (await app.server.organisation()).team();
   const page = await app.open(employee, `/messages/${manager.id}`);
   await page.route('**/api/attachments', () => undefined);
   await page.getByRole('button', {name: /^Attach/}).click();
