@@ -155,6 +155,10 @@ test('performance: an evaluation reaches its subject once submitted, and a goal 
   await pick(evaluator, 'Person', 'Test Employee');
   await evaluator.getByRole('radio', {name: '1'}).first().click();
   await evaluator.getByRole('radio', {name: 'Competency'}).click();
+  await press(evaluator, 'Change and clear');
+  await evaluator
+    .getByRole('radio', {name: 'Competency', checked: true})
+    .waitFor();
   for (const score of await evaluator.getByRole('radio', {name: '4'}).all()) {
     await score.click();
   }

@@ -68,7 +68,7 @@ test('days that a corrected hire date leaves uncovered show as an advance', asyn
   await take(`${year}-09-06`, `${year}-09-25`);
   await admin.call(memberApi.update, {id, hire_date: `${year - 3}-01-10`});
   const hr = await app.open(admin, '/admin/leave-balances', desk);
-  await look(hr, /[\d.]+ days advanced/, 'balances');
+  await look(hr, /^[\d.]+ days$/, 'balances');
   await button(hr, 'Ledger: Test Employee').click();
   await look(hr, /Includes [\d.]+ days advanced/, 'ledger');
 });

@@ -74,7 +74,9 @@ const isOfTasks = (text: string) => /task|activit/.test(text);
 const maySee = (name: string, kind: string) =>
   (name === 'head' && maySee('manager', kind)) ||
   (name === 'projectMember' &&
-    (isOfTasks(kind) ? maySee('manager', kind) : !recordKinds[kind].seenBy)) ||
+    (isOfTasks(kind)
+      ? maySee('manager', kind)
+      : members.every(each => maySee(each, kind)))) ||
   (recordKinds[kind].seenBy ?? members).includes(name) ||
   (name === 'operator' && maySee('admin', kind));
 

@@ -10,7 +10,7 @@ export const routeTable = filesUnder('src/screens')
   .filter(file => file.endsWith('routes.ts'))
   .flatMap(file => [
     ...readFileSync(join(root, file), 'utf8').matchAll(
-      /(\w+): screen\b[^']*'([^']+)'/g,
+      /(\w+): screen\b[^']*path: '([^']+)'/g,
     ),
   ])
   .map(([, name, path]) => ({name, path}));
@@ -37,10 +37,13 @@ export function addressBar(page: Page) {
       history.pushState(null, '', ${JSON.stringify(`/${address}`)});
       dispatchEvent(new PopStateEvent('popstate'));
     `);
-    await page.waitForFunction(
-      start => document.title.startsWith(start),
-      `${title} · `,
-    );
+    await page
+      .waitForFunction(start => document.title.startsWith(start), `${title} · `)
+      .catch(async () => {
+        throw new Error(
+          `/${address} is titled ${await page.title()}, not ${title}`,
+        );
+      });
     const spinner = page.getByRole('progressbar', {
       name: /^(Loading|Yükleniyor)$/,
     });

@@ -7,6 +7,9 @@ export const page: Page = {
   setScheme(scheme) {
     document.documentElement.style.colorScheme = scheme ?? '';
   },
+  setTitle(title) {
+    document.title = title;
+  },
   warnBeforeUnload() {
     const warn = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', warn);

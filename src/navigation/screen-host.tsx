@@ -6,6 +6,7 @@ import {Screen} from '../components/screen';
 import {useMayCall} from '../store/session';
 import type {NamedRoute} from './routes';
 import {loadedScreen, loadScreen} from './screen-code';
+import {usePageTitle} from './use-page-title';
 
 /** Code that is already on the device loads sooner, and shows no spinner. */
 const spinnerDelayMs = 1000;
@@ -43,6 +44,7 @@ function LazyScreen({route, params}: Props): ReactNode {
 }
 
 function Host({route, params}: Props): ReactNode {
+  usePageTitle(route.name);
   if (!useMayCall({access: route.access ?? 'member'})) {
     return (
       <Screen>

@@ -3,12 +3,10 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDueReminders} from '../components/notifications/use-due-reminders';
 import {useNotificationWork} from '../components/notifications/use-notification-work';
 import {TaskLookupsProvider} from '../components/tasks/task-lookups';
-import {useScreenText} from '../context/language';
 import {useTasksInBackground} from '../screens/tasks/use-tasks-in-background';
 import {drafts} from '../services/drafts';
 import {useMembership} from '../store/session';
@@ -56,9 +54,7 @@ function useHasSwitched(orgId: string): boolean {
 
 /** Everything behind the sign-in, for one organisation. */
 export function Workspace(): ReactNode {
-  const {t} = useTranslation();
   const theme = useAppTheme();
-  const textOf = useScreenText();
   const wide = useIsWide();
   const orgId = useMembership().org_id;
   const hasSwitched = useHasSwitched(orgId);
@@ -78,10 +74,7 @@ export function Workspace(): ReactNode {
         openWaiting();
       }}
       onStateChange={saveScreens}
-      documentTitle={{
-        formatter: (_, route) =>
-          `${textOf(route?.name ?? startScreen).title} · ${t('common.appName')}`,
-      }}>
+      documentTitle={{enabled: false}}>
       <TaskLookupsProvider>
         <Stack.Navigator
           initialRouteName={tabHost}
