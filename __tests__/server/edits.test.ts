@@ -20,6 +20,7 @@ const assigned = (fields = {}) =>
 /** For the examples that set what the record already has. */
 const otherValues = {
   'PATCH /me': {language: 'tr'},
+  'PATCH /admin/members/:id': {position: 'Welder'},
   'PATCH /admin/payslip-parts/:id': {membership_id: null},
 };
 
