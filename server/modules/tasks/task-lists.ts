@@ -134,13 +134,17 @@ function mergedRuns(shape: Shape, param: Params<Values>): RawBuilder<unknown> {
       ) run`,
   );
   const ofGroups = shape.groups.flatMap(([groups, relations]) =>
-    runsOf(relations).map(run =>
-      firstOfEach(shape.engine, {
-        select: sql`v.due_key, v.task_id from task_viewers v where ${run}`,
-        column: 'v.member_id',
-        values: idsOf(groups, param),
-        limit: param('limit'),
-      }),
+    (shape.inProject ? [relations] : relations.map(tie => [tie])).flatMap(
+      ties =>
+        runsOf(ties).map(run =>
+          firstOfEach(shape.engine, {
+            select: sql`v.due_key, v.task_id from task_viewers v where ${run}`,
+            column: 'v.member_id',
+            values: idsOf(groups, param),
+            limit: param('limit'),
+            overlap: ties.includes(groupRelations.sharedDepartment),
+          }),
+        ),
     ),
   );
   // A task can be seen through several groups, and only then are there twins to drop.

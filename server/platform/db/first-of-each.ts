@@ -8,6 +8,8 @@ interface Runs {
   column: string;
   values: RawBuilder<string>;
   limit: Expression<number>;
+  /** A row can be in several runs. To drop such twins, SQLite reads every run whole. */
+  overlap: boolean;
 }
 
 /**
@@ -16,11 +18,12 @@ interface Runs {
  */
 export function firstOfEach(
   engine: Database['engine'],
-  {select, column, values, limit}: Runs,
+  {select, column, values, limit, overlap}: Runs,
 ): RawBuilder<unknown> {
+  const distinct = overlap ? sql`distinct` : sql``;
   return engine === 'postgres'
-    ? sql`select distinct run.* from (${values}) as each_value (value) cross join lateral (
+    ? sql`select ${distinct} run.* from (${values}) as each_value (value) cross join lateral (
         select ${select} and ${sql.ref(column)} = each_value.value order by 1, 2 limit ${limit} + 0) run`
     : sql`select * from (
-        select distinct ${select} and ${sql.ref(column)} in (${values}) order by 1, 2 limit ${limit} + 0) run`;
+        select ${distinct} ${select} and ${sql.ref(column)} in (${values}) order by 1, 2 limit ${limit} + 0) run`;
 }
