@@ -187,6 +187,18 @@ describe('a payslip', () => {
     expect(app.tray.system.hideFromPictures).toHaveBeenLastCalledWith(false);
   });
 
+  test('that waits to close leaves a screen opened meanwhile alone', async () => {
+    const app = await viewing();
+    const view = await eventually(() => app.screen.UNSAFE_getByType('Pdf'));
+    await app.act(() => {
+      view.props.onPageChanged(1, 1);
+      require('../../src/navigation/go').go.toTab('Home');
+      app.followLink('hrtaskapproval://messages');
+    });
+    await new Promise(resolve => setTimeout(resolve, 1500));
+    expect(shownScreen()).toBe('Conversations');
+  });
+
   test('stays for the app that it is shared with, and goes afterwards', async () => {
     const app = await viewing();
     const sheet = gate();

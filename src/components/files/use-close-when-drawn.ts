@@ -17,15 +17,20 @@ export function useCloseWhenDrawn(): () => void {
       return undefined;
     }
     let timer: ReturnType<typeof setTimeout> | undefined;
+    const topKey = (): string | undefined =>
+      navigation?.getState().routes.at(-1)?.key;
     const stop = navigation?.addListener('beforeRemove', event => {
       const waitMs = movedAt.current + drawingMs - Date.now();
       if (waitMs > 0) {
         event.preventDefault();
         clearTimeout(timer);
-        timer = setTimeout(
-          () => navigation.dispatch(event.data.action),
-          waitMs,
-        );
+        const top = topKey();
+        timer = setTimeout(() => {
+          // A screen that a link or an alert has opened meanwhile stays.
+          if (topKey() === top) {
+            navigation.dispatch(event.data.action);
+          }
+        }, waitMs);
       }
     });
     return () => {
